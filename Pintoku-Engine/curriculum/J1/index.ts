@@ -1,0 +1,3 @@
+import type {CurriculumUnit} from '../unit';
+
+export const J1_UNITS: CurriculumUnit[] = [];

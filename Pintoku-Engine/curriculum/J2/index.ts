@@ -1,0 +1,3 @@
+import type {CurriculumUnit} from '../unit';
+
+export const J2_UNITS: CurriculumUnit[] = [];

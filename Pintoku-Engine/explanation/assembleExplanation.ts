@@ -1,0 +1,73 @@
+import {isJuniorHigh, type Grade} from '@pintoku/common';
+import type {UnitSummary} from '../curriculum/unit';
+import type {Problem} from '../problem/types';
+import type {
+  Explanation,
+  ExplanationDraft,
+  ExplanationSlide,
+  Mistake,
+} from './types';
+
+function buildAnswerSlide(
+  {answer, conclusion}: ExplanationDraft,
+  grade: Grade,
+): ExplanationSlide {
+  const {
+    expression,
+    result = answer.text,
+    check,
+    takeaway,
+    narration,
+    figure,
+  } = conclusion;
+  const [expressionLabel, answerLabel] =
+    grade === 'E1' ? ['しき', 'こたえ'] : ['式', '答え'];
+  const checkLabel = isJuniorHigh(grade) ? '確かめ' : 'たしかめ';
+  const resultLines = expression
+    ? [`${expressionLabel}：${expression}`, `${answerLabel}：${result}`]
+    : [result];
+  return {
+    stepType: 'answer',
+    title: answerLabel,
+    body: [...resultLines, `${checkLabel}：${check}`, takeaway].join('\n'),
+    narration,
+    figure,
+  };
+}
+
+/** For some numbers a mistake gives the right answer, or the same one as another mistake. */
+function listDistinctMistakes({answer, mistakes}: ExplanationDraft): Mistake[] {
+  const seenTexts = new Set([answer.text]);
+  return mistakes.filter(
+    ({answerText}) => !seenTexts.has(answerText) && seenTexts.add(answerText),
+  );
+}
+
+export function assembleExplanation(
+  draft: ExplanationDraft,
+  unit: Pick<UnitSummary, 'id' | 'grade' | 'topic' | 'parentGuide'>,
+  problem: Problem,
+): Explanation {
+  const methodGrade = draft.grade ?? unit.grade;
+  return {
+    unitId: unit.id,
+    topic: draft.topic ?? unit.topic,
+    methodGrade,
+    grade: problem.grade,
+    problemText: problem.text,
+    slides: [
+      ...draft.hints.map(hint => ({...hint, stepType: 'hint' as const})),
+      ...draft.steps.map(step => ({...step, stepType: 'solution' as const})),
+      buildAnswerSlide(draft, methodGrade),
+    ],
+    answer: draft.answer,
+    blank: draft.blank ?? draft.answer,
+    check: draft.conclusion.check,
+    takeaway: draft.conclusion.takeaway,
+    bindings: draft.bindings ?? [],
+    mistakes: listDistinctMistakes(draft),
+    simplerExplanations: draft.simplerExplanations,
+    alternativeMethod: draft.alternativeMethod,
+    parentGuide: unit.parentGuide,
+  };
+}

@@ -1,0 +1,113 @@
+import {
+  MAX_PROBLEM_TEXT_LENGTH,
+  type Grade,
+  type RejectionReason,
+} from '@pintoku/common';
+import {CURRICULUM_UNITS} from '../curriculum/registry';
+import type {CurriculumUnit} from '../curriculum/unit';
+import {canonicalizeSentence} from '../problem/canonicalizeSentence';
+import {splitProblemTexts} from '../problem/cleanText';
+import {typesetNotation} from '../problem/notationRuns';
+import {parseProblem} from '../problem/parseProblem';
+import {findScopeRejection, hasMathContent} from '../problem/scope';
+import type {MorphemeAnalyzer, Problem} from '../problem/types';
+import {verifyExplanation} from '../verification/verifyExplanation';
+import {assembleExplanation} from './assembleExplanation';
+import {ProblemRejection} from './ProblemRejection';
+import type {Explanation, ExplanationResult, Rejection} from './types';
+
+export interface ExplanationRequest {
+  /** As read from a photo or as typed. */
+  text: string;
+  grade: Grade;
+  /** Word problems are `unsupported` without it. */
+  analyzeMorphemes?: MorphemeAnalyzer;
+}
+
+/** Returns null, after adding to `diagnostics`, when `unit` fails or its slides do not verify. */
+function explainWithUnit(
+  unit: CurriculumUnit,
+  problem: Problem,
+  diagnostics: string[],
+): Explanation | null {
+  try {
+    const parsed = unit.recognizeProblem(problem);
+    if (parsed === null) {
+      return null;
+    }
+    const draft = unit.buildExplanation(parsed, problem);
+    const explanation = assembleExplanation(draft, unit, problem);
+    const faults = verifyExplanation(explanation, {
+      calculation: problem.calculation,
+      hintValues: draft.hintValues,
+    });
+    diagnostics.push(...faults.map(fault => `${unit.id}: ${fault}`));
+    return faults.length === 0 ? explanation : null;
+  } catch (error) {
+    if (error instanceof ProblemRejection) {
+      throw error;
+    }
+    diagnostics.push(`${unit.id}: ${(error as Error).stack}`);
+    return null;
+  }
+}
+
+/** Returns the first verified explanation in registry order, or the reason why there is none. */
+export function explainProblem({
+  text,
+  grade,
+  analyzeMorphemes,
+}: ExplanationRequest): ExplanationResult {
+  const diagnostics: string[] = [];
+  const problemTexts = splitProblemTexts(
+    text.slice(0, MAX_PROBLEM_TEXT_LENGTH),
+  );
+  const buildRejection = (
+    reason: RejectionReason,
+    choices: string[] = [],
+  ): Rejection => ({
+    status: 'rejected',
+    reason,
+    problemText: typesetNotation(
+      problemTexts.length === 1
+        ? problemTexts[0]
+        : text.slice(0, MAX_PROBLEM_TEXT_LENGTH),
+    ),
+    choices: choices.map(typesetNotation),
+    diagnostics,
+  });
+
+  if (text.length > MAX_PROBLEM_TEXT_LENGTH) {
+    diagnostics.push(
+      `text length ${text.length} exceeds ${MAX_PROBLEM_TEXT_LENGTH}`,
+    );
+    return buildRejection('unsupported');
+  }
+  const sentence = canonicalizeSentence(problemTexts.join('\n'));
+  const scopeRejection = findScopeRejection(sentence);
+  if (scopeRejection) {
+    return buildRejection(scopeRejection);
+  }
+  if (problemTexts.length > 1) {
+    return hasMathContent(sentence)
+      ? buildRejection('needs_confirmation', problemTexts)
+      : buildRejection('no_math');
+  }
+
+  try {
+    const problem = parseProblem(problemTexts[0], grade, analyzeMorphemes);
+    for (const unit of CURRICULUM_UNITS) {
+      const explanation = explainWithUnit(unit, problem, diagnostics);
+      if (explanation) {
+        return {status: 'ready', explanation};
+      }
+    }
+  } catch (error) {
+    if (!(error instanceof ProblemRejection)) {
+      throw error;
+    }
+    diagnostics.push(error.message);
+    return buildRejection(error.reason, error.choices);
+  }
+  return buildRejection(hasMathContent(sentence) ? 'unsupported' : 'no_math');
+}

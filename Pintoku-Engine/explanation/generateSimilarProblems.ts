@@ -1,0 +1,75 @@
+import {findUnit} from '../curriculum/registry';
+import {createRandom} from '../math/random';
+import {parseProblem} from '../problem/parseProblem';
+import type {MorphemeAnalyzer} from '../problem/types';
+import {explainProblem} from './explainProblem';
+import type {Explanation, SimilarProblem} from './types';
+
+export const SIMILAR_PROBLEM_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 12;
+
+function convertToSimilarProblem({
+  problemText,
+  answer,
+  slides,
+  mistakes,
+}: Explanation): SimilarProblem {
+  return {
+    prompt: problemText,
+    answer,
+    hint: slides[0].body,
+    solution: slides
+      .filter(slide => slide.stepType !== 'hint')
+      .map(slide => slide.body)
+      .join('\n'),
+    mistakes,
+  };
+}
+
+/** Returns up to three verified problems in rising difficulty; the same `seed` gives the same ones. */
+export function generateSimilarProblems(
+  {
+    unitId,
+    problemText,
+    grade,
+  }: Pick<Explanation, 'unitId' | 'problemText' | 'grade'>,
+  {seed, analyzeMorphemes}: {seed: number; analyzeMorphemes?: MorphemeAnalyzer},
+): SimilarProblem[] {
+  const unit = findUnit(unitId);
+  const problem = parseProblem(problemText, grade, analyzeMorphemes);
+  const parsed = unit?.recognizeProblem(problem) ?? null;
+  if (!unit || parsed === null) {
+    return [];
+  }
+
+  const random = createRandom(seed);
+  const getIdentity = (text: string) => {
+    const {calculation, sentence} = parseProblem(text, grade);
+    return JSON.stringify(calculation?.notation ?? sentence);
+  };
+  const seenIdentities = new Set([getIdentity(problemText)]);
+  const problems = Array<SimilarProblem | null>(SIMILAR_PROBLEM_COUNT).fill(
+    null,
+  );
+  for (
+    let attempt = 0;
+    attempt < MAX_ATTEMPT_COUNT && problems.includes(null);
+    attempt++
+  ) {
+    unit
+      .generateSimilarProblems(parsed, random, problem)
+      .forEach((text, index) => {
+        const result = problems[index]
+          ? null
+          : explainProblem({text, grade, analyzeMorphemes});
+        if (
+          result?.status === 'ready' &&
+          !seenIdentities.has(getIdentity(text))
+        ) {
+          seenIdentities.add(getIdentity(text));
+          problems[index] = convertToSimilarProblem(result.explanation);
+        }
+      });
+  }
+  return problems.filter(similarProblem => similarProblem !== null);
+}

@@ -1,0 +1,11 @@
+export {CURRICULUM_UNITS, findUnit} from './curriculum/registry';
+export type {UnitSummary} from './curriculum/unit';
+export {assembleExplanation} from './explanation/assembleExplanation';
+export * from './explanation/explainProblem';
+export * from './explanation/generateSimilarProblems';
+export type * from './explanation/types';
+export {splitProblemTexts} from './problem/cleanText';
+export {parseProblem} from './problem/parseProblem';
+export type * from './problem/types';
+export {areExpressionsEqual} from './verification/environments';
+export {verifyExplanation} from './verification/verifyExplanation';

@@ -1,0 +1,105 @@
+import {normalizeWidth, stripRuby} from '@pintoku/common';
+
+const CIRCLED_LABEL = '[①-⑳❶-❿➀-➓⑴-⒇㋐-㋾]';
+// "(5)-(3)" and "(2)×3" start with an operand, not a label.
+const BRACKETED_LABEL = String.raw`[(\[【〔](?:[1-9]\d?|[ア-ンあ-こ])[)\]】〕](?!\s*[×÷*/^=]|\s*[-+−].*\(\d+\)|\()`;
+const NAMED_LABEL = String.raw`(?:問題?|もんだい|練習|例題?|Q|No\.)\s*\d{1,2}(?:[.:]\s+|[.:](?!\d)|\s+)`;
+const DOTTED_LABEL = String.raw`\d{1,2}(?:\.(?:\s+|(?![\d\s]))|\)\s+(?![\d.]+$))`;
+const LABEL_PATTERN = new RegExp(
+  `^(?:(${CIRCLED_LABEL})|(${BRACKETED_LABEL})|(${NAMED_LABEL})|(${DOTTED_LABEL}))\\s*`,
+);
+const INLINE_LABEL_PATTERN = new RegExp(
+  String.raw`(?<=[\da-z)}$=□。?])\s+(?=(?:${CIRCLED_LABEL}\s*|\([1-9]\d?\)\s+)[^\s+×÷*/=,、)\\])`,
+  'g',
+);
+
+const PAGE_FURNITURE_PATTERNS = [
+  /[\u200b-\u200d\ufeff]/g,
+  // Point values: (5点), 【各4点】, (1つ10点).
+  /[([【〔]\s*(?:各|1つ|1問)?\s*\d+\s*(?:点|てん)\s*(?:×\s*\d+)?[)\]】〕]/g,
+  // Equation labels: …①.
+  /(?:[…・.]+|\\[cl]dots)\s*(?:\\text\{)?[①-③]\}?/g,
+  // Empty 式 and 答え fields at the end.
+  /(?<=[\s。?])(?:[([【]?(?:式|しき|答え?|こたえ)[)\]】]?[\s:()_]*)+$/g,
+];
+
+const TRANSLATIONS: [RegExp, string][] = [
+  [
+    /\b(?:solve(?: the(?: following)? equations?)?(?: for [a-z]\b)?|find(?: the value of)? [a-z]\b)[ .:,]*/gi,
+    '\n方程式を解きなさい。\n',
+  ],
+  [
+    /\b(?:calculate|compute|evaluate|simplify|work out|what(?: is|'s))(?: the (?:following|expression))?[ .:]*/gi,
+    '\n計算しましょう。\n',
+  ],
+  [/\bexpand\b[ .:]*/gi, '\n展開しなさい。\n'],
+  [/\bfactor(?:i[sz]e)?\b[ .:]*/gi, '\n因数分解しなさい。\n'],
+  // The long-vowel mark and the letter x, typed for − and ×.
+  [/(?<=^|[\s\da-z)=(□×÷])ー(?=\s*[\da-z(□])/g, '-'],
+  [/(?<=\d)( ?)[xX]\1(?=\d)/g, '×'],
+];
+
+interface Line {
+  /** Which alternative of LABEL_PATTERN numbered the line; null without a number. */
+  labelStyle: number | null;
+  text: string;
+}
+
+function splitLabel(line: string): Line {
+  const match = LABEL_PATTERN.exec(line);
+  if (!match) {
+    return {labelStyle: null, text: line};
+  }
+  const labelStyle = match.slice(1).findIndex(Boolean);
+  const rest = line.slice(match[0].length);
+  const inner = splitLabel(rest);
+  return inner.labelStyle === null || inner.labelStyle === labelStyle
+    ? {labelStyle, text: rest}
+    : inner;
+}
+
+function joinLines(lines: Line[]): string {
+  return lines
+    .map(line => line.text)
+    .filter(Boolean)
+    .join('\n');
+}
+
+/**
+ * Removes what a page prints around a problem. Returns one text per numbered
+ * item, each with the lines that stand before the first item.
+ */
+export function splitProblemTexts(rawText: string): string[] {
+  // NFKC would turn ㋐ into a letter of the problem.
+  const normalized = normalizeWidth(
+    stripRuby(rawText).replace(/^[ \u3000]*[㋐-㋾]/gm, '①'),
+  );
+  const withoutFurniture = PAGE_FURNITURE_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, ''),
+    normalized,
+  );
+  const lines = TRANSLATIONS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    withoutFurniture,
+  )
+    .replace(INLINE_LABEL_PATTERN, '\n')
+    .split(/[\r\n]+/)
+    .map(line => splitLabel(line.trim()));
+
+  const itemStyle = lines.findLast(
+    line => line.labelStyle !== null,
+  )?.labelStyle;
+  const startIndexes = lines.flatMap((line, index) =>
+    line.labelStyle === itemStyle ? [index] : [],
+  );
+  if (startIndexes.length < 2) {
+    return [joinLines(lines)];
+  }
+  const header = lines.slice(0, startIndexes[0]);
+  return startIndexes.map((startIndex, itemIndex) =>
+    joinLines([
+      ...header,
+      ...lines.slice(startIndex, startIndexes[itemIndex + 1]),
+    ]),
+  );
+}
