@@ -1,0 +1,13 @@
+import {explainProblem} from '@pintoku/engine';
+import {z} from 'zod';
+import {problemCaseSchema, scoreProblemCase} from './problemCase';
+import type {CreateCaseRunner} from './suite';
+
+const caseSchema = problemCaseSchema.extend({text: z.string()});
+
+export const createCaseRunner: CreateCaseRunner = async () => {
+  return rawCase => {
+    const testCase = caseSchema.parse(rawCase);
+    return scoreProblemCase(testCase, explainProblem(testCase));
+  };
+};
