@@ -1,0 +1,45 @@
+/** Wording that only asks for the answer, in canonical spelling. Longer phrases first. */
+const REQUEST_PHRASES = [
+  '□(?:の中)?(?:に|の),?(?:あてはまる|入る|あう)?(?:数字|数|単位)',
+  '(?:求め|書き|答え|入れ|いれ|表し|なおし|計算し|いい|言い|調べ|見つけ|あげ)(?:なさい)?',
+  '(?:いくつ|どれだけ|いくら)?(?:に?なりますか|になるか|ですか|でしょうか?|ありますか|あるか)',
+  '次の|下の|数字で|それぞれ|このとき|この|その|ただし|しなさい|いくつか?|表せ|いえ|表すと|なおすと',
+  'があります|がある|である|です|とします|とする|について|のとき|とき',
+  '[のをはがでに,。()□?=]',
+  'か$',
+];
+const REQUEST_PATTERN = new RegExp(REQUEST_PHRASES.join('|'), 'g');
+
+/**
+ * Reads a short standard question piece by piece, in any word order:
+ *
+ *     const reader = new SentenceReader(problem.sentence);
+ *     const radius = reader.takeMatch(/半径(?:が|は)?(\d+)cm/);
+ *     return radius && reader.takeMatch(/円の面積/) && reader.isFullyRead() ? … : null;
+ */
+export class SentenceReader {
+  constructor(private remainingText: string) {}
+
+  /** Removes and returns the first match of `pattern`. */
+  takeMatch(pattern: RegExp | string): RegExpExecArray | null {
+    const match = new RegExp(pattern, '').exec(this.remainingText);
+    if (match) {
+      // The comma keeps the neighbours from joining into a new number or word.
+      this.remainingText = `${this.remainingText.slice(0, match.index)},${this.remainingText.slice(match.index + match[0].length)}`;
+    }
+    return match;
+  }
+
+  /** Removes and returns every match of `pattern`. */
+  takeMatches(pattern: RegExp | string): RegExpExecArray[] {
+    const globalPattern = new RegExp(pattern, 'g');
+    const matches = [...this.remainingText.matchAll(globalPattern)];
+    this.remainingText = this.remainingText.replace(globalPattern, ',');
+    return matches;
+  }
+
+  /** True when nothing that could change the answer is left. */
+  isFullyRead(): boolean {
+    return this.remainingText.replace(REQUEST_PATTERN, '') === '';
+  }
+}
