@@ -1,14 +1,17 @@
+export * from './api';
 export * from './figures/figure';
 export * from './figures/figureText';
 export type {Tone} from './figures/parts';
 export type {GeometryElement} from './figures/shapes';
 export type {DigitCell, DigitRow} from './figures/written';
 export * from './grades';
+export * from './limits';
 export * from './notation/formatLatex';
 export * from './notation/normalize';
 export * from './notation/parse';
 export * from './notation/traverse';
 export type * from './notation/types';
+export * from './plans';
 export * from './teaching';
 export * from './text/kanji';
 export * from './text/markup';
