@@ -40,3 +40,11 @@ export function listDivisors(value: number): number[] {
     )
     .sort((left, right) => left - right);
 }
+
+export function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function getProduct(values: number[]): number {
+  return values.reduce((product, value) => product * value, 1);
+}

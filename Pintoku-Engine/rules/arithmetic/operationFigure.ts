@@ -1,0 +1,134 @@
+import type {SingleFigure} from '@pintoku/common';
+import {countDecimalPlaces, isTerminating} from '../../math/decimals';
+import {
+  createNumeral,
+  formatOperation,
+  getResultForm,
+  isWholeNumeral,
+  type Numeral,
+  type Operation,
+} from '../../math/numeral';
+import {applyOperator} from '../../math/rational';
+import {
+  buildDivisionFigure,
+  traceDivision,
+} from '../columnArithmetic/divisionTrace';
+import {
+  buildFinishedProductFigure,
+  traceProduct,
+} from '../columnArithmetic/productTrace';
+import {
+  buildFinishedSumFigure,
+  buildSumFigure,
+  traceSum,
+} from '../columnArithmetic/sumTrace';
+import {listFractionMoves} from '../fractions/moves';
+import {describeFractionMove} from '../fractions/steps';
+import {buildCounterFigure} from './counterFigures';
+import {buildWorkingFigure} from './figures';
+
+export function computeOperation({operator, left, right}: Operation): Numeral {
+  return createNumeral(
+    applyOperator(operator, left.value, right.value),
+    getResultForm([left, right]),
+  );
+}
+
+function buildCountingFigure(
+  operation: Operation,
+  result: Numeral,
+): SingleFigure | null {
+  const numerals = [operation.left, operation.right, result];
+  if (!numerals.every(isWholeNumeral)) {
+    return null;
+  }
+  const [left, right, value] = numerals.map(numeral => numeral.value.valueOf());
+  switch (operation.operator) {
+    case '×':
+      return Math.max(left, right) <= 10
+        ? {
+            type: 'array',
+            cellShape: 'dot',
+            rowCount: left,
+            columnCount: right,
+            leftLabel: `${left}`,
+            topLabel: `${right}`,
+          }
+        : null;
+    case '÷':
+      return Math.max(right, value) <= 9
+        ? {type: 'groups', groupCount: right, itemCount: value}
+        : null;
+    default:
+      return Math.max(left, value) <= 20
+        ? buildCounterFigure(left, operation.operator, right)
+        : null;
+  }
+}
+
+function buildColumnFigure(
+  {operator, left, right}: Operation,
+  result: Numeral,
+  showsResult: boolean,
+): SingleFigure {
+  const blanks = result.latex.replace('.', '').replace(/\d/g, '□');
+  if (operator === '÷') {
+    const trace = traceDivision(
+      left.latex,
+      right.latex,
+      countDecimalPlaces(result.latex),
+    );
+    return buildDivisionFigure(
+      trace,
+      showsResult ? {} : {roundCount: 0, pendingDigit: '□'},
+    );
+  }
+  if (operator === '×') {
+    const trace = traceProduct(left.latex, right.latex);
+    return buildFinishedProductFigure(
+      trace,
+      showsResult ? undefined : '□'.repeat(trace.digits.length),
+    );
+  }
+  const trace = traceSum(operator, [left.latex, right.latex]);
+  return showsResult
+    ? buildFinishedSumFigure(trace)
+    : buildSumFigure(trace, trace.decimalPlaces > 0 ? '□' : blanks);
+}
+
+/**
+ * The whole working of one operation in one figure: counters, an array, 筆算 or
+ * fraction steps. The result must not be negative.
+ */
+export function buildOperationFigure(
+  operation: Operation,
+  showsResult: boolean,
+): SingleFigure {
+  const {operator, left, right} = operation;
+  const result = computeOperation(operation);
+  if (left.value.equals(0) || right.value.equals(0)) {
+    return buildWorkingFigure(
+      formatOperation(operation),
+      showsResult ? result.latex : '□',
+    );
+  }
+  if (left.parts || right.parts || !isTerminating(result.value)) {
+    const lines = listFractionMoves({
+      operands: [left, right],
+      operators: [operator],
+    })
+      .filter(
+        (move, index, moves) =>
+          move.kind !== 'join' || moves[index + 1].kind !== 'cancel',
+      )
+      .map((move, index, moves): [string, string] => [
+        showsResult || index < moves.length - 1 ? move.latex : '□',
+        describeFractionMove(move).note,
+      ]);
+    return buildWorkingFigure(formatOperation(operation), ...lines);
+  }
+  return (
+    buildCountingFigure(operation, result) ??
+    buildColumnFigure(operation, result, showsResult)
+  );
+}
