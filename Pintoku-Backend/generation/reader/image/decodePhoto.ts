@@ -1,0 +1,116 @@
+import {clamp} from 'es-toolkit';
+import sharp from 'sharp';
+import {
+  createPlane,
+  dilatePlane,
+  erodePlane,
+  getQuantile,
+  poolPlane,
+  resizePlane,
+  type Plane,
+} from './plane';
+
+const MAX_SIDE = 1600;
+const MAX_PIXEL_COUNT = 1_000_000;
+/** Smaller crops are enlarged, so that a stroke is several pixels wide. */
+const MIN_SHORT_SIDE = 96;
+const MAX_ENLARGEMENT = 3;
+const POLARITY_TILE_SIZE = 96;
+const POLARITY_SAMPLE_STEP = 3;
+
+export interface Photo {
+  /** Luminance from 0 to 255, with dark text on a light ground. */
+  grey: Plane;
+  /** The share of the paper's brightness that each pixel lacks: 0 is paper, in light or shadow. */
+  ink: Plane;
+}
+
+/** Puts light content on black and dark content on white. */
+function flattenAlpha(grey: Plane, alpha: Buffer): void {
+  const lightness = grey.data.reduce(
+    (total, value, index) => total + (value - 128) * alpha[index],
+    0,
+  );
+  const ground = lightness > 0 ? 0 : 255;
+  grey.data = grey.data.map(
+    (value, index) => ground + ((value - ground) * alpha[index]) / 255,
+  );
+}
+
+/** Text is the minority of a tile, so it pulls the tile's mean away from its median. */
+function hasLightText({width, height, data}: Plane): boolean {
+  let skewness = 0;
+  for (let top = 0; top < height; top += POLARITY_TILE_SIZE) {
+    for (let left = 0; left < width; left += POLARITY_TILE_SIZE) {
+      const samples: number[] = [];
+      for (
+        let y = top;
+        y < Math.min(top + POLARITY_TILE_SIZE, height);
+        y += POLARITY_SAMPLE_STEP
+      ) {
+        for (
+          let x = left;
+          x < Math.min(left + POLARITY_TILE_SIZE, width);
+          x += POLARITY_SAMPLE_STEP
+        ) {
+          samples.push(data[y * width + x]);
+        }
+      }
+      const median = getQuantile(samples, 0.5);
+      // Weighting by local contrast counts strokes and not the inside of a shadow.
+      for (let index = 1; index < samples.length; index++) {
+        const contrast = Math.abs(samples[index] - samples[index - 1]);
+        skewness +=
+          (samples[index] + samples[index - 1] - 2 * median) * contrast;
+      }
+    }
+  }
+  return skewness > 0;
+}
+
+/** Estimates the paper by a morphological closing, which removes strokes and keeps shadows. */
+function extractInk(grey: Plane, scale: number): Plane {
+  const cellSize = Math.max(
+    5,
+    3 * scale,
+    Math.max(grey.width, grey.height) / 100,
+  );
+  const paperCells = erodePlane(
+    dilatePlane(poolPlane(grey, cellSize).means, 3),
+    4,
+  );
+  const ink = resizePlane(paperCells, grey.width, grey.height);
+  for (let index = 0; index < ink.data.length; index++) {
+    const paper = ink.data[index];
+    // The lower bound keeps sensor noise in near-black areas from becoming ink.
+    ink.data[index] = Math.max(
+      0,
+      (paper - grey.data[index]) / Math.max(paper, 60),
+    );
+  }
+  return ink;
+}
+
+/** Rejects when `image` is not in a format that sharp decodes. */
+export async function decodePhoto(image: Buffer): Promise<Photo> {
+  const source = sharp(image, {autoOrient: true, failOn: 'error'});
+  const {
+    autoOrient: {width, height},
+    hasAlpha,
+  } = await source.metadata();
+  const scale = Math.min(
+    clamp(MIN_SHORT_SIDE / Math.min(width, height), 1, MAX_ENLARGEMENT),
+    MAX_SIDE / Math.max(width, height),
+    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+  );
+  const grey = createPlane(Math.ceil(width * scale), Math.ceil(height * scale));
+  source.resize(grey.width, grey.height, {fit: 'fill'});
+  grey.data.set(await source.clone().greyscale().raw().toBuffer());
+  if (hasAlpha) {
+    flattenAlpha(grey, await source.extractChannel('alpha').raw().toBuffer());
+  }
+  if (hasLightText(grey)) {
+    grey.data = grey.data.map(value => 255 - value);
+  }
+  return {grey, ink: extractInk(grey, scale)};
+}

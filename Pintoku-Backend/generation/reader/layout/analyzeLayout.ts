@@ -1,0 +1,106 @@
+import {difference, partition, sortBy} from 'es-toolkit';
+import {
+  containsCenter,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getHorizontalGap,
+  getWidth,
+} from '../image/box';
+import type {Component} from '../image/components';
+import type {Page} from '../image/page';
+import {createAnswerBox, groupEnclosures} from './enclosures';
+import {groupLines, isGlyph} from './lines';
+import {isBar, isHollowRectangle, isOverlineWithHook} from './shapes';
+import {groupStacks} from './stacks';
+import type {Glyph, Item, Line} from './types';
+
+export interface Layout {
+  /** Without furigana and specks. */
+  lines: Line[];
+  /** Ink that is too large to be text: figures, tables and illustrations. */
+  graphics: Component[];
+}
+
+/** Smaller rectangles may be 口 or ロ, which the recognizer tells from □. */
+function exceedsCharacterSize(glyph: Glyph, {glyphHeight}: Page): boolean {
+  const width = getWidth(glyph) / glyphHeight;
+  const height = getHeight(glyph) / glyphHeight;
+  return height > 0.9 && width > 1.3 && (width > 1.15 * height || height > 1.6);
+}
+
+/** Turns each rectangle into an answer box, drops it as a frame, or leaves it as a drawing. */
+function groupRectangles(glyphs: Glyph[], page: Page): Item[] {
+  const rectangles = glyphs.filter(
+    glyph =>
+      exceedsCharacterSize(glyph, page) && isHollowRectangle(glyph, page),
+  );
+  return sortBy(rectangles, [getWidth]).reduce<Item[]>((items, rectangle) => {
+    const others = items.filter(item => item !== rectangle);
+    const [contents, outside] = partition(
+      others,
+      item =>
+        containsCenter(rectangle, item) && getWidth(item) < getWidth(rectangle),
+    );
+    const isLarge =
+      getHeight(rectangle) > 3.6 * page.glyphHeight ||
+      getWidth(rectangle) > 9 * page.glyphHeight;
+    const isFrame =
+      contents.length >= (isLarge || contents.length > outside.length ? 3 : 10);
+    if (isFrame) {
+      return others;
+    }
+    return isLarge
+      ? items
+      : [...outside, createAnswerBox(rectangle, contents, page)];
+  }, glyphs);
+}
+
+function isGraphic(glyph: Glyph, page: Page): boolean {
+  const width = getWidth(glyph) / page.glyphHeight;
+  const height = getHeight(glyph) / page.glyphHeight;
+  if (height > 3.2) {
+    return true;
+  }
+  const meanThickness =
+    glyph.pixelIndexes.length / getWidth(glyph) / page.glyphHeight;
+  return (
+    ((height > 2.3 && width > 2.3) || (width > 5 && meanThickness < 0.25)) &&
+    !isOverlineWithHook(glyph, page)
+  );
+}
+
+function isRuby(line: Line, base: Line): boolean {
+  if (
+    line.glyphHeight > 0.68 * base.glyphHeight ||
+    getHorizontalGap(line, base) > 0.3 * base.glyphHeight
+  ) {
+    return false;
+  }
+  const elevation =
+    (base.getAxisY(getCenterX(line)) - getCenterY(line)) / base.glyphHeight;
+  return elevation > 0.5 && elevation < 1.2;
+}
+
+export function analyzeLayout(page: Page): Layout {
+  const glyphs = page.components.map((component): Glyph => ({
+    ...component,
+    kind: 'glyph',
+  }));
+  const items = groupEnclosures(
+    groupStacks(groupRectangles(glyphs, page), page),
+    page,
+  );
+  const [underlines, others] = partition(
+    items.filter(isGlyph),
+    glyph => getWidth(glyph) > 2.4 * page.glyphHeight && isBar(glyph, page),
+  );
+  const graphics = others.filter(glyph => isGraphic(glyph, page));
+  const lines = groupLines(
+    difference(items, [...underlines, ...graphics]),
+  ).filter(line => line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight));
+  return {
+    lines: lines.filter(line => !lines.some(base => isRuby(line, base))),
+    graphics,
+  };
+}

@@ -1,0 +1,184 @@
+import {clamp, sortBy, sumBy} from 'es-toolkit';
+import {
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getHorizontalGap,
+  getVerticalGap,
+  getWidth,
+  mergeBoxes,
+  type Box,
+} from '../image/box';
+import {getQuantile} from '../image/plane';
+import type {Glyph, Item, Line} from './types';
+
+/** In glyph heights; a wider gap separates two lines on the same row. */
+const MAX_GAP = 2.2;
+
+export const isGlyph = (item: Item): item is Glyph => item.kind === 'glyph';
+
+export function listGlyphs(line: Line): Glyph[] {
+  return line.items.flatMap(item =>
+    isGlyph(item) ? [item] : item.rows.flatMap(listGlyphs),
+  );
+}
+
+/** A structure takes part in a line as if it were one character high. */
+function getBand(item: Item): Box {
+  if (isGlyph(item)) {
+    return item;
+  }
+  const {left, right, axisY, glyphHeight} = item;
+  return {
+    left,
+    right,
+    top: axisY - glyphHeight / 2,
+    bottom: axisY + glyphHeight / 2,
+  };
+}
+
+/** Merges boxes that lie above each other, such as the parts of ÷ or 三. */
+export function mergeStackedBoxes(boxes: readonly Box[]): Box[] {
+  const stacks: Box[] = [];
+  for (const box of sortBy(boxes, ['left'])) {
+    const previous = stacks.at(-1);
+    if (
+      previous &&
+      -getHorizontalGap(previous, box) >
+        0.5 * Math.min(getWidth(previous), getWidth(box))
+    ) {
+      stacks[stacks.length - 1] = mergeBoxes([previous, box]);
+    } else {
+      stacks.push(box);
+    }
+  }
+  return stacks;
+}
+
+/** Locally weighted regression through the centres of `anchors`. */
+function fitAxisY(anchors: Box[], glyphHeight: number, x: number): number {
+  const points = anchors.map(anchor => ({
+    x: getCenterX(anchor) - x,
+    y: getCenterY(anchor),
+    weight:
+      Math.max(1, getWidth(anchor) / glyphHeight) /
+      (1 + ((getCenterX(anchor) - x) / (4 * glyphHeight)) ** 4),
+  }));
+  const totalWeight = sumBy(points, point => point.weight);
+  const meanX = sumBy(points, point => point.weight * point.x) / totalWeight;
+  const meanY = sumBy(points, point => point.weight * point.y) / totalWeight;
+  const covariance = sumBy(
+    points,
+    point => point.weight * (point.x - meanX) * (point.y - meanY),
+  );
+  const variance = sumBy(
+    points,
+    point => point.weight * (point.x - meanX) ** 2,
+  );
+  return meanY - (meanX * covariance) / (variance + 6 * glyphHeight ** 2);
+}
+
+export function createLine(items: Item[]): Line {
+  const stacks = mergeStackedBoxes(items.map(getBand));
+  const heights = stacks.map(getHeight);
+  const glyphHeight = Math.max(
+    getQuantile(heights, 0.75),
+    0.62 * Math.max(...heights),
+  );
+  const anchors = stacks.filter(
+    stack => getHeight(stack) >= 0.55 * glyphHeight,
+  );
+  return {
+    ...mergeBoxes(items),
+    items: sortBy(items, [getCenterX]),
+    glyphHeight,
+    getAxisY: x => fitAxisY(anchors, glyphHeight, x),
+  };
+}
+
+function areNeighbors(first: Box, second: Box): boolean {
+  const minHeight = Math.min(getHeight(first), getHeight(second));
+  const maxHeight = Math.max(getHeight(first), getHeight(second));
+  return (
+    -getVerticalGap(first, second) >= 0.6 * minHeight &&
+    maxHeight <= 2 * minHeight &&
+    getHorizontalGap(first, second) <= 1.5 * maxHeight
+  );
+}
+
+/** Chains items of similar height that stand side by side. */
+function findChains(items: Item[]): Item[][] {
+  const remaining = new Map(items.map(item => [item, getBand(item)]));
+  const chains: Item[][] = [];
+  for (const seed of remaining.keys()) {
+    remaining.delete(seed);
+    const chain = [seed];
+    for (const member of chain) {
+      const memberBand = getBand(member);
+      remaining.forEach((band, item) => {
+        if (areNeighbors(memberBand, band)) {
+          chain.push(item);
+          remaining.delete(item);
+        }
+      });
+    }
+    chains.push(chain);
+  }
+  return chains;
+}
+
+function continuesLine(line: Line, fragment: Line): boolean {
+  const glyphHeight = Math.max(line.glyphHeight, fragment.glyphHeight);
+  const isSpeck =
+    Math.max(getWidth(fragment), getHeight(fragment)) < 0.2 * glyphHeight;
+  if (
+    getVerticalGap(line, fragment) > glyphHeight ||
+    getHorizontalGap(line, fragment) > (isSpeck ? 0.6 : MAX_GAP) * glyphHeight
+  ) {
+    return false;
+  }
+  const lineX = clamp(getCenterX(fragment), line.left, line.right);
+  const offset =
+    fragment.getAxisY(clamp(lineX, fragment.left, fragment.right)) -
+    line.getAxisY(lineX);
+  return offset > -0.62 * glyphHeight && offset < 0.7 * glyphHeight;
+}
+
+/** Returns the lines that `items` form, from the top and then from the left. */
+export function groupLines(items: Item[]): Line[] {
+  const getWeight = (line: Line) =>
+    sumBy(line.items, item => getHeight(getBand(item)) ** 2);
+  const fragments = new Set(
+    sortBy(findChains(items).map(createLine), [line => -getWeight(line)]),
+  );
+  const lines: Line[] = [];
+  for (let line of fragments) {
+    fragments.delete(line);
+    for (;;) {
+      const continuations = [...fragments].filter(fragment =>
+        continuesLine(line, fragment),
+      );
+      if (continuations.length === 0) {
+        break;
+      }
+      continuations.forEach(fragment => fragments.delete(fragment));
+      line = createLine(
+        [line, ...continuations].flatMap(fragment => fragment.items),
+      );
+    }
+    lines.push(line);
+  }
+  return lines.sort((first, second) =>
+    areOnSameRow(first, second)
+      ? first.left - second.left
+      : getCenterY(first) - getCenterY(second),
+  );
+}
+
+export function areOnSameRow(first: Box, second: Box): boolean {
+  return (
+    getHorizontalGap(first, second) > 0 &&
+    -getVerticalGap(first, second) >
+      0.4 * Math.min(getHeight(first), getHeight(second))
+  );
+}

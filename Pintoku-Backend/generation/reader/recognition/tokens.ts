@@ -1,0 +1,93 @@
+import {range, sortBy, sumBy} from 'es-toolkit';
+
+/** Ink that is not a known character. */
+export const NOT_TEXT = '�';
+
+const MIN_CANDIDATE_PROBABILITY = 1e-4;
+/** A frame this likely to hold a character becomes a token even if "nothing" is likelier. */
+const MIN_PRESENCE = 0.03;
+
+export interface Candidate {
+  /** Empty for "no character here". */
+  text: string;
+  probability: number;
+}
+
+/** One position in a line, with its possible readings from the likeliest. */
+export interface Token {
+  candidates: Candidate[];
+  /** In the strip that the token was read from; NaN for markup, which has no ink. */
+  column: number;
+  handwritingProbability: number;
+}
+
+export const getBestText = (token: Pick<Token, 'candidates'>) =>
+  token.candidates[0].text;
+
+export function createToken(text: string, column: number): Token {
+  return {
+    candidates: [{text, probability: 1}],
+    column,
+    handwritingProbability: 0,
+  };
+}
+
+/** Merges equal texts, scales the probabilities to a sum of 1 and sorts from the likeliest. */
+export function normalizeCandidates(candidates: Candidate[]): Candidate[] {
+  const total = sumBy(candidates, candidate => candidate.probability);
+  const probabilities = new Map<string, number>();
+  for (const {text, probability} of candidates) {
+    probabilities.set(
+      text,
+      (probabilities.get(text) ?? 0) + probability / total,
+    );
+  }
+  return sortBy(
+    Array.from(probabilities, ([text, probability]) => ({text, probability})),
+    [candidate => -candidate.probability],
+  );
+}
+
+/** Greedy CTC decoding that keeps each character's alternatives. `classes[0]` is the blank, ''. */
+export function decodeFrames(
+  probabilities: Float32Array,
+  classes: readonly string[],
+): {frameIndex: number; candidates: Candidate[]}[] {
+  const frameCount = probabilities.length / classes.length;
+  const getPresence = (frameIndex: number) =>
+    1 - (probabilities[frameIndex * classes.length] ?? 1);
+  const frames = range(frameCount)
+    .filter(frameIndex => getPresence(frameIndex) >= MIN_PRESENCE)
+    .map(frameIndex => {
+      const candidates: Candidate[] = [];
+      for (let classIndex = 0; classIndex < classes.length; classIndex++) {
+        const probability =
+          probabilities[frameIndex * classes.length + classIndex];
+        if (probability >= MIN_CANDIDATE_PROBABILITY) {
+          candidates.push({text: classes[classIndex], probability});
+        }
+      }
+      return {frameIndex, candidates: normalizeCandidates(candidates)};
+    });
+
+  const peaks: typeof frames = [];
+  frames.forEach((frame, index) => {
+    const previous = frames[index - 1];
+    const [character, previousCharacter] = [frame, previous].map(
+      each => each?.candidates.find(({text}) => text)?.text,
+    );
+    const continuesPeak =
+      previous?.frameIndex === frame.frameIndex - 1 &&
+      (character === previousCharacter ||
+        !getBestText(frame) ||
+        !getBestText(peaks.at(-1)!));
+    if (!continuesPeak) {
+      peaks.push(frame);
+    } else if (
+      getPresence(frame.frameIndex) > getPresence(peaks.at(-1)!.frameIndex)
+    ) {
+      peaks[peaks.length - 1] = frame;
+    }
+  });
+  return peaks;
+}
