@@ -20,6 +20,7 @@ import {
 } from './term';
 
 const MAX_TERM_COUNT = 40;
+const SIGNED_TERM_PATTERN = /^(?:\\mark[ABC]\{)?[-+]/;
 const MAX_MAGNITUDE = 10n ** BigInt(MAX_DIGIT_COUNT);
 
 export type PolynomialLike = Polynomial | Fraction | number;
@@ -27,12 +28,7 @@ export type PolynomialLike = Polynomial | Fraction | number;
 /** Joins LaTeX terms that carry their own minus signs. */
 export function joinTerms(terms: (string | Polynomial | number)[]): string {
   const signedTerms = terms.map((term, index) =>
-    index === 0 ||
-    /^(?:\\[a-zA-Z]+\{(?=[-+]))?[-+]/.test(
-      `${term}`.replace(/^\\(?:frac|sqrt)/, ''),
-    )
-      ? `${term}`
-      : `+${term}`,
+    index === 0 || SIGNED_TERM_PATTERN.test(`${term}`) ? `${term}` : `+${term}`,
   );
   return signedTerms.join('').trim() || '0';
 }
