@@ -9,6 +9,8 @@ const SUITES: Record<
   () => Promise<{createCaseRunner: CreateCaseRunner}>
 > = {
   text: () => import('./suites/text'),
+  furigana: () => import('./suites/furigana'),
+  marking: () => import('./suites/marking'),
 };
 
 type Score = NonNullable<CaseResult['score']>;

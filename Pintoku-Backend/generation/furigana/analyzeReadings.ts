@@ -1,0 +1,188 @@
+import {parseMarkup, stripDecorations} from '@pintoku/common';
+import type {OpenJTalk} from '../openJTalk';
+import {assignQuantityReadings} from './assignQuantityReadings';
+import {CONTEXT_RULES} from './contextRules';
+import {convertToHiragana, KANJI, KANJI_PATTERN} from './kana';
+import lexicon from './lexicon.json';
+import {ReadingMap, type Reading} from './ReadingMap';
+import {tokenizeText, type Token} from './tokenizeText';
+
+/** A piece of markup. `kana` is null for math, symbols and unknown kanji. */
+export interface Word {
+  text: string;
+  kana: string | null;
+  /** The markup gave the reading. */
+  isAuthored: boolean;
+}
+
+const TERMS = new Map(Object.entries(lexicon.terms));
+const SINGLE_KANJI_WORDS = new Map(Object.entries(lexicon.singleKanjiWords));
+const MAX_TERM_LENGTH = Math.max(...[...TERMS.keys()].map(term => term.length));
+/** A term this long is recognized even where the analyzer divides the text differently. */
+const DISTINCTIVE_TERM_PATTERN = new RegExp(`^${KANJI}{3}`);
+const COMPOUND_PART_PATTERN = new RegExp(`${KANJI}|[ァ-ー]`);
+
+function assignTermReadings(
+  readings: ReadingMap,
+  text: string,
+  tokenByOffset: Map<number, Token>,
+): void {
+  for (let offset = 0; offset < text.length; offset++) {
+    const maxLength = Math.min(MAX_TERM_LENGTH, text.length - offset);
+    for (let length = maxLength; length > 1; length--) {
+      const endOffset = offset + length;
+      const term = text.slice(offset, endOffset);
+      const kana = TERMS.get(term);
+      if (!kana || readings.isAssigned(offset, length)) {
+        continue;
+      }
+      const isWholeWord =
+        tokenByOffset.has(offset) &&
+        (tokenByOffset.has(endOffset) || endOffset === text.length);
+      if (
+        isWholeWord ||
+        DISTINCTIVE_TERM_PATTERN.test(term) ||
+        /[ぁ-ん]./.test(term)
+      ) {
+        readings.assignReading({offset, text: term, kana});
+      }
+    }
+  }
+}
+
+function assignContextReadings(readings: ReadingMap, text: string): void {
+  for (const {pattern, kana, topic} of CONTEXT_RULES) {
+    for (const match of text.matchAll(pattern)) {
+      if (!topic || topic.test(text)) {
+        readings.assignReading({offset: match.index, text: match[0], kana});
+      }
+    }
+  }
+}
+
+/** 数 alone is かず, but in 生徒数 and 数日 it is part of a compound. */
+function isSeparateWord(tokens: Token[], index: number): boolean {
+  const [previous, token, next] = [-1, 0, 1].map(step => tokens[index + step]);
+  const isSuffix =
+    previous?.partOfSpeech !== '助詞' &&
+    COMPOUND_PART_PATTERN.test(previous?.surface.at(-1) ?? '') &&
+    !previous.subcategories.some(tag => /助数詞|副詞可能/.test(tag));
+  const isPrefix =
+    KANJI_PATTERN.test(next?.surface[0] ?? '') &&
+    (token.partOfSpeech === '接頭詞' || token.subcategories[0] === '数');
+  return !isSuffix && !isPrefix;
+}
+
+function assignTokenReadings(readings: ReadingMap, tokens: Token[]): void {
+  tokens.forEach(({surface, offset, reading, pronunciation}, index) => {
+    const kana =
+      (SINGLE_KANJI_WORDS.has(surface) &&
+        isSeparateWord(tokens, index) &&
+        SINGLE_KANJI_WORDS.get(surface)) ||
+      convertToHiragana(KANJI_PATTERN.test(surface) ? reading : pronunciation);
+    if (kana) {
+      readings.assignReading({offset, text: surface, kana});
+    }
+  });
+}
+
+/** Analyzes on their own the kanji that are left where a rule took only part of a token. */
+function assignRemainingReadings(
+  openJTalk: OpenJTalk,
+  readings: ReadingMap,
+  text: string,
+): void {
+  const remainingText = text.replace(
+    new RegExp(KANJI, 'g'),
+    (kanji, offset: number) => (readings.getReading(offset) ? ' ' : kanji),
+  );
+  for (const match of remainingText.matchAll(
+    new RegExp(`${KANJI}+[ぁ-ん]*`, 'g'),
+  )) {
+    const parts = match[0] === text ? text.split('') : [match[0]];
+    if (text.length > 1) {
+      parts.forEach((part, index) => {
+        for (const reading of readText(openJTalk, part, [])) {
+          readings.assignReading({
+            ...reading,
+            offset: match.index + index + reading.offset,
+          });
+        }
+      });
+    }
+  }
+}
+
+function readText(
+  openJTalk: OpenJTalk,
+  text: string,
+  authoredReadings: Reading[],
+): Reading[] {
+  const tokens = tokenizeText(openJTalk, text);
+  const tokenByOffset = new Map(tokens.map(token => [token.offset, token]));
+  const readings = new ReadingMap();
+  authoredReadings.forEach(reading => readings.assignWholeReading(reading));
+  assignTermReadings(readings, text, tokenByOffset);
+  assignContextReadings(readings, text);
+  assignQuantityReadings(readings, text, tokenByOffset);
+  assignTokenReadings(readings, tokens);
+  assignRemainingReadings(openJTalk, readings, text);
+  return readings.listReadings();
+}
+
+/** What the words around a math span are read against: `$2\times 3$本` ends like 3本. */
+function getMathPlaceholder(latex: string): string {
+  const source = stripDecorations(latex).slice(-40);
+  const ending =
+    /(?<![\^\d.])[\d.]+(?:\\%)?$/.exec(source)?.[0].replace('\\', '') ??
+    /\d[\\, ]*\\(?:text|mathrm)\{ ?[a-zL]+\}(?:\^.*)?$/
+      .exec(source)?.[0]
+      .replace(/.+/, '1m');
+  return ending ?? (/(?:[A-Z]'?\}?|\\ell ?)$/.test(source) ? 'A' : 'x');
+}
+
+/**
+ * Splits `markup` into words with their readings, for both furigana and speech.
+ * Authored ruby wins, then the lexicon's terms, the context rules, the counter
+ * rules and Open JTalk's dictionary.
+ */
+export function analyzeReadings(openJTalk: OpenJTalk, markup: string): Word[] {
+  let text = '';
+  const spans = parseMarkup(markup).map(token => {
+    const offset = text.length;
+    if (token.type === 'math') {
+      text += getMathPlaceholder(token.latex);
+    } else {
+      text += token.type === 'ruby' ? token.base : token.text;
+    }
+    return {token, offset, endOffset: text.length};
+  });
+  const authoredReadings = spans.flatMap(({token, offset}) =>
+    token.type === 'ruby'
+      ? {offset, text: token.base, kana: token.reading}
+      : [],
+  );
+  const readingByOffset = new Map(
+    readText(openJTalk, text, authoredReadings).map(reading => [
+      reading.offset,
+      reading,
+    ]),
+  );
+
+  return spans.flatMap(({token, offset, endOffset}): Word[] => {
+    if (token.type === 'math') {
+      return [{text: `$${token.latex}$`, kana: null, isAuthored: false}];
+    }
+    if (token.type === 'ruby') {
+      return [{text: token.base, kana: token.reading, isAuthored: true}];
+    }
+    const words: Word[] = [];
+    for (let index = offset; index < endOffset;) {
+      const reading = readingByOffset.get(index);
+      const word = reading?.text.slice(0, endOffset - index) ?? text[index];
+      words.push({text: word, kana: reading?.kana ?? null, isAuthored: false});
+      index += word.length;
+    }
+    return words;
+  });
+}

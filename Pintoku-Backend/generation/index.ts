@@ -1,0 +1,2 @@
+export {createTextAnalyzer} from './furigana';
+export type * from './types';
