@@ -12,6 +12,7 @@ import {parseProblem} from '../problem/parseProblem';
 import {findScopeRejection, hasMathContent} from '../problem/scope';
 import type {MorphemeAnalyzer, Problem} from '../problem/types';
 import {verifyExplanation} from '../verification/verifyExplanation';
+import {addWrittenAnswerHint} from './addWrittenAnswerHint';
 import {assembleExplanation} from './assembleExplanation';
 import {ProblemRejection} from './ProblemRejection';
 import type {Explanation, ExplanationResult, Rejection} from './types';
@@ -22,6 +23,8 @@ export interface ExplanationRequest {
   grade: Grade;
   /** Word problems are `unsupported` without it. */
   analyzeMorphemes?: MorphemeAnalyzer;
+  /** The child's own answer on the page, when it was read with confidence. */
+  writtenAnswer?: string | null;
 }
 
 /** Returns null, after adding to `diagnostics`, when `unit` fails or its slides do not verify. */
@@ -29,6 +32,7 @@ function explainWithUnit(
   unit: CurriculumUnit,
   problem: Problem,
   diagnostics: string[],
+  writtenAnswer?: string | null,
 ): Explanation | null {
   try {
     const parsed = unit.recognizeProblem(problem);
@@ -37,10 +41,17 @@ function explainWithUnit(
     }
     const draft = unit.buildExplanation(parsed, problem);
     const explanation = assembleExplanation(draft, unit, problem);
-    const faults = verifyExplanation(explanation, {
-      calculation: problem.calculation,
-      hintValues: draft.hintValues,
-    });
+    const listFaults = (candidate: Explanation) =>
+      verifyExplanation(candidate, {
+        calculation: problem.calculation,
+        hintValues: draft.hintValues,
+      });
+    const personalized =
+      writtenAnswer && addWrittenAnswerHint(explanation, writtenAnswer);
+    if (personalized && listFaults(personalized).length === 0) {
+      return personalized;
+    }
+    const faults = listFaults(explanation);
     diagnostics.push(...faults.map(fault => `${unit.id}: ${fault}`));
     return faults.length === 0 ? explanation : null;
   } catch (error) {
@@ -57,6 +68,7 @@ export function explainProblem({
   text,
   grade,
   analyzeMorphemes,
+  writtenAnswer,
 }: ExplanationRequest): ExplanationResult {
   const diagnostics: string[] = [];
   const problemTexts = splitProblemTexts(
@@ -97,7 +109,12 @@ export function explainProblem({
   try {
     const problem = parseProblem(problemTexts[0], grade, analyzeMorphemes);
     for (const unit of CURRICULUM_UNITS) {
-      const explanation = explainWithUnit(unit, problem, diagnostics);
+      const explanation = explainWithUnit(
+        unit,
+        problem,
+        diagnostics,
+        writtenAnswer,
+      );
       if (explanation) {
         return {status: 'ready', explanation};
       }
