@@ -16,3 +16,6 @@ export {markProblem, type MarkingResult} from './marking/markProblem';
 export {canonicalizeSentence} from './problem/canonicalizeSentence';
 export {typesetNotation} from './problem/notationRuns';
 export {hasMathContent} from './problem/scope';
+export type {ChatRequest} from './tutor/conversation';
+export {replyToMessage, type ChatReply} from './tutor/replyToMessage';
+export {suggestQuestions} from './tutor/suggestQuestions';

@@ -1,0 +1,87 @@
+import {
+  isEarlyGrade,
+  replaceRubyWithReading,
+  stripRuby,
+  type ChatOutcome,
+} from '@pintoku/common';
+import {explainProblem} from '../explanation/explainProblem';
+import type {Explanation, SimilarProblem} from '../explanation/types';
+import type {MorphemeAnalyzer} from '../problem/types';
+import {foldText} from './foldText';
+
+export interface ChatRequest {
+  explanation: Explanation;
+  similarProblems: (SimilarProblem & {isRevealed: boolean})[];
+  message: string;
+  /** The slide that the child was looking at. */
+  slideIndex?: number;
+  isAnswerUnlocked: boolean;
+  /** Earlier messages, oldest first. */
+  history: {role: 'child' | 'tutor'; text: string}[];
+  analyzeMorphemes?: MorphemeAnalyzer;
+}
+
+export interface Conversation extends ChatRequest {
+  foldedMessage: string;
+}
+
+/** Replies in order of preference; the first that is new and leaks nothing is sent. */
+export interface ReplyCandidates {
+  outcome: ChatOutcome;
+  texts: string[];
+}
+
+/** Returns null when the message is not of the responder's kind. */
+export type Responder = (conversation: Conversation) => ReplyCandidates | null;
+
+export function buildAnswer(
+  ...texts: (string | false | null | undefined)[]
+): ReplyCandidates {
+  return {
+    outcome: 'answer',
+    texts: texts.filter((text): text is string => Boolean(text)),
+  };
+}
+
+export function pickWording<Wording>(
+  {explanation}: Pick<ChatRequest, 'explanation'>,
+  early: Wording,
+  later: Wording,
+): Wording {
+  return isEarlyGrade(explanation.grade) ? early : later;
+}
+
+/** Both spellings of `markup`, so that a message in kana matches kanji too. */
+export function foldMarkup(markup: string): string {
+  return `${foldText(stripRuby(markup))} ${foldText(replaceRubyWithReading(markup))}`;
+}
+
+export function splitSentences(markup: string): string[] {
+  return (
+    markup.match(/(?:\$[^$]*\$|「[^「」]*」|[^。？！\n])+[。？！]*/g) ?? []
+  )
+    .map(sentence => sentence.trim())
+    .filter(Boolean);
+}
+
+/** Joins the lines of `markup` into at most `maxCount` complete sentences. */
+export function takeSentences(markup: string, maxCount: number): string {
+  return splitSentences(markup)
+    .slice(0, maxCount)
+    .map(sentence =>
+      /[。？！、]$/.test(sentence) ? sentence : `${sentence}。`,
+    )
+    .join('');
+}
+
+export function explainVariant(
+  {explanation, analyzeMorphemes}: Conversation,
+  text: string,
+): Explanation | null {
+  const result = explainProblem({
+    text,
+    grade: explanation.grade,
+    analyzeMorphemes,
+  });
+  return result.status === 'ready' ? result.explanation : null;
+}

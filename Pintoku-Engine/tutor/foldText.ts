@@ -1,0 +1,26 @@
+import {normalizeNotation} from '@pintoku/common';
+
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+
+function convertToHiragana(text: string): string {
+  return text.replace(/[ァ-ヶ]/g, kana =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+}
+
+/** The form that chat patterns match: hiragana, lower case, typed notation, no spaces. */
+export function foldText(text: string): string {
+  return convertToHiragana(normalizeNotation(text))
+    .toLowerCase()
+    .replace(/\\sqrt ?(?:\{([^{}]*)\})?/g, '√$1')
+    .replace(/\\frac\{([^{}]*)\}\{([^{}]*)\}/g, '$1/$2')
+    .replace(/(\d+)(?:ぶん|分)の(\d+)/g, '$2/$1')
+    .replace(/(?:まいなす|(?<![ぁ-ん])ー)(?=\d)/g, '-')
+    .replace(/るーと(?=\d)/g, '√')
+    .replace(/[\s$]/g, '');
+}
+
+/** Compiles alternatives, which may be written in katakana, for folded text. */
+export function compilePattern(...sources: string[]): RegExp {
+  return new RegExp(convertToHiragana(sources.join('|')));
+}

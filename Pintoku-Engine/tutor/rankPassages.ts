@@ -1,0 +1,105 @@
+import {foldMarkup} from './conversation';
+import {compilePattern} from './foldText';
+import {listMentionedTerms} from './glossary';
+import {
+  containsNotation,
+  listNotationMentions,
+  listNumbers,
+} from './messageNotation';
+
+/** Moves that a child and a slide may name in different words. */
+const CONCEPT_PATTERNS = [
+  'たし[ざ算てた]|たす|足[しす]|あわせ|合わせ|和',
+  'ひ[きくい]|引[きくい]|のこ[りる]|残|差',
+  'かけ|掛け|倍|ばい|積|×',
+  'わ[るり]|わって|割[るりっ]|÷|商|半分|はんぶん',
+  'わけ[るてた]|分け|ばらば?ら|分解',
+  'そろえ|揃え|通分|つうぶん|同じにす|おなじにす',
+  'ひっくり|逆|ぎゃく|さかさ|入れ[か替]え|いれかえ',
+  '符号|ふごう|マイナス|プラス|移項|いこう',
+  '[消け][すしえ]|きえ|なくな',
+  'うご[かく]|動|ずら|ずれ|うつ[すし]|移[すし動]',
+  'くり[上あ]|繰り上|(?:小さい|ちいさい|ちっちゃい|うえの|上の)1',
+  'くり[下さ]|繰り下|[か借]り[るてた]|くずす|へ[るっ]|減',
+  '小数点|しょうすうてん|てん[をのが]',
+  '[先]に|さきに|順|じゅん',
+  '2つ|ふたつ|どちら|両方',
+  'かっこ|括弧',
+].map(source => compilePattern(source));
+
+const QUESTION_WORD_PATTERN =
+  /なんで|どうして|なぜ|ですか|なの|するの|なるの|[\d?。、,!]/g;
+const WEIGHTS = {notation: 4, term: 3, concept: 3, number: 2, bigram: 0.4};
+
+interface Feature {
+  weight: number;
+  isIn(foldedPassage: string): boolean;
+}
+
+function listFeatures(foldedMessage: string): Feature[] {
+  const bigrams = foldedMessage
+    .split(QUESTION_WORD_PATTERN)
+    .flatMap(part =>
+      Array.from(part.slice(1), (_, index) => part.slice(index, index + 2)),
+    );
+  const buildFeatures = <Item>(
+    items: Item[],
+    weight: number,
+    isIn: (passage: string, item: Item) => boolean,
+  ) =>
+    [...new Set(items)].map(item => ({
+      weight,
+      isIn: (passage: string) => isIn(passage, item),
+    }));
+  const compounds = listNotationMentions(foldedMessage)
+    .map(({source}) => source)
+    .filter(source => !/^[\d.]+$/.test(source));
+  return [
+    ...buildFeatures(compounds, WEIGHTS.notation, containsNotation),
+    ...buildFeatures(
+      listNumbers(foldedMessage),
+      WEIGHTS.number,
+      containsNotation,
+    ),
+    ...buildFeatures(
+      listMentionedTerms(foldedMessage),
+      WEIGHTS.term,
+      (passage, {names}) =>
+        names.some(name => name.length > 1 && passage.includes(name)),
+    ),
+    ...buildFeatures(
+      CONCEPT_PATTERNS.filter(pattern => pattern.test(foldedMessage)),
+      WEIGHTS.concept,
+      (passage, pattern) => pattern.test(passage),
+    ),
+    ...buildFeatures(bigrams, WEIGHTS.bigram, (passage, bigram) =>
+      passage.includes(bigram),
+    ),
+  ];
+}
+
+export function mentionsMath(foldedMessage: string): boolean {
+  return listFeatures(foldedMessage).some(
+    feature => feature.weight > WEIGHTS.bigram,
+  );
+}
+
+/** Orders `items` by what their markup shares with the message; a rarer feature counts more. */
+export function rankPassages<Item>(
+  foldedMessage: string,
+  items: Item[],
+  getMarkup: (item: Item) => string,
+): {item: Item; score: number}[] {
+  const passages = items.map(item => ({
+    item,
+    text: foldMarkup(getMarkup(item)),
+    score: 0,
+  }));
+  for (const {weight, isIn} of listFeatures(foldedMessage)) {
+    const matches = passages.filter(({text}) => isIn(text));
+    for (const match of matches) {
+      match.score += weight / Math.sqrt(matches.length);
+    }
+  }
+  return passages.sort((left, right) => right.score - left.score);
+}

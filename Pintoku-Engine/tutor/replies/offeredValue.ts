@@ -1,0 +1,164 @@
+import {stripRuby} from '@pintoku/common';
+import {markProblem} from '../../marking/markProblem';
+import {areExpressionsEqual} from '../../verification/environments';
+import {verifyStatements} from '../../verification/verifyStatements';
+import {
+  buildAnswer,
+  pickWording,
+  takeSentences,
+  type Conversation,
+  type ReplyCandidates,
+  type Responder,
+} from '../conversation';
+import {compilePattern} from '../foldText';
+import {findTerm} from '../glossary';
+import {listNotationMentions, type NotationMention} from '../messageNotation';
+import {isInExplanation} from './answerRequests';
+
+const OFFER_PATTERN = compilePattern(
+  '^([^\\d]{0,5}?|[a-z]+\\^\\d)(?:' +
+    [
+      'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|おなじ|同じ))',
+      'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
+      'にな(?:った|っちゃ|りました|らない)|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ)|は(?:だめ|ちがう|違|まちが|間違)',
+      '(?:です|だ)?[?!。]*$',
+    ].join('|') +
+    ')',
+);
+
+function replyToStatement(
+  conversation: Conversation,
+  {markup}: NotationMention,
+): ReplyCandidates {
+  const {bindings, slides} = conversation.explanation;
+  const isTrue = verifyStatements([markup], {bindings}).length === 0;
+  const verdict = isTrue
+    ? pickWording(
+        conversation,
+        `うん、${markup} は ただしいよ。`,
+        `うん、${markup} は成り立つよ。`,
+      )
+    : pickWording(
+        conversation,
+        `${markup} には ならないよ。`,
+        `${markup} は成り立たないよ。`,
+      );
+  return buildAnswer(
+    ...slides.slice(0, 2).map(slide => verdict + takeSentences(slide.body, 2)),
+  );
+}
+
+/** Diagnoses that hold for a whole family of answers, when the unit lists none for this value. */
+function findGeneralDiagnosis(
+  expectedLatex: string,
+  source: string,
+): string | undefined {
+  if (/\\sqrt|\\pi/.test(expectedLatex) && /\.\d/.test(source)) {
+    return 'その小数は、およその値を表す近似値だね。どこまでも続く数だから、記号のまま書くと正確だよ。';
+  }
+  if (expectedLatex.includes('\\sqrt') && /^√\d+$/.test(source)) {
+    return findTerm('根号')?.reason;
+  }
+  return /[a-z].*[-+]/.test(expectedLatex) && /^-?\d*[a-z]+$/.test(source)
+    ? findTerm('同類項')?.reason
+    : undefined;
+}
+
+/** 「12であってる？」: marks the value, and names the mistake that gives it. */
+export const respondToOfferedValue: Responder = conversation => {
+  const {foldedMessage, explanation, isAnswerUnlocked} = conversation;
+  const {
+    problemText: prompt,
+    answer,
+    mistakes,
+    slides,
+    grade,
+    check,
+    takeaway,
+  } = explanation;
+  const mentions = listNotationMentions(foldedMessage);
+  const getOffer = ({source}: NotationMention) =>
+    OFFER_PATTERN.exec(
+      foldedMessage.slice(foldedMessage.lastIndexOf(source) + source.length),
+    );
+  const mention = mentions.findLast(getOffer);
+  const unit = (mention && getOffer(mention)?.[1]) ?? '';
+  if (!mention || /[はをがの]|って|なに|どこ|なん|たら|なら|でわ/.test(unit)) {
+    return null;
+  }
+
+  const {source, markup, hasOperation} = mention;
+  const {outcome, hint, mistakeName} = markProblem(
+    {prompt, answer, mistakes, hint: slides[0].body},
+    source,
+    grade,
+  );
+  if (outcome === 'correct') {
+    // The reply does not repeat the value, which the leak check would hold back.
+    const praise = pickWording(
+      conversation,
+      'うん、あって いるよ！',
+      'うん、それで合っているよ！',
+    );
+    return buildAnswer(
+      isAnswerUnlocked && `${praise}たしかめ：${check}`,
+      praise + takeaway,
+      praise,
+    );
+  }
+  if (outcome === 'wrong_form') {
+    const opening = pickWording(
+      conversation,
+      `${markup}でも、おなじ かずに なるね。`,
+      `${markup}でも、同じ大きさになるね。`,
+    );
+    return buildAnswer(
+      hasOperation && !/[a-z√]/.test(source) ? opening + takeaway : hint,
+      hint,
+    );
+  }
+  const diagnosis = mistakeName
+    ? hint
+    : findGeneralDiagnosis(stripRuby(answer.text), source);
+  if (
+    !diagnosis &&
+    answer.values.length > 1 &&
+    answer.values.some(value =>
+      areExpressionsEqual(value, source.replace(/^[a-z]=/, '')),
+    )
+  ) {
+    return buildAnswer(
+      pickWording(
+        conversation,
+        'おしい、こたえる ことが まだ あるよ。',
+        'おしい、その値だけでは答えが全部そろっていないよ。',
+      ) + takeaway,
+    );
+  }
+  if (!diagnosis && hasOperation && source.includes('=')) {
+    return replyToStatement(conversation, mention);
+  }
+  const isQuestionAboutStep =
+    isInExplanation(conversation, source) &&
+    /なんで|どうして|なぜ/.test(foldedMessage);
+  const isNewProblem =
+    hasOperation &&
+    foldedMessage.replace(/[=?]/g, '').endsWith(source) &&
+    !/[a-z√]/.test(answer.values.join(''));
+  if (
+    outcome === 'unparsable' ||
+    (!diagnosis && (isQuestionAboutStep || isNewProblem))
+  ) {
+    return null;
+  }
+  const verdict = pickWording(
+    conversation,
+    `こたえは ${markup}では ないよ。`,
+    `答えは ${markup} ではないよ。`,
+  );
+  return buildAnswer(
+    ...[diagnosis, slides[2].reason, slides[0].body, slides[1].body].map(
+      text => text && verdict + takeSentences(text, 2),
+    ),
+  );
+};
