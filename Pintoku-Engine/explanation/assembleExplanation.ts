@@ -62,6 +62,7 @@ export function assembleExplanation(
     ],
     answer: draft.answer,
     blank: draft.blank ?? draft.answer,
+    expression: draft.conclusion.expression,
     check: draft.conclusion.check,
     takeaway: draft.conclusion.takeaway,
     bindings: draft.bindings ?? [],

@@ -105,6 +105,8 @@ export interface Explanation extends Pick<
   problemText: string;
   slides: ExplanationSlide[];
   blank: Answer;
+  /** The 式 line of a word problem. */
+  expression?: string;
   check: string;
   takeaway: string;
   bindings: Binding[];

@@ -72,7 +72,10 @@ function joinLines(lines: Line[]): string {
 export function splitProblemTexts(rawText: string): string[] {
   // NFKC would turn ㋐ into a letter of the problem.
   const normalized = normalizeWidth(
-    stripRuby(rawText).replace(/^[ \u3000]*[㋐-㋾]/gm, '①'),
+    stripRuby(rawText).replace(
+      /^[ \u3000]*[㋐-㋾](?![のにはとがを、,，〜~])/gm,
+      '①',
+    ),
   );
   const withoutFurniture = PAGE_FURNITURE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, ''),
