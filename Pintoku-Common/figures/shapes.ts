@@ -63,7 +63,11 @@ export const geometrySchema = z.object({
   elements: z.array(geometryElementSchema).max(120),
 });
 
-/** For round solids `width` is the diameter. */
+/**
+ * For round solids `width` is the diameter. A triangular prism stands on a right
+ * triangle: `width` and `depth` are its legs, and `slantLabel` its hypotenuse.
+ * A pyramid's `slantLabel` is the height of a side face, and `diagonalLabel` a side edge.
+ */
 export const solidSchema = z.object({
   type: z.literal('solid'),
   shape: z.enum([

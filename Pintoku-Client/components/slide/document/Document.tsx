@@ -1,0 +1,32 @@
+import {useCallback} from 'react';
+import type {DocumentProps} from '../content';
+import {MarkupContext} from './markup/Markup';
+import {renderMarkup} from './markup/renderMarkup';
+import ChatView from './views/ChatView';
+import ExerciseView from './views/ExerciseView';
+import FieldView from './views/FieldView';
+import SlideView from './views/SlideView';
+
+const Document = ({
+  appearance: {furiganaMode, grade},
+  content,
+}: DocumentProps) => {
+  const renderText = useCallback(
+    (markup: string) => renderMarkup(markup, {furiganaMode, grade}),
+    [furiganaMode, grade],
+  );
+  return (
+    <MarkupContext value={renderText}>
+      {content.view === 'slide' && <SlideView {...content} />}
+      {content.view === 'chat' && <ChatView {...content} />}
+      {content.view === 'exercise' && <ExerciseView {...content} />}
+      {content.view === 'editor' && (
+        <div className="page editor isScrollable" tabIndex={0}>
+          <FieldView {...content.field} />
+        </div>
+      )}
+    </MarkupContext>
+  );
+};
+
+export default Document;

@@ -1,0 +1,110 @@
+import type {FigureOf} from '@pintoku/common';
+import {drawBrace} from '../drawing/annotations';
+import {getCellCenter} from '../drawing/counterRuns';
+import type {Drawing} from '../drawing/Drawing';
+import {
+  applyDefaultTone,
+  getAreaPaint,
+  INK_PAINT,
+  THIN_PAINT,
+} from '../drawing/paints';
+import {
+  clamp,
+  createBox,
+  doBoxesOverlap,
+  LEFT,
+  listIndexes,
+  padBox,
+  UP,
+} from '../drawing/vectors';
+
+export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
+  const {rowCount, columnCount, leftLabel, topLabel} = figure;
+  const pitch = clamp(
+    Math.min(
+      (drawing.width - drawing.measureLabel(leftLabel).width - 16) /
+        columnCount,
+      (drawing.height - drawing.measureLabel(topLabel).height - 10) / rowCount,
+    ),
+    4,
+    32,
+  );
+  const outline = {
+    left: 0,
+    top: 0,
+    right: columnCount * pitch,
+    bottom: rowCount * pitch,
+  };
+  const regions = (figure.regions ?? []).map(region => ({
+    ...applyDefaultTone(region, 'primary'),
+    box: {
+      left: region.columnIndex * pitch,
+      top: region.rowIndex * pitch,
+      right: (region.columnIndex + region.columnCount) * pitch,
+      bottom: (region.rowIndex + region.rowCount) * pitch,
+    },
+  }));
+
+  if (figure.cellShape === 'square') {
+    const gridPaint = {...THIN_PAINT, strokeWidth: 0.8};
+    regions.forEach(({box, tone}) =>
+      drawing.addRect(box, {fill: `${tone}Solid`, fillOpacity: 0.4}),
+    );
+    listIndexes(rowCount).forEach(index =>
+      drawing.addHorizontalLine(index * pitch, 0, outline.right, gridPaint),
+    );
+    listIndexes(columnCount).forEach(index =>
+      drawing.addVerticalLine(index * pitch, 0, outline.bottom, gridPaint),
+    );
+    drawing.addRect(outline, INK_PAINT);
+    regions.forEach(region =>
+      drawing.addRect(region.box, {...getAreaPaint(region), fill: undefined}),
+    );
+  } else {
+    for (const {box, tone} of regions.filter(region => region.isHighlighted)) {
+      drawing.addRect(
+        padBox(box, -0.5),
+        {stroke: `${tone}Ink`, strokeWidth: 1.8, fill: 'highlight'},
+        pitch / 2,
+      );
+    }
+    const defaultTone = regions.some(
+      region => region.tone === 'primary' && !region.isHighlighted,
+    )
+      ? 'muted'
+      : 'primary';
+    for (const index of listIndexes(rowCount * columnCount)) {
+      const center = getCellCenter(index, columnCount, pitch);
+      const region = regions
+        .filter(({box}) => doBoxesOverlap(box, createBox(center, 1)))
+        .pop();
+      drawing.addCircle(center, pitch * 0.35, {
+        fill: `${region?.tone ?? defaultTone}Solid`,
+        isBackground: true,
+      });
+    }
+  }
+
+  if (topLabel) {
+    drawBrace(
+      drawing,
+      [
+        [0, -2],
+        [outline.right, -2],
+      ],
+      UP,
+      {label: topLabel},
+    );
+  }
+  if (leftLabel) {
+    drawBrace(
+      drawing,
+      [
+        [-2, 0],
+        [-2, outline.bottom],
+      ],
+      LEFT,
+      {label: leftLabel},
+    );
+  }
+}

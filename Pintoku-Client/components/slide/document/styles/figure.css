@@ -1,0 +1,55 @@
+.figureArea {
+  display: flex;
+  justify-content: center;
+  margin-inline: -8px;
+}
+.slideScroller > .figureArea.isMeasured {
+  flex: 1 1 0;
+  min-height: 0;
+}
+figure {
+  flex: none;
+  overflow: hidden;
+}
+.drawing {
+  position: relative;
+  transform-origin: 0 0;
+}
+.drawing > svg {
+  display: block;
+  width: 100%;
+  height: 100%;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.label {
+  position: absolute;
+  border-radius: 4px;
+  font-weight: 700;
+  line-height: 1.15;
+  text-align: center;
+}
+.label .phrase {
+  overflow-wrap: normal;
+  word-break: keep-all;
+}
+.label .katex {
+  line-height: 1.1;
+}
+.label .katex-base {
+  margin-block: 0;
+}
+.label.hasBackdrop {
+  background: var(--surface);
+}
+.label.isHighlighted {
+  background: var(--highlight);
+  box-shadow: 0 0 0 2.5px var(--highlight);
+}
+.label.isMeasured {
+  top: 0;
+  width: max-content;
+  min-width: min-content;
+  visibility: hidden;
+}

@@ -1,0 +1,225 @@
+.problem {
+  display: flex;
+  align-items: center;
+  padding-left: 12px;
+  border-left: 4px solid var(--primary);
+  border-radius: 14px;
+  background: var(--info);
+  font-size: 0.95rem;
+  line-height: 1.6;
+}
+.problem > :first-child {
+  position: relative;
+  flex: 1;
+  min-width: 0;
+  margin-block: 5px;
+}
+.problem:not(.isExpanded) p {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.problem.isExpanded {
+  padding-right: 10px;
+}
+.problem.isExpanded p {
+  max-height: 55vh;
+  overflow: hidden auto;
+  font-size: 1.05rem;
+}
+.problemLabel {
+  display: block;
+  color: var(--primaryText);
+  font-size: 0.85rem;
+  font-weight: 700;
+}
+.problemActions {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-end;
+}
+
+.page > .slide {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  overflow: hidden;
+  --badge: var(--pastelYellow);
+}
+.slide[data-step='solution'] {
+  --badge: var(--pastelBlue);
+}
+.slide[data-step='answer'] {
+  --badge: var(--pastelGreen);
+}
+.slide[data-turn='forward'] {
+  animation: turn 0.22s ease-out;
+  --turnOffset: 36px;
+}
+.slide[data-turn='backward'] {
+  animation: turn 0.22s ease-out;
+  --turnOffset: -36px;
+}
+@keyframes turn {
+  from {
+    transform: translateX(var(--turnOffset));
+  }
+}
+
+.slideScroller {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 8px;
+  padding: 0.85rem 1rem 0.6rem;
+  /* The first layer scrolls with the content and hides the shadow at its end. */
+  background:
+    linear-gradient(transparent, var(--surface) 50%) bottom / 100% 32px
+      no-repeat local,
+    linear-gradient(transparent, var(--border)) bottom / 100% 14px no-repeat;
+}
+.slideScroller > * {
+  flex: none;
+}
+.slide header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  gap: 2px 10px;
+}
+.slide h1 {
+  max-width: 100%;
+  font-size: 1.25rem;
+  line-height: 1.5;
+}
+.badge {
+  padding: 3px 12px 3px 9px;
+  border-radius: 2em;
+  background: var(--badge);
+  font-size: 0.9rem;
+  font-weight: 700;
+  line-height: 1.6;
+  white-space: nowrap;
+}
+.badge .icon,
+.checkLabel .icon {
+  margin-right: 0.2em;
+  vertical-align: -0.25em;
+}
+.notice {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  color: var(--textMuted);
+  font-size: 0.82rem;
+  line-height: 1.5;
+}
+
+.captions {
+  display: flex;
+  gap: 8px;
+  margin-top: auto;
+  padding: 6px 12px;
+  border-radius: 14px;
+  background: var(--input);
+  color: var(--textSecondary);
+  font-size: 0.9rem;
+  line-height: 2;
+}
+.captions > .icon {
+  margin-top: 0.55em;
+  color: var(--textMuted);
+}
+.sentences {
+  position: relative;
+  flex: 1;
+  min-width: 0;
+}
+/* Equal line heights with and without ruby, so that the window holds whole lines. */
+.sentences .phrase {
+  padding-top: 0.6em;
+  line-height: 1.4;
+}
+.sentences {
+  line-height: 1.4;
+}
+.captions.hasAudio {
+  padding-block: 0 6px;
+  border-top: 1px solid var(--border);
+  border-radius: 0;
+}
+.hasAudio .sentences {
+  height: 4.1em;
+  overflow: hidden auto;
+  scroll-behavior: smooth;
+  scrollbar-width: none;
+  touch-action: pan-y;
+}
+.sentences [aria-current='true'] {
+  border-radius: 5px;
+  background: var(--highlight);
+  box-decoration-break: clone;
+  color: var(--text);
+}
+
+.result {
+  position: relative;
+  padding: 0.75rem 1rem;
+  border-radius: 18px;
+  background: var(--pastelGreen);
+  font-weight: 700;
+  animation: rise 0.4s ease-out;
+}
+.result p {
+  display: flex;
+  align-items: baseline;
+  gap: 8px;
+}
+.resultLabel {
+  min-width: 3em;
+  color: var(--secondaryInk);
+  font-size: 0.95rem;
+}
+.result .hanamaru {
+  position: absolute;
+  top: -2.7rem;
+  right: -0.3rem;
+  width: 3.7rem;
+}
+.check,
+.takeaway {
+  font-size: 0.94em;
+}
+.checkLabel {
+  margin-right: 0.3em;
+  color: var(--secondaryStrong);
+  font-weight: 700;
+}
+.takeaway {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 8px 12px;
+  border-radius: 14px;
+  background: var(--pastelYellow);
+  font-weight: 700;
+  line-height: 1.7;
+}
+.takeaway > .icon {
+  color: var(--accentStrong);
+}
+
+@media (max-height: 440px) {
+  .problem:not(.isExpanded) p {
+    -webkit-line-clamp: 1;
+  }
+  .problem:not(.isExpanded) .problemLabel {
+    display: inline;
+    margin-right: 0.5em;
+  }
+  .slide h1 {
+    font-size: 1.15rem;
+  }
+}

@@ -1,0 +1,40 @@
+import type {Feedback} from '../../content';
+import Markup from '../markup/Markup';
+import ActionButton from './ActionButton';
+import Hanamaru from './Hanamaru';
+import Icon from './Icon';
+import {useScrollIntoView} from './useScrollIntoView';
+
+const FeedbackView = ({
+  kind,
+  title,
+  text,
+  readAloud,
+  actions = [],
+}: Feedback) => (
+  <section
+    ref={useScrollIntoView<HTMLElement>(title + text)}
+    className="feedback"
+    data-kind={kind}
+    role="status">
+    <h2>
+      {kind === 'correct' ? <Hanamaru /> : <Icon name={kind} />}
+      <Markup>{title}</Markup>
+    </h2>
+    {readAloud && <ActionButton variant="icon" action={readAloud} />}
+    {text && (
+      <p>
+        <Markup>{text}</Markup>
+      </p>
+    )}
+    {actions.length > 0 && (
+      <div className="actions">
+        {actions.map(action => (
+          <ActionButton key={action.label} variant="link" action={action} />
+        ))}
+      </div>
+    )}
+  </section>
+);
+
+export default FeedbackView;

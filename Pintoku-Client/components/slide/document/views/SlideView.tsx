@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import type {SlideContent} from '../../content';
+import Markup from '../markup/Markup';
+import ActionButton from './ActionButton';
+import AnswerInput from './AnswerInput';
+import Captions from './Captions';
+import FeedbackView from './FeedbackView';
+import Icon from './Icon';
+import SlideBody from './SlideBody';
+
+const ProblemStrip = ({
+  label,
+  text,
+  isExpanded,
+  toggle,
+  correction,
+}: SlideContent['problem']) => (
+  <div className={isExpanded ? 'problem isExpanded' : 'problem'}>
+    <p onClick={toggle.onPress} tabIndex={isExpanded ? 0 : undefined}>
+      {label && <Markup className="problemLabel">{label}</Markup>}
+      <Markup>{isExpanded ? text : text.replace(/\n/g, ' ')}</Markup>
+    </p>
+    <div className="problemActions">
+      <ActionButton variant="icon" action={toggle} />
+      {isExpanded && correction && (
+        <ActionButton variant="link" action={correction} />
+      )}
+    </div>
+  </div>
+);
+
+function useTurnDirection(slideIndex: number) {
+  const [turn, setTurn] = useState({slideIndex, direction: 'none'});
+  if (turn.slideIndex !== slideIndex) {
+    setTurn({
+      slideIndex,
+      direction: slideIndex > turn.slideIndex ? 'forward' : 'backward',
+    });
+  }
+  return turn.direction;
+}
+
+const SlideView = ({
+  problem,
+  slide,
+  badge,
+  notices,
+  captions,
+  answerArea,
+}: SlideContent) => {
+  const direction = useTurnDirection(slide.index);
+  return (
+    <div className="page">
+      <ProblemStrip {...problem} />
+      <article
+        key={slide.index}
+        className="card slide"
+        data-step={slide.stepType}
+        data-turn={direction}>
+        <div className="slideScroller isScrollable" tabIndex={0}>
+          <header>
+            <span className="badge">
+              <Icon name={slide.stepType} />
+              <Markup>{badge}</Markup>
+            </span>
+            <h1>
+              <Markup>{slide.title}</Markup>
+            </h1>
+          </header>
+          {notices.map(notice => (
+            <p key={notice} className="notice">
+              <Icon name="notice" />
+              <Markup>{notice}</Markup>
+            </p>
+          ))}
+          <SlideBody {...slide} />
+          {answerArea && <AnswerInput {...answerArea} />}
+          {answerArea?.feedbacks.map(feedback => (
+            <FeedbackView key={feedback.kind} {...feedback} />
+          ))}
+          {captions && !captions.onSelect && <Captions {...captions} />}
+        </div>
+        {captions?.onSelect && <Captions {...captions} />}
+      </article>
+    </div>
+  );
+};
+
+export default SlideView;

@@ -1,0 +1,176 @@
+import {
+  FURIGANA_MODES,
+  getDefaultFuriganaMode,
+  GRADES,
+  mapFigureText,
+  type FuriganaMode,
+  type Grade,
+} from '@pintoku/common';
+import {
+  CURRICULUM_UNITS,
+  explainProblem,
+  type Explanation,
+} from '@pintoku/engine';
+import {chromium} from '@playwright/test';
+import {Argument, Option, program} from 'commander';
+import path from 'node:path';
+import {createTextAnalyzer} from '../Pintoku-Backend/generation/furigana';
+import type {SlideContent} from '../Pintoku-Client/components/slide/content';
+import {findChromium} from '../e2e/support/findChromium';
+import {
+  openSlideDocument,
+  renderSlide,
+  showContactSheet,
+} from './preview/renderSlides';
+
+interface PreviewOptions {
+  output?: string;
+  unit?: string;
+  exampleCount: number;
+  columnCount: number;
+  width: number;
+  height: number;
+  dark?: boolean;
+  furigana?: FuriganaMode;
+}
+
+const BADGES = {hint: 'ヒント', solution: 'ときかた', answer: 'こたえ'};
+
+function listSlideContents(
+  {problemText, slides}: Explanation,
+  annotateRuby: (markup: string) => string,
+): SlideContent[] {
+  return slides.map(({stepType, title, body, narration, figure}, index) => ({
+    view: 'slide',
+    problem: {
+      text: annotateRuby(problemText),
+      isExpanded: false,
+      toggle: {label: '', icon: 'photo', onPress() {}},
+    },
+    slide: {
+      index,
+      stepType,
+      title: stepType === 'answer' ? '' : annotateRuby(title),
+      bodyRuby: annotateRuby(body),
+      figure: figure ? mapFigureText(figure, annotateRuby) : null,
+    },
+    badge: BADGES[stepType] + (stepType === 'hint' ? ` ${index + 1}` : ''),
+    notices: [],
+    captions: {
+      label: '',
+      sentences: annotateRuby(narration).split(/(?<=。)/),
+      activeIndex: null,
+      onSelect() {},
+    },
+  }));
+}
+
+async function previewSlides(
+  grade: Grade | undefined,
+  texts: string[],
+  options: PreviewOptions,
+): Promise<void> {
+  const {unit: unitPrefix, width, height, columnCount} = options;
+  const problems = [
+    ...(grade ? texts.map(text => ({text, grade})) : []),
+    ...CURRICULUM_UNITS.filter(
+      ({id}) => unitPrefix !== undefined && id.startsWith(unitPrefix),
+    ).flatMap(unit =>
+      unit.examples
+        .slice(0, options.exampleCount)
+        .map(text => ({text, grade: unit.grade})),
+    ),
+  ];
+  if (problems.length === 0) {
+    program.error(
+      'Give a grade and a problem text, or a --unit prefix that matches a unit id.',
+    );
+  }
+
+  const {annotateRuby, analyzeMorphemes} = await createTextAnalyzer();
+  await using browser = await chromium.launch({executablePath: findChromium()});
+  const page = await browser.newPage({viewport: {width, height}});
+  await openSlideDocument(page);
+
+  const rows: Parameters<typeof showContactSheet>[1] = [];
+  for (const problem of problems) {
+    const result = explainProblem({...problem, analyzeMorphemes});
+    if (result.status === 'rejected') {
+      console.log(
+        [`${problem.text}: ${result.reason}`, ...result.diagnostics].join(
+          '\n  ',
+        ),
+      );
+      process.exitCode = 1;
+      continue;
+    }
+    const {explanation} = result;
+    const appearance = {
+      colorScheme: options.dark ? 'dark' : 'light',
+      furiganaMode: options.furigana ?? getDefaultFuriganaMode(problem.grade),
+      grade: problem.grade,
+      fontScale: 1,
+    } as const;
+    for (const [index, content] of listSlideContents(
+      explanation,
+      annotateRuby,
+    ).entries()) {
+      const slide = await renderSlide(page, {appearance, content});
+      for (const fault of slide.faults) {
+        console.log(
+          `${explanation.unitId}, ${problem.text}, slide ${index + 1}: ${fault}`,
+        );
+        process.exitCode = 1;
+      }
+      if (index % columnCount === 0) {
+        rows.push([]);
+      }
+      const scrollNote =
+        slide.overflowHeight > 0 ? `[scrolls ${slide.overflowHeight} px] ` : '';
+      rows[rows.length - 1].push({
+        ...slide,
+        caption: scrollNote + explanation.slides[index].narration,
+      });
+    }
+  }
+
+  if (options.output) {
+    await showContactSheet(page, rows);
+    // npm runs scripts in the repository root and keeps the caller's directory in INIT_CWD.
+    await page.screenshot({
+      path: path.resolve(process.env.INIT_CWD ?? '', options.output),
+      fullPage: true,
+    });
+    console.log(`Wrote ${rows.flat().length} slides to ${options.output}`);
+  }
+}
+
+program
+  .name('npm run preview --')
+  .description(
+    'Renders explanations as the player shows them, and prints their layout faults.',
+  )
+  .addArgument(new Argument('[grade]').choices(GRADES))
+  .argument('[problemText...]')
+  .option(
+    '--output <file.png>',
+    'write the slides side by side, with their narration',
+  )
+  .option(
+    '--unit <idPrefix>',
+    'render the examples of each unit whose id has this prefix',
+  )
+  .option('--example-count <count>', 'examples for each unit', Number, Infinity)
+  .option('--column-count <count>', 'slides in a row', Number, 6)
+  .option('--width <pixels>', 'width of the screen', Number, 320)
+  .option(
+    '--height <pixels>',
+    'height of the problem and the card',
+    Number,
+    540,
+  )
+  .option('--dark', 'use the dark colour scheme')
+  .addOption(new Option('--furigana <mode>').choices(FURIGANA_MODES))
+  .action(previewSlides)
+  .parseAsync()
+  .catch((error: Error) => program.error(error.message));
