@@ -1,4 +1,5 @@
 import type {Figure, FigureOf} from '@pintoku/common';
+import {recognizeWholeOperands} from '../../rules/arithmetic/recognize';
 import {defineUnit} from '../unit';
 
 interface Addends {
@@ -34,6 +35,7 @@ export const additionWithCarry = defineUnit<Addends>({
   id: 'E1/additionWithCarry',
   grade: 'E1',
   topic: 'くり上がりの たし算',
+  prerequisiteId: 'E1/numberBonds',
   keywords: ['たし算', 'あわせて', 'さくらんぼ'],
   examples: ['$8+5$', '$3+9$'],
   parentGuide: {
@@ -47,17 +49,11 @@ export const additionWithCarry = defineUnit<Addends>({
     ],
   },
 
-  recognizeProblem({calculation}) {
-    const notation = calculation?.notation;
-    if (notation?.type !== 'binary' || notation.operator !== '+') {
-      return null;
-    }
-    const [left, right] = [notation.left, notation.right].map(operand =>
-      operand.type === 'number' && operand.value.length === 1
-        ? Number(operand.value)
-        : NaN,
-    );
-    return left + right > 10 ? {left, right} : null;
+  recognizeProblem(problem) {
+    const {left = 0, right = 0} = recognizeWholeOperands(problem, ['+']) ?? {};
+    return left + right > 10 && Math.max(left, right) < 10
+      ? {left, right}
+      : null;
   },
 
   buildExplanation(addends) {

@@ -1,3 +1,4 @@
 import type {CurriculumUnit} from '../unit';
+import {unlikeFractionSums} from './unlikeFractionSums';
 
-export const E5_UNITS: CurriculumUnit[] = [];
+export const E5_UNITS: CurriculumUnit[] = [unlikeFractionSums];

@@ -1,4 +1,5 @@
 import type {Figure, FigureOf, SingleFigure} from '@pintoku/common';
+import Fraction from 'fraction.js';
 
 /** Stacks the figures that are defined. */
 export function stackFigures(
@@ -60,5 +61,63 @@ export function buildPartWholeFigure(
     tapes: [
       {segments, braces: [{side: 'above', from: 0, to, label: wholeLabel}]},
     ],
+  };
+}
+
+/** Jumps along a number line through `stops`, each labelled with its size. */
+export function buildJumpFigure(
+  stops: (number | Fraction)[],
+  hidesLast: boolean,
+): FigureOf<'numberLine'> {
+  const values = stops.map(Number);
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const isCountable = max - min <= 20 && values.every(Number.isInteger);
+  const margin = isCountable ? 1 : (max - min) / 8;
+  return {
+    type: 'numberLine',
+    range: [Math.max(0, min - margin), max + margin],
+    tickStep: isCountable ? 1 : undefined,
+    ticks: values.map((value, index) => ({
+      value,
+      label: hidesLast && index === stops.length - 1 ? '□' : `${stops[index]}`,
+    })),
+    arrows: values.slice(1).map((to, index) => ({
+      from: values[index],
+      to,
+      label: `${new Fraction(stops[index + 1]).sub(stops[index]).abs()}`,
+      isHighlighted: index === stops.length - 2,
+    })),
+  };
+}
+
+/** `groupCount` columns of `groupSize` dots; columns from `splitIndex` on are highlighted. */
+export function buildDotArray(
+  groupSize: number,
+  groupCount: number,
+  splitIndex = groupCount,
+): FigureOf<'array'> {
+  const rows = {rowIndex: 0, rowCount: groupSize};
+  return {
+    type: 'array',
+    cellShape: 'dot',
+    rowCount: groupSize,
+    columnCount: groupCount,
+    leftLabel: `${groupSize}`,
+    topLabel: `${groupCount}`,
+    regions: [
+      {
+        ...rows,
+        columnIndex: 0,
+        columnCount: splitIndex,
+        tone: 'primary' as const,
+      },
+      {
+        ...rows,
+        columnIndex: splitIndex,
+        columnCount: groupCount - splitIndex,
+        tone: 'secondary' as const,
+        isHighlighted: true,
+      },
+    ].filter(region => region.columnCount > 0),
   };
 }

@@ -25,7 +25,7 @@ import {
 import {listFractionMoves} from '../fractions/moves';
 import {describeFractionMove} from '../fractions/steps';
 import {buildCounterFigure} from './counterFigures';
-import {buildWorkingFigure} from './figures';
+import {buildDotArray, buildWorkingFigure} from './figures';
 
 export function computeOperation({operator, left, right}: Operation): Numeral {
   return createNumeral(
@@ -45,16 +45,7 @@ function buildCountingFigure(
   const [left, right, value] = numerals.map(numeral => numeral.value.valueOf());
   switch (operation.operator) {
     case '×':
-      return Math.max(left, right) <= 10
-        ? {
-            type: 'array',
-            cellShape: 'dot',
-            rowCount: left,
-            columnCount: right,
-            leftLabel: `${left}`,
-            topLabel: `${right}`,
-          }
-        : null;
+      return Math.max(left, right) <= 10 ? buildDotArray(left, right) : null;
     case '÷':
       return Math.max(right, value) <= 9
         ? {type: 'groups', groupCount: right, itemCount: value}

@@ -1,8 +1,9 @@
 import type Fraction from 'fraction.js';
 import type {Answer} from '../../explanation/types';
+import type {Polynomial} from '../../math/Polynomial';
 
 /** LaTeX, or a value that prints as a terminating decimal. */
-export type Printable = string | number | Fraction;
+export type Printable = string | number | Fraction | Polynomial;
 
 /** Markup for one value: plain digits stay text. */
 export function formatValue(value: Printable): string {

@@ -1,0 +1,170 @@
+import Fraction from 'fraction.js';
+import type {SlideDraft, StepDraft} from '../../explanation/types';
+import {roundHalfUp} from '../../math/decimals';
+import {formatPlaceUnit, getPlaceName} from '../wording/places';
+import {
+  buildDivisionFigure,
+  type DivisionRound,
+  type DivisionTrace,
+} from './divisionTrace';
+
+/** The divisor to one significant digit, for guessing a quotient digit. */
+function roundDivisor(divisor: number): number {
+  return roundHalfUp(new Fraction(divisor), `${divisor}`.length - 1).valueOf();
+}
+
+function describeGuess(
+  {partialDividend, quotientDigit}: DivisionRound,
+  divisor: number,
+): string {
+  const rounded = roundDivisor(divisor);
+  if (rounded === divisor) {
+    return `${partialDividend}の中に${divisor}は${quotientDigit}こ入るから、`;
+  }
+  const guess = Math.min(9, Math.floor(partialDividend / rounded));
+  const correction =
+    guess > quotientDigit
+      ? '大きすぎてひけないから、へらして'
+      : 'あまりが大きくなるから、ふやして';
+  return `${divisor}を${rounded}とみると、見当は${guess}。${guess === quotientDigit ? '' : `${guess}では${correction}`}`;
+}
+
+function buildRoundSteps(
+  trace: DivisionTrace,
+  roundIndex: number,
+  isSplit: boolean,
+): StepDraft[] {
+  const {rounds, digits, wholeDivisor, dividend} = trace;
+  const round = rounds[roundIndex];
+  const {exponent, partialDividend, quotientDigit, product, remainder} = round;
+  const next = rounds.at(roundIndex + 1);
+  const place = getPlaceName(exponent);
+  const unit = formatPlaceUnit(exponent);
+  const isAppended =
+    next && next.digitIndex >= dividend.replace('.', '').length;
+  const bringing = next
+    ? `${isAppended ? '0をつけたして' : `${digits[next.digitIndex]}を`}おろして${next.partialDividend}。`
+    : '';
+  const bringingReason = next
+    ? `残りは${formatPlaceUnit(exponent - 1)}にくずすと${next.partialDividend}こ分になって、また分けられるんだ。`
+    : '';
+  const pointNote =
+    exponent < 0 && roundIndex === 0
+      ? '商がたたない位に0を書き、小数点をうとう。'
+      : exponent === -1
+        ? '商に小数点をうって続けよう。'
+        : '';
+  const figure = buildDivisionFigure(trace, {roundCount: roundIndex + 1});
+  if (quotientDigit === 0) {
+    return [
+      {
+        title: `${place}は0`,
+        body: `${pointNote}${partialDividend}は${wholeDivisor}より小さくて分けられないから、${place}に0をたてるよ。${bringing}`,
+        narration: '分けられない位も、あけたままにしないで、0を書いておこう。',
+        reason: `0を書かないと、ほかの数字の位がずれてしまうよ。${unit}は1こも配れない、という意味の0なんだ。`,
+        figure,
+      },
+    ];
+  }
+  const raising = `${pointNote}${describeGuess(round, wholeDivisor)}${place}に${quotientDigit}をたてるよ。`;
+  const multiplying = `$${wholeDivisor}×${quotientDigit}=${product}$`;
+  const subtracting = `$${partialDividend}-${product}=${remainder}$`;
+  const raisingReason = `${unit}が${partialDividend}こあって、${wholeDivisor}等分すると${quotientDigit}こずつ配れるから、${place}に書くよ。`;
+  if (!isSplit) {
+    return [
+      {
+        title: `${place}の計算`,
+        body: `${raising}\n${multiplying}、${subtracting}。${bringing}`,
+        narration: `${quotientDigit}を立てて、かけて${product}。引くと、${remainder}残るね。${next ? '次の位を下ろして、続けよう。' : ''}`,
+        reason: raisingReason + bringingReason,
+        figure,
+      },
+    ];
+  }
+  return [
+    {
+      title: `${place}にたてる`,
+      body: raising,
+      narration: `$${partialDividend}÷${wholeDivisor}$を考えるよ。かけても${partialDividend}をこえない、いちばん大きい数は${quotientDigit}だね。`,
+      reason: raisingReason,
+      figure: buildDivisionFigure(trace, {
+        roundCount: roundIndex,
+        pendingDigit: `${quotientDigit}`,
+      }),
+    },
+    {
+      title: next ? 'かける・ひく・おろす' : 'かける・ひく',
+      body: `配った数は${multiplying}。\n残りは${subtracting}で、${wholeDivisor}より小さいね。${next ? `\n続きを分けるために、${bringing}` : ''}`,
+      narration: `かけると配った数、引くと残りの数が分かるよ。残りが${wholeDivisor}より小さければ、立てた数は正しいね。`,
+      reason: `${quotientDigit}こずつ配ると${product}こ使うから、${partialDividend}からひくよ。${bringingReason}`,
+      figure,
+    },
+  ];
+}
+
+/** たてる・かける・ひく・おろす. With `leavesLastDigit` the last round stops at a □ for the whole quotient. */
+export function buildDivisionSteps(
+  trace: DivisionTrace,
+  leavesLastDigit: boolean,
+): StepDraft[] {
+  const {rounds, wholeDivisor, dividend, divisor} = trace;
+  const workedRounds = leavesLastDigit ? rounds.slice(0, -1) : rounds;
+  const steps = workedRounds.flatMap((_, index) =>
+    buildRoundSteps(trace, index, index === 0 && rounds.length <= 3),
+  );
+  if (!leavesLastDigit) {
+    return steps;
+  }
+  const {exponent, partialDividend} = rounds.at(-1)!;
+  const rounded = roundDivisor(wholeDivisor);
+  const pointNote =
+    exponent < 0 ? '商の小数点は、わられる数の小数点にそろえるよ。' : '';
+  return [
+    ...steps,
+    {
+      title: `${getPlaceName(exponent)}にたてる`,
+      body: `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${getPlaceName(exponent)}が決まるね。${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}${pointNote}\n$${dividend}÷${divisor}=□$`,
+      narration: `最後は$${partialDividend}÷${wholeDivisor}$。ぴったり割り切れるよ。商を完成させよう。`,
+      reason: `この${partialDividend}は${formatPlaceUnit(exponent)}が${partialDividend}こという意味だから、分けた答えは${getPlaceName(exponent)}に書くんだ。`,
+      figure: buildDivisionFigure(trace, {
+        roundCount: rounds.length - 1,
+        pendingDigit: '□',
+      }),
+    },
+  ];
+}
+
+/** Where the quotient starts, then its first digit. For a whole divisor. */
+export function buildDivisionHints(
+  trace: DivisionTrace,
+): [SlideDraft, SlideDraft] {
+  const {dividend, wholeDivisor, rounds} = trace;
+  const [{partialDividend, exponent}] = rounds;
+  const rounded = roundDivisor(wholeDivisor);
+  return [
+    {
+      title: '商はどの位から？',
+      body: `わり算は大きい位から分けるよ。\n${dividend}を左から見ていくと、どの位ではじめて${wholeDivisor}でわれるかな。`,
+      narration: `${dividend}を指でかくして、左から1けたずつ開けていこう。${wholeDivisor}以上になるのは、どこかな。`,
+      figure: buildDivisionFigure(trace, {roundCount: 0}),
+    },
+    {
+      title: '見当をつけよう',
+      body: `商は${getPlaceName(exponent)}からたつね。\n${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみると、`}${partialDividend}の中に${rounded}はいくつ入りそうかな。`,
+      narration: `はじめは$${partialDividend}÷${wholeDivisor}$だけを考えよう。四角に立つ数の見当がつくかな。`,
+      figure: buildDivisionFigure(trace, {roundCount: 0, pendingDigit: '□'}),
+    },
+  ];
+}
+
+/** The numbers that buildDivisionHints shows besides the problem's own. */
+export function listDivisionHintValues({
+  rounds,
+  wholeDivisor,
+}: DivisionTrace): string[] {
+  return [
+    rounds[0].partialDividend,
+    wholeDivisor,
+    roundDivisor(wholeDivisor),
+  ].map(String);
+}
