@@ -13,5 +13,6 @@ module.exports = {
     createNodeProject('engine', 'Pintoku-Engine'),
     createNodeProject('backend', 'Pintoku-Backend'),
     createNodeProject('evaluation', 'evaluation'),
+    '<rootDir>/Pintoku-Client',
   ],
 };

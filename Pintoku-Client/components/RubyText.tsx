@@ -1,0 +1,153 @@
+import {shouldShowRuby, type MarkupToken} from '@pintoku/common';
+import {memo} from 'react';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {fonts, fontSizes, type ColorName} from '../config/theme';
+import {useTheme} from '../hooks/useTheme';
+import {useReadingLevel} from '../screens/Contexts/ReadingLevelContext';
+import {splitPhrases} from '../utils/splitPhrases';
+import {parseMathNodes} from './text/mathNodes';
+import MathText, {scaleFont, type Font} from './text/MathText';
+import {getPlainText, getTokenText} from './text/plainText';
+
+export interface RubyTextProps {
+  /** Markup. */
+  children: string;
+  size?: keyof typeof fontSizes | number;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+  role?: 'heading';
+  style?: StyleProp<ViewStyle>;
+}
+
+const READING_SCALE = 0.5;
+const MIN_READING_FONT_SIZE = 8;
+/** Text without ruby, notation or marked phrases needs no layout of its own. */
+const LAYOUT_MARK_PATTERN = /[｜$\u200b]|[ぁ-ん] /;
+
+/** The app's text: markup laid out natively, with ruby in the active furigana mode. */
+const RubyText = ({
+  children: markup,
+  size = 'body',
+  color = 'text',
+  isBold = false,
+  isCentered = false,
+  role,
+  style,
+}: RubyTextProps) => {
+  const {colors} = useTheme();
+  const {grade, furiganaMode} = useReadingLevel();
+  const {fontScale} = useWindowDimensions();
+  const fontSize = typeof size === 'number' ? size : fontSizes[size];
+  const font: Font = {
+    color: colors[color],
+    fontFamily: isBold ? fonts.bold : fonts.medium,
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.5),
+  };
+
+  if (!LAYOUT_MARK_PATTERN.test(markup)) {
+    return (
+      <Text
+        role={role}
+        style={[font, styles.block, isCentered && styles.centeredText, style]}>
+        {getPlainText(markup)}
+      </Text>
+    );
+  }
+
+  const readingFont = scaleFont(
+    {...font, fontFamily: fonts.medium},
+    Math.max(READING_SCALE, MIN_READING_FONT_SIZE / fontSize),
+  );
+  const scaledFontSize = fontSize * fontScale;
+  // A reading takes no height, so that every token centres on one axis; its phrase reserves the room.
+  const leadingOverlap = scaledFontSize * 0.25;
+  const readingHeight = readingFont.lineHeight * fontScale - leadingOverlap;
+  const readingOffsets = {
+    marginTop: -readingHeight,
+    marginBottom: -leadingOverlap,
+    marginHorizontal: -scaledFontSize * 0.15,
+  };
+
+  const hasReading = (token: MarkupToken) =>
+    token.type === 'ruby' && shouldShowRuby(token.base, furiganaMode, grade);
+
+  const renderToken = (token: MarkupToken, index: number) => {
+    if (token.type === 'math') {
+      return (
+        <MathText key={index} nodes={parseMathNodes(token.latex)} font={font} />
+      );
+    }
+    return token.type === 'ruby' && hasReading(token) ? (
+      <View key={index} style={styles.ruby}>
+        <Text testID="ruby-reading" style={[readingFont, readingOffsets]}>
+          {token.reading}
+        </Text>
+        <Text style={font}>{token.base}</Text>
+      </View>
+    ) : (
+      <Text key={index} style={[font, styles.block]}>
+        {getTokenText(token)}
+      </Text>
+    );
+  };
+
+  const renderLine = (line: string, lineIndex: number) => {
+    const phrases = splitPhrases(line);
+    const padding = phrases.flat().some(hasReading) && {
+      paddingTop: readingHeight,
+    };
+    return (
+      <View
+        key={lineIndex}
+        aria-hidden
+        style={[styles.row, isCentered && styles.centeredRow]}>
+        {phrases.map((phrase, index) => (
+          <View key={index} style={[styles.row, padding]}>
+            {phrase.map(renderToken)}
+          </View>
+        ))}
+      </View>
+    );
+  };
+
+  return (
+    <View style={[styles.block, style]}>
+      {markup.split('\n').map(renderLine)}
+      <Text role={role} style={styles.screenReaderText}>
+        {getPlainText(markup)}
+      </Text>
+    </View>
+  );
+};
+
+export default memo(RubyText);
+
+const styles = StyleSheet.create({
+  block: {flexShrink: 1, maxWidth: '100%'},
+  centeredText: {textAlign: 'center'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
+  centeredRow: {justifyContent: 'center'},
+  ruby: {alignItems: 'center'},
+  screenReaderText: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    color: 'transparent',
+    fontSize: 1,
+  },
+});

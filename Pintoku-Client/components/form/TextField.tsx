@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {StyleSheet, View, type TextInputProps} from 'react-native';
+import {sizes, spacing} from '../../config/theme';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useText} from '../../hooks/useText';
+import Icon from '../Icon';
+import RubyText from '../RubyText';
+import Touchable from '../Touchable';
+import TextBox, {type TextBoxProps} from './TextBox';
+
+/** Each kind's label, hint and validation message are in locales/form.ts. */
+const INPUT_PROPS = {
+  email: {
+    icon: 'email-outline',
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCorrect: false,
+  },
+  password: {
+    icon: 'lock-outline',
+    secureTextEntry: true,
+    autoComplete: 'current-password',
+  },
+  newPassword: {
+    icon: 'lock-outline',
+    secureTextEntry: true,
+    autoComplete: 'new-password',
+  },
+  inviteCode: {
+    icon: 'ticket-confirmation-outline',
+    keyboardType: 'ascii-capable',
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    autoCorrect: false,
+  },
+  resetCode: {
+    icon: 'numeric',
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+  },
+  nickname: {icon: 'emoticon-happy-outline', autoComplete: 'off'},
+} satisfies Record<string, TextBoxProps>;
+
+interface TextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextInputProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  kind: keyof typeof INPUT_PROPS;
+  /** Replaces the kind's own label. */
+  label?: string;
+  /** The server's refusal of this field's value. */
+  serverError?: unknown;
+}
+
+const TextField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  kind,
+  label,
+  serverError,
+  ...inputProps
+}: TextFieldProps<Values, Output>) => {
+  const t = useText('form');
+  const {field, fieldState} = useController({control, name});
+  // Uncontrolled: writing the value back would interrupt Japanese IME composition.
+  const [defaultValue] = useState(field.value);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const serverMessage = useErrorMessage(serverError);
+  const {secureTextEntry: isSecret, ...kindProps}: TextBoxProps =
+    INPUT_PROPS[kind];
+  const isInvalid = fieldState.invalid || !!serverError;
+  const labelText = label ?? t(`${kind}.label`);
+  const hint = t(`${kind}.hint`);
+
+  return (
+    <View style={styles.field}>
+      <RubyText size={15} color="textSecondary" isBold>
+        {labelText}
+      </RubyText>
+      <TextBox
+        {...kindProps}
+        {...inputProps}
+        ref={field.ref}
+        aria-label={labelText}
+        defaultValue={defaultValue}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        isInvalid={isInvalid}
+        secureTextEntry={isSecret && !isRevealed}
+        accessory={
+          isSecret && (
+            <Touchable
+              label={t(isRevealed ? 'conceal' : 'reveal')}
+              onPress={() => setIsRevealed(!isRevealed)}
+              style={styles.revealButton}>
+              <Icon
+                name={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+                size={22}
+                color="textMuted"
+              />
+            </Touchable>
+          )
+        }
+      />
+      {isInvalid && (
+        <View role="alert" aria-live="polite">
+          <RubyText size="caption" color="error" isBold>
+            {fieldState.invalid ? t(`${kind}.invalid`) : serverMessage}
+          </RubyText>
+        </View>
+      )}
+      {!isInvalid && hint !== '' && (
+        <RubyText size="caption" color="textMuted">
+          {hint}
+        </RubyText>
+      )}
+    </View>
+  );
+};
+
+export default TextField;
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.xs},
+  revealButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

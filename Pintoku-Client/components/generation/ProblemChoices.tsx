@@ -1,0 +1,66 @@
+import {ActivityIndicator} from 'react-native';
+import {spacing} from '../../config/theme';
+import {useApiMutation} from '../../hooks/useApi';
+import {useGenerationCallbacks} from '../../hooks/useExplanation';
+import {createStyles, useTheme} from '../../hooks/useTheme';
+import CardButton from '../CardButton';
+import ErrorNotice from '../ErrorNotice';
+import IconBadge from '../IconBadge';
+import {layout} from '../layout';
+import RubyText from '../RubyText';
+
+interface ProblemChoicesProps {
+  imageId: string;
+  /** Markup of complete problem texts. */
+  choices: string[];
+}
+
+/** One tap sends the same photo again with the chosen text. */
+const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const creation = useApiMutation(
+    'createExplanation',
+    useGenerationCallbacks(),
+  );
+  const pendingText =
+    creation.isPending && creation.variables.body?.problemText;
+  return (
+    <>
+      <ErrorNotice error={creation.error} />
+      {choices.map(problemText => (
+        <CardButton
+          key={problemText}
+          label={problemText}
+          disabled={creation.isPending}
+          onPress={() => creation.mutate({body: {imageId, problemText}})}
+          style={styles.choice}>
+          <RubyText size="title" isBold style={layout.fill}>
+            {problemText}
+          </RubyText>
+          {problemText === pendingText ? (
+            <ActivityIndicator aria-hidden color={colors.secondaryStrong} />
+          ) : (
+            <IconBadge
+              icon="arrow-right"
+              size={34}
+              background="secondary"
+              color="onBright"
+            />
+          )}
+        </CardButton>
+      ))}
+    </>
+  );
+};
+
+export default ProblemChoices;
+
+const useStyles = createStyles(colors => ({
+  choice: {
+    minHeight: 68,
+    paddingLeft: spacing.xl,
+    borderWidth: 2,
+    borderColor: colors.secondary,
+  },
+}));

@@ -1,0 +1,79 @@
+import {isUnfinished, type ExplanationSummary} from '@pintoku/common';
+import {lightFormat} from 'date-fns/lightFormat';
+import {ActivityIndicator, View, type PressableProps} from 'react-native';
+import {useText} from '../../hooks/useText';
+import {useTheme} from '../../hooks/useTheme';
+import {getRelativeDay} from '../../utils/dates';
+import CardButton from '../CardButton';
+import Icon from '../Icon';
+import {layout} from '../layout';
+import RubyText from '../RubyText';
+import ProblemTile from './ProblemTile';
+
+interface HistoryRowProps extends Omit<PressableProps, 'style'> {
+  summary: ExplanationSummary;
+  /** For Home, where no heading gives the day. */
+  isCompact?: boolean;
+}
+
+function getState({status, failureReason}: ExplanationSummary) {
+  if (status === 'rejected') {
+    return failureReason === 'needs_confirmation' ? 'unconfirmed' : 'rejected';
+  }
+  return status === 'failed' ? 'failed' : 'unfinished';
+}
+
+const HistoryRow = ({
+  summary,
+  isCompact = false,
+  ...pressableProps
+}: HistoryRowProps) => {
+  const t = useText('history');
+  const tCommon = useText('common');
+  const {colors} = useTheme();
+  const {status, createdAt, isBlankSolved} = summary;
+  const relativeDay = getRelativeDay(createdAt, new Date());
+  const title =
+    status === 'ready' ? summary.topic : t(`states.${getState(summary)}`);
+  const details = [
+    isCompact && relativeDay
+      ? t(relativeDay)
+      : lightFormat(createdAt, relativeDay ? 'H:mm' : 'M/d'),
+    !isCompact && tCommon(`grades.${summary.grade}`),
+    summary.isExample && t('example'),
+  ]
+    .filter(Boolean)
+    .join('・');
+
+  return (
+    <CardButton
+      {...pressableProps}
+      testID="history-row"
+      label={[title, details, ...(isBlankSolved ? [t('solved')] : [])].join(
+        '、',
+      )}>
+      <ProblemTile
+        summary={summary}
+        prefersNotation={(isCompact || summary.isExample) && status === 'ready'}
+      />
+      <View style={layout.fill}>
+        <RubyText color={status === 'ready' ? 'text' : 'primaryText'} isBold>
+          {title}
+        </RubyText>
+        <RubyText size="caption" color="textMuted">
+          {details}
+        </RubyText>
+      </View>
+      {isUnfinished(status) ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon
+          name={isBlankSolved ? 'star' : 'chevron-right'}
+          color={isBlankSolved ? 'accent' : 'text'}
+        />
+      )}
+    </CardButton>
+  );
+};
+
+export default HistoryRow;

@@ -1,0 +1,92 @@
+import {StyleSheet, Text, View} from 'react-native';
+import type {MathNode} from './mathNodes';
+
+export interface Font {
+  color: string;
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+/** Splits before each operator, so that a long expression can wrap. */
+const TERM_PATTERN = /.[^＋−×÷＝]*/gu;
+
+export function scaleFont(font: Font, scale: number): Font {
+  const fontSize = font.fontSize * scale;
+  return {...font, fontSize, lineHeight: Math.ceil(fontSize * 1.2)};
+}
+
+const MathElement = ({node, font}: {node: MathNode; font: Font}) => {
+  const ruleColor = {borderColor: font.color};
+  switch (node.type) {
+    case 'symbols':
+      return node.text.match(TERM_PATTERN)?.map((term, index) => (
+        <Text key={index} style={font}>
+          {term}
+        </Text>
+      ));
+    case 'fraction':
+      return (
+        <View style={styles.fraction}>
+          <MathText nodes={node.numerator} font={scaleFont(font, 0.88)} />
+          <View style={[styles.fractionBar, ruleColor]} />
+          <MathText nodes={node.denominator} font={scaleFont(font, 0.88)} />
+        </View>
+      );
+    case 'superscript':
+      return (
+        <View style={{paddingBottom: font.fontSize * 0.55}}>
+          <MathText nodes={node.children} font={scaleFont(font, 0.65)} />
+        </View>
+      );
+    case 'overline':
+      return (
+        <View style={[styles.overline, ruleColor]}>
+          <MathText nodes={node.children} font={scaleFont(font, 1)} />
+        </View>
+      );
+    case 'rows':
+      return (
+        <View style={styles.environment}>
+          {node.hasBrace && (
+            <Text style={scaleFont(font, node.rows.length * 1.2)}>{'{'}</Text>
+          )}
+          <View
+            style={node.hasBrace ? styles.system : [styles.column, ruleColor]}>
+            {node.rows.map((row, index) => (
+              <MathText key={index} nodes={row} font={font} />
+            ))}
+          </View>
+        </View>
+      );
+  }
+};
+
+const MathText = ({nodes, font}: {nodes: MathNode[]; font: Font}) => (
+  <View style={styles.row}>
+    {nodes.map((node, index) => (
+      <MathElement key={index} node={node} font={font} />
+    ))}
+  </View>
+);
+
+export default MathText;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+  },
+  fraction: {alignItems: 'center', marginHorizontal: 3},
+  fractionBar: {
+    alignSelf: 'stretch',
+    borderTopWidth: 1.5,
+    marginHorizontal: -1,
+  },
+  overline: {borderTopWidth: 1.5, paddingRight: 1},
+  environment: {flexDirection: 'row', flexShrink: 1, alignItems: 'center'},
+  system: {flexShrink: 1},
+  column: {alignItems: 'flex-end', borderBottomWidth: 1.5},
+});

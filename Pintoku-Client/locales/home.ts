@@ -1,0 +1,20 @@
+export default {
+  greeting: {
+    morning: 'おはよう、\u200b{{nickname}}さん',
+    afternoon: 'こんにちは、\u200b{{nickname}}さん',
+    evening: 'こんばんは、\u200b{{nickname}}さん',
+  },
+  settings: 'せってい',
+  settings_junior: '｜設定《せってい》',
+  remaining: '｜今月《こんげつ》の のこり',
+  remaining_junior: '｜今月《こんげつ》の｜残《のこ》り',
+  used: 'つかった\u00a0{{used}} / {{monthlyQuota}}',
+  used_junior: '｜使用《しよう》\u00a0{{used}} / {{monthlyQuota}}',
+  plans: 'プラン',
+  takePhoto: '｜問題《もんだい》を とる',
+  takePhoto_junior: '｜問題《もんだい》を｜撮《と》る',
+  recent: 'さいきんの ｜問題《もんだい》',
+  recent_junior: '｜最近《さいきん》の｜問題《もんだい》',
+  showAll: 'ぜんぶ ｜見《み》る',
+  showAll_junior: 'すべて｜見《み》る',
+};

@@ -1,0 +1,27 @@
+export default {
+  title: 'せってい',
+  title_junior: '｜設定《せってい》',
+  parentSection: 'おうちの｜方《かた》へ',
+  parentSection_junior: '｜保護者《ほごしゃ》の｜方《かた》へ',
+  plans: 'プラン',
+  inviteCode: '｜招待《しょうたい》コード',
+  changePassword: 'パスワードの｜変更《へんこう》',
+  aboutSection: 'このアプリについて',
+  documents: {
+    terms: '｜利用《りよう》｜規約《きやく》',
+    privacy: 'プライバシーポリシー',
+    licenses: 'ライセンス',
+  },
+  accountSection: 'アカウント',
+  deleteAccount: 'アカウントの｜削除《さくじょ》',
+  signOut: {
+    label: 'ログアウト',
+    title: 'ログアウトする？',
+    title_junior: 'ログアウトしますか？',
+    message:
+      'また つかう ときは、おうちの ｜人《ひと》の パスワードが いるよ。',
+    message_junior:
+      '｜履歴《りれき》はアカウントに｜残《のこ》ります。｜次《つぎ》に｜使《つか》うときは、パスワードが｜必要《ひつよう》です。',
+    confirm: 'ログアウトする',
+  },
+};

@@ -1,0 +1,96 @@
+import {useState} from 'react';
+import Card from '../components/Card';
+import ErrorNotice from '../components/ErrorNotice';
+import ReadingLevelFields from '../components/form/ReadingLevelFields';
+import MenuRow from '../components/MenuRow';
+import RubyText from '../components/RubyText';
+import Screen from '../components/Screen';
+import SignOutDialog from '../components/SignOutDialog';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {useText} from '../hooks/useText';
+import type {RouteProps} from '../navigation/routes';
+import {useAccount} from './Contexts/AccountContext';
+
+const DOCUMENTS = [
+  {documentName: 'terms', icon: 'file-document-outline'},
+  {documentName: 'privacy', icon: 'shield-account-outline'},
+  {documentName: 'licenses', icon: 'license'},
+] as const;
+
+const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
+  const t = useText('settings');
+  const tPlans = useText('plans');
+  const {
+    account,
+    activeProfile,
+    entitlement,
+    changeReadingLevel,
+    readingLevelError,
+  } = useAccount();
+  const isOnline = useIsOnline();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  return (
+    <Screen title={t('title')}>
+      {isOnline && <ErrorNotice error={readingLevelError} />}
+      <ReadingLevelFields
+        grade={activeProfile.grade}
+        furiganaMode={activeProfile.furiganaMode}
+        onChange={changes => changeReadingLevel(activeProfile.id, changes)}
+      />
+      <Card title={t('parentSection')}>
+        <MenuRow
+          icon="crown-outline"
+          label={t('plans')}
+          detail={tPlans(`names.${entitlement.plan}`)}
+          onPress={() =>
+            navigation.navigate('ParentGate', {destination: {name: 'Plans'}})
+          }
+        />
+        <MenuRow
+          icon="ticket-confirmation-outline"
+          label={t('inviteCode')}
+          onPress={() => navigation.navigate('InviteCode')}
+        />
+        <MenuRow
+          icon="key-outline"
+          label={t('changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </Card>
+      <Card title={t('aboutSection')}>
+        {DOCUMENTS.map(({documentName, icon}) => (
+          <MenuRow
+            key={documentName}
+            icon={icon}
+            label={t(`documents.${documentName}`)}
+            onPress={() => navigation.navigate('Legal', {documentName})}
+          />
+        ))}
+      </Card>
+      <Card title={t('accountSection')}>
+        <RubyText size="caption" color="textMuted">
+          {account.email}
+        </RubyText>
+        <MenuRow
+          icon="logout"
+          label={t('signOut.label')}
+          onPress={() => setIsSigningOut(true)}
+        />
+        <MenuRow
+          isDestructive
+          icon="account-remove-outline"
+          label={t('deleteAccount')}
+          onPress={() =>
+            navigation.navigate('ParentGate', {
+              destination: {name: 'DeleteAccount'},
+            })
+          }
+        />
+      </Card>
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
+    </Screen>
+  );
+};
+
+export default SettingsScreen;

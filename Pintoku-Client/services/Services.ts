@@ -1,0 +1,22 @@
+import type {BillingService} from './billing/BillingService';
+import type {CameraService} from './camera/CameraService';
+import type {ConnectivityService} from './connectivity/ConnectivityService';
+import type {FileStore} from './files/FileStore';
+import type {ImageEditor} from './imageEditor/ImageEditor';
+import type {PhotoLibrary} from './photoLibrary/PhotoLibrary';
+import type {PushService} from './push/PushService';
+import type {SecureTokenStore} from './tokenStore/SecureTokenStore';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  /** Without a trailing slash. */
+  apiBaseUrl: string;
+  billing: BillingService;
+  camera: CameraService;
+  connectivity: ConnectivityService;
+  files: FileStore;
+  imageEditor: ImageEditor;
+  photoLibrary: PhotoLibrary;
+  push: PushService;
+  tokenStore: SecureTokenStore;
+}

@@ -1,0 +1,31 @@
+import {
+  replaceRubyWithReading,
+  stripRuby,
+  type ExplanationSummary,
+  type Grade,
+} from '@pintoku/common';
+
+export interface HistoryFilter {
+  profileId: string;
+  grade?: Grade;
+  query?: string;
+}
+
+const normalizeSearchText = (text: string) =>
+  text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+
+/** The server's filter, for cached explanations: kana finds kanji through the topic's ruby. */
+export function matchesFilter(
+  summary: ExplanationSummary,
+  {profileId, grade, query = ''}: HistoryFilter,
+): boolean {
+  return (
+    summary.profileId === profileId &&
+    (grade === undefined || summary.grade === grade) &&
+    [stripRuby, replaceRubyWithReading].some(convertTopic =>
+      normalizeSearchText(convertTopic(summary.topic)).includes(
+        normalizeSearchText(query),
+      ),
+    )
+  );
+}
