@@ -94,6 +94,8 @@ const explanationSummarySchema = z.object({
   maxViewedSlideIndex: z.int(),
   /** The child has filled in the last solution slide's □ correctly. */
   isBlankSolved: z.boolean(),
+  /** How many of its three similar problems are answered correctly. */
+  solvedSimilarCount: z.int(),
   createdAt: timestampSchema,
   /** Deletion removes the record at once. */
   deletedAt: z.null(),
@@ -104,6 +106,8 @@ const explanationDetailSchema = explanationSummarySchema.extend({
   /** Empty unless `ready`. */
   slides: z.array(slideSchema),
   parentGuide: parentGuideSchema.nullable(),
+  /** A proof written by a model, which the Engine could not recompute. */
+  isWrittenByAi: z.boolean(),
   /** For `needs_confirmation`: send one, unchanged, as `problemText`. */
   choices: z.array(markupSchema),
   /** For `unsupported`: likely units, each for `createExample`. */

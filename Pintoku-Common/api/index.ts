@@ -3,6 +3,7 @@ import {CHAT_ENDPOINTS} from './chat';
 import {EXPLANATION_ENDPOINTS} from './explanations';
 import {FAMILY_ENDPOINTS} from './family';
 import {PROFILE_ENDPOINTS} from './profiles';
+import {SERVER_ENDPOINTS} from './server';
 import {SIMILAR_PROBLEM_ENDPOINTS} from './similarProblems';
 
 /** Every JSON call of the API. The server validates by this table and the app calls by it. */
@@ -13,6 +14,7 @@ export const ENDPOINTS = {
   ...CHAT_ENDPOINTS,
   ...SIMILAR_PROBLEM_ENDPOINTS,
   ...FAMILY_ENDPOINTS,
+  ...SERVER_ENDPOINTS,
 };
 
 export type {Account, Entitlement, Store, UsageMonth} from './accounts';
