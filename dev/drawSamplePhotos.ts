@@ -1,7 +1,7 @@
 import {chromium} from '@playwright/test';
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {getLaunchOptions} from './chromium';
+import {findChromium} from '../e2e/support/findChromium';
 import {drawWorkbookPhoto} from './workbookPhoto';
 
 const OUTPUT_DIRECTORY = path.join(
@@ -38,7 +38,7 @@ const LINES_BY_FILE_NAME = {
 };
 
 async function drawSamplePhotos() {
-  const browser = await chromium.launch(getLaunchOptions());
+  const browser = await chromium.launch({executablePath: findChromium()});
   for (const [fileName, lines] of Object.entries(LINES_BY_FILE_NAME)) {
     await writeFile(
       path.join(OUTPUT_DIRECTORY, `${fileName}.jpg`),

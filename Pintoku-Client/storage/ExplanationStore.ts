@@ -1,8 +1,7 @@
-import {
-  ENDPOINTS,
-  type ExplanationDetail,
-  type ExplanationSummary,
-  type Slide,
+import type {
+  ExplanationDetail,
+  ExplanationSummary,
+  Slide,
 } from '@pintoku/common';
 import type {ApiClient} from '../api/ApiClient';
 import {hasErrorCode, ignoreNotFound} from '../api/ApiError';
@@ -29,10 +28,6 @@ const CACHE_LIMITS = {explanationCount: 100, byteCount: 100 * 1024 * 1024};
 const PREFETCH_COUNT = 50;
 /** The most ids that findDeletedExplanations accepts. */
 const MAX_DELETION_CHECK_COUNT = 2000;
-
-/** Parsing a detail with it drops the slides. */
-const summarySchema =
-  ENDPOINTS.listExplanations.response.shape.explanations.element;
 
 /** Progress never goes back, whichever side is newer. */
 export function mergeProgress(
@@ -178,12 +173,13 @@ export class ExplanationStore {
   }
 
   private async cacheExplanation(detail: ExplanationDetail): Promise<void> {
-    const {id} = detail;
+    const {slides, ...summary} = detail;
+    const {id} = summary;
     const images = [detail.thumbnailUrl, detail.imageUrl].map(
       (path): Media => ({explanationId: id, path, type: 'image'}),
     );
     const downloads = await Promise.allSettled(
-      [...detail.slides.map(getSlideAudio), ...images].map(media =>
+      [...slides.map(getSlideAudio), ...images].map(media =>
         this.media.loadUri(media),
       ),
     );
@@ -193,10 +189,7 @@ export class ExplanationStore {
       usedAt: detail.createdAt,
       hasUnsentProgress: false,
       ...previous,
-      summary: summarySchema.parse({
-        ...detail,
-        ...mergeProgress(detail, previous?.summary),
-      }),
+      summary: {...summary, ...mergeProgress(detail, previous?.summary)},
       isComplete:
         isDetailStored && downloads.every(({status}) => status === 'fulfilled'),
     };

@@ -9,3 +9,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// BudouX's HTML parser is unused and ESM-only. Metro leaves it out through the package's `browser` field.
+jest.mock('linkedom', () => ({}));

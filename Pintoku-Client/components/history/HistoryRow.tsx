@@ -31,7 +31,8 @@ const HistoryRow = ({
   const t = useText('history');
   const tCommon = useText('common');
   const {colors} = useTheme();
-  const {status, createdAt, isBlankSolved} = summary;
+  const {status, createdAt} = summary;
+  const isSolved = summary.isBlankSolved || summary.solvedSimilarCount > 0;
   const relativeDay = getRelativeDay(createdAt, new Date());
   const title =
     status === 'ready' ? summary.topic : t(`states.${getState(summary)}`);
@@ -49,9 +50,7 @@ const HistoryRow = ({
     <CardButton
       {...pressableProps}
       testID="history-row"
-      label={[title, details, ...(isBlankSolved ? [t('solved')] : [])].join(
-        '、',
-      )}>
+      label={[title, details, ...(isSolved ? [t('solved')] : [])].join('、')}>
       <ProblemTile
         summary={summary}
         prefersNotation={(isCompact || summary.isExample) && status === 'ready'}
@@ -68,8 +67,8 @@ const HistoryRow = ({
         <ActivityIndicator aria-hidden color={colors.primary} />
       ) : (
         <Icon
-          name={isBlankSolved ? 'star' : 'chevron-right'}
-          color={isBlankSolved ? 'accent' : 'text'}
+          name={isSolved ? 'star' : 'chevron-right'}
+          color={isSolved ? 'accent' : 'text'}
         />
       )}
     </CardButton>

@@ -1,5 +1,6 @@
+import {ENDPOINTS} from '@pintoku/common';
 import NetInfo from '@react-native-community/netinfo';
-import {HEALTH_PATH, REQUEST_TIMEOUT_MS} from '../../config/api';
+import {REQUEST_TIMEOUT_MS} from '../../config/api';
 import type {ConnectivityService} from './ConnectivityService';
 
 export function createNetInfoConnectivity(
@@ -8,7 +9,7 @@ export function createNetInfoConnectivity(
   // The default probe goes to a third party and says nothing about our server.
   NetInfo.configure({
     useNativeReachability: false,
-    reachabilityUrl: apiBaseUrl + HEALTH_PATH,
+    reachabilityUrl: apiBaseUrl + ENDPOINTS.getHealth.path,
     reachabilityTest: async response => response.ok,
     reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
   });

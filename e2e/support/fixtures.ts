@@ -1,0 +1,29 @@
+import {test as base, expect} from '@playwright/test';
+import {connectDevControls} from '../../Pintoku-Backend/dev/remoteControls';
+import type {DevControls} from '../../Pintoku-Backend/dev/startDevBackend';
+import {AppDriver} from './AppDriver';
+import type {BackendPorts} from './backend';
+
+interface Fixtures {
+  /** The run's shared backend. A spec that moves the clock overrides it with its own, from `startBackend`. */
+  backendPorts: BackendPorts;
+  /** Seeds data and steers generation. Each test uses an account of its own. */
+  backend: DevControls;
+  app: AppDriver;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  backendPorts: ({}, provide) =>
+    provide(JSON.parse(process.env.E2E_BACKEND_PORTS!)),
+  backend: ({backendPorts}, provide) =>
+    provide(connectDevControls(backendPorts.controlPort)),
+  app: async ({page, backend, backendPorts}, provide) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', error => pageErrors.push(error));
+    await provide(new AppDriver(page, backend, backendPorts.apiPort));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export {expect};
