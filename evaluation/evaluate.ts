@@ -8,9 +8,12 @@ const SUITES: Record<
   string,
   () => Promise<{createCaseRunner: CreateCaseRunner}>
 > = {
+  photo: () => import('./suites/photo'),
   text: () => import('./suites/text'),
   furigana: () => import('./suites/furigana'),
+  speech: () => import('./suites/speech'),
   marking: () => import('./suites/marking'),
+  chat: () => import('./suites/chat'),
 };
 
 type Score = NonNullable<CaseResult['score']>;
