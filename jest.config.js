@@ -3,7 +3,9 @@ const createNodeProject = (displayName, directory) => ({
   testEnvironment: 'node',
   roots: [`<rootDir>/${directory}`],
   testMatch: ['**/__tests__/**/*.test.ts'],
-  transform: {'\\.ts$': ['@swc/jest', {jsc: {target: 'es2023'}}]},
+  // jose ships only ES modules.
+  transform: {'\\.ts$|/jose/': ['@swc/jest', {jsc: {target: 'es2023'}}]},
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
 });
 
 module.exports = {

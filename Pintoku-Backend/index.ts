@@ -1,0 +1,54 @@
+import path from 'node:path';
+import {createIntegrations} from './createIntegrations';
+import {createServer} from './createServer';
+import {
+  createExplanationGenerator,
+  createTextAnalyzer,
+  generationSettingsSchema,
+} from './generation';
+import {
+  loadSettings,
+  serverSettingsSchema,
+  storageSettingsSchema,
+} from './settings';
+import {createLogger} from './utils/logger';
+import {stopOnSignal} from './utils/stopOnSignal';
+
+const storage = loadSettings(storageSettingsSchema);
+const settings = loadSettings(
+  serverSettingsSchema.and(generationSettingsSchema),
+);
+const logger = createLogger(settings.LOG_LEVEL);
+
+async function startBackend(): Promise<void> {
+  const [generator, textAnalyzer] = await Promise.all([
+    createExplanationGenerator({
+      ...settings,
+      cacheDirectory: path.join(storage.dataDirectory, 'cache'),
+      onError: err => logger.warn({err}, 'generation error'),
+    }),
+    createTextAnalyzer(),
+  ]);
+  const server = await createServer(
+    {
+      ...storage,
+      ...createIntegrations(settings),
+      generator,
+      textAnalyzer,
+      logger,
+      getCurrentTime: () => new Date(),
+      maxQueueLength: settings.MAX_QUEUE_LENGTH,
+      corsOrigins: settings.CORS_ORIGINS,
+      proxyCount: settings.PROXY_COUNT,
+    },
+    {port: settings.PORT, host: settings.LISTEN_ADDRESS},
+  );
+  stopOnSignal(server.close);
+  logger.info({port: server.port}, 'listening');
+  generator.warmSpeechCache?.();
+}
+
+startBackend().catch(error => {
+  console.error(error);
+  process.exit(1);
+});

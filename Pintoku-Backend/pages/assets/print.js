@@ -1,0 +1,4 @@
+/* global document, window */
+document
+  .getElementById('print')
+  .addEventListener('click', () => window.print());

@@ -1,0 +1,125 @@
+import {
+  isJuniorHigh,
+  parseMarkup,
+  shouldShowRuby,
+  stripRuby,
+  type ChildProfile,
+  type MarkupToken,
+} from '@pintoku/common';
+import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
+import {escape, sumBy} from 'es-toolkit';
+import katex from 'katex';
+import type {TextAnalyzer} from '../generation/types';
+import {renderDocument} from './layout';
+
+interface RubySettings extends Pick<ChildProfile, 'grade' | 'furiganaMode'> {
+  textAnalyzer: TextAnalyzer;
+}
+
+interface Worksheet {
+  unit: UnitSummary;
+  problems: SimilarProblem[];
+  ruby: RubySettings;
+}
+
+/** From the densest. `lineLength` is in full-width characters; the rest of a cell is for working. */
+const LAYOUTS = [
+  {columnCount: 2, problemCount: 10, lineLength: 15, maxLineCount: 3},
+  {columnCount: 2, problemCount: 6, lineLength: 15, maxLineCount: 4},
+  {columnCount: 1, problemCount: 5, lineLength: 35, maxLineCount: 3},
+  {columnCount: 1, problemCount: 3, lineLength: 35, maxLineCount: Infinity},
+];
+
+const HEAD_HTML = `<link rel="stylesheet" href="/assets/katex/katex.min.css">
+<link rel="stylesheet" href="/assets/worksheet.css">
+<script defer src="/assets/print.js"></script>`;
+
+function renderToken(token: MarkupToken, ruby: RubySettings): string {
+  switch (token.type) {
+    case 'text':
+      return escape(token.text).replaceAll('\n', '<br>');
+    case 'ruby':
+      return shouldShowRuby(token.base, ruby.furiganaMode, ruby.grade)
+        ? `<ruby>${escape(token.base)}<rt>${escape(token.reading)}</rt></ruby>`
+        : escape(token.base);
+    case 'math':
+      return katex.renderToString(token.latex.replace(/\\?%/g, '\\%'), {
+        macros: {
+          '\\frac': '\\dfrac',
+          '\\square': String.raw`\boxed{\phantom{00}}`,
+        },
+        strict: false,
+        throwOnError: false,
+      });
+  }
+}
+
+function getQuestionMarkup({prompt, answer}: SimilarProblem): string {
+  return answer.choices
+    ? `${prompt}\n〔 ${answer.choices.join(' ・ ')} 〕`
+    : prompt;
+}
+
+function estimateLineCount(markup: string, lineLength: number): number {
+  return sumBy(stripRuby(markup).split(/\n|\\\\/), line => {
+    const characters = line.replace(/\\(?:begin|end)\{\w+\}|[${}^]/g, '');
+    const width = sumBy(
+      [...characters.replace(/\\[a-z]+/g, '＋')],
+      character => (/[\w .,()]/.test(character) ? 0.6 : 1),
+    );
+    const lineHeight = line.includes('\\frac') ? 1.5 : 1;
+    return Math.ceil(width / lineLength) * lineHeight;
+  });
+}
+
+/** Renders two A4 pages: the problems, then their answers. */
+export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
+  const render = (markup: string) =>
+    parseMarkup(ruby.textAnalyzer.annotateRuby(markup))
+      .map(token => renderToken(token, ruby))
+      .join('');
+  const [{columnCount, problemCount}] = LAYOUTS.filter(layout =>
+    problems
+      .slice(0, layout.problemCount)
+      .every(
+        problem =>
+          estimateLineCount(getQuestionMarkup(problem), layout.lineLength) <=
+          layout.maxLineCount,
+      ),
+  );
+  const gradeLabel = `${isJuniorHigh(unit.grade) ? '中学' : '小学'}${unit.grade[1]}年`;
+  const renderSheet = (
+    label: string,
+    fieldsHtml: string,
+    renderCell: (problem: SimilarProblem) => string,
+  ) => `<section class="sheet">
+    <header>
+      <div><p class="grade">${render(`${gradeLabel}　${label}`)}</p><h1>${render(unit.topic)}</h1></div>
+      ${fieldsHtml}
+    </header>
+    <ol class="columns${columnCount}">${problems
+      .slice(0, problemCount)
+      .map(problem => `<li>${renderCell(problem)}</li>`)
+      .join('')}</ol>
+    <footer class="brand"><img src="/assets/mark.svg" alt="">ピンとく</footer>
+  </section>`;
+
+  const problemSheet = renderSheet(
+    '練習プリント',
+    `<p class="fields"><span>${render('　　｜月《がつ》　　｜日《にち》')}</span><span>${render('名前')}</span></p>`,
+    problem =>
+      `<p>${render(getQuestionMarkup(problem))}</p><p class="answerLine">${render('答え')}</p>`,
+  );
+  const answerSheet = renderSheet(
+    '答え',
+    '',
+    problem =>
+      `<p class="question">${render(problem.prompt)}</p><p class="answerLine answer">${render(problem.answer.text)}</p>`,
+  );
+  return renderDocument(
+    `${stripRuby(unit.topic)} 練習プリント`,
+    `<nav class="toolbar"><p>A4で2枚です。2枚目は答えです。</p><button id="print">印刷する</button></nav>
+    <main>${problemSheet}${answerSheet}</main>`,
+    HEAD_HTML,
+  );
+}

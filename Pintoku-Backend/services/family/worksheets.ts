@@ -1,0 +1,56 @@
+import type {ENDPOINTS, RequestOf} from '@pintoku/common';
+import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
+import {sortBy} from 'es-toolkit';
+import {renderWorksheetPage} from '../../pages/worksheetPage';
+import {generateToken} from '../../utils/tokens';
+import {getProfile} from '../accounts/profiles';
+import type {Context} from '../context';
+import {generateProblemSet} from '../similarProblems/practice';
+import {getUnit} from '../units';
+
+const PROBLEM_COUNT = 10;
+const MAX_SET_COUNT = 8;
+
+/** Draws on each of the unit's examples in turn, and puts the easier problems first. */
+async function generateSheetProblems(
+  context: Context,
+  {id, grade, examples}: UnitSummary,
+): Promise<SimilarProblem[]> {
+  const problems = new Map<string, SimilarProblem & {difficulty: number}>();
+  for (
+    let setIndex = 0;
+    setIndex < MAX_SET_COUNT && problems.size < PROBLEM_COUNT;
+    setIndex++
+  ) {
+    const problemText = examples[setIndex % examples.length];
+    const set = await generateProblemSet(context, {
+      unitId: id,
+      grade,
+      problemText,
+    });
+    set.forEach((problem, difficulty) =>
+      problems.set(problem.prompt, {...problem, difficulty}),
+    );
+  }
+  return sortBy([...problems.values()].slice(0, PROBLEM_COUNT), ['difficulty']);
+}
+
+/** Renders a sheet and returns the token of its URL. The sheet holds nothing personal. */
+export async function createWorksheet(
+  context: Context,
+  accountId: string,
+  {profileId, unitId}: RequestOf<typeof ENDPOINTS.createWorksheet>,
+): Promise<string> {
+  const {textAnalyzer} = context;
+  const {grade, furiganaMode} = await getProfile(context, accountId, profileId);
+  const unit = getUnit(unitId);
+  await context.rateLimiter.consumePoint('practiceRequests', accountId);
+  const page = renderWorksheetPage({
+    unit,
+    problems: await generateSheetProblems(context, unit),
+    ruby: {grade, furiganaMode, textAnalyzer},
+  });
+  const token = generateToken();
+  context.worksheetPages.set(token, page);
+  return token;
+}

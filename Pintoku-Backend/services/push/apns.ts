@@ -1,0 +1,88 @@
+import type {KeyObject} from 'node:crypto';
+import {once} from 'node:events';
+import http2 from 'node:http2';
+import {text} from 'node:stream/consumers';
+import type {ExplanationReadyEvent} from '@pintoku/common';
+import {SignJWT} from 'jose';
+import {cacheToken} from '../../utils/cacheToken';
+import {MINUTE_MS} from '../../utils/time';
+
+/** APNs refuses a token older than 60 minutes, and one replaced within 20. */
+const PROVIDER_TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface PushSender {
+  /** Resolves with `unregistered` when the device token should be forgotten. */
+  sendPush(
+    deviceToken: string,
+    event: ExplanationReadyEvent,
+  ): Promise<'sent' | 'unregistered'>;
+  close(): void;
+}
+
+interface ApnsOptions {
+  baseUrl: string;
+  teamId: string;
+  keyId: string;
+  privateKey: KeyObject;
+  bundleId: string;
+}
+
+export function createApnsSender(options: ApnsOptions): PushSender {
+  const getProviderToken = cacheToken(PROVIDER_TOKEN_LIFETIME_MS, () =>
+    new SignJWT()
+      .setProtectedHeader({alg: 'ES256', kid: options.keyId})
+      .setIssuer(options.teamId)
+      .setIssuedAt()
+      .sign(options.privateKey),
+  );
+
+  // Apple treats a connection for each notification as an attack.
+  let session: http2.ClientHttp2Session | undefined;
+  const getSession = () => {
+    if (!session || session.closed || session.destroyed) {
+      // A connection error also reaches each open request, which reports it.
+      session = http2.connect(options.baseUrl).on('error', () => {});
+    }
+    return session;
+  };
+
+  const postNotification = async (deviceToken: string, payload: object) => {
+    const authorization = `bearer ${await getProviderToken()}`;
+    const usedSession = getSession();
+    try {
+      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+      const request = usedSession.request(
+        {
+          ':method': 'POST',
+          ':path': `/3/device/${deviceToken}`,
+          authorization,
+          'apns-topic': options.bundleId,
+          'apns-push-type': 'alert',
+        },
+        {signal},
+      );
+      request.end(JSON.stringify(payload));
+      const [headers] = await once(request, 'response', {signal});
+      return {status: Number(headers[':status']), body: await text(request)};
+    } catch (error) {
+      usedSession.destroy();
+      throw error;
+    }
+  };
+
+  return {
+    async sendPush(deviceToken, {title, body, ...ids}) {
+      const payload = {aps: {alert: {title, body}, sound: 'default'}, ...ids};
+      // An idle connection may have been dropped silently; the retry opens a new one.
+      const response = await postNotification(deviceToken, payload).catch(() =>
+        postNotification(deviceToken, payload),
+      );
+      if (response.status !== 200 && response.status !== 410) {
+        throw new Error(`APNs returned ${response.status}: ${response.body}`);
+      }
+      return response.status === 200 ? 'sent' : 'unregistered';
+    },
+    close: () => session?.close(),
+  };
+}
