@@ -50,7 +50,7 @@ function listSlideContents(
     slide: {
       index,
       stepType,
-      title: stepType === 'answer' ? '' : annotateRuby(title),
+      title: annotateRuby(title),
       bodyRuby: annotateRuby(body),
       figure: figure ? mapFigureText(figure, annotateRuby) : null,
     },

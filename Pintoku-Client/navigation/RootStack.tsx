@@ -13,9 +13,11 @@ import {useTheme} from '../hooks/useTheme';
 import AccountLoadingScreen from '../screens/AccountLoadingScreen';
 import CameraScreen from '../screens/CameraScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
+import ChatScreen from '../screens/ChatScreen';
 import ChildProfileScreen from '../screens/ChildProfileScreen';
 import {AccountProvider} from '../screens/Contexts/AccountContext';
 import {useSession} from '../screens/Contexts/SessionContext';
+import CorrectionScreen from '../screens/CorrectionScreen';
 import CropScreen from '../screens/CropScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import GeneratingScreen from '../screens/GeneratingScreen';
@@ -26,9 +28,11 @@ import LegalScreen from '../screens/LegalScreen';
 import ParentGateScreen from '../screens/ParentGateScreen';
 import PasswordResetScreen from '../screens/PasswordResetScreen';
 import PlansScreen from '../screens/PlansScreen';
+import PlayerScreen from '../screens/PlayerScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInScreen from '../screens/SignInScreen';
 import SignUpScreen from '../screens/SignUpScreen';
+import SimilarProblemsScreen from '../screens/SimilarProblemsScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {navigationRef} from './navigationRef';
 import type {Routes} from './routes';
@@ -97,6 +101,17 @@ const RootStack = () => {
                 options={{gestureEnabled: false}}
               />
               <Stack.Screen name="Generating" component={GeneratingScreen} />
+              <Stack.Screen
+                name="Player"
+                component={PlayerScreen}
+                options={{fullScreenGestureEnabled: false}}
+              />
+              <Stack.Screen name="Chat" component={ChatScreen} />
+              <Stack.Screen
+                name="SimilarProblems"
+                component={SimilarProblemsScreen}
+              />
+              <Stack.Screen name="Correction" component={CorrectionScreen} />
               <Stack.Screen name="History" component={HistoryScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen

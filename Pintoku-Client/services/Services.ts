@@ -1,3 +1,4 @@
+import type {AudioService} from './audio/AudioService';
 import type {BillingService} from './billing/BillingService';
 import type {CameraService} from './camera/CameraService';
 import type {ConnectivityService} from './connectivity/ConnectivityService';
@@ -6,11 +7,13 @@ import type {ImageEditor} from './imageEditor/ImageEditor';
 import type {PhotoLibrary} from './photoLibrary/PhotoLibrary';
 import type {PushService} from './push/PushService';
 import type {SecureTokenStore} from './tokenStore/SecureTokenStore';
+import type {WebViewService} from './webView/WebViewService';
 
 /** Everything that an entry point hands to the app. */
 export interface Services {
   /** Without a trailing slash. */
   apiBaseUrl: string;
+  audio: AudioService;
   billing: BillingService;
   camera: CameraService;
   connectivity: ConnectivityService;
@@ -19,4 +22,5 @@ export interface Services {
   photoLibrary: PhotoLibrary;
   push: PushService;
   tokenStore: SecureTokenStore;
+  webView: WebViewService;
 }

@@ -65,3 +65,11 @@ export function parseRow(tokens: EditorToken[], startIndex = 0): EditorRow {
   }
   return {nodes, endIndex: index};
 }
+
+export function hasEmptySlot(tokens: EditorToken[]): boolean {
+  return tokens.some(
+    ({type}, index) =>
+      ['open', 'separator'].includes(type) &&
+      ['separator', 'close'].includes(tokens[index + 1].type),
+  );
+}

@@ -62,7 +62,6 @@ export interface AnswerArea {
   field?: Field;
   choices?: (Action & Pick<Field, 'status'> & {isDisabled: boolean})[];
   feedbacks: Feedback[];
-  actions?: Action[];
 }
 
 export interface SlideContent {
@@ -84,6 +83,8 @@ export interface SlideContent {
     /** Absent without audio; all sentences then show at once. */
     onSelect?(sentenceIndex: number): void;
   };
+  /** Opens the keypad for the slide's □. It stays in view when the slide scrolls. */
+  blankAction?: Action;
   answerArea?: AnswerArea;
 }
 
@@ -116,6 +117,7 @@ export interface ExerciseContent {
 
 export interface EditorContent {
   view: 'editor';
+  note: string;
   field: Field;
 }
 

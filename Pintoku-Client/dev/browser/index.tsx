@@ -4,11 +4,13 @@ import {createNetInfoConnectivity} from '../../services/connectivity/netInfoConn
 import type {Services} from '../../services/Services';
 import {FakeBilling} from '../FakeBilling';
 import {FakePush} from '../FakePush';
+import {browserAudio} from './browserAudio';
 import {browserCamera} from './browserCamera';
 import {browserFileStore} from './browserFileStore';
 import {browserImageEditor} from './browserImageEditor';
 import {browserPhotoLibrary} from './browserPhotoLibrary';
 import {browserTokenStore} from './browserTokenStore';
+import {browserWebView} from './browserWebView';
 import {presentNotification} from './presentNotification';
 
 const DEFAULT_API_PORT = 8080;
@@ -21,6 +23,7 @@ const apiBaseUrl = `http://${location.hostname}:${apiPort}`;
 
 const services: Services = {
   apiBaseUrl,
+  audio: browserAudio,
   // eslint-disable-next-line no-alert -- It stands in for the store's own page.
   billing: new FakeBilling(message => alert(message)),
   camera: browserCamera,
@@ -30,6 +33,7 @@ const services: Services = {
   photoLibrary: browserPhotoLibrary,
   push: new FakePush(presentNotification),
   tokenStore: browserTokenStore,
+  webView: browserWebView,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -3,8 +3,8 @@ import type {DocumentProps} from '../content';
 import {MarkupContext} from './markup/Markup';
 import {renderMarkup} from './markup/renderMarkup';
 import ChatView from './views/ChatView';
+import EditorView from './views/EditorView';
 import ExerciseView from './views/ExerciseView';
-import FieldView from './views/FieldView';
 import SlideView from './views/SlideView';
 
 const Document = ({
@@ -20,11 +20,7 @@ const Document = ({
       {content.view === 'slide' && <SlideView {...content} />}
       {content.view === 'chat' && <ChatView {...content} />}
       {content.view === 'exercise' && <ExerciseView {...content} />}
-      {content.view === 'editor' && (
-        <div className="page editor isScrollable" tabIndex={0}>
-          <FieldView {...content.field} />
-        </div>
-      )}
+      {content.view === 'editor' && <EditorView {...content} />}
     </MarkupContext>
   );
 };

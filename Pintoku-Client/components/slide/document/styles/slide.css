@@ -83,6 +83,17 @@
 .slideScroller > * {
   flex: none;
 }
+.slideScroller > .chipButton {
+  position: sticky;
+  bottom: 0;
+  align-self: center;
+  padding-inline: 22px;
+  font-size: 1.05rem;
+}
+.isVisuallyHidden {
+  position: absolute;
+  clip-path: inset(50%);
+}
 .slide header {
   display: flex;
   flex-wrap: wrap;

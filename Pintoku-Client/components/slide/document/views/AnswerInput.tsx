@@ -1,11 +1,10 @@
 import {getPlainText} from '../../../text/plainText';
 import type {AnswerArea} from '../../content';
 import Markup from '../markup/Markup';
-import ActionButton from './ActionButton';
 import FieldView from './FieldView';
 import Icon from './Icon';
 
-const AnswerInput = ({field, choices, actions}: AnswerArea) => (
+const AnswerInput = ({field, choices}: AnswerArea) => (
   <>
     {field && <FieldView {...field} />}
     {choices && (
@@ -20,13 +19,6 @@ const AnswerInput = ({field, choices, actions}: AnswerArea) => (
             {status && <Icon name={status} />}
             <Markup>{label}</Markup>
           </button>
-        ))}
-      </div>
-    )}
-    {actions && actions.length > 0 && (
-      <div className="actions">
-        {actions.map(action => (
-          <ActionButton key={action.label} variant="chip" action={action} />
         ))}
       </div>
     )}

@@ -46,6 +46,7 @@ const SlideView = ({
   badge,
   notices,
   captions,
+  blankAction,
   answerArea,
 }: SlideContent) => {
   const direction = useTurnDirection(slide.index);
@@ -63,7 +64,11 @@ const SlideView = ({
               <Icon name={slide.stepType} />
               <Markup>{badge}</Markup>
             </span>
-            <h1>
+            {/* The answer slide's title would repeat its badge. */}
+            <h1
+              className={
+                slide.stepType === 'answer' ? 'isVisuallyHidden' : undefined
+              }>
               <Markup>{slide.title}</Markup>
             </h1>
           </header>
@@ -74,6 +79,7 @@ const SlideView = ({
             </p>
           ))}
           <SlideBody {...slide} />
+          {blankAction && <ActionButton variant="chip" action={blankAction} />}
           {answerArea && <AnswerInput {...answerArea} />}
           {answerArea?.feedbacks.map(feedback => (
             <FeedbackView key={feedback.kind} {...feedback} />

@@ -1,0 +1,153 @@
+import type {SimilarProblem, Unit} from '@pintoku/common';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useApiMutation} from '../../hooks/useApi';
+import {useText} from '../../hooks/useText';
+import Button from '../Button';
+import ErrorNotice from '../ErrorNotice';
+import IconButton from '../IconButton';
+import Screen from '../Screen';
+import {documentLayout} from '../slide/documentLayout';
+import {StateView} from '../StateView';
+import StepBar, {type Step} from '../StepBar';
+import Exercise from './Exercise';
+import ExerciseSummary from './ExerciseSummary';
+
+interface ExerciseSetProps {
+  explanationId: string;
+  initialProblems: SimilarProblem[];
+  /** A unit's practice, rather than problems like the child's own. */
+  isPractice: boolean;
+}
+
+const STEP_COLORS = {
+  correct: 'secondary',
+  tried: 'accent',
+  untried: 'border',
+} as const;
+
+function getProgress({correct, childAnswer, solution}: SimilarProblem) {
+  if (correct) {
+    return 'correct';
+  }
+  return childAnswer === null && solution === null ? 'untried' : 'tried';
+}
+
+/** A set of problems, one at a time, then the score and a new set on request. */
+const ExerciseSet = ({
+  explanationId,
+  initialProblems,
+  isPractice,
+}: ExerciseSetProps) => {
+  const t = useText('exercise');
+  const navigation = useNavigation();
+  const [problems, setProblems] = useState(initialProblems);
+  const [problemIndex, setProblemIndex] = useState(() =>
+    Math.max(
+      0,
+      problems.findIndex(problem => problem.solution === null),
+    ),
+  );
+  const [prerequisiteUnit, setPrerequisiteUnit] = useState<Unit | null>(null);
+  const practice = useApiMutation('createPracticeProblems', {
+    onSuccess(response) {
+      setProblems(response.problems);
+      setProblemIndex(0);
+    },
+  });
+  const title = t(isPractice ? 'practiceTitle' : 'title');
+  const finishButton = (
+    <Button
+      variant="outline"
+      icon="check"
+      label={t('summary.finish')}
+      onPress={navigation.goBack}
+    />
+  );
+
+  if (problems.length === 0) {
+    return (
+      <Screen title={title} footer={finishButton}>
+        <StateView mood="sorry" title={t('empty')} />
+      </Screen>
+    );
+  }
+  if (problemIndex === problems.length) {
+    return (
+      <Screen
+        title={title}
+        footer={
+          <>
+            <ErrorNotice error={practice.error} />
+            <Button
+              icon="pencil-plus"
+              label={t('summary.practiceMore')}
+              isLoading={practice.isPending}
+              onPress={() => practice.mutate({id: explanationId})}
+            />
+            {finishButton}
+          </>
+        }>
+        <ExerciseSummary
+          problems={problems}
+          prerequisiteUnit={prerequisiteUnit}
+        />
+      </Screen>
+    );
+  }
+
+  const showNext = () => setProblemIndex(problemIndex + 1);
+  const updateProblem = (updated: SimilarProblem, unit: Unit | null) => {
+    setProblems(current =>
+      current.map(problem => (problem.id === updated.id ? updated : problem)),
+    );
+    setPrerequisiteUnit(current => unit ?? current);
+  };
+  const steps = problems.map((problem, index): Step => ({
+    label: t(`steps.${getProgress(problem)}`, {number: index + 1}),
+    color:
+      STEP_COLORS[
+        index === problemIndex && !problem.correct
+          ? 'tried'
+          : getProgress(problem)
+      ],
+  }));
+
+  return (
+    <Screen
+      title={t('numberedTitle', {
+        title,
+        number: problemIndex + 1,
+        problemCount: problems.length,
+      })}
+      headerAction={
+        <IconButton
+          variant="header"
+          icon="skip-next"
+          label={t('skip')}
+          onPress={showNext}
+        />
+      }
+      bodyLayout="edgeToEdge">
+      <View style={documentLayout.above}>
+        <StepBar
+          steps={steps}
+          currentIndex={problemIndex}
+          onSelect={setProblemIndex}
+        />
+      </View>
+      <Exercise
+        problem={problems[problemIndex]}
+        onChange={updateProblem}
+        nextButton={{
+          icon: 'arrow-right',
+          label: t(problemIndex + 1 < problems.length ? 'next' : 'showScore'),
+          onPress: showNext,
+        }}
+      />
+    </Screen>
+  );
+};
+
+export default ExerciseSet;

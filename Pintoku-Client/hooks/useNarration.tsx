@@ -1,0 +1,81 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useServices} from '../screens/Contexts/ServicesContext';
+import type {LocalSlide} from '../storage/ExplanationStore';
+import {useKeyedState} from './useKeyedState';
+import {usePlayerPreferences} from './usePlayerPreferences';
+
+interface Playback {
+  status: 'playing' | 'paused' | 'ended' | 'failed';
+  /** Each start mounts a new Sound, so a replay never depends on seeking an ended one. */
+  startCount: number;
+  startSec: number;
+  sentenceIndex: number;
+}
+
+const pausePlayback = (playback: Playback): Playback =>
+  playback.status === 'playing' ? {...playback, status: 'paused'} : playback;
+
+/** Plays a slide's audio once the slide `isVisible`. Render `sound` anywhere in the screen. */
+export function useNarration(
+  {id, audioUri, narrationSegments}: LocalSlide,
+  isVisible: boolean,
+) {
+  const {Sound} = useServices().audio;
+  const {rate, isQuiet, isLoaded} = usePlayerPreferences();
+  const [playback, setPlayback] = useKeyedState<Playback>(
+    `${id} ${isQuiet}`,
+    () => ({status: 'playing', startCount: 0, startSec: 0, sentenceIndex: 0}),
+  );
+  const {status, startCount, startSec, sentenceIndex} = playback;
+  const hasAudio = audioUri !== null && status !== 'failed';
+  const isAudible = hasAudio && !isQuiet;
+
+  const setStatus = (newStatus: Playback['status']) =>
+    setPlayback(current => ({...current, status: newStatus}));
+  const pause = useCallback(() => setPlayback(pausePlayback), [setPlayback]);
+  useFocusEffect(useCallback(() => pause, [pause]));
+
+  const playSentence = (index: number) =>
+    setPlayback({
+      status: 'playing',
+      startCount: startCount + 1,
+      startSec: index === 0 ? 0 : (narrationSegments[index]?.startSec ?? 0),
+      sentenceIndex: index,
+    });
+  const handleProgress = (positionSec: number) => {
+    const index =
+      narrationSegments.filter(segment => segment.startSec <= positionSec)
+        .length - 1;
+    setPlayback(current =>
+      index > current.sentenceIndex
+        ? {...current, sentenceIndex: index}
+        : current,
+    );
+  };
+
+  return {
+    hasAudio,
+    isAudible,
+    isPlaying: isAudible && status === 'playing',
+    sentenceIndex: isAudible && status !== 'ended' ? sentenceIndex : null,
+    playSentence,
+    pause,
+    resume: () => (status === 'ended' ? playSentence(0) : setStatus('playing')),
+    sound: isAudible && isLoaded && isVisible && status !== 'ended' && (
+      <Sound
+        key={`${id} ${startCount}`}
+        uri={audioUri}
+        startSec={startSec}
+        rate={rate}
+        isPaused={status === 'paused'}
+        onProgress={handleProgress}
+        onEnd={() => setStatus('ended')}
+        onInterrupt={pause}
+        onError={() => setStatus('failed')}
+      />
+    ),
+  };
+}
+
+export type Narration = ReturnType<typeof useNarration>;
