@@ -19,3 +19,7 @@ export {hasMathContent} from './problem/scope';
 export type {ChatRequest} from './tutor/conversation';
 export {replyToMessage, type ChatReply} from './tutor/replyToMessage';
 export {suggestQuestions} from './tutor/suggestQuestions';
+export {findResultLeak} from './verification/findResultLeak';
+export {getMaxBodyLength} from './verification/textLength';
+export {verifyStatements} from './verification/verifyStatements';
+export {takeSentences} from './tutor/conversation';

@@ -1,2 +1,8 @@
 export {createTextAnalyzer} from './furigana';
+export {createExplanationGenerator} from './pipeline/createExplanationGenerator';
+export {
+  generationSettingsSchema,
+  getVoiceCredit,
+  type GenerationSettings,
+} from './settings';
 export type * from './types';

@@ -1,5 +1,6 @@
 import type {Grade, RejectionReason} from '@pintoku/common';
 import type {
+  ChatRequest,
   Explanation,
   MorphemeAnalyzer,
   SimilarProblem,
@@ -30,11 +31,16 @@ export interface Speech {
   durationSec: number;
 }
 
+export interface GeneratedExplanation extends Explanation {
+  /** The model server wrote it, and the app says so. */
+  isWrittenByAi?: true;
+}
+
 /** Every markup string in a result has ruby on every kanji. */
 export type GenerationResult =
   | {
       status: 'ready';
-      explanation: Explanation;
+      explanation: GeneratedExplanation;
       /** One for each of `explanation.slides`. */
       speeches: Speech[];
       similarProblems: SimilarProblem[];
@@ -63,6 +69,14 @@ export interface ExplanationGenerator {
   ): Promise<GenerationResult>;
   /** Reads stored markup aloud: a chat reply, a similar problem or a rejection message. */
   synthesizeSpeech(markup: string, grade: Grade): Promise<Speech>;
+  /**
+   * Present with a model server. Answers a screened message that the tutor did
+   * not understand, as markup without ruby. Resolves to null when the model
+   * fails or its reply fails a check.
+   */
+  replyWithModel?(request: ChatRequest): Promise<string | null>;
+  /** Synthesizes the units' fixed sentences whenever the workers are idle. Never rejects. */
+  warmSpeechCache?(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -1,8 +1,9 @@
-import {parseMarkup, stripDecorations} from '@pintoku/common';
+import {normalizeNotation, parseMarkup} from '@pintoku/common';
 import type {OpenJTalk} from '../openJTalk';
 import {assignQuantityReadings} from './assignQuantityReadings';
 import {CONTEXT_RULES} from './contextRules';
-import {convertToHiragana, KANJI, KANJI_PATTERN} from './kana';
+import {COUNTERS} from './counters';
+import {convertToHiragana, KANA_PATTERN, KANJI, KANJI_PATTERN} from './kana';
 import lexicon from './lexicon.json';
 import {ReadingMap, type Reading} from './ReadingMap';
 import {tokenizeText, type Token} from './tokenizeText';
@@ -21,6 +22,15 @@ const MAX_TERM_LENGTH = Math.max(...[...TERMS.keys()].map(term => term.length));
 /** A term this long is recognized even where the analyzer divides the text differently. */
 const DISTINCTIVE_TERM_PATTERN = new RegExp(`^${KANJI}{3}`);
 const COMPOUND_PART_PATTERN = new RegExp(`${KANJI}|[ァ-ー]`);
+const MAX_ENDING_LENGTH = 40;
+const MATH_ENDINGS: [RegExp, string][] = [
+  [/\\text\{[a-zL]+\}(?:\^\d)?$/, '1m'],
+  // A fraction is spoken denominator first.
+  [/\\frac\{(\d+)\}\{[^{}]+\}$/, '$1'],
+  [/(?<![\^\d.])[\d.]+%?$/, '$&'],
+  [/[A-Zℓ]'?$/, 'A'],
+  [/$/, 'x'],
+];
 
 function assignTermReadings(
   readings: ReadingMap,
@@ -50,10 +60,14 @@ function assignTermReadings(
   }
 }
 
-function assignContextReadings(readings: ReadingMap, text: string): void {
+function assignContextReadings(
+  readings: ReadingMap,
+  text: string,
+  topicText: string,
+): void {
   for (const {pattern, kana, topic} of CONTEXT_RULES) {
-    for (const match of text.matchAll(pattern)) {
-      if (!topic || topic.test(text)) {
+    if (!topic || topic.test(text) || topic.test(topicText)) {
+      for (const match of text.matchAll(pattern)) {
         readings.assignReading({offset: match.index, text: match[0], kana});
       }
     }
@@ -102,7 +116,7 @@ function assignRemainingReadings(
     const parts = match[0] === text ? text.split('') : [match[0]];
     if (text.length > 1) {
       parts.forEach((part, index) => {
-        for (const reading of readText(openJTalk, part, [])) {
+        for (const reading of readText(openJTalk, part)) {
           readings.assignReading({
             ...reading,
             offset: match.index + index + reading.offset,
@@ -116,14 +130,15 @@ function assignRemainingReadings(
 function readText(
   openJTalk: OpenJTalk,
   text: string,
-  authoredReadings: Reading[],
+  authoredReadings: Reading[] = [],
+  topicText = '',
 ): Reading[] {
   const tokens = tokenizeText(openJTalk, text);
   const tokenByOffset = new Map(tokens.map(token => [token.offset, token]));
   const readings = new ReadingMap();
   authoredReadings.forEach(reading => readings.assignWholeReading(reading));
   assignTermReadings(readings, text, tokenByOffset);
-  assignContextReadings(readings, text);
+  assignContextReadings(readings, text, topicText);
   assignQuantityReadings(readings, text, tokenByOffset);
   assignTokenReadings(readings, tokens);
   assignRemainingReadings(openJTalk, readings, text);
@@ -132,21 +147,31 @@ function readText(
 
 /** What the words around a math span are read against: `$2\times 3$本` ends like 3本. */
 function getMathPlaceholder(latex: string): string {
-  const source = stripDecorations(latex).slice(-40);
-  const ending =
-    /(?<![\^\d.])[\d.]+(?:\\%)?$/.exec(source)?.[0].replace('\\', '') ??
-    /\d[\\, ]*\\(?:text|mathrm)\{ ?[a-zL]+\}(?:\^.*)?$/
-      .exec(source)?.[0]
-      .replace(/.+/, '1m');
-  return ending ?? (/(?:[A-Z]'?\}?|\\ell ?)$/.test(source) ? 'A' : 'x');
+  const ending = normalizeNotation(latex).slice(-MAX_ENDING_LENGTH);
+  const [pattern, placeholder] = MATH_ENDINGS.find(([candidate]) =>
+    candidate.test(ending),
+  )!;
+  return pattern.exec(ending)![0].replace(pattern, placeholder);
+}
+
+/** Ruby cannot cover a math span, so the 人 after one is にん even where 1人 is ひとり. */
+function readLeftoverCharacter(character: string): string | null {
+  return KANA_PATTERN.test(character)
+    ? convertToHiragana(character)
+    : (COUNTERS[character]?.reading ?? null);
 }
 
 /**
  * Splits `markup` into words with their readings, for both furigana and speech.
  * Authored ruby wins, then the lexicon's terms, the context rules, the counter
- * rules and Open JTalk's dictionary.
+ * rules and Open JTalk's dictionary. `topicText`, the problem, settles words
+ * such as 表, which is おもて where coins are tossed.
  */
-export function analyzeReadings(openJTalk: OpenJTalk, markup: string): Word[] {
+export function analyzeReadings(
+  openJTalk: OpenJTalk,
+  markup: string,
+  topicText?: string,
+): Word[] {
   let text = '';
   const spans = parseMarkup(markup).map(token => {
     const offset = text.length;
@@ -163,7 +188,7 @@ export function analyzeReadings(openJTalk: OpenJTalk, markup: string): Word[] {
       : [],
   );
   const readingByOffset = new Map(
-    readText(openJTalk, text, authoredReadings).map(reading => [
+    readText(openJTalk, text, authoredReadings, topicText).map(reading => [
       reading.offset,
       reading,
     ]),
@@ -180,7 +205,8 @@ export function analyzeReadings(openJTalk: OpenJTalk, markup: string): Word[] {
     for (let index = offset; index < endOffset;) {
       const reading = readingByOffset.get(index);
       const word = reading?.text.slice(0, endOffset - index) ?? text[index];
-      words.push({text: word, kana: reading?.kana ?? null, isAuthored: false});
+      const kana = reading?.kana ?? readLeftoverCharacter(word);
+      words.push({text: word, kana, isAuthored: false});
       index += word.length;
     }
     return words;

@@ -17,6 +17,7 @@ export interface Counter {
 const FOUR_AS_YO = {よん: 'よ'};
 const CLOCK_DIGITS = {よん: 'よ', なな: 'しち', きゅう: 'く'};
 const NO_GEMINATION = /(?!)/;
+const KILO_GEMINATION = /(?:ろく|じゅう|ゃく)$/;
 
 // prettier-ignore
 const REGULAR_READINGS = {
@@ -30,7 +31,8 @@ const REGULAR_READINGS = {
   試合: 'しあい', 教科: 'きょうか', 直角: 'ちょっかく', 直線: 'ちょくせん', 世紀: 'せいき',
   角形: 'かくけい', 角柱: 'かくちゅう', 角錐: 'かくすい', 面体: 'めんたい', 等分: 'とうぶん',
   か月: 'かげつ', ヶ月: 'かげつ', ヵ月: 'かげつ', カ月: 'かげつ', か所: 'かしょ', ヶ所: 'かしょ',
-  箇所: 'かしょ', センチ: 'せんち', トン: 'とん', ページ: 'ぺーじ', パーセント: 'ぱーせんと',
+  箇所: 'かしょ', センチ: 'せんち', センチメートル: 'せんちめーとる',
+  トン: 'とん', ページ: 'ぺーじ', パーセント: 'ぱーせんと',
   パック: 'ぱっく', セット: 'せっと', チーム: 'ちーむ', ポイント: 'ぽいんと',
 };
 
@@ -66,7 +68,8 @@ export const COUNTERS: Record<string, Counter> = {
   袋: {reading: 'ふくろ', isNative: true, geminationPattern: /じゅう$/},
   房: {reading: 'ふさ', isNative: true, geminationPattern: NO_GEMINATION},
   部屋: {reading: 'へや', isNative: true, geminationPattern: NO_GEMINATION},
-  キロ: {reading: 'きろ', geminationPattern: /(?:ろく|じゅう|ゃく)$/},
+  キロ: {reading: 'きろ', geminationPattern: KILO_GEMINATION},
+  キロメートル: {reading: 'きろめーとる', geminationPattern: KILO_GEMINATION},
   対: {reading: 'たい', geminationPattern: /じゅう$/},
   円: {reading: 'えん', digitReadings: FOUR_AS_YO},
   年: {reading: 'ねん', digitReadings: FOUR_AS_YO},

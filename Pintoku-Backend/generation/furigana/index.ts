@@ -7,11 +7,15 @@ import {KANJI_PATTERN} from './kana';
 import {moveWordsOutOfMath} from './moveWordsOutOfMath';
 import {tokenizeText} from './tokenizeText';
 
-function annotateRuby(openJTalk: OpenJTalk, markup: string): string {
+export function annotateRuby(
+  openJTalk: OpenJTalk,
+  markup: string,
+  topicText?: string,
+): string {
   if (findKanjiWithoutRuby(markup).length === 0) {
     return markup;
   }
-  return analyzeReadings(openJTalk, moveWordsOutOfMath(markup))
+  return analyzeReadings(openJTalk, moveWordsOutOfMath(markup), topicText)
     .map(({text, kana, isAuthored}) =>
       kana && (isAuthored || KANJI_PATTERN.test(text))
         ? formatRuby(text, kana)

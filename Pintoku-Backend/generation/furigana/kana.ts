@@ -5,6 +5,7 @@ export const DIGIT = '[0-9０-９]';
 export const LETTER = '[a-zA-Zａ-ｚＡ-Ｚℓπ]';
 
 export const KANJI_PATTERN = new RegExp(KANJI);
+export const KANA_PATTERN = new RegExp(KANA);
 
 const KATAKANA_OFFSET = 0x60;
 

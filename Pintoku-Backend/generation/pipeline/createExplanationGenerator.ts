@@ -1,0 +1,129 @@
+import {omit, pick, range} from 'es-toolkit';
+import path from 'node:path';
+import {createModelClient} from '../model/ModelClient';
+import {replyWithModel} from '../model/replyWithModel';
+import {WORKER_SETTING_NAMES, type GenerationSettings} from '../settings';
+import type {Sentence} from '../speech/sentences';
+import type {
+  ExplanationGenerator,
+  GenerationOptions,
+  GenerationRequest,
+  GenerationResult,
+} from '../types';
+import {completeResult, composeExplanation} from './composeExplanation';
+import {synthesizeSpeeches} from './synthesizeSpeeches';
+import {warmSpeechCache} from './warmSpeechCache';
+import {WorkerPool} from './WorkerPool';
+
+/** Attempts that only wait for the model server must not keep the workers idle. */
+const MODEL_ATTEMPT_COUNT = 4;
+/** Above the longest chat reply or worked solution with its ruby. */
+const MAX_SPOKEN_MARKUP_LENGTH = 8000;
+
+export interface GeneratorOptions extends GenerationSettings {
+  /** Receives the errors that fail no attempt: a lost sentence, a failed chat request. */
+  onError?(error: unknown): void;
+}
+
+/** Resolves when every worker has loaded its models. */
+export async function createExplanationGenerator({
+  onError = () => {},
+  ...settings
+}: GeneratorOptions): Promise<ExplanationGenerator> {
+  const workerCount = settings.GENERATION_WORKER_COUNT;
+  const stageTimeoutMs = Math.ceil(
+    settings.GENERATION_STAGE_TIMEOUT_SECONDS * 1000,
+  );
+  const model = createModelClient(settings);
+  const pool = new WorkerPool({
+    workerFile: path.join(__dirname, 'worker.ts'),
+    // Arguments are visible in process listings, so secrets stay out.
+    workerArguments: [JSON.stringify(pick(settings, WORKER_SETTING_NAMES))],
+    workerCount,
+    taskTimeoutMs: stageTimeoutMs,
+  });
+  const reportError = (error: unknown) => {
+    if (!pool.closeSignal.aborted && (error as Error).name !== 'AbortError') {
+      onError(error);
+    }
+    return null;
+  };
+  const createVoicingRunner = (...signals: AbortSignal[]) =>
+    pool.createTaskRunner(...signals, AbortSignal.timeout(stageTimeoutMs));
+
+  async function generateExplanation(
+    request: GenerationRequest,
+    {onProgress, signal}: GenerationOptions,
+  ): Promise<GenerationResult> {
+    const runTask = pool.createTaskRunner(signal);
+    const composed = await composeExplanation(request, {
+      runTask,
+      model,
+      onProgress,
+      signal,
+    });
+    let sentenceLists: Sentence[][] = [];
+    if (composed.status === 'ready') {
+      const {explanation} = composed;
+      const [[problemText], narration] = await Promise.all([
+        runTask('annotateTexts', [explanation.problemText]),
+        runTask('prepareNarration', explanation),
+      ]);
+      sentenceLists = narration;
+      onProgress({stage: 'voicing', problemText});
+    }
+    const [result, speeches] = await Promise.all([
+      completeResult(composed, request.seed, runTask),
+      synthesizeSpeeches(
+        sentenceLists,
+        createVoicingRunner(signal),
+        reportError,
+      ),
+    ]);
+    signal.throwIfAborted();
+    return result.status === 'ready'
+      ? {...result, speeches}
+      : omit(result, ['diagnostics']);
+  }
+
+  try {
+    await Promise.all(
+      range(workerCount).map(() => pool.createTaskRunner()('warmUp')),
+    );
+  } catch (error) {
+    await pool.close();
+    throw error;
+  }
+
+  return {
+    concurrency: workerCount + (model ? MODEL_ATTEMPT_COUNT : 0),
+    generateExplanation,
+    async synthesizeSpeech(markup, grade) {
+      if (markup.length > MAX_SPOKEN_MARKUP_LENGTH) {
+        throw new RangeError(
+          `markup length ${markup.length} exceeds ${MAX_SPOKEN_MARKUP_LENGTH}`,
+        );
+      }
+      const runTask = createVoicingRunner();
+      const sentences = await runTask('prepareText', markup, grade);
+      const [speech] = await synthesizeSpeeches(
+        [sentences],
+        runTask,
+        reportError,
+      );
+      return speech;
+    },
+    replyWithModel: model
+      ? request => replyWithModel(model, request).catch(reportError)
+      : undefined,
+    async warmSpeechCache() {
+      if (settings.cacheDirectory) {
+        await warmSpeechCache(
+          settings.cacheDirectory,
+          pool.runTaskWhenIdle,
+        ).catch(reportError);
+      }
+    },
+    close: () => pool.close(),
+  };
+}
