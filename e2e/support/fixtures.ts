@@ -3,6 +3,7 @@ import {connectDevControls} from '../../Pintoku-Backend/dev/remoteControls';
 import type {DevControls} from '../../Pintoku-Backend/dev/startDevBackend';
 import {AppDriver} from './AppDriver';
 import type {BackendPorts} from './backend';
+import {LessonDriver} from './LessonDriver';
 
 interface Fixtures {
   /** The run's shared backend. A spec that moves the clock overrides it with its own, from `startBackend`. */
@@ -10,6 +11,7 @@ interface Fixtures {
   /** Seeds data and steers generation. Each test uses an account of its own. */
   backend: DevControls;
   app: AppDriver;
+  lesson: LessonDriver;
 }
 
 export const test = base.extend<Fixtures>({
@@ -24,6 +26,7 @@ export const test = base.extend<Fixtures>({
     await provide(new AppDriver(page, backend, backendPorts.apiPort));
     expect(pageErrors).toEqual([]);
   },
+  lesson: ({page, app}, provide) => provide(new LessonDriver(page, app)),
 });
 
 export {expect};
