@@ -2,9 +2,7 @@ import {
   formatLatex,
   parseExpression,
   type Expression,
-  type Figure,
   type FigureOf,
-  type SingleFigure,
 } from '@pintoku/common';
 import type {Answer, Binding} from '../../explanation/types';
 import {Polynomial, type PolynomialLike} from '../../math/Polynomial';
@@ -37,7 +35,8 @@ export function markTerms<Item extends string | Polynomial>(
   return markedTerms.join('') || '0';
 }
 
-export function buildWorkingFigure(
+/** Whole equations one under another, the last highlighted. */
+export function buildEquationFigure(
   ...lines: WorkingLine[]
 ): FigureOf<'expression'> {
   return {
@@ -48,13 +47,6 @@ export function buildWorkingFigure(
       return {text: `$${latex}$`, note, isHighlighted};
     }),
   };
-}
-
-export function stackFigures(
-  upper: SingleFigure | undefined,
-  lower: SingleFigure,
-): Figure {
-  return upper ? {type: 'stack', figures: [upper, lower]} : lower;
 }
 
 /** Writes `source` with each letter replaced by its coloured value and every hidden × restored. */
@@ -119,13 +111,6 @@ export function createBinding(values: LetterValues): Binding {
   );
 }
 
-export function createAnswer(
-  value: Polynomial | number | string,
-  unitLabel = '',
-): Answer {
-  return {text: `$${value}$${unitLabel}`, values: [`${value}`]};
-}
-
 /** An answer that names its letters: x＝2, y＝−1. */
 export function createLetterAnswer(values: LetterValues): Answer {
   return {
@@ -136,10 +121,4 @@ export function createLetterAnswer(values: LetterValues): Answer {
 
 export function formatList(values: (Polynomial | number | string)[]): string {
   return values.map(value => `$${value}$`).join('、');
-}
-
-export function createListAnswer(
-  values: (Polynomial | number | string)[],
-): Answer {
-  return {text: formatList(values), values: values.map(String)};
 }

@@ -1,11 +1,8 @@
 import {stripDecorations} from '@pintoku/common';
 import type {SlideDraft, StepDraft} from '../../explanation/types';
 import {formatLetter} from '../../math/term';
-import {
-  buildWorkingFigure,
-  stackFigures,
-  type WorkingLine,
-} from '../algebra/display';
+import {buildEquationFigure, type WorkingLine} from '../algebra/display';
+import {stackFigures} from '../arithmetic/figures';
 import {buildBalanceFigure} from './balanceFigure';
 import type {EquationMove} from './EquationDerivation';
 import {describeEquationMove} from './moveWording';
@@ -35,7 +32,7 @@ function buildMoveStep(
     body: isBlank ? `${body}\n$${after}$` : body,
     narration: isBlank ? `${narration}最後は自分で計算してみよう。` : narration,
     reason,
-    figure: stackFigures(balance, buildWorkingFigure(move.before, ...lines)),
+    figure: stackFigures(balance, buildEquationFigure(move.before, ...lines)),
   };
 }
 
@@ -80,7 +77,7 @@ export function buildEquationHints({letter, moves: [move]}: Derivation): {
         title: '式の形を見よう',
         body: observation,
         narration: `目標は、$${unknown}$だけを取り出すことだよ。いま、いちばんじゃまになっているものを探してみよう。`,
-        figure: buildWorkingFigure(stripDecorations(move.before)),
+        figure: buildEquationFigure(stripDecorations(move.before)),
       },
       {
         title: '最初の一手',
@@ -89,7 +86,7 @@ export function buildEquationHints({letter, moves: [move]}: Derivation): {
           '等式は、つり合ったてんびんと同じだよ。つり合いをくずさずに、もっと簡単な式に変えられないかな。',
         figure: stackFigures(
           buildBalanceFigure([move.before]),
-          buildWorkingFigure(move.before),
+          buildEquationFigure(move.before),
         ),
       },
     ],

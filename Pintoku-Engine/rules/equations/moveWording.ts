@@ -83,7 +83,7 @@ const WORDING_BY_KIND: Record<
       : [`から${magnitude}をひいて`, `から${magnitude}をひく`];
     return {
       title: '移項する',
-      body: `両辺${continuative}も等式は成り立つ。だから${terms}${operands.length > 3 ? 'など' : ''}は、符号を変えて反対の辺へ移せるよ。`,
+      body: `両辺${operands.length > 1 ? 'に同じものをたしてもひいて' : continuative}も等式は成り立つ。だから${terms}${operands.length > 3 ? 'など' : ''}は、符号を変えて反対の辺へ移せるよ。`,
       narration: `両辺${plain}と、片方では消えて、もう片方には符号が逆になって現れるね。これが移項だよ。`,
       reason: `${first}を消すために、両辺${plain}んだ。反対の辺にはその分が残るから、符号が変わって移ったように見えるよ。`,
       note: '符号を変えて移項',
@@ -95,7 +95,7 @@ const WORDING_BY_KIND: Record<
   },
   combine: ([first]) => ({
     title: '項をまとめる',
-    body: '文字の部分が同じ項どうし、数の項どうしは、計算して1つにまとめられるよ。',
+    body: `${first}のように、文字の部分が同じ項どうし、数の項どうしは、計算してまとめても値が変わらない。`,
     narration:
       '同じ仲間の項を、符号に気をつけて計算しよう。式がぐっと短くなるよ。',
     reason: `${first}は、同じ種類のものがいくつあるかを数えなおすだけ。値は変わらないから、等式もそのまま成り立つよ。`,

@@ -2,12 +2,12 @@ import type {Binding, StepDraft} from '../../explanation/types';
 import {getValue} from '../../math/evaluatePolynomial';
 import {Polynomial} from '../../math/Polynomial';
 import {
-  buildWorkingFigure,
+  buildEquationFigure,
   createBinding,
   markLatex,
-  stackFigures,
   type WorkingLine,
 } from '../algebra/display';
+import {stackFigures} from '../arithmetic/figures';
 import {buildAreaFigure, buildPairTable} from '../factoring/factorFigures';
 import {formatFactors, type Factorization} from '../factoring/factorFormulas';
 import {buildEquationSteps} from './equationSlides';
@@ -74,7 +74,7 @@ function buildFactoringSteps(
       reason: `たし算の形のままでは、いつ0になるかわからない。$${formatFactors(factors)}$という積の形なら、0になる場合がすぐわかるんだ。`,
       figure: stackFigures(
         picture,
-        buildWorkingFigure(equation, [product, '因数分解']),
+        buildEquationFigure(equation, [product, '因数分解']),
       ),
     },
     zeroProductStep,
@@ -103,7 +103,7 @@ function buildSquareRootSteps(
     reason: `$${square.sqrt().neg().toBase()}^2=${square}$のように、符号を変えた数も2乗すれば同じになる。だから正と負の両方を考えるんだ。`,
   };
   if (base.equals(Polynomial.fromLetter(letter))) {
-    const figure = buildWorkingFigure(equation, rootLine);
+    const figure = buildEquationFigure(equation, rootLine);
     return [{...rootStep, body: `${body}\n${result}`, figure}];
   }
   const root = `${plusMinus}${square.sqrt()}`;
@@ -114,7 +114,7 @@ function buildSquareRootSteps(
     {
       ...rootStep,
       body: `かっこの中をひとまとまりとみよう。${body}`,
-      figure: buildWorkingFigure(
+      figure: buildEquationFigure(
         equation,
         rootLine,
         ...(simplified === rootLine[0] ? [] : [simplified]),
@@ -127,7 +127,7 @@ function buildSquareRootSteps(
         ? '根号のある数とない数は、これ以上まとめられないよ。プラスマイナスを使ったまま答えよう。'
         : '根号が残っていないから、最後まで計算できるね。プラスの場合とマイナスの場合を、それぞれ考えよう。',
       reason: `わかったのは$${base}$の値で、$${letter}$の値ではないからだよ。あとは一次方程式と同じように解けるね。`,
-      figure: buildWorkingFigure(simplified, [transposed, '移項']),
+      figure: buildEquationFigure(simplified, [transposed, '移項']),
     },
   ];
 }
@@ -148,7 +148,7 @@ function buildCompletingStep(
     reason: `$${base.toBase()}^2=${base.pow(2)}$だから、足りないのは$${half.pow(2)}$だけ。2乗の形になれば、平方根の考えで解けるんだ。`,
     figure: stackFigures(
       buildAreaFigure(base.splitTerms(), base.splitTerms()),
-      buildWorkingFigure(sides.join('='), `${base.toBase()}^2=${square}`),
+      buildEquationFigure(sides.join('='), `${base.toBase()}^2=${square}`),
     ),
   };
 }
@@ -190,7 +190,7 @@ function buildFormulaSteps(
             coefficients.map(value => `$${value}$`),
           ],
         },
-        buildWorkingFigure(substituted),
+        buildEquationFigure(substituted),
       ),
     },
     {
@@ -198,7 +198,7 @@ function buildFormulaSteps(
       body: `根号の中は1つの数だから、先に計算する。\n$${b.pow(2)}-${fourAc.toOperand()}=${discriminant}$`,
       narration: `ここがいちばん符号をまちがえやすいところだよ。$${b.pow(2)}$から$${fourAc}$をひこう。`,
       reason: `根号はかっこと同じで、中を計算してからでないと簡単にできないんだ。$4×${a}×${c.toOperand()}=${fourAc}$をひくよ。`,
-      figure: buildWorkingFigure(substituted, computed),
+      figure: buildEquationFigure(substituted, computed),
     },
     {
       title: 'できるだけ簡単にする',
@@ -210,7 +210,7 @@ function buildFormulaSteps(
         '根号の中を小さくできないか、約分できないか。この2つを確かめてから答えよう。',
       reason:
         '±は、＋の場合と−の場合の2つの解をまとめて書いたもの。答えは、根号の中も分数も、いちばん簡単な形にする約束だよ。',
-      figure: buildWorkingFigure(...new Set([computed, simplified])),
+      figure: buildEquationFigure(...new Set([computed, simplified])),
     },
   ];
 }

@@ -6,7 +6,7 @@ import {
 } from '@pintoku/common';
 import {getValue} from '../../math/evaluatePolynomial';
 import {Polynomial} from '../../math/Polynomial';
-import {formatSubstitution} from '../algebra/display';
+import {formatSubstitution, type LetterValues} from '../algebra/display';
 import {EquationDerivation, type EquationMove} from './EquationDerivation';
 import {
   isolateLetter,
@@ -62,14 +62,13 @@ function findIsolatedLetter({sides}: EquationDerivation): string | undefined {
     : undefined;
 }
 
-function substituteIntoEquation(
+export function substituteIntoEquation(
   equation: string,
-  letter: string,
-  value: Polynomial,
+  values: LetterValues,
 ): string {
   return equation
     .split('=')
-    .map(side => formatSubstitution(side, {[letter]: value}))
+    .map(side => formatSubstitution(side, values))
     .join('=');
 }
 
@@ -148,8 +147,7 @@ function planSubstitution(equations: NumberedEquation[], letters: string[]) {
     eliminatedLetter: letter,
     reducedEquation: substituteIntoEquation(
       formatEquation(equations[1 - sourceIndex]),
-      letter,
-      getValue(isolation.resultLatex),
+      {[letter]: getValue(isolation.resultLatex)},
     ),
     target: {
       label: isolation.moves.length > 0 ? '③' : source.label,
@@ -233,11 +231,9 @@ export function solveSystem(
   }
   const {target, ...reduction} = planned;
   const first = solveLinearEquation(reduction.reducedEquation)!;
-  const latex = substituteIntoEquation(
-    target.source,
-    first.letter,
-    first.value,
-  );
+  const latex = substituteIntoEquation(target.source, {
+    [first.letter]: first.value,
+  });
   const second = solveLinearEquation(latex)!;
   return {
     ...reduction,

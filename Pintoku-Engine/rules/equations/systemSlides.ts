@@ -1,7 +1,7 @@
 import type {FigureOf} from '@pintoku/common';
 import type {StepDraft} from '../../explanation/types';
 import {ONE, Polynomial} from '../../math/Polynomial';
-import {buildWorkingFigure, markLatex} from '../algebra/display';
+import {buildEquationFigure, markLatex} from '../algebra/display';
 import {listEquationLines} from './equationSlides';
 import {describeEquationMove} from './moveWording';
 import {
@@ -25,7 +25,7 @@ function buildRearrangingStep(
     body: `${body}\n整理した式を${label}とする。`,
     narration,
     reason,
-    figure: buildWorkingFigure(source, ...listEquationLines({letter, moves})),
+    figure: buildEquationFigure(source, ...listEquationLines({letter, moves})),
   };
 }
 
@@ -119,7 +119,7 @@ function buildSubstitutionSteps(
     body: `代入できるように、${source.label}を「${target}＝〜」の形になおす。この式を③とするよ。`,
     narration: `係数が簡単な${target}を選ぶと、計算が楽だよ。`,
     reason: `${target}をもう1つの文字の式で表しておくと、${other.label}の${target}と置きかえられるからだよ。`,
-    figure: buildWorkingFigure(
+    figure: buildEquationFigure(
       formatEquation(source),
       ...listEquationLines(isolation),
     ),
@@ -130,7 +130,7 @@ function buildSubstitutionSteps(
     narration:
       '式をまるごと入れるときは、ひとかたまりとしてあつかおう。文字が1つだけの方程式になったね。',
     reason: `2つの式の${target}は同じ数を表しているから、等しい${replacement}と取りかえても、式は成り立ったままなんだ。`,
-    figure: buildWorkingFigure(
+    figure: buildEquationFigure(
       formatEquation(other).replace(
         new RegExp(`(?<!\\\\[a-z]*)${isolation.letter}`, 'g'),
         letter => markLatex(letter),
@@ -157,7 +157,7 @@ export function buildSystemSteps(
     body: `文字が$${first.letter}$だけになったから、等式の性質を使って解ける。\n${firstResult}`,
     narration: `ここからは一次方程式と同じだね。これで、$${first.letter}$の値がわかったよ。`,
     reason: `両辺に同じことをしても等式は成り立つから、$${first.letter}$だけを左辺に残せるんだ。`,
-    figure: buildWorkingFigure(reducedEquation, ...listEquationLines(first)),
+    figure: buildEquationFigure(reducedEquation, ...listEquationLines(first)),
   };
   return [
     ...equations
@@ -172,7 +172,7 @@ export function buildSystemSteps(
       body: `解はどちらの式も成り立たせるから、計算しやすい${label}に${firstResult}を代入しよう。\n$${second.letter}=${endsWithBlank ? '\\square' : second.value}$`,
       narration: `わかった値をもどせば、残る文字は$${second.letter}$だけ。もう1つの値も求められるね。`,
       reason: `連立方程式の解は、2つの式を同時に成り立たせる値の組。だから、どの式に${firstResult}を入れても同じ$${second.letter}$が出るよ。`,
-      figure: buildWorkingFigure(
+      figure: buildEquationFigure(
         source,
         [latex, `${firstResult}を代入`],
         ...listEquationLines(second, {endsWithBlank}),

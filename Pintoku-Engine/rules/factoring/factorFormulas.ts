@@ -1,4 +1,4 @@
-import {ONE, Polynomial} from '../../math/Polynomial';
+import {addBrackets, joinTerms, ONE, Polynomial} from '../../math/Polynomial';
 
 export type FormulaKind =
   | 'commonFactor'
@@ -27,7 +27,11 @@ export function formatFactors(factors: Polynomial[]): string {
   );
   const sums = factors
     .filter(factor => factor.terms.length > 1)
-    .map(factor => factor.toOperand());
+    .map(factor =>
+      addBrackets(
+        factor.hasMinusSign ? joinTerms(factor.splitTerms().reverse()) : factor,
+      ),
+    );
   const powers = [...new Set(sums)].map(sum => {
     const exponent = sums.filter(other => other === sum).length;
     return exponent > 1 ? `${sum}^{${exponent}}` : sum;
@@ -36,7 +40,7 @@ export function formatFactors(factors: Polynomial[]): string {
 }
 
 /** The positive term whose square is `value`, or null. */
-export function findTermRoot(value: Polynomial): Polynomial | null {
+function findTermRoot(value: Polynomial): Polynomial | null {
   if (value.terms.length !== 1 || value.hasMinusSign || value.hasRoot) {
     return null;
   }
@@ -132,7 +136,7 @@ function findSquareRoot(value: Polynomial): Polynomial | null {
 }
 
 /** Returns `value` divided by its factor `divisor`, or null when that is not a factor. */
-export function findCofactor(
+function findCofactor(
   value: Polynomial,
   divisor: Polynomial,
 ): Polynomial | null {
