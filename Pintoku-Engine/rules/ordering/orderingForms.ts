@@ -38,9 +38,7 @@ export function readOrdering(reader: QuestionReader): Ordering | null {
   const request = (Object.keys(REQUEST_PATTERNS) as Ordering['request'][]).find(
     name => reader.takeMatches(REQUEST_PATTERNS[name]).length > 0,
   );
-  const items = reader.takeExpressions(
-    '<expression>((?:[,と ]+[-+\\d\\\\(][!-+\\--~]*)+)',
-  );
+  const items = reader.takeExpressions('<expressions>');
   reader.takeMatches(/数/);
   const keys = items.map(item => getSortKey(item, isByMagnitude));
   const isOrderable =
