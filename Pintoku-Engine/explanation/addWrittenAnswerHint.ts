@@ -32,7 +32,7 @@ export function addWrittenAnswerHint(
     : `${written}と書いたね。いっしょに見直そう。`;
   // A mistake's hint opens with what went wrong; the slide's own question follows.
   const diagnosis =
-    findMistake({prompt, mistakes}, writtenAnswer, grade)?.hint.match(
+    findMistake({prompt, answer, mistakes}, writtenAnswer, grade)?.hint.match(
       /^[^。？]*[。？]/,
     )?.[0] ?? '';
   const [firstHint, ...otherSlides] = slides;

@@ -2,6 +2,7 @@ import {
   formatLatex,
   hasNodeType,
   isGradeAtLeast,
+  isJuniorHigh,
   listNodes,
   listVariables,
   unwrapGroups,
@@ -147,6 +148,17 @@ export function checkForm(
   prompt: string,
   grade: Grade,
 ): boolean {
+  const hasOperatorSign = (node: Expression) =>
+    /\\(?:times|div)/.test(formatLatex(node));
+  // From J1 on, 2x is written without ×.
+  if (
+    isJuniorHigh(grade) &&
+    hasOperatorSign(input) &&
+    !hasOperatorSign(expected) &&
+    !prompt.includes('因数分解')
+  ) {
+    return false;
+  }
   if (getFactorSignature(input) === getFactorSignature(expected)) {
     return true;
   }

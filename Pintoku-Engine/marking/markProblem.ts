@@ -5,7 +5,9 @@ import {
   type MarkingOutcome,
 } from '@pintoku/common';
 import type {Mistake, SimilarProblem} from '../explanation/types';
-import {markAnswer} from './markAnswer';
+import {diagnoseValue} from './diagnoseValue';
+import {listVariableNames, markAnswer} from './markAnswer';
+import {parseAnswer} from './parseAnswer';
 
 export type MarkableProblem = Omit<SimilarProblem, 'solution'>;
 
@@ -54,16 +56,28 @@ function getFormHint({prompt, answer}: MarkableProblem, grade: Grade): string {
   return FORM_HINTS.find(([pattern]) => pattern.test(text))?.[1] ?? defaultHint;
 }
 
-/** Returns the typical mistake that gives the value of `input`. */
+/** Returns the mistake that gives the value of a wrong `input`. */
 export function findMistake(
-  {prompt, mistakes}: Pick<MarkableProblem, 'prompt' | 'mistakes'>,
+  {prompt, answer, mistakes}: Omit<MarkableProblem, 'hint'>,
   input: string,
   grade: Grade,
-): Mistake | undefined {
-  return mistakes.find(({answerText}) =>
+): Pick<Mistake, 'name' | 'hint'> | undefined {
+  const typicalMistake = mistakes.find(({answerText}) =>
     ['correct', 'wrong_form'].includes(
       markAnswer({prompt, expected: answerText, input, grade}),
     ),
+  );
+  const parts = parseAnswer(
+    input,
+    listVariableNames(prompt + answer.text),
+  )?.parts;
+  const isSingleValue =
+    parts?.length === 1 && answer.values.length === 1 && !answer.choices;
+  return (
+    typicalMistake ??
+    (isSingleValue
+      ? diagnoseValue(answer.values[0], parts[0].value, grade)
+      : undefined)
   );
 }
 

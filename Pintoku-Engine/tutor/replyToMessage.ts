@@ -149,7 +149,7 @@ export function replyToMessage(request: ChatRequest): ChatReply {
   return {
     reply: isEarlyGrade(request.explanation.grade)
       ? reply
-      : reply.replace(/(?<=[^ -~]) (?!\$)/g, ''),
+      : reply.replace(/(?<=[^ -~]) (?![$}])/g, ''),
     outcome: candidates?.outcome ?? 'answer',
     isUnderstood: candidates !== null,
     hasPersonalInformation: isPersonal,

@@ -12,10 +12,12 @@ import {
   buildAnswer,
   explainVariant,
   pickWording,
+  splitSentences,
   takeSentences,
   type Conversation,
   type Responder,
 } from '../conversation';
+import {describeFigureWorking} from '../findWorking';
 import {compilePattern} from '../foldText';
 import {listMentionedTerms} from '../glossary';
 import {rankPassages} from '../rankPassages';
@@ -130,13 +132,18 @@ export const respondToOtherMethod: Responder = conversation => {
       `${method.term}で計算しなさい。$${formatLatex(notation)}$`,
     );
   if (variant) {
+    const steps = variant.slides
+      .slice(2, -1)
+      .map(slide =>
+        [
+          takeSentences(slide.body, 1),
+          ...describeFigureWorking(slide),
+          ...splitSentences(slide.body).slice(1),
+        ].join('\n'),
+      );
     return buildAnswer(
-      ...variant.slides
-        .slice(2, -1)
-        .map(
-          (slide, index) =>
-            `${index === 0 ? `${method.term}でも、同じ答えになるよ。` : ''}${slide.body}`,
-        ),
+      `${method.term}でも、同じ答えになるよ。${steps[0]}`,
+      ...steps.slice(1),
     );
   }
   // 「そろえなくてもいい？」 questions a step rather than asking for another method.

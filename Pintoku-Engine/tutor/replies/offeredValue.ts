@@ -1,4 +1,3 @@
-import {stripRuby} from '@pintoku/common';
 import {markProblem} from '../../marking/markProblem';
 import {areExpressionsEqual} from '../../verification/environments';
 import {verifyStatements} from '../../verification/verifyStatements';
@@ -11,14 +10,13 @@ import {
   type Responder,
 } from '../conversation';
 import {compilePattern} from '../foldText';
-import {findTerm} from '../glossary';
 import {listNotationMentions, type NotationMention} from '../messageNotation';
 import {isInExplanation} from './answerRequests';
 
 const OFFER_PATTERN = compilePattern(
   '^([^\\d]{0,5}?|[a-z]+\\^\\d)(?:' +
     [
-      'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|おなじ|同じ))',
+      'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|(?:おなじ|同じ)(?!考|かんが|やり|方|よう|ふう)))',
       'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
       'にな(?:った|っちゃ|りました|らない)|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ)|は(?:だめ|ちがう|違|まちが|間違)',
       '(?:です|だ)?[?!。]*$',
@@ -46,22 +44,6 @@ function replyToStatement(
   return buildAnswer(
     ...slides.slice(0, 2).map(slide => verdict + takeSentences(slide.body, 2)),
   );
-}
-
-/** Diagnoses that hold for a whole family of answers, when the unit lists none for this value. */
-function findGeneralDiagnosis(
-  expectedLatex: string,
-  source: string,
-): string | undefined {
-  if (/\\sqrt|\\pi/.test(expectedLatex) && /\.\d/.test(source)) {
-    return 'その小数は、およその値を表す近似値だね。どこまでも続く数だから、記号のまま書くと正確だよ。';
-  }
-  if (expectedLatex.includes('\\sqrt') && /^√\d+$/.test(source)) {
-    return findTerm('根号')?.reason;
-  }
-  return /[a-z].*[-+]/.test(expectedLatex) && /^-?\d*[a-z]+$/.test(source)
-    ? findTerm('同類項')?.reason
-    : undefined;
 }
 
 /** 「12であってる？」: marks the value, and names the mistake that gives it. */
@@ -117,9 +99,7 @@ export const respondToOfferedValue: Responder = conversation => {
       hint,
     );
   }
-  const diagnosis = mistakeName
-    ? hint
-    : findGeneralDiagnosis(stripRuby(answer.text), source);
+  const diagnosis = mistakeName && hint;
   if (
     !diagnosis &&
     answer.values.length > 1 &&
@@ -143,8 +123,9 @@ export const respondToOfferedValue: Responder = conversation => {
     /なんで|どうして|なぜ/.test(foldedMessage);
   const isNewProblem =
     hasOperation &&
-    foldedMessage.replace(/[=?]/g, '').endsWith(source) &&
-    !/[a-z√]/.test(answer.values.join(''));
+    (/でも(?:おなじ|同じ)/.test(foldedMessage) ||
+      foldedMessage.replace(/[=?]/g, '').endsWith(source)) &&
+    !/[a-z]/.test(answer.values.join('').replaceAll('frac', ''));
   if (
     outcome === 'unparsable' ||
     (!diagnosis && (isQuestionAboutStep || isNewProblem))

@@ -3,10 +3,10 @@ import {
   buildAnswer,
   foldMarkup,
   pickWording,
-  splitSentences,
   type Conversation,
   type Responder,
 } from '../conversation';
+import {findWorking} from '../findWorking';
 import {compilePattern, foldText} from '../foldText';
 import {findTerm, listMentionedTerms} from '../glossary';
 import {containsNotation, listNotationMentions} from '../messageNotation';
@@ -56,45 +56,43 @@ export const respondToNumberOrigin: Responder = conversation => {
   if (originIndex < 0 || !mention) {
     return null;
   }
-  const {source, markup} = mention;
-  const hasSource = (text: string) =>
-    containsNotation(foldText(stripRuby(text)), source);
-  const isResultOf = (text: string) =>
+  const sources = listNotationMentions(foldedMessage).map(({source}) => source);
+  const derivations = explanation.slides
+    .slice(0, -1)
+    .flatMap(slide => {
+      const working = findWorking(slide, sources);
+      return working
+        ? [{...working, text: `${working.sentence}\n${slide.reason ?? ''}`}]
+        : [];
+    })
+    .sort((left, right) => right.score - left.score);
+  const texts = derivations.map(({text}) => text);
+  if (
     containsNotation(
-      foldText(stripRuby(text)).replace(/=/g, ' ='),
-      `=${source}`,
+      foldText(stripRuby(explanation.problemText)),
+      mention.source,
+    ) &&
+    sources.length === 1
+  ) {
+    texts.unshift(
+      pickWording(
+        conversation,
+        `${mention.markup}は、もんだいに かいて ある かずだよ。`,
+        `${mention.markup} は、問題に書いてある数だよ。`,
+      ) + (texts[0] ?? ''),
     );
-  const steps = rankPassages(
-    foldedMessage,
-    explanation.slides.filter(
-      slide => slide.reason && hasSource(slide.body + slide.reason),
-    ),
-    slide => slide.body,
-  )
-    .map(({item}) => item)
-    .sort(
-      (left, right) =>
-        Number(isResultOf(right.body)) - Number(isResultOf(left.body)),
-    );
-  const derivations = steps.flatMap(({body, reason = ''}) => {
-    const sentence =
-      splitSentences(body).find(isResultOf) ??
-      splitSentences(body).find(hasSource);
-    return sentence ? [`${sentence}\n${reason}`, body] : [reason];
-  });
-  const given =
-    hasSource(explanation.problemText) &&
-    pickWording(
-      conversation,
-      `${markup}は、もんだいに かいて ある かずだよ。`,
-      `${markup} は、問題に書いてある数だよ。`,
-    ) + (steps[0]?.reason ?? '');
-  // In 「4√2の4」 the child points at a number inside a later result.
-  const isGiven =
-    listNotationMentions(foldedMessage).length === 1 &&
-    !steps.some(step => isResultOf(step.body));
-  const texts = isGiven ? [given, ...derivations] : [...derivations, given];
-  return texts.some(Boolean) ? buildAnswer(...texts) : null;
+  }
+  // The last step hides the answer behind a □, so no slide shows where it comes from.
+  const {body, reason} = explanation.slides[explanation.slides.length - 2];
+  if (
+    explanation.answer.values.some(value =>
+      sources.includes(foldText(value)),
+    ) &&
+    !derivations.some(({score}) => score > 3 * sources.length)
+  ) {
+    texts.unshift(`${body}\n${reason}`);
+  }
+  return texts.length > 0 ? buildAnswer(...texts) : null;
 };
 
 /** The steps' reasons, starting at the slide that the child was looking at. */
@@ -110,11 +108,22 @@ function listStepsFromCurrent({
 /** 「なんで5をわけるの？」, and any other question that names a step. */
 export const respondToStepQuestion: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
+  const sources = listNotationMentions(foldedMessage).map(({source}) => source);
   const passages = [
-    ...listStepsFromCurrent(conversation).map(({title, body, reason}) => ({
-      markup: `${title}。${body}。${reason}`,
-      reply: reason,
-    })),
+    ...listStepsFromCurrent(conversation).map(slide => {
+      const {title, body, reason = ''} = slide;
+      // When the reason lacks a number that the child asks about, its working leads in to it.
+      const isInReason = sources.every(source =>
+        containsNotation(foldMarkup(reason), source),
+      );
+      const working = isInReason
+        ? ''
+        : (findWorking(slide, sources)?.sentence ?? '');
+      return {
+        markup: `${title}。${body}。${working}。${reason}`,
+        reply: `${working}\n${reason}`,
+      };
+    }),
     {markup: explanation.takeaway, reply: explanation.takeaway},
   ];
   const ranked = rankPassages(
@@ -138,7 +147,7 @@ export const respondToStepQuestion: Responder = conversation => {
   const isCoveredByStep = terms.every(
     ({names, reason}) =>
       !reason ||
-      names.some(name => foldMarkup(ranked[0].item.markup).includes(name)),
+      names.some(name => foldMarkup(ranked[0].item.reply).includes(name)),
   );
   return buildAnswer(
     ...(isCoveredByStep ? [relevant[0], ...termReasons] : termReasons),

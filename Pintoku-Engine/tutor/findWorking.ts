@@ -1,0 +1,64 @@
+import {listFigureText, listMathSpans, stripRuby} from '@pintoku/common';
+import type {ExplanationSlide} from '../explanation/types';
+import {splitSentences} from './conversation';
+import {foldText} from './foldText';
+import {containsNotation} from './messageNotation';
+
+/** The equations that a figure shows, as one sentence. */
+export function describeFigureWorking({figure}: ExplanationSlide): string[] {
+  if (figure?.type === 'alignedEquations') {
+    const [first, second, result] =
+      listFigureText(figure).flatMap(listMathSpans);
+    const verb = figure.rows.some(row => row.operator === '-')
+      ? 'ひく'
+      : 'たす';
+    return result
+      ? [
+          `$${first}$ と $${second}$ の左辺どうし、右辺どうしを${verb}と、$${result}$ になるよ。`,
+        ]
+      : [];
+  }
+  if (figure?.type !== 'expression') {
+    return [];
+  }
+  const chain = figure.lines
+    .map(line => line.text)
+    .join('、')
+    .replaceAll('$、$=', '=');
+  return chain.includes('=') ? [`${chain} だね。`] : [];
+}
+
+/**
+ * Returns the sentence of `slide` that best shows how `sources` arise. A sentence
+ * scores for each source that it has, and more where a calculation yields it.
+ */
+export function findWorking(
+  slide: ExplanationSlide,
+  sources: string[],
+): {sentence: string; score: number} | null {
+  const sentences = [
+    ...splitSentences(`${slide.body}\n${slide.narration}`),
+    ...describeFigureWorking(slide),
+  ];
+  const [best] = sentences
+    .filter(sentence => !/(?:かな|だろう|？)。?$/.test(stripRuby(sentence)))
+    .map(sentence => {
+      const text = foldText(stripRuby(sentence));
+      const found = sources.filter(source => containsNotation(text, source));
+      const resultCount = found.filter(source =>
+        containsNotation(
+          text.replace(/=|(?<=\d)[はで]|(?<=[すくる])と、?/g, ' ='),
+          `=${source}`,
+        ),
+      ).length;
+      return {
+        sentence,
+        score:
+          3 * found.length +
+          resultCount +
+          (resultCount > 0 && text.includes('=') ? 1 : 0),
+      };
+    })
+    .sort((left, right) => right.score - left.score);
+  return best?.score ? best : null;
+}
