@@ -1,28 +1,11 @@
-import {convertToHiragana, KANA} from './kana';
+import {escapeRegExp} from 'es-toolkit';
+import {convertToHiragana, KANA_PATTERN, KANJI_PATTERN} from './kana';
 
 /** A stretch of text and its hiragana. */
 export interface Reading {
   offset: number;
   text: string;
   kana: string;
-}
-
-const RUN_PATTERN = new RegExp(`(${KANA}+)|(?:(?!${KANA})[^])+`, 'g');
-
-/** Splits a word at its kana, so that ruby covers only 見取 and 図 of 見取り図. */
-function splitAtKana(word: Reading): Reading[] {
-  const runs = [...word.text.matchAll(RUN_PATTERN)];
-  const source = runs
-    .map(([, kana]) => `(${kana ? convertToHiragana(kana) : '.+?'})`)
-    .join('');
-  const match = runs.length > 1 && new RegExp(`^${source}$`).exec(word.kana);
-  return match
-    ? runs.map((run, index) => ({
-        offset: word.offset + run.index,
-        text: run[0],
-        kana: match[index + 1],
-      }))
-    : [word];
 }
 
 /** The readings of a text. The first reading assigned to a character stays. */
@@ -45,13 +28,46 @@ export class ReadingMap {
     }
   }
 
+  /**
+   * Divides a word at its kana and at the parts that have a reading already, and
+   * gives each other part its share: 見取 and 図 of 見取り図.
+   */
   assignReading(word: Reading): void {
-    splitAtKana(word).forEach(reading => this.assignWholeReading(reading));
+    const parts = this.splitWord(word);
+    const source = parts
+      .map(({kana}) => `(${escapeRegExp(kana) || '.+?'})`)
+      .join('');
+    const match = new RegExp(`^${source}$`).exec(word.kana);
+    if (match && KANJI_PATTERN.test(word.text)) {
+      parts.forEach((part, index) =>
+        this.assignWholeReading({...part, kana: match[index + 1]}),
+      );
+    } else {
+      this.assignWholeReading(word);
+    }
   }
 
   listReadings(): Reading[] {
     return [...new Set(this.readingByOffset)].filter(
       reading => reading !== undefined,
     );
+  }
+
+  /** A part whose reading is not known has empty `kana`. */
+  private splitWord({offset, text}: Reading): Reading[] {
+    const parts: Reading[] = [];
+    text.split('').forEach((character, index) => {
+      const assigned = this.getReading(offset + index);
+      const kana = KANA_PATTERN.test(character)
+        ? convertToHiragana(character)
+        : '';
+      const lastPart = parts.at(-1);
+      if (!assigned && !kana && lastPart?.kana === '') {
+        lastPart.text += character;
+      } else if (!assigned || assigned !== lastPart) {
+        parts.push(assigned ?? {offset: offset + index, text: character, kana});
+      }
+    });
+    return parts;
   }
 }

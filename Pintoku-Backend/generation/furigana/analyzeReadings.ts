@@ -63,12 +63,25 @@ function assignTermReadings(
 function assignContextReadings(
   readings: ReadingMap,
   text: string,
+  tokens: Token[],
   topicText: string,
 ): void {
+  // The 出 of 抽出する is not the verb 出す.
+  const verbalNounEnds = new Set(
+    tokens
+      .filter(
+        ({surface, subcategories}) =>
+          surface.length > 1 && subcategories[0] === 'サ変接続',
+      )
+      .map(({offset, surface}) => offset + surface.length - 1),
+  );
   for (const {pattern, kana, topic} of CONTEXT_RULES) {
-    if (!topic || topic.test(text) || topic.test(topicText)) {
-      for (const match of text.matchAll(pattern)) {
-        readings.assignReading({offset: match.index, text: match[0], kana});
+    if (topic && !topic.test(text) && !topic.test(topicText)) {
+      continue;
+    }
+    for (const {0: word, index: offset} of text.matchAll(pattern)) {
+      if (!verbalNounEnds.has(offset)) {
+        readings.assignReading({offset, text: word, kana});
       }
     }
   }
@@ -89,11 +102,23 @@ function isSeparateWord(tokens: Token[], index: number): boolean {
 
 function assignTokenReadings(readings: ReadingMap, tokens: Token[]): void {
   tokens.forEach(({surface, offset, reading, pronunciation}, index) => {
-    const kana =
-      (SINGLE_KANJI_WORDS.has(surface) &&
-        isSeparateWord(tokens, index) &&
-        SINGLE_KANJI_WORDS.get(surface)) ||
-      convertToHiragana(KANJI_PATTERN.test(surface) ? reading : pronunciation);
+    let kana = convertToHiragana(
+      KANJI_PATTERN.test(surface) ? reading : pronunciation,
+    );
+    // The dictionary takes the end of わった値 for a spelling of 多値.
+    const prefix = /^[ただのなるい](?=.$)/.exec(surface)?.[0] ?? '';
+    const wordKana = SINGLE_KANJI_WORDS.get(surface.slice(prefix.length));
+    if (wordKana && (prefix || isSeparateWord(tokens, index))) {
+      kana = prefix + wordKana;
+    } else if (/.は$/.test(surface) && pronunciation.endsWith('ワ')) {
+      // 実は and または end in a particle.
+      readings.assignReading({
+        offset: offset + surface.length - 1,
+        text: 'は',
+        kana: 'わ',
+      });
+      [surface, kana] = [surface.slice(0, -1), kana.slice(0, -1)];
+    }
     if (kana) {
       readings.assignReading({offset, text: surface, kana});
     }
@@ -138,7 +163,7 @@ function readText(
   const readings = new ReadingMap();
   authoredReadings.forEach(reading => readings.assignWholeReading(reading));
   assignTermReadings(readings, text, tokenByOffset);
-  assignContextReadings(readings, text, topicText);
+  assignContextReadings(readings, text, tokens, topicText);
   assignQuantityReadings(readings, text, tokenByOffset);
   assignTokenReadings(readings, tokens);
   assignRemainingReadings(openJTalk, readings, text);

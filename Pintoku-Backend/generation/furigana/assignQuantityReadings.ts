@@ -58,8 +58,9 @@ export function assignQuantityReadings(
     const {spelling = '', counter} =
       findCounter(text, counterOffset, tokenByOffset.get(counterOffset)) ?? {};
     // 一方 and 統一 are words, not numbers.
+    const isWordStart = isBoundary(offset) || '正第'.includes(text[offset - 1]);
     const isInsideWord =
-      !isBoundary(offset) || !isBoundary(counterOffset + spelling.length);
+      !isWordStart || !isBoundary(counterOffset + spelling.length);
     if (numerals && !numerals.startsWith('何') && isInsideWord) {
       continue;
     }

@@ -40,11 +40,12 @@ const completionSchema = z.object({
     .min(1),
 });
 
-/** llama.cpp mishandles nested `$ref`, and compiles each length or integer bound into many rules. */
+/** llama.cpp mishandles nested `$ref`. Length bounds bloat the servers' grammars, so zod alone checks them. */
 function convertToJsonSchema(schema: z.ZodType): object {
   const jsonSchema = z.toJSONSchema(schema, {
     reused: 'inline',
     override({jsonSchema: node}) {
+      delete node.minLength;
       delete node.maxLength;
       if (node.maximum === Number.MAX_SAFE_INTEGER) {
         delete node.maximum;

@@ -17,7 +17,7 @@ const MODEL_FIGURE_TYPES = [
 ];
 const MAX_CHOICE_COUNT = 6;
 
-const textSchema = z.string().min(1).max(MAX_PROBLEM_TEXT_LENGTH);
+const textSchema = z.string().max(MAX_PROBLEM_TEXT_LENGTH);
 const textListSchema = z.array(textSchema).max(12);
 const answerSchema = z.object({text: textSchema, values: textListSchema});
 const SCOPES = [
@@ -28,7 +28,7 @@ const SCOPES = [
 ] as const;
 
 export const transcriptionSchema = z.object({
-  problemTexts: z.array(textSchema).max(MAX_CHOICE_COUNT),
+  problemTexts: z.array(textSchema.min(1)).max(MAX_CHOICE_COUNT),
   scope: z.enum([...SCOPES, 'unreadable']),
 });
 

@@ -45,7 +45,7 @@ export class WorkerPool {
     return async (name, ...args) => {
       this.activeTaskCount++;
       try {
-        return await this.queueTask([name, ...args], signals);
+        return await this.queueTask<never>([name, ...args], signals);
       } finally {
         this.activeTaskCount--;
         this.lastTaskEndMs = performance.now();
@@ -61,7 +61,7 @@ export class WorkerPool {
     ) {
       await delay(IDLE_DELAY_MS, {signal: this.closeSignal});
     }
-    return this.queueTask([name, ...args], []);
+    return this.queueTask<never>([name, ...args], []);
   };
 
   async close(): Promise<void> {
