@@ -59,7 +59,7 @@ function listSlideContents(
     captions: {
       label: '',
       sentences: annotateRuby(narration).split(/(?<=。)/),
-      activeIndex: null,
+      position: null,
       onSelect() {},
     },
   }));

@@ -10,7 +10,27 @@ interface Playback {
   /** Each start mounts a new Sound, so a replay never depends on seeking an ended one. */
   startCount: number;
   startSec: number;
-  sentenceIndex: number;
+  /** The index of the sentence being spoken, plus the share of it already spoken. */
+  position: number;
+}
+
+/** Coarse, so that the screen renders a few times for each sentence. */
+const STEPS_PER_SENTENCE = 8;
+
+function getNarrationPosition(
+  segments: LocalSlide['narrationSegments'],
+  positionSec: number,
+): number {
+  const index =
+    segments.filter(segment => segment.startSec <= positionSec).length - 1;
+  if (index < 0) {
+    return 0;
+  }
+  const {startSec, endSec} = segments[index];
+  const step = Math.floor(
+    ((positionSec - startSec) / (endSec - startSec)) * STEPS_PER_SENTENCE,
+  );
+  return index + Math.min(step, STEPS_PER_SENTENCE - 1) / STEPS_PER_SENTENCE;
 }
 
 const pausePlayback = (playback: Playback): Playback =>
@@ -25,9 +45,9 @@ export function useNarration(
   const {rate, isQuiet, isLoaded} = usePlayerPreferences();
   const [playback, setPlayback] = useKeyedState<Playback>(
     `${id} ${isQuiet}`,
-    () => ({status: 'playing', startCount: 0, startSec: 0, sentenceIndex: 0}),
+    () => ({status: 'playing', startCount: 0, startSec: 0, position: 0}),
   );
-  const {status, startCount, startSec, sentenceIndex} = playback;
+  const {status, startCount, startSec, position} = playback;
   const hasAudio = audioUri !== null && status !== 'failed';
   const isAudible = hasAudio && !isQuiet;
 
@@ -41,15 +61,14 @@ export function useNarration(
       status: 'playing',
       startCount: startCount + 1,
       startSec: index === 0 ? 0 : (narrationSegments[index]?.startSec ?? 0),
-      sentenceIndex: index,
+      position: index,
     });
   const handleProgress = (positionSec: number) => {
-    const index =
-      narrationSegments.filter(segment => segment.startSec <= positionSec)
-        .length - 1;
+    const newPosition = getNarrationPosition(narrationSegments, positionSec);
+    // A seek may land just before its sentence.
     setPlayback(current =>
-      index > current.sentenceIndex
-        ? {...current, sentenceIndex: index}
+      newPosition > current.position
+        ? {...current, position: newPosition}
         : current,
     );
   };
@@ -58,7 +77,7 @@ export function useNarration(
     hasAudio,
     isAudible,
     isPlaying: isAudible && status === 'playing',
-    sentenceIndex: isAudible && status !== 'ended' ? sentenceIndex : null,
+    position: isAudible && status !== 'ended' ? position : null,
     playSentence,
     pause,
     resume: () => (status === 'ended' ? playSentence(0) : setStatus('playing')),

@@ -52,7 +52,7 @@ const ALGEBRA_KEYPAD = {
 } satisfies Partial<Keypad>;
 const ALGEBRA_PATTERN = /[xy^]|\\sqrt/;
 /** What the header, the keypad and a usable text field need, in pixels. */
-const HEIGHT_WITHOUT_PHOTO = 620;
+const HEIGHT_WITHOUT_PHOTO = 500;
 
 const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
   const t = useText('correction');

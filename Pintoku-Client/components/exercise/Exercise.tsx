@@ -81,7 +81,8 @@ const Exercise = ({problem, onChange, nextButton}: ExerciseProps) => {
       const solutionFeedback: Feedback = {
         kind: 'solution',
         title: t('solution'),
-        text: `${solution}\n${t('answerLine', {answer})}`,
+        result: t('answerLine', {answer}),
+        text: solution,
         readAloud: problem.solutionAudioUrl
           ? createReadAloudAction(problem.solutionAudioUrl)
           : undefined,
@@ -138,7 +139,7 @@ const Exercise = ({problem, onChange, nextButton}: ExerciseProps) => {
               <MathKeypad keypad={keypad} onEdit={applyEdit} />
             )}
             <View style={layout.row}>
-              {!feedback && !isHintRequested && (
+              {!lastAttempt && !isHintRequested && (
                 <Button
                   variant="accent"
                   icon="lightbulb-on"

@@ -66,15 +66,18 @@ export function useAnswerInput({
           onMoveCursor: isEditable ? editor.moveCursor : undefined,
         },
       };
-  const attemptFeedback: Feedback | null = lastAttempt && {
-    kind: FEEDBACK_KINDS[lastAttempt.outcome],
-    title: t(`outcomes.${lastAttempt.outcome}`),
-    text:
-      outcome === 'correct'
-        ? null
-        : (lastAttempt.hint ??
-          t(outcome === 'incorrect' ? 'defaultHint' : 'formatHint')),
-  };
+  // It is removed while marking, so that the same outcome visibly arrives again.
+  const attemptFeedback: Feedback | null = request.isPending
+    ? null
+    : lastAttempt && {
+        kind: FEEDBACK_KINDS[lastAttempt.outcome],
+        title: t(`outcomes.${lastAttempt.outcome}`),
+        text:
+          outcome === 'correct'
+            ? null
+            : (lastAttempt.hint ??
+              t(outcome === 'incorrect' ? 'defaultHint' : 'formatHint')),
+      };
 
   return {
     controls,

@@ -12,6 +12,15 @@ export type Edit =
   | {type: 'moveCursor'; offset: number}
   | {type: 'deleteBackward'};
 
+/** Stand-ins for OPERAND_PATTERN: a root or a power is part of a monomial, a fraction is not. */
+const STRUCTURE_CHARACTERS = {
+  root: 'r',
+  power: 'p',
+  fraction: '/',
+  mixedNumber: '/',
+};
+const OPERAND_PATTERN = /(?:-?\w*±)?[\w.π]+$/;
+
 function spliceTokens(
   {tokens}: EditorState,
   startIndex: number,
@@ -41,27 +50,24 @@ function findOpenIndex(tokens: EditorToken[], index: number): number {
   return openIndex;
 }
 
-/** Returns where the number or monomial that ends at the cursor starts. */
+/** Returns where the monomial that ends at the cursor starts; with ±, the whole sum, as in the quadratic formula. */
 function findOperandStart({tokens, cursorIndex}: EditorState): number {
   const {nodes} = parseRow(
     tokens.slice(0, cursorIndex),
     findOpenIndex(tokens, cursorIndex) + 1,
   );
-  let startIndex = cursorIndex;
-  for (const node of nodes.reverse()) {
-    const isFactor =
-      node.type === 'symbol'
-        ? /^[\w.π]$/.test(node.text)
-        : node.slots.length === 1;
-    if (!isFactor) {
-      break;
-    }
-    startIndex = node.index;
-  }
-  return startIndex;
+  const characters = nodes
+    .map(node =>
+      node.type === 'symbol' ? node.text[0] : STRUCTURE_CHARACTERS[node.type],
+    )
+    .join('');
+  return nodes[characters.search(OPERAND_PATTERN)]?.index ?? cursorIndex;
 }
 
-/** A number just typed becomes the numerator, or the whole part of a mixed number. */
+/**
+ * A number just typed becomes the numerator, or the whole part of a mixed number.
+ * At the end of a numerator, the key moves on to the denominator.
+ */
 function insertStructure(
   state: EditorState,
   structure: Structure,
@@ -84,6 +90,9 @@ function insertStructure(
   if (isAtEndOfRoot && tokens[cursorIndex - 1] !== enclosing) {
     // "√3", then the fraction key, means √3 over something.
     return insertStructure({tokens, cursorIndex: cursorIndex + 1}, structure);
+  }
+  if (tokens[cursorIndex]?.type === 'separator') {
+    return {tokens, cursorIndex: cursorIndex + 1};
   }
   const startIndex = findOperandStart(state);
   const operand = tokens.slice(startIndex, cursorIndex);

@@ -23,8 +23,16 @@ export interface EditorRow {
   endIndex: number;
 }
 
-export function createEditorState(tokens: EditorToken[] = []): EditorState {
-  return {tokens, cursorIndex: tokens.length};
+/** The cursor starts at the end, or before a closing sentence such as 「を解きなさい。」. */
+export function createEditorState(tokens: EditorToken[]): EditorState {
+  const characters = tokens
+    .map(token => (token.type === 'symbol' ? token.text[0] : '0'))
+    .join('');
+  const sentenceIndex = characters.search(/[^\w)□]*。$/);
+  return {
+    tokens,
+    cursorIndex: sentenceIndex > 0 ? sentenceIndex : tokens.length,
+  };
 }
 
 export function createSymbols(text: string): EditorToken[] {

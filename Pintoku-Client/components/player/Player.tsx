@@ -103,7 +103,7 @@ const Player = ({explanation}: {explanation: LocalExplanation}) => {
       : {
           label: t('captions'),
           sentences: slide.narrationSegments.map(segment => segment.textRuby),
-          activeIndex: narration.sentenceIndex,
+          position: narration.position,
           onSelect: narration.isAudible ? narration.playSentence : undefined,
         },
     blankAction: blank.openAction,

@@ -52,6 +52,8 @@ export interface Field {
 export interface Feedback {
   kind: 'correct' | 'incorrect' | 'hint' | 'solution' | 'notice';
   title: string;
+  /** The answer, set apart above `text`. */
+  result?: string;
   text?: string | null;
   readAloud?: Action;
   actions?: Action[];
@@ -79,11 +81,12 @@ export interface SlideContent {
   captions?: {
     label: string;
     sentences: string[];
-    activeIndex: number | null;
+    /** The index of the sentence being spoken, plus the share of it already spoken. */
+    position: number | null;
     /** Absent without audio; all sentences then show at once. */
     onSelect?(sentenceIndex: number): void;
   };
-  /** Opens the keypad for the slide's □. It stays in view when the slide scrolls. */
+  /** Opens the keypad for the slide's □. */
   blankAction?: Action;
   answerArea?: AnswerArea;
 }

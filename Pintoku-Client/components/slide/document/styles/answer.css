@@ -1,9 +1,8 @@
 .exercise {
   display: flex;
   flex-direction: column;
-  gap: 10px;
-  margin-top: 4px;
-  padding: 0.85rem 1rem;
+  gap: clamp(6px, 5vh - 6px, 30px);
+  padding: clamp(8px, 5vh - 4px, 32px) 1rem 0.85rem;
 }
 .prompt {
   display: flex;
@@ -62,6 +61,10 @@
   font-weight: 500;
   line-height: 1.7;
   text-align: start;
+}
+
+.editor[data-short='true'] .fieldValue {
+  font-size: clamp(1.35rem, 11vh, 2.1rem);
 }
 
 .cursor {
@@ -215,6 +218,11 @@ sup {
   --ink: var(--accentInk);
 }
 .feedback[data-kind='solution'] {
-  --edge: var(--line);
-  --fill: var(--pastelBlue);
+  --edge: var(--secondary);
+  --fill: var(--surface);
+  --ink: var(--secondaryInk);
+}
+.feedback .result {
+  margin-block: 6px;
+  padding-block: 6px;
 }

@@ -72,6 +72,7 @@ p {
 body {
   position: relative;
   overflow: hidden;
+  background: var(--background);
   color: var(--text);
   font:
     500 var(--bodyFontSize, 1rem) / 1.8 ZenMaruGothic,

@@ -5,7 +5,8 @@
 }
 .chat > .page {
   flex: 1;
-  padding-block: 4px 0;
+  margin-top: 6px;
+  padding-block: 0;
   font-size: 0.95em;
 }
 .message {
@@ -82,17 +83,22 @@
   flex-wrap: wrap;
   gap: 6px;
   padding: 6px 16px 2px;
+  overflow: auto hidden;
+  scrollbar-width: none;
 }
 .suggestions:empty {
   display: none;
 }
-@media (max-height: 520px) {
+/* Once there are replies to read, or a keyboard, the questions take one line. */
+.suggestions.isCompact {
+  flex-wrap: nowrap;
+}
+@media (max-height: 340px) {
   .suggestions {
     flex-wrap: nowrap;
-    overflow: auto hidden;
-    scrollbar-width: none;
   }
-  .suggestions button {
-    flex: none;
-  }
+}
+.suggestions button {
+  flex: none;
+  max-width: 100%;
 }

@@ -4,7 +4,7 @@
   margin-inline: -8px;
 }
 .slideScroller > .figureArea.isMeasured {
-  flex: 1 1 0;
+  flex: 1000 1 0;
   min-height: 0;
 }
 figure {

@@ -28,6 +28,12 @@
   overflow: hidden auto;
   font-size: 1.05rem;
 }
+.problem .phrase:only-child {
+  font-size: 1.15em;
+}
+.problem .phrase:has(.mfrac, .mtable) {
+  font-size: 0.92em;
+}
 .problemLabel {
   display: block;
   color: var(--primaryText);
@@ -83,9 +89,13 @@
 .slideScroller > * {
   flex: none;
 }
+/* Spreads a short slide over a tall card, and takes no room on a full one. */
+.slideScroller > .spacer {
+  flex: 1 0 0;
+  max-height: 3vh;
+  margin-block: -4px;
+}
 .slideScroller > .chipButton {
-  position: sticky;
-  bottom: 0;
   align-self: center;
   padding-inline: 22px;
   font-size: 1.05rem;
@@ -136,8 +146,8 @@
   border-radius: 14px;
   background: var(--input);
   color: var(--textSecondary);
-  font-size: 0.9rem;
-  line-height: 2;
+  font-size: 1rem;
+  line-height: 1.4;
 }
 .captions > .icon {
   margin-top: 0.55em;
@@ -153,13 +163,12 @@
   padding-top: 0.6em;
   line-height: 1.4;
 }
-.sentences {
-  line-height: 1.4;
-}
+
 .captions.hasAudio {
   padding-block: 0 6px;
   border-top: 1px solid var(--border);
   border-radius: 0;
+  font-size: 0.9rem;
 }
 .hasAudio .sentences {
   height: 4.1em;
@@ -177,7 +186,7 @@
 
 .result {
   position: relative;
-  padding: 0.75rem 1rem;
+  padding: 2.6vh 1rem;
   border-radius: 18px;
   background: var(--pastelGreen);
   font-weight: 700;
@@ -231,6 +240,14 @@
     margin-right: 0.5em;
   }
   .slide h1 {
-    font-size: 1.15rem;
+    font-size: 1.1rem;
+  }
+  .slideScroller {
+    gap: 6px;
+    padding-top: 0.6rem;
+    line-height: 1.6;
+  }
+  .hasAudio .sentences:not(:has(.mfrac)) {
+    height: 2.1em;
   }
 }

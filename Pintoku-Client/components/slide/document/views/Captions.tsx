@@ -4,22 +4,36 @@ import type {SlideContent} from '../../content';
 import Markup from '../markup/Markup';
 import Icon from './Icon';
 
+/** Shows the start of the sentence for as long as the phrase being spoken fits too. */
+function scrollToPosition(list: HTMLElement, position: number): void {
+  const phrases = list.querySelectorAll<HTMLElement>(
+    '[aria-current=true] .phrase',
+  );
+  const spoken = phrases[Math.floor((position % 1) * phrases.length)];
+  if (spoken) {
+    list.scrollTo({
+      top: Math.max(
+        phrases[0].offsetTop,
+        spoken.offsetTop + spoken.offsetHeight - list.clientHeight,
+      ),
+    });
+  }
+}
+
 /** The narration. With audio it is a short window that follows the voice; without, it shows whole. */
 const Captions = ({
   label,
   sentences,
-  activeIndex,
+  position,
   onSelect,
 }: NonNullable<SlideContent['captions']>) => {
   const listRef = useRef<HTMLDivElement>(null);
+  const activeIndex = position === null ? null : Math.floor(position);
   useEffect(() => {
-    const sentence = listRef.current!.querySelector<HTMLElement>(
-      '[aria-current=true] .phrase',
-    );
-    if (sentence) {
-      listRef.current!.scrollTo({top: sentence.offsetTop});
+    if (position !== null) {
+      scrollToPosition(listRef.current!, position);
     }
-  }, [activeIndex]);
+  }, [position]);
 
   return (
     <section

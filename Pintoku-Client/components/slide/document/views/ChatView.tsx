@@ -80,7 +80,11 @@ const ChatView = ({
         {feedback && <FeedbackView {...feedback} />}
         <div ref={endRef} />
       </div>
-      <div key={bubbles.length} className="suggestions">
+      <div
+        key={bubbles.length}
+        className={
+          bubbles.length > 1 ? 'suggestions isCompact' : 'suggestions'
+        }>
         {suggestions.map(suggestion => (
           <ActionButton
             key={suggestion.label}

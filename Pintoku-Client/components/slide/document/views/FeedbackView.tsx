@@ -3,11 +3,14 @@ import Markup from '../markup/Markup';
 import ActionButton from './ActionButton';
 import Hanamaru from './Hanamaru';
 import Icon from './Icon';
+import ProminentText from './ProminentText';
+import TextLines from './TextLines';
 import {useScrollIntoView} from './useScrollIntoView';
 
 const FeedbackView = ({
   kind,
   title,
+  result,
   text,
   readAloud,
   actions = [],
@@ -22,11 +25,12 @@ const FeedbackView = ({
       <Markup>{title}</Markup>
     </h2>
     {readAloud && <ActionButton variant="icon" action={readAloud} />}
-    {text && (
-      <p>
-        <Markup>{text}</Markup>
-      </p>
+    {result && (
+      <div className="result">
+        <ProminentText maxScale={1.4}>{result}</ProminentText>
+      </div>
     )}
+    {text && <TextLines>{text}</TextLines>}
     {actions.length > 0 && (
       <div className="actions">
         {actions.map(action => (

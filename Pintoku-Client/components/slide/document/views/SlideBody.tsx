@@ -1,4 +1,3 @@
-import {parseMarkup} from '@pintoku/common';
 import type {SlideContent} from '../../content';
 import Markup from '../markup/Markup';
 import FigureArea from './FigureArea';
@@ -6,30 +5,22 @@ import Hanamaru from './Hanamaru';
 import Icon from './Icon';
 import {parseAnswerBody} from './parseAnswerBody';
 import ProminentText from './ProminentText';
-
-function isFormula(line: string): boolean {
-  const tokens = parseMarkup(line.trim());
-  return tokens.length === 1 && tokens[0].type === 'math';
-}
+import TextLines from './TextLines';
 
 const SlideBody = ({stepType, bodyRuby, figure}: SlideContent['slide']) => {
   const answer = stepType === 'answer' ? parseAnswerBody(bodyRuby) : null;
-  const figureArea = figure && <FigureArea figure={figure} />;
+  const figureArea = (
+    <>
+      <div className="spacer" />
+      {figure && <FigureArea figure={figure} />}
+      {figure && <div className="spacer" />}
+    </>
+  );
   if (!answer) {
     return (
       <>
         {figureArea}
-        <div className="slideText">
-          {bodyRuby.split('\n').map((line, index) => (
-            <p key={index}>
-              {isFormula(line) ? (
-                <ProminentText maxScale={1.3}>{line}</ProminentText>
-              ) : (
-                <Markup>{line}</Markup>
-              )}
-            </p>
-          ))}
-        </div>
+        <TextLines>{bodyRuby}</TextLines>
       </>
     );
   }
@@ -58,6 +49,7 @@ const SlideBody = ({stepType, bodyRuby, figure}: SlideContent['slide']) => {
         </span>{' '}
         <Markup>{check.text}</Markup>
       </p>
+      <div className="spacer" />
       <p className="takeaway">
         <Icon name="hint" />
         <Markup>{takeaway}</Markup>
