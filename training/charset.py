@@ -1,4 +1,4 @@
-"""The recognizer's classes. The exported charset.json is built from these."""
+"""The recognizer's classes. They are exported in vocabulary.json."""
 
 import re
 from pathlib import Path

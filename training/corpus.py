@@ -20,6 +20,7 @@ UNITS = 'cm cm cm m m mm km g kg mg t L L dL mL a ha cm² m² km² cm³ m³ % % 
 COUNTERS = '''こ こ 個 人 人 にん 円 円 本 ほん ぼん ぽん まい 枚 ひき びき ぴき 匹 さつ だい 台 わ つ つ
 回 倍 ばい 日 分 ふん ぷん 秒 時 時間 点 度 ページ けた 割 年 組 万 億 辺 乗 はい ぱい'''.split()
 PARTICLES = [*'のののはががををににとでもへやか、、、,,。', 'では', 'には', 'から', 'より', 'ずつ']
+NAMED_NOTATION = "ℓ∥m ℓ∥m f(x) g(x) f'(x) sinθ cosθ tanθ θ 2θ log₂ aₙ {aₙ} a₁ Sₙ dx ∫".split()
 ENGLISH_WORDS = '''Solve Solve solve for for x What is Find the value of Calculate Simplify Evaluate Factor
 Expand Compute equation Answer Question Problem Total Name and if when how many sin cos tan log lim dx f(x)
 quick jump why zero Work out Add Subtract Multiply Divide by plus minus times expression following'''.split()
@@ -109,7 +110,7 @@ def sample_expression(is_algebra, depth=0):
     text = choices(['', '−', '+', '±'], [30, 12, 2, 0.5])[0] if is_algebra else ''
     text += sample_operand(is_algebra, depth)
     for _ in range(choice([0, 1, 1] if is_algebra else [1, 1, 1, 2] if depth == 0 else [1])):
-        operator = choices('+−×÷:/*,^<>≦≧・', [24, 24, 17, 20, 2, 2.5, 2.5, 2, 0.7, 0.4, 0.4, 0.6, 0.4, 0.4])[0]
+        operator = choices('+−×÷:/*,^<>≦≧・', [24, 24, 17, 20, 2, 5, 3, 2, 0.7, 0.4, 0.4, 0.6, 0.4, 0.4])[0]
         text += operator + sample_operand(is_algebra, depth)
     return text
 
@@ -170,7 +171,7 @@ def sample_label():
     return [call_weighted(
         (4, lambda: (choice(['', '', *'+−×']) + sample_number(), MATH)),
         (2, lambda: (sample_number() + choice(UNITS), PROSE)),
-        (2, lambda: (sample_written_answer(), PEN)),
+        (3, lambda: (sample_written_answer(), PEN)),
         (1, lambda: (sample_monomial(), MATH)),
         (2, lambda: (choice('+−×÷=()1'), MATH)),
         (2, lambda: (choice([*'ABCDEFMNOPQアイウエ', *charset.CIRCLED]), PROSE)),
@@ -181,7 +182,7 @@ def sample_label():
 def sample_prose_runs():
     kana_words, katakana_words, kanji_groups = load_common_words()
     return call_weighted(
-        (20, lambda: [(choice(load_phrases()), PROSE)]),
+        (24, lambda: [(choice(load_phrases()), PROSE)]),
         (12, lambda: [(choice(load_curriculum_phrases()), PROSE)]),
         (28, lambda: [(choice(choice(kanji_groups)) + choice(choice(kanji_groups)), PROSE)]),
         (5, lambda: [(choice(kana_words), PROSE)]),
@@ -196,6 +197,9 @@ def sample_prose_runs():
         (1, lambda: [(f'({randint(-9, 9)},{randint(-9, 12)})'.replace('-', '−'), MATH)]),
         (0.2, lambda: [(choice('axS') + choice(list(charset.SUBSCRIPTS)), MATH)]),
         (2, lambda: [(choice('□□□□□㋐㋐㋑㋒○△'), PROSE)]),
+        (3, lambda: [(choice('□何何\t') + choice(UNITS), PROSE)]),
+        (0.7, lambda: [(choice(NAMED_NOTATION), MATH)]),
+        (0.7, lambda: [(choice(['円O', '点O', '原点O', '中心O', '円O']), PROSE)]),
         (0.5, sample_filled_box),
         (2.5, lambda: [(choice(charset.SYMBOLS), PROSE)]),
         (1.5, lambda: [(choice(load_phrases()).join(choice(['()', '()', '()', '「」', '〈〉', '【】', '[]'])), PROSE)]),
@@ -207,10 +211,10 @@ def sample_prose_line():
     separator = ' ' if random() < 0.25 else ''
     for _ in range(randint(2, 6)):
         runs += sample_prose_runs()
-        if not runs[-1][0].endswith(('。', '、')):
+        if not runs[-1][0].endswith(('。', '、')) and (random() < 0.8 or runs[-1][0][-1:] < 'ぁ'):
             particle = choice(PARTICLES)
             runs.append((particle + ('' if particle in '、,。' else separator), PROSE))
-    return runs[:-1] if runs[-1][0].endswith(' ') or random() < 0.3 else runs
+    return runs[:-1] if runs[-1][0].endswith(' ') else runs
 
 
 def sample_english_line():
@@ -221,7 +225,7 @@ def sample_english_line():
 
 def sample_line():
     return call_weighted(
-        (33, sample_prose_line),
+        (36, sample_prose_line),
         (21, sample_arithmetic_line),
         (12, sample_algebra_line),
         (17, sample_handwritten_line),

@@ -9,8 +9,6 @@ from fonts import DIGIT_HEIGHT
 from model import LINE_HEIGHT
 from typesetting import BASELINE, MARGIN
 
-CENTER_Y = BASELINE - DIGIT_HEIGHT / 2
-
 
 def create_smooth_noise(width, cell_size):
     grid = np.random.randn(LINE_HEIGHT // cell_size + 2, width // cell_size + 2).astype(np.float32)
@@ -23,9 +21,9 @@ def add_stray_ink(canvas):
     _, ink_top, _, ink_height = cv2.boundingRect(canvas)
     layer = np.zeros_like(canvas)
     if random() < 0.12:
-        y = BASELINE + randint(1, 16)
+        y = BASELINE + choice([randint(1, 16), randint(-40, 16)])
         start = (choice([0, 0, randint(0, width)]), y)
-        cv2.line(layer, start, (width, y + randint(-3, 3)), randint(40, 220), randint(1, 2), cv2.LINE_AA)
+        cv2.line(layer, start, (width, y + randint(-3, 3)), randint(40, 220 if y > BASELINE else 110), randint(1, 2), cv2.LINE_AA)
     if random() < 0.05:
         spacing, level = randint(35, 70), randint(30, 110)
         layer[:, randint(0, spacing)::spacing] = level
@@ -43,9 +41,10 @@ def add_stray_ink(canvas):
 def resample_line(line):
     """Returns the line at LINE_HEIGHT, distorted, and the x of each label in it."""
     is_handwritten = all(label.is_handwritten for label in line.labels)
-    typical_height = max(np.percentile(line.glyph_heights, 75), DIGIT_HEIGHT * 0.9)
+    glyph_xs, glyph_ys, glyph_heights = np.array(line.glyph_extents).T
+    typical_height = max(np.percentile(glyph_heights, 75), DIGIT_HEIGHT * 0.9)
     target_height = uniform(22, 28) if random() < 0.75 else uniform(17, 30)
-    y_scale = min(target_height / typical_height, LINE_HEIGHT * 1.05 / max(line.glyph_heights))
+    y_scale = min(target_height / typical_height, LINE_HEIGHT * 1.05 / glyph_heights.max())
     x_scale = y_scale * np.exp(gauss(0, 0.09))
 
     canvas = line.canvas
@@ -60,7 +59,10 @@ def resample_line(line):
     slant = gauss(0.08, 0.15) if is_handwritten else gauss(0, 0.045)
     drift = gauss(0, 1.3) + gauss(0, 1.3) * np.sin(columns / uniform(50, 200) + uniform(0, 7))
     source_x = columns + left + slant * rows
-    source_y = rows + CENTER_Y * y_scale + drift
+    # Like the reader, follow the centres of the tall glyphs nearby.
+    distances = ((columns + left) / x_scale - glyph_xs[:, None]) / (typical_height * uniform(2, 8))
+    weights = np.where(glyph_heights > 0.55 * typical_height, 1, 1e-3)[:, None] / (1 + distances ** 4)
+    source_y = rows + glyph_ys @ weights / weights.sum(0) * y_scale + drift
     if is_handwritten or random() < 0.3:
         amplitude = uniform(0.2, 1.1 if is_handwritten else 0.55)
         source_x += amplitude * create_smooth_noise(width, 12)

@@ -14,7 +14,7 @@ from fonts import DIGIT_HEIGHT, HANDWRITING_FONTS, Glyph, render_glyph, scale_gl
 STROKES = {
     '0': ['50 21 04 17 49 77 94 81 50 31', '60 22 05 28 59 86 83 50', '40 13 16 39 68 95 82 50 20'],
     '1': ['50 59', '50 59', '60 49', '50 54 59', '32 60 60 59', '13 60 60 69', '22 50 50 59/29 89',
-          '50 55 58 49', '40 51 59'],
+          '50 55 58 49', '40 51 59', '50 63 66 59'],
     '2': ['12 40 71 83 56 19 19 99', '11 50 82 55 19 19 58 98', '12 40 72 65 38 19 07 26 58 99',
           '11 70 70 45 09 09 98', '21 50 71 64 27 19 49 98', '20 61 73 47 09 09 49 98'],
     '3': ['11 40 71 63 34 34 75 87 59 18', '10 80 80 44 44 85 87 59 18', '21 50 71 53 34 34 64 86 68 39',
@@ -120,7 +120,7 @@ class Writer:
         self.jitter = uniform(0.01, 0.045)
         self.irregularity = uniform(0.03, 0.14)
         self.aspect_ratio = uniform(0.75, 1.25)
-        self.gap = uniform(-1, 7)
+        self.gap = uniform(-1, 9)
 
     def write_glyph(self, character):
         if character not in STROKES or (self.source == 'font' and character.isascii()):

@@ -3,7 +3,7 @@
 import torch
 from torch import nn
 
-from charset import CLASSES, IDENTITY_INDEXES
+from charset import ANY_KANJI, CLASSES, IDENTITY_INDEXES
 
 LINE_HEIGHT = 40
 FRAME_WIDTH = 4
@@ -47,10 +47,16 @@ class LineRecognizer(nn.Module):
 
     def forward(self, ink):
         features = self.extract_features(ink)
-        kanji = self.identity_head(features)[..., len(CLASSES):].softmax(-1)
+        class_probabilities = self.class_head(features).softmax(-1)
+        # The identity head is a third of the work, so it runs only where there may be a kanji.
+        # The likeliest frame is always included, because ONNX Runtime's TopK fails on no rows.
+        kanji_presence = class_probabilities[0, :, CLASSES.index(ANY_KANJI)]
+        kanji_frames = (kanji_presence >= kanji_presence.max().clamp(max=5e-5)).nonzero()[:, 0]
+        kanji = self.identity_head(features[0, kanji_frames])[:, len(CLASSES):].softmax(-1)
         kanji_probabilities, kanji_indexes = kanji.topk(4)
         return (
-            self.class_head(features).softmax(-1),
+            class_probabilities,
+            kanji_frames.to(torch.int32),
             kanji_probabilities,
             kanji_indexes.to(torch.int32),
             self.handwriting_head(features).sigmoid(),

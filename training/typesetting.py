@@ -15,7 +15,7 @@ CANVAS_HEIGHT = 128
 CANVAS_WIDTH = 4096
 BASELINE = 80
 MARGIN = 60
-OPERATORS = '+−×÷=:<>≦≧*'
+OPERATORS = '+−×÷=:<>≦≧*/'
 GLYPH_VARIANTS = {
     '−': '−−−－-–', '+': '++＋', '=': '==＝', ',': ',，', ':': ':：', '%': '%％', '?': '?？',
     '∥': ['∥', '//'], '≦': '≦≦≤', '≧': '≧≧≥', '○': '○◯', '*': '**∗',
@@ -41,7 +41,8 @@ class Typesetter:
     def __init__(self, runs):
         self.canvas = np.zeros((CANVAS_HEIGHT, CANVAS_WIDTH), np.uint8)
         self.labels = []
-        self.glyph_heights = []
+        # Per glyph: centre x, centre y and height on the canvas.
+        self.glyph_extents = []
         self.x = float(MARGIN)
         self.enclosure_starts = []
 
@@ -58,10 +59,10 @@ class Typesetter:
             self.variants.update(zip(charset.DIGITS, charset.list_range('０', '９')))
         is_short = sum(len(text) for text, _ in runs) < 9
         self.tracking = EM * (uniform(0.1, 0.4) if is_short and random() < 0.3 else choice([0, uniform(-0.05, 0.1)]))
-        self.operator_gap = EM * choice([0, uniform(0, 0.3), uniform(0.15, 0.4)])
+        self.operator_gap = EM * choice([0, uniform(0, 0.3), uniform(0.15, 0.35), uniform(0, 0.6)])
         self.space_width = EM * uniform(0.25, 0.65)
         self.rule_thickness = uniform(1.2, 2.8)
-        self.overline_y = -EM * uniform(0.84, 0.98)
+        self.overline_y = -EM * uniform(0.8, 0.98)
         self.has_ruby = random() < 0.15
 
         is_all_pen = all(style == PEN for _, style in runs)
@@ -73,7 +74,7 @@ class Typesetter:
 
         for text, style in runs:
             if style == PEN and not self.enclosure_starts:
-                self.x += uniform(-0.2, 0.4) * EM - self.operator_gap * random()
+                self.x += uniform(-0.3, 0.35) * EM - self.operator_gap * choice([0, 1])
             for character in text:
                 self.add_character(character, style)
         self.canvas = self.canvas[:, :int(self.x) + MARGIN]
@@ -88,7 +89,8 @@ class Typesetter:
         opacity = self.pen_opacity * uniform(0.75, 1) if style == PEN else self.print_opacity
         self.paste_glyph(glyph, self.x, opacity)
         self.labels.append(Label(character, self.x + glyph.left + glyph.pixels.shape[1] / 2, style == PEN))
-        self.glyph_heights.append(glyph.pixels.shape[0])
+        height = glyph.pixels.shape[0]
+        self.glyph_extents.append((self.labels[-1].center_x, BASELINE + glyph.top + height / 2, height))
         self.x += glyph.advance + self.tracking
 
     def draw_rule(self, points, advance=0.0):
@@ -125,9 +127,9 @@ class Typesetter:
         elif character in charset.CIRCLED and random() < 0.4:
             self.add_circled(character)
         elif character == '□' and random() < 0.8:
-            width = EM * uniform(0.9, 2.2)
+            width = EM * uniform(0.6, 2.2)
             self.x += EM * 0.12
-            self.add_glyph(character, self.draw_box(width), MATH)
+            self.add_glyph(character, self.draw_box(width, 0.65), MATH)
         elif character in ('√', LONG_DIVISION, BOX_START):
             self.open_enclosure(character, style)
         elif character in (OVERLINE_END, BOX_END):
@@ -137,7 +139,8 @@ class Typesetter:
 
     def add_plain_character(self, character, style):
         follows_operand = self.labels and self.labels[-1].character not in OPERATORS + '(,'
-        gap = self.operator_gap if style != PROSE and character in OPERATORS and follows_operand else 0
+        is_spaced = style != PROSE and character in OPERATORS and (character != '/' or random() < 0.5)
+        gap = self.operator_gap if is_spaced and follows_operand else 0
         self.x += gap
         if self.has_ruby and character in charset.KANJI_GRADES:
             for offset in (0, EM / 2):
@@ -172,7 +175,7 @@ class Typesetter:
         self.add_glyph(charset.NOT_TEXT, glyph, PROSE)
 
     def draw_box(self, width, minimum_height=0.95):
-        half_height = EM * uniform(minimum_height, 1.45) / 2
+        half_height = min(EM * uniform(minimum_height, 1.45), max(width, EM * minimum_height)) / 2
         top, bottom = -DIGIT_HEIGHT / 2 - half_height, -DIGIT_HEIGHT / 2 + half_height
         return self.draw_rule([(0, top), (width, top), (width, bottom), (0, bottom), (0, top)], width + EM * 0.12)
 
@@ -185,13 +188,20 @@ class Typesetter:
             self.x += EM * uniform(0.15, 0.5)
         elif character == '√':
             width, bottom = EM * uniform(0.5, 0.85), EM * uniform(0, 0.2)
-            points = [(3, -EM * 0.28), (width * 0.25, -EM * 0.38), (width * 0.5, bottom), (width, top)]
+            hook_y = -EM * uniform(0.2, 0.45)
+            points = [(3, hook_y + EM * 0.1), (width * 0.25, hook_y), (width * 0.5, bottom), (width, top)]
             self.enclosure_starts.append(self.x + width)
+            downstroke = draw_polylines([np.array(points[1:3])], self.rule_thickness * uniform(1, 2))
+            self.paste_glyph(downstroke, self.x)
             self.add_glyph(character, self.draw_rule(points, width + uniform(0, 5)), style)
+        elif random() < 0.3:
+            self.enclosure_starts.append(self.x)
+            self.add_glyph(character, render_glyph(self.math_font, ')'), style)
         else:
+            top = self.overline_y = top * uniform(1, 1.2)
             progress = np.linspace(0, 1, 9)
-            bulge = EM * uniform(0.12, 0.3)
-            points = np.stack([4 + bulge * np.sin(progress * np.pi), top + progress * (EM * 0.2 - top)], 1)
+            bulge = EM * uniform(0.12, 0.35)
+            points = np.stack([4 + bulge * np.sin(progress * np.pi), top + progress * (EM * uniform(0.1, 0.35) - top)], 1)
             self.enclosure_starts.append(self.x + 4)
             self.add_glyph(character, self.draw_rule(points, bulge + uniform(7, 16)), style)
 
@@ -203,5 +213,5 @@ class Typesetter:
         else:
             self.x += uniform(0, 4)
             self.paste_glyph(self.draw_rule([(0, self.overline_y), (self.x - start_x, self.overline_y)]), start_x)
-        self.labels.append(Label(character, self.x, style == PEN))
+        self.labels.append(Label(character, self.x + 2, style == PEN))
         self.x += uniform(2, 7)

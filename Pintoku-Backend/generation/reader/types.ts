@@ -19,7 +19,7 @@ export interface Reader {
 }
 
 export interface ReaderOptions {
-  /** Holds recognizer.onnx and charset.json. */
+  /** Holds recognizer.onnx and vocabulary.json. */
   modelDirectory?: string;
   threadCount?: number;
 }

@@ -1,4 +1,5 @@
-import type {Box} from './box';
+import {partition} from 'es-toolkit';
+import {getHeight, getWidth, type Box} from './box';
 import {dilatePlane, getQuantile, poolPlane, type Plane} from './plane';
 
 const CELL_SIZE = 5;
@@ -23,39 +24,53 @@ const UNVISITED = -1;
 const DISCARDED = -2;
 
 /** Marks ink relative to the darkest stroke nearby, so that pencil beside print survives. */
-function markInk(ink: Plane): {labels: Int32Array; minPeakInk: number} {
+function markInk(ink: Plane): {labels: Int32Array; floor: number} {
+  const {width, height, data} = ink;
   const {maxima} = poolPlane(ink, CELL_SIZE);
+  const sortedPeaks = maxima.data.toSorted();
   const printInk = Math.min(
-    getQuantile(maxima.data, Math.max(0.97, 1 - 20 / maxima.data.length)),
+    sortedPeaks.at(-Math.min(20, Math.ceil(0.03 * sortedPeaks.length)))!,
     0.75,
   );
-  const noiseInk = Math.min(getQuantile(maxima.data, 0.35) * 2, printInk * 0.4);
+  const noiseInk = Math.min(
+    sortedPeaks[Math.floor(0.35 * sortedPeaks.length)] * 2,
+    printInk * 0.4,
+  );
   const floor = Math.max(MIN_INK, noiseInk, printInk * 0.17);
+  const ridgeFloor = Math.max(MIN_INK, noiseInk, printInk * 0.13);
   const nearbyPeaks = dilatePlane(maxima, 1);
   const labels = new Int32Array(ink.data.length);
-  for (let y = 0; y < ink.height; y++) {
-    const rowOffset =
-      Math.floor((y * maxima.height) / ink.height) * maxima.width;
-    for (let x = 0; x < ink.width; x++) {
-      const value = ink.data[y * ink.width + x];
-      if (
-        value > floor &&
-        value >
-          0.4 *
-            nearbyPeaks.data[
-              rowOffset + Math.floor((x * maxima.width) / ink.width)
-            ]
-      ) {
-        labels[y * ink.width + x] = UNVISITED;
-      }
+  for (let index = 0; index < data.length; index++) {
+    const value = data[index];
+    if (value <= ridgeFloor) {
+      continue;
+    }
+    const x = index % width;
+    const y = (index - x) / width;
+    const above = y >= 2 ? data[index - 2 * width] : 0;
+    const below = y < height - 2 ? data[index + 2 * width] : 0;
+    // Blur fades a thin fraction bar and fills the gap between it and the digits.
+    const isRidge = above + below < 1.3 * value;
+    const isValley = value < 0.85 * Math.min(above, below);
+    const nearbyPeak =
+      nearbyPeaks.data[
+        Math.floor((y * maxima.height) / height) * maxima.width +
+          Math.floor((x * maxima.width) / width)
+      ];
+    if (
+      isRidge
+        ? value > 0.15 * nearbyPeak
+        : !isValley && value > Math.max(floor, 0.4 * nearbyPeak)
+    ) {
+      labels[index] = UNVISITED;
     }
   }
-  return {labels, minPeakInk: floor * 1.5};
+  return {labels, floor};
 }
 
 export function findComponents(ink: Plane): Segmentation {
   const {width, height, data} = ink;
-  const {labels, minPeakInk} = markInk(ink);
+  const {labels, floor} = markInk(ink);
   const components: Component[] = [];
   const queue = new Int32Array(data.length);
   for (
@@ -95,11 +110,37 @@ export function findComponents(ink: Plane): Segmentation {
       }
     }
     const pixelIndexes = queue.slice(0, pixelCount);
-    if (peakInk >= minPeakInk && pixelCount >= 3) {
+    const isFlat = getWidth(box) > 8 && getWidth(box) > 3 * getHeight(box);
+    if (peakInk >= floor * (isFlat ? 1 : 1.5) && pixelCount >= 3) {
       components.push({...box, label, pixelIndexes, peakInk});
     } else {
       pixelIndexes.forEach(index => (labels[index] = DISCARDED));
     }
   }
   return {components, labels};
+}
+
+/** Returns faint specks to the paper. Their grey ink stays visible to the recognizer, in case one is a decimal point. */
+export function removeSpecks(
+  {components, labels}: Segmentation,
+  glyphHeight: number,
+): Segmentation {
+  const glyphs = components.filter(
+    component => getHeight(component) > 0.5 * glyphHeight,
+  );
+  const glyphInk = getQuantile(
+    glyphs.map(glyph => glyph.peakInk),
+    0.5,
+  );
+  const [specks, others] = partition(components, component => {
+    const size =
+      Math.max(getWidth(component), getHeight(component)) / glyphHeight;
+    return (
+      size < 0.25 && component.peakInk < (size < 0.07 ? 0.7 : 0.45) * glyphInk
+    );
+  });
+  for (const {pixelIndexes} of specks) {
+    pixelIndexes.forEach(index => (labels[index] = DISCARDED));
+  }
+  return {components: others, labels};
 }

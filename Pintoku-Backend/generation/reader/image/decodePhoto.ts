@@ -15,8 +15,8 @@ const MAX_PIXEL_COUNT = 1_000_000;
 /** Smaller crops are enlarged, so that a stroke is several pixels wide. */
 const MIN_SHORT_SIDE = 96;
 const MAX_ENLARGEMENT = 3;
-const POLARITY_TILE_SIZE = 96;
-const POLARITY_SAMPLE_STEP = 3;
+/** In cells: wider than any stroke. */
+const PAPER_RADIUS = 3;
 
 export interface Photo {
   /** Luminance from 0 to 255, with dark text on a light ground. */
@@ -37,47 +37,31 @@ function flattenAlpha(grey: Plane, alpha: Buffer): void {
   );
 }
 
-/** Text is the minority of a tile, so it pulls the tile's mean away from its median. */
-function hasLightText({width, height, data}: Plane): boolean {
-  let skewness = 0;
-  for (let top = 0; top < height; top += POLARITY_TILE_SIZE) {
-    for (let left = 0; left < width; left += POLARITY_TILE_SIZE) {
-      const samples: number[] = [];
-      for (
-        let y = top;
-        y < Math.min(top + POLARITY_TILE_SIZE, height);
-        y += POLARITY_SAMPLE_STEP
-      ) {
-        for (
-          let x = left;
-          x < Math.min(left + POLARITY_TILE_SIZE, width);
-          x += POLARITY_SAMPLE_STEP
-        ) {
-          samples.push(data[y * width + x]);
-        }
-      }
-      const median = getQuantile(samples, 0.5);
-      // Weighting by local contrast counts strokes and not the inside of a shadow.
-      for (let index = 1; index < samples.length; index++) {
-        const contrast = Math.abs(samples[index] - samples[index - 1]);
-        skewness +=
-          (samples[index] + samples[index - 1] - 2 * median) * contrast;
-      }
+function measureVariation({width, data}: Plane): number {
+  let variation = 0;
+  for (let index = width + 1; index < data.length; index++) {
+    if (index % width > 0) {
+      variation +=
+        (data[index] - data[index - 1]) ** 2 +
+        (data[index] - data[index - width]) ** 2;
     }
   }
-  return skewness > 0;
+  return variation;
+}
+
+/** A maximum filter removes dark text but spreads light text. Shadows affect both filters alike. */
+function hasLightText(cells: Plane): boolean {
+  return (
+    measureVariation(dilatePlane(cells, PAPER_RADIUS)) >
+    2 * measureVariation(erodePlane(cells, PAPER_RADIUS))
+  );
 }
 
 /** Estimates the paper by a morphological closing, which removes strokes and keeps shadows. */
-function extractInk(grey: Plane, scale: number): Plane {
-  const cellSize = Math.max(
-    5,
-    3 * scale,
-    Math.max(grey.width, grey.height) / 100,
-  );
+function extractInk(grey: Plane, cells: Plane): Plane {
   const paperCells = erodePlane(
-    dilatePlane(poolPlane(grey, cellSize).means, 3),
-    4,
+    dilatePlane(cells, PAPER_RADIUS),
+    PAPER_RADIUS + 1,
   );
   const ink = resizePlane(paperCells, grey.width, grey.height);
   for (let index = 0; index < ink.data.length; index++) {
@@ -109,8 +93,14 @@ export async function decodePhoto(image: Buffer): Promise<Photo> {
   if (hasAlpha) {
     flattenAlpha(grey, await source.extractChannel('alpha').raw().toBuffer());
   }
-  if (hasLightText(grey)) {
-    grey.data = grey.data.map(value => 255 - value);
+  const cells = poolPlane(
+    grey,
+    Math.max(5, 3 * scale, Math.max(grey.width, grey.height) / 100),
+  ).means;
+  if (hasLightText(cells)) {
+    for (const plane of [grey, cells]) {
+      plane.data = plane.data.map(value => 255 - value);
+    }
   }
-  return {grey, ink: extractInk(grey, scale)};
+  return {grey, ink: extractInk(grey, cells)};
 }

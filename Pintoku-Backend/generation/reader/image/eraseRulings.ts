@@ -65,7 +65,7 @@ function measureRuling(
   start: Point,
   end: Point,
 ): number | null {
-  const peaks: number[] = [];
+  const thinPeaks: number[] = [];
   let missCount = 0;
   for (let probeIndex = 0; probeIndex < PROBE_COUNT; probeIndex++) {
     const along = Math.round(
@@ -79,11 +79,19 @@ function measureRuling(
     if (peak < MIN_RULING_INK * 0.7 && ++missCount > MAX_MISSED_PROBE_COUNT) {
       return null;
     }
-    peaks.push(peak);
+    const flankInk = Math.max(
+      ...[-HALF_WIDTH, HALF_WIDTH].map(offset =>
+        readInk(ink, axis, along, across + offset),
+      ),
+    );
+    if (flankInk < 0.4 * peak) {
+      thinPeaks.push(peak);
+    }
   }
-  // Tightly cropped, blurred text also spans the photo, but unevenly.
-  const level = getQuantile(peaks, 0.4);
-  return getQuantile(peaks, 0.1) > level * 0.6 ? level : null;
+  // Tightly cropped, blurred text also spans the photo, but not as a thin line.
+  return thinPeaks.length >= PROBE_COUNT / 5
+    ? getQuantile(thinPeaks, 0.5)
+    : null;
 }
 
 function eraseRuling(

@@ -1,11 +1,17 @@
 import {maxBy, range, sumBy} from 'es-toolkit';
 import {getHeight, getWidth} from './box';
-import {findComponents, type Component, type Segmentation} from './components';
+import {
+  findComponents,
+  removeSpecks,
+  type Component,
+  type Segmentation,
+} from './components';
+import {mergeDashes} from './dashes';
 import type {Photo} from './decodePhoto';
-import {createPlane, samplePlane, type Plane} from './plane';
+import {createRotation, rotatePlane, type Plane} from './plane';
 
 const MAX_SKEW_DEGREES = 24;
-const SKEW_SAMPLE_COUNT = 3000;
+const SKEW_SAMPLE_COUNT = 2000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A photo rotated so that its lines of text are horizontal. */
@@ -15,17 +21,18 @@ export interface Page extends Segmentation {
   glyphHeight: number;
   /** Returns the luminance in page coordinates, 0 outside the photo. Unlike `ink`, it keeps filled areas. */
   createGreyPlane(): Plane;
-  touchesEdge(component: Component): boolean;
+  /** The distance in pixels from `component` to the nearest edge of the photo. */
+  getEdgeDistance(component: Component): number;
 }
 
 /** Weighting by size keeps dots and specks, however many, from deciding the result. */
 function estimateGlyphSize(sizes: number[]): number {
-  let remainingWeight = sumBy(sizes, Math.sqrt) * 0.68;
-  return (
-    sizes
-      .toSorted((first, second) => first - second)
-      .find(size => (remainingWeight -= Math.sqrt(size)) <= 0) ?? 0
-  );
+  const sorted = sizes.toSorted((first, second) => first - second);
+  // The cap keeps a few drawings from deciding it instead.
+  const getWeight = (size: number) =>
+    Math.min(size, sorted.at(-Math.min(Math.ceil(sorted.length / 3), 6))!);
+  let remainingWeight = sumBy(sorted, getWeight) * 0.6;
+  return sorted.find(size => (remainingWeight -= getWeight(size)) <= 0) ?? 0;
 }
 
 /** Returns the angle near `baseDegrees` at which the ink of glyphs falls into the fewest rows. */
@@ -87,48 +94,29 @@ export function createPage(
 ): Page {
   const source = photo.ink;
   const angle = estimateTextAngle(components, source.width, baseDegrees);
-  const sine = Math.sin(angle);
-  const cosine = Math.cos(angle);
-  const width = Math.round(
-    source.width * Math.abs(cosine) + source.height * Math.abs(sine),
-  );
-  const height = Math.round(
-    source.width * Math.abs(sine) + source.height * Math.abs(cosine),
-  );
-  const originX =
-    (source.width - 1 - (width - 1) * cosine + (height - 1) * sine) / 2;
-  const originY =
-    (source.height - 1 - (width - 1) * sine - (height - 1) * cosine) / 2;
-  const getSourceX = (x: number, y: number) => originX + x * cosine - y * sine;
-  const getSourceY = (x: number, y: number) => originY + x * sine + y * cosine;
+  const rotation = createRotation(source, angle);
+  const {width, originX, originY, sine, cosine} = rotation;
 
-  function rotatePlane(plane: Plane): Plane {
-    const result = createPlane(width, height);
-    for (let y = 0; y < height; y++) {
-      for (let x = 0; x < width; x++) {
-        result.data[y * width + x] = samplePlane(
-          plane,
-          getSourceX(x, y),
-          getSourceY(x, y),
-        );
-      }
-    }
-    return result;
+  function getPixelEdgeDistance(index: number): number {
+    const column = index % width;
+    const row = (index - column) / width;
+    const x = originX + column * cosine - row * sine;
+    const y = originY + column * sine + row * cosine;
+    return Math.min(x, y, source.width - 1 - x, source.height - 1 - y);
   }
 
-  function isEdgePixel(index: number): boolean {
-    const x = getSourceX(index % width, Math.floor(index / width));
-    const y = getSourceY(index % width, Math.floor(index / width));
-    return Math.min(x, y, source.width - 1 - x, source.height - 1 - y) < 1.5;
-  }
-
-  const ink = rotatePlane(source);
-  const segmentation = findComponents(ink);
+  const ink = rotatePlane(source, rotation);
+  const segmentation = mergeDashes(findComponents(ink), width);
+  const glyphHeight = estimateGlyphSize(segmentation.components.map(getHeight));
   return {
-    ...segmentation,
+    ...removeSpecks(segmentation, glyphHeight),
     ink,
-    glyphHeight: estimateGlyphSize(segmentation.components.map(getHeight)),
-    createGreyPlane: () => rotatePlane(photo.grey),
-    touchesEdge: component => component.pixelIndexes.some(isEdgePixel),
+    glyphHeight,
+    createGreyPlane: () => rotatePlane(photo.grey, rotation),
+    getEdgeDistance: ({pixelIndexes}) =>
+      pixelIndexes.reduce(
+        (distance, index) => Math.min(distance, getPixelEdgeDistance(index)),
+        Infinity,
+      ),
   };
 }

@@ -43,13 +43,89 @@ export function resizePlane(
       Math.max(((index + 0.5) * sourceSize) / size - 0.5, 0),
       sourceSize - 1,
     );
-  const sourceXs = Float64Array.from({length: width}, (_, x) =>
+  const sourceXs = Float32Array.from({length: width}, (_, x) =>
     mapCoordinate(x, width, plane.width),
   );
+  const row = new Float32Array(plane.width + 1);
   for (let y = 0; y < height; y++) {
     const sourceY = mapCoordinate(y, height, plane.height);
+    for (let x = 0; x < plane.width; x++) {
+      row[x] = samplePlane(plane, x, sourceY);
+    }
     for (let x = 0; x < width; x++) {
-      result.data[y * width + x] = samplePlane(plane, sourceXs[x], sourceY);
+      const column = Math.floor(sourceXs[x]);
+      result.data[y * width + x] =
+        row[column] + (row[column + 1] - row[column]) * (sourceXs[x] - column);
+    }
+  }
+  return result;
+}
+
+/** Maps a pixel of a rotated plane of size `width` by `height` to the point of the source that it shows. */
+export interface Rotation {
+  width: number;
+  height: number;
+  originX: number;
+  originY: number;
+  sine: number;
+  cosine: number;
+}
+
+/** Returns the rotation that makes a direction of `angle` radians horizontal and keeps all of `source`. */
+export function createRotation(source: Plane, angle: number): Rotation {
+  const sine = Math.sin(angle);
+  const cosine = Math.cos(angle);
+  const width = Math.round(
+    source.width * Math.abs(cosine) + source.height * Math.abs(sine),
+  );
+  const height = Math.round(
+    source.width * Math.abs(sine) + source.height * Math.abs(cosine),
+  );
+  const originX =
+    (source.width - 1 - (width - 1) * cosine + (height - 1) * sine) / 2;
+  const originY =
+    (source.height - 1 - (width - 1) * sine - (height - 1) * cosine) / 2;
+  return {width, height, originX, originY, sine, cosine};
+}
+
+export function rotatePlane(
+  source: Plane,
+  {width, height, originX, originY, sine, cosine}: Rotation,
+): Plane {
+  const result = createPlane(width, height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      result.data[y * width + x] = samplePlane(
+        source,
+        originX + x * cosine - y * sine,
+        originY + x * sine + y * cosine,
+      );
+    }
+  }
+  return result;
+}
+
+/** Samples `source` every `step` pixels, starting each column of the result at its entry in `columnTops`. */
+export function resampleColumns(
+  source: Plane,
+  columnTops: number[],
+  height: number,
+  step: number,
+): Plane {
+  const result = createPlane(columnTops.length, height);
+  // Averaging several samples per pixel keeps thin strokes when shrinking.
+  const sampleCount = Math.max(1, Math.round(step));
+  const sampleStep = step / sampleCount;
+  for (let column = 0; column < result.width * sampleCount; column++) {
+    const x = Math.floor(column / sampleCount);
+    for (let row = 0; row < height * sampleCount; row++) {
+      const value = samplePlane(
+        source,
+        (column + 0.5) * sampleStep - 0.5,
+        columnTops[x] + (row + 0.5) * sampleStep - 0.5,
+      );
+      result.data[Math.floor(row / sampleCount) * result.width + x] +=
+        value / sampleCount ** 2;
     }
   }
   return result;
@@ -140,7 +216,7 @@ export function getQuantile(
   values: ArrayLike<number>,
   fraction: number,
 ): number {
-  return Float32Array.from(values).sort()[
+  return new Float32Array(values).sort()[
     Math.round(fraction * (values.length - 1))
   ];
 }

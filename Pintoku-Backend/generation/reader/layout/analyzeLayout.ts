@@ -10,7 +10,7 @@ import {
 import type {Component} from '../image/components';
 import type {Page} from '../image/page';
 import {createAnswerBox, groupEnclosures} from './enclosures';
-import {groupLines, isGlyph} from './lines';
+import {createLine, groupLines, isGlyph} from './lines';
 import {isBar, isHollowRectangle, isOverlineWithHook} from './shapes';
 import {groupStacks} from './stacks';
 import type {Glyph, Item, Line} from './types';
@@ -82,6 +82,22 @@ function isRuby(line: Line, base: Line): boolean {
   return elevation > 0.5 && elevation < 1.2;
 }
 
+/** Drops the piece of a neighbouring problem that the left edge of the crop has cut off. */
+function trimLeadingSliver(line: Line, page: Page): Line {
+  const [first, second] = line.items;
+  const isSliver =
+    line.items.length > 3 &&
+    isGlyph(first) &&
+    getWidth(first) < 0.4 * line.glyphHeight &&
+    getHorizontalGap(first, second) >
+      0.4 * line.glyphHeight +
+        Math.max(0, getHorizontalGap(second, line.items[2])) &&
+    page.getEdgeDistance(first) < 1;
+  return isSliver
+    ? trimLeadingSliver(createLine(line.items.slice(1)), page)
+    : line;
+}
+
 export function analyzeLayout(page: Page): Layout {
   const glyphs = page.components.map((component): Glyph => ({
     ...component,
@@ -100,7 +116,9 @@ export function analyzeLayout(page: Page): Layout {
     difference(items, [...underlines, ...graphics]),
   ).filter(line => line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight));
   return {
-    lines: lines.filter(line => !lines.some(base => isRuby(line, base))),
+    lines: lines
+      .filter(line => !lines.some(base => isRuby(line, base)))
+      .map(line => trimLeadingSliver(line, page)),
     graphics,
   };
 }

@@ -1,5 +1,6 @@
 import {clamp, sortBy, sumBy} from 'es-toolkit';
 import {
+  containsCenter,
   getCenterX,
   getCenterY,
   getHeight,
@@ -9,6 +10,7 @@ import {
   mergeBoxes,
   type Box,
 } from '../image/box';
+import {findClusters} from '../image/clusters';
 import {getQuantile} from '../image/plane';
 import type {Glyph, Item, Line} from './types';
 
@@ -61,7 +63,9 @@ function fitAxisY(anchors: Box[], glyphHeight: number, x: number): number {
     x: getCenterX(anchor) - x,
     y: getCenterY(anchor),
     weight:
-      Math.max(1, getWidth(anchor) / glyphHeight) /
+      (getHeight(anchor) > 1.5 * glyphHeight
+        ? 0.2
+        : Math.max(1, getWidth(anchor) / glyphHeight)) /
       (1 + ((getCenterX(anchor) - x) / (4 * glyphHeight)) ** 4),
   }));
   const totalWeight = sumBy(points, point => point.weight);
@@ -79,13 +83,29 @@ function fitAxisY(anchors: Box[], glyphHeight: number, x: number): number {
 }
 
 export function createLine(items: Item[]): Line {
-  const stacks = mergeStackedBoxes(items.map(getBand));
-  const heights = stacks.map(getHeight);
-  const glyphHeight = Math.max(
-    getQuantile(heights, 0.75),
-    0.62 * Math.max(...heights),
+  const bands = items.map(getBand);
+  // A radical or long-division bracket is taller than the digits that set the scale.
+  const isEnclosure = (outer: Box) =>
+    getWidth(outer) > 1.2 * getHeight(outer) &&
+    bands.some(
+      inner =>
+        containsCenter(outer, inner) &&
+        getHeight(inner) > 0.4 * getHeight(outer) &&
+        getHeight(inner) < getHeight(outer),
+    );
+  const stacks = mergeStackedBoxes(bands.filter(band => !isEnclosure(band)));
+  // The problem's start sets the scale, since a handwritten answer at its end may be much larger.
+  const leadingHeight = Math.max(
+    ...stacks
+      .slice(0, Math.max(3, Math.ceil(0.6 * stacks.length)))
+      .map(getHeight),
   );
-  const anchors = stacks.filter(
+  const glyphHeight = Math.max(
+    Math.min(getQuantile(stacks.map(getHeight), 0.75), 1.15 * leadingHeight),
+    0.64 * Math.max(leadingHeight, ...bands.filter(isEnclosure).map(getHeight)),
+    0.4 * Math.max(...bands.map(getHeight)),
+  );
+  const anchors = mergeStackedBoxes(bands).filter(
     stack => getHeight(stack) >= 0.55 * glyphHeight,
   );
   return {
@@ -106,34 +126,23 @@ function areNeighbors(first: Box, second: Box): boolean {
   );
 }
 
-/** Chains items of similar height that stand side by side. */
-function findChains(items: Item[]): Item[][] {
-  const remaining = new Map(items.map(item => [item, getBand(item)]));
-  const chains: Item[][] = [];
-  for (const seed of remaining.keys()) {
-    remaining.delete(seed);
-    const chain = [seed];
-    for (const member of chain) {
-      const memberBand = getBand(member);
-      remaining.forEach((band, item) => {
-        if (areNeighbors(memberBand, band)) {
-          chain.push(item);
-          remaining.delete(item);
-        }
-      });
-    }
-    chains.push(chain);
-  }
-  return chains;
+/** Texture piles up into stacks far taller than any of its pieces, and must not swallow the text. */
+function getReach({glyphHeight, items}: Line): number {
+  return items.length < 8
+    ? glyphHeight
+    : Math.min(glyphHeight, 1.2 * Math.max(...items.map(getHeight)));
 }
 
 function continuesLine(line: Line, fragment: Line): boolean {
-  const glyphHeight = Math.max(line.glyphHeight, fragment.glyphHeight);
+  if (getVerticalGap(line, fragment) > line.glyphHeight) {
+    return false;
+  }
+  const glyphHeight = Math.max(getReach(line), getReach(fragment));
   const isSpeck =
     Math.max(getWidth(fragment), getHeight(fragment)) < 0.2 * glyphHeight;
   if (
-    getVerticalGap(line, fragment) > glyphHeight ||
-    getHorizontalGap(line, fragment) > (isSpeck ? 0.6 : MAX_GAP) * glyphHeight
+    getHorizontalGap(line, fragment) >
+    (isSpeck ? 0.6 : MAX_GAP) * glyphHeight
   ) {
     return false;
   }
@@ -148,8 +157,11 @@ function continuesLine(line: Line, fragment: Line): boolean {
 export function groupLines(items: Item[]): Line[] {
   const getWeight = (line: Line) =>
     sumBy(line.items, item => getHeight(getBand(item)) ** 2);
+  const chains = findClusters(items, (first, second) =>
+    areNeighbors(getBand(first), getBand(second)),
+  );
   const fragments = new Set(
-    sortBy(findChains(items).map(createLine), [line => -getWeight(line)]),
+    sortBy(chains.map(createLine), [line => -getWeight(line)]),
   );
   const lines: Line[] = [];
   for (let line of fragments) {

@@ -17,6 +17,7 @@ import type {Glyph, Item, Line, Structure} from './types';
 const ABOVE = -1;
 const BELOW = 1;
 const MAX_COLUMN_ROW_COUNT = 4;
+const MAX_COLUMN_DIGIT_COUNT = 8;
 
 /** Returns the row of items next to `base` in `direction`, within the horizontal extent of `base`. */
 function findAdjacentRow(
@@ -29,7 +30,8 @@ function findAdjacentRow(
     item =>
       getCenterX(item) > base.left &&
       getCenterX(item) < base.right &&
-      direction * (getCenterY(item) - getCenterY(base)) > getHeight(base) / 2,
+      direction * (getCenterY(item) - getCenterY(base)) >
+        Math.max(getHeight(base) / 2, 0.4 * getHeight(item)),
   );
   const [seed] = sortBy(
     candidates.filter(
@@ -42,9 +44,13 @@ function findAdjacentRow(
     return [];
   }
   const band = mergeBoxes(
-    candidates.filter(item => getVerticalGap(item, seed) < 0),
+    candidates.filter(
+      item => getVerticalGap(item, seed) < -0.3 * getHeight(item),
+    ),
   );
-  return candidates.filter(item => getVerticalGap(item, band) < 0);
+  return candidates.filter(
+    item => getVerticalGap(item, band) < -0.2 * getHeight(item),
+  );
 }
 
 /** False for part of a line of prose that happens to pass above or below a ー or a minus sign. */
@@ -128,7 +134,19 @@ function findColumn(
   items: Item[],
   {glyphHeight}: Page,
 ): Structure | null {
-  if (getWidth(rule) < 1.3 * glyphHeight) {
+  // A fraction bar, unlike a rule, is level with the characters beside it.
+  const isInLine = items.some(
+    item =>
+      item !== rule &&
+      getHorizontalGap(item, rule) > 0 &&
+      getHorizontalGap(item, rule) < glyphHeight &&
+      getVerticalGap(item, rule) < 0,
+  );
+  if (
+    isInLine ||
+    getWidth(rule) < 1.3 * glyphHeight ||
+    getWidth(rule) > 10 * glyphHeight
+  ) {
     return null;
   }
   const right = rule.right + 0.3 * glyphHeight;
@@ -136,7 +154,7 @@ function findColumn(
     items,
     {...rule, left: rule.left - 0.7 * glyphHeight, right},
     ABOVE,
-    glyphHeight,
+    1.3 * glyphHeight,
   );
   if (lastRowItems.length < 2 || !lastRowItems.every(isGlyph)) {
     return null;
@@ -146,9 +164,9 @@ function findColumn(
   while (rows.length < MAX_COLUMN_ROW_COUNT) {
     const row = findAdjacentRow(
       items,
-      {...rows[0], left: operator.left, right},
+      {...rows[0], left: Math.min(operator.left, rule.left), right},
       ABOVE,
-      1.2 * glyphHeight,
+      1.6 * glyphHeight,
     );
     const box = mergeBoxes(row);
     const continuesPastRule = items.some(
@@ -160,7 +178,8 @@ function findColumn(
     if (
       row.length === 0 ||
       continuesPastRule ||
-      box.left < getCenterX(operator) ||
+      Math.abs(box.right - rows[0].right) > 2.5 * glyphHeight ||
+      row.length > MAX_COLUMN_DIGIT_COUNT ||
       getHeight(box) < 0.75 * rows[0].glyphHeight
     ) {
       break;
@@ -175,11 +194,20 @@ function findColumn(
 
 /** Replaces each bar and the rows on it by a structure, from the narrowest so that fractions nest. */
 export function groupStacks(items: Item[], page: Page): Item[] {
-  const bars = sortBy(
-    items.filter(isGlyph).filter(glyph => isBar(glyph, page)),
-    [getWidth],
-  );
-  return bars.reduce((remaining, bar) => {
+  const bars = items.filter(isGlyph).filter(glyph => isBar(glyph, page));
+  // The main bar of a fraction of fractions may be no wider than the bars above and below it.
+  const isBetweenBars = (bar: Glyph) =>
+    [ABOVE, BELOW].every(direction =>
+      bars.some(other => {
+        const distance =
+          (direction * (getCenterY(other) - getCenterY(bar))) /
+          page.glyphHeight;
+        return (
+          distance > 0.7 && distance < 2.5 && getHorizontalGap(other, bar) < 0
+        );
+      }),
+    );
+  return sortBy(bars, [isBetweenBars, getWidth]).reduce((remaining, bar) => {
     const stack =
       remaining.includes(bar) &&
       (findColumn(bar, remaining, page) ?? findFraction(bar, remaining, page));

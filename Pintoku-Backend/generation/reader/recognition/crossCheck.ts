@@ -18,10 +18,12 @@ const STOCK_ERROR_RATE = 0.02;
 /** The stock recognizer often drops thin marks, and with them the dots of ÷. */
 const STOCK_OMISSION_RATE = 0.4;
 
-const CHECKED_PATTERN = /^[\d.+−×÷=()xyab]$/;
+const STOCK_CONFUSIONS: Record<string, string> = {'÷': '+−=:', 1: '/'};
+
+const CHECKED_PATTERN = /^[\d.+−×÷=()/xyab]$/;
 const LOOK_ALIKES = [
   '0Oo〇○D',
-  '1lI|/丨',
+  '1lI|丨',
   '2Zz',
   '5Ss',
   '6b',
@@ -101,7 +103,7 @@ function getLikelihood(stockToken: Token, text: string): number {
   const shape = getShape(text);
   const getWeight = (stockShape: string) => {
     const isOmission =
-      stockShape === '' || (shape === '÷' && '+−=:'.includes(stockShape));
+      stockShape === '' || STOCK_CONFUSIONS[shape]?.includes(stockShape);
     return stockShape === shape
       ? 1
       : isOmission
@@ -128,10 +130,13 @@ function combineTokens(token: Token, stockToken: Token): Token {
   return {...token, candidates: normalizeCandidates(candidates)};
 }
 
+const isSpace = (token: Token) =>
+  token.candidates.slice(0, 2).every(({text}) => !text.trim());
+
 /** Pairs tokens by position, those that agree first. A token without a partner is paired with "nothing". */
 function combineSpan(tokens: Token[], stockTokens: Token[]): Token[] {
   const pairs = tokens
-    .filter(token => getBestText(token) !== ' ')
+    .filter(token => !isSpace(token))
     .flatMap(token =>
       stockTokens.map(stockToken => ({
         token,
@@ -155,10 +160,12 @@ function combineSpan(tokens: Token[], stockTokens: Token[]): Token[] {
   return sortBy(
     [
       ...tokens.map(token =>
-        combineTokens(
-          token,
-          partners.get(token) ?? createToken('', token.column),
-        ),
+        isSpace(token)
+          ? token
+          : combineTokens(
+              token,
+              partners.get(token) ?? createToken('', token.column),
+            ),
       ),
       ...[...unpaired].map(stockToken =>
         combineTokens(createToken('', stockToken.column), stockToken),

@@ -1,11 +1,12 @@
-import {meanBy, sortBy} from 'es-toolkit';
-import {getHeight, getWidth} from '../image/box';
+import {mean} from 'es-toolkit';
+
 import type {Page} from '../image/page';
 import {joinColumns, type Plane} from '../image/plane';
-import {isGlyph, mergeStackedBoxes} from '../layout/lines';
+import {isGlyph} from '../layout/lines';
 import type {Line, Structure} from '../layout/types';
+import {checkAgainstInk} from './inkChecks';
 import type {Models} from './models';
-import {renderStrip, STRIP_GLYPH_HEIGHT, type InkRun} from './strip';
+import {renderStrip, type InkRun} from './strip';
 import {createToken, getBestText, NOT_TEXT, type Token} from './tokens';
 
 const RUN_GAP = 12;
@@ -69,33 +70,24 @@ function flattenLine({
   return parts;
 }
 
-/** Returns a NOT_TEXT token for each sizeable piece of ink that no character accounts for. */
-function findUnreadInk(
-  run: InkRun,
-  tokens: Token[],
-  getColumn: (x: number) => number,
-): Token[] {
-  // The strokes of a full-width character such as い lie up to half its width from its centre.
-  const getReach = (token: Token) =>
-    STRIP_GLYPH_HEIGHT * (/[\d.+−×÷=()]/.test(getBestText(token)) ? 0.3 : 0.7);
-  const characters = tokens.filter(token => getBestText(token).trim());
-  return mergeStackedBoxes(run.components)
-    .filter(
-      box => Math.max(getWidth(box), getHeight(box)) > 0.4 * run.glyphHeight,
-    )
-    .map(box => [getColumn(box.left), getColumn(box.right)])
-    .filter(
-      ([left, right]) =>
-        !characters.some(
-          token =>
-            token.column > left - getReach(token) &&
-            token.column < right + getReach(token),
-        ),
-    )
-    .map(([left, right]) => createToken(NOT_TEXT, (left + right) / 2));
+/** The child's answer may be a scrawl without making the problem less legible. */
+function measureLegibility(characters: Token[]): number {
+  const answerIndex =
+    characters.findIndex(token => getBestText(token) === '=') + 1;
+  const hasAnswer =
+    answerIndex > 3 &&
+    characters
+      .slice(answerIndex)
+      .some(token => token.handwritingProbability > 0.5);
+  const probabilities = (
+    hasAnswer ? characters.slice(0, answerIndex) : characters
+  ).map(({candidates: [best]}) =>
+    best.text === NOT_TEXT ? 0 : best.probability,
+  );
+  return probabilities.length === 0 ? 1 : mean(probabilities);
 }
 
-export async function recognizeLine(
+async function recognizeLine(
   page: Page,
   line: Line,
   models: Models,
@@ -116,12 +108,12 @@ export async function recognizeLine(
       const tokens = stripTokens.filter(
         token => token.column >= left && token.column < right,
       );
-      const unread = findUnreadInk(
-        run,
-        tokens,
-        x => offsets[index] + strips[index].getColumn(x),
-      );
-      return [run, sortBy([...tokens, ...unread], ['column'])];
+      const boxes = strips[index].boxes.map(box => ({
+        ...box,
+        left: box.left + offsets[index],
+        right: box.right + offsets[index],
+      }));
+      return [run, checkAgainstInk(tokens, boxes)];
     }),
   );
   const characters = [...tokensByRun.values()]
@@ -136,11 +128,14 @@ export async function recognizeLine(
         : tokensByRun.get(part)!,
     ),
     characterCount: characters.length,
-    legibility:
-      characters.length === 0
-        ? 1
-        : meanBy(characters, ({candidates: [best]}) =>
-            best.text === NOT_TEXT ? 0 : best.probability,
-          ),
+    legibility: measureLegibility(characters),
   };
+}
+
+export async function recognizeLines(
+  page: Page,
+  lines: Line[],
+  models: Models,
+): Promise<RecognizedLine[]> {
+  return Promise.all(lines.map(line => recognizeLine(page, line, models)));
 }

@@ -4,6 +4,7 @@ import type {Page} from '../image/page';
 import {
   createPlane,
   getQuantile,
+  resampleColumns,
   samplePlane,
   type Plane,
 } from '../image/plane';
@@ -21,8 +22,8 @@ export interface InkRun extends Pick<Line, 'glyphHeight' | 'getAxisY'> {
 
 export interface Strip {
   plane: Plane;
-  /** Converts a page x to a column of `plane`. */
-  getColumn(x: number): number;
+  /** The run's components at the scale of `plane`, and in its columns. */
+  boxes: Box[];
 }
 
 /** Copies the grey ink in `box`, without components other than `components` and their halo. */
@@ -102,39 +103,25 @@ export function renderStrip(
     components,
     Math.min(Math.ceil(1.5 * step), 4),
   );
-  const plane = createPlane(Math.ceil(crop.width / step), STRIP_HEIGHT);
-  // Averaging several samples per pixel keeps thin strokes when shrinking.
-  const sampleCount = Math.max(1, Math.round(step));
-  const sampleOffsets = Array.from(
-    {length: sampleCount},
-    (_, index) => ((index + 0.5) * step) / sampleCount - 0.5,
-  );
-  const axis = createPlane(
-    Math.ceil(plane.width / AXIS_SAMPLE_INTERVAL) + 1,
-    1,
-  );
+  const width = Math.ceil(crop.width / step);
+  const axis = createPlane(Math.ceil(width / AXIS_SAMPLE_INTERVAL) + 1, 1);
   axis.data = axis.data.map(
     (_, index) =>
       getAxisY(box.left + index * AXIS_SAMPLE_INTERVAL * step) - box.top,
   );
-  for (let x = 0; x < plane.width; x++) {
-    const top =
+  const columnTops = Array.from(
+    {length: width},
+    (_, x) =>
       samplePlane(axis, x / AXIS_SAMPLE_INTERVAL, 0) -
-      (STRIP_HEIGHT / 2) * step;
-    for (let y = 0; y < STRIP_HEIGHT; y++) {
-      let total = 0;
-      for (const yOffset of sampleOffsets) {
-        for (const xOffset of sampleOffsets) {
-          total += samplePlane(
-            crop,
-            x * step + xOffset,
-            top + y * step + yOffset,
-          );
-        }
-      }
-      plane.data[y * plane.width + x] = total / sampleCount ** 2;
-    }
-  }
+      (STRIP_HEIGHT / 2) * step,
+  );
+  const plane = resampleColumns(crop, columnTops, STRIP_HEIGHT, step);
   normalizeContrast(plane);
-  return {plane, getColumn: x => (x - box.left) / step};
+  const boxes = components.map(({left, top, right, bottom}) => ({
+    left: (left - box.left) / step,
+    top: top / step,
+    right: (right - box.left) / step,
+    bottom: bottom / step,
+  }));
+  return {plane, boxes};
 }

@@ -1,8 +1,9 @@
-import {range, sortBy, sumBy} from 'es-toolkit';
+import {maxBy, range, sortBy, sumBy} from 'es-toolkit';
 
 /** Ink that is not a known character. */
 export const NOT_TEXT = '�';
 
+const MAX_CANDIDATE_COUNT = 8;
 const MIN_CANDIDATE_PROBABILITY = 1e-4;
 /** A frame this likely to hold a character becomes a token even if "nothing" is likelier. */
 const MIN_PRESENCE = 0.03;
@@ -48,11 +49,44 @@ export function normalizeCandidates(candidates: Candidate[]): Candidate[] {
   );
 }
 
+interface Frame {
+  frameIndex: number;
+  candidates: Candidate[];
+}
+
+const listCharacters = (frame: Frame) =>
+  frame.candidates.filter(candidate => candidate.text);
+const sumPresence = (frame: Frame) =>
+  sumBy(listCharacters(frame), candidate => candidate.probability);
+
+function continuesPeak(peak: Frame[], frame: Frame): boolean {
+  const texts = new Set([...peak, frame].map(getBestText).filter(Boolean));
+  return peak.at(-1)!.frameIndex === frame.frameIndex - 1 && texts.size <= 1;
+}
+
+/** A character is absent only if every frame of its peak is blank. */
+function mergePeak(peak: Frame[]): Frame {
+  const absence = peak.reduce(
+    (product, frame) => product * Math.max(1 - sumPresence(frame), 0),
+    1,
+  );
+  const characters = normalizeCandidates(peak.flatMap(listCharacters)).map(
+    ({text, probability}) => ({text, probability: probability * (1 - absence)}),
+  );
+  return {
+    frameIndex: maxBy(peak, sumPresence)!.frameIndex,
+    candidates: normalizeCandidates([
+      ...characters,
+      {text: '', probability: absence},
+    ]),
+  };
+}
+
 /** Greedy CTC decoding that keeps each character's alternatives. `classes[0]` is the blank, ''. */
 export function decodeFrames(
   probabilities: Float32Array,
   classes: readonly string[],
-): {frameIndex: number; candidates: Candidate[]}[] {
+): Frame[] {
   const frameCount = probabilities.length / classes.length;
   const getPresence = (frameIndex: number) =>
     1 - (probabilities[frameIndex * classes.length] ?? 1);
@@ -67,27 +101,23 @@ export function decodeFrames(
           candidates.push({text: classes[classIndex], probability});
         }
       }
-      return {frameIndex, candidates: normalizeCandidates(candidates)};
+      return {
+        frameIndex,
+        candidates: normalizeCandidates(candidates).slice(
+          0,
+          MAX_CANDIDATE_COUNT,
+        ),
+      };
     });
 
-  const peaks: typeof frames = [];
-  frames.forEach((frame, index) => {
-    const previous = frames[index - 1];
-    const [character, previousCharacter] = [frame, previous].map(
-      each => each?.candidates.find(({text}) => text)?.text,
-    );
-    const continuesPeak =
-      previous?.frameIndex === frame.frameIndex - 1 &&
-      (character === previousCharacter ||
-        !getBestText(frame) ||
-        !getBestText(peaks.at(-1)!));
-    if (!continuesPeak) {
-      peaks.push(frame);
-    } else if (
-      getPresence(frame.frameIndex) > getPresence(peaks.at(-1)!.frameIndex)
-    ) {
-      peaks[peaks.length - 1] = frame;
+  const peaks: Frame[][] = [];
+  for (const frame of frames) {
+    const peak = peaks.at(-1);
+    if (peak && continuesPeak(peak, frame)) {
+      peak.push(frame);
+    } else {
+      peaks.push([frame]);
     }
-  });
-  return peaks;
+  }
+  return peaks.map(mergePeak);
 }

@@ -3,7 +3,12 @@ import {getCenterY, type Box} from '../image/box';
 import {areOnSameRow} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import {JAPANESE_PATTERN} from './characters';
-import {isFormula, parseLine, type ParsedLine} from './parseLine';
+import {
+  isFormula,
+  parseLine,
+  POINT_VALUE_PATTERN,
+  type ParsedLine,
+} from './parseLine';
 
 type TextLine = Box & ParsedLine;
 
@@ -65,6 +70,7 @@ function joinLines(lines: TextLine[]): string {
         (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
     )
     .join('')
+    .replace(POINT_VALUE_PATTERN, '')
     .replace(/\n+/g, '\n')
     .trim();
 }

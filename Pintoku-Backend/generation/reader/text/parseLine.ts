@@ -1,6 +1,6 @@
-import {meanBy} from 'es-toolkit';
 import {getBestText, type Token} from '../recognition/tokens';
 import {JAPANESE, JAPANESE_PATTERN} from './characters';
+import {arePenTokens, isHandwritten} from './handwriting';
 import {convertToLatex, correctLookAlikes} from './spelling';
 
 const PROBLEM_NUMBER_PATTERN = new RegExp(
@@ -8,12 +8,13 @@ const PROBLEM_NUMBER_PATTERN = new RegExp(
     '[①-⑳]',
     String.raw`[(\[【] ?\d{1,2}[)\]】](?![×÷=])`,
     String.raw`(?:問題?|もんだい|Q) ?\d{1,2}(?:[.:]? |[.:]?(?!\d))`,
-    String.raw`\d{1,2}(?:\.(?!\d)|\)(?![\d. ]+$))`,
+    String.raw`\d{1,2}(?:\.(?!\d)|\) ?(?![\d. ]+$|[+−×÷=]))`,
     // A bare number; "2 3/4" is a mixed number.
+    String.raw`\d{1,2}(?=\\begin)`,
     String.raw`\d{1,2} (?!\d+/\d)(?=.*[+−×÷=${JAPANESE}])`,
   ].join('|')}) *`,
 );
-const POINT_VALUE_PATTERN =
+export const POINT_VALUE_PATTERN =
   /[([【〈](?:各|1つ|1問)? ?\d+(?:点|てん)(?:×\d+)?[)\]】〉]/g;
 /** Handwriting in a printed line is written ‹thus› while the line is parsed. */
 const PEN_MARK_PATTERN = /[‹›]/g;
@@ -26,47 +27,6 @@ export interface ParsedLine {
   writtenAnswers: string[];
 }
 
-const isAlphanumeric = (token: Token) => /^[\da-z]$/.test(getBestText(token));
-
-/** Judged by what stands before the equals sign, since the answer after it is handwritten anyway. */
-export function isHandwritten(tokens: Token[]): boolean {
-  const equalsIndex = tokens.findIndex(token => getBestText(token) === '=');
-  const head = equalsIndex > 0 ? tokens.slice(0, equalsIndex) : tokens;
-  const characters = head.filter(
-    token => isAlphanumeric(token) || JAPANESE_PATTERN.test(getBestText(token)),
-  );
-  return meanBy(characters, token => token.handwritingProbability) > 0.6;
-}
-
-/** An answer written over the equals sign hides it, so print that turns into pen is a doubt. */
-export function addHiddenEqualsSign(tokens: Token[]): Token[] {
-  const characters = tokens.filter(token => getBestText(token).trim());
-  const penIndex =
-    characters.findLastIndex(token => token.handwritingProbability < 0.5) + 1;
-  const [print, pen] = [
-    characters.slice(0, penIndex),
-    characters.slice(penIndex),
-  ];
-  const [printText, penText] = [print, pen].map(part =>
-    part.map(getBestText).join(''),
-  );
-  if (
-    !/^[^=]*[+−×÷][\d.)]+−?$/.test(printText) ||
-    !/^\d[\d.]*$/.test(penText) ||
-    meanBy(print, token => token.handwritingProbability) > 0.2
-  ) {
-    return tokens;
-  }
-  // Half of a hidden = looks like a minus sign.
-  const visiblePart = printText.endsWith('−') ? '−' : '';
-  const candidates = ['=', visiblePart].map(text => ({text, probability: 0.5}));
-  return tokens.toSpliced(
-    tokens.indexOf(visiblePart ? print.at(-1)! : pen[0]),
-    visiblePart.length,
-    {...pen[0], candidates, handwritingProbability: 0},
-  );
-}
-
 /** Returns the line's text with each handwritten number marked. */
 function markHandwrittenNumbers(tokens: Token[]): string {
   const text = correctLookAlikes(tokens.map(getBestText).join(''));
@@ -77,16 +37,14 @@ function markHandwrittenNumbers(tokens: Token[]): string {
   }
   return text.replace(/\d+(?:\.\d+)?/g, number => {
     const numberTokens = digits.splice(0, number.replace('.', '').length);
-    return meanBy(numberTokens, token => token.handwritingProbability) > 0.6
-      ? `‹${number}›`
-      : number;
+    return arePenTokens(numberTokens) ? `‹${number}›` : number;
   });
 }
 
 /** Returns [problem, answer] for a formula that the child may have continued after an equals sign. */
 function splitAtAnswer(formula: string, isPrinted: boolean): [string, string?] {
   const [left, ...rest] = formula.split('=');
-  const answer = rest.at(-1);
+  const answer = rest.findLast(Boolean);
   if (!answer || JAPANESE_PATTERN.test(left) || /[□?]/.test(rest.join(''))) {
     return [formula];
   }
@@ -127,17 +85,11 @@ export function parseLine(tokens: Token[]): ParsedLine {
   if (text.includes('=')) {
     text = text.replace(/\((‹[\d.]+›|)\)/g, replaceWithBlank);
   }
-  if (isPrinted) {
-    // A number written on an underline: before a printed result, or before a printed unit.
-    text = text.replace(
-      /(?<=^[^‹]*)‹([\d.]+)›(?=[^‹=]*=\d+$)/,
-      (match, number: string) =>
-        UNKNOWN_PATTERN.test(text) ? match : replaceWithBlank(match, number),
-    );
-    text = text.replace(/(?<=[。?])‹.*$/, match =>
-      replaceWithBlank(match, match).slice(1),
-    );
-  }
+  // An answer written straight after the question.
+  text = text.replace(/(?<=か[。?] ?)‹[^›]*›.{0,3}$/, answer => {
+    writtenAnswers.push(answer);
+    return '';
+  });
   const [problem, answer = ''] = splitAtAnswer(text, isPrinted);
   const finishText = (marked: string) =>
     convertToLatex(marked.replace(PEN_MARK_PATTERN, '')).trim();

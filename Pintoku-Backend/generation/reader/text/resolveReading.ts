@@ -13,13 +13,10 @@ import {
   type Token,
 } from '../recognition/tokens';
 import type {Reading} from '../types';
+import {JAPANESE_PATTERN} from './characters';
 import {composeProblems} from './composeProblems';
-import {
-  addHiddenEqualsSign,
-  isFormula,
-  isHandwritten,
-  parseLine,
-} from './parseLine';
+import {applyHandwritingCues, isHandwritten} from './handwriting';
+import {isFormula, parseLine} from './parseLine';
 import {
   ANSWER_FIELD_PATTERN,
   MIN_LEGIBILITY,
@@ -29,12 +26,13 @@ import {delimitLatex} from './spelling';
 
 /** A reading is accepted without a question when it holds this share of the probability. */
 const MIN_CERTAINTY = 0.9;
+const MIN_ANSWER_CERTAINTY = 0.95;
 const MIN_ALTERNATIVE_PROBABILITY = 0.02;
 const MAX_DOUBT_COUNT = 4;
 const MAX_SYMBOL_CHOICE_COUNT = 3;
 const MAX_PROBLEM_CHOICE_COUNT = 8;
 /** Characters whose misreading changes the answer and still leaves a well-formed problem. */
-const CRITICAL_PATTERN = /[\d.+−×÷=()a-zπ√⌉⁰¹²³⁴-⁹ ]/;
+const CRITICAL_PATTERN = /^[\d.+−×÷=()abckmxyπ√⌉⁰¹²³⁴-⁹ ]?$/;
 const UNPAIRED_MARK_PATTERN = new RegExp(`[${NOT_TEXT}√⌉⟦⟧]`);
 
 type Substitutions = Map<Token, Candidate>;
@@ -53,10 +51,13 @@ function substituteTokens(
   }));
 }
 
-const listPlausible = (token: Token) =>
-  token.candidates
-    .filter(candidate => candidate.probability >= MIN_ALTERNATIVE_PROBABILITY)
-    .slice(0, 3);
+/** Returns the likeliest reading, and the others that could pass for part of a problem. */
+function listPlausible({candidates: [best, ...others]}: Token): Candidate[] {
+  const isAlternative = ({text, probability}: Candidate) =>
+    probability >= MIN_ALTERNATIVE_PROBABILITY &&
+    CRITICAL_PATTERN.test(text || best.text);
+  return [best, ...others.filter(isAlternative).slice(0, 2)];
+}
 
 /** Returns the tokens that have a second plausible reading which changes the result of `getText`. */
 function findDoubts(
@@ -66,20 +67,15 @@ function findDoubts(
   const bestText = getText(lines);
   return lines
     .flatMap(line => line.tokens)
-    .filter(token => {
-      const candidates = listPlausible(token);
-      return (
-        candidates.some(({text}) => CRITICAL_PATTERN.test(text)) &&
-        candidates
-          .slice(1)
-          .some(
-            candidate =>
-              getText(
-                substituteTokens(lines, new Map([[token, candidate]])),
-              ) !== bestText,
-          )
-      );
-    });
+    .filter(token =>
+      listPlausible(token)
+        .slice(1)
+        .some(
+          candidate =>
+            getText(substituteTokens(lines, new Map([[token, candidate]]))) !==
+            bestText,
+        ),
+    );
 }
 
 function isWellFormedLine(line: string): boolean {
@@ -100,8 +96,14 @@ function isWellFormedLine(line: string): boolean {
   );
 }
 
-const isWellFormed = (problem: string) =>
-  problem.split('\n').every(isWellFormedLine);
+function isWellFormed(problem: string): boolean {
+  const lines = problem.split('\n');
+  // A number on a line of its own has come loose from a fraction or from 筆算.
+  const hasLooseNumber =
+    lines.some(line => /^[\d. ]+$/.test(line)) &&
+    lines.filter(line => !JAPANESE_PATTERN.test(line)).length > 1;
+  return !hasLooseNumber && lines.every(isWellFormedLine);
+}
 
 /** Returns the well-formed texts that the doubtful tokens allow, from the likeliest. */
 function listReadings(lines: RecognizedLine[]): Candidate[] {
@@ -183,7 +185,7 @@ function readWrittenAnswer(
     );
   const lines = [...problemLines, ...answerLines];
   const isCertain = findDoubts(lines, getAnswer).every(
-    token => token.candidates[0].probability >= MIN_CERTAINTY,
+    token => token.candidates[0].probability >= MIN_ANSWER_CERTAINTY,
   );
   return isCertain ? getAnswer(lines) : null;
 }
@@ -195,12 +197,15 @@ const offerChoices = (texts: string[]): Reading => ({
 
 /** Decides between one reading, a choice for the child, and a refusal. */
 export function resolveReading(
-  {problemLines, answerLines}: Omit<LineSelection, 'figureLines'>,
+  {
+    problemLines,
+    answerLines,
+  }: Pick<LineSelection, 'problemLines' | 'answerLines'>,
   hasFigure: boolean,
 ): Reading {
   const lines = problemLines.map(line => ({
     ...line,
-    tokens: addHiddenEqualsSign(line.tokens),
+    tokens: applyHandwritingCues(line.tokens),
   }));
   const {problems} = composeProblems(lines);
   const fullText = problems.join('\n');

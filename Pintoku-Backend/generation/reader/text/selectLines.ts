@@ -1,4 +1,4 @@
-import {difference, partition} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import {
   containsCenter,
   getCenterY,
@@ -9,15 +9,12 @@ import {
   type Box,
 } from '../image/box';
 import type {Page} from '../image/page';
-import {listGlyphs} from '../layout/lines';
+import {getQuantile} from '../image/plane';
+import {areOnSameRow, listGlyphs} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import {JAPANESE} from './characters';
-import {
-  isFormula,
-  isHandwritten,
-  parseLine,
-  type ParsedLine,
-} from './parseLine';
+import {isHandwritten} from './handwriting';
+import {isFormula, parseLine, type ParsedLine} from './parseLine';
 
 export const MIN_LEGIBILITY = 0.75;
 export const ANSWER_FIELD_PATTERN =
@@ -26,9 +23,14 @@ const WORKING_FIELD_PATTERN = new RegExp(
   `^[([【]?(?:式|しき)(?![${JAPANESE},])`,
 );
 const SENTENCE_PATTERN = new RegExp(
-  `[ぁ-ん]。|^(?=.*[をはがにの]).*(?:[${JAPANESE}].*){7}|[a-z]{3} [a-z]`,
+  `[ぁ-ん][。?]|^(?=.*[をはがにの]).*(?:[${JAPANESE}].*){7}|[a-z]{3} [a-z]`,
 );
-const PICTOGRAM_ROW_PATTERN = /^[○●◎★☆▲△■�↓↑→←・ ]+$/;
+const PICTOGRAM_ROW_PATTERN = /^[○●◎★☆▲△■↓↑→←][○●◎★☆▲△■�・ ]*$/;
+
+const NUMBER_PATTERN = /^[\d. ]*(?:\d|\\frac\{\d+\}\{\d+\})$/;
+const WRITTEN_METHOD_PATTERN = /\\begin\{array|\\overline/;
+/** Relative to the ink of the printed problem. */
+const MAX_PENCIL_INK = 0.75;
 
 export interface LineSelection {
   problemLines: RecognizedLine[];
@@ -36,6 +38,8 @@ export interface LineSelection {
   answerLines: RecognizedLine[];
   /** Text in or beside a graphic, and rows of symbols to count. */
   figureLines: RecognizedLine[];
+  /** The number of illegible lines outside the problem and its figures. */
+  clutterCount: number;
 }
 
 type PageLine = RecognizedLine & ParsedLine;
@@ -48,20 +52,32 @@ const isStatement = (line: PageLine) =>
 
 /** Returns what the crop cut through: slivers of the problems above, below and beside. */
 function findSlivers(lines: PageLine[], page: Page): PageLine[] {
-  const [cutLines, wholeLines] = partition(lines, line =>
-    listGlyphs(line).some(page.touchesEdge),
+  const edgeDistances = new Map(
+    lines.map(line => [line, listGlyphs(line).map(page.getEdgeDistance)]),
   );
-  const statements = wholeLines.filter(isStatement);
+  const countCutGlyphs = (line: PageLine) =>
+    edgeDistances.get(line)!.filter(distance => distance < 1.5).length;
   const tallestHeight = Math.max(
     ...lines.filter(isStatement).map(line => line.glyphHeight),
   );
-  return cutLines.filter(line => {
-    const glyphs = listGlyphs(line);
-    const isCutLengthwise =
-      glyphs.filter(page.touchesEdge).length > 0.4 * glyphs.length;
+  return lines.filter(line => {
+    const distances = edgeDistances.get(line)!;
+    const statements = lines.filter(
+      other =>
+        other !== line && isStatement(other) && countCutGlyphs(other) === 0,
+    );
     const isBeside =
       statements.length > 0 &&
-      getHorizontalGap(line, mergeBoxes(statements)) > 0;
+      getHorizontalGap(line, mergeBoxes(statements)) > line.glyphHeight;
+    if (countCutGlyphs(line) === 0) {
+      // The edge may pass between two characters.
+      return (
+        isBeside &&
+        line.text !== '' &&
+        Math.min(...distances) < 0.6 * line.glyphHeight
+      );
+    }
+    const isCutLengthwise = countCutGlyphs(line) > 0.4 * distances.length;
     const isShort = line.glyphHeight < 0.7 * tallestHeight;
     return (
       isBeside ||
@@ -81,42 +97,72 @@ function findFigureLines(
   const isLabelOf = (line: PageLine, graphic: Box) =>
     containsCenter(graphic, line)
       ? !isStatement(line) ||
-        (!line.text.includes('。') &&
+        (!/[。?]/.test(line.text) &&
           sentences.some(sentence => !containsCenter(graphic, sentence)))
       : !isStatement(line) &&
+        !line.hasProblemNumber &&
         !ANSWER_FIELD_PATTERN.test(line.text) &&
         getGap(graphic, line) < 1.8 * page.glyphHeight;
-  return lines.filter(
+  const labels = lines.filter(
     line =>
       PICTOGRAM_ROW_PATTERN.test(line.text) ||
       graphics.some(graphic => isLabelOf(line, graphic)),
   );
+  // Dashed lines and axis numbers lie between a figure and its outer labels.
+  return lines.filter(
+    line =>
+      labels.includes(line) || labels.some(label => isLabelOf(line, label)),
+  );
 }
 
-/** Returns the 式 and 答え fields with what follows them, and handwriting beside a printed problem. */
-function findAnswerLines(lines: PageLine[]): PageLine[] {
-  const hasPrintedProblem = lines.some(
-    line =>
-      isLegible(line) &&
-      !isHandwritten(line.tokens) &&
-      /\d|か。/.test(line.text),
+const getInk = (line: PageLine) =>
+  getQuantile(
+    listGlyphs(line).map(glyph => glyph.peakInk),
+    0.7,
   );
+
+/** Returns the 式 and 答え fields with what follows them, and what the child wrote around the problem. */
+function findAnswerLines(lines: PageLine[]): PageLine[] {
   const fields = lines
     .slice(1)
     .filter(
       ({text}) =>
         ANSWER_FIELD_PATTERN.test(text) || WORKING_FIELD_PATTERN.test(text),
     );
-  const isInField = (line: PageLine) =>
-    !line.hasProblemNumber &&
-    !isSentence(line) &&
-    fields.some(field => getCenterY(line) > field.top - 0.3 * getHeight(field));
+  const problem = lines.find(
+    line => isStatement(line) && /\d|か[。?]/.test(line.text),
+  );
+  const isChildsWriting = (line: PageLine) => {
+    if (
+      !problem ||
+      line === problem ||
+      (areOnSameRow(problem, line) && /^[+×÷]/.test(line.text))
+    ) {
+      return false;
+    }
+    const isPencil =
+      isHandwritten(line.tokens) ||
+      getInk(line) < MAX_PENCIL_INK * getInk(problem);
+    const isResult =
+      NUMBER_PATTERN.test(line.text) &&
+      lines.some(
+        other => isFormula(other.text) && !NUMBER_PATTERN.test(other.text),
+      );
+    return (
+      (isPencil && !isHandwritten(problem.tokens)) ||
+      (isResult &&
+        (WRITTEN_METHOD_PATTERN.test(problem.text) ||
+          getGap(line, problem) > line.glyphHeight))
+    );
+  };
   return lines.filter(
     line =>
-      isInField(line) ||
-      (hasPrintedProblem &&
-        !line.hasProblemNumber &&
-        isHandwritten(line.tokens)),
+      !line.hasProblemNumber &&
+      !isSentence(line) &&
+      (isChildsWriting(line) ||
+        fields.some(
+          field => getCenterY(line) > field.top - 0.3 * getHeight(field),
+        )),
   );
 }
 
@@ -142,12 +188,14 @@ export function selectLines(
     (!isLegible(line) || (line.characterCount < 3 && !line.hasProblemNumber)) &&
     !statements.some(
       statement =>
-        getGap(statement, line) < 1.2 * statement.glyphHeight &&
+        getGap(statement, line) <
+          (isLegible(line) ? 1.6 : 1.2) * statement.glyphHeight &&
         line.glyphHeight > 0.6 * statement.glyphHeight,
     );
-  return {
-    problemLines: remainingLines.filter(line => !isClutter(line)),
-    answerLines,
-    figureLines,
-  };
+  const problemLines = remainingLines.filter(line => !isClutter(line));
+  const clutterCount = difference(allLines, [
+    ...problemLines,
+    ...figureLines,
+  ]).filter(line => !isLegible(line)).length;
+  return {problemLines, answerLines, figureLines, clutterCount};
 }

@@ -1,0 +1,22 @@
+/** Returns the groups of `members` that `areLinked` connects, directly or through others. */
+export function findClusters<Member>(
+  members: Member[],
+  areLinked: (first: Member, second: Member) => boolean,
+): Member[][] {
+  const remaining = new Set(members);
+  const clusters: Member[][] = [];
+  for (const seed of remaining) {
+    remaining.delete(seed);
+    const cluster = [seed];
+    for (const member of cluster) {
+      for (const other of remaining) {
+        if (areLinked(member, other)) {
+          cluster.push(other);
+          remaining.delete(other);
+        }
+      }
+    }
+    clusters.push(cluster);
+  }
+  return clusters;
+}

@@ -1,0 +1,208 @@
+import {partition, sortBy} from 'es-toolkit';
+import {
+  containsCenter,
+  getVerticalGap,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getHorizontalGap,
+  getWidth,
+  type Box,
+} from '../image/box';
+import {mergeStackedBoxes} from '../layout/lines';
+import {STRIP_GLYPH_HEIGHT} from './strip';
+import {
+  createToken,
+  getBestText,
+  normalizeCandidates,
+  NOT_TEXT,
+  type Token,
+} from './tokens';
+
+const NARROW_PATTERN = /[\d.+−×÷=()⌉]/;
+
+/** Returns the boxes that the character read at `token.column` lies in. */
+const findBoxesAt = (boxes: Box[], {column}: Token, reach: number) =>
+  boxes.filter(
+    box =>
+      column > box.left - reach * STRIP_GLYPH_HEIGHT &&
+      column < box.right + reach * STRIP_GLYPH_HEIGHT,
+  );
+
+/** Returns a NOT_TEXT token for each sizeable piece of ink that no character accounts for. */
+function findUnreadInk(boxes: Box[], characters: Token[]): Token[] {
+  // The strokes of a full-width character such as い lie up to half its width from its centre.
+  const readBoxes = new Set(
+    characters
+      .filter(token => getBestText(token) !== '⌉')
+      .flatMap(token =>
+        findBoxesAt(
+          boxes,
+          token,
+          NARROW_PATTERN.test(getBestText(token)) ? 0.3 : 0.75,
+        ),
+      ),
+  );
+  return boxes
+    .filter(
+      box =>
+        !readBoxes.has(box) &&
+        Math.max(getWidth(box), getHeight(box)) > 0.4 * STRIP_GLYPH_HEIGHT,
+    )
+    .map(box => createToken(NOT_TEXT, getCenterX(box)));
+}
+
+/** Returns a NOT_TEXT token where digits stand above each other: a fraction whose bar was not found. */
+function findStackedDigits(boxes: Box[], characters: Token[]): Token[] {
+  return mergeStackedBoxes(boxes)
+    .filter(stack => {
+      const text = characters
+        .filter(token => findBoxesAt([stack], token, 0).length > 0)
+        .map(getBestText)
+        .join('');
+      const parts = boxes.filter(
+        box =>
+          containsCenter(stack, box) && getHeight(box) > 0.3 * getHeight(stack),
+      );
+      return (
+        /^[\d⁰¹²³⁴-⁹−]+$/.test(text) &&
+        (getHeight(stack) > 1.9 * STRIP_GLYPH_HEIGHT ||
+          parts.some(
+            part => getVerticalGap(part, parts[0]) > 0.08 * getHeight(stack),
+          ))
+      );
+    })
+    .map(stack => createToken(NOT_TEXT, getCenterX(stack)));
+}
+
+function createOptionalToken(
+  text: string,
+  probability: number,
+  column: number,
+): Token {
+  const candidates = normalizeCandidates([
+    {text, probability},
+    {text: '', probability: 1 - probability},
+  ]);
+  return {...createToken(text, column), candidates};
+}
+
+/** `stacks` are those of ink from the digit before the gap to the digit after it. */
+interface Gap {
+  followsDot: boolean;
+  isHandwritten: boolean;
+  stacks: Box[];
+}
+
+/** Returns the probability of a space in "5. 6" or "2 3/4", from the recognizer's and from the spacing. */
+function estimateSpaceProbability(
+  {followsDot, isHandwritten, stacks}: Gap,
+  readProbability: number,
+): number {
+  const digitHeight = Math.max(...stacks.map(getHeight));
+  const pitch = (getCenterX(stacks[1]) - getCenterX(stacks[0])) / digitHeight;
+  const width = getHorizontalGap(stacks.at(-2)!, stacks.at(-1)!) / digitHeight;
+  if (isHandwritten) {
+    return width > (followsDot ? 0.9 : 1.5) ? 0.5 : 0;
+  }
+  // Full-width digits have a pitch of 1.4, and a full-width point looks like a point and a space.
+  if (!followsDot) {
+    return pitch > 1.65 ? 1 : pitch > 1.05 ? readProbability : 0;
+  }
+  if (width > 0.75) {
+    return pitch > 0.9 && width < 1.4 ? 0.5 : 1;
+  }
+  const isLopsided =
+    width > 0.25 + getHorizontalGap(stacks[0], stacks[1]) / digitHeight;
+  return width < 0.3
+    ? 0
+    : Math.max(
+        readProbability,
+        isLopsided && width > 0.45 && pitch < 0.55 ? 0.3 : 0,
+      );
+}
+
+function hasUnreadDot({followsDot, stacks}: Gap): boolean {
+  const [digit, dot] = stacks;
+  return (
+    !followsDot &&
+    stacks.length === 3 &&
+    [getWidth(dot), getHeight(dot)].every(
+      size => size > 0.11 * getHeight(digit) && size < 0.4 * getHeight(digit),
+    ) &&
+    Math.abs(getCenterY(dot) - digit.bottom) < 0.25 * getHeight(digit)
+  );
+}
+
+/** Decides from the ink whether a space or an unread dot stands between digits. */
+function checkDigitGaps(
+  tokens: Token[],
+  characters: Token[],
+  boxes: Box[],
+): Token[] {
+  const text = characters.map(getBestText).join('');
+  return [...text.matchAll(/\d\.?(?=\d)/g)].reduce(
+    (checked, {index, 0: {length}}) => {
+      const [digit, left, right] = [0, length - 1, length].map(
+        offset => characters[index + offset],
+      );
+      const stacks = mergeStackedBoxes(
+        boxes.filter(
+          box => box.right > digit.column - 4 && box.left < right.column + 4,
+        ),
+      );
+      const digitHeight = Math.max(...stacks.map(getHeight));
+      const areTouching = stacks.some(
+        stack => getWidth(stack) > 1.1 * digitHeight,
+      );
+      if ((areTouching && length === 1) || stacks.length <= length) {
+        return checked;
+      }
+      const gap = {
+        followsDot: length > 1,
+        isHandwritten:
+          Math.min(digit.handwritingProbability, right.handwritingProbability) >
+          0.5,
+        stacks,
+      };
+      const column = (left.column + right.column) / 2;
+      const getSpace = (token: Token) =>
+        token.candidates.slice(0, 2).find(candidate => candidate.text === ' ');
+      const [spaces, others] = partition(
+        checked,
+        token =>
+          token.column > left.column &&
+          token.column < right.column &&
+          Boolean(getSpace(token)),
+      );
+      const readProbability = Math.max(
+        0,
+        ...spaces.map(token => getSpace(token)!.probability),
+      );
+      return [
+        ...others,
+        hasUnreadDot(gap)
+          ? createOptionalToken('.', 0.5, column)
+          : createOptionalToken(
+              ' ',
+              estimateSpaceProbability(gap, readProbability),
+              column,
+            ),
+      ];
+    },
+    tokens,
+  );
+}
+
+/** Adds the tokens that the ink calls for and the recognizer missed. `boxes` are at the strip's scale. */
+export function checkAgainstInk(tokens: Token[], boxes: Box[]): Token[] {
+  const characters = tokens.filter(token => getBestText(token).trim());
+  return sortBy(
+    [
+      ...checkDigitGaps(tokens, characters, boxes),
+      ...findUnreadInk(boxes, characters),
+      ...findStackedDigits(boxes, characters),
+    ],
+    ['column'],
+  );
+}
