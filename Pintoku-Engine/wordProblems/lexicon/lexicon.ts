@@ -1,0 +1,57 @@
+import {ATTRIBUTES, CONCEPTS, DETERMINERS, PARTICLES} from './concepts';
+import {ADJECTIVES, INVARIANT_PREDICATES, VERBS} from './predicates';
+import {THINGS} from './things';
+
+const TABLES = {
+  noun: [THINGS, ATTRIBUTES, CONCEPTS],
+  particle: [PARTICLES],
+  determiner: [DETERMINERS],
+  verb: [VERBS],
+  adjective: [ADJECTIVES],
+  invariant: [INVARIANT_PREDICATES],
+} as const;
+
+type KeyOf<Table> = Table extends unknown ? keyof Table : never;
+export type WordClass = keyof typeof TABLES;
+/** `name` is a proper name and `label` a numbered one, such as 1組 or 2回目. */
+export type Tag = KeyOf<(typeof TABLES)[WordClass][number]> | 'name' | 'label';
+
+export interface Entry {
+  wordClass: WordClass;
+  lemma: string;
+  spellings: string[];
+  tags: Tag[];
+}
+
+export const ATTRIBUTE_TAGS = Object.keys(ATTRIBUTES) as Tag[];
+
+/** Folds katakana into hiragana one for one, so offsets are kept and リンゴ is りんご. */
+export function foldKana(text: string): string {
+  return text.replace(/[ァ-ヴ]/g, character =>
+    String.fromCharCode(character.charCodeAt(0) - 0x60),
+  );
+}
+
+function listEntries(wordClass: WordClass): Entry[] {
+  const entriesByLemma = new Map<string, Entry>();
+  for (const [tag, words] of TABLES[wordClass].flatMap(table =>
+    Object.entries<string>(table),
+  )) {
+    for (const word of words.trim().split(/\s+/)) {
+      const spellings = word.split('|');
+      const [lemma] = spellings;
+      const entry = entriesByLemma.get(lemma);
+      entriesByLemma.set(lemma, {
+        wordClass,
+        lemma,
+        spellings: [...new Set([...(entry?.spellings ?? []), ...spellings])],
+        tags: [...(entry?.tags ?? []), tag as Tag],
+      });
+    }
+  }
+  return [...entriesByLemma.values()];
+}
+
+export const LEXICON: Entry[] = (Object.keys(TABLES) as WordClass[]).flatMap(
+  listEntries,
+);

@@ -1,0 +1,86 @@
+import {isGradeAtLeast} from '@pintoku/common';
+import {isTerminating} from '../../math/decimals';
+import {containsTag} from '../parsing/tokens';
+import {writeArithmetic} from './evaluateFormula';
+import {requireThat} from './ReadingFailure';
+import type {Quantity, StoryModel, Written} from './types';
+import {getNumberForm} from './writeValues';
+
+/** A school answer is not a fraction with a larger denominator unless the story has fractions. */
+const MAX_UNPROMPTED_DENOMINATOR = 20n;
+
+function mustBeWhole(
+  quantity: Quantity,
+  {story, requiresIntegers}: StoryModel,
+): boolean {
+  const {unit, perUnit} = quantity;
+  if (unit.dimension === 'none') {
+    return requiresIntegers;
+  }
+  const isDivisible = story.mentions.some(
+    ({amount}) =>
+      amount.unit.dimension === unit.dimension &&
+      amount.value?.isRational &&
+      !amount.value.isInteger,
+  );
+  const isMean =
+    containsTag(story.tokens, 'average', 'density') ||
+    (perUnit !== undefined && (!perUnit.isCounter || !quantity.mention));
+  return (
+    (unit.isCounter ||
+      ['money', 'ordinal', 'age', 'months', 'clock'].includes(
+        unit.dimension,
+      )) &&
+    !isDivisible &&
+    !isMean &&
+    !story.directions.rounding
+  );
+}
+
+/** Ends the reading on a negative amount, 2.5 people or a value that no workbook would ask for. */
+export function checkPlausibility(
+  model: StoryModel,
+  values: Map<Quantity, Written>,
+): void {
+  const {story} = model;
+  for (const [quantity, {value}] of values) {
+    if (value.letters.length > 0) {
+      continue;
+    }
+    const description = `"${quantity.label}" is ${value}`;
+    requireThat(
+      model.allowsNegatives || value.compare(0) >= 0,
+      `${description}, which is negative`,
+    );
+    requireThat(
+      value.isInteger || !mustBeWhole(quantity, model),
+      `${description}, which is not whole`,
+    );
+  }
+  for (const {quantity} of model.targets) {
+    const {coefficient, isRational} = values.get(quantity)!.value;
+    const isFractionExpected =
+      getNumberForm(story) !== 'decimal' ||
+      (isGradeAtLeast(story.grade, 'E3') &&
+        coefficient.d <= MAX_UNPROMPTED_DENOMINATOR &&
+        !story.text.includes('.') &&
+        !containsTag(story.tokens, 'approximate'));
+    requireThat(
+      !isRational ||
+        isTerminating(coefficient) ||
+        isFractionExpected ||
+        story.directions.rounding,
+      `"${quantity.label}" is ${coefficient}, which does not terminate`,
+    );
+  }
+  for (const ordering of model.orderings) {
+    const [lower, upper] = ordering.map(
+      formula =>
+        writeArithmetic(formula, quantity => values.get(quantity)!).value,
+    );
+    requireThat(
+      lower.compare(upper) <= 0,
+      `${lower} exceeds its bound ${upper}`,
+    );
+  }
+}

@@ -1,0 +1,140 @@
+import Fraction from 'fraction.js';
+import {getValue} from '../../math/evaluatePolynomial';
+import {
+  getUnit,
+  NO_UNIT,
+  PROPORTION_UNIT,
+  type Unit,
+} from '../lexicon/counters';
+import {containsTag, hasTag, isParticle} from './tokens';
+import type {Amount, Directions, Token} from './types';
+
+const DOZEN_SIZE = new Fraction(12);
+const LEMMA_BY_DETERMINER: Record<string, string> = {
+  大きな: '大きい',
+  小さな: '小さい',
+};
+
+/** Gives one lemma to 山田 and 山田さん, to 赤 and 赤い, and to 大きな and 大きい. */
+function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
+  if (hasTag(token, 'name')) {
+    return {
+      ...token,
+      lemma: token.lemma.replace(/(?:さん|くん|君|ちゃん)$/, ''),
+    };
+  }
+  if (hasTag(token, 'colour')) {
+    return {
+      ...token,
+      kind: 'noun',
+      lemma: token.lemma.replace(/い$/, ''),
+      inflections: [],
+    };
+  }
+  const startsPhrase =
+    index === 0 || ['period', 'comma'].includes(tokens[index - 1].kind);
+  if (token.surface === 'ある' && startsPhrase) {
+    return {...token, kind: 'determiner', tags: [], inflections: []};
+  }
+  return token.lemma in LEMMA_BY_DETERMINER
+    ? {
+        ...token,
+        kind: 'adjective',
+        lemma: LEMMA_BY_DETERMINER[token.lemma],
+        inflections: ['plain'],
+      }
+    : token;
+}
+
+/** キロ, ダース, 度 and a bare fraction take their meaning from the rest of the story. */
+function resolveUnit(index: number, tokens: Token[]): Unit {
+  const {unit, latex} = tokens[index].amount!;
+  const units = tokens.flatMap(token => token.amount?.unit ?? []);
+  const hasDimension = (dimension: string) =>
+    units.some(other => other.dimension === dimension);
+  if (
+    unit.dimension === 'kilo' &&
+    hasDimension('length') !== hasDimension('mass')
+  ) {
+    return getUnit(hasDimension('mass') ? 'kg' : 'km');
+  }
+  if (unit.dimension === 'dozen') {
+    const dimension = ['本', '枚', '冊'].find(hasDimension) ?? '個';
+    return {...unit, dimension, size: DOZEN_SIZE, isCounter: true};
+  }
+  if (unit.symbol === '度' && containsTag(tokens, 'temperature')) {
+    return {...unit, dimension: 'temperature'};
+  }
+  const previous = tokens
+    .slice(0, index)
+    .findLast(token => token.kind !== 'comma');
+  const isShare =
+    unit === NO_UNIT &&
+    /frac|^0\./.test(latex ?? '') &&
+    (isParticle(previous, 'の') ||
+      previous?.lemma === 'その' ||
+      hasTag(previous, 'among'));
+  return isShare ? PROPORTION_UNIT : unit;
+}
+
+function convertToAmount(token: Token, latex: string, unit: Unit): Token {
+  const amount: Amount = {
+    status: 'given',
+    value: getValue(latex),
+    latex,
+    unit,
+    printedUnits: [unit],
+  };
+  return {...token, kind: 'amount', amount};
+}
+
+function refineAmount(token: Token, index: number, tokens: Token[]): Token {
+  if (hasTag(token, 'half')) {
+    return convertToAmount(token, '\\frac{1}{2}', PROPORTION_UNIT);
+  }
+  if (hasTag(token, 'double')) {
+    return convertToAmount(token, '2', getUnit('倍'));
+  }
+  if (!token.amount) {
+    return token;
+  }
+  const unit = resolveUnit(index, tokens);
+  return unit === token.amount.unit
+    ? token
+    : {...token, amount: {...token.amount, unit, printedUnits: [unit]}};
+}
+
+/** Without a question word, the last amount written with `askedSymbol` is the question. */
+function markAskedSymbol(tokens: Token[], {askedSymbol}: Directions): Token[] {
+  const candidates = tokens.filter(
+    ({amount, surface}) =>
+      askedSymbol &&
+      amount &&
+      (amount.latex === askedSymbol || surface.startsWith(askedSymbol)),
+  );
+  const asked = tokens.some(token => token.amount?.status === 'asked')
+    ? undefined
+    : candidates.at(-1);
+  return tokens.map(token =>
+    token === asked
+      ? {
+          ...token,
+          amount: {...token.amount!, status: 'asked', value: undefined},
+        }
+      : token,
+  );
+}
+
+/** Settles what a word means where that depends on the other words of the story. */
+export function refineTokens(tokens: Token[], directions: Directions): Token[] {
+  return markAskedSymbol(
+    tokens
+      .filter(
+        token =>
+          !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),
+      )
+      .map(unifyLemma)
+      .map(refineAmount),
+    directions,
+  );
+}

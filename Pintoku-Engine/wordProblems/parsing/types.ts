@@ -1,0 +1,134 @@
+import type {Grade} from '@pintoku/common';
+import type Fraction from 'fraction.js';
+import type {Polynomial} from '../../math/Polynomial';
+import type {Unit} from '../lexicon/counters';
+import type {Tag} from '../lexicon/lexicon';
+
+/** A number, letter or question word, with its unit. */
+export interface Amount {
+  /** `indefinite` is 何人か or □; a letter is `given`, with a symbolic value. */
+  status: 'given' | 'asked' | 'indefinite';
+  /** In `unit`. A clock time is in minutes after midnight. */
+  value?: Polynomial;
+  /** The number as printed. Absent when several units make up the amount. */
+  latex?: string;
+  unit: Unit;
+  /** Every printed unit, largest first: 1m20cm, 何時間何分. */
+  printedUnits: Unit[];
+  /** The denominator that 時速 or 毎分 gives. */
+  perUnit?: Unit;
+  /** The terms of 2：3. */
+  ratioTerms?: Fraction[];
+}
+
+export type Inflection =
+  | 'plain'
+  | 'past'
+  | 'negative'
+  | 'progressive'
+  | 'passive'
+  | 'causative'
+  | 'potential'
+  | 'desire'
+  | 'obligation'
+  | 'conditional'
+  | 'request'
+  | 'adverbial'
+  | 'attempt'
+  | 'starting'
+  | 'finishing'
+  | 'away'
+  | 'toward';
+
+export interface Token {
+  kind:
+    | 'amount'
+    | 'noun'
+    | 'determiner'
+    | 'particle'
+    | 'verb'
+    | 'adjective'
+    | 'equation'
+    | 'comma'
+    | 'period';
+  surface: string;
+  lemma: string;
+  /** Offset of `surface` in Story.text. */
+  offset: number;
+  tags: Tag[];
+  inflections: Inflection[];
+  amount?: Amount;
+  /** A verb's plain past form in the story's spelling, for labels: たべた. */
+  pastForm?: string;
+}
+
+export interface Clause {
+  tokens: Token[];
+  predicate?: Token;
+  /** The noun phrase that this clause modifies, when it is a relative clause. */
+  head: Token[];
+  /** Every token of the sentence. */
+  sentence: Token[];
+  isQuestion: boolean;
+}
+
+/** The denominator of a rate: 1箱に, それぞれの棚, 時速. */
+export interface Denominator {
+  unit?: Unit;
+  noun?: Token;
+}
+
+/** One amount with what the syntax says about it. */
+export interface Mention {
+  token: Token;
+  amount: Amount;
+  clause: Clause;
+  /** The tokens between the previous amount's phrase and this amount. */
+  before: Token[];
+  /** The tokens up to the next amount or the end of the clause. */
+  after: Token[];
+  /** The noun phrase that the amount modifies: 3個の赤いりんご. */
+  modified: Token[];
+  /** The verb that says what happens to the amount. */
+  verb?: Token;
+  /** What is counted or measured. */
+  item?: Token;
+  /** True when `item` is carried over from an earlier sentence. */
+  isItemElided: boolean;
+  /** Words that narrow `item`: 赤い, 算数の. */
+  modifiers: Token[];
+  owner?: Token;
+  /** Every content word that identifies the amount: item, modifiers, owner, times and places. */
+  descriptors: Token[];
+}
+
+export interface Rounding {
+  /** The power of ten to round to; absent with `significantDigits`. */
+  exponent?: number;
+  significantDigits?: number;
+  /** True for an estimate, which rounds the given numbers instead of the result. */
+  roundsOperands: boolean;
+}
+
+/** What the sentences outside the story ask of the answer. */
+export interface Directions {
+  rounding?: Rounding;
+  pi?: Polynomial;
+  answerForm?: 'fraction' | 'mixed' | 'decimal';
+  order?: 'ascending' | 'descending';
+  usesEquation?: boolean;
+  /** The answer is an expression in the story's letters. */
+  asksExpression?: boolean;
+  /** The amount written with this letter or □ is the one asked for. */
+  askedSymbol?: string;
+}
+
+export interface Story {
+  /** Normalized, without spaces and directions. */
+  text: string;
+  grade: Grade;
+  tokens: Token[];
+  clauses: Clause[];
+  mentions: Mention[];
+  directions: Directions;
+}

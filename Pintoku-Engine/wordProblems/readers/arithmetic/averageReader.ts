@@ -1,0 +1,162 @@
+import {Polynomial} from '../../../math/Polynomial';
+import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {buildProduct, buildSum} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {containsLemma, containsTag} from '../../parsing/tokens';
+import type {Mention} from '../../parsing/types';
+import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
+import {
+  getQuestion,
+  hasMarker,
+  hasValue,
+  isAsked,
+  isGiven,
+  listLeadingTokens,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+interface Group {
+  sum: Quantity;
+  size: number;
+}
+
+function isMean(mention: Mention, previous: Mention | undefined): boolean {
+  const unitLead =
+    previous && hasValue(previous, 1) ? listLeadingTokens(previous) : [];
+  return containsTag([...listLeadingTokens(mention), ...unitLead], 'average');
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const question = getQuestion(story);
+  requireThat(
+    !containsLemma(story.tokens, 'より'),
+    'a value is given relative to another',
+  );
+  const {unit} =
+    question.amount.unit === NO_UNIT
+      ? story.mentions.findLast(
+          mention => isGiven(mention) && !mention.clause.isQuestion,
+        )!.amount
+      : question.amount;
+  const isValue = (mention: Mention) =>
+    isAsked(mention) ||
+    mention.amount.unit.dimension === unit.dimension ||
+    mention.amount.unit === NO_UNIT;
+  const sizes = story.mentions.filter(
+    mention => !isValue(mention) && !hasValue(mention, 1),
+  );
+  const values = story.mentions.filter(isValue);
+  const means = values.filter(mention =>
+    isMean(mention, story.mentions[story.mentions.indexOf(mention) - 1]),
+  );
+  const findSize = (mean: Mention) => {
+    const earlier = sizes.filter(size => size.token.offset < mean.token.offset);
+    const named = earlier.filter(
+      ({item}) => item && containsLemma(mean.before, item.lemma),
+    );
+    const adjacent = earlier.at(-1);
+    const isOwn =
+      adjacent &&
+      !means.some(
+        other =>
+          other !== mean &&
+          other.token.offset > adjacent.token.offset &&
+          other.token.offset < mean.token.offset,
+      );
+    return named.length === 1 && !(adjacent?.clause === mean.clause && isOwn)
+      ? named[0]
+      : isOwn
+        ? adjacent
+        : undefined;
+  };
+  const getSize = (mean: Mention) =>
+    findSize(mean)?.amount.value?.toNumber() ?? Infinity;
+  const overall = means.reduce(
+    (best, mean) => (getSize(mean) >= getSize(best) ? mean : best),
+    means[0],
+  );
+  requireThat(
+    overall &&
+      !values.some(
+        mention => hasMarker(mention, 'total') && mention !== overall,
+      ),
+    'no mean covers the values',
+  );
+
+  const groups = values
+    .filter(mention => mention !== overall)
+    .map((mention, index): Group => {
+      if (!means.includes(mention)) {
+        const name = getDistinctName(
+          {...mention, item: undefined},
+          values.filter(other => other !== mention),
+        );
+        return {
+          sum: {
+            ...createQuantity(
+              mention,
+              qualifyNoun(name || `${index + 1}つ目`, getUnitNoun(unit)),
+            ),
+            unit: mention.amount.unit === NO_UNIT ? unit : mention.amount.unit,
+          },
+          size: 1,
+        };
+      }
+      const size = findSize(mention);
+      requireThat(size, `the mean "${mention.token.surface}" has no count`);
+      const name = size.token.surface;
+      const product = buildProduct(
+        createQuantity(mention, `${name}の 平均`),
+        createQuantity(size, getUnitNoun(size.amount.unit)),
+      );
+      return {
+        sum: builder.deriveQuantity('average', `${name}の 合計`, unit, product),
+        size: getSize(mention),
+      };
+    });
+  const totalSize = groups.reduce((sum, group) => sum + group.size, 0);
+  requireThat(groups.length >= 2, 'a mean needs several values');
+  const stated = sizes.filter(size => hasValue(size, totalSize));
+  builder.markStructural(
+    ...stated,
+    ...story.mentions.filter(
+      mention => !isValue(mention) && hasValue(mention, 1),
+    ),
+  );
+  const count = {
+    label: '個数',
+    unit:
+      stated[0]?.amount.unit ??
+      findSize(means[0])?.amount.unit ??
+      getUnit('個'),
+    value: Polynomial.from(totalSize),
+  };
+  const sum = builder.deriveQuantity(
+    'combine',
+    '合計',
+    unit,
+    buildSum(...groups.map(group => group.sum)),
+  );
+  const mean = {
+    ...createQuantity(overall, '平均'),
+    unit: isAsked(overall) ? unit : overall.amount.unit,
+  };
+  builder.addRelation('average', sum, buildProduct(mean, count));
+  const asked = builder
+    .listQuantities()
+    .find(quantity => quantity.mention === question);
+  requireThat(asked, 'the question is outside the mean');
+  builder.addTarget(asked, question);
+}
+
+/** The mean of listed values or of groups, with any one of them unknown. */
+export const averageReader: StoryReader = {
+  handledTags: ['average'],
+  isApplicable: story =>
+    containsTag(story.tokens, 'average') &&
+    story.mentions.filter(isGiven).length > 1,
+  buildModel,
+};

@@ -1,0 +1,175 @@
+import {getUnit} from '../../lexicon/counters';
+import {buildDifference, buildSum} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireOne, requireThat} from '../../model/ReadingFailure';
+import {CLOCK_UNIT, MINUTES_PER_HALF_DAY} from '../../parsing/scanAmount';
+import {
+  containsLemma,
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {
+  findComparative,
+  getDimension,
+  getParticle,
+  getQuestion,
+  isGiven,
+  listLeadingTokens,
+  listMentions,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+/** Returns -1 when the time begins the activity, 1 when it ends it, and 0 when the words do not say. */
+function getEnd(mention: Mention): number {
+  const {verb} = mention;
+  const particle = getParticle(mention);
+  if (
+    particle === 'から' ||
+    hasTag(verb, 'start') ||
+    hasInflection(verb, 'starting') ||
+    hasLemma(verb, '乗る', '寝る', 'ねる')
+  ) {
+    return -1;
+  }
+  const isEnd =
+    particle === 'まで' ||
+    hasTag(verb, 'finish', 'become') ||
+    hasInflection(verb, 'finishing') ||
+    hasLemma(verb, '帰る', 'やめる', '降りる');
+  return isEnd ? 1 : 0;
+}
+
+/** Returns 1 when the asked time is after the given one. */
+function getDirection(
+  given: Mention,
+  question: Mention,
+  durations: Mention[],
+  {tokens}: Story,
+): number {
+  const stated = durations.map(duration => {
+    const next = duration.after[0];
+    if (hasLemma(next, '前') || hasTag(findComparative(duration), 'earlier')) {
+      return -1;
+    }
+    return hasTag(next, 'later', 'further', 'slower') ||
+      hasLemma(duration.verb, '立つ', 'おくれる', '遅れる')
+      ? 1
+      : 0;
+  });
+  // 「その20分後の9時に着きました」 measures from the asked time instead.
+  const isFromGiven = durations.every(
+    duration => duration.token.offset > given.token.offset,
+  );
+  if (stated.some(Boolean) && isFromGiven) {
+    return requireOne(
+      [...new Set(stated.filter(Boolean))],
+      'direction in time',
+    );
+  }
+  const [givenEnd, askedEnd] = [given, question].map(getEnd);
+  // Leaving a place ends the stay that arriving there began.
+  const isStay =
+    givenEnd !== askedEnd &&
+    containsLemma(tokens, '着く') &&
+    containsLemma(tokens, '出る') &&
+    durations.every(({verb}) => hasTag(verb, 'exist', 'progress'));
+  const direction = Math.sign(askedEnd - givenEnd) * (isStay ? -1 : 1);
+  requireThat(direction !== 0, 'the asked time may be before or after');
+  return direction;
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const question = getQuestion(story);
+  const clocks = listMentions(story, 'clock').filter(isGiven);
+  const durations = listMentions(story, 'time').filter(isGiven);
+  requireThat(
+    !containsTag(story.tokens, 'distributive', 'every', 'daily', 'each'),
+    'a duration repeats',
+  );
+  if (getDimension(question) !== 'clock') {
+    requireThat(
+      clocks.length === 2 && ['time', 'none'].includes(getDimension(question)),
+      'a duration needs two times',
+    );
+    const [start, end] = (
+      getEnd(clocks[0]) > getEnd(clocks[1]) &&
+      clocks[0].amount.value!.compare(clocks[1].amount.value!) > 0
+        ? clocks.toReversed()
+        : clocks
+    ).map((mention, index) =>
+      createQuantity(
+        mention,
+        index === 0 ? 'はじめの 時こく' : 'おわりの 時こく',
+      ),
+    );
+    // 「午後3時から5時まで」 names the half of the day once; 「午後9時から午前6時まで」 passes midnight.
+    if (end.value!.compare(start.value!) < 0) {
+      end.value = end.value!.add(
+        MINUTES_PER_HALF_DAY *
+          (/午前/.test(end.mention!.token.surface) ? 2 : 1),
+      );
+    }
+    const minute = getUnit('分');
+    const elapsed = builder.deriveQuantity(
+      'clock',
+      'かかった 時間',
+      minute,
+      buildDifference(end, start),
+    );
+    builder.addTarget(elapsed, question);
+    if (
+      question.amount.unit.dimension !== 'time' &&
+      end.value!.sub(start.value!).compare(60) > 0
+    ) {
+      builder.model.targets[0].units = [getUnit('時間'), minute];
+    }
+    return;
+  }
+  const given = requireOne(clocks, 'given time');
+  requireThat(
+    durations.length > 0 &&
+      !containsTag(listLeadingTokens(question), 'sequence'),
+    'a time needs a duration',
+  );
+  const direction = getDirection(given, question, durations, story);
+  const spans = durations.map(mention =>
+    createQuantity(
+      mention,
+      mention.verb?.pastForm && !hasTag(mention.verb, 'finish', 'start', 'ask')
+        ? `${mention.verb.pastForm} 時間`
+        : 'あいだの 時間',
+    ),
+  );
+  const span =
+    spans.length > 1
+      ? builder.deriveQuantity(
+          'combine',
+          '全部の 時間',
+          getUnit('分'),
+          buildSum(...spans),
+        )
+      : spans[0];
+  const labels = ['はじめの 時こく', 'おわりの 時こく'];
+  const [givenLabel, askedLabel] = direction > 0 ? labels : labels.toReversed();
+  const asked = {...createQuantity(question, askedLabel), unit: CLOCK_UNIT};
+  builder.addRelation(
+    'clock',
+    asked,
+    (direction > 0 ? buildSum : buildDifference)(
+      createQuantity(given, givenLabel),
+      span,
+    ),
+  );
+  builder.addTarget(asked, question);
+}
+
+/** A start, an end and the time between them. */
+export const clockReader: StoryReader = {
+  handledTags: [],
+  isApplicable: story => listMentions(story, 'clock').length > 0,
+  buildModel,
+};

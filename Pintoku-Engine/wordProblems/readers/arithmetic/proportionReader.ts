@@ -1,0 +1,271 @@
+import {isGradeAtLeast, isJuniorHigh} from '@pintoku/common';
+import {isTerminating} from '../../../math/decimals';
+import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {buildProduct, buildQuotient} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  listLemmas,
+} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {findRates} from '../general/findRates';
+import {getRole} from '../general/terms';
+import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
+import {
+  findComparative,
+  getDimension,
+  getQuestion,
+  hasValue,
+  isAsked,
+  listLeadingTokens,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+type Pair = [Mention, Mention];
+
+/** In a story about gears, both turn for the same 1分間. */
+function listPairedMentions({mentions}: Story): Mention[] {
+  return mentions.filter(
+    mention =>
+      mentions.length === 4 ||
+      !(
+        mentions.filter(other => other.token.surface === mention.token.surface)
+          .length === 2 ||
+        (mention.amount.unit.spelling === 'つ' && hasValue(mention, 2))
+      ),
+  );
+}
+
+/** Returns a key that is the same for the amounts that correspond across the two cases. */
+function createKeyFunction(
+  mentions: Mention[],
+  {tokens}: Story,
+): (mention: Mention) => unknown {
+  const lemmasOf = (mention: Mention) =>
+    listLemmas([...listLeadingTokens(mention).slice(-6), ...mention.modified]);
+  if (containsTag(tokens, 'shadow')) {
+    return mention => lemmasOf({...mention, modified: []}).includes('影');
+  }
+  if (containsTag(tokens, 'gear')) {
+    return mention => ['回転', '回'].includes(mention.amount.unit.symbol);
+  }
+  const dimensions = mentions
+    .filter(mention => !isAsked(mention))
+    .map(getDimension);
+  const lone = dimensions.find(
+    dimension =>
+      dimensions.indexOf(dimension) === dimensions.lastIndexOf(dimension),
+  );
+  return lone
+    ? mention =>
+        mention.amount.unit === NO_UNIT && isAsked(mention)
+          ? lone
+          : getDimension(mention)
+    : mention => mention.item?.lemma;
+}
+
+function isInverse([first, second]: Pair, {tokens, text}: Story): boolean {
+  const symbols = [first, second].map(({amount}) =>
+    amount.unit.dimension === 'time' ? 'time' : amount.unit.symbol,
+  );
+  const hasWorkers =
+    symbols.includes('time') &&
+    symbols.some(symbol => ['人', '台', '本'].includes(symbol));
+  if (hasWorkers && !symbols.includes('本')) {
+    requireThat(
+      /仕事|作業/.test(text) || containsTag(tokens, 'inverse', 'proportional'),
+      'more workers may take more time or less',
+    );
+    return !containsTag(tokens, 'proportional');
+  }
+  return (
+    containsTag(tokens, 'gear', 'lever', 'inverse') ||
+    (hasWorkers && /管|ホース/.test(text))
+  );
+}
+
+/** Elementary school goes by way of the amount for one, or by how many times as much when that is simpler. */
+function relateDirectly(
+  builder: ModelBuilder,
+  [input, output]: Quantity[],
+  [newInput, asked]: Quantity[],
+): void {
+  const {grade} = builder.story;
+  const getRatio = (top: Quantity, bottom: Quantity) =>
+    top.value!.coefficient.div(bottom.value!.coefficient);
+  const isSimple = (top: Quantity, bottom: Quantity) =>
+    isGradeAtLeast(grade, 'E5') &&
+    !top.unit.isCounter &&
+    top.unit.dimension !== 'money'
+      ? isTerminating(getRatio(top, bottom))
+      : getRatio(top, bottom).d === 1n;
+  const [top, bottom, newTop, newBottom] =
+    isSimple(output, input) || !isSimple(input, output)
+      ? [output, input, asked, newInput]
+      : [input, output, newInput, asked];
+  if (!isSimple(top, bottom) && isTerminating(getRatio(newInput, input))) {
+    const multiple = {label: '倍', unit: getUnit('倍')};
+    builder.addRelation('times', newInput, buildProduct(input, multiple));
+    builder.addRelation('times', asked, buildProduct(output, multiple));
+    return;
+  }
+  const isSpeed =
+    top.unit.dimension === 'length' &&
+    bottom.unit.dimension === 'time' &&
+    hasTag(top.mention!.verb, 'move');
+  const rate = {
+    label: isSpeed
+      ? '速さ'
+      : `1${bottom.unit.spelling}あたりの ${getUnitNoun(top.unit).replace('お金', 'ねだん')}`,
+    unit: top.unit,
+    perUnit: bottom.unit,
+  };
+  const meaning = bottom.unit.isCounter ? 'groups' : 'perUnit';
+  builder.addRelation(
+    isSpeed ? 'speed' : meaning,
+    top,
+    buildProduct(rate, bottom),
+  );
+  builder.addRelation(
+    isSpeed ? 'speed' : meaning,
+    newTop,
+    buildProduct(rate, newBottom),
+  );
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const question = getQuestion(story);
+  const mentions = listPairedMentions(story);
+  const getKey = createKeyFunction(mentions, story);
+  const orderPair = (pair: Mention[]) =>
+    (getKey(pair[0]) === getKey(question) ? pair.toReversed() : pair) as Pair;
+  const [known, sought] = [mentions.slice(0, 2), mentions.slice(2)].map(
+    orderPair,
+  );
+  requireThat(
+    sought[1] === question &&
+      known.every(
+        (mention, index) =>
+          mention.amount.value?.isRational &&
+          !mention.amount.value.isZero &&
+          getKey(mention) === getKey(sought[index]),
+      ) &&
+      getKey(known[0]) !== getKey(known[1]) &&
+      sought[0].amount.value?.isRational,
+    'the amounts do not form two corresponding pairs',
+  );
+  const isInverted = isInverse(known, story);
+  const isStated = containsTag(
+    story.tokens,
+    'proportional',
+    'inverse',
+    'shadow',
+    'gear',
+    'lever',
+  );
+  requireThat(
+    isStated ||
+      (known[0].clause.sentence === known[1].clause.sentence &&
+        findRates(mentions, story).every(
+          rate =>
+            !rate.unitMention &&
+            !rate.mention.amount.perUnit &&
+            rate.denominator.noun,
+        ) &&
+        !containsTag(
+          story.tokens,
+          'remainder',
+          'remain',
+          'further',
+          'age',
+          'difference',
+          'shape',
+          'later',
+        ) &&
+        !containsLemma(
+          story.tokens,
+          'さらに',
+          '合わせて',
+          '合わせる',
+          'より',
+        ) &&
+        mentions.every(
+          mention =>
+            ![
+              'age',
+              'clock',
+              'ordinal',
+              'temperature',
+              'proportion',
+              '階',
+            ].includes(getDimension(mention)) && !findComparative(mention),
+        ) &&
+        !(
+          getDimension(known[0]) === getDimension(known[1]) &&
+          !containsTag(story.tokens, 'same', 'proportion', 'per')
+        ) &&
+        !(
+          known.every(
+            mention =>
+              hasTag(mention.verb, 'hold') ||
+              getRole(mention, '', story) === 'stock',
+          ) &&
+          ['loss', 'gain'].includes(getRole(sought[0], '', story)) &&
+          known.every(mention => mention.amount.unit.isCounter)
+        )),
+    'the two amounts need not be proportional',
+  );
+  const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
+  const [first, second] = [known, sought].map((pair, pairIndex) =>
+    pair.map((mention, index) => {
+      const {unit} =
+        mention.amount.unit === NO_UNIT ? known[index].amount : mention.amount;
+      const shadowNoun = getKey(mention) ? 'かげの 長さ' : '高さ';
+      const ownNoun = isOneDimension
+        ? qualifyNoun(known[index].item?.surface, '量')
+        : getMeasureNoun(known[index]);
+      const noun = containsTag(story.tokens, 'shadow') ? shadowNoun : ownNoun;
+      return {
+        ...createQuantity(
+          mention,
+          `${['もとの', index === 0 ? '今回の' : '求める'][pairIndex]} ${noun.replace('お金', '代金')}`,
+        ),
+        unit,
+        perUnit: undefined,
+      };
+    }),
+  );
+  builder.markStructural(
+    ...story.mentions.filter(mention => !mentions.includes(mention)),
+  );
+  builder.addTarget(second[1], question);
+  if (isInverted) {
+    const product = builder.deriveQuantity(
+      'constantProduct',
+      '2つの 積',
+      NO_UNIT,
+      buildProduct(...first),
+    );
+    builder.addRelation('constantProduct', product, buildProduct(...second));
+  } else if (isJuniorHigh(story.grade)) {
+    builder.addRelation(
+      'proportion',
+      second[1],
+      buildQuotient(buildProduct(first[1], second[0]), first[0]),
+    );
+  } else {
+    relateDirectly(builder, first, second);
+  }
+}
+
+/** Two cases of the same two quantities: 3mで240円, 5mでは何円. */
+export const proportionReader: StoryReader = {
+  handledTags: ['proportional', 'inverse', 'gear', 'lever', 'shadow', 'ratio'],
+  isApplicable: story => listPairedMentions(story).length === 4,
+  buildModel,
+};

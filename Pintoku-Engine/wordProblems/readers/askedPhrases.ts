@@ -1,0 +1,94 @@
+import {NO_UNIT} from '../lexicon/counters';
+import type {ModelBuilder} from '../model/ModelBuilder';
+import {requireThat} from '../model/ReadingFailure';
+import type {Quantity} from '../model/types';
+import {
+  containsTag,
+  isAttribute,
+  isParticle,
+  listLemmas,
+  splitTokens,
+} from '../parsing/tokens';
+import type {Mention, Token} from '../parsing/types';
+import {getAttributeDimension, isAsked, listTokensBefore} from './mentions';
+
+export interface Candidate {
+  quantity: Quantity;
+  /** Lemmas by which a question may name the quantity. */
+  lemmas: string[];
+  name?: string;
+}
+
+const COUNTER_BY_ATTRIBUTE: Record<string, string> = {
+  人数: '人',
+  枚数: '枚',
+  本数: '本',
+  冊数: '冊',
+  個数: '個',
+};
+
+function getAskedDimension(
+  question: Mention,
+  phrase: Token[],
+): string | undefined {
+  const attribute =
+    phrase.findLast(isAttribute) ??
+    listTokensBefore(question).findLast(isAttribute);
+  if (question.amount.unit !== NO_UNIT) {
+    return question.amount.unit.dimension;
+  }
+  return question.token.surface === 'いくら'
+    ? 'money'
+    : (getAttributeDimension(attribute) ??
+        COUNTER_BY_ATTRIBUTE[attribute?.lemma ?? '']);
+}
+
+function listBestMatches(
+  question: Mention,
+  phrase: Token[],
+  candidates: Candidate[],
+): Candidate[] {
+  const dimension = getAskedDimension(question, phrase);
+  const lemmas = listLemmas(phrase);
+  const pool = candidates.filter(
+    ({quantity}) => !dimension || quantity.unit.dimension === dimension,
+  );
+  const getScore = (candidate: Candidate) =>
+    candidate.lemmas.filter(lemma => lemmas.includes(lemma)).length;
+  return pool.filter(
+    candidate => getScore(candidate) === Math.max(...pool.map(getScore)),
+  );
+}
+
+/** Makes targets of the candidates that the questions name, in the order asked: 「生徒の人数と画用紙の枚数」. */
+export function addNamedTargets(
+  builder: ModelBuilder,
+  allCandidates: Candidate[],
+): void {
+  const candidates = allCandidates.filter(({quantity}) => !quantity.value);
+  for (const question of builder.story.mentions.filter(isAsked)) {
+    const tokens = [
+      ...listTokensBefore(question),
+      ...question.modified,
+      ...(question.verb ? [question.verb] : []),
+    ];
+    const named = splitTokens(
+      tokens,
+      token => token.kind === 'comma' || isParticle(token, 'と'),
+    )
+      .map(phrase => listBestMatches(question, phrase, candidates))
+      .filter(matches => matches.length === 1)
+      .flat();
+    const overall = listBestMatches(question, tokens, candidates);
+    const asksAll = containsTag(question.clause.tokens, 'each', 'distributive');
+    requireThat(
+      named.length > 0 || asksAll,
+      'the question names no single quantity',
+    );
+    for (const {quantity, name} of new Set(
+      named.length > 0 ? named : overall,
+    )) {
+      builder.addTarget(quantity, question, name);
+    }
+  }
+}

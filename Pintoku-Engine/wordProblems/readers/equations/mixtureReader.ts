@@ -1,0 +1,168 @@
+import {getUnit} from '../../lexicon/counters';
+import {
+  buildProduct,
+  buildSignedSum,
+  buildSum,
+  type SignedTerm,
+} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
+import type {Mention, Story, Token} from '../../parsing/types';
+import {addNamedTargets} from '../askedPhrases';
+import {
+  isAsked,
+  isGiven,
+  listHeadcounts,
+  listLeadingTokens,
+  listMentions,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+interface Liquid {
+  mention: Mention;
+  name: string;
+  concentration: Quantity;
+  mass: Quantity;
+  solute: Quantity;
+}
+
+const GRAM = getUnit('g');
+
+/** The solution, water or solute that a mass is of. */
+function findSubstance(mention: Mention): Token | undefined {
+  const isSubstance = (token: Token) =>
+    hasTag(token, 'solution', 'solute') || hasLemma(token, '水');
+  return (
+    mention.modified.find(isSubstance) ??
+    listLeadingTokens(mention).findLast(isSubstance)
+  );
+}
+
+function listLiquids(story: Story): Liquid[] {
+  const solutionName = story.tokens.find(token =>
+    hasTag(token, 'solution'),
+  )!.surface;
+  return listMentions(story, 'proportion')
+    .filter(
+      (mention, index, all) =>
+        all.findIndex(
+          other => other.token.surface === mention.token.surface,
+        ) === index,
+    )
+    .map(mention => {
+      const name = isAsked(mention)
+        ? `できた ${solutionName}`
+        : `${mention.token.surface}の ${solutionName}`;
+      return {
+        mention,
+        name,
+        concentration: {...createQuantity(mention, '濃度'), unit: getUnit('%')},
+        mass: {label: `${name}の 重さ`, unit: GRAM},
+        solute: {label: `${name}の ${solutionName.slice(0, -1)}`, unit: GRAM},
+      };
+    });
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const liquids = listLiquids(story);
+  const result = liquids.at(-1);
+  requireThat(
+    result && !containsTag(story.tokens, 'consume', 'remainder'),
+    'the story does not simply mix',
+  );
+  const water: Quantity = {label: '水の 重さ', unit: GRAM};
+  const solute: Quantity = {
+    label: `${story.tokens.find(token => hasTag(token, 'solute'))?.surface ?? ''}の 重さ`,
+    unit: GRAM,
+  };
+  const masses = listMentions(story, 'mass');
+  const hasWater = masses.some(mention =>
+    hasLemma(findSubstance(mention), '水'),
+  );
+  const hasSolute = masses.some(mention =>
+    hasTag(findSubstance(mention), 'solute'),
+  );
+  for (const mention of masses.filter(isGiven)) {
+    const substance = findSubstance(mention);
+    const liquid =
+      liquids.findLast(
+        other => other.mention.token.offset < mention.token.offset,
+      ) ?? liquids[0];
+    const quantity = hasTag(substance, 'solute')
+      ? solute
+      : hasLemma(substance, '水')
+        ? water
+        : liquid.mass;
+    requireThat(!quantity.value, `"${quantity.label}" is given twice`);
+    Object.assign(quantity, createQuantity(mention, quantity.label));
+  }
+
+  const sources = liquids.slice(0, -1);
+  if (sources.length === 0) {
+    result.solute = solute;
+  }
+  const massTerms: SignedTerm[] = [
+    ...sources.map(liquid => liquid.mass),
+    ...(hasSolute ? [solute] : []),
+  ].map(formula => ({formula, sign: 1}));
+  if (hasWater) {
+    massTerms.push({
+      formula: water,
+      sign: containsLemma(story.tokens, '蒸発する') ? -1 : 1,
+    });
+  }
+  if (massTerms.length > 1) {
+    builder.addRelation('combine', result.mass, buildSignedSum(massTerms));
+  }
+  const solutes = [
+    ...sources.map(liquid => liquid.solute),
+    ...(hasSolute && sources.length > 0 ? [solute] : []),
+  ];
+  if (solutes.length === 1) {
+    result.solute = solutes[0];
+  }
+  liquids.forEach(liquid =>
+    builder.addRelation(
+      'concentration',
+      liquid.solute,
+      buildProduct(liquid.mass, liquid.concentration),
+    ),
+  );
+  if (solutes.length > 1) {
+    builder.addRelation('combine', result.solute, buildSum(...solutes));
+  }
+  builder.markStructural(
+    ...listMentions(story, 'proportion'),
+    ...listHeadcounts(story, 2),
+    ...masses.filter(({amount}) => amount.status === 'indefinite'),
+  );
+  builder.model.preferredUnknowns.push(
+    ...sources.map(liquid => liquid.mass).filter(mass => !mass.value),
+  );
+  addNamedTargets(builder, [
+    ...liquids.flatMap(({mention, name, mass, concentration}) =>
+      [mass, concentration].map(quantity => ({
+        quantity,
+        name: name.replace(' ', ''),
+        lemmas: [mention.token.lemma],
+      })),
+    ),
+    ...(hasWater ? [{quantity: water, name: '水', lemmas: ['水']}] : []),
+    ...(hasSolute ? [{quantity: solute, lemmas: ['食塩', '塩', '砂糖']}] : []),
+  ]);
+}
+
+/** Solutions that are made, mixed or diluted: the solute is conserved. */
+export const mixtureReader: StoryReader = {
+  handledTags: ['solution'],
+  isApplicable: story => containsTag(story.tokens, 'solution'),
+  buildModel,
+};

@@ -1,0 +1,343 @@
+import {isJuniorHigh} from '@pintoku/common';
+import {
+  buildDifference,
+  buildProduct,
+  buildQuotient,
+  buildSum,
+} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireOne, requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isPerson,
+  listLemmas,
+} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {addNamedTargets} from '../askedPhrases';
+import {qualifyNoun} from '../labels';
+import {
+  findComparative,
+  getQuestion,
+  hasMarker,
+  isAsked,
+  isGiven,
+  listHeadcounts,
+  listLeadingTokens,
+  listMentions,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+/** One traveller, or one leg of a journey. */
+interface Mover {
+  speed: Quantity;
+  name: string;
+  lemmas: string[];
+  getLabel(noun: string): string;
+}
+
+interface Scene {
+  builder: ModelBuilder;
+  movers: Mover[];
+  distances: Mention[];
+  times: Mention[];
+  createDistance(label: string): Quantity;
+  createTime(label: string): Quantity;
+}
+
+function listSpeeds(story: Story): Mention[] {
+  return listMentions(story, 'speed').filter(isGiven);
+}
+
+function createMover(mention: Mention, other: Mention): Mover {
+  const listWords = (speed: Mention) => [
+    ...(speed.owner ? [speed.owner] : []),
+    ...listLeadingTokens(speed),
+    ...speed.after,
+  ];
+  const words = listWords(mention).filter(
+    word =>
+      !containsLemma(listWords(other), word.lemma) ||
+      (word === mention.owner && word.lemma !== other.owner?.lemma),
+  );
+  const noun = words.find(
+    word =>
+      hasTag(word, 'outward', 'homeward') ||
+      (isPerson(word) && word === mention.owner),
+  );
+  const verb = words.find(
+    word =>
+      word === mention.verb && hasTag(word, 'move') && !hasTag(word, 'take'),
+  );
+  const name = noun?.surface ?? mention.token.surface;
+  const getLabel = (measure: string) =>
+    verb && !noun ? `${verb.pastForm} ${measure}` : qualifyNoun(name, measure);
+  return {
+    name,
+    lemmas: [
+      ...listLemmas(
+        words.filter(word => word.kind !== 'particle' && word.kind !== 'comma'),
+      ),
+      mention.token.lemma,
+    ],
+    getLabel,
+    speed: createQuantity(mention, noun || verb ? getLabel('速さ') : '速さ'),
+  };
+}
+
+function sortBySpeed(movers: Mover[]): Mover[] {
+  const getPace = ({speed}: Mover) =>
+    speed.value!.mul(speed.unit.size.div(speed.perUnit!.size));
+  return movers.toSorted((left, right) =>
+    getPace(left).compare(getPace(right)),
+  );
+}
+
+/** Two travellers who set out together: the gap between them changes by the sum or the difference of their speeds. */
+function relateGap(
+  {builder, movers, distances, times, createDistance, createTime}: Scene,
+  isOpposite: boolean,
+  headStart?: Quantity,
+): void {
+  const [slow, fast] = sortBySpeed(movers);
+  const gap =
+    headStart ??
+    (distances.length > 0
+      ? createQuantity(distances[0], '2人の 間の 道のり')
+      : createDistance('2人の 間の 道のり'));
+  const time =
+    times.length > 0 && !headStart
+      ? createQuantity(times[0], '進む 時間')
+      : createTime('かかる 時間');
+  const {unit, perUnit} = fast.speed;
+  const closing = {
+    label: `1${perUnit!.symbol}あたりに 変わる 間の 道のり`,
+    unit,
+    perUnit,
+  };
+  builder.addRelation(
+    'relativeSpeed',
+    closing,
+    (isOpposite ? buildSum : buildDifference)(fast.speed, slow.speed),
+  );
+  builder.addRelation('speed', gap, buildProduct(closing, time));
+  addNamedTargets(
+    builder,
+    [time, ...(headStart ? [] : [gap])].map(quantity => ({
+      quantity,
+      lemmas: [],
+    })),
+  );
+}
+
+function relateChase(scene: Scene): void {
+  const {builder, movers, distances, times, createDistance, createTime} = scene;
+  const [slow, fast] = sortBySpeed(movers);
+  const lead = createQuantity(
+    requireOne(times, 'head start'),
+    '先に 進んだ 時間',
+  );
+  const question = getQuestion(builder.story);
+  const reference = question.clause.sentence.find(token =>
+    [slow.name, fast.name].includes(token.surface),
+  );
+  const countsFromSlow =
+    reference?.surface === slow.name &&
+    containsLemma(question.clause.sentence, 'から') &&
+    containsTag(question.clause.sentence, 'start');
+  if (
+    !isJuniorHigh(builder.story.grade) &&
+    !countsFromSlow &&
+    question.amount.unit.dimension === 'time'
+  ) {
+    relateGap(
+      scene,
+      false,
+      builder.addRelation(
+        'speed',
+        createDistance('先に 進んだ 道のり'),
+        buildProduct(slow.speed, lead),
+      ).result,
+    );
+    return;
+  }
+  const fastTime = createTime(fast.getLabel('時間'));
+  const slowTime = builder.addRelation(
+    'compare',
+    createTime(slow.getLabel('時間')),
+    buildSum(fastTime, lead),
+  ).result;
+  const distance = createDistance('追いつくまでの 道のり');
+  builder.addRelation('speed', distance, buildProduct(fast.speed, fastTime));
+  builder.addRelation('speed', distance, buildProduct(slow.speed, slowTime));
+  builder.markDistractor(
+    ...distances.filter(
+      mention =>
+        mention.token.offset < fast.speed.mention!.token.offset &&
+        !containsLemma(mention.after, '先', '前', '進む'),
+    ),
+  );
+  builder.model.preferredUnknowns.push(fastTime);
+  addNamedTargets(
+    builder,
+    [countsFromSlow ? slowTime : fastTime, distance].map(quantity => ({
+      quantity,
+      lemmas: [],
+    })),
+  );
+}
+
+/** One distance at two speeds, with the sum or the difference of the times. */
+function relateSameRoute({
+  builder,
+  movers,
+  times,
+  createDistance,
+  createTime,
+}: Scene): void {
+  const time = requireOne(times, 'time');
+  const isDifference =
+    findComparative(time) !== undefined ||
+    hasMarker(time, 'difference') ||
+    hasTag(time.verb, 'differ');
+  requireThat(
+    isDifference || containsTag(builder.story.tokens, 'roundTrip'),
+    'the time is neither a sum nor a difference',
+  );
+  const distance = createDistance('片道の 道のり');
+  const legTimes = (isDifference ? sortBySpeed(movers) : movers).map(
+    mover =>
+      builder.addRelation(
+        'speed',
+        createTime(mover.getLabel('時間')),
+        buildQuotient(distance, mover.speed),
+      ).result,
+  );
+  builder.addRelation(
+    isDifference ? 'compare' : 'combine',
+    createQuantity(time, isDifference ? '時間の 差' : '全体の 時間'),
+    (isDifference ? buildDifference : buildSum)(...legTimes),
+  );
+  requireThat(
+    !containsTag(getQuestion(builder.story).before, 'roundTrip'),
+    'the question is about both ways',
+  );
+  addNamedTargets(builder, [{quantity: distance, lemmas: []}]);
+}
+
+/** A journey in two legs, with its whole distance and its whole time. */
+function relateLegs({
+  builder,
+  movers,
+  distances,
+  times,
+  createDistance,
+  createTime,
+}: Scene): void {
+  requireThat(
+    !findComparative(times[0]) &&
+      [distances[0], times[0]].every(
+        mention =>
+          !movers.some(
+            ({speed}) =>
+              speed.mention!.clause === mention.clause &&
+              speed.mention!.token.offset < mention.token.offset,
+          ),
+      ),
+    'an amount belongs to one leg',
+  );
+  const legs = movers.map(mover => ({
+    mover,
+    distance: createDistance(mover.getLabel('道のり')),
+    time: createTime(mover.getLabel('時間')),
+  }));
+  builder.addRelation(
+    'combine',
+    createQuantity(distances[0], '全体の 道のり'),
+    buildSum(...legs.map(leg => leg.distance)),
+  );
+  addNamedTargets(
+    builder,
+    legs.flatMap(({mover, distance, time}) =>
+      [distance, time].map(quantity => ({
+        quantity,
+        lemmas: mover.lemmas,
+        name: quantity.label.replaceAll(' ', ''),
+      })),
+    ),
+  );
+  const asksTime = builder.model.targets[0].quantity.unit.dimension === 'time';
+  for (const {mover, distance, time} of legs) {
+    builder.addRelation(
+      'speed',
+      ...((asksTime
+        ? [distance, buildProduct(mover.speed, time)]
+        : [time, buildQuotient(distance, mover.speed)]) as [
+        Quantity,
+        Quantity,
+      ]),
+    );
+    builder.model.preferredUnknowns.push(asksTime ? time : distance);
+  }
+  builder.addRelation(
+    'combine',
+    createQuantity(times[0], '全体の 時間'),
+    buildSum(...legs.map(leg => leg.time)),
+  );
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const {tokens, text} = story;
+  const speeds = listSpeeds(story);
+  const {unit, perUnit} = speeds[0].amount;
+  const [distances, times] = ['length', 'time'].map(dimension =>
+    listMentions(story, dimension).filter(mention => !isAsked(mention)),
+  );
+  const scene: Scene = {
+    builder,
+    movers: speeds.map((speed, index) => createMover(speed, speeds[1 - index])),
+    distances,
+    times,
+    createDistance: label => ({label, unit}),
+    createTime: label => ({label, unit: perUnit!}),
+  };
+  builder.markStructural(
+    ...listHeadcounts(story, 2),
+    ...listHeadcounts(story, 1),
+  );
+  const isOpposite =
+    containsTag(tokens, 'meet', 'opposite') || /向かい合|向かいあ/.test(text);
+  if (containsTag(tokens, 'chase') && times.length > 0) {
+    relateChase(scene);
+  } else if (
+    isOpposite ||
+    containsTag(tokens, 'chase') ||
+    /同じ(?:方向|向き)/.test(text)
+  ) {
+    requireThat(
+      distances.length + times.length === 1 && !/回目/.test(text),
+      'the travellers do not simply set out together',
+    );
+    relateGap(scene, isOpposite);
+  } else if (distances.length === 0) {
+    relateSameRoute(scene);
+  } else {
+    requireThat(
+      distances.length === 1 &&
+        times.length === 1 &&
+        !containsTag(tokens, 'roundTrip'),
+      'the journey is not two legs',
+    );
+    relateLegs(scene);
+  }
+}
+
+/** Two speeds: catching up, meeting, a round trip, or a journey in two legs. */
+export const motionReader: StoryReader = {
+  handledTags: ['chase', 'meet', 'opposite', 'roundTrip'],
+  isApplicable: story => listSpeeds(story).length === 2,
+  buildModel,
+};

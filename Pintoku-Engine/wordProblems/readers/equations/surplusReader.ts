@@ -1,0 +1,176 @@
+import {findUnit, getUnit} from '../../lexicon/counters';
+import {buildDifference, buildProduct, buildSum} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Formula, Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isPerson,
+  listLemmas,
+} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {addNamedTargets} from '../askedPhrases';
+import {isDistributive} from '../general/findRates';
+import {getUnitNoun, qualifyNoun} from '../labels';
+import {getDimension, hasValue, isAsked, isGiven, isNegated} from '../mentions';
+import type {StoryReader} from '../reader';
+
+function isOutcome(mention: Mention): boolean {
+  return (
+    hasTag(mention.verb, 'remain', 'lack') ||
+    isNegated(mention) ||
+    containsLemma(mention.clause.tokens, '最後', 'しか')
+  );
+}
+
+/** The two ways of sharing out or buying: 4枚ずつ and 5枚ずつ. */
+function listPlans({mentions}: Story): Mention[] {
+  return mentions.filter(
+    mention =>
+      isGiven(mention) &&
+      !isOutcome(mention) &&
+      (!hasValue(mention, 1) || isDistributive(mention)),
+  );
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const plans = listPlans(story);
+  const outcomes = story.mentions.filter(
+    mention => isGiven(mention) && isOutcome(mention),
+  );
+  const isPurchase = outcomes.some(
+    mention => getDimension(mention) === 'money',
+  );
+  const isPriceUnknown = isPurchase && plans[0].amount.unit.isCounter;
+  const totalUnit = isPurchase ? getUnit('円') : plans[0].amount.unit;
+  const others = story.mentions.filter(
+    mention =>
+      !plans.includes(mention) &&
+      mention.amount.unit.isCounter &&
+      mention.amount.unit.dimension !== totalUnit.dimension,
+  );
+  const holder = story.tokens.find(token =>
+    totalUnit.symbol === '人'
+      ? hasTag(token, 'container')
+      : isPerson(token) || hasTag(token, 'container'),
+  );
+  const holderUnit =
+    others[0]?.amount.unit ??
+    findUnit(isPerson(holder) ? '人' : (holder?.lemma ?? '')) ??
+    getUnit('個');
+  const item = isPurchase
+    ? plans[0].item
+    : (story.tokens.find(
+        token =>
+          token !== holder &&
+          (totalUnit.symbol === '人'
+            ? isPerson(token)
+            : hasTag(token, 'thing', 'fruit', 'sweet', 'flower')),
+      ) ?? plans[0].item);
+  const unknown: Quantity = isPriceUnknown
+    ? {
+        label: `${item?.surface ?? ''}1${plans[0].amount.unit.spelling}の 値段`,
+        unit: totalUnit,
+      }
+    : {
+        label: qualifyNoun(
+          isPurchase ? '' : holder?.surface,
+          isPurchase ? '買う 数' : getUnitNoun(holderUnit),
+        ),
+        unit: holderUnit,
+      };
+  const total: Quantity = {
+    label: isPurchase
+      ? '持っている お金'
+      : qualifyNoun(item?.surface ?? '全部', getUnitNoun(totalUnit)),
+    unit: totalUnit,
+  };
+
+  plans.forEach((plan, index) => {
+    const isInPlan = (offset: number) =>
+      offset > plan.token.offset &&
+      offset < (plans[index + 1]?.token.offset ?? Infinity);
+    const own = outcomes.filter(outcome => isInPlan(outcome.token.offset));
+    const tokens = story.tokens.filter(token => isInPlan(token.offset));
+    requireThat(
+      own.length > 0 || containsLemma(tokens, 'ちょうど', 'ぴったり'),
+      `"${plan.token.surface}" has no outcome`,
+    );
+    const isLastPartial = containsLemma(tokens, '最後', 'しか');
+    const unused = own.find(
+      outcome =>
+        outcome.amount.unit.dimension !== totalUnit.dimension &&
+        hasTag(outcome.verb, 'remain'),
+    );
+    const excess = own.findLast(
+      outcome => outcome.amount.unit.dimension === totalUnit.dimension,
+    );
+    const subtracted: Formula[] = [
+      ...(unused ? [createQuantity(unused, '余った 数')] : []),
+      ...(isLastPartial ? [1] : []),
+    ];
+    const used = buildProduct(
+      createQuantity(plan, `${index + 1}つ目の 場合`),
+      buildDifference(unknown, ...subtracted),
+    );
+    const isShort = hasTag(excess?.verb, 'lack', 'suffice');
+    builder.addRelation(
+      'shortage',
+      total,
+      excess
+        ? (isShort ? buildDifference : buildSum)(
+            used,
+            createQuantity(excess, isShort ? 'たりない 分' : '余る 分'),
+          )
+        : used,
+    );
+  });
+  builder.markStructural(
+    ...story.mentions.filter(
+      mention => hasValue(mention, 1) || mention.amount.status === 'indefinite',
+    ),
+  );
+  builder.model.preferredUnknowns.push(unknown);
+  const [unknownWord, totalWord] = isPurchase
+    ? [item, undefined]
+    : [holder, item];
+  addNamedTargets(builder, [
+    {
+      quantity: unknown,
+      name: unknownWord?.surface,
+      lemmas: ['値段', ...listLemmas(unknownWord ? [unknownWord] : [])],
+    },
+    {
+      quantity: total,
+      name: totalWord?.surface ?? '所持金',
+      lemmas: [
+        '所持金',
+        'お金',
+        '金額',
+        '持つ',
+        ...listLemmas(totalWord ? [totalWord] : []),
+      ],
+    },
+  ]);
+}
+
+/** 過不足: one total, expressed by two plans that each leave something over or short. */
+export const surplusReader: StoryReader = {
+  handledTags: [],
+  isApplicable(story) {
+    const plans = listPlans(story);
+    return (
+      plans.length === 2 &&
+      getDimension(plans[0]) === getDimension(plans[1]) &&
+      (plans.every(isDistributive) ||
+        plans.every(plan =>
+          containsTag(plan.clause.sentence, 'buy', 'distributive'),
+        )) &&
+      story.mentions.some(mention => isOutcome(mention) && !isAsked(mention))
+    );
+  },
+  buildModel,
+};

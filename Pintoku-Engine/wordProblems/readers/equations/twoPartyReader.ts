@@ -1,0 +1,227 @@
+import {Polynomial} from '../../../math/Polynomial';
+import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {
+  buildDifference,
+  buildProduct,
+  buildQuotient,
+  buildSum,
+} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireOne, requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  hasTag,
+  isParticle,
+  listLemmas,
+} from '../../parsing/tokens';
+import type {Clause, Mention, Story, Token} from '../../parsing/types';
+import {isDistributive} from '../general/findRates';
+import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
+import {
+  getDimension,
+  getQuestion,
+  hasMarker,
+  hasValue,
+  isGiven,
+  listHeadcounts,
+  listMentions,
+} from '../mentions';
+import type {StoryReader} from '../reader';
+
+/** The clause that says how the two amounts compare in the end: 「3倍になる」, 「等しくなる」. */
+function findOutcome({clauses}: Story): Clause | undefined {
+  return clauses.findLast(
+    ({tokens}) =>
+      tokens.some(
+        token =>
+          ['倍', ''].includes(token.amount?.unit.symbol ?? '-') &&
+          token.amount!.status === 'given' &&
+          token.amount!.unit !== NO_UNIT,
+      ) ||
+      (containsTag(tokens, 'same') && containsTag(tokens, 'become', 'do')),
+  );
+}
+
+/** Returns how each party's amount changes: both grow, both shrink, or one gives to the other. */
+function getSigns(
+  story: Story,
+  question: Mention,
+  findParty: (token: Token) => number,
+): number[] {
+  const {tokens} = story;
+  if (listMentions(story, 'age').length > 0) {
+    return hasLemma(question.after[0], '前') ? [-1, -1] : [1, 1];
+  }
+  const transfer = story.clauses.find(
+    ({predicate}) => hasTag(predicate, 'give') || hasLemma(predicate, '移す'),
+  );
+  if (transfer) {
+    const recipient = transfer.tokens.findLast(
+      (token, index) =>
+        findParty(token) >= 0 &&
+        transfer.tokens
+          .slice(index + 1, index + 4)
+          .find(word => isParticle(word, 'に', 'へ', 'が', 'は', 'から'))
+          ?.lemma.match(/に|へ/),
+    );
+    requireThat(recipient, 'the transfer has no recipient');
+    return [0, 1].map(index => (index === findParty(recipient) ? 1 : -1));
+  }
+  const isSpent = containsTag(tokens, 'buy', 'consume', 'pay');
+  const isSaved = tokens.some(
+    token =>
+      hasTag(token, 'acquire', 'add') || hasLemma(token, '入れる', '貯金'),
+  );
+  requireThat(
+    isSpent !== isSaved && containsTag(tokens, 'same', 'distributive'),
+    'the parties do not change alike',
+  );
+  return isSpent ? [-1, -1] : [1, 1];
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const question = getQuestion(story);
+  const outcome = findOutcome(story)!;
+  const structural = [
+    ...listHeadcounts(story, 2).filter(
+      mention => mention.amount.unit.symbol === '人',
+    ),
+    ...story.mentions.filter(
+      mention => hasValue(mention, 1) || mention.amount.status === 'indefinite',
+    ),
+  ];
+  const [comparison] = listMentions(story, 'proportion', 'ratio');
+  const amounts = story.mentions.filter(
+    mention =>
+      isGiven(mention) &&
+      mention !== comparison &&
+      !structural.includes(mention),
+  );
+  const paces = amounts.filter(
+    mention =>
+      isDistributive(mention) ||
+      mention.amount.perUnit ||
+      hasMarker(mention, 'daily', 'weekly', 'monthly'),
+  );
+  const starts = amounts.filter(mention => !paces.includes(mention));
+  requireThat(
+    starts.length === 2 &&
+      [0, 2].includes(paces.length) &&
+      amounts.every(
+        mention =>
+          mention.amount.unit.dimension === starts[0].amount.unit.dimension,
+      ),
+    'the story does not have two starting amounts',
+  );
+  requireThat(
+    starts.every(
+      ({verb}) =>
+        !verb ||
+        hasTag(verb, 'hold', 'exist', 'copula') ||
+        verb.inflections.includes('progressive'),
+    ),
+    'an amount is not a starting amount',
+  );
+  const {unit} = starts[0].amount;
+  const isAge = unit.dimension === 'age';
+  const ownLemmas = starts.map((start, index) =>
+    listLemmas(start.descriptors).filter(
+      lemma => !containsLemma(starts[1 - index].descriptors, lemma),
+    ),
+  );
+  const findParty = (token: Token) =>
+    ownLemmas.findIndex(lemmas => lemmas.includes(token.lemma));
+  const signs = getSigns(story, question, findParty);
+  const askedDimension = getDimension(question);
+  requireThat(
+    isAge || paces.length > 0
+      ? ['months', 'time'].includes(askedDimension)
+      : [unit.dimension, 'none'].includes(askedDimension) &&
+          !containsTag(question.before, 'remainder', 'current') &&
+          !hasTag(question.verb, 'become', 'hold', 'remain'),
+    'the question is not about the change',
+  );
+  const changeLabel =
+    isAge || paces.length > 0
+      ? 'たつ 期間'
+      : `${signs[0] === signs[1] ? (signs[0] > 0 ? '増える' : '使う') : 'わたす'} ${getUnitNoun(unit)}`;
+  const change: Quantity = {
+    label: isAge ? '年数' : changeLabel,
+    unit: isAge
+      ? getUnit('年')
+      : paces.length > 0
+        ? question.amount.unit
+        : unit,
+  };
+  const finals = starts.map((start, index) => {
+    const name = getDistinctName(start, [starts[1 - index]]);
+    const label = qualifyNoun(name, getUnitNoun(unit));
+    const step =
+      paces.length > 0
+        ? buildProduct(
+            createQuantity(paces[index], qualifyNoun(name, '1回分')),
+            change,
+          )
+        : change;
+    return builder.deriveQuantity(
+      'change',
+      `そのときの ${label}`,
+      unit,
+      (signs[index] > 0 ? buildSum : buildDifference)(
+        createQuantity(start, `${isAge ? '今' : 'はじめ'}の ${label}`),
+        step,
+      ),
+    );
+  });
+
+  const order = [
+    ...new Set(outcome.tokens.map(findParty).filter(index => index >= 0)),
+  ];
+  const [subject, standard] = (order.length === 2 ? order : [0, 1]).map(
+    index => finals[index],
+  );
+  if (comparison?.amount.ratioTerms) {
+    const [first, second] = comparison.amount.ratioTerms.map(term => ({
+      label: '比',
+      unit: NO_UNIT,
+      value: Polynomial.from(term),
+    }));
+    builder.addRelation(
+      'proportion',
+      second,
+      buildQuotient(buildProduct(standard, first), subject),
+    );
+    builder.markStructural(comparison);
+  } else {
+    requireThat(
+      !comparison || order.length === 2,
+      'the multiple does not name both parties',
+    );
+    builder.addRelation(
+      comparison ? 'times' : 'compare',
+      subject,
+      comparison
+        ? buildProduct(
+            standard,
+            createQuantity(requireOne([comparison], 'multiple'), '倍'),
+          )
+        : standard,
+    );
+  }
+  builder.markStructural(...structural);
+  builder.addTarget(change, question);
+}
+
+/** Two amounts that change by an unknown until they compare in a stated way: ages, savings, a transfer. */
+export const twoPartyReader: StoryReader = {
+  handledTags: ['ratio'],
+  isApplicable: story =>
+    findOutcome(story) !== undefined &&
+    (containsTag(story.tokens, 'become', 'do') ||
+      listMentions(story, 'age').length > 0),
+  buildModel,
+};

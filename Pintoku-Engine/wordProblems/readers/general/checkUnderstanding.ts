@@ -1,0 +1,161 @@
+import {listQuantities, listRelatedQuantities} from '../../model/formula';
+import type {ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isAttribute,
+  isParticle,
+  listLemmas,
+} from '../../parsing/tokens';
+import {getParticle, hasValue, isAsked, isGiven} from '../mentions';
+import type {Rate} from './findRates';
+import type {RateTerm} from './relateRates';
+import {isMoney, type Term} from './terms';
+
+/** 「3人合わせて」 or 「2日間の合計」 only says how many amounts are added. */
+function isHeadcount(term: Term, {model}: ModelBuilder, used: Term[]): boolean {
+  const partCounts = [
+    ...model.relations
+      .filter(({meaning}) => meaning === 'combine' || meaning === 'compare')
+      .map(({formula}) => listQuantities(formula).length),
+    new Set(used.flatMap(other => other.owner?.lemma ?? [])).size,
+    used.filter(other => other.role === 'stock' && isGiven(other)).length,
+  ];
+  return (
+    !hasTag(term.verb, 'divide') &&
+    partCounts.some(count => count > 1 && hasValue(term, count))
+  );
+}
+
+/** An amount of another kind is irrelevant when it is about something that the working never touches. */
+function isAboutSomethingElse(term: Term, used: Term[]): boolean {
+  const usedLemmas = listLemmas(used.flatMap(other => other.item ?? []));
+  const isCount = term.amount.unit.isCounter;
+  if (
+    ['age', 'temperature'].includes(term.kind) ||
+    hasTag(term.after[0], 'later')
+  ) {
+    return !used.some(other => other.kind === 'age');
+  }
+  if (!isCount) {
+    return (
+      used.every(other => other.quantity.unit.isCounter) &&
+      term.kind !== 'time' &&
+      term.kind !== 'parts'
+    );
+  }
+  const isRecipient =
+    ['に', 'で'].includes(getParticle(term) ?? '') ||
+    (term.amount.unit.symbol === '人' &&
+      used.some(other => other.clause === term.clause));
+  return (
+    term.item !== undefined &&
+    !usedLemmas.includes(term.item.lemma) &&
+    !isRecipient &&
+    !hasTag(term.item, 'container') &&
+    !(
+      used.some(other => isMoney(other.kind)) &&
+      hasTag(term.verb, 'buy', 'sell')
+    )
+  );
+}
+
+/** Marks the amounts outside every relation that can be shown not to matter. */
+export function excuseUnusedTerms(
+  builder: ModelBuilder,
+  terms: Term[],
+  rates: RateTerm[],
+): void {
+  const {relations} = builder.model;
+  const related = relations.flatMap(listRelatedQuantities);
+  const used = terms.filter(term => related.includes(term.quantity));
+  const isOnlyCompared = relations.every(({meaning}) =>
+    ['compare', 'times', 'percent'].includes(meaning),
+  );
+  for (const term of terms.filter(
+    other => !used.includes(other) && isGiven(other),
+  )) {
+    const isRate = rates.some(rate => rate.term === term);
+    const isSameKind = used.some(other => other.kind === term.kind);
+    if (
+      !isRate &&
+      !isSameKind &&
+      (isHeadcount(term, builder, used) || hasValue(term, 1))
+    ) {
+      builder.markStructural(term);
+    } else if (
+      isSameKind
+        ? isOnlyCompared && !isRate && term.role === used.find(isGiven)?.role
+        : isAboutSomethingElse(term, used)
+    ) {
+      builder.markDistractor(term);
+    }
+  }
+}
+
+/** Ends the reading when words outside the amounts could change the result. */
+export function checkClauses(
+  {story, model}: ModelBuilder,
+  rates: Rate[],
+): void {
+  const {tokens, clauses, mentions} = story;
+  requireThat(
+    rates.length > 0 ||
+      !containsTag(
+        tokens,
+        'average',
+        'density',
+        'distributive',
+        'per',
+        'every',
+        'free',
+      ),
+    'the story implies a rate that was not found',
+  );
+  requireThat(
+    !containsTag(tokens, 'perimeter', 'side', 'area', 'volume') ||
+      (!containsTag(tokens, 'shape') &&
+        !containsLemma(tokens, '半径', '直径', '1辺', 'たて')),
+    'the story measures a figure',
+  );
+  requireThat(
+    model.targets.length === 1 ||
+      model.relations.some(relation => relation.remainder) ||
+      new Set(mentions.filter(isAsked).map(({clause}) => clause.sentence))
+        .size === model.targets.length,
+    'several amounts are asked at once',
+  );
+  for (const clause of clauses) {
+    const hasAmount = clause.tokens.some(token => token.amount);
+    const isEvent = hasTag(
+      clause.predicate,
+      'consume',
+      'give',
+      'leave',
+      'acquire',
+      'arrive',
+      'buy',
+      'hold',
+    );
+    const copiesAmount = clause.tokens.some(
+      (token, index) =>
+        hasTag(token, 'same') &&
+        (isAttribute(clause.tokens[index + 1]) ||
+          isParticle(clause.tokens[index + 1], 'だけ', 'に')),
+    );
+    requireThat(
+      !copiesAmount || rates.length > 0,
+      'an amount is given only as equal to another',
+    );
+    requireThat(
+      hasAmount ||
+        !isEvent ||
+        rates.length > 0 ||
+        clause.tokens[0].offset < mentions[0].token.offset ||
+        !containsLemma(clause.tokens, '全部', '全員'),
+      'a clause acts on a whole amount',
+    );
+  }
+}

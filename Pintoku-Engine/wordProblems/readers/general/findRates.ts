@@ -1,0 +1,249 @@
+import {getUnit} from '../../lexicon/counters';
+import type {Tag} from '../../lexicon/lexicon';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isEntity,
+  isParticle,
+  readPhraseAfter,
+} from '../../parsing/tokens';
+import type {Denominator, Mention, Story} from '../../parsing/types';
+import {
+  findAttribute,
+  findComparative,
+  getDimension,
+  getParticle,
+  hasValue,
+  isAsked,
+  isGiven,
+  listLeadingTokens,
+} from '../mentions';
+import {isConditional} from './terms';
+
+/** An amount for each one of something: 1箱に6個, 80円のえんぴつ, 時速40km. */
+export interface Rate {
+  mention: Mention;
+  denominator: Denominator;
+  /** The 1 that names the denominator. */
+  unitMention?: Mention;
+}
+
+// prettier-ignore
+const PERIODS: [Tag, string][] = [
+  ['daily', '日'], ['weekly', '週間'], ['monthly', 'か月'], ['yearly', '年'], ['wage', '時間'], ['density', 'km^2'],
+];
+
+export function isDistributive({after, modified}: Mention): boolean {
+  return containsTag(
+    after.slice(0, modified.length + 1),
+    'distributive',
+    'holding',
+    'every',
+  );
+}
+
+function isCoordinated(
+  mention: Mention,
+  previous: Mention | undefined,
+): boolean {
+  return (
+    previous?.clause === mention.clause &&
+    ['と', 'や'].includes(getParticle(previous) ?? '')
+  );
+}
+
+function isUnitAmount(mention: Mention): boolean {
+  const {value, unit, printedUnits} = mention.amount;
+  return (
+    value?.equals(1) === true &&
+    printedUnits.length === 1 &&
+    unit.dimension !== 'proportion' &&
+    !hasTag(mention.after[0], 'distributive', 'holding') &&
+    !findComparative(mention)
+  );
+}
+
+function differsInKind(left: Mention, right: Mention): boolean {
+  const [leftUnit, rightUnit] = [left, right].map(
+    mention => mention.amount.unit,
+  );
+  return leftUnit.symbol !== rightUnit.symbol
+    ? leftUnit.dimension !== rightUnit.dimension ||
+        ['time', 'months'].includes(leftUnit.dimension)
+    : leftUnit.isCounter &&
+        ['に', 'あたり', 'につき'].includes(getParticle(left) ?? '');
+}
+
+/** Returns the amounts that `unitMention` is the denominator of. */
+function listNumerators(unitMention: Mention, mentions: Mention[]): Mention[] {
+  const index = mentions.indexOf(unitMention);
+  const {clause} = unitMention;
+  const previous = mentions[index - 1];
+  if (
+    isCoordinated(unitMention, previous) ||
+    getParticle(unitMention) === 'と'
+  ) {
+    return [];
+  }
+  const following = mentions
+    .slice(index + 1)
+    .filter(other => other.clause.sentence === clause.sentence);
+  const siblings = following.filter(other => other.clause === clause);
+  const nextUnitIndex = siblings.findIndex(isUnitAmount);
+  const distributed = siblings
+    .slice(0, nextUnitIndex < 0 ? undefined : nextUnitIndex)
+    .find(isDistributive);
+  const isPurpose =
+    containsLemma(unitMention.after, 'のに', 'ため', 'ごと') ||
+    (clause.predicate !== undefined &&
+      isParticle(
+        clause.tokens[clause.tokens.indexOf(clause.predicate) + 1],
+        'に',
+      )) ||
+    ((isConditional(clause) || clause.head.length > 0) &&
+      previous?.clause !== clause);
+  const numerator =
+    (getParticle(unitMention) === 'に' ? distributed : undefined) ??
+    siblings[0] ??
+    (isPurpose ? following[0] : undefined);
+  if (!numerator) {
+    // 6個ずつ1つの箱に, 5人で1チーム
+    const isReversed =
+      previous?.clause === clause &&
+      (isDistributive(previous) ||
+        (getParticle(previous) === 'で' && getDimension(previous) !== 'money'));
+    return isReversed && unitMention.amount.unit.isCounter ? [previous] : [];
+  }
+  const coordinated = siblings.filter(
+    other =>
+      other.token.offset > numerator.token.offset &&
+      isCoordinated(other, mentions[mentions.indexOf(other) - 1]) &&
+      other.amount.unit.symbol === numerator.amount.unit.symbol &&
+      mentions[mentions.indexOf(other) - 1].amount.unit.symbol ===
+        other.amount.unit.symbol,
+  );
+  return differsInKind(unitMention, numerator)
+    ? [numerator, ...coordinated]
+    : [];
+}
+
+/** 「80円のえんぴつ」 is a rate when the story also counts pencils. */
+function findCountedNoun(
+  mention: Mention,
+  mentions: Mention[],
+): Denominator | undefined {
+  const {item, amount, modified} = mention;
+  const isAdnominal =
+    item !== undefined &&
+    (modified.includes(item) || mention.clause.head.includes(item));
+  const isStatedPrice =
+    getDimension(mention) === 'money' &&
+    !mention.isItemElided &&
+    findAttribute(mention)?.lemma !== '代金';
+  const isCapacity =
+    hasTag(item, 'container') &&
+    !['個', '枚', '本', '脚', '台'].includes(amount.unit.symbol);
+  if (!item || isAsked(mention) || !(isAdnominal || isStatedPrice)) {
+    return undefined;
+  }
+  const count = mentions
+    .slice(mentions.indexOf(mention) + 1)
+    .find(
+      other =>
+        other.item?.lemma === item.lemma &&
+        (other.amount.unit.isCounter || other.token.surface === 'いくつ') &&
+        (other.amount.unit.spelling !== amount.unit.spelling ||
+          !amount.unit.isCounter) &&
+        !isDistributive(other) &&
+        !hasTag(other.verb, 'divide') &&
+        getParticle(other) !== 'に',
+    );
+  const isContainer =
+    isCapacity ||
+    (hasTag(item, 'container') &&
+      count?.amount.unit.spelling !== amount.unit.spelling);
+  return count && (!amount.unit.isCounter || isContainer)
+    ? {noun: item, unit: count.amount.unit}
+    : undefined;
+}
+
+function findDenominator(
+  mention: Mention,
+  mentions: Mention[],
+  story: Story,
+): Denominator | undefined {
+  const leading = listLeadingTokens(mention);
+  const period = PERIODS.find(([tag]) => containsTag(mention.before, tag));
+  if (mention.amount.perUnit || period) {
+    return {unit: mention.amount.perUnit ?? getUnit(period![1])};
+  }
+  if (getDimension(mention) === 'speed') {
+    return {
+      unit: story.mentions.find(other => getDimension(other) === 'time')?.amount
+        .unit,
+    };
+  }
+  const eachIndex = leading.findLastIndex(token => hasTag(token, 'each'));
+  if (eachIndex >= 0) {
+    const phrase = readPhraseAfter(leading, eachIndex);
+    const isAdverb =
+      phrase[0]?.lemma === 'それぞれ' && !isParticle(phrase[1], 'の');
+    return {noun: isAdverb ? undefined : phrase.find(isEntity)};
+  }
+  if (hasTag(mention.after[0], 'holding')) {
+    return {noun: mention.modified.findLast(isEntity)};
+  }
+  return isDistributive(mention) ? {} : findCountedNoun(mention, mentions);
+}
+
+/** Finds the amounts among `mentions` that are rates. */
+export function findRates(mentions: Mention[], story: Story): Rate[] {
+  const rates: Rate[] = [];
+  const isTaken = (mention: Mention) =>
+    rates.some(rate => [rate.mention, rate.unitMention].includes(mention));
+  mentions.forEach((unitMention, index) => {
+    if (!isUnitAmount(unitMention) || isTaken(unitMention)) {
+      return;
+    }
+    // 4kg集めるごとに1点
+    const previous = mentions[index - 1];
+    const isReward =
+      previous &&
+      isGiven(previous) &&
+      !hasValue(previous, 1) &&
+      containsTag(previous.after, 'every');
+    const {amount, item, isItemElided} = unitMention;
+    for (const mention of isReward
+      ? [previous]
+      : listNumerators(unitMention, mentions)) {
+      const isOwnNoun =
+        !isItemElided &&
+        (unitMention.modified.includes(item!) ||
+          !mention.amount.unit.isCounter ||
+          unitMention.before.at(-1) === item);
+      rates.push({
+        mention,
+        unitMention,
+        denominator: {unit: amount.unit, noun: isOwnNoun ? item : undefined},
+      });
+    }
+  });
+  const untaken = mentions.filter(mention => !isTaken(mention));
+  untaken.forEach((mention, index) => {
+    const previous = rates.find(rate => rate.mention === untaken[index - 1]);
+    const isShared =
+      previous &&
+      isCoordinated(mention, previous.mention) &&
+      mention.amount.unit.symbol === previous.mention.amount.unit.symbol;
+    const denominator =
+      findDenominator(mention, untaken, story) ??
+      (isShared ? previous.denominator : undefined);
+    if (denominator) {
+      rates.push({mention, denominator});
+    }
+  });
+  return rates.sort(
+    (left, right) => left.mention.token.offset - right.mention.token.offset,
+  );
+}

@@ -1,0 +1,161 @@
+import {requireThat} from '../../model/ReadingFailure';
+import {
+  containsTag,
+  hasLemma,
+  hasTag,
+  isAttribute,
+  isEntity,
+  isPerson,
+  listDescriptors,
+  listLemmas,
+} from '../../parsing/tokens';
+import type {Mention, Token} from '../../parsing/types';
+import {getMeasureNoun, joinName, qualifyNoun} from '../labels';
+import {isQuality} from './selectTerms';
+import {hasRole, type Term} from './terms';
+
+/** The words of a phrase that may identify a term. */
+export function listKeywords(phrase: Token[]): Token[] {
+  return phrase.filter(
+    token =>
+      (isEntity(token) && !hasTag(token, 'pronoun')) ||
+      isAttribute(token) ||
+      hasTag(token, 'initial', 'current', 'superlative', 'total') ||
+      token.kind === 'adjective' ||
+      (token.kind === 'verb' &&
+        !hasTag(token, 'copula', 'exist', 'do', 'become', 'equal', 'ask')),
+  );
+}
+
+function listTermWords(term: Term): Token[] {
+  return term.isDerived
+    ? term.descriptors
+    : listKeywords([
+        ...term.descriptors,
+        ...term.before,
+        ...term.modified,
+        ...(term.verb ? [term.verb] : []),
+      ]);
+}
+
+/** True when `words` and `term` name different people, times or qualities. */
+export function contrastsWith(words: Token[], term: Term): boolean {
+  const facets = [
+    (word: Token) => isPerson(word) && !hasLemma(word, '人'),
+    (word: Token) => hasTag(word, 'time', 'label'),
+    isQuality,
+  ];
+  return facets.some(isInFacet => {
+    const [named, own] = [words, listTermWords(term)].map(list =>
+      listLemmas(list.filter(isInFacet)),
+    );
+    return (
+      named.length > 0 &&
+      own.length > 0 &&
+      !named.some(lemma => own.includes(lemma))
+    );
+  });
+}
+
+export function findPrecedingTerm(
+  mention: Mention,
+  terms: Term[],
+): Term | undefined {
+  return terms.findLast(term => term.token.offset < mention.token.offset);
+}
+
+/** Returns the term that `phrase` refers to, going by the words that `rivalPhrase` does not share. */
+export function findTerm(
+  phrase: Token[],
+  rivalPhrase: Token[],
+  terms: Term[],
+): Term | undefined {
+  if (
+    containsTag(phrase, 'anaphor') ||
+    (hasLemma(phrase[0], 'その', 'この') && !phrase.some(isEntity))
+  ) {
+    return terms.findLast(term => term.token.offset < phrase[0].offset);
+  }
+  const rivalLemmas = listLemmas(rivalPhrase);
+  const words = listKeywords(phrase).filter(
+    word => !rivalLemmas.includes(word.lemma),
+  );
+  const getScore = (term: Term) =>
+    contrastsWith(words, term)
+      ? 0
+      : listLemmas(words).filter(lemma =>
+          listLemmas(listTermWords(term)).includes(lemma),
+        ).length +
+        Number(containsTag(words, 'total') && hasRole(term, 'total'));
+  // A total that lists both parties is neither of them.
+  const candidates = terms.filter(
+    term =>
+      !hasRole(term, 'total') ||
+      containsTag(words, 'total') ||
+      rivalPhrase.length === 0,
+  );
+  const bestScore = Math.max(0, ...candidates.map(getScore));
+  const matches = candidates.filter(
+    term => bestScore > 0 && getScore(term) === bestScore,
+  );
+  const isSpecific = words.some(
+    word =>
+      !isAttribute(word) &&
+      matches.some(term =>
+        listLemmas(listTermWords(term)).includes(word.lemma),
+      ),
+  );
+  if (
+    !isSpecific &&
+    (matches.length > 1 || words.some(word => !isAttribute(word)))
+  ) {
+    return undefined;
+  }
+  requireThat(
+    matches.length <= 1,
+    `"${joinName(words)}" fits ${matches.length} amounts`,
+  );
+  return matches[0];
+}
+
+/** Adds a term, modelled on `template`, for an amount that the story names by `phrase` but does not state. */
+export function insertImpliedTerm(
+  terms: Term[],
+  template: Term,
+  mention: Mention,
+  phrase: Token[],
+): Term {
+  const words = listDescriptors(phrase);
+  const {unit} = template.quantity;
+  const noun =
+    phrase.findLast(isAttribute)?.surface ?? getMeasureNoun(template, unit);
+  const owner = words.find(word => isPerson(word) && unit.symbol !== '人');
+  const item = words.findLast(
+    word => word !== owner && !isQuality(word) && !hasTag(word, 'time'),
+  );
+  const term: Term = {
+    ...template,
+    token: mention.token,
+    clause: mention.clause,
+    before: phrase,
+    after: [],
+    modified: [],
+    owner: owner ?? template.owner,
+    item: item ?? template.item,
+    modifiers: words.filter(isQuality),
+    descriptors: listKeywords(phrase),
+    role: hasRole(template, 'total', 'remainder', 'final')
+      ? 'stock'
+      : template.role,
+    quantity: {label: qualifyNoun(joinName(words), noun), unit},
+    sources: [mention],
+    isDerived: true,
+  };
+  terms.splice(
+    terms.findLastIndex(other => other.token.offset <= mention.token.offset) +
+      1,
+    0,
+    term,
+  );
+  return term;
+}

@@ -1,0 +1,555 @@
+import {PROPORTION_UNIT} from '../../lexicon/counters';
+import {
+  buildDifference,
+  buildProduct,
+  buildQuotient,
+  buildSum,
+} from '../../model/formula';
+import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  isParticle,
+  isPerson,
+  listLemmas,
+  listMarkedPhrases,
+  readPhraseAfter,
+  readPhraseBefore,
+} from '../../parsing/tokens';
+import type {Mention, Story, Token} from '../../parsing/types';
+import {
+  findComparative,
+  findPreviousClause,
+  getDimension,
+  hasMarker,
+  isAsked,
+  isNegated,
+  listTokensBefore,
+} from '../mentions';
+import {
+  contrastsWith,
+  findPrecedingTerm,
+  findTerm,
+  insertImpliedTerm,
+  listKeywords,
+} from './findTerm';
+import {areComplements} from './selectTerms';
+import {getRole, hasRole, isQuestion, type Term} from './terms';
+
+const RISE_LEMMAS = [
+  '増える',
+  '増やす',
+  '増加する',
+  '上がる',
+  '値上がりする',
+  '増量する',
+  '伸びる',
+];
+const FALL_LEMMAS = [
+  '減る',
+  '減らす',
+  '減少する',
+  '下がる',
+  '値下がりする',
+  '縮む',
+  '引く',
+];
+
+/** Returns 1 for 多い, 増える or 増し, -1 for their opposites, and 0 for any other amount. */
+export function getDirection(mention: Mention): number {
+  const comparative = findComparative(mention);
+  const {verb} = mention;
+  if (
+    hasTag(comparative, 'more') ||
+    hasMarker(mention, 'markup') ||
+    hasLemma(verb, ...RISE_LEMMAS)
+  ) {
+    return 1;
+  }
+  const isFall =
+    hasTag(comparative, 'less') ||
+    hasMarker(mention, 'discount') ||
+    hasTag(verb, 'reduce') ||
+    hasLemma(verb, ...FALL_LEMMAS);
+  return isFall ? -1 : 0;
+}
+
+/** The phrase before より, which may be a clause: 歩くより. */
+function findStandardPhrase(
+  mention: Mention,
+  story: Story,
+): Token[] | undefined {
+  const previous = findPreviousClause(mention, story);
+  const tokens = listTokensBefore(mention);
+  const index = tokens.findLastIndex(token => isParticle(token, 'より'));
+  if (index >= 0) {
+    return readPhraseBefore(tokens, index);
+  }
+  if (hasLemma(previous?.predicate, 'くらべる')) {
+    return listMarkedPhrases(previous!.tokens, 'に', 'と').at(-1);
+  }
+  return containsLemma(previous?.tokens.slice(-2) ?? [], 'より')
+    ? [previous!.predicate!]
+    : undefined;
+}
+
+export function isComparison(mention: Mention, story: Story): boolean {
+  return (
+    getDimension(mention) === 'proportion' ||
+    (getDirection(mention) !== 0 &&
+      (findStandardPhrase(mention, story) !== undefined ||
+        (containsLemma(mention.before, 'ほう') &&
+          !hasMarker(mention, 'which'))))
+  );
+}
+
+function findSubjectPhrase(mention: Mention, standardPhrase: Token[]): Token[] {
+  const tokens = listTokensBefore(mention).filter(
+    token => !standardPhrase.includes(token),
+  );
+  const subjects = listMarkedPhrases(
+    tokens.slice(
+      tokens.findLastIndex(
+        token => token.amount && token.amount.unit.dimension !== 'proportion',
+      ) + 1,
+    ),
+    'は',
+    'が',
+    'に',
+    'で',
+    'を',
+  ).flat();
+  const {after, clause, verb} = mention;
+  const following = readPhraseAfter(after, findComparative(mention) ? 1 : 0);
+  const isVerbStandard = standardPhrase.at(-1)?.kind === 'verb';
+  return [
+    ...subjects,
+    ...(subjects.length === 0 ? [...following, ...clause.head] : []),
+    ...(isVerbStandard && verb ? [verb] : []),
+  ];
+}
+
+/** With two terms and one of them identified, the other is what the remaining phrase means. */
+function findByElimination(
+  phrase: Token[],
+  known: Term | undefined,
+  terms: Term[],
+): Term | undefined {
+  const others = terms.filter(
+    term => term !== known && term.kind === known?.kind,
+  );
+  const [other] = others;
+  const isCandidate =
+    others.length === 1 &&
+    !hasRole(other, 'remainder', 'shortage', 'difference') &&
+    (!hasRole(other, 'total') || containsTag(phrase, 'total')) &&
+    !hasTag(other.owner, 'everyone') &&
+    !contrastsWith(listKeywords(phrase), other);
+  return isCandidate ? other : undefined;
+}
+
+/** In 「姉と妹で分けます。姉のほうが多い」 the standard is the other person. */
+function findOtherParty(subjectPhrase: Token[], {tokens}: Story): Token[] {
+  const lemmas = listLemmas(subjectPhrase);
+  return tokens.flatMap((token, index) => {
+    const pair = [
+      readPhraseBefore(tokens, index),
+      readPhraseAfter(tokens, index + 1),
+    ];
+    const others = pair.filter(
+      phrase => !phrase.some(word => lemmas.includes(word.lemma)),
+    );
+    return isParticle(token, 'と') && others.length === 1 ? others[0] : [];
+  });
+}
+
+/** The amount that a proportion is taken of: 「800円の」, 「赤いテープの」, 「そのうち」. */
+function findBase(
+  mention: Mention,
+  terms: Term[],
+  story: Story,
+): {phrase: Token[]; term?: Term} {
+  const tokens = listTokensBefore(mention);
+  const standardPhrase = findStandardPhrase(mention, story);
+  const referenceIndex = tokens.findIndex(
+    (token, index) =>
+      hasLemma(token, 'に対して', '対する') ||
+      (isParticle(token, 'を') && hasLemma(tokens[index + 1], 'もと')),
+  );
+  if (standardPhrase ?? referenceIndex >= 0) {
+    return {
+      phrase:
+        standardPhrase ??
+        readPhraseBefore(
+          tokens,
+          referenceIndex - Number(tokens[referenceIndex].kind === 'verb'),
+        ),
+    };
+  }
+  const linkIndex = tokens.findLastIndex(
+    token =>
+      !hasTag(token, 'approximate', 'sequence') && token.kind !== 'comma',
+  );
+  const isLinked =
+    isParticle(tokens[linkIndex], 'の') || hasLemma(tokens[linkIndex], 'その');
+  const phrase = isLinked ? readPhraseBefore(tokens, linkIndex + 1) : [];
+  const adjacent = terms.find(
+    term =>
+      isLinked &&
+      !term.isDerived &&
+      term.token === tokens[linkIndex - phrase.length],
+  );
+  return {
+    phrase,
+    term:
+      adjacent ??
+      (containsTag(tokens, 'among')
+        ? findPrecedingTerm(mention, terms)
+        : undefined),
+  };
+}
+
+function relateProportion(
+  builder: ModelBuilder,
+  mention: Mention,
+  base: Quantity,
+  result: Quantity,
+): void {
+  const isTimes = mention.amount.unit.symbol === '倍';
+  const share = {
+    ...createQuantity(mention, isTimes ? '倍' : '割合'),
+    ...(mention.amount.unit.dimension === 'none' && {unit: PROPORTION_UNIT}),
+  };
+  const direction = isTimes ? 0 : getDirection(mention);
+  if (isAsked(mention)) {
+    builder.addTarget(share, mention);
+  }
+  if (hasTag(mention.token, 'half')) {
+    builder.markStructural(mention);
+    builder.addRelation('half', result, buildQuotient(base, 2));
+    return;
+  }
+  const factor = direction
+    ? builder.deriveQuantity(
+        'percentChange',
+        `${result.label}の 割合`,
+        PROPORTION_UNIT,
+        (direction > 0 ? buildSum : buildDifference)(1, share),
+      )
+    : share;
+  share.label = direction
+    ? `${direction > 0 ? 'ふえる' : 'へる'} 割合`
+    : share.label;
+  builder.addRelation(
+    isTimes ? 'times' : 'percent',
+    result,
+    buildProduct(base, factor),
+  );
+}
+
+/** 「25%引き」: the new amount takes the place of the old one in its account. */
+function relatePercentChange(
+  builder: ModelBuilder,
+  mention: Mention,
+  terms: Term[],
+): void {
+  const {phrase, term} = findBase(mention, terms, builder.story);
+  const preceding = findPrecedingTerm(mention, terms);
+  const original = terms.find(
+    other =>
+      isQuestion(other) &&
+      (hasMarker(other, 'initial') ||
+        containsLemma(other.before, '原価', '去年', '前') ||
+        (getDirection(mention) < 0 && containsLemma(other.before, '定価'))),
+  );
+  const base =
+    term ??
+    (preceding?.isDerived ? preceding : undefined) ??
+    findTerm(phrase, [], terms) ??
+    original ??
+    preceding;
+  requireThat(base, `"${mention.token.surface}" has no base`);
+  const others = terms.filter(
+    other => other !== base && other.kind === base.kind,
+  );
+  const isLast =
+    builder.story.mentions.findLast(
+      other => getDimension(other) === 'proportion',
+    ) === mention;
+  const [other] = others;
+  const isOnlyOther = isLast && others.length === 1;
+  const asksChange =
+    isOnlyOther &&
+    isQuestion(other) &&
+    (hasRole(other, 'rebate') ||
+      (getDirection(other) !== 0 &&
+        !containsLemma(other.before, '税込み', '後', '代金', '値段')));
+  if (asksChange) {
+    requireThat(!base.isDerived, 'the change spans several percentages');
+    builder.addRelation(
+      'percent',
+      other.quantity,
+      buildProduct(base.quantity, createQuantity(mention, '割合')),
+    );
+  } else {
+    const result = isOnlyOther
+      ? other
+      : insertImpliedTerm(terms, base, mention, []);
+    if (result.quantity.label === base.quantity.label || result.isDerived) {
+      result.quantity.label = `${mention.token.surface}${getDirection(mention) > 0 ? '増し' : '引き'}の ${base.kind === 'money' ? 'ねだん' : '量'}`;
+    }
+    relateProportion(builder, mention, base.quantity, result.quantity);
+  }
+  terms.splice(terms.indexOf(base), 1);
+}
+
+/** 「そのうち45%が女子」, 「3/8を読みました」: the part is described after the proportion. */
+function findPart(
+  mention: Mention,
+  base: Term,
+  terms: Term[],
+  story: Story,
+): Term {
+  const description = listKeywords([
+    ...mention.after,
+    ...listMarkedPhrases(mention.before, 'が').flat(),
+  ]).filter(
+    word =>
+      word.kind === 'verb' ||
+      !listLemmas(base.descriptors).includes(word.lemma),
+  );
+  const others = terms.filter(
+    term =>
+      term !== base &&
+      !term.isDerived &&
+      !hasRole(term, 'remainder', 'shortage', 'total') &&
+      isNegated(term) === isNegated(mention) &&
+      !areComplements(description, term.descriptors),
+  );
+  const isOnlyShare =
+    story.mentions
+      .filter(other => getDimension(other) === 'proportion')
+      .at(-1) === mention;
+  const stated =
+    isOnlyShare &&
+    !terms.some(term => hasRole(term, 'remainder') && !term.isDerived)
+      ? findTerm(description, [], others)
+      : undefined;
+  if (stated) {
+    return stated;
+  }
+  const part = insertImpliedTerm(terms, base, mention, description);
+  const role = getRole({...mention, before: []}, base.kind, story);
+  if (role !== 'stock' && mention.verb?.pastForm) {
+    part.quantity.label = `${mention.verb.pastForm} ${part.quantity.label.split(' ').at(-1)}`;
+  }
+  return Object.assign(part, {
+    verb: mention.verb,
+    owner: base.owner,
+    item: base.item,
+    role: role === 'loss' ? role : 'subset',
+  });
+}
+
+function relateMultiple(
+  builder: ModelBuilder,
+  mention: Mention,
+  terms: Term[],
+): void {
+  const {story} = builder;
+  const {phrase, term} = findBase(mention, terms, story);
+  const subjectPhrase = findSubjectPhrase(mention, phrase);
+  const isPart =
+    !isAsked(mention) &&
+    mention.amount.unit.symbol !== '倍' &&
+    mention.modified.length === 0 &&
+    listKeywords(mention.after).length > 0 &&
+    !hasTag(mention.verb, 'hold');
+  const preceding = findPrecedingTerm(mention, terms);
+  let base = term;
+  if (!base && containsTag(phrase, 'remainder') && preceding) {
+    base = Object.assign(insertImpliedTerm(terms, terms[0], mention, []), {
+      role: 'remainder',
+    });
+    base.quantity.label = `残りの ${base.quantity.label}`;
+  }
+  base ??= findTerm(
+    phrase,
+    isPart ? [] : subjectPhrase,
+    isPart
+      ? terms.filter(
+          other =>
+            !hasRole(other, 'remainder') &&
+            other.verb?.lemma !== mention.verb?.lemma,
+        )
+      : terms,
+  );
+  if (isPart) {
+    base ??= terms.find(
+      other => hasRole(other, 'stock', 'total', 'gain') && !other.isDerived,
+    );
+    requireThat(base, `"${mention.token.surface}" has no base`);
+    relateProportion(
+      builder,
+      mention,
+      base.quantity,
+      findPart(mention, base, terms, story).quantity,
+    );
+    return;
+  }
+  const others = terms.filter(other => other !== base);
+  const siblings = others.filter(
+    other => other.clause === mention.clause && !other.isDerived,
+  );
+  let subject = siblings.at(-1) ?? findTerm(subjectPhrase, phrase, others);
+  if (phrase.length === 0 && !base && isAsked(mention) && terms.length === 2) {
+    requireThat(mention.amount.unit.symbol !== '倍', 'a multiple has no base');
+    const [first, second] = terms.map(({quantity}) =>
+      quantity.value?.mul(quantity.unit.size),
+    );
+    [base, subject] =
+      first && second && first.compare(second) < 0 ? terms.toReversed() : terms;
+  }
+  if (listKeywords(subjectPhrase).length === 0 && preceding !== base) {
+    subject ??= preceding;
+  }
+  base ??= findByElimination(phrase, subject, terms);
+  subject ??= findByElimination(subjectPhrase, base, terms);
+  const template = base ?? subject ?? terms[0];
+  requireThat(
+    template && (base ?? phrase.length > 0),
+    `"${mention.token.surface}" has no base`,
+  );
+  base ??= insertImpliedTerm(terms, template, mention, phrase);
+  subject ??= insertImpliedTerm(terms, template, mention, subjectPhrase);
+  requireThat(
+    base.kind === subject.kind,
+    `a multiple relates ${base.kind} to ${subject.kind}`,
+  );
+  relateProportion(builder, mention, base.quantity, subject.quantity);
+}
+
+/** `multiple` is the 2倍 of 「妹の2倍より3cm長い」. */
+function relateExcess(
+  builder: ModelBuilder,
+  difference: Term,
+  multiple: Mention | undefined,
+  allTerms: Term[],
+): void {
+  const {story} = builder;
+  const terms = allTerms.filter(term => term.kind === difference.kind);
+  const stated = multiple
+    ? findBase(multiple, terms, story).phrase
+    : findStandardPhrase(difference, story);
+  const subjectPhrase = findSubjectPhrase(difference, stated ?? []);
+  const standardPhrase = stated ?? findOtherParty(subjectPhrase, story);
+  const tokens = listTokensBefore(difference);
+  const adjacent = terms.find(
+    term =>
+      !term.isDerived &&
+      term.clause === difference.clause &&
+      isParticle(
+        tokens[tokens.indexOf(term.token) + term.modified.length + 1],
+        'より',
+      ),
+  );
+  const pronounTerm =
+    standardPhrase.some(word => hasTag(word, 'pronoun')) &&
+    !standardPhrase.some(word => isPerson(word) && !hasTag(word, 'pronoun'))
+      ? terms[0]
+      : undefined;
+  let standard =
+    adjacent ?? pronounTerm ?? findTerm(standardPhrase, subjectPhrase, terms);
+  const others = terms.filter(term => term !== standard);
+  const ownPhrase = subjectPhrase.filter(
+    word => !listLemmas(standard?.descriptors ?? []).includes(word.lemma),
+  );
+  let subject =
+    listKeywords(ownPhrase).length === 0 && !containsTag(ownPhrase, 'anaphor')
+      ? findPrecedingTerm(difference, others)
+      : findTerm(ownPhrase, standardPhrase, others);
+  standard ??= findByElimination(standardPhrase, subject, terms);
+  subject ??= findByElimination(subjectPhrase, standard, terms);
+  const template = standard ?? subject ?? terms[0];
+  requireThat(
+    template && !hasInflection(findComparative(difference), 'negative'),
+    'a comparison has nothing to compare',
+  );
+  standard ??= insertImpliedTerm(
+    allTerms,
+    template,
+    difference,
+    standardPhrase,
+  );
+  subject ??= insertImpliedTerm(allTerms, template, difference, subjectPhrase);
+  let reference = standard.quantity;
+  if (multiple) {
+    reference = {
+      label: `${reference.label}の ${multiple.token.surface}`,
+      unit: reference.unit,
+    };
+    relateProportion(
+      builder,
+      {...multiple, verb: undefined},
+      standard.quantity,
+      reference,
+    );
+  }
+  const [larger, smaller] =
+    getDirection(difference) > 0
+      ? [subject.quantity, reference]
+      : [reference, subject.quantity];
+  difference.quantity.label = 'ちがい';
+  if (isAsked(difference)) {
+    builder.addRelation(
+      'compare',
+      difference.quantity,
+      buildDifference(larger, smaller),
+    );
+    builder.addTarget(difference.quantity, difference);
+  } else {
+    builder.addRelation(
+      'compare',
+      subject.quantity,
+      (getDirection(difference) > 0 ? buildSum : buildDifference)(
+        reference,
+        difference.quantity,
+      ),
+    );
+  }
+}
+
+/** Relates the amounts that each comparison names, adding to `terms` those that the story does not state. */
+export function relateComparisons(
+  builder: ModelBuilder,
+  comparisons: Term[],
+  terms: Term[],
+): void {
+  comparisons.forEach((comparison, index) => {
+    const isStandard = (mention?: Term) =>
+      mention?.kind === 'proportion' && isParticle(mention.after[0], 'より');
+    if (comparison.kind !== 'proportion') {
+      const previous = comparisons[index - 1];
+      relateExcess(
+        builder,
+        comparison,
+        isStandard(previous) ? previous : undefined,
+        terms,
+      );
+    } else if (!isStandard(comparison)) {
+      const isChange =
+        comparison.amount.unit.symbol !== '倍' &&
+        getDirection(comparison) !== 0;
+      (isChange ? relatePercentChange : relateMultiple)(
+        builder,
+        comparison.sources[0],
+        terms,
+      );
+    }
+  });
+}

@@ -1,0 +1,383 @@
+import {NO_UNIT} from '../../lexicon/counters';
+import {buildProduct, buildSum} from '../../model/formula';
+import type {ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Meaning, Quantity, Relation} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
+import type {Story} from '../../parsing/types';
+import {
+  getDistinctName,
+  getMeasureNoun,
+  getUnitNoun,
+  qualifyNoun,
+} from '../labels';
+import {isAsked, isNegated} from '../mentions';
+import {isChange, isCloser} from './closeAccount';
+import {getTermLabel} from './createTerm';
+import type {KindedRate} from './kinds';
+import {
+  actsOnRemainder,
+  getRole,
+  hasRole,
+  isMoney,
+  isQuestion,
+  type Role,
+  type Term,
+} from './terms';
+
+export interface RateTerm extends KindedRate {
+  term: Term;
+}
+
+function getMeaning(
+  {kind, denominatorKind}: KindedRate,
+  count: Quantity,
+): Meaning {
+  if (
+    ['length', 'mile'].includes(kind) &&
+    denominatorKind === 'time' &&
+    count.unit.size.lte(3600)
+  ) {
+    return 'speed';
+  }
+  const isWholeCount =
+    count.unit.isCounter ||
+    ['parts', 'none'].includes(count.unit.dimension) ||
+    count.unit.size.gt(3600);
+  return isWholeCount ? 'groups' : 'perUnit';
+}
+
+function insertTerm(terms: Term[], term: Term): Term {
+  terms.splice(
+    terms.findLastIndex(other => other.token.offset <= term.token.offset) + 1,
+    0,
+    term,
+  );
+  return term;
+}
+
+/** Returns the role that the count of a rate has among several amounts of its kind. */
+function getCountRole(
+  {term}: RateTerm,
+  account: Term[],
+  {tokens, mentions}: Story,
+): Role {
+  const [question] = mentions.filter(isAsked);
+  if (account.some(isQuestion)) {
+    const hasWhole = account.some(
+      other =>
+        hasRole(other, 'stock') ||
+        (hasRole(other, 'total') &&
+          account.some(rest => hasRole(rest, 'remainder'))),
+    );
+    return hasWhole && account.some(other => hasRole(other, 'remainder'))
+      ? 'loss'
+      : 'stock';
+  }
+  const asksRest =
+    containsTag(question.clause.sentence, 'remainder', 'remain', 'further') ||
+    hasTag(question.verb, 'hold', 'exist');
+  if (account.some(other => hasRole(other, 'remainder', 'final'))) {
+    requireThat(
+      !asksRest,
+      'the rate may apply to the remainder or to the change',
+    );
+    return 'moved';
+  }
+  if (account.some(other => hasRole(other, 'goal'))) {
+    return 'remainder';
+  }
+  const removals = account.filter(other => hasRole(other, 'loss', 'subset'));
+  if (removals.length === 0 || removals.length === account.length) {
+    return asksRest && containsTag(tokens, 'remainder', 'remain', 'further')
+      ? 'remainder'
+      : 'total';
+  }
+  requireThat(
+    asksRest ||
+      removals.every(isNegated) ||
+      containsTag(tokens, 'free') ||
+      actsOnRemainder(term.clause.sentence),
+    'the rate may apply to the remainder or to the removal',
+  );
+  return 'remainder';
+}
+
+/** A count that the story leaves to be worked out from the other amounts of its kind. */
+function createCount(
+  rate: RateTerm,
+  template: Term | undefined,
+  role: Role,
+  name: string,
+): Term {
+  const unit = template?.quantity.unit ?? rate.denominator.unit ?? NO_UNIT;
+  return {
+    ...rate.term,
+    verb: undefined,
+    before: [],
+    item: template?.item,
+    isItemElided: true,
+    descriptors: [],
+    modifiers: [],
+    kind: rate.denominatorKind,
+    role,
+    quantity: {label: qualifyNoun(name, getUnitNoun(unit)), unit},
+    isDerived: true,
+  };
+}
+
+function findOwnCount(
+  rate: RateTerm,
+  rates: RateTerm[],
+  counts: Term[],
+): Term | undefined {
+  const {token, clause, item, descriptors} = rate.term;
+  const getDistance = (count: Term, {term}: RateTerm) => {
+    const distance = count.token.offset - term.token.offset;
+    return (
+      (count.clause === term.clause ? 0 : 100) +
+      (count.clause.sentence === term.clause.sentence ? 0 : 1000) +
+      (distance > 0 ? distance : -distance * 3)
+    );
+  };
+  const ownWords = descriptors.filter(
+    word =>
+      !rates.some(
+        other =>
+          other !== rate &&
+          other.term.descriptors.some(({lemma}) => lemma === word.lemma),
+      ),
+  );
+  const named = counts.filter(
+    count =>
+      !count.isItemElided &&
+      count.descriptors.some(word =>
+        hasLemma(word, ...ownWords.map(({lemma}) => lemma)),
+      ),
+  );
+  const nearest = counts
+    .filter(
+      count =>
+        count.clause.sentence === clause.sentence &&
+        rates.every(
+          other => getDistance(count, rate) <= getDistance(count, other),
+        ),
+    )
+    .filter(
+      count =>
+        !hasRole(count, 'total') ||
+        (count.item?.lemma === item?.lemma &&
+          count.token.offset < token.offset),
+    );
+  return named.length === 1 && !hasRole(named[0], 'total')
+    ? named[0]
+    : nearest[0];
+}
+
+/** 「全員がすわるには何きゃく」 needs one more; 「何束できますか」 leaves the rest. */
+function getQuotientRounding(
+  count: Term,
+  {tokens}: Story,
+): Relation['quotientRounding'] {
+  const {verb, clause} = count;
+  if (
+    hasTag(verb, 'need', 'cost', 'suffice') ||
+    containsTag(clause.sentence, 'finish') ||
+    hasInflection(verb, 'finishing', 'conditional') ||
+    clause.sentence.some(token => hasInflection(token, 'finishing'))
+  ) {
+    return 'up';
+  }
+  const coversAll = tokens.some(
+    (token, index) =>
+      hasLemma(token, '全部', '全員', 'みんな') &&
+      !containsLemma([tokens[index + 1]], 'で'),
+  );
+  if (coversAll) {
+    return 'up';
+  }
+  return hasTag(verb, 'result') ||
+    hasInflection(verb, 'potential', 'passive') ||
+    hasLemma(verb, 'とれる', '入る')
+    ? 'down'
+    : undefined;
+}
+
+function multiplyRate(
+  builder: ModelBuilder,
+  rate: RateTerm,
+  count: Term,
+  terms: Term[],
+): Term {
+  const {story} = builder;
+  const {term, kind} = rate;
+  const {unit} = term.quantity;
+  const meaning = getMeaning(rate, count.quantity);
+  const perUnit = rate.denominator.unit ?? count.quantity.unit;
+  const noun =
+    isMoney(kind) && getMeasureNoun(term, unit) === 'お金'
+      ? 'ねだん'
+      : getMeasureNoun(term, unit);
+  const perName =
+    perUnit.isCounter || meaning !== 'groups' || perUnit.dimension === 'time'
+      ? `1${perUnit.spelling}`
+      : '1つ';
+  term.quantity.perUnit = perUnit;
+  term.quantity.label =
+    meaning === 'speed'
+      ? '速さ'
+      : `${rate.unitMention?.token.surface ?? perName}${meaning === 'groups' ? '分' : 'あたり'}の ${noun}`;
+
+  // 「1個は80円です。3個買いました」: the event is in the clause of the count.
+  const event =
+    hasRole(term, 'stock', 'cost', 'final') &&
+    isChange(count) &&
+    !count.isDerived &&
+    !isAsked(count)
+      ? count
+      : term;
+  const description = {
+    ...term,
+    token: event.token,
+    clause: event.clause,
+    verb: event.verb,
+    owner: event.owner,
+    before: [],
+    after: [],
+    isItemElided: false,
+  };
+  const eventRole = getRole(
+    {...description, amount: {...term.amount, status: 'given'}},
+    kind,
+    story,
+  );
+  const isSpent =
+    hasTag(event.verb, 'divide') ||
+    eventRole === 'goal' ||
+    eventRole === 'final' ||
+    (eventRole === 'gain' &&
+      hasLemma(event.verb, '作る', '乗る', '並ぶ', '入る', 'とれる') &&
+      terms.some(
+        other =>
+          other.kind === kind && hasRole(other, 'remainder') && !isAsked(other),
+      ));
+  const role = isSpent ? 'loss' : eventRole;
+  const peers = terms.filter(other => other.kind === kind);
+  const quantity = builder.deriveQuantity(
+    meaning,
+    getTermLabel(description, role, unit, peers),
+    unit,
+    buildProduct(term.quantity, count.quantity),
+  );
+  if (isQuestion(count) && meaning === 'groups') {
+    builder.model.relations.at(-1)!.quotientRounding = getQuotientRounding(
+      count,
+      story,
+    );
+  }
+  return insertTerm(terms, {
+    ...description,
+    role,
+    quantity,
+    sources: [term, ...count.sources],
+    isDerived: true,
+    isProduct: true,
+  });
+}
+
+/** 「120円のノートと60円のえんぴつを組にして」: rates with one count add up first. */
+function mergeRates(builder: ModelBuilder, rates: RateTerm[]): RateTerm {
+  const [first] = rates;
+  const quantities = rates.map(({term, denominator}) =>
+    Object.assign(term.quantity, {perUnit: denominator.unit}),
+  );
+  const quantity = builder.deriveQuantity(
+    'combine',
+    '',
+    first.term.quantity.unit,
+    buildSum(...quantities),
+  );
+  return {
+    ...first,
+    unitMention: undefined,
+    denominator: first.denominator.unit?.isCounter ? {} : first.denominator,
+    term: {...first.term, quantity},
+  };
+}
+
+/** Multiplies each of `rates`, which share a denominator, by its count, and adds the products to `terms`. */
+export function relateRates(
+  builder: ModelBuilder,
+  rates: RateTerm[],
+  terms: Term[],
+): void {
+  const counts = terms.filter(term => term.kind === rates[0].denominatorKind);
+  const multiplyAndRetire = (rate: RateTerm, count: Term) => {
+    count.isSettled = true;
+    multiplyRate(builder, rate, count, terms);
+  };
+  const ownCounts = rates.map(rate => findOwnCount(rate, rates, counts));
+  const isOneKind = rates.every(rate => rate.kind === rates[0].kind);
+  if (
+    rates.length > 1 &&
+    new Set(ownCounts.filter(Boolean)).size === rates.length
+  ) {
+    rates.forEach((rate, index) => multiplyAndRetire(rate, ownCounts[index]!));
+    return;
+  }
+  if (counts.length === 0) {
+    requireThat(
+      !isOneKind,
+      `the rate "${rates[0].term.token.surface}" has no count`,
+    );
+    counts.push(createCount(rates[0], undefined, 'stock', ''));
+  }
+  const isCompared = terms.some(
+    term => term.kind === rates[0].kind && hasRole(term, 'difference'),
+  );
+  const canMerge =
+    rates.every(
+      ({term}) => term.clause.sentence === rates[0].term.clause.sentence,
+    ) &&
+    terms.filter(term => term.kind === rates[0].kind && isCloser(term))
+      .length <= 1;
+  requireThat(!isOneKind || canMerge, 'several rates compete for one count');
+  const shared =
+    rates.length > 1 && isOneKind && !isCompared
+      ? [mergeRates(builder, rates)]
+      : rates;
+  let [count] = counts;
+  if (counts.length > 1) {
+    const role = getCountRole(rates[0], counts, builder.story);
+    const names: Partial<Record<Role, string>> = {
+      total: '全部',
+      remainder: '残り',
+    };
+    count = createCount(
+      rates[0],
+      count,
+      role,
+      names[role] ?? rates[0].denominator.noun?.surface ?? '',
+    );
+    if (isCloser(count)) {
+      terms.push(count);
+    } else {
+      terms.splice(
+        role === 'stock' ? 0 : terms.indexOf(counts[0]) + 1,
+        0,
+        count,
+      );
+    }
+  }
+  requireThat(
+    rates.length === 1 || !hasRole(count, 'total') || count.isDerived,
+    'the count is a total of several goods',
+  );
+  shared.forEach(rate => multiplyRate(builder, rate, count, terms));
+}

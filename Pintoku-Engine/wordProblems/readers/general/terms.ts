@@ -1,0 +1,269 @@
+import type {Quantity} from '../../model/types';
+import {
+  containsLemma,
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  isEntity,
+  isParticle,
+  readPhraseAfter,
+} from '../../parsing/tokens';
+import type {Clause, Mention, Story, Token} from '../../parsing/types';
+import {
+  findAttribute,
+  findComparative,
+  findPreviousClause,
+  getParticle,
+  isAsked,
+  isNegated,
+  listLeadingTokens,
+  listOwnTokens,
+} from '../mentions';
+
+/**
+ * What an amount does in the account of its kind. `moved` (入れる, 取る) adds or
+ * removes depending on the story; `activity` (読む, 走る) uses up a whole.
+ */
+export type Role =
+  | 'stock'
+  | 'gain'
+  | 'loss'
+  | 'cost'
+  | 'rebate'
+  | 'moved'
+  | 'activity'
+  | 'subset'
+  | 'goal'
+  | 'total'
+  | 'remainder'
+  | 'final'
+  | 'shortage'
+  | 'difference';
+
+/** A mention, or a quantity that the story only implies, as an entry of an account. */
+export interface Term extends Mention {
+  quantity: Quantity;
+  /** Terms of one kind can be added. */
+  kind: string;
+  role: Role;
+  /** The mentions that become distractors if the term is irrelevant. */
+  sources: Mention[];
+  /** True when another relation defines `quantity`. */
+  isDerived?: boolean;
+  /** True for a rate times its count. */
+  isProduct?: boolean;
+  /** True for a count that belongs to its own rate and to no account. */
+  isSettled?: boolean;
+}
+
+const MONEY_KINDS = ['money', 'dollar'];
+const CASH_LEMMAS = ['玉', '札', 'さつ', '硬貨', 'さいふ', '財布', '箱'];
+
+export function isMoney(kind: string): boolean {
+  return MONEY_KINDS.includes(kind);
+}
+
+export function hasRole(term: Term | undefined, ...roles: Role[]): boolean {
+  return term !== undefined && roles.includes(term.role);
+}
+
+export function isQuestion(term: Term): boolean {
+  return isAsked(term) && !term.isDerived;
+}
+
+export function isConditional(clause: Clause | undefined): boolean {
+  const ending =
+    clause?.tokens.slice(clause.tokens.indexOf(clause.predicate!) + 1) ?? [];
+  return (
+    hasInflection(clause?.predicate, 'conditional') ||
+    isParticle(ending[0], 'と', 'ところ')
+  );
+}
+
+function isRemainderWord(token: Token): boolean {
+  return hasTag(token, 'remainder', 'remain');
+}
+
+/** True for 「残りを6個ずつ」, where the remainder is what the clause acts on. */
+export function actsOnRemainder(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      isRemainderWord(token) &&
+      isParticle(
+        tokens[index + readPhraseAfter(tokens, index).length],
+        'を',
+        'で',
+        'から',
+        'に',
+      ),
+  );
+}
+
+function isTotal(mention: Mention, story: Story): boolean {
+  const {clause, token} = mention;
+  const previous = findPreviousClause(mention, story);
+  const isJoint = clause.tokens.some(
+    (word, index) =>
+      word.offset < token.offset &&
+      isParticle(clause.tokens[index + 1], 'で') &&
+      (hasTag(word, 'everyone') || /^(?:ふたり|二人)$/.test(word.surface)),
+  );
+  return (
+    containsTag(listOwnTokens(mention), 'total', 'combine') ||
+    (isJoint &&
+      !hasTag(mention.verb, 'divide') &&
+      (isAsked(mention) || !hasTag(mention.verb, 'consume'))) ||
+    (hasTag(previous?.predicate, 'combine') && isConditional(previous))
+  );
+}
+
+/** The role that words other than the verb's own meaning give. */
+function findMarkedRole(mention: Mention, story: Story): Role | undefined {
+  const {verb, before, modified, after} = mention;
+  if (
+    containsTag(listLeadingTokens(mention), 'difference') ||
+    hasTag(verb, 'differ')
+  ) {
+    return 'difference';
+  }
+  if (hasTag(verb, 'lack') || (hasTag(verb, 'suffice') && isNegated(mention))) {
+    return 'shortage';
+  }
+  if (
+    hasTag(verb, 'remain') ||
+    ([...before, ...modified].some(isRemainderWord) && !actsOnRemainder(before))
+  ) {
+    return 'remainder';
+  }
+  const furtherIndex = before.findLastIndex(token => hasTag(token, 'further'));
+  const isAfterwards =
+    before[furtherIndex + 1]?.kind === 'comma' ||
+    isParticle(before[furtherIndex + 1], 'に', 'の');
+  if (
+    furtherIndex >= 0 &&
+    !isAfterwards &&
+    (isAsked(mention) ||
+      !hasInflection(verb, 'past') ||
+      hasTag(verb, 'exist', 'hold'))
+  ) {
+    return hasTag(verb, 'exist', 'hold') && !isConditional(mention.clause)
+      ? 'remainder'
+      : 'shortage';
+  }
+  if (isNegated(mention)) {
+    return isAsked(mention) ? 'remainder' : 'subset';
+  }
+  if (
+    !isAsked(mention) &&
+    (hasTag(verb, 'need') || hasInflection(verb, 'obligation', 'desire')) &&
+    !hasTag(verb, 'consume', 'buy', 'move')
+  ) {
+    return 'goal';
+  }
+  if (isTotal(mention, story)) {
+    return 'total';
+  }
+  const comparative = findComparative(mention);
+  if (
+    hasTag(verb, 'reduce') ||
+    hasTag(after[0], 'discount') ||
+    hasLemma(comparative, '安い')
+  ) {
+    return 'rebate';
+  }
+  if (comparative) {
+    return hasTag(comparative, 'more') ? 'gain' : 'loss';
+  }
+  const isOutcome =
+    hasTag(verb, 'copula') &&
+    !before.some(isEntity) &&
+    isConditional(findPreviousClause(mention, story));
+  return hasTag(verb, 'become') || isOutcome ? 'final' : undefined;
+}
+
+function getMoneyRole(mention: Mention): Role | undefined {
+  const {verb, item, isItemElided, modified} = mention;
+  const isCash =
+    hasLemma(item, ...CASH_LEMMAS) && !isParticle(modified[0], 'の');
+  const hasGoods = item !== undefined && !isItemElided && !isCash;
+  if (
+    hasTag(verb, 'sell') ||
+    hasLemma(verb, '売れる') ||
+    hasLemma(findAttribute(mention), '利益', '収入')
+  ) {
+    return 'gain';
+  }
+  if (
+    hasLemma(verb, '出す') ||
+    (!hasGoods && hasTag(verb, 'buy') && getParticle(mention) === 'で')
+  ) {
+    return 'stock';
+  }
+  const isPrice =
+    (hasGoods &&
+      (modified.includes(item) || !verb || hasTag(verb, 'copula'))) ||
+    hasLemma(findAttribute(mention), '値段', '代金', '費用', '料金');
+  return isPrice || hasTag(verb, 'buy', 'pay', 'cost') || hasLemma(verb, '使う')
+    ? 'cost'
+    : undefined;
+}
+
+function getVerbRole(mention: Mention): Role {
+  const {verb, before, clause} = mention;
+  const isAmong = containsTag(before, 'among');
+  if (
+    getParticle(mention) === 'から' ||
+    containsTag(mention.after.slice(0, mention.modified.length + 2), 'among')
+  ) {
+    return 'stock';
+  }
+  if (hasTag(verb, 'consume', 'leave', 'give', 'sell')) {
+    return 'loss';
+  }
+  if (hasInflection(verb, 'away') && hasTag(verb, 'move', 'hold', 'take')) {
+    return 'loss';
+  }
+  if (isAmong) {
+    return 'subset';
+  }
+  if (
+    hasInflection(verb, 'toward') &&
+    hasTag(verb, 'move', 'hold', 'take', 'put')
+  ) {
+    return 'gain';
+  }
+  const isState =
+    hasInflection(verb, 'progressive') && !hasTag(verb, 'progress');
+  // In 「96ページの本を読む」 the amount is the size of the whole book.
+  const isSize =
+    hasTag(verb, 'progress') &&
+    mention.modified.length > 0 &&
+    !hasInflection(verb, 'past');
+  if (
+    !verb ||
+    isState ||
+    isSize ||
+    hasTag(verb, 'exist', 'hold', 'copula', 'divide', 'observe', 'ask')
+  ) {
+    return hasLemma(verb, '咲く') && !isState ? 'gain' : 'stock';
+  }
+  if (hasTag(verb, 'acquire', 'buy', 'receive', 'arrive', 'add')) {
+    return 'gain';
+  }
+  if (hasTag(verb, 'put', 'take')) {
+    return getParticle(mention) === 'に' &&
+      !containsLemma(clause.tokens, 'ずつ')
+      ? 'stock'
+      : 'moved';
+  }
+  return 'activity';
+}
+
+export function getRole(mention: Mention, kind: string, story: Story): Role {
+  return (
+    findMarkedRole(mention, story) ??
+    (isMoney(kind) ? getMoneyRole(mention) : undefined) ??
+    getVerbRole(mention)
+  );
+}

@@ -1,0 +1,71 @@
+import {ModelBuilder} from './model/ModelBuilder';
+import {
+  catchFailure,
+  ReadingFailure,
+  requireThat,
+} from './model/ReadingFailure';
+import {solveModel} from './model/solveModel';
+import type {Solution} from './model/types';
+import type {Story} from './parsing/types';
+import {listApplicableReaders} from './readers';
+import {GUARDED_TAGS, type StoryReader} from './readers/reader';
+import {buildStoryAnswer} from './teaching/storyAnswer';
+
+function solveWithReader(story: Story, reader: StoryReader): Solution {
+  const unhandled = story.tokens.find(token =>
+    token.tags.some(
+      tag => GUARDED_TAGS.includes(tag) && !reader.handledTags.includes(tag),
+    ),
+  );
+  requireThat(!unhandled, `"${unhandled?.surface}" is not modelled`);
+  const builder = new ModelBuilder(story);
+  reader.buildModel(builder);
+  return solveModel(builder.model);
+}
+
+/** In 「1個x円のプリンを…1個の値段は何円ですか」 the letter stands for the number that is asked. */
+function hideLetters(story: Story): Story {
+  return {
+    ...story,
+    mentions: story.mentions.map(mention =>
+      mention.amount.value?.letters.length
+        ? {
+            ...mention,
+            amount: {...mention.amount, status: 'indefinite', value: undefined},
+          }
+        : mention,
+    ),
+  };
+}
+
+/** Returns the solution or the failure of every reader that applies to `story`. */
+export function listReadings(story: Story): (Solution | ReadingFailure)[] {
+  const readStory = (variant: Story) =>
+    listApplicableReaders(variant).map(reader =>
+      catchFailure(() => solveWithReader(variant, reader)),
+    );
+  const hasLetters = story.mentions.some(
+    ({amount}) => amount.value?.letters.length,
+  );
+  const numeric =
+    hasLetters && !story.directions.asksExpression
+      ? readStory(hideLetters(story))
+      : [];
+  return numeric.every(reading => reading instanceof ReadingFailure)
+    ? readStory(story)
+    : numeric;
+}
+
+/** Returns null unless some reader accounts for the whole story and all that do so agree. */
+export function solveStory(story: Story): Solution | null {
+  if (!story.mentions.some(({amount}) => amount.status === 'asked')) {
+    return null;
+  }
+  const solutions = listReadings(story).filter(
+    (reading): reading is Solution => !(reading instanceof ReadingFailure),
+  );
+  const answers = new Set(
+    solutions.map(solution => buildStoryAnswer(solution).values.join()),
+  );
+  return answers.size === 1 ? solutions[0] : null;
+}

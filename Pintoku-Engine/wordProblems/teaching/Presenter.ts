@@ -1,0 +1,111 @@
+import {isJuniorHigh, type Grade} from '@pintoku/common';
+import type {Unit} from '../lexicon/counters';
+import {writeArithmetic} from '../model/evaluateFormula';
+import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
+import type {Formula, Quantity, Solution, Written} from '../model/types';
+import {getWorkingUnit} from '../model/workingUnits';
+import {formatAmount, formatPrintedAmount} from './formatAmount';
+
+const OPERATOR_SIGNS = {
+  '+': '＋',
+  '-': '−',
+  '×': '×',
+  '÷': '÷',
+  lcm: 'と',
+  gcd: 'と',
+};
+const OPERATION_NAMES = {
+  '+': 'たし算',
+  '-': 'ひき算',
+  '×': 'かけ算',
+  '÷': 'わり算',
+  lcm: '最小公倍数',
+  gcd: '最大公約数',
+};
+
+/** Writes the quantities and formulas of one solution as markup. */
+export class Presenter {
+  constructor(
+    readonly solution: Solution,
+    /** The grade whose method is taught. */
+    readonly grade: Grade,
+  ) {}
+
+  get isJuniorHigh(): boolean {
+    return isJuniorHigh(this.grade);
+  }
+
+  write(formula: Formula): Written {
+    return writeArithmetic(formula, quantity =>
+      this.solution.values.get(quantity)!,
+    );
+  }
+
+  /** For drawing to scale. A letter stands for a middling amount. */
+  getSize(formula: Formula): number {
+    const {value} = this.write(formula);
+    const sample = value.substituteValues(
+      Object.fromEntries(value.letters.map(letter => [letter, 4])),
+    );
+    return Math.abs(sample.toNumber());
+  }
+
+  getUnit(unit: Unit): Unit {
+    return getWorkingUnit(unit, this.solution.workingUnits);
+  }
+
+  /** The value in working units, with its unit. */
+  formatValue(formula: Formula, latex = this.write(formula).latex): string {
+    if (!isQuantity(formula)) {
+      return `$${latex}$`;
+    }
+    const {unit, perUnit, label} = formula;
+    return formatAmount(
+      latex,
+      this.getUnit(unit),
+      perUnit && label.endsWith('速さ') ? this.getUnit(perUnit) : undefined,
+    );
+  }
+
+  /** The value as the story prints it. */
+  formatGiven(quantity: Quantity): string {
+    return quantity.mention
+      ? formatPrintedAmount(quantity.mention)
+      : this.formatValue(quantity);
+  }
+
+  /** The given quantities that the working uses, in story order. */
+  listGivens(): Quantity[] {
+    const {steps, algebra} = this.solution;
+    const quantities = [...steps, ...(algebra?.equations ?? [])].flatMap(
+      ({relation}) => listRelatedQuantities(relation),
+    );
+    const getOffset = ({mention}: Quantity) => mention?.token.offset ?? 0;
+    return [...new Set(quantities)]
+      .filter(({value}) => value)
+      .sort((left, right) => getOffset(left) - getOffset(right));
+  }
+}
+
+export function getLabel(formula: Formula): string {
+  return isQuantity(formula) ? formula.label : formatWordFormula(formula);
+}
+
+/** ことばの式: 「1こ分の ねだん×買った 数」. */
+export function formatWordFormula(formula: Formula): string {
+  if (!isOperation(formula)) {
+    return isQuantity(formula) ? formula.label : `${formula}`;
+  }
+  const {operator, left, right} = formula;
+  const formatSide = (side: Formula) => {
+    const isSum = isOperation(side) && '+-'.includes(side.operator);
+    return isSum && (side === right || '×÷'.includes(operator))
+      ? `（${formatWordFormula(side)}）`
+      : formatWordFormula(side);
+  };
+  return formatSide(left) + OPERATOR_SIGNS[operator] + formatSide(right);
+}
+
+export function getOperationName(formula: Formula): string {
+  return isOperation(formula) ? OPERATION_NAMES[formula.operator] : '同じ 数';
+}

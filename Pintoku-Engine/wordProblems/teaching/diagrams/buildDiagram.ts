@@ -1,0 +1,350 @@
+import {isGradeAtLeast, type SingleFigure} from '@pintoku/common';
+import {listDivisors, listIntegers} from '../../../math/integers';
+import {ONE} from '../../../math/Polynomial';
+import {writeArithmetic} from '../../model/evaluateFormula';
+import {
+  isOperation,
+  isQuantity,
+  listQuantities,
+  listRelatedQuantities,
+  listSignedTerms,
+} from '../../model/formula';
+import type {Formula, Meaning} from '../../model/types';
+import {formatClockTime} from '../formatAmount';
+import {getLabel} from '../Presenter';
+import {splitProduct} from '../wording/productWording';
+import {buildShapeDiagram} from './shapeDiagram';
+import {
+  buildComparisonDiagram,
+  buildEqualPartsDiagram,
+  buildPartWholeDiagram,
+  isUnknownText,
+  type Drawing,
+} from './tapeDiagrams';
+
+const MAX_SEGMENT_COUNT = 12;
+const MAX_LISTED_COUNT = 9;
+
+function isSmallCount(size: number, max = MAX_SEGMENT_COUNT): boolean {
+  return Number.isInteger(size) && size >= 1 && size <= max;
+}
+
+function buildDoubleNumberLine({
+  relation,
+  presenter,
+  getText,
+}: Drawing): SingleFigure {
+  const {rate, count, whole} = splitProduct({relation});
+  const size = presenter.getSize(count);
+  // The two marks stay far enough apart for their labels.
+  const position =
+    size < 1
+      ? Math.min(Math.max(size, 0.3), 0.7)
+      : Math.min(Math.max(size, 1.4), 4);
+  const [countQuantity] = listQuantities(count);
+  const createMark = (at: number, top: string, bottom: string) => ({
+    position: at,
+    top,
+    bottom,
+    isHighlighted: isUnknownText(top + bottom),
+  });
+  const getAxisName = (formula: Formula) =>
+    getLabel(formula).split(' ').at(-1)!;
+  return {
+    type: 'doubleNumberLine',
+    topLabel: getAxisName(whole),
+    bottomLabel: getAxisName(count),
+    marks: [
+      createMark(
+        1,
+        getText(rate).replace(/^[時分秒]速/, ''),
+        countQuantity && countQuantity.unit.dimension !== 'parts'
+          ? presenter.formatValue(countQuantity, '1')
+          : '1',
+      ),
+      createMark(position, getText(whole), getText(count)),
+    ].sort((left, right) => left.position - right.position),
+    arrows: [
+      {
+        from: 1,
+        to: position,
+        label: isUnknownText(getText(count))
+          ? '×?'
+          : `$×${presenter.write(count).latex}$`,
+      },
+    ],
+  };
+}
+
+function buildGroupsDiagram(drawing: Drawing): SingleFigure {
+  const {relation, presenter, getText} = drawing;
+  const {rate, count, whole} = splitProduct({relation});
+  const [itemCount, groupCount] = [rate, count].map(part =>
+    presenter.getSize(part),
+  );
+  if (
+    isGradeAtLeast(presenter.grade, 'E4') ||
+    !isSmallCount(groupCount, 9) ||
+    isUnknownText(getText(count))
+  ) {
+    return buildDoubleNumberLine(drawing);
+  }
+  return isQuantity(rate) &&
+    rate.unit.isCounter &&
+    isSmallCount(itemCount, 10) &&
+    !isUnknownText(getText(rate))
+    ? {type: 'groups', groupCount, itemCount, groupLabel: getText(rate)}
+    : buildEqualPartsDiagram([
+        {label: getLabel(rate), count: 1, text: getText(rate)},
+        {label: getLabel(whole), count: groupCount, text: getText(whole)},
+      ]);
+}
+
+function buildTimesDiagram(drawing: Drawing): SingleFigure {
+  const {relation, presenter, getText} = drawing;
+  const {rate, count, whole} = splitProduct({relation});
+  const [base, multiple] =
+    relation.meaning === 'half' ? [count, rate] : [rate, count];
+  return isSmallCount(presenter.getSize(multiple)) &&
+    !isUnknownText(getText(multiple))
+    ? buildEqualPartsDiagram([
+        {label: getLabel(base), count: 1, text: getText(base)},
+        {
+          label: getLabel(whole),
+          count: presenter.getSize(multiple),
+          text: getText(whole),
+        },
+      ])
+    : buildDoubleNumberLine(drawing);
+}
+
+function buildCaseTable({getText}: Drawing, cases: Formula[][]): SingleFigure {
+  return {
+    type: 'table',
+    hasHeaderColumn: true,
+    rows: cases[0].map((quantity, index) => [
+      getLabel(quantity).replace('もとの ', ''),
+      ...cases.map(values => ({
+        text: getText(values[index]),
+        isHighlighted: isUnknownText(getText(values[index])),
+      })),
+    ]),
+  };
+}
+
+function listSiblingRelations({relation, presenter}: Drawing) {
+  return presenter.solution.model.relations.filter(
+    ({meaning, formula}) =>
+      meaning === relation.meaning &&
+      isOperation(formula) &&
+      formula.operator === '×',
+  );
+}
+
+function buildRatioDiagram(drawing: Drawing): SingleFigure {
+  const {presenter, getText} = drawing;
+  const products = listSiblingRelations(drawing).map(relation =>
+    splitProduct({relation}),
+  );
+  return products.every(({count}) => isSmallCount(presenter.getSize(count), 20))
+    ? buildEqualPartsDiagram(
+        products.map(({count, whole}) => ({
+          label: getLabel(whole),
+          count: presenter.getSize(count),
+          text: getText(whole),
+        })),
+      )
+    : buildCaseTable(
+        drawing,
+        products.map(({count, whole}) => [count, whole]),
+      );
+}
+
+function buildTimeline({relation, presenter, getText}: Drawing): SingleFigure {
+  const quantities = listRelatedQuantities(relation);
+  const clocks = quantities.filter(({unit}) => unit.dimension === 'clock');
+  const [from, to] = clocks
+    .map(clock => presenter.getSize(clock))
+    .sort((left, right) => left - right);
+  const hours = listIntegers(
+    Math.floor(from / 60),
+    Math.max(Math.ceil(to / 60), Math.floor(from / 60) + 1),
+  );
+  return {
+    type: 'numberLine',
+    range: [hours[0] * 60, hours.at(-1)! * 60],
+    tickStep: hours.length > 4 ? 60 : 10,
+    ticks: hours
+      .filter((_, index) => hours.length <= 7 || index % 3 === 0)
+      .map(hour => ({value: hour * 60, label: formatClockTime(hour * 60)})),
+    points: clocks.map(clock => ({
+      value: presenter.getSize(clock),
+      label: getText(clock),
+      isHighlighted: isUnknownText(getText(clock)),
+    })),
+    intervals: [
+      {
+        from,
+        to,
+        label: getText(
+          quantities.find(quantity => !clocks.includes(quantity))!,
+        ),
+        tone: 'secondary',
+      },
+    ],
+  };
+}
+
+/** Shows with four things how many gaps a row or a ring has. */
+function buildGapDiagram({relation}: Drawing): SingleFigure {
+  const isRing = !isOperation(relation.formula);
+  // prettier-ignore
+  const points: [number, number][] = isRing ? [[0, 0], [1, 0], [1, 1], [0, 1]] : [[0, 0], [1, 0], [2, 0], [3, 0]];
+  return {
+    type: 'geometry',
+    elements: [
+      ...points
+        .slice(isRing ? 0 : 1)
+        .map(point => ({
+          kind: 'segment' as const,
+          from: points.at(points.indexOf(point) - 1)!,
+          to: point,
+          label: 'あいだ',
+          tone: 'secondary' as const,
+        })),
+      ...points.map(at => ({
+        kind: 'point' as const,
+        at,
+        tone: 'primary' as const,
+      })),
+    ],
+  };
+}
+
+function buildMeasureTable(
+  {relation, presenter, getText}: Drawing,
+  isHint: boolean,
+): SingleFigure {
+  const common = presenter.getSize(relation.result);
+  const isMultiple = relation.meaning === 'commonMultiple';
+  const rows = listQuantities(relation.formula).map(quantity => {
+    const size = presenter.getSize(quantity);
+    const numbers = isMultiple
+      ? listIntegers(1, Math.min(common / size, MAX_LISTED_COUNT)).map(
+          index => index * size,
+        )
+      : listDivisors(size);
+    const shown = isHint ? numbers.slice(0, 1) : numbers;
+    return [
+      `${size}の ${isMultiple ? '倍数' : '約数'}`,
+      shown.join('、') + (isHint || isMultiple ? '、…' : ''),
+    ];
+  });
+  return {
+    type: 'table',
+    hasHeaderColumn: true,
+    rows: [...rows, [relation.result.label, getText(relation.result)]],
+  };
+}
+
+function buildStatementFigure({
+  relation,
+  presenter,
+  getText,
+}: Drawing): SingleFigure {
+  const [left, right] = [relation.formula, relation.result].map(
+    side =>
+      writeArithmetic(side, quantity =>
+        isUnknownText(getText(quantity))
+          ? {value: ONE, latex: '\\markC{\\square}'}
+          : presenter.write(quantity),
+      ).latex,
+  );
+  return {type: 'expression', lines: [{text: `$${left}=${right}$`}]};
+}
+
+/** Signed amounts are places and moves on a number line, not lengths of tape. */
+function buildSignedLine({
+  relation,
+  presenter,
+  getText,
+}: Drawing): SingleFigure {
+  const [first, ...rest] = listRelatedQuantities(relation);
+  const move = rest.find(({label}) => label === 'ちがい') ?? rest[0];
+  const places = [
+    first,
+    ...rest.filter(quantity => quantity !== move).slice(-1),
+  ];
+  const [from, to] = places.map(place =>
+    presenter.write(place).value.toNumber(),
+  );
+  return {
+    type: 'numberLine',
+    range: [Math.min(from, to, 0) - 1, Math.max(from, to, 0) + 1],
+    ticks: [{value: 0, label: '0'}],
+    points: places.map((place, index) => ({
+      value: [from, to][index],
+      label: getText(place),
+    })),
+    intervals: [
+      {
+        from: Math.min(from, to),
+        to: Math.max(from, to),
+        label: rest.length > 2 ? '変化' : getText(move),
+        tone: 'secondary',
+      },
+    ],
+  };
+}
+
+const BUILDERS: Partial<
+  Record<Meaning, (drawing: Drawing, isHint: boolean) => SingleFigure>
+> = {
+  compare: buildComparisonDiagram,
+  matching: buildComparisonDiagram,
+  clock: buildTimeline,
+  interval: buildGapDiagram,
+  groups: buildGroupsDiagram,
+  times: buildTimesDiagram,
+  half: buildTimesDiagram,
+  ratio: buildRatioDiagram,
+  commonMultiple: buildMeasureTable,
+  commonDivisor: buildMeasureTable,
+  geometry: buildShapeDiagram,
+  phrase: buildStatementFigure,
+  function: buildStatementFigure,
+  constantProduct: drawing =>
+    buildCaseTable(
+      drawing,
+      listSiblingRelations(drawing).map(({formula}) => listQuantities(formula)),
+    ),
+  proportion(drawing) {
+    const [b, c, a, d] = listRelatedQuantities(drawing.relation);
+    return buildCaseTable(drawing, [
+      [a, b],
+      [c, d],
+    ]);
+  },
+};
+
+/** Draws one relation with the story's own nouns. */
+export function buildDiagram(drawing: Drawing, isHint = false): SingleFigure {
+  const {relation, presenter} = drawing;
+  const isSum = listSignedTerms(relation.formula).length > 1;
+  const hasNegative = listRelatedQuantities(relation).some(
+    quantity => presenter.write(quantity).value.toNumber() < 0,
+  );
+  if (
+    isSum &&
+    hasNegative &&
+    ['compare', 'change', 'combine'].includes(relation.meaning)
+  ) {
+    return buildSignedLine(drawing);
+  }
+  const buildDefault = isSum ? buildPartWholeDiagram : buildDoubleNumberLine;
+  return (
+    isSum && relation.meaning === 'groups'
+      ? buildDefault
+      : (BUILDERS[relation.meaning] ?? buildDefault)
+  )(drawing, isHint);
+}

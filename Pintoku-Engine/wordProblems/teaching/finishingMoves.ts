@@ -1,0 +1,102 @@
+import type {Answer, StepDraft} from '../../explanation/types';
+import {getLeadingExponent, roundDown} from '../../math/decimals';
+import type {Target} from '../model/types';
+import {getConversionFactor} from '../model/workingUnits';
+import {formatAmount} from './formatAmount';
+import type {Presenter} from './Presenter';
+import {buildTargetAnswer, getTargetValue} from './storyAnswer';
+
+/** Slides that state a result, or stop at a □ for it when they are the last. */
+export interface Move {
+  result: Answer;
+  buildSlides(isLast: boolean): StepDraft[];
+}
+
+function listConversionMoves(presenter: Presenter, target: Target): Move[] {
+  const {solution} = presenter;
+  const {quantity, units} = target;
+  const result = buildTargetAnswer(solution, target);
+  if (
+    solution.model.story.directions.rounding ||
+    solution.model.story.directions.askedSymbol === 'y' ||
+    (units.length === 1 &&
+      getConversionFactor(
+        {...quantity, unit: units[0]},
+        solution.workingUnits,
+      ).equals(1))
+  ) {
+    return [];
+  }
+  const blanks = units
+    .map(unit =>
+      formatAmount(
+        '□',
+        unit,
+        quantity.label.endsWith('速さ') ? quantity.perUnit : undefined,
+      ),
+    )
+    .join('');
+  const reason =
+    '計算で 使った 単位と、聞かれて いる 単位が ちがうね。大きさは その ままで、表し方だけ かえるんだ。';
+  const buildSlides = (isLast: boolean) => [
+    {
+      title: '答えの 単位に なおす',
+      body: `聞かれて いる 単位に なおそう。\n${presenter.formatValue(quantity)}＝${isLast ? blanks : result.text}`,
+      narration: reason,
+      reason,
+    },
+  ];
+  return [{result, buildSlides}];
+}
+
+/** The quotient to one digit past the one that is kept: 1.37…. */
+export function formatUnroundedValue(
+  {solution}: Presenter,
+  target: Target,
+): string {
+  const {exponent, significantDigits = 1} =
+    solution.model.story.directions.rounding!;
+  const {coefficient} = getTargetValue(solution, target);
+  const shown = roundDown(
+    coefficient,
+    (exponent ?? getLeadingExponent(coefficient) - significantDigits + 1) - 1,
+  );
+  return `${shown}${shown.equals(coefficient) ? '' : '…'}`;
+}
+
+function listRoundingMoves(presenter: Presenter, target: Target): Move[] {
+  const {solution} = presenter;
+  const {rounding} = solution.model.story.directions;
+  if (!rounding || rounding.roundsOperands) {
+    return [];
+  }
+  const result = buildTargetAnswer(solution, target);
+  const {coefficient} = getTargetValue(solution, target);
+  const exact =
+    coefficient.d === 1n
+      ? `${coefficient}`
+      : formatUnroundedValue(presenter, target);
+  const buildSlides = (isLast: boolean) => [
+    {
+      title: '四捨五入する',
+      body: `計算すると ${exact}${formatAmount('', target.units[0]).replaceAll('$', '')}。\n求める 位の 1つ 下の 数字を 四捨五入して、${isLast ? '□' : result.text}`,
+      narration:
+        '答えは がい数で 聞かれて いるね。残したい 位の、すぐ 下の 数字に 注目しよう。',
+      reason:
+        '1つ 下の 位が 0から 4なら 切り捨て、5から 9なら 切り上げると、いちばん 近い がい数に なるよ。',
+    },
+  ];
+  return [{result, buildSlides}];
+}
+
+/** Puts each computed value into the unit and precision that the question asks for. */
+export function listFinishingMoves(presenter: Presenter): Move[] {
+  return presenter.solution.model.targets.flatMap(target => [
+    ...listConversionMoves(presenter, target),
+    ...listRoundingMoves(presenter, target),
+  ]);
+}
+
+export function buildMoveSlides(moves: Move[]): StepDraft[] {
+  return moves.flatMap(move => move.buildSlides(move === moves.at(-1)));
+}

@@ -1,0 +1,103 @@
+import type {Answer} from '../../explanation/types';
+import {Polynomial} from '../../math/Polynomial';
+import type {Unit} from '../lexicon/counters';
+import type {Quantity, Solution, Target, Written} from '../model/types';
+import {getConversionFactor} from '../model/workingUnits';
+import {roundValue, writeValue} from '../model/writeValues';
+import {containsTag} from '../parsing/tokens';
+import {formatAmount, formatClockTime} from './formatAmount';
+
+/** Splits a value in the last of `units` among all of them: 165cm is 1m65cm. */
+function splitAmongUnits(value: Polynomial, units: Unit[]): Polynomial[] {
+  let rest = value.coefficient.mul(units.at(-1)!.size);
+  return units.map((unit, index) => {
+    const part =
+      index === units.length - 1
+        ? rest.div(unit.size)
+        : rest.div(unit.size).floor();
+    rest = rest.sub(part.mul(unit.size));
+    return Polynomial.from(part).withDecimals();
+  });
+}
+
+/** The value of `target` in its smallest unit, before any rounding. */
+export function getTargetValue(
+  {workingUnits, values}: Solution,
+  {quantity, units}: Target,
+  from = values,
+): Polynomial {
+  return from
+    .get(quantity)!
+    .value.div(
+      getConversionFactor({...quantity, unit: units.at(-1)!}, workingUnits),
+    );
+}
+
+export function buildTargetAnswer(
+  solution: Solution,
+  target: Target,
+  from?: Map<Quantity, Written>,
+): Answer {
+  const {story} = solution.model;
+  const {rounding, askedSymbol, asksExpression} = story.directions;
+  const {units, quantity} = target;
+  const exact = getTargetValue(solution, target, from);
+  if (units[0].dimension === 'clock') {
+    const text = formatClockTime(
+      exact.toNumber(),
+      /午[前後]|ご[ぜご]/.test(story.text),
+    );
+    const asksMinutes =
+      /[分ふぷ]/.test(quantity.mention?.token.surface ?? '') &&
+      !text.includes('分');
+    const fullText = asksMinutes ? `${text}0分` : text;
+    return {text: fullText, values: fullText.match(/\d+/g)!};
+  }
+  if (asksExpression && askedSymbol) {
+    const latex =
+      exact.getDenominator().letters.length > 0
+        ? exact.toSingleFraction()
+        : `${exact}`;
+    return {text: `$${askedSymbol}=${latex}$`, values: [latex]};
+  }
+  const isRounded = rounding !== undefined && !rounding.roundsOperands;
+  const value = isRounded ? roundValue(exact, rounding) : exact;
+  const parts =
+    units.length > 1 && value.isRational
+      ? splitAmongUnits(value, units).map(String)
+      : [isRounded ? `${value}` : writeValue(value, story).latex];
+  const isSpeed = quantity.label.endsWith('速さ');
+  const isApproximate =
+    rounding || containsTag(quantity.mention?.before ?? [], 'approximate');
+  const text = parts
+    .map((latex, index) =>
+      formatAmount(
+        latex,
+        units.at(index - parts.length)!,
+        isSpeed ? quantity.perUnit : undefined,
+      ),
+    )
+    .join('');
+  return {text: (isApproximate && !isSpeed ? '約' : '') + text, values: parts};
+}
+
+export function buildStoryAnswer(solution: Solution): Answer {
+  const {targets} = solution.model;
+  const answers = [solution.values, solution.alternativeValues]
+    .filter(values => values !== undefined)
+    .flatMap(values =>
+      targets.map(target => {
+        const answer = buildTargetAnswer(solution, target, values);
+        const name =
+          target.name ?? (target.quantity.label === 'あまり' ? 'あまり' : '');
+        return {
+          ...answer,
+          text: (targets.length > 1 ? name : '') + answer.text,
+        };
+      }),
+    );
+  return {
+    text: answers.map(({text}) => text).join('、'),
+    values: answers.flatMap(({values}) => values),
+  };
+}
