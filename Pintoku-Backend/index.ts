@@ -5,6 +5,7 @@ import {
   createExplanationGenerator,
   createTextAnalyzer,
   generationSettingsSchema,
+  getVoiceCredit,
 } from './generation';
 import {
   loadSettings,
@@ -24,7 +25,7 @@ async function startBackend(): Promise<void> {
   const [generator, textAnalyzer] = await Promise.all([
     createExplanationGenerator({
       ...settings,
-      cacheDirectory: path.join(storage.dataDirectory, 'cache'),
+      cacheDirectory: path.join(storage.dataDirectory, 'speech-cache'),
       onError: err => logger.warn({err}, 'generation error'),
     }),
     createTextAnalyzer(),
@@ -37,6 +38,7 @@ async function startBackend(): Promise<void> {
       textAnalyzer,
       logger,
       getCurrentTime: () => new Date(),
+      voiceCredit: getVoiceCredit(settings),
       maxQueueLength: settings.MAX_QUEUE_LENGTH,
       corsOrigins: settings.CORS_ORIGINS,
       proxyCount: settings.PROXY_COUNT,

@@ -11,6 +11,9 @@ import {
 import {MIGRATIONS} from './migrations';
 import type {Database} from './schema';
 
+/** How long a write waits for the admin command's lock. */
+export const BUSY_TIMEOUT_MS = 5000;
+
 export function getDatabasePath(dataDirectory: string): string {
   return path.join(dataDirectory, 'pintoku.sqlite');
 }
@@ -38,7 +41,9 @@ function applyMigrations(connection: Sqlite.Database): void {
 /** Opens the database in `dataDirectory`, creating and migrating it as needed. */
 export function openDatabase(dataDirectory: string): Database {
   mkdirSync(dataDirectory, {recursive: true, mode: 0o700});
-  const connection = new Sqlite(getDatabasePath(dataDirectory));
+  const connection = new Sqlite(getDatabasePath(dataDirectory), {
+    timeout: BUSY_TIMEOUT_MS,
+  });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');

@@ -182,7 +182,7 @@ export interface Tables {
     reason: ReportReason;
     createdAt: string;
   };
-  /** One row for each account deleted since the database file was last rewritten. */
+  /** One row for each account or profile deleted since the database file was last rewritten. */
   pendingErasures: {deletedAt: string};
   /** The first try at each problem, and each later try that shows another mistake. */
   attempts: {

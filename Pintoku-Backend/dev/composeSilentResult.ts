@@ -1,5 +1,6 @@
 import {stripRuby, type Grade} from '@pintoku/common';
 import {explainProblem, generateSimilarProblems} from '@pintoku/engine';
+import {annotateContent} from '../generation/furigana/annotateContent';
 import type {GenerationResult, Speech, TextAnalyzer} from '../generation/types';
 
 /** MPEG-1 Layer III, 32 kbit/s, 32 kHz, mono: 144 bytes and 36 ms a frame. */
@@ -24,9 +25,7 @@ export function composeSilentResult(
 ): GenerationResult {
   const {analyzeMorphemes} = textAnalyzer;
   const annotateStrings = <Value>(value: Value): Value =>
-    JSON.parse(JSON.stringify(value), (_key, field) =>
-      typeof field === 'string' ? textAnalyzer.annotateRuby(field) : field,
-    );
+    annotateContent(value, textAnalyzer.annotateRuby).content;
   const result = explainProblem({text, grade, analyzeMorphemes});
   if (result.status === 'rejected') {
     return annotateStrings(result);

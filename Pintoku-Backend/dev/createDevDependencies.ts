@@ -32,6 +32,7 @@ export function createDevDependencies(
     },
     corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
     proxyCount: 0,
+    voiceCredit: null,
   };
   return {dependencies, clock, resetCodes};
 }

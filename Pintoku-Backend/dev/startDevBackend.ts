@@ -50,7 +50,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     }
     realGenerator ??= createExplanationGenerator({
       ...loadSettings(generationSettingsSchema),
-      cacheDirectory: path.join(dataDirectory, 'cache'),
+      cacheDirectory: path.join(dataDirectory, 'speech-cache'),
       onError: err => dependencies.logger.warn({err}, 'generation error'),
     });
     return realGenerator;

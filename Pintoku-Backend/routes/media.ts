@@ -64,7 +64,7 @@ export function createMediaRouter(context: Context): Router {
   const {router} = new EndpointRouter(context).addRoute(
     ENDPOINTS.uploadImage,
     async ({accountId, request, response}) => {
-      await context.rateLimiter.consumePoint('uploads', accountId);
+      await context.rateLimiter.consumePoints('uploads', accountId);
       const bytes = await readUploadedImage(request, response);
       return {imageId: await saveUpload(context, accountId, bytes)};
     },

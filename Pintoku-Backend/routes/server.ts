@@ -10,6 +10,6 @@ export function createServerRouter(context: Context): Router {
       await sql`SELECT 1`.execute(context.database);
     })
     .addRoute(ENDPOINTS.getCredits, async () => ({
-      voiceCredit: context.voiceCredit ?? null,
+      voiceCredit: context.voiceCredit,
     })).router;
 }

@@ -11,12 +11,16 @@ export class RateLimiter {
     limit => new RateLimiterMemory(limit),
   );
 
-  /** Counts one event, or throws RATE_LIMITED. */
-  async consumePoint(name: LimitName, key: string): Promise<void> {
+  /** Counts `pointCount` events, or throws RATE_LIMITED. */
+  async consumePoints(
+    name: LimitName,
+    key: string,
+    pointCount = 1,
+  ): Promise<void> {
     await this.counters[name]
-      .consume(key)
+      .consume(key, pointCount)
       .catch(async ({msBeforeNext}: RateLimiterRes) => {
-        await this.refundPoint(name, key);
+        await this.counters[name].reward(key, pointCount);
         const {points, duration} = RATE_LIMITS[name];
         throw new ApiError(
           'RATE_LIMITED',
@@ -44,7 +48,7 @@ export class RateLimiter {
   ): Promise<Result> {
     const entries = Object.entries(keys) as [LimitName, string][];
     for (const [name, key] of entries) {
-      await this.consumePoint(name, key);
+      await this.consumePoints(name, key);
     }
     const result = await checkGuess();
     await Promise.all(

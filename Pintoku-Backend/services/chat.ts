@@ -104,7 +104,7 @@ async function composeReply(
       .execute()),
     ...(await listRecentProblems(context, id)),
   ];
-  return replyToMessage({
+  const request = {
     explanation: content,
     similarProblems: uniqBy(problemRows, row => row.id).map(row => ({
       ...parseProblemContent(row),
@@ -115,7 +115,14 @@ async function composeReply(
     isAnswerUnlocked: maxViewedSlideIndex >= content.slides.length - 2,
     history: history.map(message => pick(message, ['role', 'text'])),
     analyzeMorphemes: context.textAnalyzer.analyzeMorphemes,
-  });
+  };
+  // The tutor screens the message, so the model sees only what it let through.
+  const tutorReply = replyToMessage(request);
+  const modelReply =
+    !tutorReply.isUnderstood &&
+    !tutorReply.hasPersonalInformation &&
+    (await context.generator.replyWithModel?.(request));
+  return modelReply ? {...tutorReply, reply: modelReply} : tutorReply;
 }
 
 /** Stores the message with its reply, unless a parallel copy already has. Returns the message's index. */
@@ -192,7 +199,7 @@ export async function sendChatMessage(
     explanationId,
   );
   requireSlideIndex(explanation.content, slideIndex ?? 0);
-  await context.rateLimiter.consumePoint('chatMessages', accountId);
+  await context.rateLimiter.consumePoints('chatMessages', accountId);
   const earlierHistory = await listMessages(context, explanationId);
   let index = getMessageIndex(earlierHistory, request);
   if (index === earlierHistory.length) {

@@ -36,7 +36,7 @@ export interface Dependencies {
   mailer?: {sendMail(mail: Mail): Promise<unknown>};
   pushSender?: PushSender;
   /** The credit that the configured voice's licence requires. */
-  voiceCredit?: string;
+  voiceCredit: string | null;
   /** Browser origins that may call the API. */
   corsOrigins: (string | RegExp)[];
   /** Reverse proxies in front of the server, whose X-Forwarded-For is trusted. */

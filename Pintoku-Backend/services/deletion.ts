@@ -1,20 +1,16 @@
-import {stat} from 'node:fs/promises';
 import {UNFINISHED_STATUSES} from '@pintoku/common';
-import {sql} from 'kysely';
-import {getDatabasePath} from '../db/openDatabase';
 import type {Row} from '../db/schema';
 import {ApiError} from '../utils/ApiError';
-import {DAY_MS, getJapanHour} from '../utils/time';
 import {getProfile, listProfiles} from './accounts/profiles';
 import {endAccountSessions} from './accounts/sessions';
-import {getTimestamp, runTransaction, type Context} from './context';
+import {runTransaction, type Context} from './context';
+import {
+  eraseDeletedData,
+  requestErasure,
+  truncateWriteAheadLog,
+} from './erasure';
 import {getExplanationRow} from './explanations/records';
 import {removeMediaIfDeleted, removeOrphanedAccountMedia} from './ownedMedia';
-
-/** VACUUM blocks every request, so a larger file waits for the night. */
-const MAX_IMMEDIATE_VACUUM_BYTES = 64 * 1024 * 1024;
-const VACUUM_JAPAN_HOUR = 4;
-const MAX_ERASURE_DELAY_MS = 7 * DAY_MS;
 
 type DeletedExplanation = Pick<
   Row<'explanations'>,
@@ -48,43 +44,6 @@ export async function releaseExplanations(
       await removeMediaIfDeleted(context, 'images', {id: imageId, accountId});
     }
   }
-}
-
-/** `secure_delete` zeroes deleted rows in the database file, but the WAL keeps earlier copies of their pages. */
-async function truncateWriteAheadLog({database}: Context): Promise<void> {
-  // Waiting for a backup's read lock would block every request; a later call truncates.
-  await sql`PRAGMA busy_timeout = 0`.execute(database);
-  try {
-    await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(database);
-  } finally {
-    await sql`PRAGMA busy_timeout = 5000`.execute(database);
-  }
-}
-
-/**
- * Page splits leave stale copies of rows that `secure_delete` does not reach,
- * so the file is rewritten after an account is deleted.
- */
-export async function eraseDeletedData(context: Context): Promise<void> {
-  const {database} = context;
-  const oldest = await database
-    .selectFrom('pendingErasures')
-    .select('deletedAt')
-    .orderBy('deletedAt')
-    .executeTakeFirst();
-  const {size} = await stat(getDatabasePath(context.dataDirectory));
-  if (
-    oldest &&
-    (size <= MAX_IMMEDIATE_VACUUM_BYTES ||
-      getJapanHour(context.getCurrentTime()) === VACUUM_JAPAN_HOUR ||
-      oldest.deletedAt < getTimestamp(context, -MAX_ERASURE_DELAY_MS))
-  ) {
-    await database.connection().execute(async connection => {
-      await sql`VACUUM`.execute(connection);
-      await connection.deleteFrom('pendingErasures').execute();
-    });
-  }
-  await truncateWriteAheadLog(context);
 }
 
 /** Deletes the explanation with its pending corrections. Usage stays. */
@@ -121,6 +80,7 @@ async function deleteAccountRows(
   const deletedJobIds = await runTransaction(context, async transaction => {
     const jobIds = await listJobIds(transaction);
     await deleteRows(transaction);
+    await requestErasure(transaction);
     const remainingIds = await listJobIds(transaction);
     return jobIds.filter(id => !remainingIds.includes(id));
   });
@@ -161,10 +121,6 @@ export function deleteAccount(
     await transaction.database
       .deleteFrom('accounts')
       .where('id', '=', accountId)
-      .execute();
-    await transaction.database
-      .insertInto('pendingErasures')
-      .values({deletedAt: getTimestamp(transaction)})
       .execute();
   });
 }

@@ -41,4 +41,7 @@ export const RATE_LIMITS = {
   purchases: {points: 60, duration: HOUR_SEC},
   storeNotificationsByPurchase: {points: 30, duration: HOUR_SEC},
   exports: {points: 10, duration: HOUR_SEC},
+
+  /** For the whole server: VACUUM blocks every request while it rewrites the database file. */
+  vacuumedMegabytes: {points: 128, duration: MINUTE_SEC},
 };

@@ -4,7 +4,8 @@ import {DAY_MS, MINUTE_MS} from '../utils/time';
 import {removeExpiredBackups} from './backups';
 import {refreshDueSubscriptions} from './billing/subscriptions';
 import {getTimestamp, type Context} from './context';
-import {eraseDeletedData, releaseExplanations} from './deletion';
+import {releaseExplanations} from './deletion';
+import {eraseDeletedData} from './erasure';
 import {UNSUCCESSFUL_STATUSES} from './explanations/records';
 import {removeMediaIfDeleted, removeOrphanedMedia} from './ownedMedia';
 

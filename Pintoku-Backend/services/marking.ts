@@ -33,7 +33,7 @@ export async function markChildAnswer(
   problem: Omit<SimilarProblem, 'solution'>,
   childAnswer: string,
 ) {
-  await context.rateLimiter.consumePoint('answers', accountId);
+  await context.rateLimiter.consumePoints('answers', accountId);
   const {outcome, hint, mistakeName} = markProblem(
     problem,
     childAnswer,

@@ -11,17 +11,14 @@ import {getOwnedProblem, serializeProblem} from './similarProblems/records';
 /* Each exported function takes a stored id and returns the media key of an MP3 file. */
 
 const REJECTION_NARRATIONS: Record<RejectionReason, string> = {
-  no_math:
-    '算数の問題が見つからなかったよ。問題が写るように、もう一度撮ってみよう。',
+  no_math: '算数の問題が見つからないよ。式や問題の文が入るように撮ってね。',
   too_advanced:
-    'これは、中学校より先で習う問題だよ。学校の宿題やドリルの問題を撮ってね。',
-  entrance_exam:
-    'これは、入学試験の問題みたいだね。学校の宿題やドリルの問題を撮ってね。',
-  unreadable:
-    '字がうまく読めなかったよ。明るいところで、近づいて、もう一度撮ってみよう。',
-  needs_confirmation: 'どの問題かな。写真と見くらべて、1つ選んでね。',
+    '高校で習う問題みたい。説明できるのは、中学までの問題だよ。先生に聞いてみよう。',
+  entrance_exam: '入試の問題みたい。教科書やドリルの問題なら、説明できるよ。',
+  unreadable: '字がよく読めなかったよ。明るいところで、近づいて撮ってね。',
+  needs_confirmation: 'どの問題かな。写真と比べて、1つ選んでね。',
   unsupported:
-    'ごめんね。この問題は、まだ説明できないんだ。似ている問題を見てみよう。',
+    'ごめんね、この問題はまだ説明できないよ。写真のせいではないよ。似た問題を見てみよう。',
 };
 
 function getFileName(markup: string, grade: Grade): string {
@@ -37,7 +34,7 @@ async function prepareSpeech(
   saveAudio: (audio: Uint8Array) => Promise<void>,
 ): Promise<string> {
   const synthesize = async () => {
-    await context.rateLimiter.consumePoint('speechRequests', accountId);
+    await context.rateLimiter.consumePoints('speechRequests', accountId);
     const speech = await context.generator
       .synthesizeSpeech(markup, grade)
       .catch(err => context.logger.warn({err}, 'speech synthesis failed'));

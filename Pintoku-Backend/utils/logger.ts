@@ -21,7 +21,7 @@ function serializeError(error: Error) {
 /** Writes JSON lines, to standard output by default. Pass an error as `err`. */
 export function createLogger(
   level: string,
-  destination?: DestinationStream,
+  destination: DestinationStream = pino.destination({sync: false}),
 ): Logger {
   return pino({level, serializers: {err: serializeError}}, destination);
 }

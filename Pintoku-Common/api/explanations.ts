@@ -106,7 +106,7 @@ const explanationDetailSchema = explanationSummarySchema.extend({
   /** Empty unless `ready`. */
   slides: z.array(slideSchema),
   parentGuide: parentGuideSchema.nullable(),
-  /** A proof written by a model, which the Engine could not recompute. */
+  /** The model server wrote it, and the app labels it so. */
   isWrittenByAi: z.boolean(),
   /** For `needs_confirmation`: send one, unchanged, as `problemText`. */
   choices: z.array(markupSchema),

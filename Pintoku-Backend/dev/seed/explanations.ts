@@ -26,7 +26,7 @@ export interface PreparedExplanation {
   upload: Awaited<ReturnType<typeof encodeUpload>>;
 }
 
-function renderPhoto(problemText: string): Promise<Buffer> {
+export function renderPhoto(problemText: string): Promise<Buffer> {
   const text = canonicalizeSentence(stripRuby(problemText))
     .replaceAll('}{', '/')
     .replaceAll('\\sqrt', '√')

@@ -50,7 +50,7 @@ export async function signUp(
   {email, password, inviteCode}: Credentials & {inviteCode?: string | null},
   address: string,
 ) {
-  await context.rateLimiter.consumePoint('signUpsByAddress', address);
+  await context.rateLimiter.consumePoints('signUpsByAddress', address);
   const id = randomUUID();
   if (inviteCode) {
     await context.rateLimiter.limitGuesses(

@@ -42,8 +42,8 @@ export async function requestPasswordReset(
   if (!context.mailer) {
     throw new ApiError('MAIL_UNAVAILABLE', 'SMTP_URL is not configured');
   }
-  await context.rateLimiter.consumePoint('resetMailsByAddress', address);
-  await context.rateLimiter.consumePoint('resetMailsByEmail', email);
+  await context.rateLimiter.consumePoints('resetMailsByAddress', address);
+  await context.rateLimiter.consumePoints('resetMailsByEmail', email);
   const account = await findAccountByEmail(context, email);
   if (!account) {
     return;

@@ -134,7 +134,7 @@ export async function submitPurchase(
       `the server has no credentials for ${store}`,
     );
   }
-  await context.rateLimiter.consumePoint('purchases', accountId);
+  await context.rateLimiter.consumePoints('purchases', accountId);
   const subscription = await client.fetchSubscription(receipt).catch(cause => {
     throw new ApiError('SERVICE_UNAVAILABLE', `${store} did not answer`, {
       cause,
@@ -179,7 +179,7 @@ export async function handleStoreNotification(
 ): Promise<void> {
   const row = await findSubscription(context, purchase);
   if (row) {
-    await context.rateLimiter.consumePoint(
+    await context.rateLimiter.consumePoints(
       'storeNotificationsByPurchase',
       row.purchaseId,
     );

@@ -37,29 +37,36 @@ export function isSmallEdit(original: string, edited: string): boolean {
   return distance(from, to) <= maxDistance;
 }
 
+/** Only a story has a number in the lines that all of its parts begin with. */
+function isStory(parts: string[], grade: Grade): boolean {
+  const lineLists = parts.map(text => text.split('\n'));
+  const headerLines = takeWhile(lineLists[0], (line, index) =>
+    lineLists.every(lines => lines[index] === line),
+  );
+  return (
+    /[\d一二三四五六七八九十百千]/.test(headerLines.join('')) &&
+    parts.every(text => !parseProblem(text, grade).calculation)
+  );
+}
+
 /**
  * Tells what the choices of a `needs_confirmation` are: rival readings of one
- * problem, separate numbered problems, or the sub-questions of a story. Only a
- * story has a number in the lines that every choice begins with.
+ * problem, separate problems, or the sub-questions of a story. `problemText` is
+ * empty when the reader, and not the Engine, offered them.
  */
 export function classifyChoices(
   problemText: string,
   choices: string[],
   grade: Grade,
 ): 'readings' | 'problems' | 'story' {
-  if (
-    choices.length < 2 ||
-    splitProblemTexts(problemText).length !== choices.length
-  ) {
+  const isNumbered = splitProblemTexts(problemText).length > 1;
+  if (choices.length < 2 || (problemText && !isNumbered)) {
     return 'readings';
   }
-  const texts = choices.map(stripRuby);
-  const lineLists = texts.map(text => text.split('\n'));
-  const headerLines = takeWhile(lineLists[0], (line, index) =>
-    lineLists.every(lines => lines[index] === line),
-  );
-  const isStory =
-    /[\d一二三四五六七八九十百千]/.test(headerLines.join('')) &&
-    texts.every(text => !parseProblem(text, grade).calculation);
-  return isStory ? 'story' : 'problems';
+  if (isStory(choices.map(stripRuby), grade)) {
+    return 'story';
+  }
+  return isNumbered || choices.some(choice => !isSmallEdit(choices[0], choice))
+    ? 'problems'
+    : 'readings';
 }

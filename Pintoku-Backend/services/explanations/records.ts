@@ -1,5 +1,6 @@
 import type {Explanation} from '@pintoku/engine';
 import type {Row} from '../../db/schema';
+import type {GeneratedExplanation} from '../../generation/types';
 import {ApiError} from '../../utils/ApiError';
 import type {Context} from '../context';
 
@@ -29,7 +30,7 @@ export function getExplanationRow(
 export async function getExplanationContent(
   {database}: Pick<Context, 'database'>,
   explanationId: string,
-): Promise<Explanation> {
+): Promise<GeneratedExplanation> {
   const {contentJson} = await database
     .selectFrom('explanationContents')
     .select('contentJson')

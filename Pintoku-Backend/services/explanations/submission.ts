@@ -77,7 +77,7 @@ async function insertQueuedRow(
     .execute();
   await requireQuota(transaction, values);
   await requireQueueCapacity(transaction, accountId);
-  await rateLimiter.consumePoint('uncountedGenerations', accountId);
+  await rateLimiter.consumePoints('uncountedGenerations', accountId);
   const created = await database
     .insertInto('explanations')
     .values(values)

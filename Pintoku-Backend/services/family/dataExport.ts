@@ -143,7 +143,7 @@ export async function createExportToken(
   accountId: string,
 ): Promise<string> {
   const token = generateToken();
-  await context.rateLimiter.consumePoint('exports', accountId);
+  await context.rateLimiter.consumePoints('exports', accountId);
   context.exportAccountIds.set(token, accountId);
   return token;
 }
@@ -157,7 +157,7 @@ export async function createExportArchive(
   if (!accountId) {
     return null;
   }
-  await context.rateLimiter.consumePoint('exports', token);
+  await context.rateLimiter.consumePoints('exports', token);
   const accountRecord = await buildAccountRecord(context, accountId);
   const images = await context.database
     .selectFrom('images')

@@ -44,7 +44,7 @@ export async function createWorksheet(
   const {textAnalyzer} = context;
   const {grade, furiganaMode} = await getProfile(context, accountId, profileId);
   const unit = getUnit(unitId);
-  await context.rateLimiter.consumePoint('practiceRequests', accountId);
+  await context.rateLimiter.consumePoints('practiceRequests', accountId);
   const page = renderWorksheetPage({
     unit,
     problems: await generateSheetProblems(context, unit),

@@ -45,7 +45,7 @@ export async function generateUnseenProblems(
   context: Context,
   {id, accountId, content}: ReadyExplanation,
 ): Promise<SimilarProblem[]> {
-  await context.rateLimiter.consumePoint('practiceRequests', accountId);
+  await context.rateLimiter.consumePoints('practiceRequests', accountId);
   const recentRows = await listRecentProblems(context, id);
   const seenPrompts = new Set(
     recentRows.map(row => stripRuby(parseProblemContent(row).prompt)),
