@@ -1,15 +1,20 @@
 import type {CurriculumUnit} from '../unit';
+import {coordinates} from './coordinates';
 import {equationConstants} from './equationConstants';
 import {expressionNotation} from './expressionNotation';
 import {expressionValues} from './expressionValues';
+import {inverseFunctions} from './inverseFunctions';
 import {linearEquations} from './linearEquations';
 import {linearExpressions} from './linearExpressions';
 import {numberLine} from './numberLine';
 import {primeFactors} from './primeFactors';
 import {proportionEquations} from './proportionEquations';
+import {proportionalFunctions} from './proportionalFunctions';
+import {sectors} from './sectors';
 import {signedAddition} from './signedAddition';
 import {signedMultiplication} from './signedMultiplication';
 import {signedOperations} from './signedOperations';
+import {solids} from './solids';
 import {termsAndDegree} from './termsAndDegree';
 
 export const J1_UNITS: CurriculumUnit[] = [
@@ -25,4 +30,9 @@ export const J1_UNITS: CurriculumUnit[] = [
   linearEquations,
   proportionEquations,
   equationConstants,
+  proportionalFunctions,
+  inverseFunctions,
+  coordinates,
+  sectors,
+  solids,
 ];

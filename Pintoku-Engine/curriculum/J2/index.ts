@@ -1,6 +1,9 @@
 import type {CurriculumUnit} from '../unit';
+import {angleChasing} from './angleChasing';
+import {linearFunctions} from './linearFunctions';
 import {literalEquations} from './literalEquations';
 import {monomialProducts} from './monomialProducts';
+import {polygonAngles} from './polygonAngles';
 import {polynomialArithmetic} from './polynomialArithmetic';
 import {simultaneousEquations} from './simultaneousEquations';
 
@@ -9,4 +12,7 @@ export const J2_UNITS: CurriculumUnit[] = [
   monomialProducts,
   literalEquations,
   simultaneousEquations,
+  linearFunctions,
+  polygonAngles,
+  angleChasing,
 ];

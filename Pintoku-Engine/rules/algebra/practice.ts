@@ -3,7 +3,7 @@ import {getGcd} from '../../math/integers';
 import type {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
 import {extractSquareFactor} from '../../math/term';
-import {ProblemRejection} from '../../explanation/ProblemRejection';
+import {catchRejection} from './catchRejection';
 
 const MAX_VARIATION_COUNT = 60;
 const SMALL_PRIMES = [2, 3, 5, 7];
@@ -35,11 +35,6 @@ export function pickBinomial(
 ): Polynomial {
   const [a, b] = [random.pickInteger(1, 5), pickSigned(random, 1, 7)];
   return getValue(`${a}${first}+${b}${second}`).div(getGcd(a, b));
-}
-
-/** Markup of the simplified `source`, in which "1x+-3" is allowed. */
-export function formatSimplified(source: string): string {
-  return `$${getValue(source)}$`;
 }
 
 function varyOnce(latex: string, random: Random): string {
@@ -88,15 +83,12 @@ export function varyNumbers(
       ([, numerator, denominator]) =>
         getGcd(Number(numerator), Number(denominator)) === 1,
     );
-    try {
-      if (candidate !== latex && isReduced && isSuitable(candidate)) {
-        return candidate;
-      }
-    } catch (error) {
-      // A variation may divide by zero.
-      if (!(error instanceof ProblemRejection)) {
-        throw error;
-      }
+    if (
+      candidate !== latex &&
+      isReduced &&
+      catchRejection(() => isSuitable(candidate))
+    ) {
+      return candidate;
     }
   }
   return null;

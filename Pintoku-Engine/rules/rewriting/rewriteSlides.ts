@@ -5,10 +5,10 @@ import {
   stripDecorations,
   type Expression,
 } from '@pintoku/common';
-import {ProblemRejection} from '../../explanation/ProblemRejection';
 import type {Mistake, SlideDraft, StepDraft} from '../../explanation/types';
 import {getValue} from '../../math/evaluatePolynomial';
 import {Polynomial} from '../../math/Polynomial';
+import {catchRejection} from '../algebra/catchRejection';
 import {createBinding, formatAssignments} from '../algebra/display';
 import {buildWorkingFigure, stackFigures} from '../arithmetic/figures';
 import {formatValue} from '../wording/answers';
@@ -146,28 +146,14 @@ export function buildRewriteHints(
 export function listRewriteMistakes(rewrites: NamedRewrite[]): Mistake[] {
   return rewrites.flatMap(rewrite => {
     const {mistake} = describeRewrite(rewrite);
-    try {
-      return mistake &&
-        rewrite.mistaken &&
-        !getValue(rewrite.mistaken).equals(getValue(rewrite.after))
-        ? [
-            {
-              ...mistake,
-              answerText: formatValue(
-                rewrite.ruleName in FACTORING_WORDING
-                  ? stripDecorations(rewrite.mistaken)
-                  : getValue(rewrite.mistaken),
-              ),
-            },
-          ]
-        : [];
-    } catch (error) {
-      // A mistake may turn a divisor into 0, and then gives no answer at all.
-      if (error instanceof ProblemRejection) {
-        return [];
-      }
-      throw error;
+    const {mistaken, after, ruleName} = rewrite;
+    const value = mistaken && catchRejection(() => getValue(mistaken));
+    if (!mistake || !value || value.equals(getValue(after))) {
+      return [];
     }
+    const latex =
+      ruleName in FACTORING_WORDING ? stripDecorations(mistaken) : value;
+    return [{...mistake, answerText: formatValue(latex)}];
   });
 }
 

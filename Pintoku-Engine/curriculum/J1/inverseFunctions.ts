@@ -1,0 +1,27 @@
+import {listFunctionForms} from '../../rules/functions/functionForms';
+import {defineConstantQuestion} from '../../rules/functions/valueQuestions';
+import {defineUnitFromForms} from '../../rules/questions/problemForms';
+
+export const inverseFunctions = defineUnitFromForms({
+  id: 'J1/inverseFunctions',
+  grade: 'J1',
+  topic: '反比例の式とグラフ',
+  prerequisiteId: 'J1/proportionalFunctions',
+  keywords: ['反比例', '双曲線', '歯車'],
+  examples: [
+    '$y$は$x$に反比例し，$x=4$のとき$y=-3$です。$y$を$x$の式で表しなさい。',
+    '$y=\\frac{18}{x}$で，$x=-6$のときの$y$の値を求めなさい。',
+    '$y=\\frac{6}{x}$のグラフをかきなさい。',
+  ],
+  parentGuide: {
+    method:
+      '反比例では2つの値の積がいつも同じで、その積が比例定数になります。グラフは、2本で1組の双曲線です。',
+    commonMistake:
+      '比例と同じようにわり算で比例定数を求めたり、グラフを折れ線で結んだりしがちです。',
+    questions: [
+      '「いつも同じになるのは、積と商のどちら？」',
+      '「片方が2倍になると、もう片方はどうなる？」',
+    ],
+  },
+  forms: [defineConstantQuestion('inverse'), ...listFunctionForms('inverse')],
+});

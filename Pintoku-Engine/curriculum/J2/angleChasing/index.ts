@@ -1,0 +1,38 @@
+import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
+import {defineUnitFromForms} from '../../../rules/questions/problemForms';
+import {PARALLEL_LINES, PARALLELOGRAM} from './parallels';
+import {ISOSCELES_TRIANGLE, TRIANGLE} from './triangles';
+
+export const angleChasing = defineUnitFromForms({
+  id: 'J2/angleChasing',
+  grade: 'J2',
+  topic: '平行線と三角形の角',
+  keywords: [
+    '∠x',
+    '平行',
+    '//',
+    '錯角',
+    '同位角',
+    '二等辺三角形',
+    '平行四辺形',
+  ],
+  examples: [
+    '平行な2直線に1つの直線が交わっています。1つの角が65°のとき，その錯角の大きさを求めなさい。',
+    '△ABCで，∠A＝48°，∠B＝67°のとき，∠Cの外角の大きさを求めなさい。',
+    'AB＝ACの二等辺三角形ABCで，∠A＝40°のとき，∠Bの大きさを求めなさい。',
+    '平行四辺形ABCDで，∠A＝115°のとき，∠Bの大きさを求めなさい。',
+  ],
+  parentGuide: {
+    method:
+      '対頂角、平行線の同位角と錯角、三角形の内角と外角の性質を根拠にして、わかる角を順に図へ書きこみます。証明の準備になります。',
+    commonMistake:
+      '見た目だけで角が等しいと決めたり、頂角と底角を取りちがえたりしがちです。',
+    questions: [
+      '「いま、すぐにわかる角はどこ？」',
+      '「その2つが等しいのは、どうして？」',
+    ],
+  },
+  forms: [ISOSCELES_TRIANGLE, TRIANGLE, PARALLELOGRAM, PARALLEL_LINES].map(
+    defineFormulaQuestion,
+  ),
+});

@@ -1,0 +1,263 @@
+import {parseExpression, stripDecorations} from '@pintoku/common';
+import type {
+  Answer,
+  ExplanationDraft,
+  StepDraft,
+} from '../../explanation/types';
+import type {Random} from '../../math/random';
+import type {Problem} from '../../problem/types';
+import {formatEvaluation, formatSubstitution} from '../algebra/display';
+import {isAsSimple} from '../algebra/practice';
+import type {ProblemForm} from '../questions/problemForms';
+import {buildValueCheck} from '../rewriting/rewriteSlides';
+import {formatValue} from '../wording/answers';
+import {
+  evaluateFormula,
+  getSizes,
+  listInputs,
+  solveModel,
+  type ModelSolution,
+} from './solveModel';
+import type {FormulaModel, QuantityValues} from './types';
+
+const MAX_VARIATION_COUNT = 25;
+const MEASUREMENT_PATTERN = /(?<![\d.{])\d+(?=(°|度)|π?[ckm]?m)/g;
+
+/** Words one solution of a model. */
+class ModelWriter {
+  constructor(
+    private readonly model: FormulaModel,
+    private readonly solution: ModelSolution,
+  ) {}
+
+  private getUnit(letter: string): string {
+    const {unit} = this.model.quantities[letter];
+    const lengthUnit = this.solution.unit;
+    return typeof unit === 'string'
+      ? unit
+      : lengthUnit && lengthUnit + ['', '²', '³'][unit - 1];
+  }
+
+  private formatQuantity(
+    letter: string,
+    values = this.solution.values,
+  ): string {
+    const value = values[letter];
+    return (
+      formatValue(this.getUnit(letter) === '°' ? value.withDecimals() : value) +
+      this.getUnit(letter)
+    );
+  }
+
+  private formatWorking(formula: string): string {
+    const {values} = this.solution;
+    return `$${stripDecorations(formatEvaluation(formula, values, evaluateFormula(formula, values)!))}$`;
+  }
+
+  private fillText(template: string): string {
+    return template
+      .replace(/<(=?)([^>]+)>/g, (_, showsWorking: string, formula: string) =>
+        showsWorking
+          ? this.formatWorking(formula)
+          : `$${evaluateFormula(formula, this.solution.values)}$`,
+      )
+      .replace(/\[(\w+)\]/g, (_, key: string) => this.solution.names[key]);
+  }
+
+  /** The figure after `stepCount` rules, with `targets` still open. */
+  private buildFigure(stepCount: number, targets: string[]) {
+    const {givens, plan, values, names} = this.solution;
+    const known = [
+      ...Object.keys(givens),
+      ...plan.slice(0, stepCount).map(rule => rule.target),
+    ];
+    const getLabel = (letter: string) => {
+      if (known.includes(letter)) {
+        return this.formatQuantity(letter);
+      }
+      return targets.includes(letter) ? '?' : undefined;
+    };
+    return this.model.buildFigure({
+      target: targets[0],
+      names,
+      sizes: getSizes(values),
+      getLabel,
+    });
+  }
+
+  private buildAnswer(
+    letters: string[],
+    values = this.solution.values,
+  ): Answer {
+    const getName = (letter: string) =>
+      letters.length > 1 ? this.solution.names[letter] : '';
+    return {
+      text: letters
+        .map(letter => getName(letter) + this.formatQuantity(letter, values))
+        .join('、'),
+      values: letters.map(letter => `${values[letter]}`),
+    };
+  }
+
+  private buildSteps(): StepDraft[] {
+    const {plan, values, names} = this.solution;
+    return plan.map(({target, formula, body, narration, reason}, index) => {
+      const isLast = index === plan.length - 1;
+      const question =
+        listInputs(formula).length > 0
+          ? `$${stripDecorations(formatSubstitution(formula, values))}=\\square$`
+          : `${names[target]}は □${this.getUnit(target)}`;
+      return {
+        title: `${names[target]}を求める`,
+        body: `${this.fillText(body)}\n${isLast ? question : this.formatWorking(formula)}`,
+        narration: this.fillText(narration),
+        reason: this.fillText(reason),
+        figure: this.buildFigure(isLast ? index : index + 1, [target]),
+      };
+    });
+  }
+
+  /** Recomputes a given from the result where a rule does that, and otherwise undoes the last operation. */
+  private describeCheck(): string {
+    const {plan, givens, values, names} = this.solution;
+    const last = plan.at(-1)!;
+    const inverse = this.model.rules.find(
+      ({target, formula}) =>
+        target in givens &&
+        listInputs(formula).includes(last.target) &&
+        evaluateFormula(formula, values),
+    );
+    if (inverse) {
+      return `逆に${names[inverse.target]}を求めると ${this.formatWorking(inverse.formula)}`;
+    }
+    return listInputs(last.formula).length > 0
+      ? buildValueCheck(
+          parseExpression(formatSubstitution(last.formula, values))!,
+        ).check
+      : this.fillText(last.reason);
+  }
+
+  private listMistakes() {
+    const {plan, values, asked} = this.solution;
+    return plan.flatMap(({target, mistake}, index) => {
+      const mistaken = [
+        {target, formula: mistake?.formula},
+        ...plan.slice(index + 1),
+      ].reduce<QuantityValues | null>((known, rule) => {
+        const value =
+          known && rule.formula && evaluateFormula(rule.formula, known);
+        return value ? {...known, [rule.target]: value} : null;
+      }, values);
+      return mistake && mistaken
+        ? [
+            {
+              name: mistake.name,
+              hint: this.fillText(mistake.hint),
+              answerText: this.buildAnswer(asked, mistaken).text,
+            },
+          ]
+        : [];
+    });
+  }
+
+  buildDraft(): ExplanationDraft {
+    const {
+      topic,
+      observation,
+      takeaway,
+      simplerExplanation,
+      alternativeMethod,
+    } = this.model;
+    const {plan, givens, asked, names} = this.solution;
+    const answer = this.buildAnswer(asked);
+    const givenNames = Object.keys(givens)
+      .map(letter => names[letter])
+      .join('と');
+    const askedNames = asked.map(letter => names[letter]).join('と');
+    const route = plan.map(rule => names[rule.target]);
+    return {
+      topic,
+      hints: [
+        {
+          title: '図で整理しよう',
+          body: this.fillText(observation),
+          narration: `わかっているのは${givenNames}、求めるのは${askedNames}だね。図の中で確かめよう。`,
+          figure: this.buildFigure(0, asked),
+        },
+        {
+          title: plan.length > 1 ? `まず${route[0]}から` : '使える関係は？',
+          body: this.fillText(plan[0].hint),
+          narration: `${route[0]}と、わかっている数とのつながりを考えよう。式を暗記していなくても、意味から作れるよ。`,
+          figure: this.buildFigure(0, [plan[0].target]),
+        },
+      ],
+      steps: this.buildSteps(),
+      blank: this.buildAnswer([plan.at(-1)!.target]),
+      answer,
+      conclusion: {
+        check: this.describeCheck(),
+        takeaway,
+        narration: `答えは、${answer.text}。${takeaway}`,
+        figure: this.buildFigure(plan.length, asked),
+      },
+      mistakes: this.listMistakes(),
+      simplerExplanations: [
+        `まず自分で図をかいて、${Object.keys(givens)
+          .map(letter => `${names[letter]}の${this.formatQuantity(letter)}`)
+          .join(
+            '、',
+          )}を書きこもう。そこから${route.join('、次に')}を求めるよ。`,
+        this.fillText(simplerExplanation),
+      ],
+      alternativeMethod: this.fillText(alternativeMethod),
+    };
+  }
+}
+
+/** The same sentence with other measurements and an equally simple answer, or undefined. */
+function varyMeasurements(
+  model: FormulaModel,
+  {values, plan}: ModelSolution,
+  problem: Problem,
+  random: Random,
+) {
+  for (let attempt = 0; attempt < MAX_VARIATION_COUNT; attempt++) {
+    const sentence = problem.sentence.replace(
+      MEASUREMENT_PATTERN,
+      (digits, degreeSign?: string) => {
+        const offset = random.pickInteger(-3, 3) * (degreeSign ? 5 : 1);
+        return digits === '90' && degreeSign
+          ? digits
+          : `${Math.max(2, Number(digits) + offset)}`;
+      },
+    );
+    const varied =
+      sentence !== problem.sentence &&
+      solveModel(model, {...problem, sentence});
+    const isSuitable = (letter: string) =>
+      varied &&
+      isAsSimple(varied.values[letter], values[letter]) &&
+      varied.values[letter].hasRoot === values[letter].hasRoot;
+    if (plan.every(rule => isSuitable(rule.target))) {
+      return `${sentence.replaceAll(',', '，')}。`;
+    }
+  }
+  return undefined;
+}
+
+/** Explains any question that gives some quantities of `model` and asks for others. */
+export function defineFormulaQuestion(
+  model: FormulaModel,
+): ProblemForm<ModelSolution> {
+  return {
+    recognizeProblem: problem => solveModel(model, problem),
+    buildExplanation: solution => new ModelWriter(model, solution).buildDraft(),
+    generateSimilarProblems(solution, random, problem) {
+      const [standard, ...others] = model.listPractice(random);
+      const variation = problem.sentence.includes('\\')
+        ? undefined
+        : varyMeasurements(model, solution, problem, random);
+      return [variation ?? standard, ...others];
+    },
+  };
+}
