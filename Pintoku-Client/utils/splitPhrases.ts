@@ -8,9 +8,15 @@ const MATH_PLACEHOLDER = '0';
 const JAPANESE = String.raw`[\u3041-\u30ff\u3400-\u9fff]`;
 /** Spaced kana, or zero-width spaces: the author has marked the phrases. */
 const MARKED_PHRASES_PATTERN = new RegExp(`${JAPANESE} ${JAPANESE}|\u200b`);
-const BREAK_PATTERN = /[ \u3000\u200b]+|[、。，：！？]|(?=[（「])/g;
-const LINE_START_PROHIBITED = /[ \u3000\u200b、。，：！？!?）)」』ー…]/;
+const BREAK_PATTERN =
+  /[ \u3000\u200b]+|[、。，：！？・]|(?=[（「＝])|[×÷＋](?=[ぁ-龠])/g;
+const LINE_START_PROHIBITED = /[ \u3000\u200b、。，：！？!?）)」』ー…・]/;
 const LINE_END_PROHIBITED = /[（(「『]/;
+// In these two patterns a newline marks the boundary in question.
+const PARTICLE_END_PATTERN =
+  /(?:を|どんな|まま|から|ずつ|ると|[^ぁ-ん](?:[はがにとでものへ]|[にでと]は|より|まで|して))\n/;
+const COMPOUND_TERM_PATTERN =
+  /(?:くり|[一-龠][りきちみ])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算/;
 const ALPHANUMERIC_PAIR = /^[\w.]{2}$/;
 
 function getPlainText(token: MarkupToken): string {
@@ -18,6 +24,15 @@ function getPlainText(token: MarkupToken): string {
     return MATH_PLACEHOLDER;
   }
   return token.type === 'ruby' ? token.base : token.text;
+}
+
+/** BudouX learned from adult text, and may cut a word that a textbook spells in kana. */
+function isWordBoundary(text: string, offset: number): boolean {
+  const marked = `${text.slice(0, offset)}\n${text.slice(offset)}`;
+  return (
+    !COMPOUND_TERM_PATTERN.test(marked) &&
+    (!/[ぁ-ん]\n[ぁ-ん]/.test(marked) || PARTICLE_END_PATTERN.test(marked))
+  );
 }
 
 function findBreakOffsets(text: string): Set<number> {
@@ -28,7 +43,9 @@ function findBreakOffsets(text: string): Set<number> {
     ),
     ...(MARKED_PHRASES_PATTERN.test(text)
       ? []
-      : phraseParser.parseBoundaries(text)),
+      : phraseParser
+          .parseBoundaries(text)
+          .filter(offset => isWordBoundary(text, offset))),
   ];
   return new Set(
     offsets.filter(

@@ -66,6 +66,9 @@ export const arraySchema = z.object({
         columnIndex: indexSchema,
         rowCount: countSchema,
         columnCount: countSchema,
+        /** These brace the region's own rows and columns, outside the grid. */
+        leftLabel: labelSchema.optional(),
+        topLabel: labelSchema.optional(),
         ...styleShape,
       }),
     )
@@ -92,6 +95,8 @@ export const clockSchema = z.object({
       minute: z.number(),
       label: labelSchema.optional(),
       highlightedHand: z.enum(['hour', 'minute']).optional(),
+      /** Prints 0, 5, 10, … around the dial, which gives away the minutes. */
+      hasMinuteNumbers: z.boolean().optional(),
       /** Shades this many minutes from the minute hand; negative is counterclockwise. */
       sweepMinutes: z.number().optional(),
     }),

@@ -25,10 +25,12 @@ import {
   type Point,
 } from './vectors';
 
-export type LabelledPart = PartStyle & {label?: string};
+type LabelledPart = PartStyle & {label?: string};
+type LabelledSpan = LabelledPart & {from: number; to: number};
 
 const ARROW_HEAD_LENGTH = 8;
 const ANNOTATION_FONT_SIZE = 15;
+const MIN_BRACE_LABEL_WIDTH = 60;
 
 /** Returns anchors on every side of `at`, nearest to `direction` first. */
 export function listAnchorsAround(
@@ -130,12 +132,20 @@ export function drawBrace(
   part: LabelledPart,
   clearance = 0,
 ): number {
-  const style = getLabelStyle(part, ANNOTATION_FONT_SIZE);
+  const length = getDistance(from, to);
+  const fullStyle = getLabelStyle(part, ANNOTATION_FONT_SIZE);
+  const maxWidth = Math.max(
+    side[0] === 0 ? length - 6 : 0,
+    MIN_BRACE_LABEL_WIDTH,
+  );
+  const style =
+    drawing.measureLabel(part.label, fullStyle).width > maxWidth
+      ? {...fullStyle, fontSize: 13, maxWidth}
+      : fullStyle;
   const {width, height} = drawing.measureLabel(part.label, style);
   const [labelLength, labelDepth] =
     side[0] === 0 ? [width, height] : [height, width];
-  const length = getDistance(from, to);
-  const isInline = labelLength + 30 < length && labelDepth < 44;
+  const isInline = labelLength + 30 < length && labelDepth < 34;
   const depth = clearance + (isInline ? Math.max(labelDepth / 2 + 4, 10) : 9);
   const shoulderLength = Math.min(
     (length - (isInline ? labelLength + 8 : 0)) / 2,
@@ -205,7 +215,7 @@ export function drawDot(
 /** Draws curved arrows between x coordinates on the line `y`; a longer one arches over a shorter one. */
 export function drawSpanArrows(
   drawing: Drawing,
-  arrows: (LabelledPart & {from: number; to: number})[],
+  arrows: LabelledSpan[],
   y: number,
   side: Point,
 ): void {
@@ -224,4 +234,24 @@ export function drawSpanArrows(
     );
     return Math.max(y - top, bottom - y);
   });
+}
+
+/** Draws braces on one horizontal or vertical line, at `offset` on the other axis; a longer one encloses a shorter one. */
+export function drawStackedBraces(
+  drawing: Drawing,
+  braces: LabelledSpan[],
+  offset: number,
+  side: Point,
+): void {
+  const getPoint = (position: number): Point =>
+    side[0] === 0 ? [position, offset] : [offset, position];
+  stackSpans(braces, (brace, clearance) =>
+    drawBrace(
+      drawing,
+      [getPoint(brace.from), getPoint(brace.to)],
+      side,
+      brace,
+      clearance,
+    ),
+  );
 }

@@ -36,7 +36,7 @@ export function drawAlignedEquations(
           drawing.measureLabels(
             rows.map(row => formatTerm(row.terms, index)),
             {fontSize},
-          ).width,
+          ).width + 3,
       ),
     );
   const getOperatorWidth = (fontSize: number) =>

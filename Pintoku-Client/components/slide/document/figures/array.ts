@@ -1,5 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
-import {drawBrace} from '../drawing/annotations';
+import {drawStackedBraces} from '../drawing/annotations';
 import {getCellCenter} from '../drawing/counterRuns';
 import type {Drawing} from '../drawing/Drawing';
 import {
@@ -19,12 +19,15 @@ import {
 } from '../drawing/vectors';
 
 export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
-  const {rowCount, columnCount, leftLabel, topLabel} = figure;
+  const {rowCount, columnCount} = figure;
+  const measureSideLabels = (key: 'leftLabel' | 'topLabel') =>
+    drawing.measureLabels(
+      [figure, ...(figure.regions ?? [])].map(part => part[key]),
+    );
   const pitch = clamp(
     Math.min(
-      (drawing.width - drawing.measureLabel(leftLabel).width - 16) /
-        columnCount,
-      (drawing.height - drawing.measureLabel(topLabel).height - 10) / rowCount,
+      (drawing.width - measureSideLabels('leftLabel').width - 16) / columnCount,
+      (drawing.height - measureSideLabels('topLabel').height - 10) / rowCount,
     ),
     4,
     32,
@@ -47,9 +50,10 @@ export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
 
   if (figure.cellShape === 'square') {
     const gridPaint = {...THIN_PAINT, strokeWidth: 0.8};
-    regions.forEach(({box, tone}) =>
-      drawing.addRect(box, {fill: `${tone}Solid`, fillOpacity: 0.4}),
-    );
+    for (const {box, tone} of regions) {
+      drawing.addRect(box, {fill: 'surface'});
+      drawing.addRect(box, {fill: `${tone}Solid`, fillOpacity: 0.4});
+    }
     listIndexes(rowCount).forEach(index =>
       drawing.addHorizontalLine(index * pitch, 0, outline.right, gridPaint),
     );
@@ -85,26 +89,29 @@ export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
     }
   }
 
-  if (topLabel) {
-    drawBrace(
-      drawing,
-      [
-        [0, -2],
-        [outline.right, -2],
-      ],
-      UP,
-      {label: topLabel},
-    );
-  }
-  if (leftLabel) {
-    drawBrace(
-      drawing,
-      [
-        [-2, 0],
-        [-2, outline.bottom],
-      ],
-      LEFT,
-      {label: leftLabel},
-    );
-  }
+  const parts = [{...figure, box: outline}, ...regions];
+  drawStackedBraces(
+    drawing,
+    parts
+      .map(({box, topLabel}) => ({
+        from: box.left,
+        to: box.right,
+        label: topLabel,
+      }))
+      .filter(span => span.label),
+    -2,
+    UP,
+  );
+  drawStackedBraces(
+    drawing,
+    parts
+      .map(({box, leftLabel}) => ({
+        from: box.top,
+        to: box.bottom,
+        label: leftLabel,
+      }))
+      .filter(span => span.label),
+    -2,
+    LEFT,
+  );
 }

@@ -49,17 +49,13 @@ function drawSweep(
   );
 }
 
-function drawFace(
-  drawing: Drawing,
-  face: Face,
-  radius: number,
-  hasMinuteNumbers: boolean,
-): void {
+function drawFace(drawing: Drawing, face: Face, radius: number): void {
+  const hasMinuteNumbers = face.hasMinuteNumbers && !face.sweepMinutes;
   drawing.addCircle(CENTER, radius, {stroke: 'line', strokeWidth: 3});
   if (face.sweepMinutes) {
     drawSweep(drawing, face, radius);
   }
-  const fontSize = Math.round(clamp(radius / 5.4, 10, 17));
+  const fontSize = Math.round(clamp(radius / 5.4, 11, 17));
   for (const minutes of listIndexes(60)) {
     const isHourMark = minutes % 5 === 0;
     drawing.addLine(
@@ -106,10 +102,6 @@ function drawFace(
 }
 
 export function drawClock(drawing: Drawing, {faces}: FigureOf<'clock'>): void {
-  const hasMinuteNumbers =
-    faces.length === 1 &&
-    faces[0].highlightedHand === 'minute' &&
-    !faces[0].sweepMinutes;
   const labelHeight = drawing.measureLabels(
     faces.map(face => face.label),
   ).height;
@@ -119,12 +111,12 @@ export function drawClock(drawing: Drawing, {faces}: FigureOf<'clock'>): void {
   );
   const radius = clamp(
     diameter / 2 - (faces.length === 1 ? 20 : 11),
-    faces.length === 1 ? 66 : 50,
+    faces.length === 1 ? 66 : 53,
     96,
   );
   const layers = faces.map(face => {
     const layer = drawing.createLayer();
-    drawFace(layer, face, radius, hasMinuteNumbers);
+    drawFace(layer, face, radius);
     return layer;
   });
   flowLayers(drawing, layers, FACE_GAP);

@@ -7,8 +7,8 @@ import {
 } from '../drawing/digitRows';
 import type {Drawing} from '../drawing/Drawing';
 import {findFittingSize} from '../drawing/layout';
-import {CAPTION_STYLE} from '../drawing/paints';
-import {UP} from '../drawing/vectors';
+import {THIN_PAINT} from '../drawing/paints';
+import {createBox} from '../drawing/vectors';
 
 const OPERATOR_SIGNS = {'+': '＋', '-': '−', '×': '×'};
 const MIN_PLACE_FONT_SIZE = 11;
@@ -39,7 +39,10 @@ export function drawColumn(
     drawing.measureLabels(placeLabels, {fontSize}).width + 3;
   const pitch = Math.max(
     getDigitPitch(drawing, rows, columnCount),
-    Math.min(getPlaceWidth(MIN_PLACE_FONT_SIZE), 44),
+    drawing.measureLabels(placeLabels, {
+      fontSize: MIN_PLACE_FONT_SIZE,
+      maxWidth: 0,
+    }).width + 3,
   );
 
   drawDigitRows(drawing, rows, digitCount, pitch).forEach((bottom, index) => {
@@ -61,11 +64,17 @@ export function drawColumn(
     MIN_PLACE_FONT_SIZE,
     size => getPlaceWidth(size) <= pitch,
   );
-  placeLabels.forEach((label, index) =>
-    drawing.placeLabel(
-      label,
-      [{at: [-(placeLabels.length - index - 0.5) * pitch, 0], direction: UP}],
-      {...CAPTION_STYLE, fontSize, maxWidth: pitch - 3},
-    ),
-  );
+  const placeStyle = {fontSize, maxWidth: pitch - 3};
+  const headerHeight =
+    drawing.measureLabels(placeLabels, placeStyle).height + 5;
+  // Without a header cell around them, 十 and 一 would read as a plus and a minus sign.
+  placeLabels.forEach((label, index) => {
+    const box = createBox(
+      [-(placeLabels.length - index - 0.5) * pitch, -headerHeight / 2 - 2],
+      pitch,
+      headerHeight,
+    );
+    drawing.addRect(box, {...THIN_PAINT, strokeWidth: 0.8, fill: 'mutedSoft'});
+    drawing.addLabelInBox(label, box, placeStyle);
+  });
 }

@@ -55,8 +55,16 @@ function createPlate(
   const tone = paint === REMAINDER_PAINT ? 'secondary' : 'primary';
   const {columnCount, grid, plate} = getGrid(itemCount, pitch);
   layer.addRect(plate, paint, pitch * 0.8);
+  const lastLineCount = itemCount % columnCount;
+  const getIndent = (index: number) =>
+    index >= itemCount - lastLineCount
+      ? ((columnCount - lastLineCount) * pitch) / 2
+      : 0;
   const centers = listIndexes(itemCount).map(index =>
-    movePoint([grid.left, grid.top], getCellCenter(index, columnCount, pitch)),
+    movePoint(
+      [grid.left + getIndent(index), grid.top],
+      getCellCenter(index, columnCount, pitch),
+    ),
   );
   drawCounterRun(layer, centers, pitch * 1.15, {tone});
   layer.addLabel(

@@ -27,6 +27,7 @@ type NumberLine = FigureOf<'numberLine'>;
 
 const OVERHANG = 10;
 const MIN_TICK_SPACING = 2.4;
+const MIN_LABEL_SPACING = 20;
 
 function drawAxis(
   drawing: Drawing,
@@ -185,13 +186,21 @@ export function drawNumberLine(drawing: Drawing, figure: NumberLine): void {
   points.forEach(point =>
     drawDot(drawing, [scale(point.value), 0], point, 4.5),
   );
-  points.forEach(point =>
+  for (const point of points) {
+    // Arrows land on the line from above, so their points are named below it.
+    const isBelow =
+      arrows.length > 0 &&
+      ticks.every(
+        tick =>
+          Math.abs(scale(tick.value) - scale(point.value)) > MIN_LABEL_SPACING,
+      );
+    const direction = isBelow ? DOWN : UP;
     drawing.placeLabel(
       point.label,
-      [{at: [scale(point.value), -8], direction: UP}],
+      [{at: [scale(point.value), 8 * direction[1]], direction}],
       getLabelStyle(point),
-    ),
-  );
+    );
+  }
 
   const pointLabelDepth = Math.max(0, -drawing.bounds.top - 8);
   stackSpans(

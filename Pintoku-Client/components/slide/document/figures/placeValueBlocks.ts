@@ -36,9 +36,9 @@ const BLOCK_GAP = 4;
 const CELL_PADDING = 5;
 const CARD_STYLE = {fontSize: 11};
 const TILES: Record<number, Block> = {
-  100: {width: 40, height: 40, columnCount: 10, rowCount: 10},
-  10: {width: 9, height: 50, rowCount: 10},
-  1: {width: 10, height: 10},
+  100: {width: 36, height: 36, columnCount: 10, rowCount: 10},
+  10: {width: 8, height: 50, rowCount: 10},
+  1: {width: 11, height: 11},
 };
 
 function createCard(drawing: Drawing, value: number): Block {
@@ -100,7 +100,10 @@ function drawCell(
 ): void {
   const pitchX = block.width + BLOCK_GAP;
   const fittingCount = Math.floor((width - 2 * CELL_PADDING + 0.5) / pitchX);
-  const maxColumnCount = fittingCount >= 10 && block === TILES[10] ? 10 : 5;
+  const maxColumnCount =
+    fittingCount >= Math.min(10, countItems(runs)) && block === TILES[10]
+      ? 10
+      : 5;
   const columnCount = clamp(
     Math.min(fittingCount, countItems(runs)),
     1,

@@ -49,13 +49,14 @@ function layOutColumns(drawing: Drawing, rows: Cell[][]) {
         ) + MIN_PADDING,
     );
   const maxFontSize = Math.round(
-    clamp(drawing.height / rows.length / 1.7, 14, 17),
+    clamp(drawing.height / rows.length / 1.9, 14, 18),
   );
   const fontSize = findFittingSize(
     maxFontSize,
     13,
     size =>
-      sumValues(listWidths(size)) + 3 * columnIndexes.length <= drawing.width,
+      sumValues(listWidths(size)) + (size - 12) * 2 * columnIndexes.length <=
+      drawing.width,
   );
   const naturalWidths = listWidths(fontSize);
   const spareWidth =

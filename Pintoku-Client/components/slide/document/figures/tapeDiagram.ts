@@ -1,11 +1,10 @@
 import type {FigureOf} from '@pintoku/common';
-import {drawBrace} from '../drawing/annotations';
+import {drawStackedBraces} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
 import {
   createRowLayout,
   createSpreadScale,
   findFittingSize,
-  stackSpans,
   type Scale,
 } from '../drawing/layout';
 import {
@@ -71,21 +70,10 @@ function drawBraces(
     ['above', UP],
     ['below', DOWN],
   ] as const) {
-    const y = direction[1] * offsetY;
-    stackSpans(
-      braces.filter(brace => brace.side === side),
-      (brace, clearance) =>
-        drawBrace(
-          row,
-          [
-            [scale(brace.from), y],
-            [scale(brace.to), y],
-          ],
-          direction,
-          brace,
-          clearance,
-        ),
-    );
+    const spans = braces
+      .filter(brace => brace.side === side)
+      .map(brace => ({...brace, from: scale(brace.from), to: scale(brace.to)}));
+    drawStackedBraces(row, spans, direction[1] * offsetY, direction);
   }
 }
 

@@ -34,9 +34,9 @@ function createColumn(
   isCompact: boolean,
 ): Drawing {
   const column = drawing.createLayer();
-  const fontSize = isCompact ? 14 : 16;
+  const fontSize = isCompact ? 14 : 18;
   const levelCount = Math.max(...paths.map(path => path.nodes.length));
-  const branchLength = isCompact ? 18 : 38;
+  const branchLength = isCompact ? 15 : 44;
   const nodeWidths = listIndexes(levelCount).map(
     level =>
       column.measureLabels(

@@ -79,6 +79,7 @@ body {
     sans-serif;
   font-synthesis: none;
   line-break: strict;
+  text-wrap: pretty;
   user-select: none;
   -webkit-touch-callout: none;
   -webkit-tap-highlight-color: transparent;

@@ -29,6 +29,7 @@ figure {
   font-weight: 700;
   line-height: 1.15;
   text-align: center;
+  text-wrap: wrap;
 }
 .label .phrase {
   overflow-wrap: normal;
@@ -37,7 +38,7 @@ figure {
 .label .katex {
   line-height: 1.1;
 }
-.label .katex-base {
+.label .katex .katex-base {
   margin-block: 0;
 }
 .label.hasBackdrop {
@@ -45,7 +46,7 @@ figure {
 }
 .label.isHighlighted {
   background: var(--highlight);
-  box-shadow: 0 0 0 2.5px var(--highlight);
+  box-shadow: 0 0 0 0.16em var(--highlight);
 }
 .label.isMeasured {
   top: 0;

@@ -13,6 +13,7 @@ rt {
   display: block;
   flex: 1;
   min-width: 0;
+  padding-block: 2px;
   line-height: 1.6;
 }
 
@@ -23,6 +24,23 @@ rt {
 }
 .katex .katex-base {
   margin-block: 0.1em;
+}
+/* KaTeX never breaks inside a coloured span, however long it is. */
+.katex .katex-base:has(> .mark) {
+  width: auto;
+  max-width: 100%;
+  white-space: normal;
+}
+.katex-base > :not(.mark),
+.mark > * {
+  white-space: nowrap;
+}
+/* A strike must not reach the digit beside it. */
+.katex .cancel-pad {
+  padding: 0;
+}
+.katex .cancel-lap {
+  margin: 0;
 }
 .katex .text,
 .katex .cjk_fallback {

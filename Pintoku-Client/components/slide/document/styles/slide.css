@@ -208,6 +208,10 @@
   right: -0.3rem;
   width: 3.7rem;
 }
+.check > :last-child {
+  display: inline-block;
+  max-width: 100%;
+}
 .check,
 .takeaway {
   font-size: 0.94em;

@@ -3,7 +3,7 @@ import {useLayoutEffect, useRef, useState} from 'react';
 import type {Size} from '../drawing/vectors';
 import FigureView from './FigureView';
 
-const MIN_HEIGHT = 120;
+const MIN_HEIGHT = 145;
 const MAX_HEIGHT = 460;
 
 /** Returns the size at which `area` would fill its scrolling parent. */

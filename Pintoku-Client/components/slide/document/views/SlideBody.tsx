@@ -33,7 +33,7 @@ const SlideBody = ({stepType, bodyRuby, figure}: SlideContent['slide']) => {
             {label && <Markup className="resultLabel">{label}</Markup>}
             <ProminentText
               maxScale={
-                index === results.length - 1 && results.length < 3 ? 1.8 : 1.15
+                index === results.length - 1 && results.length < 3 ? 2 : 1.15
               }>
               {text}
             </ProminentText>
