@@ -16,6 +16,7 @@ const App = ({services}: {services: Services}) => {
   const [areFontsLoaded, fontError] = useFonts({
     [fonts.medium]: ZenMaruGothic_500Medium,
     [fonts.bold]: ZenMaruGothic_700Bold,
+    [fonts.mathItalic]: require('katex/dist/fonts/KaTeX_Math-Italic.ttf'),
   });
 
   useEffect(() => {

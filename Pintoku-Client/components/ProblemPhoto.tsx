@@ -12,7 +12,7 @@ interface ProblemPhotoProps {
   maxHeight?: number;
 }
 
-/** The crop that the child sent, at full width. */
+/** The crop that the child sent, as wide as `maxHeight` allows. */
 const ProblemPhoto = ({explanation, maxHeight = 170}: ProblemPhotoProps) => {
   const styles = useStyles();
   const t = useText('common');
@@ -31,7 +31,7 @@ const ProblemPhoto = ({explanation, maxHeight = 170}: ProblemPhotoProps) => {
         contentFit="contain"
         cachePolicy="memory"
         onLoad={({source}) => setAspectRatio(source.width / source.height)}
-        style={[styles.photo, {aspectRatio, maxHeight}]}
+        style={[styles.photo, {aspectRatio, maxWidth: maxHeight * aspectRatio}]}
       />
     )
   );

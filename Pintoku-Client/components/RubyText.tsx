@@ -23,14 +23,23 @@ export interface RubyTextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  /** Plain paragraphs that fill each line, rather than wrap between phrases. */
+  isProse?: boolean;
   role?: 'heading';
   style?: StyleProp<ViewStyle>;
 }
 
 const READING_SCALE = 0.5;
 const MIN_READING_FONT_SIZE = 8;
-/** Text without ruby, notation or marked phrases needs no layout of its own. */
-const LAYOUT_MARK_PATTERN = /[｜$\u200b]|[ぁ-ん] /;
+/** In characters. Shorter text fits on one line. */
+const MIN_WRAPPED_LENGTH = 8;
+
+function needsPhraseLayout(markup: string): boolean {
+  return (
+    /[｜$]/.test(markup) ||
+    (markup.length >= MIN_WRAPPED_LENGTH && /[ぁ-ん]/.test(markup))
+  );
+}
 
 /** The app's text: markup laid out natively, with ruby in the active furigana mode. */
 const RubyText = ({
@@ -39,6 +48,7 @@ const RubyText = ({
   color = 'text',
   isBold = false,
   isCentered = false,
+  isProse = false,
   role,
   style,
 }: RubyTextProps) => {
@@ -53,7 +63,7 @@ const RubyText = ({
     lineHeight: Math.round(fontSize * 1.5),
   };
 
-  if (!LAYOUT_MARK_PATTERN.test(markup)) {
+  if (isProse || !needsPhraseLayout(markup)) {
     return (
       <Text
         role={role}

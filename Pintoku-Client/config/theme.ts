@@ -74,6 +74,8 @@ export type ColorSchemeName = keyof typeof colorSchemes;
 export const fonts = {
   medium: 'ZenMaruGothic-Medium',
   bold: 'ZenMaruGothic-Bold',
+  /** For variables, since the text font's x looks like ×. */
+  mathItalic: 'KaTeX_Math-Italic',
 };
 
 export const fontSizes = {

@@ -42,7 +42,9 @@ export function useReadingLevelChanges() {
   });
 
   useEffect(() => {
-    storage.updateState({unsentChanges});
+    if (unsentChanges !== storage.state.unsentChanges) {
+      storage.updateState({unsentChanges});
+    }
     if (isOnline && unsentChanges.length > 0) {
       sendChange(unsentChanges[0]);
     }

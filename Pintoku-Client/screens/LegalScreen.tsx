@@ -7,7 +7,7 @@ import type {RouteProps} from '../navigation/routes';
 
 const Section = ({heading, text}: {heading: string; text: string}) => (
   <Card title={heading}>
-    <RubyText size={15} color="textSecondary">
+    <RubyText size={15} color="textSecondary" isProse>
       {text}
     </RubyText>
   </Card>

@@ -136,7 +136,7 @@ const PlansScreen = ({route}: RouteProps<'Plans'>) => {
           />
         ))}
       </View>
-      <RubyText size="caption" color="textMuted">
+      <RubyText size="caption" color="textMuted" isProse>
         {`${t('benefits')}\n${t('renewalTerms')}`}
       </RubyText>
       <Button

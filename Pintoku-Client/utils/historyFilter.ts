@@ -4,6 +4,7 @@ import {
   type ExplanationSummary,
   type Grade,
 } from '@pintoku/common';
+import {toKatakana} from 'wanakana';
 
 export interface HistoryFilter {
   profileId: string;
@@ -12,7 +13,9 @@ export interface HistoryFilter {
 }
 
 const normalizeSearchText = (text: string) =>
-  text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  toKatakana(text.normalize('NFKC').toLowerCase().replace(/\s/g, ''), {
+    passRomaji: true,
+  });
 
 /** The server's filter, for cached explanations: kana finds kanji through the topic's ruby. */
 export function matchesFilter(

@@ -30,6 +30,10 @@ export class AppDriver {
         }`,
       );
     }
+    // Recorded in the page, since a short narration can end between two polls.
+    await this.page.addInitScript(
+      "addEventListener('timeupdate', ({target}) => (window.hasPlayedAudio ||= target.currentTime > 0), true)",
+    );
     await this.page.goto(
       new URL(`/?apiPort=${this.apiPort}`, process.env.E2E_APP_URL).href,
     );
@@ -40,6 +44,20 @@ export class AppDriver {
     const account = await this.backend.seedAccount(seed);
     await this.open(account);
     return account;
+  }
+
+  /** Opens Home for a new account with one ready explanation; the default is 8+5. */
+  async openWithExplanation(
+    seed: AccountSeed &
+      Partial<Parameters<DevControls['seedExplanation']>[0]> = {},
+  ) {
+    const account = await this.backend.seedAccount(seed);
+    const explanation = await this.backend.seedExplanation({
+      ...seed,
+      ...account,
+    });
+    await this.open(account);
+    return {account, ...explanation};
   }
 
   /** Calls the API as another device of `account` would, and returns the JSON body. */
@@ -127,8 +145,20 @@ export class AppDriver {
     await this.pressButton('確認して進む');
   }
 
+  /** Waits until the app has connected and stored an explanation for offline use. */
+  async waitUntilCached(): Promise<void> {
+    await this.page.waitForFunction(
+      `localStorage['pintoku/account/state']?.includes('"isComplete":true')`,
+    );
+  }
+
+  async waitUntilAudioPlays(): Promise<void> {
+    await this.page.waitForFunction('window.hasPlayedAudio');
+  }
+
   async expectAccessible(): Promise<void> {
     const {violations} = await new AxeBuilder({page: this.page})
+      .setLegacyMode()
       .options({resultTypes: ['violations']})
       .analyze();
     expect(

@@ -1,8 +1,16 @@
-import type {ExplanationDetail, RejectionReason} from '@pintoku/common';
+import {
+  isEarlyGrade,
+  type ExplanationDetail,
+  type RejectionReason,
+} from '@pintoku/common';
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/theme';
 import {useText} from '../../hooks/useText';
+import {useReadingLevel} from '../../screens/Contexts/ReadingLevelContext';
 import Button, {type ButtonProps} from '../Button';
 import ProblemPhoto from '../ProblemPhoto';
+import ReadAloudButton from '../ReadAloudButton';
 import RubyText from '../RubyText';
 import Screen from '../Screen';
 import OutcomeMessage from './OutcomeMessage';
@@ -28,7 +36,7 @@ const NEXT_STEPS: Record<
   too_advanced: {main: 'takeAnother', others: ['home']},
   entrance_exam: {main: 'takeAnother', others: ['home']},
   needs_confirmation: {others: ['noneOfThese', 'retake']},
-  unsupported: {others: ['typeExpression', 'takeAnother']},
+  unsupported: {main: 'typeExpression', others: ['takeAnother']},
 };
 
 /** With the other reasons the text as read is absent, unreliable or repeated by the choices. */
@@ -48,7 +56,14 @@ const Rejection = ({explanation, reason}: RejectionProps) => {
   const tCommon = useText('common');
   const tCrop = useText('crop');
   const navigation = useNavigation();
-  const {id: explanationId, imageId, choices, suggestedUnits} = explanation;
+  const {
+    id: explanationId,
+    imageId,
+    choices,
+    suggestedUnits,
+    rejectionAudioUrl,
+  } = explanation;
+  const {grade} = useReadingLevel();
 
   const openCamera = () => navigation.dispatch(StackActions.replace('Camera'));
   const editProblem = () =>
@@ -83,25 +98,24 @@ const Rejection = ({explanation, reason}: RejectionProps) => {
     },
   };
   const {main, others} = NEXT_STEPS[reason];
-  const otherButtons = others.map(name => (
-    <Button key={name} variant="outline" {...actions[name]} />
-  ));
 
   return (
     <Screen
       title={t(`rejected.${reason}.header`)}
-      footer={
-        main && (
-          <>
-            <Button {...actions[main]} />
-            {otherButtons}
-          </>
-        )
-      }>
+      footer={main && <Button {...actions[main]} />}>
       <OutcomeMessage
         title={t(`rejected.${reason}.title`)}
         message={t(`rejected.${reason}.message`)}
         isQuestion={reason === 'needs_confirmation'}
+        action={
+          isEarlyGrade(grade) &&
+          rejectionAudioUrl !== null && (
+            <ReadAloudButton
+              explanationId={explanationId}
+              path={rejectionAudioUrl}
+            />
+          )
+        }
       />
       {suggestedUnits.length === 0 && (
         <ProblemPhoto explanation={explanation} />
@@ -120,9 +134,18 @@ const Rejection = ({explanation, reason}: RejectionProps) => {
       {suggestedUnits.map(unit => (
         <UnitCard key={unit.id} unit={unit} />
       ))}
-      {!main && otherButtons}
+      <View style={[styles.otherActions, main && styles.aboveFooter]}>
+        {others.map(name => (
+          <Button key={name} variant="outline" {...actions[name]} />
+        ))}
+      </View>
     </Screen>
   );
 };
 
 export default Rejection;
+
+const styles = StyleSheet.create({
+  otherActions: {gap: spacing.md, marginTop: 'auto'},
+  aboveFooter: {marginBottom: -spacing.md},
+});

@@ -1,4 +1,4 @@
-import {listMathSpans, type ExplanationSummary} from '@pintoku/common';
+import type {ExplanationSummary} from '@pintoku/common';
 import {Image} from 'expo-image';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radii} from '../../config/theme';
@@ -6,24 +6,11 @@ import {useMediaUri} from '../../hooks/useMediaUri';
 import {useTheme} from '../../hooks/useTheme';
 import Icon from '../Icon';
 import RubyText from '../RubyText';
-import {estimateMathWidth, parseMathNodes} from '../text/mathNodes';
+import {findShortNotation} from './problemExcerpt';
 
 const BACKGROUNDS = ['pastelYellow', 'pastelBlue', 'pastelGreen'] as const;
 const TILE_WIDTH = 68;
 const NOTATION_FONT_SIZE = 15;
-
-/** The problem's one expression, if it is no wider than `maxWidthEm`. */
-function findShortNotation(
-  problemText: string,
-  maxWidthEm: number,
-): string | null {
-  const spans = listMathSpans(problemText);
-  const latex = spans[0]?.replace(/=\s*(\\square)?\s*$/, '');
-  return spans.length === 1 &&
-    estimateMathWidth(parseMathNodes(latex)) <= maxWidthEm
-    ? `$${latex}$`
-    : null;
-}
 
 /** A topic keeps its colour wherever it appears. */
 function getBackground(topic: string) {
@@ -68,7 +55,7 @@ const ProblemTile = ({summary, prefersNotation}: ProblemTileProps) => {
         <Image
           source={{uri}}
           accessibilityLabel=""
-          contentFit="contain"
+          contentFit="cover"
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

@@ -52,7 +52,7 @@ const SwipeableHistoryRow = ({
       }}>
       <HistoryRow
         summary={summary}
-        onPressIn={() => (hasSwipedRef.current = false)}
+        onStartShouldSetResponderCapture={() => (hasSwipedRef.current = false)}
         onPress={() => hasSwipedRef.current || openExplanation(summary)}
         onLongPress={() => hasSwipedRef.current || onRequestDelete(summary)}
         accessibilityActions={[

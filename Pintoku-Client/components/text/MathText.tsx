@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {fonts} from '../../config/theme';
 import type {MathNode} from './mathNodes';
 
 export interface Font {
@@ -25,6 +26,12 @@ const MathElement = ({node, font}: {node: MathNode; font: Font}) => {
           {term}
         </Text>
       ));
+    case 'variable':
+      return (
+        <Text style={[font, styles.variable, {fontSize: font.fontSize * 1.12}]}>
+          {node.text}
+        </Text>
+      );
     case 'fraction':
       return (
         <View style={styles.fraction}>
@@ -79,6 +86,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
   },
+  variable: {fontFamily: fonts.mathItalic, paddingRight: 1},
   fraction: {alignItems: 'center', marginHorizontal: 3},
   fractionBar: {
     alignSelf: 'stretch',

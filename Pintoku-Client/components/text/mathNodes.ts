@@ -1,6 +1,6 @@
 /** The part of LaTeX that labels and lists typeset natively. Slides use KaTeX. */
 export type MathNode =
-  | {type: 'symbols'; text: string}
+  | {type: 'symbols' | 'variable'; text: string}
   | {type: 'fraction'; numerator: MathNode[]; denominator: MathNode[]}
   | {type: 'superscript' | 'overline'; children: MathNode[]}
   | {type: 'rows'; hasBrace: boolean; rows: MathNode[][]};
@@ -89,10 +89,18 @@ function readAtom(tokens: string[]): MathNode[] {
         ? children
         : [{type: 'superscript', children}];
     }
+    case '\\mathrm':
+    case '\\text':
+      return readAtom(tokens).map(node =>
+        node.type === 'variable' ? {...node, type: 'symbols'} : node,
+      );
     case '\\begin':
       return readEnvironment(tokens);
     default:
-      // Any other command (\left, \text, \markA) only styles what follows it.
+      if (/^[a-z]$/.test(token)) {
+        return [{type: 'variable', text: token}];
+      }
+      // Any other command (\left, \markA) only styles what follows it.
       return createSymbols(
         SYMBOLS[token] ?? (token.startsWith('\\') ? '' : token),
       );
@@ -108,6 +116,7 @@ export function formatMathText(nodes: MathNode[]): string {
   const formatNode = (node: MathNode, index: number) => {
     switch (node.type) {
       case 'symbols':
+      case 'variable':
         return node.text;
       case 'fraction': {
         const previous = nodes[index - 1];
@@ -131,6 +140,7 @@ export function estimateMathWidth(nodes: MathNode[]): number {
   const estimateNode = (node: MathNode) => {
     switch (node.type) {
       case 'symbols':
+      case 'variable':
         return Array.from(node.text).reduce(
           (width, character) => width + (character <= '~' ? 0.55 : 1),
           0,

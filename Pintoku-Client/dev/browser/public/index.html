@@ -42,6 +42,12 @@
         scrollbar-width: thin;
       }
 
+      /* expo-font registers every face as regular; this one is the 700 weight. */
+      [style*='ZenMaruGothic-Bold'] {
+        font-weight: 700;
+        font-synthesis: none;
+      }
+
       /* What the phone's system would draw: its photo picker, its alerts and its notifications. */
       .system {
         box-sizing: border-box;
