@@ -34,35 +34,23 @@ interface PreviewOptions {
   furigana?: FuriganaMode;
 }
 
-const BADGES = {hint: 'ヒント', solution: 'ときかた', answer: 'こたえ'};
-
 function listSlideContents(
   {problemText, slides}: Explanation,
   annotateRuby: (markup: string) => string,
 ): SlideContent[] {
-  return slides.map(({stepType, title, body, narration, figure}, index) => ({
-    view: 'slide',
-    problem: {
-      text: annotateRuby(problemText),
-      isExpanded: false,
-      toggle: {label: '', icon: 'photo', onPress() {}},
-    },
-    slide: {
-      index,
-      stepType,
-      title: annotateRuby(title),
-      bodyRuby: annotateRuby(body),
-      figure: figure ? mapFigureText(figure, annotateRuby) : null,
-    },
-    badge: BADGES[stepType] + (stepType === 'hint' ? ` ${index + 1}` : ''),
-    notices: [],
-    captions: {
-      label: '',
-      sentences: annotateRuby(narration).split(/(?<=。)/),
-      position: null,
-      onSelect() {},
-    },
-  }));
+  return slides.map(({stepType, title, body, narration, figure}, index) =>
+    createSlideContent(
+      annotateRuby(problemText),
+      {
+        index,
+        stepType,
+        title: annotateRuby(title),
+        bodyRuby: annotateRuby(body),
+        figure: figure ? mapFigureText(figure, annotateRuby) : null,
+      },
+      annotateRuby(narration),
+    ),
+  );
 }
 
 async function previewSlides(

@@ -4,7 +4,15 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import type {Grade} from '@pintoku/common';
+import type {DevControls} from '../../Pintoku-Backend/dev/startDevBackend';
 import type {AppDriver} from './AppDriver';
+
+interface LessonSeed {
+  grade?: Grade;
+  problemText?: string;
+  isNarrated?: boolean;
+}
 
 const SWIPE_DISTANCE = 120;
 const KEY_NAMES: Record<string, string | RegExp> = {
@@ -35,6 +43,7 @@ export class LessonDriver {
   constructor(
     private readonly page: Page,
     private readonly app: AppDriver,
+    private readonly backend: DevControls,
   ) {
     this.frame = page.locator('iframe').filter({visible: true});
     this.document = this.frame.contentFrame();
@@ -45,6 +54,18 @@ export class LessonDriver {
     this.chatInput = page.getByRole('textbox', {
       name: /^(ききたいことを|質問を)/,
     });
+  }
+
+  /** Opens the Player of a new account's only explanation; the default is 8+5 at E1, with silent audio. */
+  async openNewExplanation({grade = 'E1', ...seed}: LessonSeed = {}) {
+    const account = await this.backend.seedAccount({grade});
+    const explanation = await this.backend.seedExplanation({
+      accountId: account.accountId,
+      ...seed,
+    });
+    await this.app.open(account);
+    await this.openNewestExplanation();
+    return {account, ...explanation};
   }
 
   /** From Home or History. */

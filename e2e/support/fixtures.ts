@@ -26,7 +26,8 @@ export const test = base.extend<Fixtures>({
     await provide(new AppDriver(page, backend, backendPorts.apiPort));
     expect(pageErrors).toEqual([]);
   },
-  lesson: ({page, app}, provide) => provide(new LessonDriver(page, app)),
+  lesson: ({page, app, backend}, provide) =>
+    provide(new LessonDriver(page, app, backend)),
 });
 
 export {expect};

@@ -1,7 +1,10 @@
 import type {Page} from '@playwright/test';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
-import type {DocumentProps} from '../../Pintoku-Client/components/slide/content';
+import type {
+  DocumentProps,
+  SlideContent,
+} from '../../Pintoku-Client/components/slide/content';
 import {serializeProps} from '../../Pintoku-Client/components/slide/messages';
 
 const DOCUMENT_FILE = path.join(
@@ -14,6 +17,34 @@ export interface RenderedSlide {
   faults: string[];
   /** How far the slide scrolls, in pixels. */
   overflowHeight: number;
+}
+
+const BADGES = {hint: 'ヒント', solution: 'ときかた', answer: 'こたえ'};
+
+export function createSlideContent(
+  problemText: string,
+  slide: SlideContent['slide'],
+  narration = '',
+): SlideContent {
+  return {
+    view: 'slide',
+    problem: {
+      text: problemText,
+      isExpanded: false,
+      toggle: {label: '', icon: 'photo', onPress() {}},
+    },
+    slide,
+    badge:
+      BADGES[slide.stepType] +
+      (slide.stepType === 'hint' ? ` ${slide.index + 1}` : ''),
+    notices: [],
+    captions: {
+      label: '',
+      sentences: narration.split(/(?<=。)/),
+      position: null,
+      onSelect() {},
+    },
+  };
 }
 
 export async function openSlideDocument(page: Page): Promise<void> {

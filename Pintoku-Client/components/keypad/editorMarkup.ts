@@ -19,6 +19,7 @@ import {
 const LATEX_TOKEN_PATTERN = /\\[a-zA-Z]*|[^]/gu;
 /** Text without Japanese characters or line breaks. */
 const NOTATION_RUN_PATTERN = /[^\n\u3001-\u30ff\u3400-\u9fff]+/g;
+const TRAILING_UNIT_PATTERN = /(?:[cdkm]?[mgL][²³]?)? *$/;
 
 function formatNode(node: EditorNode): string {
   if (node.type === 'symbol') {
@@ -37,15 +38,21 @@ function formatRow({nodes}: EditorRow): string {
   return nodes.map(formatNode).join('');
 }
 
+/** A unit stays outside, where it is not read as a product of letters. */
+function wrapNotation(run: string): string {
+  const unitIndex = run.search(TRAILING_UNIT_PATTERN);
+  return /[\\^]/.test(run)
+    ? `$${run.slice(0, unitIndex)}$${run.slice(unitIndex)}`
+    : run;
+}
+
 /** Returns markup in which only notation that needs LaTeX is inside `$…$`. */
 export function formatEditorTokens(tokens: EditorToken[]): string {
   return formatRow(parseRow(tokens))
     .replace(/m\^\{([23])\}/g, (_, exponent) =>
       exponent === '2' ? 'm²' : 'm³',
     )
-    .replace(NOTATION_RUN_PATTERN, run =>
-      /[\\^]/.test(run) ? `$${run}$` : run,
-    )
+    .replace(NOTATION_RUN_PATTERN, wrapNotation)
     .trim();
 }
 
