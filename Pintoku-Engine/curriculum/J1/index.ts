@@ -1,5 +1,6 @@
 import type {CurriculumUnit} from '../unit';
 import {coordinates} from './coordinates';
+import {dataDistribution} from './dataDistribution';
 import {equationConstants} from './equationConstants';
 import {expressionNotation} from './expressionNotation';
 import {expressionValues} from './expressionValues';
@@ -35,4 +36,5 @@ export const J1_UNITS: CurriculumUnit[] = [
   coordinates,
   sectors,
   solids,
+  dataDistribution,
 ];

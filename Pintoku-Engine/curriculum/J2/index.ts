@@ -5,6 +5,8 @@ import {literalEquations} from './literalEquations';
 import {monomialProducts} from './monomialProducts';
 import {polygonAngles} from './polygonAngles';
 import {polynomialArithmetic} from './polynomialArithmetic';
+import {probability} from './probability';
+import {quartiles} from './quartiles';
 import {simultaneousEquations} from './simultaneousEquations';
 
 export const J2_UNITS: CurriculumUnit[] = [
@@ -15,4 +17,6 @@ export const J2_UNITS: CurriculumUnit[] = [
   linearFunctions,
   polygonAngles,
   angleChasing,
+  quartiles,
+  probability,
 ];

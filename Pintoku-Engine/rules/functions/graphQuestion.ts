@@ -164,7 +164,7 @@ export function defineGraphQuestion(kind: FunctionKind) {
     readQuestion(reader) {
       reader.takeMatch(/(?:右|下|次)の(?:図|方眼|座標平面)に/);
       return (
-        reader.takeMatch(/グラフ(?:を,*[書か描]き|に表し)/) &&
+        reader.takeMatch(/グラフ(?:を,*[書か描]き|に表し)(?:なさい)?/) &&
         readFunctionOfKind(reader, kind)
       );
     },

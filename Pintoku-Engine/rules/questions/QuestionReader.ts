@@ -26,8 +26,10 @@ const PLACEHOLDER_PATTERN = new RegExp(
 );
 
 const LENGTH_UNIT_PATTERN = /(?<=[\d}π何□])([ckm]?m)(?:\^[23])?/;
+const QUANTITATIVE_WORD_PATTERN =
+  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|誤|まちが|[一二三四五六七八九十百千][人個回]/;
 const CONNECTIVE_PATTERN =
-  /であり|であった|でした|ました|があり(?!ます)|があって|[とに]なる(?!か)|[とに]なった|とした|として|とすると|ものと(?:します|する)|ような|ならば|また|場合|もの|こと|[しと](?=,)|(?<=,)と(?![きしす])/;
+  /であり|であった|でした|ました|があり(?!ます)|があって|[とに]なる(?!か)|[とに]なった|とした|として|とすると|ものと(?:します|する)|ような|ならば|また|場合|もの|こと|(?<!ただ)[しと](?=,)|(?<=,)と(?![きしす])/;
 
 /**
  * A SentenceReader whose patterns may contain the capture groups `<number>`,
@@ -100,6 +102,16 @@ export class QuestionReader extends SentenceReader {
     this.hasUnparsablePart ||= others.length > 0;
     this.takeMatches(/何(?:度|°|(?=,))/);
     return unit;
+  }
+
+  /**
+   * Takes the nouns and verbs that only say where some data came from. Numbers
+   * and words that change a quantity stay unread.
+   */
+  skipDataDescription(): void {
+    this.hasUnparsablePart ||=
+      this.takeMatch(QUANTITATIVE_WORD_PATTERN) !== null;
+    this.takeMatches(/[ぁ-んァ-ー一-鿿々A-Za-z℃°:・]+/);
   }
 
   override isFullyRead(): boolean {

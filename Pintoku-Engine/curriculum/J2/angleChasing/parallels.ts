@@ -52,7 +52,7 @@ export const PARALLEL_LINES: FormulaModel = {
     z: {name: '錯角', label: '錯角', unit: '°'},
     i: {name: '同じ側の内角', label: '同側内角', unit: '°'},
     n: {name: 'となりの角', unit: '°'},
-    a: {name: 'もとの角', label: '(?:角の)?[1一]つ(?:の角)?', unit: '°'},
+    a: {name: 'もとの角', label: '角の[1一]つ|[1一]つの角', unit: '°'},
   },
   readSpecialParts(reader, {sentence}) {
     const a = reader.takeValue('<number>(?:°|度)の角');

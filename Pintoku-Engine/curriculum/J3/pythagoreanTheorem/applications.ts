@@ -95,8 +95,25 @@ const SQUARE: FormulaModel = {
     a: {name: '1辺', label: '[1一]辺', unit: 1},
     b: {name: 'となりの辺', unit: 1},
     c: RECTANGLE.quantities.c,
+    S: {name: '面積', label: '面積', unit: 2},
   },
-  rules: HALF_SQUARE.rules,
+  rules: [
+    ...HALF_SQUARE.rules,
+    {
+      target: 'a',
+      formula: '\\sqrt{S}',
+      hint: '1辺を2乗すると<S>になるよ。そんな数は、どんな記号で表せるかな。',
+      body: '正方形の面積は1辺の2乗。だから1辺は、面積の正の平方根になる。',
+      narration: '根号の中は、できるだけ小さい数にしよう。',
+      reason:
+        '長さは負にならないから、2つある平方根のうち、正のほうだけが答えになるんだ。',
+      mistake: {
+        formula: 'S÷2',
+        name: '2乗と2倍の混同',
+        hint: 'その長さを2乗すると、<S>になるかな。',
+      },
+    },
+  ],
   buildFigure: RECTANGLE.buildFigure,
 };
 

@@ -1,0 +1,209 @@
+import type {ExplanationDraft} from '../../explanation/types';
+import {roundHalfUp} from '../../math/decimals';
+import {Polynomial} from '../../math/Polynomial';
+import {buildEquationFigure} from '../algebra/display';
+import {listEquationLines, solveLinearEquation} from '../equations';
+import {buildAnswer} from '../wording/answers';
+
+const COUNT_PATTERN =
+  /(?<![\d.])(\d+)(個|人|匹|ひき|びき|ぴき|回|本|枚|粒|羽|頭|台|冊|世帯)(?!以[上下]|未満)/g;
+const QUESTION_PATTERN = /([^。]*(?:およそ|約)[^。]*)/;
+const ROUNDING_PATTERN = /([一十百])の位を四捨五入|([十百千])の位まで/;
+/** Such wording relates the counts in a way that one proportion does not express. */
+const COMPLICATION_PATTERN =
+  /より|倍|[%割]|ずつ|残り|以外|平均|半分|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
+const NEGATION_PATTERN = /ない|なかっ|ません/;
+const GENERIC_NOUN_PATTERN =
+  /^(?:中|出|入|含|答|調|見|回答|回数|個数|人数|結果|生徒|人|数|混|[一-鿿]*調査|検査)$/;
+
+export interface CountedClause {
+  count: number;
+  /** The clause that contains the count. */
+  text: string;
+}
+
+export interface CountStory {
+  clauses: CountedClause[];
+  question: string;
+  counter: string;
+  /** The power of ten that the answer is rounded to. */
+  roundingExponent: number | undefined;
+}
+
+/** Reads a story that has exactly three counts of one kind and asks for an estimate. */
+export function readCountStory(sentence: string): CountStory | null {
+  const [, roundedPlace, keptPlace] = ROUNDING_PATTERN.exec(sentence) ?? [];
+  const text =
+    (roundedPlace ?? keptPlace)
+      ? sentence.replace(/四捨五入|がい数/g, '')
+      : sentence;
+  const question = QUESTION_PATTERN.exec(text)?.[1];
+  const matches = [...text.matchAll(COUNT_PATTERN)].filter(
+    match => !/^1[個枚]の/.test(text.slice(match.index)),
+  );
+  const clauses = matches.map(({1: digits, index}) => ({
+    count: Number(digits),
+    text:
+      text
+        .slice(0, index)
+        .split(/[。,]|ところ|と(?=,)/)
+        .at(-1) + text.slice(index).split(/[。,]/)[0],
+  }));
+  const counters = new Set(
+    matches.map(match => match[2].replace(/[ひびぴ]き/, '匹')),
+  );
+  const [counter] = counters;
+  const place = '一十百千'.indexOf(roundedPlace ?? keptPlace ?? '?');
+  return question &&
+    clauses.length === 3 &&
+    counters.size === 1 &&
+    !COMPLICATION_PATTERN.test(text) &&
+    /何|数を/.test(question)
+    ? {
+        clauses,
+        question,
+        counter,
+        roundingExponent:
+          place < 0 ? undefined : place + Number(Boolean(roundedPlace)),
+      }
+    : null;
+}
+
+/** The nouns by which `clause` says what it counts. */
+function listAttributes(clause: string): string[] {
+  const nouns =
+    clause
+      .replace(COUNT_PATTERN, ',')
+      .match(/[一-鿿ァ-ーA-Z\d.]+|うら|おもて/g) ?? [];
+  return nouns.filter(noun => !GENERIC_NOUN_PATTERN.test(noun));
+}
+
+/** True when `other` speaks of the same thing as `clause` counts. */
+export function isSameAttribute(clause: string, other: string): boolean {
+  const attributes = listAttributes(clause);
+  return (
+    attributes.length > 0 &&
+    attributes.every(noun => other.includes(noun)) &&
+    NEGATION_PATTERN.test(clause) === NEGATION_PATTERN.test(other)
+  );
+}
+
+/** A proportion between a sample and a whole, with one cell of the whole unknown. */
+export interface Estimation {
+  story: CountStory;
+  rowNames: [sample: string, whole: string];
+  columnNames: [string, string];
+  sample: [number, number];
+  whole: [number, 'x'] | ['x', number];
+  /** Why the two ratios are nearly equal. */
+  basis: string;
+}
+
+function solveEstimation({
+  sample,
+  whole,
+  story: {roundingExponent},
+}: Estimation) {
+  const proportion = `${whole.join(':')}=${sample.join(':')}`;
+  const solution = solveLinearEquation(proportion)!;
+  const estimate =
+    roundingExponent === undefined
+      ? solution.value
+      : Polynomial.from(
+          roundHalfUp(solution.value.coefficient, roundingExponent),
+        );
+  return {proportion, solution, estimate};
+}
+
+/** False when the estimate would need a rounding that the problem does not specify. */
+export function hasWholeEstimate(estimation: Estimation): boolean {
+  return (
+    estimation.sample.every(count => count > 0) &&
+    solveEstimation(estimation).estimate.isInteger
+  );
+}
+
+export function buildEstimationDraft(estimation: Estimation): ExplanationDraft {
+  const {story, rowNames, columnNames, sample, whole, basis} = estimation;
+  const {counter} = story;
+  const {proportion, solution, estimate} = solveEstimation(estimation);
+  const share = Polynomial.from(sample[0]).div(sample[1]);
+  const [part, base] = whole.map(cell =>
+    cell === 'x' ? solution.value : Polynomial.from(cell),
+  );
+  const buildTable = (unknown: string) => ({
+    type: 'table' as const,
+    hasHeaderRow: true,
+    hasHeaderColumn: true,
+    rows: [
+      ['', ...columnNames],
+      [rowNames[0], ...sample.map(String)],
+      [
+        rowNames[1],
+        ...whole.map(cell =>
+          cell === 'x' ? {text: unknown, isHighlighted: true} : `${cell}`,
+        ),
+      ],
+    ],
+  });
+  const answer = {
+    ...buildAnswer(estimate, counter),
+    text: `およそ${estimate}${counter}`,
+  };
+  return {
+    hints: [
+      {
+        title: '調べた結果を見よう',
+        body: `${sample[1]}${counter}に対して${sample[0]}${counter}だったね。その割合は、どれだけかな。`,
+        narration: '全部を調べなくても、一部の結果から全体の様子がわかるんだ。',
+      },
+      {
+        title: '割合は変わる？',
+        body: `${rowNames[0]}での割合と、${rowNames[1]}での割合には、どんな関係があるかな。`,
+        narration: '表にして、どの数とどの数が対応するかを確かめよう。',
+        figure: buildTable('?'),
+      },
+    ],
+    hintValues: sample.map(String),
+    steps: [
+      {
+        title: '比例式を作る',
+        body: `${basis}求める数を$x$とすると、\n$${proportion}$`,
+        narration: '表の2つの行を、同じ順にならべて等号で結ぶよ。',
+        reason: `かたよりがなければ、${sample[1]}${counter}ごとにだいたい${sample[0]}${counter}という割合が、どこでも続くと考えられるからだよ。`,
+        figure: buildTable('$x$'),
+      },
+      {
+        title: '比例式を解く',
+        body: `外側の積と内側の積は等しいから、方程式になおせる。${estimate.equals(solution.value) ? '' : '解を四捨五入しよう。'}推定した値なので「およそ」をつけるよ。\nおよそ □${counter}`,
+        narration:
+          'ぴったりその数とは限らないけれど、それに近いと考えられるんだね。',
+        reason:
+          '調べるたびに結果は少しずつ変わるから、わかるのはおよその値なんだ。',
+        figure: buildEquationFigure(
+          proportion,
+          ...listEquationLines(solution, {endsWithBlank: true}),
+        ),
+      },
+    ],
+    answer,
+    conclusion: {
+      check: `割合は $${part}÷${base}=${share}$、$${sample[0]}÷${sample[1]}=${share}$`,
+      takeaway: '調べた部分の割合を、全体にあてはめて推定する。',
+      narration: `答えは、${answer.text}。2つの割合がそろっているね。`,
+    },
+    bindings: [{x: `${solution.value}`}],
+    mistakes: [
+      {
+        name: '部分と全体の取りちがえ',
+        answerText: `およそ${base.sub(part).abs().coefficient.round()}${counter}`,
+        hint: `表の「${columnNames[0]}」と「${columnNames[1]}」の、どちらを求める問題かな。`,
+      },
+    ],
+    simplerExplanations: [
+      `${sample[1]}${counter}と${sample[0]}${counter}を1セットと考えよう。${rowNames[1]}は、そのセットのいくつ分かな。`,
+      'よく混ぜたスープは、ひと口味見すれば、なべ全体の味がわかるね。それと同じ考え方だよ。',
+    ],
+    alternativeMethod: `割合$${share}$を先に求めて、${whole[0] === 'x' ? `${whole[1]}にかけて` : `${whole[0]}をその割合でわって`}もいいよ。`,
+  };
+}

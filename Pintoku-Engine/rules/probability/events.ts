@@ -1,0 +1,332 @@
+import {parsePolynomial} from '../../math/evaluatePolynomial';
+import {getProduct, getSum, isPrime} from '../../math/integers';
+import type {Experiment, Item, Outcome} from './experiments';
+
+type Test<Subject> = (subject: Subject) => boolean;
+
+export interface ProbabilityEvent {
+  occursIn: Test<Outcome>;
+  /** The number that the event is about, such as the sum of two dice. */
+  measure?: (outcome: Outcome) => number;
+}
+
+const COUNTER = '[個枚本人回つ]';
+const NOUN = '(?:の?(?:目|数字?|カード|札)|[玉球]|くじ)?';
+const AFFIRMATIVE_END =
+  /(?:[にと]なる|である|[がの]出る|を(?:[引ひ]く|取り出す|出す)|が(?:取り出さ|選ば|[含ふ]く?ま)れる|選ばれる|出る|の)$/;
+const NEGATIVE_END =
+  /(?:[にと]ならない|で(?:は)?ない|[がの]出ない|を(?:[引ひ]か|取り出さ)ない|が(?:選ば|[含ふ]く?ま)れない)$/;
+
+const NUMBER_TESTS: [
+  RegExp,
+  (value: number, first: number, second: number) => boolean,
+][] = [
+  [/^(\d+)$/, (value, target) => value === target],
+  [
+    /^(\d+)(?:または|か)(\d+)$/,
+    (value, first, second) => value === first || value === second,
+  ],
+  [/^(\d+)以上(\d+)以下$/, (value, min, max) => value >= min && value <= max],
+  [/^(\d+)以上$/, (value, min) => value >= min],
+  [/^(\d+)以下$/, (value, max) => value <= max],
+  [/^(\d+)(?:未満|より小さ(?:い|くなる))$/, (value, limit) => value < limit],
+  [/^(\d+)より大き(?:い|くなる)$/, (value, limit) => value > limit],
+  [/^(\d+)(?:の倍数|でわりきれる)$/, (value, divisor) => value % divisor === 0],
+  [/^(\d+)の約数$/, (value, multiple) => multiple % value === 0],
+  [/^偶数$/, value => value % 2 === 0],
+  [/^奇数$/, value => Math.abs(value) % 2 === 1],
+  [/^素数$/, value => Number.isInteger(value) && isPrime(value)],
+  [/^整数$/, value => Number.isInteger(value)],
+];
+
+function parseNumberTest(text: string): Test<number> | null {
+  for (const [pattern, test] of NUMBER_TESTS) {
+    const match = pattern.exec(
+      text.replace(new RegExp(`(?<=\\d)(?:円|${COUNTER})`, 'g'), ''),
+    );
+    if (match) {
+      return value => test(value, Number(match[1]), Number(match[2]));
+    }
+  }
+  return null;
+}
+
+/** 赤玉, 表, 偶数の目, 赤玉または白玉. */
+function parseItemTest(text: string, {items}: Experiment): Test<Item> | null {
+  const categories = text
+    .split(/または|か/)
+    .map(name => name.replace(/(?:い?[玉球]|くじ|の(?:カード|札))$/, ''));
+  if (
+    categories.every(category =>
+      items.some(item => item.categories.includes(category)),
+    )
+  ) {
+    return item =>
+      categories.some(category => item.categories.includes(category));
+  }
+  const test =
+    parseNumberTest(text) ??
+    parseNumberTest(text.replace(new RegExp(`${NOUN}$`), '')) ??
+    parseNumberTest(text.replace(/の?数の(?:カード|玉)$|の玉$/, ''));
+  return test && items[0].value !== undefined
+    ? item => test(item.value!)
+    : null;
+}
+
+function parseMeasure(
+  text: string,
+  {items, drawCount, mode, coinValues = [], drawNames = []}: Experiment,
+): ProbabilityEvent['measure'] {
+  if (
+    /^表(?:が出[たる]|の出た|になった)(?:硬貨)?の(?:金額の合計|合計金額|合計)$/.test(
+      text,
+    ) &&
+    coinValues.length > 0
+  ) {
+    return outcome =>
+      getSum(coinValues.filter((_, index) => outcome[index].label === '表'));
+  }
+  const name = text.replace(
+    /^(?:出[たる]|取り出した|[引ひ]いた|でき[たる]|その|[23][つ個枚]の|2数の|さいころの|カードの|玉の|カードに書かれた|書かれた|目の|数字?の)+/,
+    '',
+  );
+  const expression =
+    drawNames.length === drawCount && /^[!-~]+$/.test(name.replace('の値', ''))
+      ? parsePolynomial(name.replace('の値', ''))
+      : null;
+  const measures: [boolean, (values: number[]) => number][] = [
+    [name === '和' || name === '合計', getSum],
+    [name === '積', getProduct],
+    [
+      /^差(?:の絶対値)?$/.test(name) && drawCount === 2,
+      ([first, second]) => Math.abs(first - second),
+    ],
+    [
+      /^(?:[23]けたの)?(?:整数|自然数|数|目)$/.test(name) &&
+        (drawCount === 1 ||
+          (mode !== 'unordered' && name !== '目' && !text.includes('目'))),
+      values => Number(values.join('')),
+    ],
+    [
+      expression?.letters.every(letter => drawNames.includes(letter)) ===
+        true && expression.letters.length > 0,
+      values =>
+        expression!
+          .substituteValues(
+            Object.fromEntries(
+              drawNames.map((letter, index) => [letter, values[index]]),
+            ),
+          )
+          .toNumber(),
+    ],
+  ];
+  const measure =
+    items[0].value === undefined
+      ? undefined
+      : measures.find(([isNamed]) => isNamed)?.[1];
+  return measure && (outcome => measure(outcome.map(item => item.value!)));
+}
+
+/** One statement about how many draws pass a test: 2個とも赤玉, 少なくとも1枚は表, 表が2回. */
+function parseCountTest(
+  text: string,
+  experiment: Experiment,
+): Test<Outcome> | null {
+  const {drawCount, drawNames = []} = experiment;
+  const position =
+    /^(?:([1-3])[回個枚本]目|([A-C])(?:さん|君|くん)?|(大き|小さ)い(?:方の|ほうの)?さいころ(?:の出?[たる]?目)?)[がはにで](.+)$/.exec(
+      text,
+    );
+  if (position && experiment.mode !== 'unordered') {
+    const [, round, person, size, rest] = position;
+    const index = round
+      ? Number(round) - 1
+      : person
+        ? drawNames.indexOf(person)
+        : Number(size === '小さ');
+    const test =
+      index >= 0 && index < drawCount && parseItemTest(rest, experiment);
+    return test ? outcome => test(outcome[index]) : null;
+  }
+  const quantified = text
+    .replace(/^出[たる](?=目)|^目(?:の数)?が(?=.*[もて])/g, '')
+    .replace(
+      new RegExp(
+        `${drawCount}${COUNTER}(?:の目)?[がは]?(?:ともに?|すべて)|両方(?:とも)?|どちらも|ともに|すべて|全部|全員`,
+      ),
+      `${drawCount}個`,
+    )
+    .replace(
+      new RegExp(`少なくとも(?:一方|(\\d)${COUNTER})(?:の目)?`),
+      (_, count = 1) => `${count}個以上`,
+    )
+    .replace(/ちょうど|だけ/, '');
+  const amount = `\\d${COUNTER}(?:以上|以下)?`;
+  const {count = '1個以上', item = quantified} =
+    new RegExp(`^(?<count>${amount})[がは]?(?<item>.+)$`).exec(quantified)
+      ?.groups ??
+    new RegExp(`^(?<item>.+?)[がをは]?(?<count>${amount})は?$`).exec(quantified)
+      ?.groups ??
+    {};
+  // With several draws, a bare 「赤玉が出る」 could mean one of them or all; a named person is unique.
+  const isAmbiguous =
+    item === quantified && drawCount > 1 && !/^[A-F]$/.test(item);
+  const [countTest, itemTest] = [
+    parseNumberTest(count),
+    parseItemTest(item, experiment),
+  ];
+  return countTest && itemTest && !isAmbiguous
+    ? outcome => countTest(outcome.filter(itemTest).length)
+    : null;
+}
+
+function listWinnerIndexes(outcome: Outcome): number[] {
+  const hands = outcome.map(item =>
+    ['グー', 'チョキ', 'パー'].indexOf(item.label),
+  );
+  return new Set(hands).size === 2
+    ? hands.flatMap((hand, index) =>
+        hands.includes((hand + 1) % 3) ? index : [],
+      )
+    : [];
+}
+
+function parseSpecialTest(
+  text: string,
+  {kind, mode, drawCount, drawNames = []}: Experiment,
+): Test<Outcome> | null {
+  const countKinds = (outcome: Outcome) =>
+    new Set(outcome.map(item => item.value ?? item.categories[0])).size;
+  const subject = String.raw`(?:出[たる]|取り出した|[23][つ個枚](?:の|とも|が)|すべて|玉[のが]|(?:目の数|目|色|数)が)*`;
+  const [first, second] = text.match(/[A-F]/g) ?? [];
+  const findIndex = (outcome: Outcome, name?: string) =>
+    outcome.findIndex(item => item.label === name);
+  const isLine = kind === 'people' && mode === 'ordered';
+  const tests: [string, boolean, Test<Outcome>][] = [
+    [
+      `${subject}(?:同じ(?:目|色|数|面)?(?:の玉)?|等しい|等しくなる|ぞろ目)`,
+      drawCount > 1,
+      outcome => countKinds(outcome) === 1,
+    ],
+    [
+      `${subject}(?:異なる|ちがう|違う)(?:目|色|数)?(?:の玉)?`,
+      drawCount > 1,
+      outcome => countKinds(outcome) === drawCount,
+    ],
+    [
+      '大きいさいころの(?:出[たる])?目(?:の数)?が,?小さいさいころの(?:出[たる])?目(?:の数)?より(?:大き|小さ)(?:い|くなる)',
+      kind === 'dice' && drawCount === 2,
+      ([large, small]) =>
+        Math.sign(large.value! - small.value!) ===
+        (text.includes('より大') ? 1 : -1),
+    ],
+    [
+      'あいこ|引き分け',
+      kind === 'hands',
+      outcome => listWinnerIndexes(outcome).length === 0,
+    ],
+    [
+      '1人だけが?勝つ',
+      kind === 'hands',
+      outcome => listWinnerIndexes(outcome).length === 1,
+    ],
+    [
+      '[A-C](?:さん|君|くん)?が勝つ',
+      kind === 'hands',
+      outcome => listWinnerIndexes(outcome).includes(drawNames.indexOf(first!)),
+    ],
+    [
+      '[A-C](?:さん|君|くん)?(?:1人)?だけが勝つ',
+      kind === 'hands',
+      outcome =>
+        `${listWinnerIndexes(outcome)}` === `${drawNames.indexOf(first!)}`,
+    ],
+    [
+      '[A-F][と,][A-F]が(?:となり|隣り?)(?:合う|あう|どうし)',
+      isLine,
+      outcome =>
+        Math.abs(findIndex(outcome, first) - findIndex(outcome, second)) === 1,
+    ],
+    [
+      '[A-F]が(?:先頭|左はし|左端)',
+      isLine,
+      outcome => findIndex(outcome, first) === 0,
+    ],
+  ];
+  return (
+    tests.find(
+      ([pattern, isApplicable]) =>
+        isApplicable && new RegExp(`^(?:${pattern})$`).test(text),
+    )?.[2] ?? null
+  );
+}
+
+function parseAffirmativeEvent(
+  text: string,
+  experiment: Experiment,
+): ProbabilityEvent | null {
+  const [, subject = '', condition] = /^(.+)[が=],?(.+)$/.exec(text) ?? [];
+  const measure = parseMeasure(subject, experiment);
+  const numberTest = measure && parseNumberTest(condition);
+  if (numberTest) {
+    return {measure, occursIn: outcome => numberTest(measure(outcome))};
+  }
+  const clauses = text
+    .replace(/^男女/, '男子と女子')
+    .replace(
+      new RegExp(`^(.+)[と,](.+?)[がを]?(1${COUNTER})ずつ$`),
+      '$1が$3,$2が$3',
+    )
+    .replace(
+      /^([A-F])[と,]([A-F])(?:の2人)?(?:が(?:ともに|2人とも))?$/,
+      '$1,$2',
+    )
+    .split(
+      new RegExp(
+        `(?:で|が出て),?(?:もう|残りの?)?(?=\\d|小さ|[B-C表裏赤白青黒])|,(?:もう)?|(?<=\\d${COUNTER})と(?!も)`,
+      ),
+    );
+  const tests = clauses.map(
+    clause =>
+      parseSpecialTest(clause, experiment) ??
+      parseCountTest(clause, experiment),
+  );
+  const special = parseSpecialTest(text, experiment);
+  if (special) {
+    return {occursIn: special};
+  }
+  return tests.every(test => test !== null)
+    ? {occursIn: outcome => tests.every(test => test(outcome))}
+    : null;
+}
+
+/** Parses the clause before 確率. `impliedSubject` stands in when the clause has none. */
+export function parseEvent(
+  text: string,
+  experiment: Experiment,
+  impliedSubject = '',
+): ProbabilityEvent | null {
+  const normalized = text
+    .replace(/当たる$/, '当たりである')
+    .replace(/はずれる$/, 'はずれである')
+    .replace(/当たらない$/, 'はずれである');
+  const isNegated = NEGATIVE_END.test(normalized);
+  const core = normalized.replace(
+    isNegated ? NEGATIVE_END : AFFIRMATIVE_END,
+    '',
+  );
+  // 「2個とも赤でない」 has two readings.
+  if (isNegated && /とも|どちらも|すべて|両方|全/.test(core)) {
+    return null;
+  }
+  const event = parseAffirmativeEvent(
+    core.includes('が') ? core : impliedSubject + core,
+    experiment,
+  );
+  return (
+    event && {
+      ...event,
+      occursIn: outcome => event.occursIn(outcome) !== isNegated,
+    }
+  );
+}

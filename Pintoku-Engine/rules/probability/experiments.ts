@@ -1,0 +1,299 @@
+import {listIntegers} from '../../math/integers';
+import {QuestionReader} from '../questions/QuestionReader';
+
+const MAX_OUTCOME_COUNT = 1000;
+
+export interface Item {
+  /** Distinguishes equal-looking items: 赤1, 赤2. */
+  label: string;
+  /** What the problem calls it: 赤, 表, 当たり, A. */
+  categories: string[];
+  value?: number;
+}
+export type Outcome = Item[];
+
+/** 'repeated' draws from the full set each time; 'ordered' and 'unordered' draw without replacement. */
+export type DrawMode = 'repeated' | 'ordered' | 'unordered';
+
+export interface Experiment {
+  kind: 'dice' | 'coins' | 'cards' | 'balls' | 'lots' | 'people' | 'hands';
+  items: Item[];
+  drawCount: number;
+  mode: DrawMode;
+  /** The yen value of each coin, where they are given. */
+  coinValues?: number[];
+  /** The letters or persons that the draws are named by, in order. */
+  drawNames?: string[];
+}
+
+/** Wording of a setup that does not change the outcomes. */
+const SETUP_WORDS = [
+  '(?:ただし,?)?どの[^。]*同様に確からしい(?:ものと|と)?(?:します|する)?',
+  '正しく(?:作|つく)られた|同じ大きさの|よく(?:きって|切って|かき?[混ま]ぜて|[混ま]ぜて)(?:から)?',
+  '(?:1つずつ)?(?:が|を)?(?:1つずつ)?(?:書かれ(?:た|ている)|[書か]い(?:た|てある))',
+  '(?:入って|はいって)(?:いる|います|おり)|入った|[袋箱]|ふくろ|中|そこ|ここ|から|これら|うち|合わせて|合計',
+  '(?:取り出|とり出|取りだ)(?:します|して|す|し)|[引ひ](?:きます|いて|く|き)|投げ(?:ます|る|て)?|[振ふ](?:ります|る|って)',
+  '選(?:びます|ぶ|んで)|(?:作|つく)(?:ります|る)|同時に|1回(?!目)|ある|あり(?:ます)?|[と]',
+].join('|');
+
+function createItems(category: string, count: number): Item[] {
+  return listIntegers(1, count).map(index => ({
+    label: category[0] + (count > 1 ? index : ''),
+    categories: [category],
+  }));
+}
+
+function createNumberItems(values: number[]): Item[] {
+  return values.map(value => ({label: `${value}`, categories: [], value}));
+}
+
+function takeCount(
+  reader: QuestionReader,
+  pattern: RegExp,
+): number | undefined {
+  const digits = reader.takeMatch(pattern)?.slice(1).find(Boolean);
+  return digits ? Number(digits) : undefined;
+}
+
+/** How many items are drawn, and whether order and replacement matter. */
+function readDraws(
+  reader: QuestionReader,
+): Pick<Experiment, 'drawCount' | 'mode' | 'drawNames'> | null {
+  const drawn =
+    '(?:(?:取り出した|[引ひ]いた)(?:玉|球|カード|くじ)[はを]|それを)?,?(?:もと|元|袋|箱)?(?:の中)?に?';
+  const isKept = reader.takeMatch(
+    `${drawn}(?:もど|戻)(?:さずに|さないで|さない|しません)`,
+  );
+  const isReplaced = reader.takeMatch(
+    `(?:(?:色|数字?)を(?:調べ|確かめ|確認し|記録し)て(?:から)?,?)?${drawn}(?:もど|戻)(?:してから|して|します|す|し)`,
+  );
+  const digitCount = takeCount(reader, /([23])けたの(?:整数|自然数|数)/);
+  const drawNames = [
+    ...new Set(
+      reader.takeMatches(/([A-C])(?:さん|君|くん)?/).map(match => match[1]),
+    ),
+  ];
+  const roundCount =
+    takeCount(reader, /([23])(?:回|人)/) ?? (drawNames.length || undefined);
+  const isAgain = reader.takeMatch(/もう[1一][度回]|再び|ふたたび/);
+  const isSequential =
+    reader.takeMatches(
+      /1[個枚本]ずつ|続けて|(?:取り出した|[引ひ]いた)?順に|先に|次に|あとに|続いて|もう|左から|右に|(?:並|なら)べ[てる]?/,
+    ).length > 0;
+  const counts = reader
+    .takeMatches(/(\d)[個枚本つ]/)
+    .map(match => Number(match[1]));
+  const statedCount =
+    counts.length > 1 && counts.every(count => count === 1)
+      ? counts.length
+      : counts.find(count => count > 1);
+  const [drawCount = isAgain ? 2 : counts[0], ...conflicts] = new Set(
+    [digitCount, roundCount, statedCount].filter(count => count !== undefined),
+  );
+  // 「2回引く」 alone does not say whether the first draw goes back.
+  const isAmbiguous =
+    (roundCount || isAgain) && !isKept && !isReplaced && !isSequential;
+  const isOrdered = isKept || isSequential || digitCount || roundCount;
+  return drawCount &&
+    conflicts.length === 0 &&
+    !isAmbiguous &&
+    counts.filter(count => count > 1).length < 2
+    ? {
+        drawCount,
+        drawNames,
+        mode: isReplaced ? 'repeated' : isOrdered ? 'ordered' : 'unordered',
+      }
+    : null;
+}
+
+function readDice(reader: QuestionReader): Experiment {
+  const drawNames = reader
+    .takeMatches(
+      /(?:大きい|小さい|[12]回目に|[AB]の)(?:方の|ほうの)?(?:さいころの)?(?:出[たる])?目(?:の数)?を([abxy])/,
+    )
+    .map(match => match[1]);
+  const diceCount =
+    takeCount(reader, /([1-3])[つ個]の?/) ??
+    (reader.takeMatch(/大,?小/) ? 2 : 1);
+  const throwCount = takeCount(reader, /([23])回(?:続けて)?/) ?? 1;
+  reader.takeMatches(/さいころ|大,?中?,?小|A[,と]B|続けて/);
+  return {
+    kind: 'dice',
+    items: createNumberItems(listIntegers(1, 6)),
+    drawCount: diceCount * throwCount,
+    mode: 'repeated',
+    drawNames,
+  };
+}
+
+function readCoins(reader: QuestionReader): Experiment | null {
+  const yenValues = reader
+    .takeMatches(/(\d+)円(?:硬貨|玉)?/)
+    .map(match => Number(match[1]));
+  reader.takeMatches(
+    yenValues.length > 1 ? /1枚(?:ずつ)?|硬貨/ : /硬貨|A,B(?:,C)?|続けて/,
+  );
+  const coinCount =
+    takeCount(reader, /([1-4])枚/) ?? Math.max(yenValues.length, 1);
+  const drawCount = coinCount * (takeCount(reader, /([2-4])回/) ?? 1);
+  const coinValues =
+    yenValues.length === 1 ? Array(drawCount).fill(yenValues[0]) : yenValues;
+  const items = ['表', '裏'].flatMap(side => createItems(side, 1));
+  return [0, drawCount].includes(coinValues.length)
+    ? {kind: 'coins', items, drawCount, mode: 'repeated', coinValues}
+    : null;
+}
+
+function readNumberedItems(reader: QuestionReader): Item[] {
+  const [, min, max] =
+    reader.takeMatch(/(\d{1,2})から(\d{1,3})(?:まで)?/) ?? [];
+  const values = max
+    ? listIntegers(Number(min), Number(max))
+    : reader.takeValues(/(\d+(?:,\d+){2,})/).map(value => value.toNumber());
+  reader.takeMatch(`(?<!\\d)${values.length}[枚個]`);
+  reader.takeMatch(/1[枚個]ずつ(?=あ|入)/);
+  reader.takeMatches(
+    /(?<!けたの(?:整|自然)?)(?:整数|自然数|数字|番号|数)(?!を[調確記])|カード(?![はを],?(?:もと|元|もど|戻))|[玉球](?![はを],?(?:もと|元|もど|戻))/,
+  );
+  return createNumberItems(values);
+}
+
+function readBalls(reader: QuestionReader): Item[] {
+  const items = reader
+    .takeMatches(/([赤白青黒黄緑])(?:い|色の?)?[玉球]が?(\d{1,2})[個つ]/)
+    .flatMap(([, colour, count]) => createItems(colour, Number(count)));
+  reader.takeMatch(`(?<!\\d)${items.length}個`);
+  return items;
+}
+
+function readLots(reader: QuestionReader): Item[] {
+  const winCount =
+    takeCount(
+      reader,
+      /当たり(?:くじ)?が?(\d+)本|(\d+)本[のが]当たり(?:くじ)?/,
+    ) ?? 0;
+  const lossCount = takeCount(
+    reader,
+    /はずれ(?:くじ)?が?(\d+)本|(\d+)本[のが]はずれ(?:くじ)?/,
+  );
+  const totalCount =
+    takeCount(reader, /(\d+)本(?:の|中|ある)/) ?? winCount + (lossCount ?? 0);
+  return winCount > 0 &&
+    totalCount <= 100 &&
+    totalCount - winCount === (lossCount ?? Math.max(1, totalCount - winCount))
+    ? [
+        ...createItems('当たり', winCount),
+        ...createItems('はずれ', totalCount - winCount),
+      ]
+    : [];
+}
+
+function readPlayingCards(reader: QuestionReader): Item[] {
+  const isStandardDeck =
+    reader.takeMatches(
+      /ジョーカー(?:を(?:除|のぞ)(?:く|いた)|の入っていない)|52枚/,
+    ).length > 0;
+  reader.takeMatches(/1組|トランプ/);
+  return ['ハート', 'ダイヤ', 'スペード', 'クラブ'].flatMap((suit, suitIndex) =>
+    listIntegers(1, isStandardDeck ? 13 : 0).map(value => ({
+      label: `${'♥♦♠♣'[suitIndex]}${value}`,
+      categories: [
+        suit,
+        ...(value > 10 ? ['絵札'] : []),
+        ...({1: ['エース', 'A'], 13: ['キング']}[value] ?? []),
+      ],
+      value,
+    })),
+  );
+}
+
+function readPeople(reader: QuestionReader): Experiment | null {
+  const names = reader.takeMatch(/[A-F](?:,[A-F])+/)?.[0].split(',') ?? [];
+  const items = [
+    ...names.flatMap(name => createItems(name, 1)),
+    ...reader
+      .takeMatches(/([男女]子)(\d)人/)
+      .flatMap(([, sex, count]) => createItems(sex, Number(count))),
+  ];
+  reader.takeMatch(`${items.length}人`);
+  const isLine = reader.takeMatch(/横?[1一]列に(?:並|なら)(?:ぶ|びます)/);
+  const drawCount = isLine ? items.length : takeCount(reader, /(\d)人/);
+  reader.takeMatches(/くじ(?:引き|びき)?(?:で|によって)|生徒/);
+  reader.takeMatch(/(?:そうじ|掃除)?当番|委員|代表|係/);
+  return drawCount
+    ? {kind: 'people', items, drawCount, mode: isLine ? 'ordered' : 'unordered'}
+    : null;
+}
+
+function readHands(reader: QuestionReader): Experiment {
+  const drawNames = reader
+    .takeMatches(/([A-C])(?:さん|君|くん)?/)
+    .map(match => match[1]);
+  const drawCount = takeCount(reader, /([23])人/) ?? drawNames.length;
+  reader.takeMatch(/じゃんけんを(?:1回)?(?:する|します)/);
+  const items = ['グー', 'チョキ', 'パー'].map(hand => ({
+    label: hand,
+    categories: [hand],
+  }));
+  return {kind: 'hands', items, drawCount, mode: 'repeated', drawNames};
+}
+
+function createDrawReader(
+  kind: Experiment['kind'],
+  readItems: (reader: QuestionReader) => Item[],
+) {
+  return (reader: QuestionReader): Experiment | null => {
+    const items = readItems(reader);
+    const draws = readDraws(reader);
+    reader.takeMatches(/カード|[玉球]|くじ/);
+    return draws && {kind, items, ...draws};
+  };
+}
+
+const READERS: [RegExp, (reader: QuestionReader) => Experiment | null][] = [
+  [/さいころ/, readDice],
+  [/硬貨|円玉/, readCoins],
+  [/じゃんけん/, readHands],
+  [/トランプ/, createDrawReader('cards', readPlayingCards)],
+  [/[赤白青黒黄緑].?.?[玉球]/, createDrawReader('balls', readBalls)],
+  [/カード|[玉球]/, createDrawReader('cards', readNumberedItems)],
+  [/当たり/, createDrawReader('lots', readLots)],
+  [/人/, readPeople],
+];
+
+/** Null unless all of `setup` is understood. */
+export function readExperiment(setup: string): Experiment | null {
+  const reader = new QuestionReader(setup);
+  const experiment = READERS.find(([pattern]) => pattern.test(setup))?.[1](
+    reader,
+  );
+  reader.takeMatches(SETUP_WORDS);
+  return experiment &&
+    experiment.items.length > 1 &&
+    experiment.drawCount > 0 &&
+    experiment.items.length ** Math.min(experiment.drawCount, 4) <=
+      MAX_OUTCOME_COUNT &&
+    experiment.drawCount <= 5 &&
+    reader.isFullyRead()
+    ? experiment
+    : null;
+}
+
+/** Every equally likely outcome, in the order of a tree diagram. */
+export function listOutcomes({items, drawCount, mode}: Experiment): Outcome[] {
+  const isAvailable = (item: Item, drawn: Outcome) =>
+    ({
+      repeated: true,
+      ordered: !drawn.includes(item),
+      unordered: items.indexOf(item) > items.indexOf(drawn.at(-1)!),
+    })[mode];
+  return listIntegers(1, drawCount).reduce<Outcome[]>(
+    outcomes =>
+      outcomes.flatMap(drawn =>
+        items
+          .filter(item => isAvailable(item, drawn))
+          .map(item => [...drawn, item]),
+      ),
+    [[]],
+  );
+}
