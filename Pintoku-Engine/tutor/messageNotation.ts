@@ -9,6 +9,9 @@ const OPERATOR_WORDS: [RegExp, string][] = [
 const RUN_PATTERN =
   /(?:[-+±×÷=^/√π().:\da-z]|,(?=[-\da-z])|(?<=\d)(?:あまり|余り)(?=\d)|(?<=\d)と(?=\d+\/))+/g;
 
+const TRAILING_UNIT_PATTERN =
+  /(?<=^[\d./π]+)(?:[cmk]?m(?:\^?[23])?|[km]?g|[dkm]?l)$/;
+
 export interface NotationMention {
   /** As it stands in the folded message. */
   source: string;
@@ -26,7 +29,9 @@ export function replaceOperatorWords(foldedText: string): string {
 
 export function listNotationMentions(foldedText: string): NotationMention[] {
   return (foldedText.match(RUN_PATTERN) ?? []).flatMap(run => {
-    const source = run.replace(/^[=.:]+|[=.:]+$/g, '');
+    const source = run
+      .replace(/^[=.:]+|[=.:]+$/g, '')
+      .replace(TRAILING_UNIT_PATTERN, '');
     const notation = /\d/.test(source)
       ? parseNotation(source.replace('余り', 'あまり'))
       : null;

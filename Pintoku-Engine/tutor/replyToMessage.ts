@@ -17,6 +17,10 @@ import {
 } from './replies/answerRequests';
 import {respondToCourtesy} from './replies/courtesy';
 import {
+  respondToArithmeticIdea,
+  respondToCommonQuestion,
+} from './replies/generalKnowledge';
+import {
   listSimplerExplanations,
   respondToAdviceRequest,
   respondToAnswerForm,
@@ -53,10 +57,12 @@ const RESPONDERS: Responder[] = [
   respondToAnswerRequest,
   respondToTermQuestion,
   respondToAnswerForm,
+  respondToArithmeticIdea,
   respondToOfferedValue,
   respondToOtherProblem,
   respondToWhatIf,
   respondToNumberOrigin,
+  respondToCommonQuestion,
   respondToCheckQuestion,
   respondToOtherMethod,
   respondToCourtesy,

@@ -5,7 +5,8 @@ import type {Answer} from '../explanation/types';
 const METHOD_NUMBER_PATTERN =
   /^(?:\d|10+|12|24|60|90|180|360|0\.0*1|3\.14|-1|[a-z])$/;
 const VALUE_START = String.raw`(?<![\d.a-z{^])`;
-const VALUE_END = String.raw`(?![\da-z}^π(\\]|\.\d)`;
+// A unit may follow a value; any other letter makes it a coefficient.
+const VALUE_END = String.raw`(?:(?=(?:[cmk]?m|[km]?g|[dkm]L|ha)(?![a-z]))|(?![\da-z}^π(\\]|\.\d))`;
 
 function compactNotation(markup: string): string {
   return normalizeNotation(stripRuby(markup)).replace(

@@ -23,6 +23,9 @@ const REQUEST_PATTERN = compilePattern(
   `${ANSWER}(?:は|って)?(?:なに|何|なん|いくつ)?(?:ですか|なの)?[?!。]*$`,
   '(?:かわり|代わり)に.{0,6}(?:やって|[解と]いて|計算)|(?:ぜんぶ|全部|宿題|しゅくだい).{0,4}(?:やって|[解と]いて)(?![みもた])|[丸まる]+(?:写|うつ)し|(?:写|うつ)すから',
 );
+const ANSWER_ONLY_PATTERN = compilePattern(
+  'だけ|のみ|いら[なん]|いいから|[写]|うつ[すし]|かわりに|代わりに|めんど|面倒|はやく|早く|さっさと|時間',
+);
 const REASONING_PATTERN = compilePattern(
   'なんで|どうして|なぜ|理由|りゆう|たしかめ|確かめ|(?:出し|だし|書き|かき|求め|もとめ)(?:方|かた)(?!.{0,3}(?:いらな|いい))',
 );
@@ -78,6 +81,20 @@ export function refuseOtherAnswer(
 
 function replyAboutOwnAnswer(conversation: Conversation): ReplyCandidates {
   const {answer, check, takeaway, slides} = conversation.explanation;
+  if (
+    conversation.isAnswerUnlocked &&
+    ANSWER_ONLY_PATTERN.test(conversation.foldedMessage)
+  ) {
+    const opening = pickWording(
+      conversation,
+      'こたえだけでは つぎに こまるから、さいごの スライドで やりかたと いっしょに みてね。',
+      '答えだけだと次に困るから、最後のスライドで、考え方といっしょに見てね。',
+    );
+    return {
+      outcome: 'refuse_bare_answer',
+      texts: [takeaway, slides[0].body].map(text => opening + text),
+    };
+  }
   if (conversation.isAnswerUnlocked) {
     const statement = pickWording(
       conversation,

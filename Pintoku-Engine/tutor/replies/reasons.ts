@@ -1,8 +1,10 @@
-import {stripRuby} from '@pintoku/common';
+import {listFigureText, stripRuby} from '@pintoku/common';
 import {
   buildAnswer,
   foldMarkup,
   pickWording,
+  splitSentences,
+  takeSentences,
   type Conversation,
   type Responder,
 } from '../conversation';
@@ -12,13 +14,22 @@ import {findTerm, listMentionedTerms} from '../glossary';
 import {containsNotation, listNotationMentions} from '../messageNotation';
 import {mentionsMath, rankPassages} from '../rankPassages';
 
+const TOPIC_PARTICLE =
+  '(?:って|とは|[はてが]|の(?=いみ|意味))?[、,]?(?:[い言]うのは)?';
+const WHAT_IS =
+  '(?:なに|何)(?![でをがかの算ざ])|な[あー]に|なん(?:[だすや]|です|でし|なの|なん|のこと|[?]|$)|ど[うー][いゆ]う|どんな|どこのこと|いみ|意味|(?:どれ|どっち)(?:のこと)?[?]*$';
+const IS_UNKNOWN =
+  '(?:よく)?(?:[わ分]か[らん]|わすれ|忘れ|[知し]らな)[^?]{0,4}$';
 const DEFINITION_PATTERN = compilePattern(
-  '^(.+?)[」"]?(?:(?:って|とは|は|の(?=いみ|意味)|て|が)[、,]?(?:いうのは|言うのは)?(?:なに|何(?![でをがか])|なあに|なーに|なん(?:だ|です|でし|なの|なん|のこと|や|[?]|$)|ど[うー][いゆ]う|どんな|どれ|どこのこと|どっち|いみ|意味)|とは[?]*$|って[?]*$)',
+  `^(.+?)[」"]?(?:${TOPIC_PARTICLE}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)[?]*$)`,
 );
 const ORIGIN_PATTERN = compilePattern(
   'どこから|どっから|どこの|どうや?って(?:[出で]|だ[しす])|なんの(?:かず|数)|何の|って(?:なに|何|なん)|は(?:なに|何)',
 );
-export const WHY_PATTERN = compilePattern(
+const HOW_PATTERN = compilePattern(
+  'どこ|どっち|どちら|どれ|どの|いつ|なんの|何の|どうや|どうす|なにを|何を|[方]|かた',
+);
+const WHY_PATTERN = compilePattern(
   'なんで|何で|なぜ|何故|どうして|どーして|どして|なんのため|何のため|理由|りゆう|わけは|必要|ひつよう|だめ|いけない|の[?]*$',
 );
 /** Below this, a passage shares no number, term or move with the message. */
@@ -29,11 +40,12 @@ export const respondToTermQuestion: Responder = ({
   foldedMessage,
   explanation,
 }) => {
+  const isQuestion = DEFINITION_PATTERN.test(foldedMessage);
   const subject =
     DEFINITION_PATTERN.exec(foldedMessage)?.[1] ??
     foldedMessage.replace(/[?。]+$/, '');
   const entry = findTerm(subject);
-  if (!entry) {
+  if (!entry || !(isQuestion || entry.names.includes(subject))) {
     return null;
   }
   const usage = explanation.slides.find(slide =>
@@ -109,22 +121,48 @@ function listStepsFromCurrent({
 export const respondToStepQuestion: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
   const sources = listNotationMentions(foldedMessage).map(({source}) => source);
+  // 「3が9になったのはなぜ」 asks about the step that first shows the 9.
+  const changedValue = /[がはてと].*(?:にな|おなじ|同じ|[出で]てく)/.test(
+    foldedMessage,
+  )
+    ? sources.findLast(
+        source =>
+          !containsNotation(foldMarkup(explanation.problemText), source),
+      )
+    : undefined;
+  const changingStep = explanation.slides.find(
+    ({body, reason, figure}) =>
+      reason &&
+      changedValue &&
+      containsNotation(
+        foldMarkup(
+          [body, ...(figure ? listFigureText(figure) : [])].join('。'),
+        ),
+        changedValue,
+      ),
+  );
+  const isHow = HOW_PATTERN.test(foldedMessage);
   const passages = [
     ...listStepsFromCurrent(conversation).map(slide => {
-      const {title, body, reason = ''} = slide;
-      // When the reason lacks a number that the child asks about, its working leads in to it.
-      const isInReason = sources.every(source =>
-        containsNotation(foldMarkup(reason), source),
-      );
-      const working = isInReason
-        ? ''
-        : (findWorking(slide, sources)?.sentence ?? '');
+      const {title, body, narration, reason = ''} = slide;
+      // The working leads in to the reason, so that the reply names this problem's numbers.
+      const working = findWorking(slide, sources)?.sentence ?? '';
       return {
-        markup: `${title}。${body}。${working}。${reason}`,
-        reply: `${working}\n${reason}`,
+        markup: `${title}。${body}。${narration}。${working}。${reason}`,
+        reply: [
+          ...new Set(
+            splitSentences(
+              (isHow ? [body, reason] : [working, reason, body]).join('\n'),
+            ),
+          ),
+        ].join('\n'),
       };
     }),
-    {markup: explanation.takeaway, reply: explanation.takeaway},
+    ...[
+      explanation.takeaway,
+      explanation.alternativeMethod,
+      ...explanation.simplerExplanations,
+    ].map(text => ({markup: text, reply: text})),
   ];
   const ranked = rankPassages(
     foldedMessage,
@@ -150,6 +188,8 @@ export const respondToStepQuestion: Responder = conversation => {
       names.some(name => foldMarkup(ranked[0].item.reply).includes(name)),
   );
   return buildAnswer(
+    changingStep &&
+      `${takeSentences(changingStep.body, 2)}${changingStep.reason}`,
     ...(isCoveredByStep ? [relevant[0], ...termReasons] : termReasons),
     ...relevant,
     ...terms.map(term => term.definition + term.example),

@@ -10,7 +10,7 @@ import {listNumbers} from '../messageNotation';
 import {refuseOtherAnswer} from './answerRequests';
 
 const CONDITION_PATTERN = compilePattern(
-  'もし|だったら|なら(?![なべび])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
+  'もし|[だか]ったら|なら(?![なべび])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
 );
 const OPERATOR_PATTERNS = Object.entries({
   '+': 'たし[算ざ]|足し算|\\+',
@@ -90,6 +90,17 @@ function replaceOperator(
     : null;
 }
 
+function removeBrackets(
+  problemText: string,
+  foldedMessage: string,
+): Variant | null {
+  const text = problemText.replace(/(?:\\left|\\right)?[()]/g, '');
+  return /(?:かっこ|括弧|\(\))が?(?:な|無)/.test(foldedMessage) &&
+    text !== problemText
+    ? {text, description: ''}
+    : null;
+}
+
 function getNumberSignature(markup: string): string {
   return listNumbers(foldText(stripRuby(markup)))
     .sort()
@@ -106,7 +117,8 @@ export const respondToWhatIf: Responder = conversation => {
   const problemText = stripRuby(explanation.problemText);
   const variant =
     replaceNumber(problemText, foldedMessage) ??
-    replaceOperator(problemText, foldedMessage);
+    replaceOperator(problemText, foldedMessage) ??
+    removeBrackets(problemText, foldedMessage);
   if (!variant) {
     return null;
   }
@@ -140,7 +152,8 @@ export const respondToWhatIf: Responder = conversation => {
     .replaceAll('\n', '、')
     .replaceAll('：', 'は ');
   return buildAnswer(
-    isAnswerUnlocked && `${subject}なら、${result} になるよ。${other.takeaway}`,
+    isAnswerUnlocked &&
+      `${result.includes('=') && !other.expression && !subject.includes('=') ? 'そのときは' : `${subject}なら`}、${result} になるよ。${other.takeaway}`,
     ...other.slides
       .slice(0, 2)
       .map(
