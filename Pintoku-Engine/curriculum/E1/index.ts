@@ -1,6 +1,13 @@
 import type {CurriculumUnit} from '../unit';
 import {addition} from './addition';
 import {additionWithCarry} from './additionWithCarry';
+import {clockReading} from './clockReading';
+import {moreAndLess} from './moreAndLess';
+import {numberBonds} from './numberBonds';
+import {ordering} from './ordering';
+import {placeDigits} from './placeDigits';
+import {placeValue} from './placeValue';
+import {sequences} from './sequences';
 import {subtraction} from './subtraction';
 import {subtractionWithBorrowing} from './subtractionWithBorrowing';
 import {tens} from './tens';
@@ -8,6 +15,13 @@ import {tensAndOnes} from './tensAndOnes';
 import {threeNumbers} from './threeNumbers';
 
 export const E1_UNITS: CurriculumUnit[] = [
+  sequences,
+  numberBonds,
+  moreAndLess,
+  placeValue,
+  placeDigits,
+  ordering,
+  clockReading,
   addition,
   subtraction,
   tens,

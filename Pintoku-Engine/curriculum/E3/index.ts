@@ -1,21 +1,35 @@
 import type {CurriculumUnit} from '../unit';
 import {columnMultiplication} from './columnMultiplication';
 import {decimalSums} from './decimalSums';
+import {digitCards} from './digitCards';
 import {division, divisionWithRemainder} from './division';
 import {fractionSums} from './fractionSums';
+import {largeNumberArithmetic} from './largeNumberArithmetic';
+import {missingDividend} from './missingDividend';
+import {missingNumber} from './missingNumber';
 import {multiplyingTens} from './multiplyingTens';
+import {radiusAndDiameter} from './radiusAndDiameter';
 import {splitDivision} from './splitDivision';
+import {timesTen} from './timesTen';
 import {trailingZeroProduct} from './trailingZeroProduct';
+import {unitFractions} from './unitFractions';
 import {zero} from './zero';
 
 export const E3_UNITS: CurriculumUnit[] = [
   zero,
+  timesTen,
   multiplyingTens,
   division,
   divisionWithRemainder,
   splitDivision,
   trailingZeroProduct,
   columnMultiplication,
+  largeNumberArithmetic,
   decimalSums,
+  unitFractions,
   fractionSums,
+  missingDividend,
+  missingNumber,
+  radiusAndDiameter,
+  digitCards,
 ];

@@ -1,12 +1,30 @@
 import type {CurriculumUnit} from '../unit';
 import {decimalDivision} from './decimalDivision';
 import {decimalMultiplication} from './decimalMultiplication';
+import {estimates} from './estimates';
+import {integerRange} from './integerRange';
 import {longDivision} from './longDivision';
+import {mixedNumbers} from './mixedNumbers';
+import {orderOfOperations} from './orderOfOperations';
+import {rectangleArea} from './rectangleArea';
+import {rounding} from './rounding';
+import {roundingRange} from './roundingRange';
+import {substitution} from './substitution';
 import {trailingZeroDivision} from './trailingZeroDivision';
+import {turningAngles} from './turningAngles';
 
 export const E4_UNITS: CurriculumUnit[] = [
   trailingZeroDivision,
   longDivision,
   decimalMultiplication,
   decimalDivision,
+  rounding,
+  roundingRange,
+  integerRange,
+  estimates,
+  mixedNumbers,
+  orderOfOperations,
+  rectangleArea,
+  turningAngles,
+  substitution,
 ];

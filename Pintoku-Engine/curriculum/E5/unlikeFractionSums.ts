@@ -1,4 +1,4 @@
-import {getLcm, getProduct, listIntegers} from '../../math/integers';
+import {getLcm, getProduct} from '../../math/integers';
 import {getResultForm} from '../../math/numeral';
 import {formatMixedNumber} from '../../math/rational';
 import {INVERSE_OPERATORS} from '../../rules/arithmetic/checks';
@@ -10,7 +10,10 @@ import {
   buildFractionSolution,
   recognizeFractionCalculation,
 } from '../../rules/fractions/calculation';
-import {buildFractionBars} from '../../rules/fractions/figures';
+import {
+  buildFractionBars,
+  buildMultiplesTable,
+} from '../../rules/fractions/figures';
 import {formatParts, getFractionParts} from '../../rules/fractions/moves';
 import {listFractionSumMistakes} from '../../rules/fractions/sumMistakes';
 import {defineUnit} from '../unit';
@@ -70,15 +73,7 @@ export const unlikeFractionSums = defineUnit({
           title: '同じ分母をさがそう',
           body: `分母が同じなら計算できるね。\n${denominatorList}に共通な倍数で、いちばん小さい数はいくつかな。`,
           narration: `大きいほうの${Math.max(...denominators)}の倍数を順に言って、ほかの分母でも割り切れる数をさがそう。`,
-          figure: {
-            type: 'table',
-            hasHeaderColumn: true,
-            rows: denominators.map(denominator => [
-              `${denominator}の倍数`,
-              ...listIntegers(1, 3).map(count => `${denominator * count}`),
-              '…',
-            ]),
-          },
+          figure: buildMultiplesTable(denominators),
         },
       ],
       ...buildFractionSolution(

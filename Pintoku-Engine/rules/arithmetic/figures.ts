@@ -121,3 +121,23 @@ export function buildDotArray(
     ].filter(region => region.columnCount > 0),
   };
 }
+
+/** The double number line of perOne×count=total. `labels` are those three as markup, one of them □. */
+export function buildRateLines(
+  [topLabel, bottomLabel]: string[],
+  [perOne, count, total]: string[],
+  countValue: number,
+): FigureOf<'doubleNumberLine'> {
+  // Kept apart from 0 and 1, so that the labels do not overlap.
+  const position =
+    countValue < 1 ? 0.25 + countValue / 2 : Math.min(4, countValue + 0.3);
+  return {
+    type: 'doubleNumberLine',
+    topLabel,
+    bottomLabel,
+    marks: [
+      {position: 1, top: perOne, bottom: '1', isHighlighted: perOne === '□'},
+      {position, top: total, bottom: count, isHighlighted: perOne !== '□'},
+    ],
+  };
+}

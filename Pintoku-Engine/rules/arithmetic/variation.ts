@@ -20,9 +20,9 @@ export function pickMatching<Candidate>(
   return candidate;
 }
 
-/** Replaces every non-zero digit, so that zeros and the decimal point keep their columns. */
+/** Replaces every non-zero digit but an exponent, so that zeros and the decimal point keep their columns. */
 export function varyDigits(text: string, random: Random): string {
-  return text.replace(/[1-9]/g, () => `${random.pickInteger(2, 9)}`);
+  return text.replace(/(?<!\^)[1-9]/g, () => `${random.pickInteger(2, 9)}`);
 }
 
 /** A decimal with the digit pattern of `template`, such as "1.1" or "0.11". */

@@ -1,5 +1,6 @@
 import {isGradeAtLeast} from '@pintoku/common';
 import type {ExplanationDraft} from '../../explanation/types';
+import {isTerminating} from '../../math/decimals';
 import {getResultForm} from '../../math/numeral';
 import {formatFraction, formatMixedNumber} from '../../math/rational';
 import type {Problem} from '../../problem/types';
@@ -42,7 +43,8 @@ export function recognizeFractionCalculation(
     getResultForm(operands) !== 'decimal' ||
     method === 'asFractions' ||
     answerForm ||
-    operators.join() === '÷';
+    operators.join() === '÷' ||
+    !listRunningValues(chain).every(value => isTerminating(value));
   if (
     !needsFractions ||
     (kind === 'product' && operands.some(({value}) => value.equals(0)))

@@ -84,3 +84,16 @@ export function buildCombinedBar(
     ],
   };
 }
+
+/** The first multiples of each denominator, for finding a common one. */
+export function buildMultiplesTable(denominators: number[]): FigureOf<'table'> {
+  return {
+    type: 'table',
+    hasHeaderColumn: true,
+    rows: denominators.map(denominator => [
+      `${denominator}の倍数`,
+      ...[1, 2, 3].map(count => `${denominator * count}`),
+      '…',
+    ]),
+  };
+}

@@ -109,7 +109,8 @@ function listRewriteMoves(
     : [];
 }
 
-function listFinishingMoves(
+/** 約分, then a mixed number or a whole number. */
+export function listFinishingMoves(
   result: FractionParts,
   {reduces, prefersMixed}: Required<FractionOptions>,
 ): FractionMove[] {

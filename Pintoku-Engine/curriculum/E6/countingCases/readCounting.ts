@@ -1,0 +1,148 @@
+import {listIntegers} from '../../../math/integers';
+import type {Problem} from '../../../problem/types';
+import {ShortQuestionReader} from '../../../rules/shortQuestions/ShortQuestionReader';
+
+export interface Counting {
+  kind: 'order' | 'combination' | 'repetition';
+  items: string[];
+  pickCount: number;
+  /** The items are digit cards, so 0 cannot lead. */
+  isNumber: boolean;
+  /** The required remainder of the number modulo 2. */
+  parity?: number;
+}
+
+const MAX_ITEM_COUNT = 10;
+const MAX_OUTCOME_COUNT = 20_000;
+const COUNTER = '(?:人|チーム|種類|まい|枚|色|つ|こ|本|冊)';
+const NAME = '(?:[A-J]|[赤青黄緑白黒])';
+const NEUTRAL_WORDS =
+  /全部で|中から|うち|から|ちがう|異なる|カード|数字|1(?:まい|枚|回)ずつ|(?:すべて|全部)?使って|使い|[つ作]く?(?:ります|る|れる|れますか)|できる|ができますか|します|する|をし|選(?:んで|びます|ぶ|び方|び)|アイスクリーム|ケーキ|くだもの|色紙/;
+
+function takeItems(reader: ShortQuestionReader): string[] | null {
+  const listed = reader
+    .takeMatch(
+      String.raw`${NAME}(?:,${NAME}){2,}|\d(?:,\d){2,}(?![\d人チ種ま枚])`,
+    )?.[0]
+    .split(',');
+  const stated = reader.takeMatch(
+    listed ? `(${listed.length})${COUNTER}` : `([3-9]|10)${COUNTER}`,
+  );
+  const items =
+    listed ??
+    (stated &&
+      listIntegers(0, Number(stated[1]) - 1).map(index => 'ABCDEFGHIJ'[index]));
+  return items &&
+    new Set(items).size === items.length &&
+    items.length <= MAX_ITEM_COUNT
+    ? items
+    : null;
+}
+
+function takeSelection(reader: ShortQuestionReader): Counting | null {
+  const isLeague =
+    reader.takeMatches(
+      /総[当あ]たり戦?|(?:どのチームとも|ちがうチームと|どのチームも(?:ほか|他)のチームと)1(?:回|試合)ずつ/,
+    ).length > 0;
+  const items = takeItems(reader);
+  const digitCount = reader.takeMatch(/([2-5])けたの(整数|数|偶数|奇数)/);
+  const picked = reader.takeMatch(`([2-9])${COUNTER}`);
+  const roles = reader.takeMatch(
+    /(?:(?:班|委員|部|会)長)と副(?:班|委員|部|会)長を(?:1人ずつ)?(?:[決き]め(?:ます|る))?/,
+  );
+  const isLine =
+    reader.takeMatches(
+      /横?[1一]列に|(?:なら|並)(?:[びべ]方|[びべ]ます|ぶ|べる|べて|んで)|リレー|走る順番?|走ります|順番/,
+    ).length > 0;
+  const isChoice =
+    reader.takeMatches(/組み?合わせ|選び方|選(?:びます|ぶ)/).length > 0;
+  if (!items || (picked && digitCount && picked[1] !== digitCount[1])) {
+    return null;
+  }
+  const pickCount = Number(
+    digitCount?.[1] ?? picked?.[1] ?? (isLeague || roles ? 2 : items.length),
+  );
+  const base = {items, pickCount, isNumber: digitCount !== null};
+  if (digitCount) {
+    const parities = new Set(
+      [
+        digitCount[2],
+        ...reader.takeMatches(/[整偶奇]数/).map(([name]) => name),
+      ].filter(name => /[偶奇]/.test(name)),
+    );
+    return /^\d+$/.test(items.join('')) && parities.size < 2
+      ? {
+          ...base,
+          kind: 'order',
+          parity: parities.size > 0 ? Number(parities.has('奇数')) : undefined,
+        }
+      : null;
+  }
+  if (isLine || roles) {
+    reader.takeMatches(/[決き]め方/);
+    return isLeague ? null : {...base, kind: 'order'};
+  }
+  return isLeague || (isChoice && picked)
+    ? {...base, kind: 'combination'}
+    : null;
+}
+
+function takeCoinTosses(reader: ShortQuestionReader): Counting | null {
+  const tosses = reader.takeMatch(
+    /(?:1[まい枚]+の)?(?:コイン|メダル|\d+円玉|硬貨)を(?:続けて)?([2-6])回(?:続けて)?投げ(?:ます|る)/,
+  );
+  return (
+    tosses &&
+    reader.takeMatch(/表[とや](?:裏|うら)の出方/) && {
+      kind: 'repetition',
+      items: ['｜表《おもて》', '裏'],
+      pickCount: Number(tosses[1]),
+      isNumber: false,
+    }
+  );
+}
+
+export function readCounting(problem: Problem): Counting | null {
+  const reader = new ShortQuestionReader(problem);
+  const counting =
+    reader.takeMatch(/□(?:通り|とおり|試合|(?<=けた.*)こ)/) &&
+    (takeCoinTosses(reader) ?? takeSelection(reader));
+  if (counting?.kind === 'combination') {
+    reader.takeMatches(/試合/);
+  }
+  return counting &&
+    (counting.kind === 'repetition' ||
+      counting.pickCount <= counting.items.length) &&
+    counting.items.length ** Math.min(counting.pickCount, 5) <=
+      MAX_OUTCOME_COUNT &&
+    reader.isFullyRead(NEUTRAL_WORDS)
+    ? counting
+    : null;
+}
+
+/** Every outcome, in the order of a tree diagram. */
+export function listOutcomes({
+  kind,
+  items,
+  pickCount,
+  isNumber,
+  parity,
+}: Counting): string[][] {
+  const listNextItems = (path: string[]) =>
+    ({
+      repetition: items,
+      order: items.filter(item => !path.includes(item)),
+      combination: items.slice(items.indexOf(path.at(-1)!) + 1),
+    })[kind];
+  return listIntegers(1, pickCount)
+    .reduce<string[][]>(
+      paths =>
+        paths.flatMap(path => listNextItems(path).map(item => [...path, item])),
+      [[]],
+    )
+    .filter(
+      path =>
+        !(isNumber && path[0] === '0') &&
+        (parity === undefined || Number(path.at(-1)) % 2 === parity),
+    );
+}
