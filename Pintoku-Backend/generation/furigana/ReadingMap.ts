@@ -21,7 +21,7 @@ export class ReadingMap {
   }
 
   assignWholeReading(reading: Reading): void {
-    if (!this.isAssigned(reading.offset, reading.text.length)) {
+    if (reading.kana && !this.isAssigned(reading.offset, reading.text.length)) {
       for (let index = 0; index < reading.text.length; index++) {
         this.readingByOffset[reading.offset + index] = reading;
       }

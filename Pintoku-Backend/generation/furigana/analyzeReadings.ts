@@ -1,6 +1,7 @@
 import {normalizeNotation, parseMarkup} from '@pintoku/common';
 import type {OpenJTalk} from '../openJTalk';
 import {assignQuantityReadings} from './assignQuantityReadings';
+import {assignTokenReadings} from './assignTokenReadings';
 import {CONTEXT_RULES} from './contextRules';
 import {COUNTERS} from './counters';
 import {convertToHiragana, KANA_PATTERN, KANJI, KANJI_PATTERN} from './kana';
@@ -17,11 +18,9 @@ export interface Word {
 }
 
 const TERMS = new Map(Object.entries(lexicon.terms));
-const SINGLE_KANJI_WORDS = new Map(Object.entries(lexicon.singleKanjiWords));
 const MAX_TERM_LENGTH = Math.max(...[...TERMS.keys()].map(term => term.length));
-/** A term this long is recognized even where the analyzer divides the text differently. */
-const DISTINCTIVE_TERM_PATTERN = new RegExp(`^${KANJI}{3}`);
-const COMPOUND_PART_PATTERN = new RegExp(`${KANJI}|[ァ-ー]`);
+/** Such a term is recognized even where the analyzer divides the text differently. */
+const DISTINCTIVE_TERM_PATTERN = new RegExp(`^${KANJI}{3}|々|[ぁ-ん].`);
 const MAX_ENDING_LENGTH = 40;
 const MATH_ENDINGS: [RegExp, string][] = [
   [/\\text\{[a-zL]+\}(?:\^\d)?$/, '1m'],
@@ -49,11 +48,7 @@ function assignTermReadings(
       const isWholeWord =
         tokenByOffset.has(offset) &&
         (tokenByOffset.has(endOffset) || endOffset === text.length);
-      if (
-        isWholeWord ||
-        DISTINCTIVE_TERM_PATTERN.test(term) ||
-        /[ぁ-ん]./.test(term)
-      ) {
+      if (isWholeWord || DISTINCTIVE_TERM_PATTERN.test(term)) {
         readings.assignReading({offset, text: term, kana});
       }
     }
@@ -85,44 +80,6 @@ function assignContextReadings(
       }
     }
   }
-}
-
-/** 数 alone is かず, but in 生徒数 and 数日 it is part of a compound. */
-function isSeparateWord(tokens: Token[], index: number): boolean {
-  const [previous, token, next] = [-1, 0, 1].map(step => tokens[index + step]);
-  const isSuffix =
-    previous?.partOfSpeech !== '助詞' &&
-    COMPOUND_PART_PATTERN.test(previous?.surface.at(-1) ?? '') &&
-    !previous.subcategories.some(tag => /助数詞|副詞可能/.test(tag));
-  const isPrefix =
-    KANJI_PATTERN.test(next?.surface[0] ?? '') &&
-    (token.partOfSpeech === '接頭詞' || token.subcategories[0] === '数');
-  return !isSuffix && !isPrefix;
-}
-
-function assignTokenReadings(readings: ReadingMap, tokens: Token[]): void {
-  tokens.forEach(({surface, offset, reading, pronunciation}, index) => {
-    let kana = convertToHiragana(
-      KANJI_PATTERN.test(surface) ? reading : pronunciation,
-    );
-    // The dictionary takes the end of わった値 for a spelling of 多値.
-    const prefix = /^[ただのなるい](?=.$)/.exec(surface)?.[0] ?? '';
-    const wordKana = SINGLE_KANJI_WORDS.get(surface.slice(prefix.length));
-    if (wordKana && (prefix || isSeparateWord(tokens, index))) {
-      kana = prefix + wordKana;
-    } else if (/.は$/.test(surface) && pronunciation.endsWith('ワ')) {
-      // 実は and または end in a particle.
-      readings.assignReading({
-        offset: offset + surface.length - 1,
-        text: 'は',
-        kana: 'わ',
-      });
-      [surface, kana] = [surface.slice(0, -1), kana.slice(0, -1)];
-    }
-    if (kana) {
-      readings.assignReading({offset, text: surface, kana});
-    }
-  });
 }
 
 /** Analyzes on their own the kanji that are left where a rule took only part of a token. */

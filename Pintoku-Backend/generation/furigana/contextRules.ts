@@ -12,13 +12,14 @@ interface ContextRule {
 }
 
 /** Pattern source for a letter or a shape that stands for a number. */
-export const UNKNOWN = `(?:${LETTER}|[□○〇△])`;
+export const UNKNOWN = `(?:${LETTER}|[□○〇△㋐-㋾]|(?<![ぁ-ん一-鿿])[?？])`;
 const AMOUNT = `(?:${DIGIT}|${KANJI_NUMERAL}|${UNKNOWN})`;
 const UNIT = `(?:${Object.keys(COUNTERS).join('|')}|間|[ckmd]?[mgL][²³]?|[%％°])`;
 const QUANTITY = `(?:${AMOUNT}${UNIT}|[時週日年分秒]間)`;
 const WORD_START = `(?<!${KANJI})`;
 const WORD_END = `(?!${KANJI})`;
 const NOUN_END = `(?=[がはをのとにでもかやだ]|[^ぁ-ん]|$)${WORD_END}`;
+const TIME_TOPIC = /時[間速]|分速|秒|[\d□何][時分](?!の)/;
 
 /** The first rule that matches a character decides. `word` is a pattern source too. */
 // prettier-ignore
@@ -29,6 +30,8 @@ const RULES: ContextRule[] = [
   {word: '分', kana: 'ぶん', before: QUANTITY, after: `(?![けか]|${KANJI})|から|${KANJI}`},
   {word: '分', kana: 'ふん', before: '[/／]', after: WORD_END},
   {word: '時', kana: 'じ', before: '[/／]'},
+  {word: '分', kana: 'ふん', before: '(?:^|[、。「はをとまにらも]) ?', after: `(?!か)(?:${NOUN_END}|どうし)`, topic: TIME_TOPIC},
+  {word: '時', kana: 'じ', before: '(?:^|[、。「はと]) ?', after: '」|どうし|[はと] ?[時分]', topic: TIME_TOPIC},
   {word: '十分', kana: 'じゅうぶん', before: WORD_START, after: '[なにだ]|です'},
   {word: '[1１一]日', kana: 'ついたち', before: `(?:${AMOUNT}|[毎来今先])月の? ?`, after: '(?![あ当間分])'},
   {word: '何', kana: 'なに', after: '[をが色算]|に(?!ん|ち)|も(?!ん)|か(?![い月所])|と ?(?:何|なに|同|等|比|く)|で(?![すしもき])|[三四]角形|$|[、。？?」]'},
@@ -57,6 +60,7 @@ const RULES: ContextRule[] = [
   {word: '引', kana: 'び', before: `${AMOUNT}[割分%％円]`, after: 'き(?![まつ出算])'},
   {word: '引', kana: 'びき', before: `${AMOUNT}[割分%％円]`, after: '(?![かきくけこい])'},
   {word: '同', kana: 'おな', after: 'じ'},
+  {word: '取', kana: 'と', before: '[てでをがにら] ?', after: '[らりるれろっ]'},
   {word: '増', kana: 'ま', after: 'し'},
   {word: '入', kana: 'はい', after: 'りま|りき|っ|[らるろ]'},
   {word: '入', kana: 'い', after: 'れ(?!ば)'},
@@ -78,6 +82,7 @@ const RULES: ContextRule[] = [
   {word: '開', kana: 'ひら', before: `(?<!(?:穴|店|あな|ドア)[がの] ?)${WORD_START}`, after: '[いきくこ]'},
   {word: '描', kana: 'か', after: '[いきくけこ]'},
   {word: '解', kana: 'と', before: WORD_START, after: '[いきくけこ]'},
+  {word: '解', kana: 'かい', before: WORD_START, after: 'って'},
   {word: '数', kana: 'かぞ', after: 'え(?!ん)'},
   {word: '表', kana: 'あらわ', after: '[さしすせそ]'},
   {word: '足', kana: 'た', before: '(?<![満遠])', after: '[さしすせそり]'},

@@ -45,6 +45,12 @@ function convertToJsonSchema(schema: z.ZodType): object {
   const jsonSchema = z.toJSONSchema(schema, {
     reused: 'inline',
     override({jsonSchema: node}) {
+      // llama.cpp refuses a tuple's `items: false`. Our tuples are pairs of numbers.
+      if (node.prefixItems) {
+        node.items = node.prefixItems[0];
+        node.minItems = node.maxItems = node.prefixItems.length;
+        delete node.prefixItems;
+      }
       delete node.minLength;
       delete node.maxLength;
       if (node.maximum === Number.MAX_SAFE_INTEGER) {

@@ -1,4 +1,4 @@
-import {stripRuby} from '@pintoku/common';
+import {listMathSpans, stripRuby} from '@pintoku/common';
 import {
   assembleExplanation,
   explainProblem,
@@ -11,6 +11,8 @@ import {
   type SimilarProblem,
 } from '@pintoku/engine';
 import {cloneDeepWith, omit, pick} from 'es-toolkit';
+import {annotateContent} from '../furigana/annotateContent';
+import {moveWordsOutOfMath} from '../furigana/moveWordsOutOfMath';
 import type {GeneratedExplanation} from '../types';
 import type {Lesson} from './schemas';
 import {
@@ -106,6 +108,13 @@ export function checkLesson(
     !lesson.blank.choices.includes(lesson.blank.text)
   ) {
     faults.push('blank.choices does not include blank.text');
+  }
+  // Only math is left of each text, so any kanji found is one that ruby cannot reach.
+  const {kanjiWithoutRuby} = annotateContent(lesson, markup =>
+    listMathSpans(moveWordsOutOfMath(markup)).join(''),
+  );
+  if (kanjiWithoutRuby.length > 0) {
+    faults.push(`${kanjiWithoutRuby.join('')} inside $…$ cannot have furigana`);
   }
   return {
     explanation: {...explanation, isWrittenByAi: true},

@@ -18,16 +18,11 @@ import type {WorkerSettings} from '../settings';
 import {createClipEncoder} from '../speech/audio';
 import {SentenceSynthesizer} from '../speech/SentenceSynthesizer';
 import {prepareSentences, type Sentence} from '../speech/sentences';
-import {
-  listUnitExplanations,
-  selectTemplateSentences,
-} from '../speech/templateSentences';
 import {createOpenJTalkVoice, createVoicevoxVoice} from '../speech/voices';
 import type {GeneratedExplanation} from '../types';
 
 /** The other workers wait while a lone photo is read, so the reader borrows one more core. */
 const MAX_READER_THREAD_COUNT = 2;
-const TEMPLATE_SEED_COUNT = 2;
 
 /** Loads the models and returns the CPU-bound steps. Arguments and results cross a process boundary. */
 async function createTasks(settings: WorkerSettings) {
@@ -102,16 +97,18 @@ async function createTasks(settings: WorkerSettings) {
       prepareSentences(annotateRuby(openJTalk, markup), grade),
     synthesizeSentence: (sentence: Sentence) =>
       synthesizer.synthesizeSentence(sentence),
-    listTemplateSentences: (unitId: string) =>
-      selectTemplateSentences(
-        listUnitExplanations(
-          findUnit(unitId)!,
-          TEMPLATE_SEED_COUNT,
-          analyzeMorphemes,
-        )
-          .flatMap(prepareNarration)
-          .flat(),
-      ),
+    listExampleSentences(unitId: string) {
+      const {examples, grade} = findUnit(unitId)!;
+      return examples.flatMap(text => {
+        const result = explainProblem({text, grade, analyzeMorphemes});
+        return result.status === 'ready'
+          ? prepareNarration({
+              ...result.explanation,
+              grade: result.explanation.methodGrade,
+            }).flat()
+          : [];
+      });
+    },
     storeSentence: (sentence: Sentence) => synthesizer.storeSentence(sentence),
   };
 }

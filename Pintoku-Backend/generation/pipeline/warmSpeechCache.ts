@@ -2,6 +2,8 @@ import {CURRICULUM_UNITS} from '@pintoku/engine';
 import {mkdir, readdir, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {CLIP_FILE_PATTERN} from '../speech/SentenceSynthesizer';
+import type {Sentence} from '../speech/sentences';
+import {selectTemplateSentences} from '../speech/templateSentences';
 import type {TaskRunner} from './tasks';
 
 /** Stores each unit's fixed sentences, one task at a time, and removes the clips of older wording. */
@@ -16,10 +18,12 @@ export async function warmSpeechCache(
       CLIP_FILE_PATTERN.test(file),
     ),
   );
+  const sentences: Sentence[] = [];
   for (const unitId of unitIds) {
-    for (const sentence of await runTask('listTemplateSentences', unitId)) {
-      unusedFiles.delete(await runTask('storeSentence', sentence));
-    }
+    sentences.push(...(await runTask('listExampleSentences', unitId)));
+  }
+  for (const sentence of selectTemplateSentences(sentences)) {
+    unusedFiles.delete(await runTask('storeSentence', sentence));
   }
   for (const file of unusedFiles) {
     await rm(path.join(cacheDirectory, file));

@@ -18,7 +18,7 @@ const AMOUNT_END_PATTERN = /(?:[\d０-９□$]|何《なん》|なん) ?$/;
 /** 120円 in 120円×3. */
 const QUANTITY_END_PATTERN = /(?:\$|[\d０-９□$](?:｜[^｜]+》|こ|まい|つ)+) ?$/;
 /** The /時 of km/時, whose slash may end a math span. */
-const RATE_PATTERN = /[/／](\}?\$)?｜([時分秒])間?《[^》]*》/g;
+const RATE_PATTERN = /[/／](\}?\$)?(?=｜[時分秒]間?《)/g;
 const OPERATION_PATTERN = /[-+×÷=^]/;
 const CONTEXT_LENGTH = 30;
 
@@ -83,7 +83,7 @@ function speakSymbolRun(run: string, grade: Grade, before: string): string {
  */
 export function speakMarkup(markup: string, grade: Grade): string {
   let source = '';
-  const tokens = parseMarkup(markup.replace(RATE_PATTERN, '$1毎$2'));
+  const tokens = parseMarkup(markup.replace(RATE_PATTERN, '$1｜毎《まい》'));
   const spokenParts = tokens.map(token => {
     const offset = source.length;
     if (token.type === 'math') {

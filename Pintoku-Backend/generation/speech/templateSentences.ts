@@ -1,39 +1,17 @@
-import {
-  explainProblem,
-  generateSimilarProblems,
-  type Explanation,
-  type MorphemeAnalyzer,
-  type UnitSummary,
-} from '@pintoku/engine';
-import {groupBy, range, uniq} from 'es-toolkit';
+import {groupBy} from 'es-toolkit';
 import type {Sentence} from './sentences';
 
-/** Explains a unit's own examples, and the similar problems that `seedCount` seeds give for each. */
-export function listUnitExplanations(
-  {examples, grade}: UnitSummary,
-  seedCount: number,
-  analyzeMorphemes: MorphemeAnalyzer,
-): Explanation[] {
-  const explainTexts = (texts: string[]) =>
-    uniq(texts).flatMap(text => {
-      const result = explainProblem({text, grade, analyzeMorphemes});
-      return result.status === 'ready' ? [result.explanation] : [];
-    });
-  const explanations = explainTexts(examples);
-  const similarProblems = explanations.flatMap((explanation, index) =>
-    range(index * seedCount, (index + 1) * seedCount).flatMap(seed =>
-      generateSimilarProblems(explanation, {seed, analyzeMorphemes}),
-    ),
-  );
-  return [
-    ...explanations,
-    ...explainTexts(similarProblems.map(({prompt}) => prompt)),
-  ];
-}
-
-/** Keeps the sentences that recur across problems. One with a number may do so twice by chance. */
+/**
+ * Picks the fixed sentences, the most frequent first, from the narration of the
+ * units' examples. One with a number is fixed only if several examples share it.
+ */
 export function selectTemplateSentences(sentences: Sentence[]): Sentence[] {
-  return Object.values(groupBy(sentences, ({spokenMarkup}) => spokenMarkup))
-    .filter(group => group.length > (/\d/.test(group[0].spokenMarkup) ? 3 : 1))
+  const groups = groupBy(
+    sentences,
+    ({spokenMarkup, speed}) => `${speed} ${spokenMarkup}`,
+  );
+  return Object.values(groups)
+    .filter(group => group.length > 1 || !/\d/.test(group[0].spokenMarkup))
+    .sort((left, right) => right.length - left.length)
     .map(([sentence]) => sentence);
 }

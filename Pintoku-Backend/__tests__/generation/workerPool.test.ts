@@ -1,0 +1,85 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {WorkerPool} from '../../generation/pipeline/WorkerPool';
+import {waitUntil} from '../../test/waitUntil';
+
+const OPTIONS = {
+  workerFile: require.resolve('./support/faultyWorker'),
+  workerArguments: [],
+  workerCount: 1,
+  taskTimeoutMs: 50_000,
+};
+
+function isProcessAlive(pid) {
+  try {
+    return process.kill(pid, 0);
+  } catch {
+    return false;
+  }
+}
+
+describe('WorkerPool', () => {
+  let options, pool, runTask;
+  beforeEach(() => {
+    options = {...OPTIONS};
+    pool = new WorkerPool(options);
+    runTask = pool.createTaskRunner();
+  });
+  afterEach(() => pool.close());
+
+  it('fails only the task whose worker crashes', async () => {
+    const [before, crashed, after] = await Promise.allSettled(
+      ['getPid', 'crash', 'getPid'].map(name => runTask(name)),
+    );
+    expect(crashed.reason.message).toMatch('task crash failed');
+    expect(after.value).toEqual(expect.any(Number));
+    expect(after.value).not.toBe(before.value);
+  });
+
+  it('replaces a worker that died while idle without failing a task', async () => {
+    const pid = await runTask('getPid');
+    process.kill(pid, 'SIGKILL');
+    await waitUntil(() => !isProcessAlive(pid));
+    expect(await runTask('getPid')).not.toBe(pid);
+  });
+
+  it('kills and replaces a worker that exceeds taskTimeoutMs', async () => {
+    const pid = await runTask('getPid');
+    options.taskTimeoutMs = 100;
+    await expect(runTask('blockThread')).rejects.toThrow('timed out');
+    options.taskTimeoutMs = OPTIONS.taskTimeoutMs;
+    expect(await runTask('getPid')).not.toBe(pid);
+    expect(isProcessAlive(pid)).toBe(false);
+  });
+
+  it('drops the waiting tasks of an aborted attempt and keeps the worker', async () => {
+    const controller = new AbortController();
+    const first = runTask('getPid');
+    const aborted = pool.createTaskRunner(controller.signal)('crash');
+    controller.abort(new Error('abandoned'));
+    await expect(aborted).rejects.toThrow('abandoned');
+    expect(await runTask('getPid')).toBe(await first);
+  });
+
+  it('stops its workers on close and starts no others', async () => {
+    const pid = await runTask('getPid');
+    await pool.close();
+    await waitUntil(() => !isProcessAlive(pid));
+    await expect(runTask('getPid')).rejects.toThrow('aborted');
+  });
+});
+
+it('leaves no blocked worker behind when the server is killed', async () => {
+  const script = `
+    const {WorkerPool} = require(process.argv[1]);
+    new WorkerPool(${JSON.stringify(OPTIONS)}).createTaskRunner()('blockThread', true);`;
+  const server = spawn(process.execPath, [
+    ...['--require', require.resolve('tsx/cjs'), '--eval', script],
+    require.resolve('../../generation/pipeline/WorkerPool'),
+  ]);
+  const [workerPid] = await once(server.stdout, 'data');
+  expect(isProcessAlive(Number(workerPid))).toBe(true);
+  server.kill('SIGKILL');
+  // The worker shares the server's stdout, which closes only when both have exited.
+  expect(await once(server, 'close')).toEqual([null, 'SIGKILL']);
+});
