@@ -1,3 +1,5 @@
+import {isJuniorHigh} from '@pintoku/common';
+import {equalizeParts} from './model/equalizeParts';
 import {ModelBuilder} from './model/ModelBuilder';
 import {
   catchFailure,
@@ -9,6 +11,7 @@ import type {Solution} from './model/types';
 import type {Story} from './parsing/types';
 import {listApplicableReaders} from './readers';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
+import {findTrap} from './readers/traps';
 import {buildStoryAnswer} from './teaching/storyAnswer';
 
 function solveWithReader(story: Story, reader: StoryReader): Solution {
@@ -18,9 +21,13 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
     ),
   );
   requireThat(!unhandled, `"${unhandled?.surface}" is not modelled`);
+  const trap = findTrap(story);
+  requireThat(!trap, `${trap}`);
   const builder = new ModelBuilder(story);
   reader.buildModel(builder);
-  return solveModel(builder.model);
+  return solveModel(
+    isJuniorHigh(story.grade) ? builder.model : equalizeParts(builder.model),
+  );
 }
 
 /** In 「1個x円のプリンを…1個の値段は何円ですか」 the letter stands for the number that is asked. */

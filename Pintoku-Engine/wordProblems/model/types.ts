@@ -28,6 +28,9 @@ export type Meaning =
   | 'change'
   | 'compare'
   | 'shortage'
+  | 'age'
+  | 'road'
+  | 'equalize'
   | 'matching'
   | 'ordinal'
   | 'clock'
@@ -91,6 +94,8 @@ export interface StoryModel {
   orderings: [Formula, Formula][];
   allowsNegatives: boolean;
   requiresIntegers: boolean;
+  /** The targets are the terms of one ratio. */
+  isRatioAnswer?: boolean;
 }
 
 /** A value with the way that the working writes it. */

@@ -55,7 +55,7 @@ function scoreUnits(
       : (quantity.perUnit ? 2 : 1) + (coefficient.d === 1n ? 0 : formPenalty);
   });
   const dozenPenalty = [...workingUnits.values()].some(
-    unit => unit.isCounter && unit.size.gt(1),
+    unit => unit.symbol === 'ダース',
   )
     ? 10
     : 0;

@@ -101,6 +101,7 @@ function listVerbForms(spelling: string, lemma: string): Form[] {
       ...listIchidanForms(`${root}し`, `${root}し`, stem),
       [`${root}さ`, 'voice'],
       [`${root}せよ`, 'end', 'request'],
+      [`${root}すべき`, 'plain', 'obligation'],
       ...listIchidanForms(`${root}でき`)
         .filter(() => root.length > 1)
         .map(([text, state]): Form => [text, state, 'potential']),

@@ -1,8 +1,9 @@
 import type {Tag} from '../lexicon/lexicon';
+import {OwnerTracker, THING_TAGS} from './OwnerTracker';
 import {
   hasInflection,
+  hasLemma,
   hasTag,
-  isAttribute,
   isEntity,
   isParticle,
   isPerson,
@@ -15,25 +16,40 @@ import type {Clause, Mention, Token} from './types';
 
 // prettier-ignore
 const TRANSITIVE_TAGS: Tag[] = ['hold', 'acquire', 'buy', 'pay', 'sell', 'give', 'receive', 'consume', 'put', 'add', 'progress', 'move'];
-// prettier-ignore
-const THING_TAGS: Tag[] = ['thing', 'fruit', 'vegetable', 'sweet', 'flower', 'container'];
 
 /** Returns the noun phrase that the amount modifies, with the particles that join them. */
 function readModifiedPhrase(after: Token[]): Token[] {
   const linkCount = after.findIndex(
     token => !hasTag(token, 'holding', 'distributive') && token.lemma !== '分',
   );
-  const phrase = readPhraseAfter(after, linkCount);
-  const isVerbPhrase =
-    phrase[0]?.kind === 'verb' || hasTag(phrase[0], 'more', 'less');
-  return linkCount < 0 || phrase.length === 0 || isVerbPhrase
-    ? []
-    : [...after.slice(0, linkCount), ...phrase];
+  const phrase = linkCount < 0 ? [] : readPhraseAfter(after, linkCount);
+  const next = after[linkCount + phrase.length];
+  // Without の only 100円玉 and 「3冊本を」 are one phrase; 「4個箱に入れる」 is not.
+  const isJoined =
+    isParticle(phrase[0], 'の') ||
+    (phrase[0]?.kind === 'noun' &&
+      (!isParticle(next, 'に', 'で', 'から', 'へ') ||
+        /^(?:玉|札|さつ|硬貨|引き|びき|増し|まし|後|前)$/.test(
+          phrase[0].surface,
+        )));
+  return isJoined ? [...after.slice(0, linkCount), ...phrase] : [];
 }
 
-/** For 「食べた数は5こです」 the verb of the relative clause, not the copula. */
-function findVerb(clause: Clause, ownTokens: Token[]): Token | undefined {
+function findVerb(
+  clause: Clause,
+  nextClause: Clause | undefined,
+  ownTokens: Token[],
+): Token | undefined {
   const {predicate} = clause;
+  // In 「待ちくたびれて帰る」 the second verb is the event.
+  if (
+    predicate?.tags.length === 0 &&
+    nextClause?.sentence === clause.sentence &&
+    nextClause.tokens[0].kind === 'verb'
+  ) {
+    return nextClause.tokens[0];
+  }
+  // In 「食べた数は5こです」 the relative clause has it.
   const relativeVerb = ownTokens.findLast(
     token =>
       token.kind === 'verb' &&
@@ -44,11 +60,22 @@ function findVerb(clause: Clause, ownTokens: Token[]): Token | undefined {
   const isLight =
     !predicate ||
     hasTag(predicate, 'copula', 'ask', 'become') ||
-    ['ある', 'いる'].includes(predicate.lemma);
+    (hasLemma(predicate, 'ある', 'いる') &&
+      hasInflection(
+        relativeVerb,
+        'past',
+        'negative',
+        'progressive',
+        'obligation',
+        'potential',
+      ));
   return (isLight ? relativeVerb : undefined) ?? predicate;
 }
 
-function createMentions(clause: Clause): Mention[] {
+function createMentions(
+  clause: Clause,
+  nextClause: Clause | undefined,
+): Mention[] {
   const {tokens} = clause;
   const indexes = tokens.flatMap((token, index) =>
     token.amount ? [index] : [],
@@ -63,10 +90,11 @@ function createMentions(clause: Clause): Mention[] {
       token: tokens[index],
       amount: tokens[index].amount!,
       clause,
+      lead: [],
       before,
       after,
       modified,
-      verb: findVerb(clause, before),
+      verb: findVerb(clause, nextClause, before),
       isItemElided: false,
       modifiers: [],
       descriptors: [],
@@ -85,7 +113,8 @@ function findHead(phrase: Token[], {amount}: Mention): Token | undefined {
     token => isEntity(token) && !hasTag(token, 'time', 'pronoun'),
   );
   const countsPeople = amount.unit.symbol === '人';
-  return isPerson(head) && (!countsPeople || hasTag(head, 'name'))
+  return (isPerson(head) || hasTag(head, 'label')) &&
+    (!countsPeople || hasTag(head, 'name'))
     ? undefined
     : head;
 }
@@ -96,13 +125,14 @@ function listItemPhrases(
   siblings: Mention[],
   countedLemmas: Set<string>,
 ): Token[][] {
-  const {clause, verb, modified} = mention;
+  const {clause, verb, modified, amount} = mention;
   const before = omitStandard(mention.before);
   const order = siblings.indexOf(mention);
   const previous = siblings[order - 1];
+  const last = siblings.at(-1)!;
   const hasAgent =
     verb === clause.predicate &&
-    (hasTag(verb, ...TRANSITIVE_TAGS) || verb?.lemma === '取る') &&
+    (hasTag(verb, ...TRANSITIVE_TAGS) || hasLemma(verb, '取る')) &&
     !hasInflection(verb, 'passive');
   const subjects = listMarkedPhrases(before, 'は', 'が', 'も').filter(
     phrase => {
@@ -110,29 +140,34 @@ function listItemPhrases(
       return (
         !hasAgent ||
         hasTag(head, ...THING_TAGS) ||
-        countedLemmas.has(head.lemma)
+        countedLemmas.has(head.lemma) ||
+        amount.unit.symbol === '人'
       );
     },
   );
+  const listObjects = (tokens: Token[]) =>
+    listMarkedPhrases(tokens, 'を')
+      .filter(phrase => amount.unit.symbol !== '人' || isPerson(phrase.at(-1)))
+      .toReversed();
   // In 「80円のりんごを3個」 the count continues the phrase of the price.
   const continuesPrevious =
     previous &&
-    !before.some(token => isEntity(token) || isParticle(token, 'と'));
+    !before.some(
+      token => isEntity(token) || isParticle(token, 'と', 'に', 'で', 'から'),
+    );
   return [
     modified,
     before.at(-1)?.kind === 'noun' ? readPhraseBefore(before) : [],
-    ...listMarkedPhrases(before, 'を').toReversed(),
+    ...listObjects(before),
     ...subjects.toReversed(),
     continuesPrevious ? previous.modified : [],
-    ...siblings
-      .slice(0, order)
-      .flatMap(sibling => listMarkedPhrases(sibling.before, 'を'))
-      .toReversed(),
-    ...listMarkedPhrases(siblings.at(-1)!.after, 'を', 'が').filter(
-      () =>
-        siblings.at(-1)!.amount.unit.dimension ===
-        mention.amount.unit.dimension,
-    ),
+    ...listObjects(siblings.slice(0, order).flatMap(sibling => sibling.before)),
+    ...(last.amount.unit.dimension === amount.unit.dimension
+      ? [
+          ...listObjects(last.after).toReversed(),
+          ...listMarkedPhrases(last.after, 'が'),
+        ]
+      : []),
     clause.head,
   ];
 }
@@ -145,7 +180,7 @@ function assignItem(
   const colours: Token[] = [];
   for (const phrase of phrases) {
     const head = findHead(phrase, mention);
-    if (hasTag(head, 'colour')) {
+    if (hasTag(head, 'colour') || hasLemma(head, 'おす', 'めす')) {
       colours.push(head!);
     } else if (head) {
       const adjacent =
@@ -163,7 +198,9 @@ function assignItem(
   }
   const sameUnit = earlier.filter(
     ({amount, item}) =>
-      item && amount.unit.dimension === mention.amount.unit.dimension,
+      item &&
+      amount.unit.dimension === mention.amount.unit.dimension &&
+      !amount.value?.equals(1),
   );
   const describeItem = ({item, modifiers}: Mention) =>
     [item!, ...modifiers].map(token => token.lemma).join();
@@ -181,45 +218,23 @@ function assignItem(
   }
 }
 
-/** Returns who the last は or が phrase of `tokens` is about, unless that is the item. */
-function findSubject(tokens: Token[], item?: Token): Token | undefined {
-  return listMarkedPhrases(tokens, 'は', 'が', 'も')
-    .map(phrase => {
-      const head = phrase.findLast(
-        token => isEntity(token) || hasTag(token, 'everyone'),
-      );
-      const isThing =
-        head?.lemma === item?.lemma ||
-        hasTag(head, 'time', 'colour', ...THING_TAGS) ||
-        isAttribute(phrase.at(-1));
-      return isThing
-        ? phrase.findLast(token => isPerson(token) && token !== item)
-        : head;
-    })
-    .findLast(subject => subject !== undefined);
-}
-
 /** Describes each amount: what it counts, who has it and what happens to it. */
 export function readMentions(clauses: Clause[]): Mention[] {
   const mentions: Mention[] = [];
-  const topics: Token[] = [];
   const countedLemmas = new Set<string>();
-  const noteSubject = (subject: Token | undefined) => {
-    if (
-      subject &&
-      !hasTag(subject, 'pronoun') &&
-      !countedLemmas.has(subject.lemma)
-    ) {
-      topics.push(subject);
-    } else if (subject && topics.length > 0 && hasTag(subject, 'pronoun')) {
-      topics.push(topics.find(topic => hasTag(topic, 'name')) ?? topics[0]);
-    }
-  };
-
-  for (const clause of clauses) {
-    const siblings = createMentions(clause);
+  const owners = new OwnerTracker(countedLemmas);
+  clauses.forEach((clause, index) => {
+    const siblings = createMentions(clause, clauses[index + 1]);
     if (siblings.length === 0) {
-      noteSubject(findSubject(clause.tokens));
+      owners.readSubject(clause.tokens, clause);
+    } else {
+      const earlier = clauses.slice(0, index);
+      const leadIndex =
+        earlier.findLastIndex(
+          ({tokens, sentence}) =>
+            sentence !== clause.sentence || tokens.some(token => token.amount),
+        ) + 1;
+      siblings[0].lead = earlier.slice(leadIndex).flatMap(({tokens}) => tokens);
     }
     for (const mention of siblings) {
       assignItem(
@@ -228,32 +243,23 @@ export function readMentions(clauses: Clause[]): Mention[] {
         mentions,
       );
       const before = omitStandard(mention.before);
-      const subject = findSubject(before, mention.item);
-      noteSubject(subject);
-      const topic = topics.at(-1);
-      // A question names its subject; without one it is about everyone.
-      const isStated =
-        subject ||
-        clause.sentence.some(
-          token => token.lemma === topic?.lemma || hasTag(token, 'pronoun'),
-        );
       mention.owner =
-        isStated || mention.amount.status !== 'asked' ? topic : undefined;
+        owners.readSubject(before, clause, mention.item) ??
+        owners.findImpliedSubject(clause, mention.amount.status === 'asked');
+      const words = [
+        mention.owner,
+        ...listDescriptors([...before, ...mention.modified, ...clause.head]),
+        ...mention.modifiers,
+        mention.item,
+      ];
       mention.descriptors = [
-        ...new Set(
-          [
-            mention.owner,
-            ...listDescriptors([...before, ...mention.modified]),
-            ...mention.modifiers,
-            mention.item,
-          ].filter(token => token !== undefined),
-        ),
+        ...new Set(words.filter(token => token !== undefined)),
       ].filter(token => !hasTag(token, 'pronoun', 'everyone'));
       if (mention.item && mention.amount.unit.isCounter) {
         countedLemmas.add(mention.item.lemma);
       }
       mentions.push(mention);
     }
-  }
+  });
   return mentions;
 }

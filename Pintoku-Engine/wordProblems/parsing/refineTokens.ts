@@ -31,9 +31,16 @@ function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
       inflections: [],
     };
   }
-  const startsPhrase =
-    index === 0 || ['period', 'comma'].includes(tokens[index - 1].kind);
-  if (token.surface === 'ある' && startsPhrase) {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (token.lemma === '前' && previous?.kind === 'verb') {
+    return {...token, tags: ['initial']};
+  }
+  if (
+    token.surface === 'ある' &&
+    next?.kind === 'noun' &&
+    !previous?.amount &&
+    !isParticle(previous, 'が', 'に', 'ずつ', 'の')
+  ) {
     return {...token, kind: 'determiner', tags: [], inflections: []};
   }
   return token.lemma in LEMMA_BY_DETERMINER
@@ -64,6 +71,16 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
   }
   if (unit.symbol === '度' && containsTag(tokens, 'temperature')) {
     return {...unit, dimension: 'temperature'};
+  }
+  if (
+    unit === NO_UNIT &&
+    latex &&
+    isParticle(tokens[index + 1], 'の') &&
+    tokens[index + 2]?.kind === 'noun' &&
+    tokens[index + 2].tags.length === 0 &&
+    hasDimension('個')
+  ) {
+    return getUnit('個');
   }
   const previous = tokens
     .slice(0, index)
@@ -98,6 +115,30 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
   if (!token.amount) {
     return token;
   }
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  // 「2番目のスイカ」 and 「1冊は…、もう1冊は…」 name a thing instead of counting.
+  const isOrdinalName =
+    token.amount.unit.dimension === 'ordinal' &&
+    isParticle(next, 'の') &&
+    !isParticle(previous, 'から');
+  const isOneOfTwo =
+    token.amount.value?.equals(1) &&
+    isParticle(next, 'は') &&
+    tokens.some(
+      (other, otherIndex) =>
+        other.surface.startsWith('もう') &&
+        (hasTag(other, 'other') ||
+          tokens[otherIndex + 1]?.amount?.value?.equals(1)),
+    );
+  if (isOrdinalName || isOneOfTwo) {
+    return {
+      ...token,
+      kind: 'noun',
+      lemma: `${token.lemma}${previous?.surface === 'もう' ? '2' : ''}`,
+      tags: ['label'],
+      amount: undefined,
+    };
+  }
   const unit = resolveUnit(index, tokens);
   return unit === token.amount.unit
     ? token
@@ -125,10 +166,33 @@ function markAskedSymbol(tokens: Token[], {askedSymbol}: Directions): Token[] {
   );
 }
 
+/** Joins nouns that the lexicon does not know into one word: 作業＋員, A＋地点. */
+function joinCompounds(tokens: Token[]): Token[] {
+  const isUnknownNoun = (token: Token | undefined) =>
+    token?.kind === 'noun' && token.tags.length === 0;
+  return tokens.reduce<Token[]>((joined, token) => {
+    const previous = joined.at(-1)!;
+    const isSuffix =
+      token.surface.length === 1 ||
+      /^[A-Z]$/.test(previous?.surface) ||
+      /^[ぁ-ん]+$/.test(token.surface);
+    return isUnknownNoun(token) &&
+      isUnknownNoun(previous) &&
+      isSuffix &&
+      !/^[ぁ-ん]+$/.test(previous.surface)
+      ? joined.with(-1, {
+          ...previous,
+          surface: previous.surface + token.surface,
+          lemma: previous.lemma + token.lemma,
+        })
+      : [...joined, token];
+  }, []);
+}
+
 /** Settles what a word means where that depends on the other words of the story. */
 export function refineTokens(tokens: Token[], directions: Directions): Token[] {
   return markAskedSymbol(
-    tokens
+    joinCompounds(tokens)
       .filter(
         token =>
           !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),

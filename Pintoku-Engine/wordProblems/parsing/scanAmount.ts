@@ -26,7 +26,7 @@ const SLASH_FRACTION = String.raw`(?:(\d{1,4})と)?(\d{1,7})/([1-9]\d{0,6})`;
 const SPOKEN_FRACTION = String.raw`([1-9]\d{0,6})(?:分|ぶん)の(\d{1,7})(?![\d.])`;
 const LARGE_NUMBER = `(?:${DECIMAL}(?:[千百]?[万億兆]|千))+(?:\\d{1,4})?`;
 const KANJI_NUMBER =
-  '[一二三四五六七八九十百千][〇一二三四五六七八九十百千万億]*';
+  '(?!一(?:度|部|体|人[一ひ])|十分[なに])[一二三四五六七八九十百千][〇一二三四五六七八九十百千万億]*';
 const QUESTION_WORD = '何|なん';
 const BARE_QUESTION_WORD = 'いくつ|いくら|どれだけ|ど[のれ][くぐ]らい';
 const CLOCK = String.raw`(午前|午後|ごぜん|ごご)?(\d{1,2}|何|なん)(?:時|じ)(?!間|かん)(?:(\d{1,2}|何|なん)(?:分|ふん|ぷん)|(半|はん))?`;
@@ -101,7 +101,7 @@ function scanNumber(text: string, offset: number): NumberMatch | null {
     scanForm(BARE_QUESTION_WORD, omitLatex, {status: 'asked'}) ??
     scanForm(QUESTION_WORD, omitLatex, {status: 'asked', needsUnit: true}) ??
     scanForm('[□○△]', omitLatex, {status: 'indefinite'}) ??
-    scanForm('数(?=[個人本枚冊匹台])', omitLatex, {status: 'indefinite'})
+    scanForm('数(?=[個人本枚冊匹台分日])', omitLatex, {status: 'indefinite'})
   );
 }
 
@@ -125,6 +125,21 @@ function listUnitsAt(text: string, offset: number): Unit[] {
     : units;
 }
 
+/** 何万人 asks for the answer in ten thousands. */
+function listLargeUnitsAt(text: string, offset: number): Unit[] {
+  const multiplier = /[万億兆]/.test(text[offset] ?? '')
+    ? parseJapaneseNumeral(text[offset])
+    : null;
+  return multiplier
+    ? listUnitsAt(text, offset + 1).map(unit => ({
+        ...unit,
+        symbol: text[offset] + unit.symbol,
+        spelling: text[offset] + unit.spelling,
+        size: unit.size.mul(multiplier),
+      }))
+    : [];
+}
+
 function scanSimpleAmounts(text: string, offset: number): AmountMatch[] {
   const number = scanNumber(text, offset);
   const value = number?.latex ? parsePolynomial(number.latex) : undefined;
@@ -133,7 +148,14 @@ function scanSimpleAmounts(text: string, offset: number): AmountMatch[] {
   }
   const unitOffset = offset + number.length;
   const hasBareQuestionWord = number.status === 'asked' && !number.needsUnit;
-  const units = hasBareQuestionWord ? [] : listUnitsAt(text, unitOffset);
+  const units = hasBareQuestionWord
+    ? []
+    : [
+        ...listUnitsAt(text, unitOffset),
+        ...(number.status === 'asked'
+          ? listLargeUnitsAt(text, unitOffset)
+          : []),
+      ];
   const isWordInitial = /[a-z]{2}/i.test(
     text.slice(unitOffset - 1, unitOffset + 1),
   );

@@ -15,6 +15,7 @@ function isQuestionSentence(sentence: Token[]): boolean {
   return (
     sentence.some(token => token.amount?.status === 'asked') ||
     hasInflection(last, 'request') ||
+    (hasTag(last, 'ask') && hasInflection(last, 'potential')) ||
     isParticle(last, 'か', 'は')
   );
 }
@@ -110,7 +111,7 @@ function splitSentence(tokens: Token[]): Clause[] {
     if (
       pending.length === 0 &&
       clauses.length > 0 &&
-      ['particle', 'comma'].includes(token.kind)
+      (['particle', 'comma'].includes(token.kind) || hasTag(token, 'copula'))
     ) {
       clauses.at(-1)!.tokens.push(token);
       return;

@@ -29,14 +29,15 @@ const COSTS = {
 /** とれる is a verb of its own, and 「で終わる」 is not 出終わる. */
 const INFLECTION_COSTS: Partial<Record<Inflection, number>> = {
   potential: 1,
+  request: 2,
   finishing: 7,
   starting: 7,
 };
 const MAX_UNKNOWN_KANA_LENGTH = 8;
 const KANA_PATTERN = /^[ぁ-んー]+$/;
 
-const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|\d(?:組|くみ)(?=[はのとがにもで,]|\d)|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
-const EQUATION = String.raw`[a-z]=(?:[-+\da-z.^()]|\\frac\{[\da-z]+\}\{[\da-z]+\})+`;
+const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|(?<=年|ねん)\d(?:組|くみ)|1(?:組|くみ)(?=.*2(?:組|くみ))|(?<=1(?:組|くみ).*)2(?:組|くみ)|(?<=2(?:組|くみ).*)[34](?:組|くみ)|\dねん(?=\dくみ)|^\d組(?=[のは])|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
+const EQUATION = String.raw`\([-+\d.tx]+\^2[-+\d.tx]*\)m|[a-z]=(?:[-+\da-z.^()]|\\frac\{[\da-z]+\}\{[\da-z]+\})+`;
 
 // prettier-ignore
 const PATTERN_WORDS: [source: string, kind: Token['kind'], cost: number, ...Tag[]][] = [
@@ -228,7 +229,7 @@ function listUnknownEdges(text: string, offset: number): Edge[] {
             offset,
             COSTS.unknownKana +
               word.length * COSTS.unknownKanaCharacter +
-              (/.[のがはにでとも]$/.test(word) ? COSTS.particle : 0),
+              (/.[のがはにでとも]$/.test(word) ? COSTS.particle + 1 : 0),
             {kind: 'noun'},
           );
     },
@@ -307,7 +308,9 @@ function getConnectionCost(
     !isSuffix &&
     token.kind !== 'amount'
     ? COSTS.unlikelyNeighbour / 2
-    : 0;
+    : Number(
+        !startsPhrase && previous.kind === 'noun' && token.kind === 'noun',
+      );
 }
 
 function getSpaceCost({token, cost}: Edge, spaceOffsets: Set<number>): number {

@@ -6,7 +6,7 @@ import type {Inflection, Token} from './types';
 const FUNCTION_TAGS: Tag[] = [
   'total', 'remainder', 'initial', 'current', 'further', 'among', 'each', 'same', 'anaphor', 'sequence', 'approximate',
   'position', 'difference', 'which', 'everyone', 'later', 'between', 'daily', 'weekly', 'monthly', 'yearly', 'average',
-  'discount', 'markup', 'half', 'superlative', 'simultaneous', 'full', 'expression', 'answer', 'wage', 'other',
+  'discount', 'markup', 'half', 'superlative', 'simultaneous', 'full', 'expression', 'answer', 'wage', 'stride', 'density', 'other',
 ];
 
 export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {

@@ -85,6 +85,8 @@ export interface Mention {
   clause: Clause;
   /** The tokens between the previous amount's phrase and this amount. */
   before: Token[];
+  /** The clauses without an amount that lead up to this one: 「土曜日と日曜日を合わせると」. */
+  lead: Token[];
   /** The tokens up to the next amount or the end of the clause. */
   after: Token[];
   /** The noun phrase that the amount modifies: 3個の赤いりんご. */

@@ -1,13 +1,20 @@
+import {arrayReader} from './arithmetic/arrayReader';
 import {averageReader} from './arithmetic/averageReader';
 import {clockReader} from './arithmetic/clockReader';
 import {commonMeasureReader} from './arithmetic/commonMeasureReader';
 import {geometryReader} from './arithmetic/geometryReader';
 import {intervalReader, overlapReader} from './arithmetic/intervalReader';
+import {largeUnitReader} from './arithmetic/largeUnitReader';
 import {matchingReader} from './arithmetic/matchingReader';
 import {ordinalReader} from './arithmetic/ordinalReader';
 import {proportionReader} from './arithmetic/proportionReader';
-import {ratioReader, scaleReader} from './arithmetic/ratioReader';
+import {
+  lowestRatioReader,
+  ratioReader,
+  scaleReader,
+} from './arithmetic/ratioReader';
 import {workReader} from './arithmetic/workReader';
+import {ageReader} from './equations/ageReader';
 import {functionReader} from './equations/functionReader';
 import {groupPercentReader} from './equations/groupPercentReader';
 import {mixtureReader} from './equations/mixtureReader';
@@ -17,7 +24,7 @@ import {basketReader, twoKindsReader} from './equations/purchaseReaders';
 import {reshapeReader} from './equations/reshapeReader';
 import {surplusReader} from './equations/surplusReader';
 import {twoPartyReader} from './equations/twoPartyReader';
-import {generalReader} from './general/generalReader';
+import {generalReader, singleCountReader} from './general/generalReader';
 import type {StoryReader} from './reader';
 import type {Story} from '../parsing/types';
 
@@ -25,6 +32,9 @@ import type {Story} from '../parsing/types';
 const EXCLUSIVE_READERS: StoryReader[] = [
   ordinalReader,
   matchingReader,
+  arrayReader,
+  ageReader,
+  lowestRatioReader,
   commonMeasureReader,
   intervalReader,
   overlapReader,
@@ -48,7 +58,9 @@ const OTHER_READERS: StoryReader[] = [
   twoKindsReader,
   basketReader,
   proportionReader,
+  largeUnitReader,
   generalReader,
+  singleCountReader,
 ];
 
 /** Where several readers agree, the relations of the first are taught. */

@@ -7,7 +7,7 @@ import {findAttribute, getAttributeDimension} from './mentions';
 const NOUN_BY_DIMENSION: Record<string, string> = {
   length: '長さ', mass: '重さ', volume: 'かさ', area: '面積', time: '時間', months: '期間', money: 'お金', dollar: 'お金',
   age: '年れい', temperature: '温度', angle: '角度', proportion: '割合', clock: '時こく', mile: '道のり', inch: '長さ',
-  kilo: '量', pound: '重さ', ounce: '量', gallon: 'かさ', energy: '量', 人: '人数', 点: '点数',
+  kilo: '量', pound: '重さ', ounce: '量', gallon: 'かさ', energy: '量', 人: '人数', 点: '点数', ページ: 'ページ数', 回: '回数', 回転: '回転数', 歩: '歩数',
 };
 const MAX_NAME_LENGTH = 12;
 
@@ -75,13 +75,15 @@ export function qualifyNoun(name: string | undefined, noun: string): string {
 
 /** Names `mention` by the words that tell it from `others`. */
 export function getDistinctName(
-  {descriptors, item}: Pick<Mention, 'descriptors' | 'item'>,
-  others: Pick<Mention, 'descriptors'>[],
+  {descriptors, item, owner}: Mention,
+  others: Mention[],
 ): string {
   const distinct = descriptors.filter(
     ({lemma}) =>
-      !others.every(other =>
-        other.descriptors.some(word => word.lemma === lemma),
+      !others.every(
+        other =>
+          other.descriptors.some(word => word.lemma === lemma) ||
+          (lemma === owner?.lemma && !other.owner),
       ),
   );
   const nonLocations = distinct.filter(

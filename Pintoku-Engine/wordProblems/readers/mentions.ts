@@ -117,7 +117,11 @@ export function isNegated({verb, clause}: Mention): boolean {
 
 /** The comparative that the amount is the degree of: 3個多い. */
 export function findComparative({after}: Mention): Token | undefined {
-  const next = after.find(
+  const rest =
+    isAttribute(after[0]) && isParticle(after[1], 'が')
+      ? after.slice(2)
+      : after;
+  const next = rest.find(
     token => !isParticle(token, 'だけ', 'も', 'ずつ', 'くらい'),
   );
   return hasTag(next, 'more', 'less', 'earlier', 'slower') ? next : undefined;
@@ -137,4 +141,18 @@ export function listHeadcounts({mentions}: Story, count: number): Mention[] {
   return mentions.filter(
     mention => mention.amount.unit.isCounter && hasValue(mention, count),
   );
+}
+
+/** The two amounts of 「1週間は7日です」, which the table of units already knows. */
+export function listUnitFacts({mentions}: Story): Mention[] {
+  return mentions.flatMap((mention, index) => {
+    const {unit, value} = mentions[index + 1]?.amount ?? {};
+    const isFact =
+      hasValue(mention, 1) &&
+      getParticle(mention) === 'は' &&
+      unit?.dimension === mention.amount.unit.dimension &&
+      unit.symbol !== mention.amount.unit.symbol &&
+      value?.mul(unit.size).equals(mention.amount.unit.size);
+    return isFact ? mentions.slice(index, index + 2) : [];
+  });
 }

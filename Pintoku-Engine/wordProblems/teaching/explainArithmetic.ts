@@ -14,7 +14,12 @@ import {findComparative} from '../readers/mentions';
 import {buildMoveSlides, listFinishingMoves} from './finishingMoves';
 import {listMistakes} from './listMistakes';
 import {formatWordFormula, getLabel, type Presenter} from './Presenter';
-import {buildFactsHint, buildPreparationSteps, fitBody} from './slideParts';
+import {
+  buildFactsHint,
+  buildPreparationSteps,
+  fitBody,
+  listConvertedGivens,
+} from './slideParts';
 import {
   buildStepDiagram,
   formatStepExpression,
@@ -162,6 +167,15 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       'commonDivisor',
     ].includes(steps[0].relation.meaning);
   const {pictureQuestion} = firstWording;
+  const converted = listConvertedGivens(presenter).find(quantity =>
+    listQuantities(steps[0].formula).includes(quantity),
+  );
+  const conversion =
+    converted &&
+    `${presenter.formatGiven(converted)}は ${presenter.formatValue(converted)}と 考えるよ。`;
+  const lead =
+    conversion ??
+    (isChained ? `まず「${steps[0].quantity.label}」を 考えよう。` : undefined);
   return {
     hints: [
       buildFactsHint(
@@ -174,9 +188,10 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
         title: '図に して みよう',
         body: fitBody(
           presenter,
-          ...(isChained
+          ...(lead
             ? [
-                `まず「${steps[0].quantity.label}」を 考えよう。\n${pictureQuestion}`,
+                `${lead}\n${pictureQuestion}`,
+                `${lead}\n${pictureQuestion.split('\n').at(-1)}`,
               ]
             : []),
           pictureQuestion,
@@ -184,7 +199,7 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
         ),
         narration:
           'お話に 出て きた 数を、図に 書きこんだよ。はてなの ところと、わかって いる ところの 関係を、よく 見て みよう。',
-        figure: buildStepDiagram(presenter, steps[0], true),
+        figure: buildStepDiagram(presenter, steps[0], 'hint'),
       },
     ],
     steps: [...buildPreparationSteps(presenter), ...buildMoveSlides(moves)],
@@ -197,9 +212,13 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
         ? 'あまりを どう するかは、お話で きめる。'
         : lastWording.takeaway,
     ),
-    hintValues: presenter
-      .listGivens()
-      .map(quantity => presenter.formatValue(quantity)),
+    // The hours of a time line are its scale, not the result.
+    hintValues: [
+      ...presenter
+        .listGivens()
+        .map(quantity => presenter.formatValue(quantity)),
+      ...(steps[0].relation.meaning === 'clock' ? ['11時'] : []),
+    ],
     bindings: solution.model.story.directions.asksExpression
       ? [{y: answer.values[0]}]
       : [],

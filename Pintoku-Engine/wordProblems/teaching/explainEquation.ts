@@ -16,7 +16,13 @@ import {
 import {buildAnswer} from '../../rules/wording/answers';
 import {isOperation, listRelatedQuantities} from '../model/formula';
 import {UNKNOWN_LETTERS} from '../model/solveByEquations';
-import type {Algebra, Equation, Formula, Quantity} from '../model/types';
+import type {
+  Algebra,
+  Equation,
+  Formula,
+  Meaning,
+  Quantity,
+} from '../model/types';
 import {writeAlgebra} from '../model/evaluateFormula';
 import {buildDiagram} from './diagrams/buildDiagram';
 import {buildMoveSlides, listFinishingMoves, type Move} from './finishingMoves';
@@ -29,6 +35,20 @@ import {
   formatAskedLabels,
 } from './slideParts';
 import {buildStoryAnswer} from './storyAnswer';
+
+/** Why the other quantities are written as they are, by the relation that gives them. */
+const INSIGHTS: Partial<Record<Meaning, string>> = {
+  shortage:
+    '余るときは余る分だけ、たりないときはたりない分だけ、計算した数と実際の数がずれるね。',
+  groups: '1つ分の量に個数をかけると、それぞれの合計を表せるね。',
+  speed: '道のり＝速さ×時間、時間＝道のり÷速さ を使って、残りの量を表そう。',
+  concentration:
+    '溶けている量は、全体の重さ×濃度。混ぜてもうすめても、その合計は変わらないね。',
+  percent: 'もとにする量に割合をかけると、その部分の量を表せるね。',
+  age: '同じ年数がたつと、2人とも同じだけ年をとるね。',
+  road: '道をはしに寄せても、残りの面積は変わらない。残りは1つの長方形になるね。',
+  phrase: '数どうしの関係や位のしくみを使うと、ほかの数も文字で表せるね。',
+};
 
 function describeEquality({relation}: Equation, {solution}: Presenter): string {
   const {meaning, result, formula} = relation;
@@ -97,14 +117,12 @@ function buildEquationStep(
     listRelatedQuantities(relation).every(
       quantity => !presenter.write(quantity).value.hasMinusSign,
     );
-  const [left, right] = latex
-    .split('=')
-    .map(side => [
-      {
-        label: `$${side}$`,
-        shape: /[xy]/.test(side) ? ('box' as const) : ('weight' as const),
-      },
-    ]);
+  const [left, right] = latex.split('=').map(side => [
+    {
+      label: `$${side}$`,
+      shape: /[xy]/.test(side) ? ('box' as const) : ('weight' as const),
+    },
+  ]);
   return {
     title: isSystem ? `${index + 1}つ目の方程式` : '方程式をつくる',
     body: fitBody(
@@ -251,6 +269,10 @@ export function explainEquation(presenter: Presenter): ExplanationDraft {
   ];
   const answer = buildStoryAnswer(solution);
   const blank = moves.at(-1)!.result;
+  const insight =
+    solution.steps
+      .map(({relation}) => INSIGHTS[relation.meaning])
+      .find(Boolean) ?? 'ほかの量も、表のように文字で表せるね。';
   const hasDerived = solution.steps.length > 0;
   return {
     hints: [
@@ -274,7 +296,11 @@ export function explainEquation(presenter: Presenter): ExplanationDraft {
         ? [
             {
               title: '数量を文字で表す',
-              body: `${definitions}とすると、ほかの量は表のように表せるよ。`,
+              body: fitBody(
+                presenter,
+                `${definitions}とするよ。\n${insight}`,
+                insight,
+              ),
               narration:
                 '文字を、ふつうの数だと思って計算のしかたを考えよう。表に整理すると、等しい関係が見つけやすくなるよ。',
               reason: `「${solution.steps[0].quantity.label}」は「${formatWordFormula(solution.steps[0].formula)}」で求められるね。ほかの量も同じように式にしたんだ。`,

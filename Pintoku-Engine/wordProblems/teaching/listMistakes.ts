@@ -100,7 +100,7 @@ export function listMistakes(presenter: Presenter): Mistake[] {
   const intermediates = [
     ...(algebra?.unknowns ?? []),
     ...steps.map(step => step.quantity),
-  ].filter(quantity => quantity !== asked);
+  ].filter(quantity => quantity !== asked && asked.unit.dimension !== 'clock');
   const slips: Slip[] = [
     ...(algebra ? [] : listArithmeticSlips(presenter)),
     ...intermediates

@@ -4,7 +4,9 @@ import {
   getMaxBodyLength,
   measureBodyLength,
 } from '../../verification/textLength';
+import type {Quantity} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
+import {getDistinctName, qualifyNoun} from '../readers/labels';
 import {formatPrintedAmount} from './formatAmount';
 import type {Presenter} from './Presenter';
 
@@ -60,7 +62,19 @@ function buildDistractorSteps(presenter: Presenter): StepDraft[] {
   const distractors = presenter.solution.model.distractors.filter(
     ({amount}) => amount.status === 'given',
   );
-  const amounts = [...new Set(distractors.map(formatPrintedAmount))]
+  const usedMentions = presenter
+    .listGivens()
+    .flatMap(({mention}) => mention ?? []);
+  const amounts = [
+    ...new Set(
+      distractors.map(mention =>
+        qualifyNoun(
+          getDistinctName(mention, usedMentions),
+          formatPrintedAmount(mention),
+        ),
+      ),
+    ),
+  ]
     .slice(0, 3)
     .join('と ');
   const asked = formatAskedLabels(presenter);
@@ -81,17 +95,23 @@ function buildDistractorSteps(presenter: Presenter): StepDraft[] {
     : [];
 }
 
-function buildConversionSteps(presenter: Presenter): StepDraft[] {
+/** The givens that the working writes otherwise than the story does. */
+export function listConvertedGivens(presenter: Presenter): Quantity[] {
   const {workingUnits, model} = presenter.solution;
-  const isEstimate = model.story.directions.rounding?.roundsOperands;
-  const converted = presenter
+  return presenter
     .listGivens()
     .filter(
       quantity =>
-        isEstimate ||
+        model.story.directions.rounding?.roundsOperands ||
         !getConversionFactor(quantity, workingUnits).equals(1) ||
         (quantity.mention?.amount.printedUnits.length ?? 1) > 1,
     );
+}
+
+function buildConversionSteps(presenter: Presenter): StepDraft[] {
+  const isEstimate =
+    presenter.solution.model.story.directions.rounding?.roundsOperands;
+  const converted = listConvertedGivens(presenter);
   const lines = converted.map(
     quantity =>
       `${presenter.formatGiven(quantity)}${isEstimate ? '→約' : '＝'}${presenter.formatValue(quantity)}`,

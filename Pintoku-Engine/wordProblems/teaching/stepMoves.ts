@@ -8,9 +8,15 @@ import {
   traceDivision,
 } from '../../rules/columnArithmetic/divisionTrace';
 import {buildAnswer, buildQuotientAnswer} from '../../rules/wording/answers';
-import {buildSum, isOperation, isQuantity} from '../model/formula';
+import {
+  buildSum,
+  isOperation,
+  isQuantity,
+  listRelatedQuantities,
+} from '../model/formula';
 import type {Formula, Step} from '../model/types';
 import {buildDiagram} from './diagrams/buildDiagram';
+import {formatClockTime} from './formatAmount';
 import type {Move} from './finishingMoves';
 import {formatWordFormula, getOperationName, type Presenter} from './Presenter';
 import {fitBody} from './slideParts';
@@ -23,17 +29,20 @@ const MAX_COLUMN_DIGIT_COUNT = 8;
 export function buildStepDiagram(
   presenter: Presenter,
   step: Step,
-  isHint = false,
+  stage: 'hint' | 'open' | 'solved',
 ): SingleFigure {
   const {steps} = presenter.solution;
   const pending = steps
-    .slice(steps.indexOf(step))
+    .slice(steps.indexOf(step) + Number(stage === 'solved'))
     .map(({quantity}) => quantity);
   const getText = (formula: Formula) =>
     isQuantity(formula) && pending.includes(formula)
       ? presenter.formatValue(formula, '?')
       : presenter.formatValue(formula);
-  return buildDiagram({relation: step.relation, presenter, getText}, isHint);
+  return buildDiagram(
+    {relation: step.relation, presenter, getText},
+    stage === 'hint',
+  );
 }
 
 /** The left side of the step's 式. First grade adds equal groups instead of multiplying. */
@@ -123,6 +132,30 @@ function buildCalculationFigure(
   );
 }
 
+/** Splits a span of time at the full hour that it passes: 「10時まで 20分だね。」 */
+function formatHourSplit(
+  presenter: Presenter,
+  {relation, quantity}: Step,
+): string {
+  const clocks =
+    relation.meaning === 'clock'
+      ? listRelatedQuantities(relation).filter(
+          ({unit}) => unit.dimension === 'clock',
+        )
+      : [];
+  const [start, end] = clocks
+    .map(clock => presenter.getSize(clock))
+    .sort((left, right) => left - right);
+  const isBackward =
+    clocks.includes(quantity) && presenter.getSize(quantity) === start;
+  const hour = isBackward
+    ? Math.floor(end / 60) * 60
+    : Math.ceil(start / 60) * 60;
+  return hour > start && hour < end
+    ? `${formatClockTime(hour)}まで ${isBackward ? `${end - hour}分 もどして` : `${hour - start}分 すすめて`}、のこりを 考えよう。\n`
+    : '';
+}
+
 function formatCalculation(
   presenter: Presenter,
   step: Step,
@@ -134,7 +167,7 @@ function formatCalculation(
   if (!hasExpression(step) || (isLast && value.letters.length > 0)) {
     const lead = hasExpression(step)
       ? `$${expression}$ を 文字式の きまりで 書くと`
-      : `「${quantity.label}」は`;
+      : `${formatHourSplit(presenter, step)}「${quantity.label}」は`;
     return `${lead} ${isLast ? '□' : presenter.formatValue(quantity)}`;
   }
   if (
@@ -156,7 +189,7 @@ function buildStepSlides(
   const {quantity, formula, relation} = step;
   const {why, elaboration} = describeStep(step, presenter);
   const calculation = formatCalculation(presenter, step, isLast);
-  const figure = buildStepDiagram(presenter, step);
+  const figure = buildStepDiagram(presenter, step, 'open');
   const isOnlyStep = presenter.solution.steps.length === 1;
   const explanation: StepDraft = {
     title:
@@ -180,7 +213,13 @@ function buildStepSlides(
     step !== presenter.solution.steps.at(-1) &&
     fitBody(presenter, merged, '') !== ''
   ) {
-    return [{...explanation, body: merged}];
+    return [
+      {
+        ...explanation,
+        body: merged,
+        figure: buildStepDiagram(presenter, step, 'solved'),
+      },
+    ];
   }
   const words = formatWordFormula(formula);
   const hasWords =

@@ -97,7 +97,9 @@ export function buildStoryAnswer(solution: Solution): Answer {
       }),
     );
   return {
-    text: answers.map(({text}) => text).join('、'),
+    text: answers
+      .map(({text}) => text)
+      .join(solution.model.isRatioAnswer ? '：' : '、'),
     values: answers.flatMap(({values}) => values),
   };
 }

@@ -8,7 +8,13 @@ import type {Meaning, Solution} from '../model/types';
 import {getNumberForm} from '../model/writeValues';
 import type {StoryUnitId} from './catalog';
 
-const SUM_MEANINGS: Meaning[] = ['combine', 'change', 'compare', 'shortage'];
+const SUM_MEANINGS: Meaning[] = [
+  'combine',
+  'change',
+  'age',
+  'compare',
+  'shortage',
+];
 /** First grade works within 20, and with whole tens up to 120. */
 const FIRST_GRADE_LIMITS = {any: 20, tens: 120};
 
@@ -127,6 +133,7 @@ function listArithmeticRules(solution: Solution): Rule[] {
     ['E5/commonMeasureStory', hasMeaning('commonMultiple', 'commonDivisor')],
     ['E2/clockStory', hasMeaning('clock')],
     ['E3/gapStory', hasMeaning('interval', 'overlap')],
+    ['E4/unevenShareStory', hasMeaning('equalize')],
     ['E6/workStory', hasMeaning('work')],
     ['E6/scaleStory', hasMeaning('scale')],
     ['E6/ratioStory', hasMeaning('ratio')],

@@ -18,23 +18,27 @@ const TRIAL_COUNTS = {arithmetic: 80, equation: 12};
 
 /** Returns the givens that are printed once as plain digits and are not facts such as 1週間は7日. */
 function listFreeGivens({model}: Solution, text: string): Quantity[] {
-  return [...new Set(model.relations.flatMap(listRelatedQuantities))].filter(
-    ({mention, value, unit, perUnit}) => {
-      const latex = mention?.amount.latex ?? '';
-      return (
-        /^[\d.]+$/.test(latex) &&
-        value!.compare(1) !== 0 &&
-        !value!.isZero &&
-        unit.dimension !== perUnit?.dimension &&
-        !/^(?:玉|札|さつ|硬貨)/.test(mention!.after[0]?.surface ?? '') &&
-        !(unit.dimension === 'money' && /^[15]00+$/.test(latex)) &&
-        text.split(
-          new RegExp(`(?<![\\d.])${latex.replace('.', '\\.')}(?![\\d.])`),
-        ).length === 2 &&
-        text.includes(latex + unit.spelling)
-      );
-    },
-  );
+  const quantities = [
+    ...new Set(model.relations.flatMap(listRelatedQuantities)),
+  ];
+  const impliedDimensions = quantities
+    .filter(({value, mention}) => value && !mention)
+    .map(({unit}) => unit.dimension);
+  return quantities.filter(({mention, value, unit, perUnit}) => {
+    const latex = mention?.amount.latex ?? '';
+    return (
+      /^[\d.]+$/.test(latex) &&
+      value!.compare(1) !== 0 &&
+      !value!.isZero &&
+      ![perUnit?.dimension, ...impliedDimensions].includes(unit.dimension) &&
+      !/^(?:玉|札|さつ|硬貨)/.test(mention!.after[0]?.surface ?? '') &&
+      !(unit.dimension === 'money' && /^[15]00+$/.test(latex)) &&
+      text.split(
+        new RegExp(`(?<![\\d.])${latex.replace('.', '\\.')}(?![\\d.])`),
+      ).length === 2 &&
+      text.includes(latex + unit.spelling)
+    );
+  });
 }
 
 /** A nearby number with as many significant places, which stays under 10 or 100 when the original is. */

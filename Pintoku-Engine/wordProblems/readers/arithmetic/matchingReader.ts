@@ -89,7 +89,9 @@ function buildModel(builder: ModelBuilder): void {
     return;
   }
   requireThat(
-    asked.role === 'total' || ['remainder', 'shortage'].includes(second.role),
+    asked.role === 'total' ||
+      containsTag(story.tokens, 'stand') ||
+      ['remainder', 'shortage'].includes(second.role),
     'nothing is left over or totalled',
   );
   const isLeftoverAsked =

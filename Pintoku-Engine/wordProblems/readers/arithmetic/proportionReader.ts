@@ -156,7 +156,7 @@ function buildModel(builder: ModelBuilder): void {
           getKey(mention) === getKey(sought[index]),
       ) &&
       getKey(known[0]) !== getKey(known[1]) &&
-      sought[0].amount.value?.isRational,
+      sought[0].amount.value,
     'the amounts do not form two corresponding pairs',
   );
   const isInverted = isInverse(known, story);
@@ -233,7 +233,7 @@ function buildModel(builder: ModelBuilder): void {
       return {
         ...createQuantity(
           mention,
-          `${['もとの', index === 0 ? '今回の' : '求める'][pairIndex]} ${noun.replace('お金', '代金')}`,
+          `${['もとの', '今回の'][pairIndex]} ${noun.replace('お金', '代金')}`,
         ),
         unit,
         perUnit: undefined,
@@ -252,7 +252,7 @@ function buildModel(builder: ModelBuilder): void {
       buildProduct(...first),
     );
     builder.addRelation('constantProduct', product, buildProduct(...second));
-  } else if (isJuniorHigh(story.grade)) {
+  } else if (isJuniorHigh(story.grade) && second[0].value!.isRational) {
     builder.addRelation(
       'proportion',
       second[1],

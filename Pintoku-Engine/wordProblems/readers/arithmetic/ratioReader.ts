@@ -3,6 +3,7 @@ import {Polynomial} from '../../../math/Polynomial';
 import {NO_UNIT} from '../../lexicon/counters';
 import {
   buildDifference,
+  buildGcd,
   buildProduct,
   buildQuotient,
   buildSum,
@@ -36,8 +37,11 @@ import {
 import type {StoryReader} from '../reader';
 
 /** Returns the things that the ratio compares, by the words that only each of them has: 「酢と油を2：3」. */
-function findParties(ratio: Mention, {tokens}: Story): Token[][] {
-  const partCount = ratio.amount.ratioTerms!.length;
+function findParties(
+  ratio: Mention,
+  partCount: number,
+  {tokens}: Story,
+): Token[][] {
   const lists = tokens.flatMap((token, index) => {
     if (
       !(isParticle(token, 'と') || token.kind === 'comma') ||
@@ -73,7 +77,7 @@ function findParties(ratio: Mention, {tokens}: Story): Token[][] {
 function buildRatioModel(builder: ModelBuilder): void {
   const {story} = builder;
   const ratio = requireOne(listMentions(story, 'ratio'), 'ratio');
-  const parties = findParties(ratio, story);
+  const parties = findParties(ratio, ratio.amount.ratioTerms!.length, story);
   const headcounts = listHeadcounts(story, parties.length);
   const given = requireOne(
     story.mentions.filter(
@@ -217,5 +221,47 @@ export const scaleReader: StoryReader = {
     );
     builder.markStructural(scale);
     builder.addTarget(isAsked(actualMention) ? actual : drawn, question);
+  },
+};
+
+/** Two amounts whose ratio is asked for in lowest terms. */
+export const lowestRatioReader: StoryReader = {
+  handledTags: ['ratio'],
+  isApplicable: story =>
+    /比を[^。]*(?:簡単|かんたん|かん単)|(?:簡単|かんたん|かん単)な(?:整数の)?比/.test(
+      story.text,
+    ) && listMentions(story, 'ratio').length === 0,
+  buildModel(builder) {
+    const {story} = builder;
+    const question = getQuestion(story);
+    const givens = story.mentions.filter(isGiven);
+    requireThat(
+      givens.length === 2 &&
+        givens[0].amount.unit.dimension === givens[1].amount.unit.dimension,
+      'a ratio needs two amounts of one dimension',
+    );
+    const amounts = findParties(question, 2, story).map(party =>
+      createQuantity(
+        requireOne(
+          givens.filter(({descriptors}) =>
+            containsLemma(descriptors, ...listLemmas(party)),
+          ),
+          `amount of ${joinName(party)}`,
+        ),
+        qualifyNoun(joinName(party), getMeasureNoun(givens[0])),
+      ),
+    );
+    const divisor = builder.deriveQuantity(
+      'commonDivisor',
+      '最大公約数',
+      amounts[0].unit,
+      buildGcd(...amounts),
+    );
+    for (const amount of amounts) {
+      const term = {label: amount.label.replace(/[^ ]+$/, '比'), unit: NO_UNIT};
+      builder.addRelation('times', amount, buildProduct(divisor, term));
+      builder.addTarget(term, question);
+    }
+    builder.model.isRatioAnswer = true;
   },
 };

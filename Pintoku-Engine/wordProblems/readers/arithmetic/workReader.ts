@@ -19,6 +19,10 @@ export const workReader: StoryReader = {
   handledTags: [],
   isApplicable: story =>
     listMentions(story, 'time').length >= 3 &&
+    story.mentions.every(
+      mention =>
+        mention.amount.unit.isCounter || getDimension(mention) === 'time',
+    ) &&
     (/仕事|作業|1人で|ひとりで|一人で|だけで|だけを/.test(story.text) ||
       containsTag(story.tokens, 'full')),
   buildModel(builder) {

@@ -1,4 +1,5 @@
 import {parsePolynomial} from '../../../math/evaluatePolynomial';
+import {ZERO} from '../../../math/Polynomial';
 import {NO_UNIT} from '../../lexicon/counters';
 import {
   buildDifference,
@@ -25,7 +26,9 @@ import type {StoryReader} from '../reader';
 const LINEAR_PATTERN = /[1一]次関数/;
 
 function findEquation({tokens}: Story): string | undefined {
-  return tokens.find(token => token.kind === 'equation')?.surface;
+  return tokens
+    .find(token => token.kind === 'equation')
+    ?.surface.replace(/^\((.*)\)m$/, 'y=$1');
 }
 
 /** Returns the printed function, such as y=5x², as a formula of its input. */
@@ -55,8 +58,14 @@ function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
   const question = getQuestion(story);
   const equation = findEquation(story);
-  const letters = story.mentions.filter(({amount}) =>
-    /^[a-z]$/.test(amount.latex ?? ''),
+  // 1往復 names the motion, and a launch speed is already in the printed function.
+  const letters = story.mentions.filter(
+    mention =>
+      /^[a-z]$/.test(mention.amount.latex ?? '') ||
+      containsTag(mention.after.slice(0, 1), 'roundTrip') ||
+      (equation &&
+        getDimension(mention) === 'speed' &&
+        /真上|投げ上げ|打ち上げ/.test(story.text)),
   );
   const exponents = listMentions(story, 'exponent');
   const numbers = story.mentions.filter(
@@ -67,7 +76,10 @@ function buildModel(builder: ModelBuilder): void {
   );
   const outputLetter = equation?.[0] ?? 'y';
   const inputLetter = letters.find(
-    ({amount}) => amount.latex !== outputLetter && amount.unit !== NO_UNIT,
+    ({amount}) =>
+      amount.latex !== outputLetter &&
+      amount.unit !== NO_UNIT &&
+      /^[a-z]$/.test(amount.latex!),
   );
   const dimensions = numbers.map(getDimension);
   const inputDimension = inputLetter
@@ -141,7 +153,7 @@ function buildModel(builder: ModelBuilder): void {
 
   const asked = {
     ...createValue(question),
-    label: `求める ${getDimension(question) === 'speed' ? '速さ' : getMeasureNoun(question)}`,
+    label: `そのときの ${getDimension(question) === 'speed' ? '速さ' : getMeasureNoun(question)}`,
   };
   if (containsTag(question.before, 'average')) {
     requireThat(inputs.length === 2, 'an average speed needs two times');
@@ -167,7 +179,12 @@ function buildModel(builder: ModelBuilder): void {
         ? [createValue(inputLetter)]
         : [];
     const [input = asked] = [...inputs, ...symbolic];
-    const [output = asked] = outputs;
+    const landing =
+      /(?:地上|地面|もとの位置)に(?:もど|戻|落ち)/.test(story.text) &&
+      /真上|上げ/.test(story.text)
+        ? [{label: '地面の 高さ', unit: NO_UNIT, value: ZERO}]
+        : [];
+    const [output = asked] = [...outputs, ...landing];
     requireThat(
       input !== output &&
         [input, output].includes(asked) &&
@@ -181,7 +198,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A quantity that is a stated function of another: y＝5x², 2乗に比例, 一次関数. */
 export const functionReader: StoryReader = {
-  handledTags: ['proportional', 'average'],
+  handledTags: ['proportional', 'average', 'roundTrip'],
   isApplicable: story =>
     findEquation(story) !== undefined ||
     LINEAR_PATTERN.test(story.text) ||

@@ -25,7 +25,6 @@ import {
   isAsked,
   isGiven,
   listHeadcounts,
-  listLeadingTokens,
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
@@ -54,8 +53,11 @@ function listSpeeds(story: Story): Mention[] {
 function createMover(mention: Mention, other: Mention): Mover {
   const listWords = (speed: Mention) => [
     ...(speed.owner ? [speed.owner] : []),
-    ...listLeadingTokens(speed),
-    ...speed.after,
+    ...speed.before,
+    ...speed.after.slice(
+      0,
+      speed.after.findIndex(token => token.kind === 'comma') + 1 || undefined,
+    ),
   ];
   const words = listWords(mention).filter(
     word =>

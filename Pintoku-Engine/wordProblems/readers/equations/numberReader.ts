@@ -71,7 +71,8 @@ class PhraseMachine {
       const isModifier =
         token.kind === 'adjective' &&
         !hasTag(token, 'same') &&
-        !this.hasSlot('より');
+        !tokens[index - 1]?.amount &&
+        !isParticle(tokens[index - 1], 'だけ');
       if (mention) {
         this.readAmount(mention, tokens.slice(0, index));
       } else if (token.kind === 'particle') {
@@ -286,7 +287,10 @@ class PhraseMachine {
         next,
       );
     } else if (hasTag(token, 'more', 'less')) {
-      const standard = requireOne(this.takeSlot('より') ?? [], 'standard');
+      const standard = requireOne(
+        this.takeSlot('より') ?? this.intended ?? [],
+        'standard',
+      );
       const value = (hasTag(token, 'more') ? buildSum : buildDifference)(
         standard,
         requireOne(this.current ?? [], 'difference'),

@@ -171,7 +171,7 @@ function buildModel(builder: ModelBuilder): void {
     side === sides[index]
       ? sides[index]
       : builder.deriveQuantity(
-          'change',
+          isBox || isResized(story) ? 'change' : 'road',
           `${isBox ? '底面' : '新しい 長方形'}の ${SIDE_NAMES[index]}`,
           unit,
           side,

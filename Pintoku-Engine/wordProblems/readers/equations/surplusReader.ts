@@ -44,6 +44,9 @@ function buildModel(builder: ModelBuilder): void {
   const isPurchase = outcomes.some(
     mention => getDimension(mention) === 'money',
   );
+  // Money collected falls short of a cost; money held falls short of a price.
+  const isCollection =
+    isPurchase && containsLemma(story.tokens, '集める', '出す', '出し合う');
   const isPriceUnknown = isPurchase && plans[0].amount.unit.isCounter;
   const totalUnit = isPurchase ? getUnit('円') : plans[0].amount.unit;
   const others = story.mentions.filter(
@@ -78,13 +81,15 @@ function buildModel(builder: ModelBuilder): void {
     : {
         label: qualifyNoun(
           isPurchase ? '' : holder?.surface,
-          isPurchase ? '買う 数' : getUnitNoun(holderUnit),
+          getUnitNoun(holderUnit),
         ),
         unit: holderUnit,
       };
   const total: Quantity = {
     label: isPurchase
-      ? '持っている お金'
+      ? isCollection
+        ? '費用'
+        : '持っている お金'
       : qualifyNoun(item?.surface ?? '全部', getUnitNoun(totalUnit)),
     unit: totalUnit,
   };
@@ -121,7 +126,7 @@ function buildModel(builder: ModelBuilder): void {
       'shortage',
       total,
       excess
-        ? (isShort ? buildDifference : buildSum)(
+        ? (isShort !== isCollection ? buildDifference : buildSum)(
             used,
             createQuantity(excess, isShort ? 'たりない 分' : '余る 分'),
           )
@@ -145,9 +150,11 @@ function buildModel(builder: ModelBuilder): void {
     },
     {
       quantity: total,
-      name: totalWord?.surface ?? '所持金',
+      name: totalWord?.surface ?? (isCollection ? '費用' : '所持金'),
       lemmas: [
         '所持金',
+        '費用',
+        '代金',
         'お金',
         '金額',
         '持つ',

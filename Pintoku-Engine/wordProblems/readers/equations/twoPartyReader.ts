@@ -1,5 +1,5 @@
 import {Polynomial} from '../../../math/Polynomial';
-import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {NO_UNIT} from '../../lexicon/counters';
 import {
   buildDifference,
   buildProduct,
@@ -17,7 +17,7 @@ import {
   isParticle,
   listLemmas,
 } from '../../parsing/tokens';
-import type {Clause, Mention, Story, Token} from '../../parsing/types';
+import type {Clause, Story, Token} from '../../parsing/types';
 import {isDistributive} from '../general/findRates';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
@@ -46,15 +46,9 @@ function findOutcome({clauses}: Story): Clause | undefined {
 }
 
 /** Returns how each party's amount changes: both grow, both shrink, or one gives to the other. */
-function getSigns(
-  story: Story,
-  question: Mention,
-  findParty: (token: Token) => number,
-): number[] {
+function getSigns(story: Story, findParty: (token: Token) => number): number[] {
   const {tokens} = story;
-  if (listMentions(story, 'age').length > 0) {
-    return hasLemma(question.after[0], '前') ? [-1, -1] : [1, 1];
-  }
+
   const transfer = story.clauses.find(
     ({predicate}) => hasTag(predicate, 'give') || hasLemma(predicate, '移す'),
   );
@@ -127,7 +121,7 @@ function buildModel(builder: ModelBuilder): void {
     'an amount is not a starting amount',
   );
   const {unit} = starts[0].amount;
-  const isAge = unit.dimension === 'age';
+
   const ownLemmas = starts.map((start, index) =>
     listLemmas(start.descriptors).filter(
       lemma => !containsLemma(starts[1 - index].descriptors, lemma),
@@ -135,10 +129,10 @@ function buildModel(builder: ModelBuilder): void {
   );
   const findParty = (token: Token) =>
     ownLemmas.findIndex(lemmas => lemmas.includes(token.lemma));
-  const signs = getSigns(story, question, findParty);
+  const signs = getSigns(story, findParty);
   const askedDimension = getDimension(question);
   requireThat(
-    isAge || paces.length > 0
+    paces.length > 0
       ? ['months', 'time'].includes(askedDimension)
       : [unit.dimension, 'none'].includes(askedDimension) &&
           !containsTag(question.before, 'remainder', 'current') &&
@@ -146,16 +140,12 @@ function buildModel(builder: ModelBuilder): void {
     'the question is not about the change',
   );
   const changeLabel =
-    isAge || paces.length > 0
+    paces.length > 0
       ? 'たつ 期間'
       : `${signs[0] === signs[1] ? (signs[0] > 0 ? '増える' : '使う') : 'わたす'} ${getUnitNoun(unit)}`;
   const change: Quantity = {
-    label: isAge ? '年数' : changeLabel,
-    unit: isAge
-      ? getUnit('年')
-      : paces.length > 0
-        ? question.amount.unit
-        : unit,
+    label: changeLabel,
+    unit: paces.length > 0 ? question.amount.unit : unit,
   };
   const finals = starts.map((start, index) => {
     const name = getDistinctName(start, [starts[1 - index]]);
@@ -172,7 +162,7 @@ function buildModel(builder: ModelBuilder): void {
       `そのときの ${label}`,
       unit,
       (signs[index] > 0 ? buildSum : buildDifference)(
-        createQuantity(start, `${isAge ? '今' : 'はじめ'}の ${label}`),
+        createQuantity(start, `はじめの ${label}`),
         step,
       ),
     );
@@ -216,12 +206,11 @@ function buildModel(builder: ModelBuilder): void {
   builder.addTarget(change, question);
 }
 
-/** Two amounts that change by an unknown until they compare in a stated way: ages, savings, a transfer. */
+/** Two amounts that change by an unknown until they compare in a stated way: spending, savings, a transfer. */
 export const twoPartyReader: StoryReader = {
   handledTags: ['ratio'],
   isApplicable: story =>
     findOutcome(story) !== undefined &&
-    (containsTag(story.tokens, 'become', 'do') ||
-      listMentions(story, 'age').length > 0),
+    containsTag(story.tokens, 'become', 'do'),
   buildModel,
 };

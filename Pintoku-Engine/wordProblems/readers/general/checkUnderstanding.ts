@@ -9,8 +9,14 @@ import {
   isParticle,
   listLemmas,
 } from '../../parsing/tokens';
-import {getParticle, hasValue, isAsked, isGiven} from '../mentions';
-import type {Rate} from './findRates';
+import {
+  findAttribute,
+  getParticle,
+  hasValue,
+  isAsked,
+  isGiven,
+} from '../mentions';
+import {countListedParties, type Rate} from './findRates';
 import type {RateTerm} from './relateRates';
 import {isMoney, type Term} from './terms';
 
@@ -32,7 +38,9 @@ function isHeadcount(term: Term, {model}: ModelBuilder, used: Term[]): boolean {
 /** An amount of another kind is irrelevant when it is about something that the working never touches. */
 function isAboutSomethingElse(term: Term, used: Term[]): boolean {
   const usedLemmas = listLemmas(used.flatMap(other => other.item ?? []));
-  const isCount = term.amount.unit.isCounter;
+  const isCount =
+    term.amount.unit.isCounter ||
+    (term.kind === 'none' && hasTag(findAttribute(term), 'count'));
   if (
     ['age', 'temperature'].includes(term.kind) ||
     hasTag(term.after[0], 'later')
@@ -121,11 +129,43 @@ export function checkClauses(
     'the story measures a figure',
   );
   requireThat(
-    model.targets.length === 1 ||
+    mentions.filter(isAsked).length === 1 ||
       model.relations.some(relation => relation.remainder) ||
       new Set(mentions.filter(isAsked).map(({clause}) => clause.sentence))
         .size === model.targets.length,
     'several amounts are asked at once',
+  );
+  requireThat(
+    model.targets.length > 1 ||
+      !mentions.some(
+        mention =>
+          isAsked(mention) &&
+          containsLemma(mention.clause.tokens, 'それぞれ') &&
+          (!rates.some(rate => rate.mention === mention && !rate.unitMention) ||
+            countListedParties(mention) > 1),
+      ),
+    'the question asks for several amounts',
+  );
+  requireThat(
+    !mentions.some(
+      (mention, index) =>
+        index > 1 &&
+        isMoney(mention.amount.unit.dimension) &&
+        isGiven(mention) &&
+        [1, 2].every(
+          step =>
+            mentions[index - step].amount.unit.isCounter &&
+            mentions[index - step].clause.sentence === mention.clause.sentence,
+        ) &&
+        getParticle(mentions[index - 2]) === 'と' &&
+        !rates.some(
+          rate =>
+            rate.mention === mention ||
+            (isGiven(rate.mention) &&
+              isMoney(rate.mention.amount.unit.dimension)),
+        ),
+    ),
+    'a price is of several goods together',
   );
   for (const clause of clauses) {
     const hasAmount = clause.tokens.some(token => token.amount);

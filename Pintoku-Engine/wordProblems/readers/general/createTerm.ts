@@ -39,7 +39,14 @@ export function getTermLabel(
   ) {
     return noun;
   }
-  if (role in QUALIFIER_BY_ROLE) {
+  if (
+    role in QUALIFIER_BY_ROLE &&
+    !(
+      role === 'final' &&
+      others.some(other => hasTag(other.verb, 'divide')) &&
+      mention.owner
+    )
+  ) {
     return `${QUALIFIER_BY_ROLE[role]} ${noun}`;
   }
   if (hasMarker(mention, 'initial', 'current') && role === 'stock') {
@@ -52,7 +59,10 @@ export function getTermLabel(
       !mention.item);
   const isOnlyEvent = !others.some(
     other =>
-      other.verb?.lemma === verb?.lemma && other.amount.status === 'given',
+      other.verb?.lemma === verb?.lemma &&
+      other.amount.status !== 'indefinite' &&
+      (other.amount.status === 'given' ||
+        other.owner?.lemma !== mention.owner?.lemma),
   );
   if (
     isEvent &&

@@ -3,10 +3,13 @@ import type {Tag} from '../../lexicon/lexicon';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasTag,
   isEntity,
   isParticle,
+  listMarkedPhrases,
   readPhraseAfter,
+  splitTokens,
 } from '../../parsing/tokens';
 import type {Denominator, Mention, Story} from '../../parsing/types';
 import {
@@ -31,7 +34,7 @@ export interface Rate {
 
 // prettier-ignore
 const PERIODS: [Tag, string][] = [
-  ['daily', '日'], ['weekly', '週間'], ['monthly', 'か月'], ['yearly', '年'], ['wage', '時間'], ['density', 'km^2'],
+  ['daily', '日'], ['weekly', '週間'], ['monthly', 'か月'], ['yearly', '年'], ['wage', '時間'], ['density', 'km^2'], ['stride', '歩'],
 ];
 
 export function isDistributive({after, modified}: Mention): boolean {
@@ -60,7 +63,8 @@ function isUnitAmount(mention: Mention): boolean {
     printedUnits.length === 1 &&
     unit.dimension !== 'proportion' &&
     !hasTag(mention.after[0], 'distributive', 'holding') &&
-    !findComparative(mention)
+    !containsLemma(mention.before.slice(-1), 'もう', 'さらに', 'あと') &&
+    (!findComparative(mention) || containsTag(mention.after, 'every'))
   );
 }
 
@@ -80,10 +84,16 @@ function listNumerators(unitMention: Mention, mentions: Mention[]): Mention[] {
   const index = mentions.indexOf(unitMention);
   const {clause} = unitMention;
   const previous = mentions[index - 1];
-  if (
-    isCoordinated(unitMention, previous) ||
-    getParticle(unitMention) === 'と'
-  ) {
+  const particle = getParticle(unitMention);
+  const isListed =
+    isCoordinated(unitMention, previous) &&
+    unitMention.after.length > 0 &&
+    !['に', 'あたり', 'につき'].includes(particle ?? '');
+  const isActedOn =
+    ['を', 'から'].includes(particle ?? '') &&
+    hasTag(unitMention.verb, 'divide', 'consume', 'take', 'put', 'do') &&
+    !containsLemma(unitMention.after, 'のに', 'ごと');
+  if (isListed || isActedOn || particle === 'と') {
     return [];
   }
   const following = mentions
@@ -144,7 +154,37 @@ function findCountedNoun(
   const isCapacity =
     hasTag(item, 'container') &&
     !['個', '枚', '本', '脚', '台'].includes(amount.unit.symbol);
-  if (!item || isAsked(mention) || !(isAdnominal || isStatedPrice)) {
+  // The 30cm of 「30cmのテープから6cmのテープは何本」 is the whole that is cut up.
+  const isCutUp = mentions.some(
+    other =>
+      other.token.offset > mention.token.offset &&
+      getDimension(other) === getDimension(mention) &&
+      getDimension(mention) !== 'money' &&
+      (isDistributive(other) ||
+        getParticle(mention) === 'から' ||
+        (other.item?.lemma === item?.lemma &&
+          other.modified.length > 0 &&
+          !mentions.some(
+            between =>
+              between.amount.unit.isCounter &&
+              between.token.offset < other.token.offset,
+          ))),
+  );
+  // 「10本で850円のえんぴつ」 is the price of all ten.
+  const previous = mentions[mentions.indexOf(mention) - 1];
+  const isBulk =
+    previous?.clause === mention.clause &&
+    previous.amount.unit.isCounter &&
+    (previous.after.length === 0 ||
+      (previous.after.length === 1 &&
+        ['で', 'が', '入り'].includes(previous.after[0].lemma)));
+  if (
+    !item ||
+    isAsked(mention) ||
+    isCutUp ||
+    isBulk ||
+    !(isAdnominal || isStatedPrice)
+  ) {
     return undefined;
   }
   const count = mentions
@@ -152,6 +192,10 @@ function findCountedNoun(
     .find(
       other =>
         other.item?.lemma === item.lemma &&
+        !(
+          other.clause === mention.clause && mention.clause.head.includes(item)
+        ) &&
+        !other.isItemElided &&
         (other.amount.unit.isCounter || other.token.surface === 'いくつ') &&
         (other.amount.unit.spelling !== amount.unit.spelling ||
           !amount.unit.isCounter) &&
@@ -166,6 +210,59 @@ function findCountedNoun(
   return count && (!amount.unit.isCounter || isContainer)
     ? {noun: item, unit: count.amount.unit}
     : undefined;
+}
+
+/** 「ミツバチには6本の足があります。2匹のミツバチには…」 speaks of any one bee. */
+function findGenericHolder(
+  mention: Mention,
+  mentions: Mention[],
+): Denominator | undefined {
+  const holders = listMarkedPhrases(mention.before, 'に', 'は').map(
+    phrase => phrase.at(-1)!.lemma,
+  );
+  const count = mentions.find(
+    other =>
+      other.token.offset > mention.token.offset &&
+      other.amount.unit.isCounter &&
+      other.item?.lemma !== mention.item?.lemma &&
+      other.item &&
+      !other.isItemElided &&
+      holders.includes(other.item!.lemma),
+  );
+  const isState =
+    hasTag(mention.verb, 'exist', 'hold', 'need') ||
+    hasInflection(mention.verb, 'potential', 'progressive');
+  return count &&
+    isState &&
+    !isAsked(mention) &&
+    !containsTag(mention.before, 'total') &&
+    !hasTag(count.verb, 'divide')
+    ? {noun: count.item, unit: count.amount.unit}
+    : undefined;
+}
+
+/** The people or things listed before それぞれ: 「姉と妹はそれぞれ」. */
+export function countListedParties({before}: Mention): number {
+  const endIndex = before.findLastIndex(token =>
+    isParticle(token, 'は', 'が', 'を'),
+  );
+  const list = before.slice(0, Math.max(endIndex, 0));
+  return splitTokens(
+    list.slice(
+      list.findLastIndex(token => isParticle(token, 'は', 'に', 'で')) + 1,
+    ),
+    token => token.kind === 'comma' || isParticle(token, 'と'),
+  ).filter(phrase => phrase.some(isEntity)).length;
+}
+
+/** True for 「姉と妹はそれぞれ何まい」, which asks for two amounts rather than for a rate. */
+export function asksEachParty(mention: Mention, {tokens}: Story): boolean {
+  return (
+    isAsked(mention) &&
+    containsLemma(mention.clause.tokens, 'それぞれ') &&
+    (containsLemma(tokens, 'より', 'ほう') ||
+      tokens.some(token => token.amount?.unit.symbol === '倍'))
+  );
 }
 
 function findDenominator(
@@ -194,7 +291,31 @@ function findDenominator(
   if (hasTag(mention.after[0], 'holding')) {
     return {noun: mention.modified.findLast(isEntity)};
   }
-  return isDistributive(mention) ? {} : findCountedNoun(mention, mentions);
+  if (isDistributive(mention)) {
+    // 「4人ずつの組」 names the group; 「4個ずつのあめ」 names what was counted before.
+    const noun = mention.modified.findLast(isEntity);
+    const isGroup =
+      mentions.findIndex(other => other.item?.lemma === noun?.lemma) ===
+        mentions.indexOf(mention) &&
+      mentions.indexOf(mention) > 0 &&
+      mentions.some(
+        other =>
+          other !== mention &&
+          other.amount.unit.dimension === mention.amount.unit.dimension &&
+          isGiven(other),
+      );
+    return {noun: isGroup ? noun : undefined};
+  }
+  if (containsLemma(leading, 'たび')) {
+    return {unit: getUnit('回')};
+  }
+  return (
+    findCountedNoun(mention, mentions) ??
+    (containsTag(story.tokens, 'each', 'distributive', 'divide') ||
+    story.mentions.some(other => hasValue(other, 1))
+      ? undefined
+      : findGenericHolder(mention, mentions))
+  );
 }
 
 /** Finds the amounts among `mentions` that are rates. */
@@ -229,7 +350,9 @@ export function findRates(mentions: Mention[], story: Story): Rate[] {
       });
     }
   });
-  const untaken = mentions.filter(mention => !isTaken(mention));
+  const untaken = mentions.filter(
+    mention => !isTaken(mention) && getDimension(mention) !== 'proportion',
+  );
   untaken.forEach((mention, index) => {
     const previous = rates.find(rate => rate.mention === untaken[index - 1]);
     const isShared =

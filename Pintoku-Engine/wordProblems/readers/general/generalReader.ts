@@ -1,9 +1,9 @@
 import {isJuniorHigh} from '@pintoku/common';
-import {listRelatedQuantities} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
-import {requireThat} from '../../model/ReadingFailure';
-import {containsTag, hasTag} from '../../parsing/tokens';
-import type {Mention} from '../../parsing/types';
+import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {addNamedTargets} from '../askedPhrases';
+import {joinName} from '../labels';
 import {
   findComparative,
   hasMarker,
@@ -14,57 +14,40 @@ import {
 } from '../mentions';
 import type {StoryReader} from '../reader';
 import {checkClauses, excuseUnusedTerms} from './checkUnderstanding';
-import {closeAccount, isChange, isCloser} from './closeAccount';
+import {closeAccount} from './closeAccount';
 import {createTerm} from './createTerm';
-import {findRates} from './findRates';
+import {asksEachParty, findRates, isDistributive, type Rate} from './findRates';
 import {assignKinds} from './kinds';
+import {listRedundantMentions} from './redundantMentions';
 import {isComparison, relateComparisons} from './relateComparisons';
 import {relateRates, type RateTerm} from './relateRates';
-import {actsOnRemainder, hasRole, isQuestion, type Term} from './terms';
-
-/** 「8cmずつに切ります。8cmのリボンは…」 states one amount twice. */
-function isRestatement(
-  mention: Mention,
-  index: number,
-  mentions: Mention[],
-): boolean {
-  const {amount, clause, modified} = mention;
-  return (
-    clause.isQuestion &&
-    modified.length > 0 &&
-    clause.tokens.some(token => token.amount?.status === 'asked') &&
-    !hasValue(mention, 1) &&
-    !isAsked(mention) &&
-    mentions
-      .slice(0, index)
-      .some(
-        earlier =>
-          earlier.clause !== clause &&
-          earlier.amount.unit.dimension === amount.unit.dimension &&
-          amount.value !== undefined &&
-          earlier.amount.value?.equals(amount.value),
-      )
-  );
-}
+import {settleProduct} from './settleProduct';
+import {
+  getRole,
+  hasRole,
+  isChange,
+  isCloser,
+  isQuestion,
+  type Term,
+} from './terms';
 
 /** 「何個か食べました…何個食べましたか」: the question takes the place of the indefinite amount. */
 function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
   const indefinites = terms.filter(term => term.amount.status === 'indefinite');
   const question = terms.find(isQuestion);
+  const isAlone = (term: Term) =>
+    !terms.some(other => other.kind === term.kind && isGiven(other));
   const match = indefinites.find(
     term =>
       question?.kind === term.kind &&
       (term.role === question.role ||
+        isAlone(term) ||
         (isChange(term) && isChange(question)) ||
         (hasRole(term, 'stock') && hasMarker(question, 'initial'))),
   );
   builder.markStructural(...indefinites);
   if (!match || !question) {
-    return terms.filter(
-      term =>
-        !indefinites.includes(term) ||
-        terms.some(other => other.kind === term.kind && isGiven(other)),
-    );
+    return terms.filter(term => !indefinites.includes(term) || !isAlone(term));
   }
   const merged = {
     ...match,
@@ -78,87 +61,13 @@ function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
     .map(term => (term === match ? merged : term));
 }
 
-/** A product with no total or balance to enter is itself the balance of its account. */
-function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
-  const {relations} = builder.model;
-  const products = account.filter(term => term.isProduct);
-  const product = products.at(-1);
-  const relation = relations.find(({result}) => result === product?.quantity);
-  if (!product || !relation) {
-    return account;
-  }
-  const factors = listRelatedQuantities(relation).slice(0, -1);
-  const hasUnknownFactor =
-    factors.some(quantity => quantity.mention && !quantity.value) ||
-    factors.some(
-      quantity =>
-        !quantity.value &&
-        !quantity.mention &&
-        relations.filter(other =>
-          listRelatedQuantities(other).includes(quantity),
-        ).length === 1 &&
-        account.some(isQuestion) === false,
-    );
-  const leftover = account.find(
-    term => isQuestion(term) && hasRole(term, 'remainder') && hasUnknownFactor,
-  );
-  if (leftover) {
-    leftover.quantity.label = 'あまり';
-    Object.assign(relation, {
-      remainder: leftover.quantity,
-      quotientRounding: 'down',
-    });
-  }
-  const others = account.filter(term => term !== product && term !== leftover);
-  if (others.length === 1) {
-    requireThat(!hasRole(others[0], 'difference'), 'a difference has one term');
-    requireThat(
-      !hasRole(others[0], 'remainder', 'shortage') ||
-        factors.some(quantity => !quantity.mention),
-      'a remainder has no whole',
-    );
-    relation.result = others[0].quantity;
-    if (others[0].isProduct) {
-      relation.result.label = `全体の ${relation.result.label.split(' ').at(-1)}`;
-    }
-    return [];
-  }
-  const opened = others.map((term, index): Term =>
-    index === 0 && hasRole(term, 'total', 'goal') && !isQuestion(term)
-      ? {...term, role: 'stock'}
-      : term,
-  );
-  if (opened.some(term => isCloser(term) || isQuestion(term))) {
-    return account.filter(term => term !== leftover);
-  }
-  const isRest =
-    containsTag(builder.story.tokens, 'remainder', 'remain', 'other') ||
-    (opened.slice(1).some(term => hasRole(term, 'loss', 'cost', 'subset')) &&
-      !hasRole(opened[0], 'cost', 'loss'));
-  requireThat(
-    isRest || !actsOnRemainder(builder.story.tokens),
-    'the product may be the remainder',
-  );
-  product.quantity.label = `${isRest ? '残り' : '全部'}の ${product.quantity.label.split(' ').at(-1)}`;
-  return [
-    ...opened,
-    {
-      ...product,
-      role: isRest ? 'remainder' : 'total',
-      verb: undefined,
-      descriptors: [],
-      isItemElided: true,
-    },
-  ];
-}
-
 function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
   for (const kind of new Set(terms.map(term => term.kind))) {
     const account = settleProduct(
       builder,
       terms.filter(term => term.kind === kind && !term.isSettled),
     );
-    const related = builder.model.relations.flatMap(listRelatedQuantities);
+    const related = builder.listQuantities();
     const isLinked = account.some(
       term => isQuestion(term) || related.includes(term.quantity),
     );
@@ -166,13 +75,13 @@ function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
       term =>
         !related.includes(term.quantity) || (term.isDerived && isCloser(term)),
     );
-    const isComparedOnly = !account.some(
+    const isOpen = account.some(
       term =>
         isCloser(term) ||
         term.isDerived ||
         (isQuestion(term) && !related.includes(term.quantity)),
     );
-    if (account.length > 1 && isLinked && hasLooseTerm && !isComparedOnly) {
+    if (account.length > 1 && isLinked && hasLooseTerm && isOpen) {
       closeAccount(builder, account);
     }
   }
@@ -187,12 +96,53 @@ function groupRates(rates: RateTerm[]): RateTerm[][] {
     .map(kind => rates.filter(rate => rate.denominatorKind === kind));
 }
 
-function buildModel(builder: ModelBuilder): void {
+/** A rate with nothing to multiply is a plain amount: the one 「1冊50円の雑誌」, or 「それぞれ4個ずつ」 of two priced goods. */
+function sortAmounts(
+  mentions: Mention[],
+  candidates: Rate[],
+  story: Story,
+): ReturnType<typeof assignKinds> {
+  const sorted = assignKinds(mentions, candidates);
+  const plain = sorted.rates.filter(({mention, kind, denominatorKind}) => {
+    const isSharedCount =
+      sorted.rates.filter(rate => rate.denominatorKind === kind).length > 1;
+    const isFirstOfKind =
+      mentions.find(other => sorted.kinds.get(other) === kind) === mention;
+    const isSingle =
+      !hasMarker(mention, 'each', 'daily') &&
+      !hasTag(mention.after[0], 'distributive') &&
+      (isFirstOfKind ||
+        (!isDistributive(mention) &&
+          getRole(mention, kind, story) !== 'stock'));
+    return (
+      denominatorKind === 'unlinked' &&
+      (isSharedCount || (isSingle && !isAsked(mention)))
+    );
+  });
+  const isPlain = (mention: Mention) =>
+    plain.some(rate => rate.mention === mention);
+  return plain.length === 0
+    ? sorted
+    : assignKinds(
+        mentions.filter(
+          mention => !plain.some(rate => rate.unitMention === mention),
+        ),
+        candidates.filter(rate => !isPlain(rate.mention)),
+      );
+}
+
+function buildModel(
+  builder: ModelBuilder,
+  selectRates: (rates: Rate[]) => Rate[],
+): void {
   const {story} = builder;
-  builder.markStructural(...story.mentions.filter(isRestatement));
-  const mentions = story.mentions.filter((...args) => !isRestatement(...args));
-  const {kinds, rates} = assignKinds(mentions, findRates(mentions, story));
-  const allTerms = Array.from(kinds, ([mention, kind]) => {
+  const redundant = listRedundantMentions(story);
+  const mentions = story.mentions.filter(
+    mention => !redundant.includes(mention) && !asksEachParty(mention, story),
+  );
+  const candidates = selectRates(findRates(mentions, story));
+  const {kinds, rates} = sortAmounts(mentions, candidates, story);
+  const allTerms = Array.from(kinds, ([mention, kind]): Term => {
     const peers = mentions.filter(other => kinds.get(other) === kind);
     const term = createTerm(
       mention,
@@ -209,16 +159,14 @@ function buildModel(builder: ModelBuilder): void {
     return asksWhich
       ? {
           ...term,
-          role: 'difference' as const,
+          role: 'difference',
           quantity: {...term.quantity, label: 'ちがい'},
         }
       : term;
   });
-  const findTermOf = (mention: Mention) =>
-    allTerms.find(term => term.token === mention.token)!;
   const statedRates = rates.map(rate => ({
     ...rate,
-    term: findTermOf(rate.mention),
+    term: allTerms.find(term => term.token === rate.mention.token)!,
   }));
   const mergedRateTerms = mergeIndefinites(
     builder,
@@ -226,14 +174,10 @@ function buildModel(builder: ModelBuilder): void {
   );
   const rateTerms = statedRates.flatMap(rate => {
     const merged = mergedRateTerms.find(term => term.token === rate.term.token);
-    return merged &&
-      rate.denominatorKind !== 'unlinked' &&
-      allTerms.some(
-        term =>
-          term !== rate.term &&
-          (term.kind === rate.kind ||
-            rates.some(other => other.denominatorKind === rate.kind)),
-      )
+    const hasUse =
+      allTerms.some(term => term !== rate.term && term.kind === rate.kind) ||
+      rates.some(other => other.denominatorKind === rate.kind);
+    return merged && rate.denominatorKind !== 'unlinked' && hasUse
       ? [{...rate, term: {...merged, role: rate.term.role}}]
       : [];
   });
@@ -246,7 +190,10 @@ function buildModel(builder: ModelBuilder): void {
     plain.filter(term => !comparisons.includes(term)),
   );
 
-  builder.markStructural(...rates.flatMap(rate => rate.unitMention ?? []));
+  builder.markStructural(
+    ...redundant,
+    ...candidates.flatMap(rate => rate.unitMention ?? []),
+  );
   builder.model.allowsNegatives =
     listMentions(story, 'temperature').length > 0
       ? isJuniorHigh(story.grade)
@@ -256,12 +203,27 @@ function buildModel(builder: ModelBuilder): void {
   )) {
     builder.addTarget(term.quantity, term);
   }
-  const unusedCandidates = [...terms, ...statedRates.map(rate => rate.term)];
+  const statedTerms = [...terms, ...statedRates.map(rate => rate.term)];
   groupRates(rateTerms).forEach(group => relateRates(builder, group, terms));
   relateComparisons(builder, comparisons, terms);
   closeAccounts(builder, terms);
-  excuseUnusedTerms(builder, unusedCandidates, statedRates);
-  checkClauses(builder, rates);
+  if (story.mentions.some(mention => asksEachParty(mention, story))) {
+    const parties = terms.filter(term => term.isDerived && !term.isProduct);
+    const getFirstOffset = ({descriptors}: Term) =>
+      story.tokens.findIndex(token => token.lemma === descriptors[0]?.lemma);
+    addNamedTargets(
+      builder,
+      parties
+        .sort((left, right) => getFirstOffset(left) - getFirstOffset(right))
+        .map(({quantity, descriptors}) => ({
+          quantity,
+          lemmas: listLemmas(descriptors),
+          name: joinName(descriptors.slice(0, 1)),
+        })),
+    );
+  }
+  excuseUnusedTerms(builder, statedTerms, statedRates);
+  checkClauses(builder, candidates);
 }
 
 /** Change, combine and compare stories, rates, multiples and percentages, and chains of them. */
@@ -270,5 +232,31 @@ export const generalReader: StoryReader = {
   isApplicable: story =>
     listMentions(story, 'clock', 'ordinal', 'ratio', 'digits', 'exponent')
       .length === 0 && !containsTag(story.tokens, 'number'),
-  buildModel,
+  buildModel: builder => buildModel(builder, rates => rates),
+};
+
+/** The reading in which the 1 of 「1週間では何ページ」 is a count like any other, not a denominator. */
+export const singleCountReader: StoryReader = {
+  ...generalReader,
+  isApplicable(story) {
+    const rates = findRates(story.mentions, story);
+    const one = rates.find(rate => isAsked(rate.mention))?.unitMention;
+    return (
+      generalReader.isApplicable(story) &&
+      one !== undefined &&
+      rates.some(
+        rate =>
+          isGiven(rate.mention) &&
+          rate.denominator.unit?.dimension === one.amount.unit.dimension,
+      ) &&
+      story.mentions.every(
+        mention =>
+          mention.amount.unit.dimension !== one.amount.unit.dimension ||
+          hasValue(mention, 1) ||
+          rates.some(rate => rate.mention === mention),
+      )
+    );
+  },
+  buildModel: builder =>
+    buildModel(builder, rates => rates.filter(rate => !isAsked(rate.mention))),
 };

@@ -1,5 +1,6 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {
+  hasInflection,
   hasLemma,
   hasTag,
   isPerson,
@@ -141,6 +142,7 @@ export function getSign(term: Term, timeline: Timeline): number {
   const holder = findHolder(timeline);
   const isOtherParty =
     holder &&
+    !hasRole(term, 'subset') &&
     term.owner &&
     term.owner.lemma !== holder.lemma &&
     !hasTag(term.owner, 'everyone');
@@ -150,10 +152,21 @@ export function getSign(term: Term, timeline: Timeline): number {
   if (sign !== undefined) {
     return sign;
   }
+  if (
+    hasRole(term, 'subset') &&
+    !hasRole(closer, 'remainder', 'shortage') &&
+    (hasTag(term.verb, 'copula', 'exist') ||
+      hasInflection(term.verb, 'progressive'))
+  ) {
+    return 0;
+  }
   if (hasRole(term, 'moved')) {
     return getSignOfMove(term, timeline);
   }
   if (hasRole(term, 'activity')) {
+    if (terms.some(other => hasRole(other, 'goal'))) {
+      return -1;
+    }
     const [first] = terms;
     const isSupply =
       hasRole(first, 'activity') &&

@@ -7,8 +7,14 @@ import {
 import {requireOne} from '../../model/ReadingFailure';
 import {hasTag, isPerson} from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
-import {getDimension, isAsked} from '../mentions';
-import type {Rate} from './findRates';
+import {
+  findComparative,
+  getDimension,
+  getParticle,
+  hasMarker,
+  isAsked,
+} from '../mentions';
+import {countListedParties, type Rate} from './findRates';
 import {isMoney} from './terms';
 
 export interface KindedRate extends Rate {
@@ -16,7 +22,17 @@ export interface KindedRate extends Rate {
   denominatorKind: string;
 }
 
+/** The people listed by name before それぞれ, who are counted although no amount says how many. */
+export const PARTIES_KIND = 'parties';
 const GENERIC_COUNTER = '個';
+
+const SECONDS_PER_HOUR = 3600;
+/** In 「1日に30分」 days count the minutes, so they are a kind of their own. */
+const DAYS_KIND = 'days';
+
+function isDailyDuration({mention, denominator: {unit}}: Rate): boolean {
+  return getDimension(mention) === 'time' && unit?.dimension === 'time';
+}
 
 function isGeneric(unit: Unit): boolean {
   return unit === NO_UNIT || unit.symbol === GENERIC_COUNTER;
@@ -40,6 +56,16 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
       (dimension === 'money' && amount.unit === NO_UNIT))
   ) {
     return money;
+  }
+  if (hasMarker(mention, 'density')) {
+    return '人';
+  }
+  if (
+    dimension === 'time' &&
+    amount.unit.size.gt(SECONDS_PER_HOUR) &&
+    rates.some(isDailyDuration)
+  ) {
+    return DAYS_KIND;
   }
   if (!amount.unit.isCounter && dimension !== 'none') {
     return dimension === 'speed' ? 'length' : dimension;
@@ -73,6 +99,23 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
   }
   if (!isGeneric(amount.unit)) {
     return dimension;
+  }
+  // 「5個ずつ山にします。いくつの山ができますか」
+  const isNewGroup = rates.some(
+    ({denominator, mention: numerator}) =>
+      !ownRate &&
+      !denominator.noun &&
+      isGeneric(numerator.amount.unit) &&
+      numerator.item &&
+      noun &&
+      !isItemElided &&
+      noun.lemma !== numerator.item.lemma &&
+      isGeneric(denominator.unit ?? NO_UNIT) &&
+      (isAsked(mention) || hasTag(noun, 'container')) &&
+      others.every(other => other.amount.unit.symbol === GENERIC_COUNTER),
+  );
+  if (isNewGroup) {
+    return getNounKind(noun!);
   }
   const counted = others.find(
     other =>
@@ -141,6 +184,18 @@ export function assignKinds(
     ].filter(kind => kind !== undefined);
 
   // 「いくつ」 and 「どれだけ」 ask for the one kind that would otherwise be missing.
+  for (const rate of rates.filter(
+    ({mention}) =>
+      mention.amount.unit === NO_UNIT &&
+      !listKinds(plain).includes(kinds.get(mention)!),
+  )) {
+    const candidates = listKinds(plain).filter(
+      kind => !listNamedKinds(rate).includes(kind),
+    );
+    if (candidates.length === 1 && getDimension(rate.mention) === 'none') {
+      kinds.set(rate.mention, candidates[0]);
+    }
+  }
   for (const question of plain.filter(
     mention => isAsked(mention) && isGeneric(mention.amount.unit),
   )) {
@@ -160,8 +215,35 @@ export function assignKinds(
         rates.length > 0
           ? missing.flat()
           : [requireOne(stated, 'kind for the question')];
-      kinds.set(question, kind ?? GENERIC_COUNTER);
+      kinds.set(question, kind ?? kinds.get(question)!);
     }
+  }
+
+  // Without rates, 「6羽の鳥と3個の巣のちがい」 and 「4試合と9試合で何回」 count alike whatever their counters.
+  const [question] = plain.filter(isAsked);
+  const givens = plain.filter(mention => mention !== question);
+  const isCountedAlike =
+    rates.length === 0 &&
+    question &&
+    plain.every(
+      ({amount}) => amount.unit.isCounter || amount.unit === NO_UNIT,
+    ) &&
+    givens.filter(mention => kinds.get(mention) === kinds.get(question))
+      .length < 2 &&
+    givens.length === 2 &&
+    givens[0].verb?.lemma === givens[1].verb?.lemma &&
+    givens.every(
+      mention =>
+        !['に', 'で'].includes(getParticle(mention) ?? '') &&
+        !isContainerCounter(mention.amount.unit, []) &&
+        (!hasTag(mention.item, 'container') || findComparative(question)),
+    ) &&
+    (listKinds(givens).length === 1 ||
+      findComparative(question) ||
+      hasMarker(question, 'difference') ||
+      givens.every(({item}) => hasTag(item, 'animal')));
+  if (isCountedAlike) {
+    plain.forEach(mention => kinds.set(mention, GENERIC_COUNTER));
   }
 
   const kindedRates: KindedRate[] = [];
@@ -182,10 +264,17 @@ export function assignKinds(
     const isCount = (other: string) =>
       other === 'parts' ||
       (findUnit(other)?.isCounter ?? !/^[a-z]/.test(other));
+    const isShared = (named: string) =>
+      rates.some(
+        other =>
+          kinds.get(other.mention) !== kind &&
+          listNamedKinds(other).includes(named),
+      );
     const denominatorKind =
-      listNamedKinds(rate).find(
-        named => available.includes(named) || isMeasured,
-      ) ??
+      (isDailyDuration(rate) ? DAYS_KIND : undefined) ??
+      listNamedKinds(rate).find(named => available.includes(named)) ??
+      listNamedKinds(rate).find(isShared) ??
+      (isMeasured ? 'unlinked' : undefined) ??
       kindedRates.find(
         earlier => earlier.kind === kind && listNamedKinds(rate).length === 0,
       )?.denominatorKind ??
@@ -204,7 +293,9 @@ export function assignKinds(
           ),
         )
         .find(list => list.length === 1)?.[0] ??
-      'unlinked';
+      (hasMarker(rate.mention, 'each') && countListedParties(rate.mention) > 1
+        ? PARTIES_KIND
+        : 'unlinked');
     kindedRates.push({...rate, kind, denominatorKind});
   }
   return {kinds, rates: kindedRates};

@@ -139,6 +139,7 @@ function findByElimination(
   phrase: Token[],
   known: Term | undefined,
   terms: Term[],
+  story: Story,
 ): Term | undefined {
   const others = terms.filter(
     term => term !== known && term.kind === known?.kind,
@@ -146,9 +147,20 @@ function findByElimination(
   const [other] = others;
   const isCandidate =
     others.length === 1 &&
+    new Set(
+      story.mentions
+        .filter(mention => isComparison(mention, story))
+        .map(({clause}) => clause),
+    ).size === 1 &&
     !hasRole(other, 'remainder', 'shortage', 'difference') &&
     (!hasRole(other, 'total') || containsTag(phrase, 'total')) &&
     !hasTag(other.owner, 'everyone') &&
+    !(
+      hasTag(other.verb, 'divide') ||
+      (other.kind !== '人' &&
+        phrase.some(isPerson) &&
+        !other.descriptors.some(isPerson))
+    ) &&
     !contrastsWith(listKeywords(phrase), other);
   return isCandidate ? other : undefined;
 }
@@ -269,6 +281,7 @@ function relatePercentChange(
   );
   const base =
     term ??
+    (isAsked(mention) && phrase.length === 0 ? terms[0] : undefined) ??
     (preceding?.isDerived ? preceding : undefined) ??
     findTerm(phrase, [], terms) ??
     original ??
@@ -371,6 +384,10 @@ function relateMultiple(
     listKeywords(mention.after).length > 0 &&
     !hasTag(mention.verb, 'hold');
   const preceding = findPrecedingTerm(mention, terms);
+  const canBeWhole = (other: Term) =>
+    isQuestion(other) ||
+    other.token.offset < mention.token.offset ||
+    hasMarker(other, 'total', 'initial');
   let base = term;
   if (!base && containsTag(phrase, 'remainder') && preceding) {
     base = Object.assign(insertImpliedTerm(terms, terms[0], mention, []), {
@@ -385,13 +402,17 @@ function relateMultiple(
       ? terms.filter(
           other =>
             !hasRole(other, 'remainder') &&
-            other.verb?.lemma !== mention.verb?.lemma,
+            other.verb?.lemma !== mention.verb?.lemma &&
+            canBeWhole(other),
         )
       : terms,
   );
   if (isPart) {
     base ??= terms.find(
-      other => hasRole(other, 'stock', 'total', 'gain') && !other.isDerived,
+      other =>
+        hasRole(other, 'stock', 'total', 'gain') &&
+        !other.isDerived &&
+        canBeWhole(other),
     );
     requireThat(base, `"${mention.token.surface}" has no base`);
     relateProportion(
@@ -418,8 +439,8 @@ function relateMultiple(
   if (listKeywords(subjectPhrase).length === 0 && preceding !== base) {
     subject ??= preceding;
   }
-  base ??= findByElimination(phrase, subject, terms);
-  subject ??= findByElimination(subjectPhrase, base, terms);
+  base ??= findByElimination(phrase, subject, terms, story);
+  subject ??= findByElimination(subjectPhrase, base, terms, story);
   const template = base ?? subject ?? terms[0];
   requireThat(
     template && (base ?? phrase.length > 0),
@@ -473,8 +494,8 @@ function relateExcess(
     listKeywords(ownPhrase).length === 0 && !containsTag(ownPhrase, 'anaphor')
       ? findPrecedingTerm(difference, others)
       : findTerm(ownPhrase, standardPhrase, others);
-  standard ??= findByElimination(standardPhrase, subject, terms);
-  subject ??= findByElimination(subjectPhrase, standard, terms);
+  standard ??= findByElimination(standardPhrase, subject, terms, story);
+  subject ??= findByElimination(subjectPhrase, standard, terms, story);
   const template = standard ?? subject ?? terms[0];
   requireThat(
     template && !hasInflection(findComparative(difference), 'negative'),

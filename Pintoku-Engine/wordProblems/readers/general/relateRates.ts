@@ -1,4 +1,5 @@
-import {NO_UNIT} from '../../lexicon/counters';
+import {Polynomial} from '../../../math/Polynomial';
+import {getUnit, NO_UNIT} from '../../lexicon/counters';
 import {buildProduct, buildSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
@@ -17,14 +18,16 @@ import {
   getUnitNoun,
   qualifyNoun,
 } from '../labels';
-import {isAsked, isNegated} from '../mentions';
-import {isChange, isCloser} from './closeAccount';
+import {hasMarker, isAsked, isNegated} from '../mentions';
 import {getTermLabel} from './createTerm';
-import type {KindedRate} from './kinds';
+import {countListedParties} from './findRates';
+import {PARTIES_KIND, type KindedRate} from './kinds';
 import {
   actsOnRemainder,
   getRole,
   hasRole,
+  isChange,
+  isCloser,
   isMoney,
   isQuestion,
   type Role,
@@ -90,7 +93,7 @@ function getCountRole(
     );
     return 'moved';
   }
-  if (account.some(other => hasRole(other, 'goal'))) {
+  if (account.filter(other => hasRole(other, 'goal')).length === 1) {
     return 'remainder';
   }
   const removals = account.filter(other => hasRole(other, 'loss', 'subset'));
@@ -229,6 +232,14 @@ function multiplyRate(
       ? `1${perUnit.spelling}`
       : '1つ';
   term.quantity.perUnit = perUnit;
+  if (isQuestion(count) && count.quantity.unit.isCounter) {
+    count.quantity.label = qualifyNoun(
+      count.quantity.unit.symbol === '人'
+        ? ''
+        : (rate.denominator.noun ?? count.item)?.surface,
+      getUnitNoun(count.quantity.unit),
+    );
+  }
   term.quantity.label =
     meaning === 'speed'
       ? '速さ'
@@ -238,6 +249,7 @@ function multiplyRate(
   const event =
     hasRole(term, 'stock', 'cost', 'final') &&
     isChange(count) &&
+    !(hasRole(term, 'cost') && hasRole(count, 'activity', 'moved')) &&
     !count.isDerived &&
     !isAsked(count)
       ? count
@@ -258,7 +270,7 @@ function multiplyRate(
     story,
   );
   const isSpent =
-    hasTag(event.verb, 'divide') ||
+    (hasTag(event.verb, 'divide') && !hasLemma(event.verb, '出し合う')) ||
     eventRole === 'goal' ||
     eventRole === 'final' ||
     (eventRole === 'gain' &&
@@ -331,7 +343,23 @@ export function relateRates(
     rates.forEach((rate, index) => multiplyAndRetire(rate, ownCounts[index]!));
     return;
   }
-  if (counts.length === 0) {
+  const partyCount = hasMarker(rates[0].mention, 'each')
+    ? countListedParties(rates[0].mention)
+    : 0;
+  requireThat(
+    partyCount > 1 === (rates[0].denominatorKind === PARTIES_KIND),
+    'a rate applies to each of several things',
+  );
+  if (partyCount > 1) {
+    counts.push({
+      ...createCount(rates[0], undefined, 'stock', ''),
+      quantity: {
+        label: '人数',
+        unit: getUnit('人'),
+        value: Polynomial.from(partyCount),
+      },
+    });
+  } else if (counts.length === 0) {
     requireThat(
       !isOneKind,
       `the rate "${rates[0].term.token.surface}" has no count`,

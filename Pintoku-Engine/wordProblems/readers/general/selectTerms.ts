@@ -1,4 +1,5 @@
 import {CATEGORY_TAGS, COMPLEMENTS, THINGS} from '../../lexicon/things';
+import {requireThat} from '../../model/ReadingFailure';
 import {
   hasLemma,
   hasTag,
@@ -7,7 +8,7 @@ import {
   listLemmas,
 } from '../../parsing/tokens';
 import type {Token} from '../../parsing/types';
-import {listLeadingTokens} from '../mentions';
+
 import {hasRole, isMoney, type Term} from './terms';
 
 const GENERAL_PERSON_LEMMAS = ['人', '子ども', '生徒', '児童', '客', '学生'];
@@ -19,6 +20,9 @@ export function isHypernym(
 ): boolean {
   if (!noun || !other || noun.lemma === other.lemma) {
     return false;
+  }
+  if (other.lemma.endsWith(noun.lemma) && !hasTag(other, 'thing')) {
+    return true;
   }
   const category = CATEGORY_TAGS.find(tag =>
     THINGS[tag].startsWith(`${noun.lemma}|`),
@@ -66,7 +70,9 @@ export function listNamedLemmas(term: Term): string[] {
   const inherited = term.isItemElided ? [term.item, ...term.modifiers] : [];
   return listLemmas([
     ...term.descriptors.filter(word => !inherited.includes(word)),
-    ...listDescriptors(listLeadingTokens(term)),
+    ...(term.descriptors.length === 0 && term.isItemElided
+      ? []
+      : listDescriptors([...term.lead, ...term.before])),
   ]);
 }
 
@@ -103,6 +109,13 @@ export function selectTerms(
   isTimeline: boolean,
 ): Term[] {
   const named = listNamedLemmas(closer);
+  requireThat(
+    !closer.before.some(
+      (token, index) =>
+        hasTag(token, 'time') && hasLemma(closer.before[index + 1], 'から'),
+    ),
+    'a total covers a span of time',
+  );
   const stocks = terms.filter(term => hasRole(term, 'stock'));
   const isJoint = closer.clause.tokens.some(
     token =>
@@ -116,6 +129,7 @@ export function selectTerms(
   return terms.filter(term => {
     const isMember =
       isHypernym(closer.item, term.item) ||
+      term.modifiers.some(word => word.lemma === closer.item?.lemma) ||
       (isTimeline &&
         (isMoney(term.kind) ||
           (isPerson(term.item) &&

@@ -68,6 +68,15 @@ export function hasRole(term: Term | undefined, ...roles: Role[]): boolean {
   return term !== undefined && roles.includes(term.role);
 }
 
+export function isChange(term: Term): boolean {
+  return hasRole(term, 'gain', 'loss', 'cost', 'rebate', 'moved', 'activity');
+}
+
+/** A closer is the total, the balance or the difference of other terms. */
+export function isCloser(term: Term): boolean {
+  return hasRole(term, 'total', 'difference', 'remainder', 'final', 'shortage');
+}
+
 export function isQuestion(term: Term): boolean {
   return isAsked(term) && !term.isDerived;
 }
@@ -111,6 +120,7 @@ function isTotal(mention: Mention, story: Story): boolean {
   );
   return (
     containsTag(listOwnTokens(mention), 'total', 'combine') ||
+    containsLemma(mention.before, '和') ||
     (isJoint &&
       !hasTag(mention.verb, 'divide') &&
       (isAsked(mention) || !hasTag(mention.verb, 'consume'))) ||
@@ -132,7 +142,8 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   }
   if (
     hasTag(verb, 'remain') ||
-    ([...before, ...modified].some(isRemainderWord) && !actsOnRemainder(before))
+    ([...before, ...modified, ...after.slice(0, 1)].some(isRemainderWord) &&
+      !actsOnRemainder(before))
   ) {
     return 'remainder';
   }
@@ -144,8 +155,9 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
     furtherIndex >= 0 &&
     !isAfterwards &&
     (isAsked(mention) ||
-      !hasInflection(verb, 'past') ||
-      hasTag(verb, 'exist', 'hold'))
+      getParticle(mention) === 'で' ||
+      hasTag(verb, 'exist', 'hold', 'need') ||
+      (isConditional(mention.clause) && !mention.clause.isQuestion))
   ) {
     return hasTag(verb, 'exist', 'hold') && !isConditional(mention.clause)
       ? 'remainder'
@@ -157,7 +169,8 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   if (
     !isAsked(mention) &&
     (hasTag(verb, 'need') || hasInflection(verb, 'obligation', 'desire')) &&
-    !hasTag(verb, 'consume', 'buy', 'move')
+    !hasTag(verb, 'buy', 'give', 'divide') &&
+    !(hasTag(verb, 'consume') && story.mentions[0] !== mention)
   ) {
     return 'goal';
   }
@@ -182,7 +195,7 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   return hasTag(verb, 'become') || isOutcome ? 'final' : undefined;
 }
 
-function getMoneyRole(mention: Mention): Role | undefined {
+function getMoneyRole(mention: Mention, {tokens}: Story): Role | undefined {
   const {verb, item, isItemElided, modified} = mention;
   const isCash =
     hasLemma(item, ...CASH_LEMMAS) && !isParticle(modified[0], 'の');
@@ -195,7 +208,8 @@ function getMoneyRole(mention: Mention): Role | undefined {
     return 'gain';
   }
   if (
-    hasLemma(verb, '出す') ||
+    hasLemma(verb, '出す', '出し合う') ||
+    (hasTag(verb, 'pay', 'give') && containsLemma(tokens, 'おつり')) ||
     (!hasGoods && hasTag(verb, 'buy') && getParticle(mention) === 'で')
   ) {
     return 'stock';
@@ -209,16 +223,39 @@ function getMoneyRole(mention: Mention): Role | undefined {
     : undefined;
 }
 
-function getVerbRole(mention: Mention): Role {
+function getVerbRole(mention: Mention, story: Story): Role {
   const {verb, before, clause} = mention;
-  const isAmong = containsTag(before, 'among');
+  const whole = story.mentions.find(
+    ({token, amount}) =>
+      token.offset < mention.token.offset &&
+      amount.unit.dimension === mention.amount.unit.dimension &&
+      !amount.value?.equals(1),
+  );
+  // 「9人が子どもでした」 and 「8枚は破れていました」 describe some of an earlier amount.
+  const isDescribed =
+    whole !== undefined &&
+    ['は', 'が'].includes(getParticle(mention) ?? '') &&
+    mention.modified.length === 0 &&
+    (hasTag(verb, 'copula') ||
+      (hasInflection(verb, 'progressive') && hasTag(verb, 'leave')));
+  if (isDescribed) {
+    return 'subset';
+  }
+  const isAmong =
+    containsTag(before, 'among') ||
+    (whole !== undefined && getParticle(mention) === 'は' && !isAsked(mention));
   if (
     getParticle(mention) === 'から' ||
+    (getParticle(mention) === 'の' &&
+      mention.after.length === mention.modified.length + 1) ||
     containsTag(mention.after.slice(0, mention.modified.length + 2), 'among')
   ) {
     return 'stock';
   }
-  if (hasTag(verb, 'consume', 'leave', 'give', 'sell')) {
+  if (
+    hasTag(verb, 'consume', 'leave', 'give', 'sell') ||
+    (hasTag(verb, 'divide') && whole && whole.clause !== clause)
+  ) {
     return 'loss';
   }
   if (hasInflection(verb, 'away') && hasTag(verb, 'move', 'hold', 'take')) {
@@ -244,7 +281,17 @@ function getVerbRole(mention: Mention): Role {
     !verb ||
     isState ||
     isSize ||
-    hasTag(verb, 'exist', 'hold', 'copula', 'divide', 'observe', 'ask')
+    hasTag(
+      verb,
+      'exist',
+      'hold',
+      'copula',
+      'divide',
+      'observe',
+      'ask',
+      'stand',
+      'combine',
+    )
   ) {
     return hasLemma(verb, '咲く') && !isState ? 'gain' : 'stock';
   }
@@ -263,7 +310,7 @@ function getVerbRole(mention: Mention): Role {
 export function getRole(mention: Mention, kind: string, story: Story): Role {
   return (
     findMarkedRole(mention, story) ??
-    (isMoney(kind) ? getMoneyRole(mention) : undefined) ??
-    getVerbRole(mention)
+    (isMoney(kind) ? getMoneyRole(mention, story) : undefined) ??
+    getVerbRole(mention, story)
   );
 }

@@ -224,3 +224,17 @@ export const describeOverlap: DescribeStep = ({formula}) => ({
   takeaway: 'かさなりは 2かい 数えない。',
   smallExample: 'えんぴつを 2本、先を 少し かさねて ならべて みよう。',
 });
+
+export const describeEqualize: DescribeStep = ({quantity}) => ({
+  notice: '2つを 同じ 大きさの まとまりで 表せないかな。',
+  pictureQuestion: '全体を 図に したよ。\n同じ 大きさの ところは どこかな。',
+  why:
+    quantity.unit.symbol === '倍'
+      ? 'もとに する ほうを 1と みると、全体は 2つの 倍の 数を たした ぶんに なるよ。'
+      : `ちがいの ぶんを なくして そろえると、全体が「${quantity.label}」に なるよ。`,
+  elaboration:
+    'わからない 数が 2つ あると こまるね。一方に そろえれば、わからない 数が 1つに なるんだ。',
+  takeaway: '一方に そろえて 考えよう。',
+  smallExample:
+    'あめ 5こを、姉が 1こ 多く なるように 分けるよ。先に 1こ よけたら どう なるかな。',
+});

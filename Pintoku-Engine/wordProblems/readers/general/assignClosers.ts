@@ -1,0 +1,270 @@
+import {requireThat} from '../../model/ReadingFailure';
+import {
+  containsTag,
+  hasTag,
+  listLemmas,
+  listMarkedPhrases,
+} from '../../parsing/tokens';
+import type {Story} from '../../parsing/types';
+import {hasMarker, isNegated, listLeadingTokens} from '../mentions';
+import {areComplements, isHypernym, listNamedLemmas} from './selectTerms';
+import {
+  hasRole,
+  isChange,
+  isCloser,
+  isMoney,
+  isQuestion,
+  type Role,
+  type Term,
+} from './terms';
+
+function listOwnWords(term: Term) {
+  return [...term.descriptors, ...term.after];
+}
+
+function setRole(terms: Term[], target: Term, role: Role): Term[] {
+  return terms.map(term => (term === target ? {...term, role} : term));
+}
+
+/** True when `rest` is named as whatever `parts` leave of a whole: 男の子と女の子, 「残りは黒」. */
+function isRestOf(
+  rest: Term,
+  parts: Term[],
+  wholes: Term[],
+  {clauses}: Story,
+): boolean {
+  const newLemmas = listNamedLemmas(rest).filter(
+    lemma =>
+      !wholes.some(whole => listLemmas(whole.descriptors).includes(lemma)),
+  );
+  const isNamedRest = clauses.some(
+    ({tokens}) =>
+      containsTag(tokens, 'remainder', 'other') &&
+      listLemmas(tokens).some(lemma => newLemmas.includes(lemma)),
+  );
+  const isOtherKind =
+    (newLemmas.length > 0 || hasMarker(rest, 'other')) &&
+    parts.every(
+      part =>
+        !part.isDerived &&
+        !listLemmas(listOwnWords(part)).some(
+          lemma => newLemmas.includes(lemma) && !hasMarker(rest, 'other'),
+        ),
+    );
+  return (
+    isNamedRest ||
+    isOtherKind ||
+    areComplements(listOwnWords(parts[0]), listOwnWords(rest)) ||
+    parts.every(isNegated)
+  );
+}
+
+/** True when `term` counts some of what `whole` counts. */
+function isPartOf(term: Term, whole: Term): boolean {
+  return (
+    hasRole(term, 'subset') ||
+    ((!isChange(term) || term.verb?.lemma === whole.verb?.lemma) &&
+      (isHypernym(whole.item, term.item) ||
+        (whole.item?.lemma === term.item?.lemma &&
+          whole.modifiers.length < term.modifiers.length &&
+          whole.owner?.lemma === (term.owner ?? whole.owner)?.lemma)))
+  );
+}
+
+/** 家から公園まで and 公園から駅まで make up 家から駅まで. */
+function findWholeRoute(terms: Term[]): Term | undefined {
+  const routes = terms.map(term =>
+    ['から', 'まで'].map(
+      particle =>
+        listMarkedPhrases(listLeadingTokens(term), particle).at(-1)?.at(-1)
+          ?.lemma,
+    ),
+  );
+  if (routes.flat().includes(undefined) || terms.length < 3) {
+    return undefined;
+  }
+  const whole = terms.find((_, index) => {
+    const legs = routes.filter(route => route !== routes[index]);
+    const end = legs.reduce(
+      place => legs.find(([from]) => from === place)?.[1],
+      routes[index][0],
+    );
+    return end === routes[index][1];
+  });
+  requireThat(whole, 'the routes do not join up');
+  return whole;
+}
+
+/** The first amount is shared out among people whose amounts are only compared. */
+function isSharedOut([whole, ...parts]: Term[]): boolean {
+  return (
+    parts.length > 1 &&
+    parts.every(
+      part =>
+        !part.quantity.value &&
+        !part.isProduct &&
+        (part.isDerived || isQuestion(part)),
+    ) &&
+    new Set(parts.map(part => listLemmas(part.descriptors)[0])).size ===
+      parts.length &&
+    whole.quantity.value !== undefined &&
+    !parts.some(part => hasRole(part, 'subset'))
+  );
+}
+
+/** 「2人は何冊持っていますか」 asks for a total without saying so. */
+function findUnmarkedTotal(terms: Term[], {tokens}: Story): Term {
+  const last = terms.at(-1)!;
+  const payment = isMoney(last.kind)
+    ? terms.findLast(
+        term =>
+          !term.isDerived &&
+          hasRole(term, 'cost', 'stock') &&
+          (!term.item || term.isItemElided),
+      )
+    : undefined;
+  const total = payment ?? last;
+  const parts = terms.filter(term => term !== total);
+  const knownLemmas = listLemmas(
+    tokens.filter(token => token.offset < total.clause.tokens[0].offset),
+  );
+  const isNewParty = total.descriptors.some(
+    word =>
+      hasTag(word, 'person', 'time', 'colour') &&
+      !knownLemmas.includes(word.lemma) &&
+      word !== total.item,
+  );
+  const isNewItem =
+    total.item &&
+    total.item.tags.length > 0 &&
+    !knownLemmas.includes(total.item.lemma) &&
+    !parts.every(part => isHypernym(total.item, part.item));
+  const isPaid = payment && parts.some(part => hasRole(part, 'cost'));
+  requireThat(
+    (isQuestion(total) || isPaid) && !isNewParty && !isNewItem,
+    'no term closes the account',
+  );
+  return total;
+}
+
+/** Gives the role of closer to a term that has no marker, from its place in the story. */
+function promoteCloser(terms: Term[], story: Story): Term[] {
+  const [first] = terms;
+  const last = terms.at(-1)!;
+  const whole =
+    findWholeRoute(terms) ?? (isSharedOut(terms) ? first : undefined);
+  if (whole) {
+    return terms.map(term => ({
+      ...term,
+      role: term === whole ? 'total' : 'subset',
+    }));
+  }
+  const middle = terms.slice(1, -1);
+  const parts = middle.filter(
+    term =>
+      isPartOf(term, first) ||
+      areComplements(listOwnWords(term), listOwnWords(last)),
+  );
+  const wholes = terms.filter(term => term !== last && !parts.includes(term));
+  const isPartition =
+    parts.length > 0 &&
+    !wholes.slice(1).some(term => term.role !== first.role) &&
+    (parts.some(term => hasRole(term, 'subset')) ||
+      !isHypernym(last.item, parts[0].item));
+  if (isPartition && isRestOf(last, parts, wholes, story)) {
+    return wholes.length === 1
+      ? terms.map(term => ({
+          ...term,
+          role: term === first ? 'total' : 'subset',
+        }))
+      : terms.map(term =>
+          term === last
+            ? {
+                ...term,
+                role: 'remainder',
+                isItemElided: true,
+                item: undefined,
+                descriptors: [],
+              }
+            : {...term, role: parts.includes(term) ? 'subset' : term.role},
+        );
+  }
+  const laterState = terms.findLast(
+    (term, index) =>
+      index > 0 &&
+      !term.isDerived &&
+      (hasRole(term, 'stock') ||
+        (isQuestion(term) &&
+          hasRole(first, 'stock') &&
+          term.verb?.lemma === first.verb?.lemma &&
+          term === last &&
+          !middle.some(other => hasRole(other, 'stock')))) &&
+      (hasMarker(term, 'current') ||
+        terms.slice(1, index).some(isChange) ||
+        (terms.length === 3 &&
+          isQuestion(last) &&
+          isChange(last) &&
+          term.item?.lemma === first.item?.lemma &&
+          term.clause !== first.clause) ||
+        (hasMarker(first, 'initial') && terms.some(isChange))),
+  );
+  const isTally =
+    terms
+      .slice(0, -1)
+      .every(term => isChange(term) && term.role === first.role) &&
+    !hasTag(last.verb, 'hold');
+  return laterState && !isTally
+    ? setRole(terms, laterState, 'final')
+    : setRole(terms, findUnmarkedTotal(terms, story), 'total');
+}
+
+/** A stock asked for after the events is the one that they started from. */
+function moveInitialStock(terms: Term[]): Term[] {
+  const hasBalance = terms.some(
+    term =>
+      hasRole(term, 'remainder', 'final', 'shortage') && !isQuestion(term),
+  );
+  const stocks = terms.filter(term => hasRole(term, 'stock', 'total'));
+  const initial =
+    stocks.find(term => hasMarker(term, 'initial') && isQuestion(term)) ??
+    (hasBalance && stocks.length === 1 && isQuestion(stocks[0])
+      ? stocks[0]
+      : undefined);
+  return initial &&
+    terms.some(term => isChange(term) || hasRole(term, 'subset'))
+    ? [{...initial, role: 'stock'}, ...terms.filter(term => term !== initial)]
+    : terms;
+}
+
+/** 「あと何個で20個になりますか」: the outcome is a goal. A closer with nothing before it opens the account. */
+function reviseClosers(terms: Term[]): Term[] {
+  const closers = terms.filter(isCloser);
+  const hasShortage = closers.some(
+    term => hasRole(term, 'shortage') && hasMarker(term, 'further'),
+  );
+  return terms.map((term, index): Term => {
+    if (hasShortage && hasRole(term, 'final')) {
+      return {...term, role: 'goal'};
+    }
+    if (
+      closers.length === 0 &&
+      index > 0 &&
+      hasRole(term, 'goal') &&
+      terms.some(other => isQuestion(other) && isChange(other))
+    ) {
+      return {...term, role: 'final'};
+    }
+    return index === 0 && closers.length > 1 && isCloser(term)
+      ? {...term, role: 'stock'}
+      : term;
+  });
+}
+
+/** Returns `account` in time order, with a total, balance or difference among its roles. */
+export function assignClosers(account: Term[], story: Story): Term[] {
+  const ordered = reviseClosers(moveInitialStock(account));
+  return ordered.some(isCloser) &&
+    !(hasTag(account[0].verb, 'divide') && isSharedOut(account))
+    ? ordered
+    : promoteCloser(ordered, story);
+}

@@ -1,0 +1,120 @@
+import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {
+  getParticle,
+  hasValue,
+  isAsked,
+  isGiven,
+  listUnitFacts,
+} from '../mentions';
+
+/** 「8cmずつに切ります。8cmのリボンは…」 states one amount twice. */
+function isRestatement(mention: Mention, {mentions}: Story): boolean {
+  const {amount, clause, modified} = mention;
+  return (
+    modified.length > 0 &&
+    isGiven(mention) &&
+    !hasValue(mention, 1) &&
+    mentions.some(other => other.clause === clause && isAsked(other)) &&
+    mentions
+      .slice(0, mentions.indexOf(mention))
+      .some(
+        earlier =>
+          earlier.clause !== clause &&
+          earlier.amount.unit.dimension === amount.unit.dimension &&
+          earlier.amount.value?.equals(amount.value!),
+      )
+  );
+}
+
+/** 「2人の合計」 and 「2つの市のちがい」 only say how many parties the story has named. */
+function isPartyCount(mention: Mention, {mentions}: Story): boolean {
+  const {amount, clause} = mention;
+  const others = mentions.filter(other => other !== mention && isGiven(other));
+  const isSummary = mentions.some(
+    other =>
+      other.clause === clause &&
+      other.token.offset > mention.token.offset &&
+      (isAsked(other) || containsTag(other.before, 'total', 'operation')),
+  );
+  const partyCounts = [
+    new Set(
+      others.flatMap(({owner}) =>
+        hasTag(owner, 'person') ? [owner!.lemma] : [],
+      ),
+    ).size,
+    containsTag(clause.tokens, 'difference', 'operation') ? 2 : 0,
+  ];
+  return (
+    (amount.unit.symbol === '人' ||
+      amount.unit.spelling === 'つ' ||
+      containsTag(clause.tokens, 'difference')) &&
+    amount.unit.isCounter &&
+    isSummary &&
+    getParticle(mention) !== 'に' &&
+    !containsTag(clause.sentence, 'divide') &&
+    !mentions.some(
+      other =>
+        other !== mention &&
+        other.amount.unit.symbol === amount.unit.symbol &&
+        hasValue(other, 1) &&
+        amount.unit.symbol === '人',
+    ) &&
+    partyCounts.some(count => count > 1 && hasValue(mention, count))
+  );
+}
+
+/** 「この2日間で」 after an amount for each of two named days. */
+function isPeriodCount(mention: Mention, {mentions, tokens}: Story): boolean {
+  const dayCount = listLemmas(
+    tokens.filter(
+      token => hasTag(token, 'time', 'label') && /日/.test(token.lemma),
+    ),
+  ).length;
+  return (
+    mention.amount.unit.symbol === '日' &&
+    mention.clause.isQuestion &&
+    dayCount > 1 &&
+    hasValue(mention, dayCount) &&
+    mentions.filter(({descriptors}) =>
+      containsTag(descriptors, 'time', 'label'),
+    ).length >= dayCount &&
+    !containsTag(tokens, 'average')
+  );
+}
+
+/** 「3種類の箱」 introduces the boxes, and 「17枚を1つの箱に入れ、残りを…」 says "a box". */
+function isDescriptive(mention: Mention, {mentions, tokens}: Story): boolean {
+  const {amount, clause, token} = mention;
+  if (amount.unit.symbol === '種類') {
+    return (
+      isGiven(mention) &&
+      !containsTag(tokens, 'distributive', 'each') &&
+      mentions.filter(other => other.amount.unit.symbol === '種類').length === 1
+    );
+  }
+  return (
+    hasValue(mention, 1) &&
+    getParticle(mention) === 'に' &&
+    !containsTag(clause.tokens, 'distributive') &&
+    mentions.findLast(other => other.clause === clause) === mention &&
+    containsTag(
+      clause.sentence.filter(word => word.offset > token.offset),
+      'remainder',
+    )
+  );
+}
+
+/** Returns the mentions that add no number to the story. */
+export function listRedundantMentions(story: Story): Mention[] {
+  return [
+    ...listUnitFacts(story),
+    ...story.mentions.filter(
+      mention =>
+        isDescriptive(mention, story) ||
+        isRestatement(mention, story) ||
+        isPartyCount(mention, story) ||
+        isPeriodCount(mention, story),
+    ),
+  ];
+}

@@ -1,0 +1,98 @@
+import {listQuantities} from '../../model/formula';
+import type {ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import type {Quantity} from '../../model/types';
+import {containsTag} from '../../parsing/tokens';
+import {hasRole, isCloser, isMoney, isQuestion, type Term} from './terms';
+
+function requalify(quantity: Quantity, qualifier: string): void {
+  quantity.label = `${qualifier}の ${quantity.label.split(' ').at(-1)}`;
+}
+
+/**
+ * Returns what is left of `account` to close. A product with no total or balance
+ * to enter equals the one other amount of its kind, or the balance of several.
+ */
+export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
+  const {relations, targets} = builder.model;
+  const product = account.findLast(term => term.isProduct);
+  const relation = relations.find(({result}) => result === product?.quantity);
+  if (!product || !relation) {
+    return account;
+  }
+  const factors = listQuantities(relation.formula);
+  const isDivision = factors.some(factor =>
+    targets.some(({quantity}) => quantity === factor),
+  );
+  const leftover = account.find(
+    term => isDivision && isQuestion(term) && hasRole(term, 'remainder'),
+  );
+  if (leftover) {
+    leftover.quantity.label = 'あまり';
+    Object.assign(relation, {
+      remainder: leftover.quantity,
+      quotientRounding: 'down',
+    });
+  }
+  const others = account.filter(term => term !== product && term !== leftover);
+  const [first] = others;
+  if (others.length === 1) {
+    requireThat(
+      !hasRole(first, 'difference', 'remainder', 'shortage') ||
+        (hasRole(first, 'remainder', 'shortage') &&
+          factors.some(factor => !factor.mention)),
+      `a ${first.role} has one term`,
+    );
+    relation.result = first.quantity;
+    if (first.isProduct) {
+      requalify(first.quantity, '全体');
+    }
+    return [];
+  }
+  const opened = others.map((term): Term =>
+    term === first && hasRole(term, 'total', 'goal') && !isQuestion(term)
+      ? {...term, role: 'stock'}
+      : term,
+  );
+  const isPaidFor =
+    isMoney(product.kind) &&
+    opened.some(
+      term =>
+        !term.isDerived &&
+        hasRole(term, 'cost') &&
+        (!term.item || term.isItemElided),
+    ) &&
+    !opened.some(term => hasRole(term, 'stock', 'gain'));
+  if (
+    others.length === 0 ||
+    isPaidFor ||
+    opened.some(term => isCloser(term) || isQuestion(term))
+  ) {
+    requireThat(!leftover, 'a remainder follows another balance');
+    return account;
+  }
+  const isOutflow = (term: Term) => hasRole(term, 'loss', 'cost', 'subset');
+  const isRest =
+    containsTag(
+      builder.story.tokens.filter(token => token.offset < product.token.offset),
+      'remainder',
+      'remain',
+      'other',
+    ) ||
+    hasRole(first, 'total') ||
+    (opened.slice(1).some(isOutflow) && !isOutflow(first)) ||
+    containsTag(product.clause.tokens, 'remain');
+  requalify(product.quantity, isRest ? '残り' : '全部');
+  return [
+    ...opened.map((term, index): Term =>
+      hasRole(first, 'total') && index > 0 ? {...term, role: 'subset'} : term,
+    ),
+    {
+      ...product,
+      role: isRest ? 'remainder' : 'total',
+      verb: undefined,
+      descriptors: [],
+      isItemElided: true,
+    },
+  ];
+}

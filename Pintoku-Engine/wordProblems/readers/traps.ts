@@ -1,0 +1,66 @@
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  isParticle,
+  isPerson,
+} from '../parsing/tokens';
+import type {Mention, Story} from '../parsing/types';
+import {getDimension, getParticle, listMentions} from './mentions';
+
+/** 「25ページから48ページまで」 are positions, and both ends count. */
+function isRangeStart(mention: Mention, {mentions}: Story): boolean {
+  const next = mentions[mentions.indexOf(mention) + 1];
+  return (
+    getParticle(mention) === 'から' &&
+    next?.clause === mention.clause &&
+    getParticle(next) === 'まで' &&
+    (mention.amount.unit.isCounter ||
+      ['日', '年', ''].includes(mention.amount.unit.symbol)) &&
+    getDimension(mention) !== 'clock'
+  );
+}
+
+/** 「ゆうきさんと友だち3人で」 may be three people or four. */
+function isOpenHeadcount({amount, before}: Mention): boolean {
+  return (
+    amount.unit.symbol === '人' &&
+    isPerson(before.at(-1)) &&
+    isParticle(before.at(-2), 'と') &&
+    isPerson(before.at(-3))
+  );
+}
+
+/** Settings in which the plain reading of the amounts is off by one, or not proportional at all. */
+const TRAPS: Record<string, (story: Story) => boolean> = {
+  'cuts are one fewer than pieces': ({mentions}) =>
+    mentions.some(
+      ({amount, verb}) =>
+        ['回', 'か所'].includes(amount.unit.symbol) &&
+        hasLemma(verb, '切る', '折る', '休む'),
+    ),
+  'flights are one fewer than floors': story =>
+    listMentions(story, '階').length > 0,
+  'a range includes both ends': story =>
+    story.mentions.some(mention => isRangeStart(mention, story)),
+  'a count may leave out the person named': ({mentions, tokens}) =>
+    mentions.some(isOpenHeadcount) ||
+    (containsLemma(tokens, '自分') &&
+      containsLemma(tokens, 'ふくめる', '含める', '入れる')),
+  'things done at once take no longer': story =>
+    listMentions(story, 'time').length > 1 &&
+    listMentions(story, 'speed').length === 0 &&
+    story.mentions.some(
+      ({amount}) => amount.unit.isCounter && amount.value?.equals(1),
+    ) &&
+    containsTag(story.tokens, 'simultaneous') &&
+    !containsTag(story.tokens, 'apart', 'every', 'full'),
+  'pairs or offers are not plain groups': ({text}) =>
+    /あく手|握手|総当たり|リーグ戦|トーナメント|おまけ|サービス|ポイントカード|空きびん|[たお]がいに/.test(
+      text,
+    ),
+};
+
+export function findTrap(story: Story): string | undefined {
+  return Object.keys(TRAPS).find(name => TRAPS[name](story));
+}
