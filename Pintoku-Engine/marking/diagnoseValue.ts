@@ -111,7 +111,11 @@ export function diagnoseValue(
         : '位がずれていないかな。小数点の場所や、0の数をたしかめよう。',
     };
   }
-  if (placeIndex !== null && grade !== 'E1') {
+  if (
+    placeIndex !== null &&
+    grade !== 'E1' &&
+    stripScale(expected).length > 1
+  ) {
     const placeName = PLACE_NAMES[placeIndex];
     return {
       name: '1つの位の計算まちがい',

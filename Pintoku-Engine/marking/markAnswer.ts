@@ -46,7 +46,7 @@ export function listVariableNames(markup: string): string[] {
     ...new Set(
       notation
         .replace(/\\(?:text|begin|end)(?:\{[^}]*\})+|\\[a-z]+/g, '')
-        .match(/[a-zℓ]/g),
+        .match(/[a-zA-Zℓ]/g),
     ),
   ].sort();
 }
@@ -182,8 +182,13 @@ export function markAnswer(request: MarkingRequest): MarkingOutcome {
     return 'correct';
   }
   const variableNames = listVariableNames(prompt + request.expected);
-  const [input, expected] = [request.input, request.expected].map(text =>
-    parseAnswer(text, variableNames),
+  const expected = parseAnswer(request.expected, variableNames);
+  // Where several values are asked for, 600,350 is two of them.
+  const isList =
+    expected && expected.parts.length > 1 && !/, |、/.test(request.input);
+  const input = parseAnswer(
+    isList ? request.input.replace(/[,，]/g, ', ') : request.input,
+    variableNames,
   );
   if (!expected) {
     return inputText ? 'incorrect' : 'unparsable';

@@ -42,10 +42,6 @@ const STRUCTURE_REPLACEMENTS: [RegExp, string][] = [
   [/(?<=\d) ?[とか] ?(?=\d+\/\d)/g, ' '],
   [/(?<=\d)と(?=\\frac)/g, ''],
   [/(?<=時間?|じ|じかん)(?:半|はん)/g, '30分'],
-  [
-    /(?<![\d.,(])([1-9]\d{0,2}),(\d{3})(?:,(\d{3}))?(?:,(\d{3}))?(?![\d,])/g,
-    '$1$2$3$4',
-  ],
   [/(?<=[\d})]) +(?=[a-z] ?=)/g, ','],
   [/^(.+?) ?([ck]?m)\/(?:h|時間?)$/, '時速$1$2'],
   [/^(.+?) ?([ck]?m)\/(?:min|分)$/, '分速$1$2'],
@@ -66,7 +62,11 @@ function replaceKanaNumerals(text: string): string {
 
 /** Rewrites a typed or authored answer in digits and symbols, without 「答えは…です」. */
 export function normalizeAnswer(answerText: string): string {
-  const bare = normalizeNotation(stripRuby(answerText).replaceAll('$', ''))
+  const bare = normalizeNotation(
+    stripRuby(answerText)
+      .replace(/(?<=\\[a-z]+)\$/g, ' ')
+      .replaceAll('$', ''),
+  )
     .replace(/\\text\{([^{}]*)\}/g, '$1')
     .replace(FRAMING_PATTERN, '')
     .replace(/[XY]|(?<=\d ?)(?:[CMK][Mm]|K[Gg])/g, letters =>

@@ -149,6 +149,7 @@ export function parseAnswer(
         ? unit
         : `〈${unit.replace(/^[lℓ]$/, 'L')}〉`,
     )
+    .replace(/\d+%の/g, '〈$&〉')
     .replace(/あまり(?= ?[\d\\])/, ', ')
     .split(WORD_PATTERN);
 

@@ -24,7 +24,7 @@ function typesetRun(run: string): string {
   const notation =
     /[-−+×÷*/=^√\\]/.test(source) &&
     !hasWordOrUnit(source) &&
-    !/[\d□] ?m\b/.test(source)
+    !/(?:^[cmk]?|[\d□(] ?[cmk]?)m\b/.test(source)
       ? parseNotation(source)
       : null;
   if (notation && !hasNodeType(notation, 'quantity')) {

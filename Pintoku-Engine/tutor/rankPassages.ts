@@ -17,7 +17,7 @@ const CONCEPT_PATTERNS = [
   'そろえ|揃え|通分|つうぶん|同じにす|おなじにす',
   'ひっくり|逆|ぎゃく|さかさ|入れ[か替]え|いれかえ',
   '符号|ふごう|マイナス|プラス|移項|いこう',
-  '[消け][すしえ]|きえ|なくな',
+  '[消け][すしえ]|きえ|なくな|どこに?[い行]った',
   'うご[かく]|動|ずら|ずれ|うつ[すし]|移[すし動]',
   'くり[上あ]|繰り上|(?:小さい|ちいさい|ちっちゃい|うえの|上の)1',
   'くり[下さ]|繰り下|[か借]り[るてた]|くずす|へ[るっ]|減',
@@ -25,6 +25,11 @@ const CONCEPT_PATTERNS = [
   '[先]に|さきに|順|じゅん',
   '2つ|ふたつ|どちら|両方',
   'かっこ|括弧',
+  'た[てたつ][るなの]|立[てたつ]',
+  'おろ[すし]',
+  '代入|だいにゅう|[入い]れ[るてた]',
+  '分母|ぶんぼ|(?:下|した)(?:どうし|は|も|の)',
+  '分子|ぶんし|(?:上|うえ)(?:どうし|だけ)',
 ].map(source => compilePattern(source));
 
 const QUESTION_WORD_PATTERN =
@@ -54,7 +59,11 @@ function listFeatures(foldedMessage: string): Feature[] {
   const compounds = listNotationMentions(foldedMessage)
     .map(({source}) => source)
     .filter(source => !/^[\d.]+$/.test(source));
+  const letters = foldedMessage.match(/(?<![a-z\d])[abcnxy](?![a-z])/g) ?? [];
   return [
+    ...buildFeatures(letters, WEIGHTS.number, (passage, letter) =>
+      new RegExp(`(?<![-+\\da-z])${letter}[=をがの]`).test(passage),
+    ),
     ...buildFeatures(compounds, WEIGHTS.notation, containsNotation),
     ...buildFeatures(
       listNumbers(foldedMessage),

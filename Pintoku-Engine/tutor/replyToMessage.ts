@@ -26,6 +26,7 @@ import {
   respondToAnswerForm,
   respondToCheckQuestion,
   respondToConfusion,
+  respondToFirstStepQuestion,
   respondToOtherMethod,
   respondToProcedureQuestion,
 } from './replies/methods';
@@ -67,6 +68,7 @@ const RESPONDERS: Responder[] = [
   respondToOtherMethod,
   respondToCourtesy,
   respondToAdviceRequest,
+  respondToFirstStepQuestion,
   respondToConfusion,
   respondToStepQuestion,
   respondToProcedureQuestion,

@@ -7,7 +7,8 @@ import {
 } from '@pintoku/common';
 
 export const MAX_NARRATION_SECONDS = 20;
-const MORAE_PER_SECOND = 7.5;
+/** Measured on synthesized narration, pauses included. */
+const MORAE_PER_SECOND = {early: 6.1, later: 7.1};
 
 /** Average morae by kind of character; punctuation counts its pause. */
 const MORA_WEIGHTS: [RegExp, number][] = [
@@ -39,12 +40,12 @@ export function measureBodyLength(markup: string): number {
   return text.length - (text.match(/[!-~]/g)?.length ?? 0) / 2;
 }
 
-export function estimateNarrationSeconds(markup: string): number {
+export function estimateNarrationSeconds(markup: string, grade: Grade): number {
   const text = flattenMarkup(markup);
   const moraCount = MORA_WEIGHTS.reduce(
     (sum, [pattern, weight]) =>
       sum + (text.match(pattern)?.length ?? 0) * weight,
     0,
   );
-  return moraCount / MORAE_PER_SECOND;
+  return moraCount / MORAE_PER_SECOND[isEarlyGrade(grade) ? 'early' : 'later'];
 }

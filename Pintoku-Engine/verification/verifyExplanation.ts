@@ -71,14 +71,18 @@ function verifyStructure({slides, blank}: Explanation): string[] {
 
 function verifyPresentation(
   slide: ExplanationSlide,
-  maxBodyLength: number,
+  {grade, methodGrade}: Explanation,
 ): string[] {
   const faults: string[] = [];
+  const maxBodyLength = Math.max(
+    getMaxBodyLength(grade),
+    getMaxBodyLength(methodGrade),
+  );
   const bodyLength = measureBodyLength(slide.body);
   if (bodyLength > maxBodyLength) {
     faults.push(`body length ${bodyLength} exceeds ${maxBodyLength}`);
   }
-  const seconds = estimateNarrationSeconds(slide.narration);
+  const seconds = estimateNarrationSeconds(slide.narration, methodGrade);
   if (seconds === 0 || seconds > MAX_NARRATION_SECONDS) {
     faults.push(
       `narration of about ${seconds.toFixed(1)} s is empty or exceeds ${MAX_NARRATION_SECONDS} s`,
@@ -149,11 +153,7 @@ export function verifyExplanation(
     hintValues = [],
   }: {calculation: Calculation | null; hintValues?: string[]},
 ): string[] {
-  const {slides, answer, bindings, grade, methodGrade} = explanation;
-  const maxBodyLength = Math.max(
-    getMaxBodyLength(grade),
-    getMaxBodyLength(methodGrade),
-  );
+  const {slides, answer, bindings} = explanation;
   const tutorTexts = [
     ...explanation.simplerExplanations,
     explanation.alternativeMethod,
@@ -166,7 +166,7 @@ export function verifyExplanation(
       : []),
     ...slides.flatMap((slide, slideIndex) =>
       [
-        ...verifyPresentation(slide, maxBodyLength),
+        ...verifyPresentation(slide, explanation),
         ...verifySlideStatements(slide, explanation),
         ...(slide.stepType === 'hint'
           ? verifyHint(slide, explanation, hintValues)

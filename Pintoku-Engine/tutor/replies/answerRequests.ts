@@ -8,6 +8,7 @@ import {
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
+import {describeFigureWorking} from '../findWorking';
 import {compilePattern} from '../foldText';
 import {
   containsNotation,
@@ -42,7 +43,11 @@ export function isInExplanation(
 ): boolean {
   const texts = [
     explanation.problemText,
-    ...explanation.slides.flatMap(slide => [slide.body, slide.reason ?? '']),
+    ...explanation.slides.flatMap(slide => [
+      slide.body,
+      slide.reason ?? '',
+      ...describeFigureWorking(slide),
+    ]),
   ];
   return containsNotation(foldMarkup(texts.join('。')), source);
 }

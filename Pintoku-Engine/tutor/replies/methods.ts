@@ -44,6 +44,9 @@ const SIMPLER_PATTERN = compilePattern(
 const PROCEDURE_PATTERN = compilePattern(
   'ヒント|どうや[るっ]|どうす[るれん]|どうしたら|やりかた|やり方|[解と]き(?:方|かた)|さいしょ|最初|はじめ|まず|どこから|なにから|何から|つぎ|次|おしえて|教えて',
 );
+const FIRST_STEP_PATTERN = compilePattern(
+  '(?:ど[これっ]ち?|なに|何)(?:から|[をが](?:先|さき))|(?:さいしょ|最初|はじめ|まず).{0,2}(?:どう|なに|何)',
+);
 const ADVICE_PATTERN = compilePattern(
   'コツ|ポイント|おぼえ|覚え|だいじ|大事|大切|[気き]をつけ|まちが[えい]|間違|ミス|注意',
 );
@@ -218,7 +221,16 @@ export const respondToAdviceRequest: Responder = conversation => {
     : null;
 };
 
-/** 「さいしょはどうするの？」, 「つぎは？」 */
+/** 「どれから先にやるの？」 */
+export const respondToFirstStepQuestion: Responder = ({
+  foldedMessage,
+  explanation: {slides},
+}) =>
+  FIRST_STEP_PATTERN.test(foldedMessage)
+    ? buildAnswer(`${slides[2].body}\n${slides[2].reason}`)
+    : null;
+
+/** 「ヒントちょうだい」, 「つぎは？」 */
 export const respondToProcedureQuestion: Responder = ({
   foldedMessage,
   explanation,

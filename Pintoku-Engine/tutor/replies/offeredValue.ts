@@ -3,18 +3,27 @@ import {areExpressionsEqual} from '../../verification/environments';
 import {verifyStatements} from '../../verification/verifyStatements';
 import {
   buildAnswer,
+  explainVariant,
+  foldMarkup,
   pickWording,
   takeSentences,
   type Conversation,
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
+import {findWorking} from '../findWorking';
 import {compilePattern} from '../foldText';
-import {listNotationMentions, type NotationMention} from '../messageNotation';
+import {
+  containsNotation,
+  listNotationMentions,
+  type NotationMention,
+} from '../messageNotation';
 import {isInExplanation} from './answerRequests';
 
+const UNIT =
+  '(?:[a-z]+\\^?\\d?|[%°]|(?!倍[はを])[一-鿿]り?|こ|つ|にん|えん|[ほぼぽ]ん|まい|さつ|[ひびぴ]き|だい|わ|かい|さい|[ふぷ]ん|ど|せんち|ぱーせんと)?';
 const OFFER_PATTERN = compilePattern(
-  '^([^\\d]{0,5}?|[a-z]+\\^\\d)(?:' +
+  `^${UNIT}(?:` +
     [
       'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|(?:おなじ|同じ)(?!考|かんが|やり|方|よう|ふう)))',
       'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
@@ -26,7 +35,7 @@ const OFFER_PATTERN = compilePattern(
 
 function replyToStatement(
   conversation: Conversation,
-  {markup}: NotationMention,
+  markup: string,
 ): ReplyCandidates {
   const {bindings, slides} = conversation.explanation;
   const isTrue = verifyStatements([markup], {bindings}).length === 0;
@@ -42,7 +51,9 @@ function replyToStatement(
         `${markup} は成り立たないよ。`,
       );
   return buildAnswer(
-    ...slides.slice(0, 2).map(slide => verdict + takeSentences(slide.body, 2)),
+    ...slides
+      .slice(2, -1)
+      .map(({body, reason}) => verdict + takeSentences(body, 1) + reason),
   );
 }
 
@@ -64,8 +75,7 @@ export const respondToOfferedValue: Responder = conversation => {
       foldedMessage.slice(foldedMessage.lastIndexOf(source) + source.length),
     );
   const mention = mentions.findLast(getOffer);
-  const unit = (mention && getOffer(mention)?.[1]) ?? '';
-  if (!mention || /[はをがの]|って|なに|どこ|なん|たら|なら|でわ/.test(unit)) {
+  if (!mention) {
     return null;
   }
 
@@ -99,6 +109,21 @@ export const respondToOfferedValue: Responder = conversation => {
       hint,
     );
   }
+  const subject = mentions.find(
+    other =>
+      other.hasOperation && other !== mention && !other.source.includes('='),
+  );
+  const subjectExplanation =
+    subject &&
+    !mistakeName &&
+    isInExplanation(conversation, subject.source) &&
+    explainVariant(conversation, subject.markup);
+  if (subjectExplanation) {
+    return replyToStatement(
+      {...conversation, explanation: subjectExplanation},
+      `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
+    );
+  }
   const diagnosis = mistakeName && hint;
   if (
     !diagnosis &&
@@ -116,15 +141,13 @@ export const respondToOfferedValue: Responder = conversation => {
     );
   }
   if (!diagnosis && hasOperation && source.includes('=')) {
-    return replyToStatement(conversation, mention);
+    return replyToStatement(conversation, markup);
   }
   const isQuestionAboutStep =
     isInExplanation(conversation, source) &&
     /なんで|どうして|なぜ/.test(foldedMessage);
   const isNewProblem =
     hasOperation &&
-    (/でも(?:おなじ|同じ)/.test(foldedMessage) ||
-      foldedMessage.replace(/[=?]/g, '').endsWith(source)) &&
     !/[a-z]/.test(answer.values.join('').replaceAll('frac', ''));
   if (
     outcome === 'unparsable' ||
@@ -137,9 +160,20 @@ export const respondToOfferedValue: Responder = conversation => {
     `こたえは ${markup}では ないよ。`,
     `答えは ${markup} ではないよ。`,
   );
+  const isIntermediate =
+    !containsNotation(foldMarkup(prompt), source) && source.length > 1;
+  const working =
+    isIntermediate &&
+    slides
+      .slice(2)
+      .map(slide => findWorking(slide, [source])?.sentence)
+      .find(Boolean);
   return buildAnswer(
-    ...[diagnosis, slides[2].reason, slides[0].body, slides[1].body].map(
-      text => text && verdict + takeSentences(text, 2),
+    diagnosis && verdict + diagnosis,
+    working &&
+      `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
+    ...[`${takeaway}${slides[2].body}`, slides[0].body, slides[1].body].map(
+      text => verdict + text,
     ),
   );
 };

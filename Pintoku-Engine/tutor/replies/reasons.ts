@@ -15,11 +15,10 @@ import {containsNotation, listNotationMentions} from '../messageNotation';
 import {mentionsMath, rankPassages} from '../rankPassages';
 
 const TOPIC_PARTICLE =
-  '(?:って|とは|[はてが]|の(?=いみ|意味))?[、,]?(?:[い言]うのは)?';
+  '(?:って|とは|[はてが]|の(?=いみ|意味))?[、,]?(?:[い言]うのは|そもそも|結局|けっきょく|つまり|いったい|一体)?';
 const WHAT_IS =
-  '(?:なに|何)(?![でをがかの算ざ])|な[あー]に|なん(?:[だすや]|です|でし|なの|なん|のこと|[?]|$)|ど[うー][いゆ]う|どんな|どこのこと|いみ|意味|(?:どれ|どっち)(?:のこと)?[?]*$';
-const IS_UNKNOWN =
-  '(?:よく)?(?:[わ分]か[らん]|わすれ|忘れ|[知し]らな)[^?]{0,4}$';
+  '(?:なに|何)(?![をがかの算ざ]|で[^すし])|な[あー]に|なん(?:[だすや]|です|でし|なの|なん|のこと|[?]|$)|ど[うー][いゆ]う|どんな|どこのこと|いみ|意味|(?:どれ|どっち)(?:のこと)?[?]*$';
+const IS_UNKNOWN = '(?:よく)?(?:[わ分]か[らん]|[知し]らな)[^?]{0,4}$';
 const DEFINITION_PATTERN = compilePattern(
   `^(.+?)[」"]?(?:${TOPIC_PARTICLE}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)[?]*$)`,
 );
@@ -122,14 +121,15 @@ export const respondToStepQuestion: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
   const sources = listNotationMentions(foldedMessage).map(({source}) => source);
   // 「3が9になったのはなぜ」 asks about the step that first shows the 9.
-  const changedValue = /[がはてと].*(?:にな|おなじ|同じ|[出で]てく)/.test(
-    foldedMessage,
-  )
-    ? sources.findLast(
-        source =>
-          !containsNotation(foldMarkup(explanation.problemText), source),
-      )
-    : undefined;
+  const changedValue =
+    /^(?:なんで|どうして|なぜ)[\d./]+(?:な|です|[?]|$)|[がはてと].*(?:にな|おなじ|同じ|[出で]てく)/.test(
+      foldedMessage,
+    )
+      ? sources.findLast(
+          source =>
+            !containsNotation(foldMarkup(explanation.problemText), source),
+        )
+      : undefined;
   const changingStep = explanation.slides.find(
     ({body, reason, figure}) =>
       reason &&
@@ -181,17 +181,33 @@ export const respondToStepQuestion: Responder = conversation => {
     return null;
   }
   // A general reason comes first when the best step does not speak of that term.
-  const termReasons = terms.map(term => term.reason);
+  const termReasons =
+    isHow && relevant.length > 0 ? [] : terms.map(term => term.reason);
+  // 「xが出たあとは？」 asks for the step after the one that it names.
+  const nextStep =
+    /(?:あと|後|たら|てから).{0,2}(?:どう|なに|何|つぎ|次|[?]|$)/.test(
+      foldedMessage,
+    ) &&
+    passages[
+      Math.min(
+        passages.indexOf(ranked[0].item) + 1,
+        explanation.slides.length - 4,
+      )
+    ];
   const isCoveredByStep = terms.every(
     ({names, reason}) =>
       !reason ||
       names.some(name => foldMarkup(ranked[0].item.reply).includes(name)),
   );
   return buildAnswer(
+    nextStep && nextStep.reply,
     changingStep &&
       `${takeSentences(changingStep.body, 2)}${changingStep.reason}`,
     ...(isCoveredByStep ? [relevant[0], ...termReasons] : termReasons),
     ...relevant,
+    ...(isWhy
+      ? [ranked[0].score > 0.5 && ranked[0].item.reply, passages[0].reply]
+      : []),
     ...terms.map(term => term.definition + term.example),
     ...passages.map(passage => passage.reply),
   );
