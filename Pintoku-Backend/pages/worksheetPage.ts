@@ -7,7 +7,7 @@ import {
   type MarkupToken,
 } from '@pintoku/common';
 import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
-import {escape, sumBy} from 'es-toolkit';
+import {escape, sortBy, sumBy} from 'es-toolkit';
 import katex from 'katex';
 import type {TextAnalyzer} from '../generation/types';
 import {renderDocument} from './layout';
@@ -16,9 +16,14 @@ interface RubySettings extends Pick<ChildProfile, 'grade' | 'furiganaMode'> {
   textAnalyzer: TextAnalyzer;
 }
 
+export interface SheetProblem extends SimilarProblem {
+  /** Easier problems are printed first. */
+  difficulty: number;
+}
+
 interface Worksheet {
   unit: UnitSummary;
-  problems: SimilarProblem[];
+  problems: SheetProblem[];
   ruby: RubySettings;
 }
 
@@ -29,6 +34,8 @@ const LAYOUTS = [
   {columnCount: 1, problemCount: 5, lineLength: 35, maxLineCount: 3},
   {columnCount: 1, problemCount: 3, lineLength: 35, maxLineCount: Infinity},
 ];
+
+export const MAX_SHEET_PROBLEM_COUNT = LAYOUTS[0].problemCount;
 
 const HEAD_HTML = `<link rel="stylesheet" href="/assets/katex/katex.min.css">
 <link rel="stylesheet" href="/assets/worksheet.css">
@@ -87,6 +94,9 @@ export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
           layout.maxLineCount,
       ),
   );
+  const printedProblems = sortBy(problems.slice(0, problemCount), [
+    'difficulty',
+  ]);
   const gradeLabel = `${isJuniorHigh(unit.grade) ? '中学' : '小学'}${unit.grade[1]}年`;
   const renderSheet = (
     label: string,
@@ -97,8 +107,7 @@ export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
       <div><p class="grade">${render(`${gradeLabel}　${label}`)}</p><h1>${render(unit.topic)}</h1></div>
       ${fieldsHtml}
     </header>
-    <ol class="columns${columnCount}">${problems
-      .slice(0, problemCount)
+    <ol class="columns${columnCount}">${printedProblems
       .map(problem => `<li>${renderCell(problem)}</li>`)
       .join('')}</ol>
     <footer class="brand"><img src="/assets/mark.svg" alt="">ピンとく</footer>

@@ -7,6 +7,8 @@ import {MAX_UNUSED_UPLOAD_COUNT, MAX_UPLOAD_PIXELS} from './limits';
 import {writeOwnedFiles} from './ownedMedia';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+/** Optimized Huffman tables would double the encoding time. */
+const PHOTO_JPEG_OPTIONS = {quality: 92, optimizeCoding: false};
 const THUMBNAIL_EDGE_PIXELS = 240;
 /** Both black and white text on a transparent image show against this grey. */
 const THUMBNAIL_BACKGROUND = '#cbd5e0';
@@ -47,7 +49,7 @@ async function normalizePhoto(bytes: Buffer) {
   }
   const photo = shrinkImage(bytes, MAX_IMAGE_EDGE_PIXELS);
   // The reader chooses the background of a transparent image by its ink.
-  return (hasAlpha ? photo.png() : photo.jpeg({quality: 95})).toBuffer({
+  return (hasAlpha ? photo.png() : photo.jpeg(PHOTO_JPEG_OPTIONS)).toBuffer({
     resolveWithObject: true,
   });
 }

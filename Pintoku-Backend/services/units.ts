@@ -16,16 +16,20 @@ export function getUnit(unitId: string): UnitSummary {
   return unit;
 }
 
+const serializedUnits = new Map<string, Unit>();
+
 export function serializeUnit(
   {textAnalyzer}: Context,
   {id, grade, topic, examples}: UnitSummary,
 ): Unit {
-  return {
+  const unit = serializedUnits.get(id) ?? {
     id,
     grade,
     topic: textAnalyzer.annotateRuby(topic),
     exampleText: textAnalyzer.annotateRuby(typesetNotation(examples[0])),
   };
+  serializedUnits.set(id, unit);
+  return unit;
 }
 
 export function listUnits(context: Context, grade: Grade): Unit[] {

@@ -85,6 +85,7 @@ li {
   padding: 0.5em 0 0.5em 2.2em;
   border-bottom: 1px dashed #a0aec0;
   line-height: 2;
+  word-break: auto-phrase;
   counter-increment: problem;
 }
 

@@ -160,7 +160,7 @@ export function submitExample(
       .selectFrom('explanations')
       .selectAll()
       .where('profileId', '=', profileId)
-      .where('unitId', '=', unitId)
+      .where('sourceText', '=', sourceText)
       .where('chargeId', 'is', null)
       .execute();
     const existing = earlierRows.find(row => !isUnsuccessful(row));

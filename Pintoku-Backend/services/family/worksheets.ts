@@ -1,25 +1,27 @@
 import type {ENDPOINTS, RequestOf} from '@pintoku/common';
-import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
-import {sortBy} from 'es-toolkit';
-import {renderWorksheetPage} from '../../pages/worksheetPage';
+import type {UnitSummary} from '@pintoku/engine';
+import {
+  MAX_SHEET_PROBLEM_COUNT,
+  renderWorksheetPage,
+  type SheetProblem,
+} from '../../pages/worksheetPage';
 import {generateToken} from '../../utils/tokens';
 import {getProfile} from '../accounts/profiles';
 import type {Context} from '../context';
 import {generateProblemSet} from '../similarProblems/practice';
 import {getUnit} from '../units';
 
-const PROBLEM_COUNT = 10;
 const MAX_SET_COUNT = 8;
 
-/** Draws on each of the unit's examples in turn, and puts the easier problems first. */
+/** Draws on each of the unit's examples in turn. */
 async function generateSheetProblems(
   context: Context,
   {id, grade, examples}: UnitSummary,
-): Promise<SimilarProblem[]> {
-  const problems = new Map<string, SimilarProblem & {difficulty: number}>();
+): Promise<SheetProblem[]> {
+  const problems = new Map<string, SheetProblem>();
   for (
     let setIndex = 0;
-    setIndex < MAX_SET_COUNT && problems.size < PROBLEM_COUNT;
+    setIndex < MAX_SET_COUNT && problems.size < MAX_SHEET_PROBLEM_COUNT;
     setIndex++
   ) {
     const problemText = examples[setIndex % examples.length];
@@ -32,7 +34,7 @@ async function generateSheetProblems(
       problems.set(problem.prompt, {...problem, difficulty}),
     );
   }
-  return sortBy([...problems.values()].slice(0, PROBLEM_COUNT), ['difficulty']);
+  return [...problems.values()];
 }
 
 /** Renders a sheet and returns the token of its URL. The sheet holds nothing personal. */
