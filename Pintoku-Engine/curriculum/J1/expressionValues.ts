@@ -18,6 +18,7 @@ import {
   pickSigned,
   varyNumbers,
 } from '../../rules/algebra/practice';
+import {listSummands} from '../../rules/algebra/structure';
 import {buildWorkingFigure} from '../../rules/arithmetic/figures';
 import {formatFactors, listFactors} from '../../rules/factoring/factorFormulas';
 import {
@@ -92,6 +93,9 @@ function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
   )!;
   const isPrepared = prepared.steps.length > 0;
   const valueCheck = buildValueCheck(parseExpression(substituted)!);
+  const termValues = listSummands(expression).map(summand =>
+    getValue(summand).substituteValues(values),
+  );
   const unsignedValues = Object.fromEntries(
     Object.entries(values).map(([name, given]) => [name, given.abs()]),
   );
@@ -131,9 +135,10 @@ function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
     ],
     answer: buildAnswer(resultLatex),
     conclusion: {
-      check: isPrepared
-        ? `もとの式に直接代入しても $${resultLatex}$`
-        : valueCheck.check,
+      check:
+        termValues.length > 1
+          ? `もとの式の項ごとに求めても $${termValues.map(term => term.toOperand()).join('+')}=${resultLatex}$`
+          : valueCheck.check,
       takeaway: isPrepared
         ? '式を計算しやすい形にしてから、代入しよう。'
         : '×をもどし、負の数はかっこをつけて代入しよう。',

@@ -1,4 +1,5 @@
 import type {CurriculumUnit} from '../unit';
+import {constructions} from './constructions';
 import {coordinates} from './coordinates';
 import {dataDistribution} from './dataDistribution';
 import {equationConstants} from './equationConstants';
@@ -36,5 +37,6 @@ export const J1_UNITS: CurriculumUnit[] = [
   coordinates,
   sectors,
   solids,
+  constructions,
   dataDistribution,
 ];

@@ -1,3 +1,4 @@
+import {defineConstantMeaningQuestion} from '../../rules/functions/constantMeaningQuestion';
 import {listFunctionForms} from '../../rules/functions/functionForms';
 import {defineConstantQuestion} from '../../rules/functions/valueQuestions';
 import {defineUnitFromForms} from '../../rules/questions/problemForms';
@@ -23,5 +24,9 @@ export const inverseFunctions = defineUnitFromForms({
       '「片方が2倍になると、もう片方はどうなる？」',
     ],
   },
-  forms: [defineConstantQuestion('inverse'), ...listFunctionForms('inverse')],
+  forms: [
+    defineConstantQuestion('inverse'),
+    defineConstantMeaningQuestion('inverse'),
+    ...listFunctionForms('inverse'),
+  ],
 });

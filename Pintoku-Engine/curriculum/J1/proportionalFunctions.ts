@@ -1,3 +1,4 @@
+import {defineConstantMeaningQuestion} from '../../rules/functions/constantMeaningQuestion';
 import {listFunctionForms} from '../../rules/functions/functionForms';
 import {defineConstantQuestion} from '../../rules/functions/valueQuestions';
 import {defineUnitFromForms} from '../../rules/questions/problemForms';
@@ -25,6 +26,7 @@ export const proportionalFunctions = defineUnitFromForms({
   },
   forms: [
     defineConstantQuestion('proportional'),
+    defineConstantMeaningQuestion('proportional'),
     ...listFunctionForms('proportional'),
   ],
 });

@@ -1,5 +1,7 @@
 import type {CurriculumUnit} from '../unit';
+import {algebraicProofs} from './algebraicProofs';
 import {angleChasing} from './angleChasing';
+import {congruenceProofs} from './congruenceProofs';
 import {linearFunctions} from './linearFunctions';
 import {literalEquations} from './literalEquations';
 import {monomialProducts} from './monomialProducts';
@@ -13,10 +15,12 @@ export const J2_UNITS: CurriculumUnit[] = [
   polynomialArithmetic,
   monomialProducts,
   literalEquations,
+  algebraicProofs,
   simultaneousEquations,
   linearFunctions,
   polygonAngles,
   angleChasing,
+  congruenceProofs,
   quartiles,
   probability,
 ];

@@ -8,16 +8,22 @@ import {quadraticFunctions} from './quadraticFunctions';
 import {rootArithmetic} from './rootArithmetic';
 import {sampling} from './sampling';
 import {significantFigures} from './significantFigures';
+import {similarity} from './similarity';
+import {similarityProofs} from './similarityProofs';
 import {squareRoots} from './squareRoots';
+import {symmetricExpressions} from './symmetricExpressions';
 
 export const J3_UNITS: CurriculumUnit[] = [
   factoring,
   expansion,
+  symmetricExpressions,
   squareRoots,
   rootArithmetic,
   significantFigures,
   quadraticEquations,
   quadraticFunctions,
+  similarity,
+  similarityProofs,
   inscribedAngles,
   pythagoreanTheorem,
   sampling,

@@ -69,7 +69,10 @@ export function buildBalanceFigure(
   {crossesCommonPart = false} = {},
 ): FigureOf<'balance'> | undefined {
   const contents = equations.map(getPanContents).filter(pans => pans !== null);
-  if (contents.length < equations.length) {
+  const showsMove = contents.every(
+    ([left, right]) => !crossesCommonPart || !getCommonPart(left, right).isZero,
+  );
+  if (contents.length < equations.length || !showsMove) {
     return undefined;
   }
   return {

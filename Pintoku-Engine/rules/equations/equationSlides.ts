@@ -19,17 +19,16 @@ function buildMoveStep(
     move,
     letterLatex,
   );
-  const after = isBlank ? `${letterLatex}=\\square` : move.after;
-  const lines: WorkingLine[] = move.working
-    ? [[move.working, note], after]
-    : [[after, note]];
+  const lines = [move.working, isBlank ? undefined : move.after]
+    .filter(line => line !== undefined)
+    .map((line, index): WorkingLine => (index === 0 ? [line, note] : line));
   const balance =
     move.kind === 'transpose' && !isBlank
       ? buildBalanceFigure([move.before], {crossesCommonPart: true})
       : undefined;
   return {
     title,
-    body: isBlank ? `${body}\n$${after}$` : body,
+    body: isBlank ? `${body}\n$${letterLatex}=\\square$` : body,
     narration: isBlank ? `${narration}最後は自分で計算してみよう。` : narration,
     reason,
     figure: stackFigures(balance, buildEquationFigure(move.before, ...lines)),
@@ -56,11 +55,20 @@ export function listEquationLines(
   {endsWithBlank = false} = {},
 ): WorkingLine[] {
   const letterLatex = formatLetter(letter);
-  return moves.map(move => [
+  // A phone shows four lines, so a transposition that is combined at once goes unwritten.
+  const shownMoves = moves.filter(
+    (move, index) =>
+      moves.length <= 2 ||
+      move.kind !== 'transpose' ||
+      moves[index + 1]?.kind !== 'combine',
+  );
+  return shownMoves.map(move => [
     endsWithBlank && move === moves.at(-1)
       ? `${letterLatex}=\\square`
       : stripDecorations(move.after),
-    describeEquationMove(move, letterLatex).note,
+    shownMoves.includes(moves[moves.indexOf(move) - 1] ?? move)
+      ? describeEquationMove(move, letterLatex).note
+      : '移項してまとめる',
   ]);
 }
 
@@ -70,17 +78,21 @@ export function buildEquationHints({letter, moves: [move]}: Derivation): {
   hintValues: string[];
 } {
   const unknown = formatLetter(letter);
-  const [observation, suggestion] = describeEquationMove(move, unknown).hints;
+  const {
+    title,
+    focus,
+    hints: [observation, suggestion],
+  } = describeEquationMove(move, unknown);
   return {
     hints: [
       {
-        title: '式の形を見よう',
+        title: focus,
         body: observation,
         narration: `目標は、$${unknown}$だけを取り出すことだよ。いま、いちばんじゃまになっているものを探してみよう。`,
         figure: buildEquationFigure(stripDecorations(move.before)),
       },
       {
-        title: '最初の一手',
+        title: title.includes('$') ? '係数を1にする' : title,
         body: suggestion,
         narration:
           '等式は、つり合ったてんびんと同じだよ。つり合いをくずさずに、もっと簡単な式に変えられないかな。',

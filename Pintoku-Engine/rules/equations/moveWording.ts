@@ -8,6 +8,8 @@ export interface MoveWording {
   reason: string;
   /** Labels the arrow between two lines of working. */
   note: string;
+  /** The first hint's title. */
+  focus: string;
   /** For a first move: what to notice, then what to try. Each ends in a question. */
   hints: [string, string];
 }
@@ -23,6 +25,7 @@ const WORDING_BY_KIND: Record<
       '外側どうし、内側どうしをかけよう。比の記号がなくなって、いつもの方程式になるよ。',
     reason: `比が等しいとは、比の値が等しいこと。比の値を分数で書いて、両辺に${second}と${fourth}をかけると、この式になるんだ。`,
     note: '外側の積と内側の積',
+    focus: '2つの比が等しい',
     hints: [
       `${first}と${second}の比が、${third}と${fourth}の比に等しいね。比のない方程式になおせないかな。`,
       '比例式には、積が等しくなる2つの組があるよ。どの項とどの項をかければいいかな。',
@@ -35,6 +38,7 @@ const WORDING_BY_KIND: Record<
       'てんびんを反対側から見ても、つり合ったままだね。求めたい文字を左に持ってくると、考えやすくなるよ。',
     reason: `めざす形は「${unknown}＝〜」だから、先に${unknown}を左辺に置いておくんだ。移項とちがって、符号はそのままだよ。`,
     note: '左右を入れかえる',
+    focus: '文字はどちらの辺？',
     hints: [
       `めざす形は「${unknown}＝〜」。いま${unknown}は、左辺と右辺のどちらにあるかな。`,
       `左辺と右辺をそっくり入れかえても、等式は成り立つよ。そのあと、${unknown}のまわりの何をなくせばいいかな。`,
@@ -46,6 +50,7 @@ const WORDING_BY_KIND: Record<
     narration: `両辺のすべての項に${factor}をかけるよ。分数でない項にも、忘れずにかけよう。`,
     reason: `${factor}はどの分母でもわりきれるから、かけると分母が全部消える。左右を同じだけ倍にするので、解は変わらないよ。`,
     note: `両辺に${factor}をかける`,
+    focus: '分母をなくしたい',
     hints: [
       '分数があると計算しにくいね。両辺に何をかければ、分母が全部消えるかな。',
       `両辺に${factor}をかけてみよう。それぞれの項は、どう変わるかな。`,
@@ -57,6 +62,7 @@ const WORDING_BY_KIND: Record<
     narration: `両辺のすべての項を${factor}倍するよ。もともと整数だった項も、同じように倍にしよう。`,
     reason: `小数のけた数がいちばん多い項に合わせて${factor}倍するんだ。左右を同じだけ倍にするので、解は変わらないよ。`,
     note: `両辺に${factor}をかける`,
+    focus: '小数をなくしたい',
     hints: [
       '小数があると計算しにくいね。両辺を何倍すれば、全部整数になるかな。',
       `両辺に${factor}をかけてみよう。それぞれの項は、どう変わるかな。`,
@@ -69,6 +75,7 @@ const WORDING_BY_KIND: Record<
       'かっこの中の、すべての項にかけるよ。前にマイナスがあるときは、中の符号が全部変わることに気をつけよう。',
     reason: `${first}は、かっこの中全体で1つのまとまり。項をばらばらにしないと、文字の項と数の項に分けられないんだ。`,
     note: 'かっこをはずす',
+    focus: 'かっこに注目',
     hints: [
       `${first}にはかっこがあるね。このままで、文字の項と数の項に分けられるかな。`,
       `まず分配法則を使おう。${first}のかっこをはずすと、どんな式になるかな。`,
@@ -87,6 +94,7 @@ const WORDING_BY_KIND: Record<
       narration: `両辺${plain}と、片方では消えて、もう片方には符号が逆になって現れるね。これが移項だよ。`,
       reason: `${first}を消すために、両辺${plain}んだ。反対の辺にはその分が残るから、符号が変わって移ったように見えるよ。`,
       note: '符号を変えて移項',
+      focus: '文字と数を分けたい',
       hints: [
         `左辺を${unknown}の項だけにしたいね。反対の辺へ移したい項はどれかな。`,
         `両辺に同じことをすれば、つり合ったままだよ。${first}を消すには、両辺に何をすればいいかな。`,
@@ -100,6 +108,7 @@ const WORDING_BY_KIND: Record<
       '同じ仲間の項を、符号に気をつけて計算しよう。式がぐっと短くなるよ。',
     reason: `${first}は、同じ種類のものがいくつあるかを数えなおすだけ。値は変わらないから、等式もそのまま成り立つよ。`,
     note: 'まとめる',
+    focus: '同じ仲間の項は？',
     hints: [
       '移項する前に、式をよく見よう。同じ辺の中に、まとめられる項はないかな。',
       `${first}を計算すると、どんな簡単な式になるかな。`,
@@ -111,6 +120,7 @@ const WORDING_BY_KIND: Record<
     narration: `すべての項を${divisor}でわるよ。数が簡単になると、まちがいも減るね。`,
     reason: `左右をそろって${divisor}でわるだけだから、解は変わらない。わらなくても解けるけれど、計算が大変になるよ。`,
     note: `両辺を${divisor}でわる`,
+    focus: '係数を見くらべよう',
     hints: [
       '係数をよく見よう。どの項もわりきれる数はないかな。',
       `両辺を${divisor}でわってみよう。どんな方程式になるかな。`,
@@ -122,6 +132,7 @@ const WORDING_BY_KIND: Record<
     narration: `かけ算をもとにもどすのは、わり算だね。右辺も同じように${divisor}でわるよ。`,
     reason: `${divisor}はたしてあるのではなく、かけてあるから、移項ではなくせない。わり算でなくすと、${unknown}を取り出せるんだ。`,
     note: `両辺を${divisor}でわる`,
+    focus: 'たしてある？ かけてある？',
     hints: [
       `左辺を${unknown}だけにしたいね。左辺の${divisor}は、たしてあるのかな、かけてあるのかな。`,
       `両辺に同じことをすれば、つり合ったままだよ。かけてある${divisor}をなくすには、両辺に何をすればいいかな。`,
@@ -133,6 +144,7 @@ const WORDING_BY_KIND: Record<
     narration: `逆数をかけると、左辺の係数がちょうど1になるね。右辺にも同じ${reciprocal}をかけるよ。`,
     reason: `${coefficient}でわることは、逆数の${reciprocal}をかけることと同じ。分数の係数は、かけ算のほうが楽になくせるよ。`,
     note: `両辺に${reciprocal}をかける`,
+    focus: '係数は分数',
     hints: [
       `左辺を${unknown}だけにしたいね。${unknown}の係数はいくつかな。`,
       `係数の${coefficient}を1にしたいね。両辺に何をかければいいかな。`,

@@ -5,6 +5,7 @@ import {
   type Notation,
 } from '@pintoku/common';
 import {getValue} from '../../math/evaluatePolynomial';
+import {getSum} from '../../math/integers';
 import {Polynomial} from '../../math/Polynomial';
 import {formatSubstitution, type LetterValues} from '../algebra/display';
 import {EquationDerivation, type EquationMove} from './EquationDerivation';
@@ -106,10 +107,14 @@ function planElimination(equations: NumberedEquation[], letters: string[]) {
       .add(
         equations[1][side].mul(multipliers[1]).mul(operator === '+' ? 1 : -1),
       );
-  const [simplest] = equations.toSorted((left, right) =>
-    getLetterCoefficient(left, letter)
-      .abs()
-      .compare(getLetterCoefficient(right, letter).abs()),
+  const getEffort = (equation: NumberedEquation) =>
+    getSum(
+      [letter, ...letters].map(name =>
+        getLetterCoefficient(equation, name).abs().toNumber(),
+      ),
+    );
+  const [simplest] = equations.toSorted(
+    (left, right) => getEffort(left) - getEffort(right),
   );
   const plan: Elimination = {method: 'elimination', multipliers, operator};
   return {

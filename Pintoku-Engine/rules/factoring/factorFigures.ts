@@ -9,12 +9,12 @@ export function buildAreaFigure(
   rowTerms: Polynomial[],
   columnTerms: Polynomial[],
   hiddenPart?: 'sides' | 'cells',
-): FigureOf<'areaModel'> {
+): FigureOf<'areaModel' | 'table'> {
   const buildSide = (term: Polynomial) => ({
     length: term.isRational ? 2 : 3,
     label: hiddenPart === 'sides' ? '?' : `$${term}$`,
   });
-  return {
+  const tiles: FigureOf<'areaModel'> = {
     type: 'areaModel',
     rows: rowTerms.map(buildSide),
     columns: columnTerms.map(buildSide),
@@ -27,9 +27,27 @@ export function buildAreaFigure(
       })),
     ),
   };
+  // A side cannot have a negative length.
+  return [...rowTerms, ...columnTerms].some(term => term.hasMinusSign)
+    ? {
+        type: 'table',
+        hasHeaderRow: true,
+        hasHeaderColumn: true,
+        rows: [
+          ['×', ...tiles.columns.map(column => column.label)],
+          ...tiles.rows.map((row, rowIndex) => [
+            row.label,
+            ...tiles.cells[rowIndex].map(({label = '', tone}) => ({
+              text: label,
+              tone,
+            })),
+          ]),
+        ],
+      }
+    : tiles;
 }
 
-/** Integer pairs with the given product, nearest to the wanted sum; undefined for non-integers. */
+/** Integer pairs with the given product, around the one with the given sum; undefined for non-integers. */
 export function buildPairTable(
   product: number,
   sum: number,

@@ -38,12 +38,24 @@ import {
 export interface ValueRequest {
   givenAxis: 'x' | 'y';
   given: Polynomial;
+  /** The letter that the problem writes for the unknown coordinate. */
+  letter?: string;
 }
 
 export const FORMULA_REQUEST_PATTERN =
   /yをxの式で|x[と,]yの関係を,?(?:表す)?式|(?<!方程)式/;
 
 export function readValueRequest(reader: QuestionReader): ValueRequest | null {
+  const {xLetter, yLetter, x, y} =
+    reader.takeMatch(
+      '[A-Z]?\\((?:(?<xLetter>[a-t□]),(?<y><number>)|(?<x><number>),(?<yLetter>[a-t□]))\\)',
+    )?.groups ?? {};
+  const letter = xLetter ?? yLetter;
+  if (letter) {
+    reader.takeMatch(`${letter}の値`);
+    reader.takeMatches(/2?点|を通(?:る|り|っている)/);
+    return {givenAxis: x ? 'x' : 'y', given: getValue(x ?? y), letter};
+  }
   for (const [givenAxis, askedAxis] of ['xy', 'yx']) {
     const given = reader.takeValue(
       `${givenAxis}(?:座標)?<is><number>(?:のとき|[とに]なる(?:とき)?|である(?:とき|点)|の点|に対応する)[の,]*${askedAxis}(?:の値|座標|(?=を求))(?![がは]-?\\d)`,
@@ -58,7 +70,7 @@ export function readValueRequest(reader: QuestionReader): ValueRequest | null {
 /** The points that answer `request`, the answer, and the slide that stops at its □. */
 export function answerValueRequest(
   schoolFunction: SchoolFunction,
-  {givenAxis, given}: ValueRequest,
+  {givenAxis, given, letter}: ValueRequest,
 ) {
   const {formula} = schoolFunction;
   const equation = `${formula}=${given}`;
@@ -93,7 +105,18 @@ export function answerValueRequest(
     ).text,
     hint: `$${given}$を符号ごと代入したかな。グラフで、点が軸のどちら側にあるかも確かめよう。`,
   };
-  return {points, answer, step, mistake};
+  const renameUnknown = (text: string) =>
+    letter ? text.replace(/[xy]=/, letter === '□' ? '' : `${letter}=`) : text;
+  return {
+    points,
+    step,
+    answer: {...answer, text: renameUnknown(answer.text)},
+    mistake: {...mistake, answerText: renameUnknown(mistake.answerText)},
+    bindings:
+      letter && letter !== '□'
+        ? answer.values.map(value => ({[letter]: value}))
+        : [],
+  };
 }
 
 function listValuePractice(kind: FunctionKind, random: Random) {
@@ -131,7 +154,7 @@ export function defineValueQuestion(kind: FunctionKind) {
     buildExplanation({schoolFunction, request}) {
       const {formula} = schoolFunction;
       const {givenAxis, given} = request;
-      const {points, answer, step, mistake} = answerValueRequest(
+      const {points, answer, step, mistake, bindings} = answerValueRequest(
         schoolFunction,
         request,
       );
@@ -159,7 +182,10 @@ export function defineValueQuestion(kind: FunctionKind) {
           narration: `答えは${answer.text}。グラフの点の位置とも合っているね。`,
           figure: buildGraph([schoolFunction], points),
         },
-        bindings: listFunctionBindings(schoolFunction, points),
+        bindings: [
+          ...bindings,
+          ...listFunctionBindings(schoolFunction, points),
+        ],
         mistakes: [mistake],
         simplerExplanations: [
           `式の$${givenAxis}$を（ ）に書きかえて、中に$${given}$を入れよう。残った文字が、求めるものだよ。`,
@@ -179,7 +205,7 @@ export function defineValueQuestion(kind: FunctionKind) {
   });
 }
 
-const CONSTANT_WORDING = {
+export const CONSTANT_WORDING = {
   proportional: {
     pattern:
       /y[はが]xに比例(?:している|していて|しており|します|する|し)|y=ax(?![-+^])|原点を通る直線|(?<!反|乗に|2に)比例の(?=式|グラフ)/,
@@ -325,10 +351,13 @@ export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
             [point, ...(requested?.points ?? [])],
           ),
         },
-        bindings: listFunctionBindings(schoolFunction, [
-          point,
-          ...(requested?.points ?? []),
-        ]),
+        bindings: [
+          ...(requested?.bindings ?? []),
+          ...listFunctionBindings(schoolFunction, [
+            point,
+            ...(requested?.points ?? []),
+          ]),
+        ],
         mistakes: requested
           ? [requested.mistake]
           : [

@@ -85,7 +85,9 @@ function buildOrderedAnswer(
   );
 }
 
-export function buildOrderingLine({items}: Ordering): FigureOf<'numberLine'> {
+export function buildOrderingLine({
+  items,
+}: Pick<Ordering, 'items'>): FigureOf<'numberLine'> {
   return {
     ...buildNumberLine(items.map(getValue)),
     points: items.map(item => ({

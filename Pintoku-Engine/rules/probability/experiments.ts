@@ -33,7 +33,7 @@ const SETUP_WORDS = [
   '(?:1つずつ)?(?:が|を)?(?:1つずつ)?(?:書かれ(?:た|ている)|[書か]い(?:た|てある))',
   '(?:入って|はいって)(?:いる|います|おり)|入った|[袋箱]|ふくろ|中|そこ|ここ|から|これら|うち|合わせて|合計',
   '(?:取り出|とり出|取りだ)(?:します|して|す|し)|[引ひ](?:きます|いて|く|き)|投げ(?:ます|る|て)?|[振ふ](?:ります|る|って)',
-  '選(?:びます|ぶ|んで)|(?:作|つく)(?:ります|る)|同時に|1回(?!目)|ある|あり(?:ます)?|[と]',
+  '選(?:びます|ぶ|んで)|(?:作|つく)(?:ります|る)|同時に|1回(?!目)|ある|あり(?:ます)?',
 ].join('|');
 
 function createItems(category: string, count: number): Item[] {
@@ -78,7 +78,7 @@ function readDraws(
   const isAgain = reader.takeMatch(/もう[1一][度回]|再び|ふたたび/);
   const isSequential =
     reader.takeMatches(
-      /1[個枚本]ずつ|続けて|(?:取り出した|[引ひ]いた)?順に|先に|次に|あとに|続いて|もう|左から|右に|(?:並|なら)べ[てる]?/,
+      /1[個枚本]ずつ|続けて|(?:取り出した|[引ひ]いた)?順に|先に|その後|次に|あとに|続いて|もう|左から|右に|(?:並|なら)べ[てる]?/,
     ).length > 0;
   const counts = reader
     .takeMatches(/(\d)[個枚本つ]/)
@@ -151,7 +151,7 @@ function readNumberedItems(reader: QuestionReader): Item[] {
     ? listIntegers(Number(min), Number(max))
     : reader.takeValues(/(\d+(?:,\d+){2,})/).map(value => value.toNumber());
   reader.takeMatch(`(?<!\\d)${values.length}[枚個]`);
-  reader.takeMatch(/1[枚個]ずつ(?=あ|入)/);
+  reader.takeMatches(/1[枚個]ずつ(?=あ|入)|1つずつ/);
   reader.takeMatches(
     /(?<!けたの(?:整|自然)?)(?:整数|自然数|数字|番号|数)(?!を[調確記])|カード(?![はを],?(?:もと|元|もど|戻))|[玉球](?![はを],?(?:もと|元|もど|戻))/,
   );

@@ -1,6 +1,6 @@
 import {formatLatex, parseExpression, type Expression} from '@pintoku/common';
 import {addBrackets} from '../../math/Polynomial';
-import {markLatex, type MarkName} from '../algebra/display';
+import {markLatex, markTerms, type MarkName} from '../algebra/display';
 import {
   createLatexNode,
   isSum,
@@ -56,6 +56,22 @@ function getChildPosition(
   }
 }
 
+/** Colouring all of an expression would point at nothing, so its operands take alternate colours. */
+function markOperands(node: Expression): string {
+  let markCount = 0;
+  const markNode = (child: Expression): Expression =>
+    child.type === 'binary' && !isSum(child)
+      ? mapChildNodes(child, markNode)
+      : createLatexNode(
+          markLatex(formatLatex(child), markCount++ % 2 ? 'B' : 'A'),
+        );
+  return isSum(node)
+    ? markTerms(listSummands(node).map(formatLatex), (_, index) =>
+        index % 2 ? 'B' : 'A',
+      )
+    : formatLatex(mapChildNodes(node, markNode));
+}
+
 /** Applies `rule` to the outermost parts that it fits; with `isNestedOnly`, only inside brackets, fractions and roots. */
 export function applyRule(
   rule: RewriteRule,
@@ -75,7 +91,9 @@ export function applyRule(
     if (!change) {
       return null;
     }
-    const latex = change.before ?? formatLatex(source);
+    const latex =
+      change.before ??
+      (source === root ? markOperands(source) : formatLatex(source));
     const before =
       position === 'summand' ? fitToPosition(latex, position) : latex;
     return `@${sites.push({source, change, position, before}) - 1}@`;
@@ -151,7 +169,7 @@ export function applyRule(
   const fillTemplate = (formatSite: (site: Site) => string) =>
     template.replace(PLACEHOLDER_PATTERN, (_, index: string) => {
       const latex = formatSite(sites[Number(index)]);
-      return latex.includes('\\mark')
+      return latex.includes('\\mark') || template === '@0@'
         ? latex
         : markLatex(latex, 'ABC'[Number(index) % 3] as MarkName);
     });

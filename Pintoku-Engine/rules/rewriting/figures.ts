@@ -30,8 +30,21 @@ export function buildMovesFigure(
     Polynomial.sum(terms.slice(0, index + 1)),
   );
   const result = stops.at(-1)!;
+  const {tickStep, ticks, ...line} = buildNumberLine(stops);
+  const turningPoints = stops
+    .slice(0, -1)
+    .filter(stop => !stop.isZero && !stop.equals(result));
   return {
-    ...buildNumberLine(stops),
+    ...line,
+    // Unit ticks would let a hidden result be counted off.
+    ...(!hidesResult && {tickStep}),
+    ticks: [
+      ...ticks,
+      ...turningPoints.map(stop => ({
+        value: stop.toNumber(),
+        label: `$${stop}$`,
+      })),
+    ],
     arrows: terms
       .map((term, index) => ({
         from: (stops[index - 1] ?? ZERO).toNumber(),

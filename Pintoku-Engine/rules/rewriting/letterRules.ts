@@ -18,6 +18,8 @@ import {
 } from './operands';
 import type {RewriteRule} from './types';
 
+const MAX_WRITTEN_FACTOR_COUNT = 12;
+
 /** The term without its coefficient. */
 export function getLetterPart(term: Polynomial): Polynomial {
   return term.isZero ? ONE : term.div(term.coefficient);
@@ -46,6 +48,45 @@ export function listTermFactors(term: Polynomial): Polynomial[] {
   return coefficient.equals(1) && letters.length > 0
     ? letters
     : [coefficient, ...letters];
+}
+
+/** A fraction of two products, with the letters that cancel, and a single pair of numbers, crossed out. */
+function formatCancellation(upper: Polynomial[], lower: Polynomial[]): string {
+  const rows = [upper, lower].map(terms => terms.flatMap(listTermFactors));
+  if (rows.flat().length > MAX_WRITTEN_FACTOR_COUNT) {
+    return `\\frac{${formatProduct(upper) || 1}}{${formatProduct(lower) || 1}}`;
+  }
+  const numbers = rows.map(row => row.filter(factor => factor.isRational));
+  const letters = rows.map(row =>
+    row
+      .filter(factor => !factor.isRational)
+      .map(String)
+      .sort(),
+  );
+  const isIntegerPair = numbers.every(
+    row => row.length === 1 && row[0].isInteger,
+  );
+  const divisor = isIntegerPair
+    ? numbers[0][0].coefficient.gcd(numbers[1][0].coefficient)
+    : ONE.coefficient;
+  const [numerator, denominator] = ['Above', 'Below'].map((side, rowIndex) => {
+    const countLetter = (row: string[], letter: string) =>
+      row.filter(other => other === letter).length;
+    return [
+      ...numbers[rowIndex].map(number =>
+        divisor.equals(1)
+          ? number
+          : `\\cancel${side}{${number.div(divisor)}}{${number}}`,
+      ),
+      ...letters[rowIndex].map((letter, index) =>
+        countLetter(letters[rowIndex].slice(0, index), letter) <
+        countLetter(letters[1 - rowIndex], letter)
+          ? `\\cancel{${letter}}`
+          : letter,
+      ),
+    ].join('×');
+  });
+  return `\\frac{${numerator || 1}}{${denominator || 1}}`;
 }
 
 function groupLikeTerms(terms: Polynomial[]): Polynomial[][] {
@@ -79,14 +120,9 @@ export const LETTER_RULES = {
           })
           .filter(factor => !factor.equals(1)),
       );
-      const formatPart = (factors: Polynomial[]) =>
-        formatProduct(
-          chain.length === 2 && upper.length + lower.length <= 2
-            ? factors.flatMap(listTermFactors)
-            : factors,
-        ) || '1';
       return {
-        working: `${value.hasMinusSign ? '-' : ''}\\frac{${formatPart(upper)}}{${formatPart(lower)}}`,
+        working:
+          (value.hasMinusSign ? '-' : '') + formatCancellation(upper, lower),
         after: value.isDecimal ? `${value}` : value.toSingleFraction(),
         mistaken: `${value.neg()}`,
         values: [Polynomial.product(lower)],

@@ -156,7 +156,7 @@ export const NUMBER_RULES = {
 
   signedProduct: {
     level: 'node',
-    findChange(node) {
+    findChange(node, root) {
       const chain = findPlainChain(node);
       if (!chain?.every(operand => operand.value.isRational)) {
         return null;
@@ -171,7 +171,10 @@ export const NUMBER_RULES = {
       return {
         after: `${value}`,
         ...(hasSign && {
-          working: value.toSigned()[0] + addBrackets(magnitudes),
+          ...(node === root && {
+            before: formatLatex(node).replaceAll('-', markLatex('-')),
+            working: markLatex(value.toSigned()[0]) + addBrackets(magnitudes),
+          }),
           mistaken: `${value.neg()}`,
         }),
         values,
@@ -221,7 +224,13 @@ export const NUMBER_RULES = {
       const left = formatLatex(node.left);
       return {
         before: left + markLatex(`-${formatLatex(node.right)}`),
-        after: left + markLatex(`+${addBrackets(terms[1].toSigned())}`),
+        after:
+          left +
+          markLatex(
+            node.left.type === 'group'
+              ? `+${addBrackets(terms[1].toSigned())}`
+              : terms[1].toSigned(),
+          ),
         mistaken: `${terms[0].sub(terms[1])}`,
         values: terms,
       };

@@ -55,7 +55,7 @@ function listWorkingLines({working}: NamedRewrite): string[] {
 function buildStep(rewrite: NamedRewrite, resultLines: string[]): StepDraft {
   const {title, body, narration, reason, buildPicture} =
     describeRewrite(rewrite);
-  const picture = buildPicture?.(resultLines[0] !== rewrite.after);
+  const picture = buildPicture?.(resultLines.length === 0, false);
   return {
     title,
     body,
@@ -82,11 +82,11 @@ export function buildStepsToBlank(rewrites: NamedRewrite[]): StepDraft[] {
   const steps = buildRewriteSteps(rewrites.slice(0, -1));
   const last = rewrites.at(-1)!;
   const [working] = listWorkingLines(last);
-  const lastLine = stripDecorations(working ?? last.before);
+  const lastLine = working ?? stripDecorations(last.before);
   const question = fitsOneLine(lastLine)
     ? `$${lastLine}=\\square$`
     : '答えは$\\square$';
-  const {finish, reason} = describeRewrite(last);
+  const {finish, reason, buildPicture} = describeRewrite(last);
   if (working && finish && rewrites.length <= 2) {
     return [
       ...steps,
@@ -96,11 +96,11 @@ export function buildStepsToBlank(rewrites: NamedRewrite[]): StepDraft[] {
         body: `${finish}\n${question}`,
         narration: 'ここまでくれば、あと一歩だよ。最後は自分で計算してみよう。',
         reason,
-        figure: buildWorkingFigure(working, '\\square'),
+        figure: buildPicture?.(true, false),
       },
     ];
   }
-  const step = buildStep(last, ['\\square']);
+  const step = buildStep(last, []);
   return [...steps, {...step, body: `${step.body}\n${question}`}];
 }
 
@@ -109,13 +109,13 @@ export function buildRewriteHints(
   rewrite: NamedRewrite,
   narrations: [string, string],
 ): {hints: [SlideDraft, SlideDraft]; hintValues: string[]} {
-  const {hints, buildPicture} = describeRewrite(rewrite);
-  const picture = buildPicture?.(true);
+  const {title, focus, hints, buildPicture} = describeRewrite(rewrite);
+  const picture = buildPicture?.(true, true);
   const marked = buildWorkingFigure(rewrite.before);
   return {
     hints: [
       {
-        title: '式をよく見よう',
+        title: focus,
         body: hints[0],
         narration: narrations[0],
         figure: picture
@@ -123,7 +123,7 @@ export function buildRewriteHints(
           : buildWorkingFigure(stripDecorations(rewrite.before)),
       },
       {
-        title: '最初の一手',
+        title,
         body: hints[1],
         narration: narrations[1],
         figure: picture ?? marked,

@@ -64,7 +64,7 @@ function combineRoots(
   const insideParts = splitFraction(inside);
   const isCancelled =
     roots.length > 1 &&
-    (inside.sqrt().isRational ||
+    (inside.sqrt().isInteger ||
       insideParts[1].compare(Polynomial.product(lower)) < 0);
   if (
     roots.length === 0 ||

@@ -38,11 +38,16 @@ export interface RewriteWording {
   body: string;
   narration: string;
   reason: string;
+  /** The first hint's title. */
+  focus: string;
   /** For a first rewrite: what to notice, then what to try. Each ends in a question. */
   hints: [string, string];
   /** What remains to be done after the working line. */
   finish?: string;
-  buildPicture?(hidesResult: boolean): SingleFigure | undefined;
+  buildPicture?(
+    hidesResult: boolean,
+    isHint: boolean,
+  ): SingleFigure | undefined;
   mistake?: Omit<Mistake, 'answerText'>;
   /** Absent from a rule that only prepares or tidies. */
   lesson?: Lesson;

@@ -1,5 +1,6 @@
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {absoluteValueQuestion, integerRangeQuestion} from './absoluteValue';
+import {classifyingQuestion} from './classifying';
 import {comparingQuestion} from './comparing';
 import {offsetQuestion} from './offset';
 
@@ -15,6 +16,7 @@ export const numberLine = defineUnitFromForms({
     '$-5$，$-2$の大小を，不等号を使って表しなさい。',
     '次の数を小さい順に並べなさい。$0.5$，$-3$，$0$，$-\\frac{1}{2}$',
     '$-4$より7大きい数を求めなさい。',
+    '次の数の中から，自然数をすべて選びなさい。$-2$，$5$，$0$，$1.5$，$+3$',
   ],
   parentGuide: {
     method:
@@ -31,5 +33,6 @@ export const numberLine = defineUnitFromForms({
     integerRangeQuestion,
     offsetQuestion,
     comparingQuestion,
+    classifyingQuestion,
   ],
 });

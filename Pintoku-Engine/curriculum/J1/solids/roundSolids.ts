@@ -15,7 +15,11 @@ import {
   createHypotenuseRule,
   createLegRule,
 } from '../../../rules/formulas/pythagoreanRules';
-import type {FigureContext, FormulaModel} from '../../../rules/formulas/types';
+import type {
+  FigureContext,
+  FormulaModel,
+  Reading,
+} from '../../../rules/formulas/types';
 import {
   HIGHLIGHTED_PARTS,
   PRISM_RULES,
@@ -158,7 +162,7 @@ const CONE_SECTION = '高さ・半径・母線は、母線を斜辺とする直�
 
 export const CONE: FormulaModel = {
   topic: '円錐の体積と表面積',
-  trigger: /円(?:錐|すい)/,
+  trigger: /円(?:錐|すい)|直角三角形.*回転/,
   subject: new RegExp(
     `円(?:錐|すい)形?|展開図(?:をかくとき)?|側面(?:になる|となる|を表す)?|おうぎ形|${SOLID_WORDS}`,
   ),
@@ -168,10 +172,18 @@ export const CONE: FormulaModel = {
     m: {name: '母線', label: '母線', unit: 1},
     a: {name: '側面の中心角', label: '中心角', unit: '°'},
   },
-  readSpecialParts(reader) {
+  readSpecialParts(reader): Partial<Reading> | null {
     const m = reader.takeValue(
       '半径<is><number>(?=,*(?:で,?)?中心角[^。の]*のおうぎ形)|おうぎ形の半径<is><number>',
     );
+    const legs = reader.takeValues(
+      '直角をはさむ2辺<is><number>[,と]+<number>,?(?:の|である)直角三角形',
+    );
+    const h = reader.takeValue('(?:長さが?)?<number>,?の辺を(?=軸|回転の軸)');
+    const axisIndex = legs.findIndex(leg => h?.equals(leg));
+    if (h || legs.length > 0) {
+      return h && axisIndex >= 0 ? {givens: {h, r: legs[1 - axisIndex]}} : null;
+    }
     return {givens: m && {m}};
   },
   isPossible: ({r, h, m}) => !(m <= r || m <= h),

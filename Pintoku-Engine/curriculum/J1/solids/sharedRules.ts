@@ -10,7 +10,7 @@ export const SOLID_QUANTITIES: Record<string, Quantity> = {
 
 /** Pattern source for 「円柱の形をした容器」 and 「1回転させてできる立体」. */
 export const SOLID_WORDS =
-  '底面(?:の円|とする)?|の形(?:をした|の)|置物|容器|ボール|立体|(?:回転の)?軸(?:として|に(?:して)?),?1回転(?:させて|して|させたときに)できる|回転体';
+  '底面(?:とする)?|円|の形(?:をした|の)|置物|容器|ボール|立体|(?:回転の)?軸(?:として|に(?:して)?),?1回転(?:させて|して|させたときに)できる|回転体';
 
 export const HIGHLIGHTED_PARTS: Record<string, 'base' | 'side' | 'height'> = {
   B: 'base',

@@ -74,22 +74,18 @@ function readSlopes(reader: QuestionReader, sentence: string): Slope[] {
   ];
   const signedRise = rise?.mul(sentence.includes('減少') ? -1 : 1);
   return [
-    ...reader
-      .takeValues('(?:傾き|変化の割合)<is><number>')
-      .map(value => ({
-        value,
-        basis: '$y=ax+b$の$a$は変化の割合で、グラフの傾きでもある。',
-      })),
+    ...reader.takeValues('(?:傾き|変化の割合)<is><number>').map(value => ({
+      value,
+      basis: '$y=ax+b$の$a$は変化の割合で、グラフの傾きでもある。',
+    })),
     ...readOtherLine(reader, '平行な?').map(({a}) => ({
       value: a,
       basis: '平行な2直線は、同じかたむき方をしているから傾きが等しい。',
     })),
-    ...reader
-      .takeValues('y=([^,=ab]*x)\\+b')
-      .map(term => ({
-        value: term.getCoefficient('x'),
-        basis: '$x$の係数は、式にもう書いてある。',
-      })),
+    ...reader.takeValues('y=([^,=ab]*x)\\+b').map(term => ({
+      value: term.getCoefficient('x'),
+      basis: '$x$の係数は、式にもう書いてある。',
+    })),
     ...(run
       ? [
           {
@@ -238,10 +234,10 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
       narration: `答えは${answer.text}。通る点を代入すれば、自分で確かめられるね。`,
       figure: graph,
     },
-    bindings: listFunctionBindings(line, [
-      ...points,
-      ...(requested?.points ?? []),
-    ]),
+    bindings: [
+      ...(requested?.bindings ?? []),
+      ...listFunctionBindings(line, [...points, ...(requested?.points ?? [])]),
+    ],
     mistakes: requested
       ? [requested.mistake]
       : [
@@ -274,7 +270,9 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
 export const lineFromConditionsQuestion = defineQuestion<LineConditions>({
   trigger: /一次関数|直線|y=ax[-+]|x\+b/,
   readQuestion(reader, {sentence}) {
-    reader.takeMatches(/y[はが]xの(?=一次関数)|y=ax\+b/);
+    reader.takeMatches(
+      /y[はが]xの(?=一次関数)|y=ax\+b|3(?=点)|(?:一|同じ|同一)(?=直線上)|(?<=直線)上にある(?:ように)?/,
+    );
     const request = readValueRequest(reader);
     const slopes = readSlopes(reader, sentence);
     const points = readLinePoints(reader);

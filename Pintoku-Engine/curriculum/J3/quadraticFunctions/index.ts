@@ -1,3 +1,4 @@
+import {defineConstantMeaningQuestion} from '../../../rules/functions/constantMeaningQuestion';
 import {listFunctionForms} from '../../../rules/functions/functionForms';
 import {defineIntersectionQuestion} from '../../../rules/functions/intersectionQuestion';
 import {defineConstantQuestion} from '../../../rules/functions/valueQuestions';
@@ -30,6 +31,7 @@ export const quadraticFunctions = defineUnitFromForms({
   },
   forms: [
     defineConstantQuestion('quadratic'),
+    defineConstantMeaningQuestion('quadratic'),
     ...listFunctionForms('quadratic'),
     unknownCoefficientQuestion,
     defineIntersectionQuestion({hasParabola: true}),

@@ -14,6 +14,7 @@ import {buildAnswer} from '../../../rules/wording/answers';
 const SHAPE =
   '(?:△|正?[三四五六]角[形錐柱]|[三四]角すい|円[錐柱]|円すい|[直立]方体|立体|図形|多角形|円|球)';
 const FIGURE_NAME = `${SHAPE}?((?:[A-Z]'?)+)`;
+const FIGURE_PAIR = `${FIGURE_NAME}(?:[と,]|${SIMILAR_SIGN})${FIGURE_NAME}`;
 const MEASURE = '(相似|表面積|面積|体積|周の長さ|周|高さ|半径)';
 const DIMENSION_BY_MEASURE: Record<string, number> = {
   表面積: 2,
@@ -21,7 +22,7 @@ const DIMENSION_BY_MEASURE: Record<string, number> = {
   体積: 3,
 };
 const GROWTH = [
-  '長さは、どこも同じ割合で変わるから、相似比と同じ',
+  '対応する長さの比は、どこでくらべても同じで、簡単にすると相似比',
   '縦も横も同じ割合で変わるから、面積の比は相似比の2乗',
   '縦・横・高さが同じ割合で変わるから、体積の比は相似比の3乗',
 ];
@@ -29,6 +30,8 @@ const GROWTH = [
 interface RatioQuestion {
   /** The similarity ratio, in lowest terms. */
   ratio: Polynomial[];
+  /** The ratio as the problem gives it. */
+  givenTerms: string[];
   givenDimension: number;
   measure: string;
   /** One figure's measure, when the other's is asked for rather than a ratio. */
@@ -39,11 +42,31 @@ function getDimension(measure: string): number {
   return DIMENSION_BY_MEASURE[measure] ?? 1;
 }
 
+/** AB＝6 and DE＝10, where AB in the first figure corresponds to DE in the second. */
+function readCorrespondingSides(
+  reader: QuestionReader,
+  sentence: string,
+): string[] | null {
+  const [, first = '', second = ''] =
+    new RegExp(FIGURE_PAIR).exec(sentence) ?? [];
+  const [, left, leftLength, right, rightLength] =
+    reader.takeMatch(/([A-Z]{2})=(\d+),+([A-Z]{2})=(\d+)/) ?? [];
+  const image = [...(left ?? '')]
+    .map(letter => second[first.indexOf(letter)])
+    .join('');
+  return left && image === right ? ['', '辺', leftLength, rightLength] : null;
+}
+
 function readSimilarityRatio(
   reader: QuestionReader,
-): Pick<RatioQuestion, 'ratio' | 'givenDimension'> | null {
+  sentence: string,
+): Pick<RatioQuestion, 'ratio' | 'givenTerms' | 'givenDimension'> | null {
   const [, measure, ...terms] =
     reader.takeMatch(`${MEASURE}の?比<is>([1-9]\\d{0,3}):([1-9]\\d{0,3})`) ??
+    reader.takeMatch(
+      `(半径|直径|1辺|高さ)<is>([1-9]\\d?)[,と]+([1-9]\\d?)(?!\\d)`,
+    ) ??
+    readCorrespondingSides(reader, sentence) ??
     [];
   if (!measure) {
     return null;
@@ -56,7 +79,7 @@ function readSimilarityRatio(
   return ratio.every((term, index) =>
     term.pow(givenDimension).equals(Number([n, d][index])),
   )
-    ? {ratio, givenDimension}
+    ? {ratio, givenTerms: terms, givenDimension}
     : null;
 }
 
@@ -116,6 +139,7 @@ function buildScaleFigure(
 
 function buildRatioDraft({
   ratio,
+  givenTerms,
   givenDimension,
   measure,
   known,
@@ -154,13 +178,13 @@ function buildRatioDraft({
   if (dimension > 1 || givenDimension === 1) {
     steps.push({
       title: `${measure}の比を求める`,
-      body: `${GROWTH[dimension - 1]}になる。\n$${formatPowers(dimension)}=${known ? powers.join(':') : '\\square :\\square'}$`,
+      body: `${GROWTH[dimension - 1]}になる。\n$${dimension > 1 ? formatPowers(dimension) : givenTerms.join(':')}=${known ? powers.join(':') : '\\square :\\square'}$`,
       narration: '図のます目を数えて、確かめてみよう。',
       reason,
       figure,
     });
   }
-  if (solution) {
+  if (known && solution) {
     steps.push({
       title: '比例式を解く',
       body: `求める${measure}を$x$とする。2つの図形を同じ順にならべれば、$${proportion}$が成り立つ。\n$x=\\square$`,
@@ -184,16 +208,17 @@ function buildRatioDraft({
       },
       {
         title: 'いくつの向きにのびる？',
-        body: `${['周', '面積', '体積'][largestDimension - 1]}は、長さを何回かけた量かな。$${solveWith(givenDimension).powers.join(':')}$から、どんな計算をすればいいかな。`,
+        body: `${['周', '面積', '体積'][largestDimension - 1]}は、長さを何回かけた量かな。$${givenTerms.join(':')}$から、どんな計算をすればいいかな。`,
         narration: '単位の右上についている、小さな数字もヒントになるよ。',
       },
     ],
     steps,
     answer,
     conclusion: {
-      check: solution
-        ? `$${solution.value}÷${powers[1 - known.index]}=${known.value}÷${powers[known.index]}$`
-        : `$${formatPowers(largestDimension)}=${solveWith(largestDimension).powers.join(':')}$`,
+      check:
+        known && solution
+          ? `$${solution.value}÷${powers[1 - known.index]}=${known.value}÷${powers[known.index]}$`
+          : `$${formatPowers(largestDimension)}=${solveWith(largestDimension).powers.join(':')}$`,
       takeaway: '面積比は相似比の2乗、体積比は3乗。',
       narration: `答えは${answer.text}。長さ、面積、体積のどの比なのかを、いつも確かめよう。`,
       figure,
@@ -213,19 +238,17 @@ function buildRatioDraft({
 }
 
 export const ratioQuestion = defineQuestion<RatioQuestion>({
-  trigger: /相似|∽/,
+  trigger: /相似|∽|2つの(?:球|円(?![錐柱す])|立方体)/,
   readQuestion(reader, {sentence}) {
     const unit = reader.takeLengthUnit();
-    const similarity = readSimilarityRatio(reader);
+    const similarity = readSimilarityRatio(reader, sentence);
     const ratioMeasure = reader.takeMatch(`${MEASURE}の?比`)?.[1];
     const owner = `(?:${FIGURE_NAME}|(小さい|大きい)(?:方|ほう)?(?:の?${SHAPE})?)の${MEASURE}`;
     const [, knownName, knownSize, knownMeasure, amount] =
       reader.takeMatch(`${owner}<is><number>`) ?? [];
     const [, askedName, askedSize, askedMeasure] =
       reader.takeMatch(owner) ?? [];
-    const pairs = reader
-      .takeMatches(`${FIGURE_NAME}(?:[と,]|${SIMILAR_SIGN})${FIGURE_NAME}`)
-      .map(match => match.slice(1));
+    const pairs = reader.takeMatches(FIGURE_PAIR).map(match => match.slice(1));
     reader.takeMatches(`相似な?|2つの|${SHAPE}`);
     if (!similarity || new Set(pairs.map(String)).size > 1) {
       return null;

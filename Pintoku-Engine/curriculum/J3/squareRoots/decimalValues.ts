@@ -209,8 +209,9 @@ export const integerPartQuestion = defineQuestion<{
   ],
 });
 
+/** A point before \dot has become 。 in the canonical sentence. */
 const REPEATING_PATTERN =
-  /(\d)\.(\d{0,2})\\dot\{(\d)\}(?:(\d{0,4})\\dot\{(\d)\})?/;
+  /(\d)[.。](\d{0,2})\\dot\{(\d)\}(?:(\d{0,4})\\dot\{(\d)\})?/;
 
 export const repeatingDecimalQuestion = defineQuestion<{
   head: string;
@@ -224,7 +225,7 @@ export const repeatingDecimalQuestion = defineQuestion<{
     reader.takeMatch(/(?:循環)?小数/);
     return (
       reader.takeMatch(/分数/) && {
-        source,
+        source: source.replace('。', '.'),
         head: `${whole}.${fixed}`,
         period: periodParts.join(''),
       }

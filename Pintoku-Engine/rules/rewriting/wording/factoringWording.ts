@@ -18,6 +18,7 @@ const describeSquareDifference: DescribeRewrite = ([a, b], source) => ({
   narration:
     '和と差をかけると真ん中の項が消えて、2乗の差だけが残るんだったね。それを逆向きに使おう。',
   reason: `$${a}$と$${b}$の和と差をかけると、2つの積が打ち消し合って、ちょうど${source}にもどるからだよ。`,
+  focus: 'かくれた2乗',
   hints: [
     `${source}の中に、「何かの2乗」とみられる部分はないかな。`,
     `$${a.pow(2)}$は$${a}$の2乗だね。「2乗−2乗」の形に使える公式は何かな。`,
@@ -50,6 +51,7 @@ export const FACTORING_WORDING: Record<
     narration:
       '因数分解は、いつも共通因数さがしから始めるよ。数も文字も、出せるものは全部出そう。',
     reason: `かっこの外の$${common}$をもう一度かけると、もとの式にもどる。先にくくり出すと、残りの式が簡単になるんだ。`,
+    focus: 'どの項にもあるものは？',
     hints: [
       `${source}のすべての項に、共通してかけられている数や文字はないかな。`,
       `各項を、縦が同じ長方形の面積とみよう。縦が$${common}$なら、横はそれぞれ何になるかな。`,
@@ -78,6 +80,7 @@ export const FACTORING_WORDING: Record<
     narration:
       '両はしが2乗になっていたら、真ん中の項が積の2倍かどうかを確かめよう。',
     reason: `$2×${a}×${b.abs()}=${a.mul(b.abs()).mul(2)}$で、真ん中の項とぴったり合う。4つの部分が、1つの正方形にまとまるんだ。`,
+    focus: '両はしの項に注目',
     hints: [
       `${source}の最初の項と最後の項は、それぞれ何の2乗かな。`,
       `真ん中の$${a.mul(b).mul(2)}$を半分ずつに分けてならべると、正方形になるよ。1辺はどう表せるかな。`,
@@ -104,15 +107,16 @@ export const FACTORING_WORDING: Record<
       narration:
         '和が合う組は無数にあるけれど、積が合う整数の組は少しだけ。だから積から調べるよ。',
       reason: `$(x+a)(x+b)=x^2+(a+b)x+ab$だから、最後の項$${product}$が積、真ん中の$${sum}$が和にあたるんだ。`,
+      focus: '和はどれ？ 積はどれ？',
       hints: [
         `${source}は、2つのかっこを展開した形だよ。$${product}$は、2数の和かな、積かな。`,
         `積が$${product}$になる組を書き出そう。その中で、和が$${sum}$になるのはどれかな。`,
       ],
-      buildPicture: hidesResult =>
+      buildPicture: (_, isHint) =>
         buildPairTable(
           product.coefficient.valueOf(),
           sum.coefficient.valueOf(),
-          {showsSums: !hidesResult},
+          {showsSums: !isHint},
         ),
       mistake: SIGN_MISTAKE,
       lesson: {
@@ -132,6 +136,7 @@ export const FACTORING_WORDING: Record<
     narration:
       '公式がそのまま使えない、発展の形だよ。展開したときの4つの項を、逆に作り出そう。',
     reason: `かっこを2つ展開すると項は4つできて、そのうち$${first}$と$${second}$がまとまって真ん中の項になるからだよ。`,
+    focus: '最初の項を分ける',
     hints: [
       `${source}の最初の項は、何と何の積に分けられるかな。`,
       `和が$${first.add(second)}$、積が両はしの積$${first.mul(second)}$になる2つの項は何かな。`,
@@ -155,6 +160,7 @@ export const FACTORING_WORDING: Record<
       '同じ文字をふくむ項どうしを、組にしてみよう。かっこも、1つの文字のようにくくり出せるよ。',
     reason:
       'たす順番は変えてよいから、組に分けても式は同じ。共通因数が見えるように、分け方をくふうしているんだ。',
+    focus: '一部の項だけなら？',
     hints: [
       `${source}の全部の項に共通な因数はないね。一部の項だけならどうかな。`,
       `$${left}$だけを因数分解してみよう。残りの項から、同じかっこを作れないかな。`,
@@ -177,6 +183,7 @@ export const FACTORING_WORDING: Record<
     narration:
       'あわてて展開しないのがこつだよ。かたまりのまま見ると、知っている形になるね。',
     reason: `$${sums[0]}$に名前をつけただけだから、式の意味は同じ。展開すると項がふえて、かえって因数が見えにくくなるんだ。`,
+    focus: '同じまとまりは？',
     hints: [
       '展開する前に、式全体をながめよう。ひとまとまりとみられる部分はないかな。',
       `${describeSubstitutions(sums)}とおくと、どんな式になるかな。`,
@@ -205,6 +212,7 @@ export const FACTORING_WORDING: Record<
     narration:
       '一部がかけ算の形でも、式全体が積になっていなければ、因数分解は終わっていないよ。',
     reason: `${source}は、全体としてはまだ和の形。整理すると、公式が使える形になるんだ。`,
+    focus: 'このままでは見えない',
     hints: [
       `${source}は、このままで共通因数や公式が見つかるかな。`,
       'かっこをはずして同類項をまとめると、どんな式になるかな。',

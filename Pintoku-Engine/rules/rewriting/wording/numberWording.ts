@@ -49,6 +49,7 @@ const describeSimplestForm: DescribeRewrite = (_, source) => {
       '答えは、いちばん簡単な形で書く約束だよ。符号もあわせて確かめよう。',
     reason:
       '同じ値でも書き方は何通りもあるから、だれが見てもくらべやすい形にそろえるんだ。',
+    focus: '符号から考えよう',
     hints: [
       `${source}の符号は、＋と−のどちらになるかな。`,
       `${source}の中に、約分したり省いたりできるものはないかな。`,
@@ -68,6 +69,7 @@ export const NUMBER_WORDING: Record<
     narration:
       '大きさは変えずに、書き方だけを変えるよ。形がそろうと、通分や約分が使えるね。',
     reason: `${source}のままでは、ほかの数と通分や約分ができないからだよ。`,
+    focus: '数の形がばらばら',
     hints: [
       `${source}は、このままの形で計算しやすいかな。`,
       `${source}を、分母と分子だけの分数で表すとどうなるかな。`,
@@ -80,6 +82,7 @@ export const NUMBER_WORDING: Record<
     narration:
       'マイナスは、累乗される部分の外にあるね。だから、マイナスはくり返しかけないよ。',
     reason: `指数は、すぐ左の数やかっこにだけつく約束なんだ。符号もいっしょにかけたいときは$${base.neg().toBase()}^{${exponent}}$と書くよ。`,
+    focus: '指数はどこにつく？',
     hints: [
       `${source}で、${exponent}乗されるのは$${base}$かな、$${base.neg()}$かな。`,
       `${source}を、指数を使わないかけ算の式で書くとどうなるかな。`,
@@ -103,6 +106,7 @@ export const NUMBER_WORDING: Record<
       body: `${source}は、$${base}$を${exponent}個かけ合わせたもの。${base.hasMinusSign ? `負の数が${parity}になるよ。` : remark}`,
       narration: `右上の${exponent}は、かけ合わせる個数を表しているよ。${exponent}倍とまちがえないようにしよう。`,
       reason: `同じもののかけ算を短く書いたのが累乗なんだ。$${base}$全体を、${exponent}個ならべてかけるよ。`,
+      focus: '指数の意味',
       hints: [
         `${source}の右上の${exponent}は、何を${exponent}個かけるという意味かな。`,
         `${source}を、指数を使わないかけ算の式で書いてみよう。符号はどうなるかな。`,
@@ -127,6 +131,7 @@ export const NUMBER_WORDING: Record<
     narration: '距離には向きがないから、負の数にはならないね。',
     reason:
       '絶対値は、0からどれだけはなれているかだけを表すので、符号を取った数になるんだ。',
+    focus: 'たて線の意味',
     hints: [
       `${source}の2本のたて線は、何を表す記号だったかな。`,
       `数直線で、$${value}$は0からどれだけはなれているかな。`,
@@ -148,6 +153,7 @@ export const NUMBER_WORDING: Record<
         ? '逆数は、分母と分子を入れかえた数だよ。符号はそのままにしておこう。'
         : '分数の横にある文字は、分子の仲間だよ。逆数にすると、文字は分母にくるね。',
       reason: `$${divisor}$と$${reciprocal}$の積は1。だから、$${divisor}$倍をもとにもどすわり算は、$${reciprocal}$倍と同じはたらきをするんだ。`,
+      focus: 'わり算をなくしたい',
       hints: [
         `$${divisor}$でわる計算があるね。わり算は、どんなかけ算になおせたかな。`,
         `$${divisor}$にかけると1になるものが逆数だよ。逆数の分母と分子、符号はどうなるかな。`,
@@ -184,6 +190,7 @@ export const NUMBER_WORDING: Record<
         'かけ算とわり算は、たし算やひき算より先にするよ。まず符号、次に数、の順に決めるとまちがえにくいね。',
       reason:
         '負の数をかけたり、負の数でわったりするたびに、数直線での向きが反対になる。2回反対になるともとにもどるから、負の数の個数で符号が決まるんだ。',
+      focus: '負の数はいくつ？',
       hints: [
         `${source}の中に、負の数は何個あるかな。`,
         `符号と絶対値を分けて考えよう。${source}の符号は、＋と−のどちらかな。`,
@@ -211,6 +218,7 @@ export const NUMBER_WORDING: Record<
     narration:
       '計算の順序は、累乗とかっこの中、次にかけ算とわり算、最後にたし算とひき算だよ。',
     reason: `${source}の値がわからないと、その外側の計算ができないからだよ。`,
+    focus: 'どこから計算する？',
     hints: [
       `${source}は、ひとまとまりになっているね。この式は、どこから計算するのかな。`,
       `数直線で、$${terms[0]}$から${describeMove(terms[1])}進むと、どこに着くかな。`,
@@ -232,6 +240,7 @@ export const NUMBER_WORDING: Record<
       narration:
         'ひき算をたし算に変えて、ひく数の符号も変えるよ。ひかれる数は、そのままだね。',
       reason: `${subtrahend}をたすと${describeMove(terms[1].neg())}進む。ひくのはその逆だから${describeMove(terms[1])}進み、${addend}をたすのと同じになるんだ。`,
+      focus: 'ひき算をなくしたい',
       hints: [
         `${subtrahend}をひく計算だね。ひき算は、どんなたし算になおせるかな。`,
         `数直線の$${terms[0]}$から出発しよう。${subtrahend}をひくとき、左右どちらへ進むかな。`,
@@ -254,6 +263,7 @@ export const NUMBER_WORDING: Record<
     narration:
       'マイナスの数をひくところは、プラスに変わるよ。かっこがなくなると、式が見やすくなるね。',
     reason: `全部をたし算とみれば、${formatList(terms.slice(0, 4))}の順番を自由に入れかえられるようになるからだよ。`,
+    focus: 'かっこの前の符号',
     hints: [
       `この式は、${terms.length}つの項の和とみることができるよ。かっこの前の記号は、＋と−のどちらかな。`,
       `$${terms[0]}$から順に、かっこをはずして項だけをならべると、どんな式になるかな。`,
@@ -270,6 +280,7 @@ export const NUMBER_WORDING: Record<
     narration:
       '分母と分子に同じ数をかけても、大きさは変わらないね。符号はそのままだよ。',
     reason: `通分すると、どの項も$\\frac{1}{${denominator}}$の何個分かで表せて、整数と同じように計算できるんだ。`,
+    focus: '分母がちがう',
     hints: [
       '分母がそろっていないね。このままで、絶対値の大きさをくらべられるかな。',
       `分母を${denominator}にそろえると、それぞれの分子はいくつになるかな。`,
@@ -286,6 +297,7 @@ export const NUMBER_WORDING: Record<
       '項を動かすときは、前の符号もいっしょに動かすよ。同じ符号どうしなら、絶対値をたすだけだね。',
     reason:
       '右へ進む分と左へ進む分を先にまとめておけば、符号のちがう計算が最後の1回だけですむからだよ。',
+    focus: '正の項と負の項',
     hints: [
       `$${terms[0]}$のように、符号までふくめて1つの項だよ。正の項と負の項は、それぞれどれかな。`,
       `${terms.length}つの項を、同じ符号どうしで集めよう。正の項の和と負の項の和は、それぞれいくつかな。`,
@@ -315,6 +327,7 @@ export const NUMBER_WORDING: Record<
       reason: isSameSign
         ? '同じ向きに進むので、0からの距離はたし算になり、向きは変わらないんだ。'
         : `$${smaller.abs()}$の分は行ってもどるだけで消える。残るのは、長く進んだほうの向きだからだよ。`,
+      focus: '2つの符号をくらべる',
       hints: [
         `$${first.toSigned()}$と$${second.toSigned()}$の和とみよう。符号は同じかな、ちがうかな。`,
         `0から${describeMove(first)}、そこから${describeMove(second)}進むよ。着くのは0の左かな、右かな。`,

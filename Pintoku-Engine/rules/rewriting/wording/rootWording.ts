@@ -11,6 +11,7 @@ const describeRootProduct: DescribeRewrite = ([first, second], source) => ({
     '根号の外の数と中の数は、そのままかけ合わせてはいけないよ。別々に計算しよう。',
   reason:
     '$\\sqrt{a}×\\sqrt{b}$を2乗すると$ab$になる。2乗して$ab$になる正の数だから、$\\sqrt{ab}$と等しいんだ。わり算も同じだよ。',
+  focus: '根号の中と外',
   hints: [
     `${source}で、根号の中にある数と外にある数は、それぞれどれかな。`,
     second
@@ -52,6 +53,7 @@ export const ROOT_WORDING: Record<keyof typeof ROOT_RULES, DescribeRewrite> = {
         ? '正方形の面積から、1辺の長さを求めるのと同じだよ。'
         : '4、9、16、25のような、2乗の数でわれないか探そう。中を小さくすると、同じ根号の仲間が見つけやすくなるよ。',
       reason: `${root}は、面積が$${radicand}$の正方形の1辺の長さ。$\\sqrt{a^2b}=a\\sqrt{b}$となおしても、長さは変わらないんだ。`,
+      focus: 'かくれた2乗',
       hints: [
         isSquare
           ? `${root}は、2乗するといくつになる数かな。`
@@ -81,6 +83,7 @@ export const ROOT_WORDING: Record<keyof typeof ROOT_RULES, DescribeRewrite> = {
     narration:
       '同じ根号を2回かけると、根号がとれるね。分子にも、忘れずに同じ数をかけよう。',
     reason: `$\\frac{${factor}}{${factor}}$は1だから、かけても大きさは同じ。分母が整数になると、大きさの見当がつき、たし算やひき算もできるんだ。`,
+    focus: '分母に根号がある',
     hints: [
       `${source}は、分母に根号があるね。分母に何をかけると、根号がなくなるかな。`,
       `${source}の大きさを変えないためには、分子には何をかければいいかな。`,
