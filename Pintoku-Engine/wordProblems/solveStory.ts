@@ -25,6 +25,13 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
   requireThat(!trap, `${trap}`);
   const builder = new ModelBuilder(story);
   reader.buildModel(builder);
+  const quantities = builder.listQuantities();
+  requireThat(
+    story.directions.asksExpression ||
+      !quantities.some(({value}) => value?.letters.length) ||
+      !builder.model.relations.some(({result}) => result.value?.isRational),
+    'a letter may be an unknown of an equation',
+  );
   return solveModel(
     isJuniorHigh(story.grade) ? builder.model : equalizeParts(builder.model),
   );

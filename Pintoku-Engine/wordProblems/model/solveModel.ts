@@ -24,7 +24,13 @@ function computeStep(
   const {story} = model;
   const {relation, quantity, formula} = step;
   const getWritten = (operand: Quantity) => values.get(operand)!;
-  const {value} = writeArithmetic(formula, getWritten);
+  const written = writeArithmetic(formula, getWritten);
+  const {value} = written;
+  if (value.letters.length > 0 && !isJuniorHigh(story.grade)) {
+    // Sixth grade keeps every sign: x×4+200.
+    values.set(quantity, written);
+    return step;
+  }
   if (
     relation.isUnordered &&
     value.hasMinusSign &&

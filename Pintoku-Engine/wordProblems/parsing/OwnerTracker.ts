@@ -1,5 +1,6 @@
 import type {Tag} from '../lexicon/lexicon';
 import {
+  containsLemma,
   hasTag,
   isAttribute,
   isEntity,
@@ -68,7 +69,7 @@ export class OwnerTracker {
         phrase.at(-1) === word;
       found = isGroup
         ? {...word, tags: ['everyone']}
-        : this.resolvePronoun(word);
+        : this.resolvePronoun(word, clause);
       if (
         particle.lemma !== 'が' ||
         isPerson(word) ||
@@ -103,8 +104,18 @@ export class OwnerTracker {
     )?.token;
   }
 
-  private resolvePronoun(word: Token): Token {
-    const named = this.subjects.filter(({token}) => !hasTag(token, 'everyone'));
+  /** Leaves the pronoun unresolved when two people have been said to hold something. */
+  private resolvePronoun(word: Token, {tokens}: Clause): Token {
+    const named = this.subjects.filter(
+      ({token}) =>
+        !hasTag(token, 'everyone') && !containsLemma(tokens, token.lemma),
+    );
+    const holders = named.filter(({clause}) =>
+      hasTag(clause.predicate, 'hold'),
+    );
+    if (new Set(holders.map(({token}) => token.lemma)).size > 1) {
+      return word;
+    }
     const antecedent =
       named.find(({token}) => hasTag(token, 'name')) ?? named[0];
     return hasTag(word, 'pronoun') && antecedent ? antecedent.token : word;

@@ -69,6 +69,9 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
     const dimension = ['本', '枚', '冊'].find(hasDimension) ?? '個';
     return {...unit, dimension, size: DOZEN_SIZE, isCounter: true};
   }
+  if (unit.symbol === '席' && hasDimension('人')) {
+    return {...unit, dimension: '人'};
+  }
   if (unit.symbol === '度' && containsTag(tokens, 'temperature')) {
     return {...unit, dimension: 'temperature'};
   }

@@ -288,7 +288,7 @@ function getConnectionCost(
     }
     return (startsPhrase && !needsAmount) || isStacked
       ? COSTS.unlikelyNeighbour
-      : 0;
+      : Number(previous?.surface === 'の');
   }
   if (token.kind === 'comma') {
     // Before a comma あり and 行き are verbs.

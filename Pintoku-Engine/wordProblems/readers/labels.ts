@@ -1,7 +1,7 @@
 import type {Unit} from '../lexicon/counters';
 import {hasTag} from '../parsing/tokens';
 import type {Mention, Token} from '../parsing/types';
-import {findAttribute, getAttributeDimension} from './mentions';
+import {findAttribute, findRoute, getAttributeDimension} from './mentions';
 
 // prettier-ignore
 const NOUN_BY_DIMENSION: Record<string, string> = {
@@ -74,10 +74,12 @@ export function qualifyNoun(name: string | undefined, noun: string): string {
 }
 
 /** Names `mention` by the words that tell it from `others`. */
-export function getDistinctName(
-  {descriptors, item, owner}: Mention,
-  others: Mention[],
-): string {
+export function getDistinctName(mention: Mention, others: Mention[]): string {
+  const {descriptors, item, owner} = mention;
+  const [from, to] = findRoute(mention);
+  if (from && to) {
+    return `${from.surface}から ${to.surface}まで`;
+  }
   const distinct = descriptors.filter(
     ({lemma}) =>
       !others.every(
@@ -89,9 +91,21 @@ export function getDistinctName(
   const nonLocations = distinct.filter(
     word => word === item || !hasTag(word, 'location'),
   );
-  const isRoute = distinct.length - nonLocations.length >= 2;
   return (
-    joinName(isRoute || nonLocations.length === 0 ? distinct : nonLocations) ||
+    joinName(nonLocations.length === 0 ? distinct : nonLocations) ||
     (item?.surface ?? '')
   );
+}
+
+/** Markup for an amount as the story prints it. */
+export function formatPrintedAmount({token}: Mention): string {
+  return token.surface
+    .replace(
+      /\d*と?\\frac\{\d+\}\{\d+\}|^-[\d.]+/,
+      latex => `$${latex.replace('と', '')}$`,
+    )
+    .replace(/^([時分秒]速|毎[時分秒])?([a-z])/, '$1$$$2\\,$$')
+    .replace(/\^2/g, '²')
+    .replace(/\^3/g, '³')
+    .replace('°C', '℃');
 }

@@ -7,7 +7,9 @@ import {
   hasInflection,
   hasTag,
   isAttribute,
+  isEntity,
   isParticle,
+  listMarkedPhrases,
 } from '../parsing/tokens';
 import type {Clause, Mention, Story, Token} from '../parsing/types';
 
@@ -61,8 +63,10 @@ export function getDimension(mention: Mention): string {
     return unit.dimension;
   }
   return (
-    getAttributeDimension(listTokensBefore(mention).findLast(isAttribute)) ??
-    'none'
+    getAttributeDimension(
+      mention.modified.find(isAttribute) ??
+        listTokensBefore(mention).findLast(isAttribute),
+    ) ?? 'none'
   );
 }
 
@@ -155,4 +159,13 @@ export function listUnitFacts({mentions}: Story): Mention[] {
       value?.mul(unit.size).equals(mention.amount.unit.size);
     return isFact ? mentions.slice(index, index + 2) : [];
   });
+}
+
+/** The two ends of 「家から駅までの道のり」. */
+export function findRoute(mention: Mention): (Token | undefined)[] {
+  return ['から', 'まで'].map(particle =>
+    listMarkedPhrases(listLeadingTokens(mention), particle)
+      .at(-1)
+      ?.findLast(isEntity),
+  );
 }

@@ -4,7 +4,8 @@ import {writeArithmetic} from '../model/evaluateFormula';
 import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
 import type {Formula, Quantity, Solution, Written} from '../model/types';
 import {getWorkingUnit} from '../model/workingUnits';
-import {formatAmount, formatPrintedAmount} from './formatAmount';
+import {formatPrintedAmount} from '../readers/labels';
+import {formatAmount} from './formatAmount';
 
 const OPERATOR_SIGNS = {
   '+': '＋',

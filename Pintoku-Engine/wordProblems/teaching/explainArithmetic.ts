@@ -1,5 +1,6 @@
 import {isEarlyGrade} from '@pintoku/common';
 import type {ExplanationDraft} from '../../explanation/types';
+import {listIntegers} from '../../math/integers';
 import {
   buildProduct,
   buildQuotient,
@@ -121,7 +122,7 @@ function buildConclusion(
       : []),
   ]);
   const full = {
-    expression: statements.join('、') || undefined,
+    expression: statements.join('\n') || undefined,
     result: formatResult(presenter, answerText),
     check: formatCheck(presenter, steps.at(-1)!),
     takeaway,
@@ -217,7 +218,9 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       ...presenter
         .listGivens()
         .map(quantity => presenter.formatValue(quantity)),
-      ...(steps[0].relation.meaning === 'clock' ? ['11時'] : []),
+      ...(steps[0].relation.meaning === 'clock'
+        ? listIntegers(1, 12).map(String)
+        : []),
     ],
     bindings: solution.model.story.directions.asksExpression
       ? [{y: answer.values[0]}]

@@ -4,10 +4,15 @@ import type {
   ExplanationDraft,
   StepDraft,
 } from '../../explanation/types';
+import {getValue} from '../../math/evaluatePolynomial';
 import {
-  buildEquationSteps,
+  buildEquationFigure,
+  type WorkingLine,
+} from '../../rules/algebra/display';
+import {
   buildQuadraticSteps,
   buildSystemSteps,
+  listEquationLines,
   listRootBindings,
   solveLinearEquation,
   solveQuadraticEquation,
@@ -22,9 +27,11 @@ import type {
   Formula,
   Meaning,
   Quantity,
+  Relation,
 } from '../model/types';
 import {writeAlgebra} from '../model/evaluateFormula';
 import {buildDiagram} from './diagrams/buildDiagram';
+import {buildEqualPartsDiagram} from './diagrams/tapeDiagrams';
 import {buildMoveSlides, listFinishingMoves, type Move} from './finishingMoves';
 import {listMistakes} from './listMistakes';
 import {formatWordFormula, type Presenter} from './Presenter';
@@ -50,7 +57,19 @@ const INSIGHTS: Partial<Record<Meaning, string>> = {
   phrase: '数どうしの関係や位のしくみを使うと、ほかの数も文字で表せるね。',
 };
 
-function describeEquality({relation}: Equation, {solution}: Presenter): string {
+function isWrittenTwice(
+  {result, meaning}: Relation,
+  {solution}: Presenter,
+): boolean {
+  return solution.steps.some(
+    ({relation, quantity}) =>
+      relation.result === result &&
+      quantity === result &&
+      relation.meaning === meaning,
+  );
+}
+
+function describeEquality({relation}: Equation, presenter: Presenter): string {
   const {meaning, result, formula} = relation;
   if (meaning === 'proportion') {
     return '対応する2つの量の比は等しい';
@@ -58,23 +77,19 @@ function describeEquality({relation}: Equation, {solution}: Presenter): string {
   if (meaning === 'phrase' || meaning === 'function') {
     return '問題文の関係を、そのまま等式にできる';
   }
-  const isWrittenTwice = solution.steps.some(
-    step =>
-      step.relation.result === result &&
-      step.quantity === result &&
-      step.relation.meaning === meaning,
-  );
-  return isWrittenTwice
+  return isWrittenTwice(relation, presenter)
     ? `「${result.label}」は、どちらの表し方でも同じ`
     : `${result.label}＝${formatWordFormula(formula)}`;
 }
 
+function writeExpression({solution}: Presenter, formula: Formula): string {
+  return writeAlgebra(formula, quantity =>
+    solution.algebra!.expressions.get(quantity)!,
+  ).latex;
+}
+
 function formatExpression(presenter: Presenter, formula: Formula): string {
-  const {expressions} = presenter.solution.algebra!;
-  return presenter.formatValue(
-    formula,
-    writeAlgebra(formula, quantity => expressions.get(quantity)!).latex,
-  );
+  return presenter.formatValue(formula, writeExpression(presenter, formula));
 }
 
 function buildExpressionTable(
@@ -97,6 +112,20 @@ function buildExpressionTable(
       ...steps
         .slice(0, 6)
         .map(({quantity}) => createRow(quantity, showsExpressions)),
+      ...algebra!.equations
+        .filter(({relation}) => isWrittenTwice(relation, presenter))
+        .map(({relation: {result, formula}}) => [
+          '別の表し方',
+          {
+            text: showsExpressions
+              ? presenter.formatValue(
+                  result,
+                  writeExpression(presenter, formula),
+                )
+              : '?',
+            isHighlighted: true,
+          },
+        ]),
     ],
   };
 }
@@ -138,7 +167,33 @@ function buildEquationStep(
           presenter,
           getText: formula => formatExpression(presenter, formula),
         })
-      : {type: 'balance', balances: [{left, right}]},
+      : isWrittenTwice(relation, presenter) && relation.meaning === 'speed'
+        ? buildEqualPartsDiagram(
+            [left, right].map(([{label}], side) => ({
+              label: ['追う人', '先の人'][side],
+              count: 1,
+              text: label,
+            })),
+          )
+        : {type: 'balance', balances: [{left, right}]},
+  };
+}
+
+/** A story is about setting the equation up, so its rewriting takes one slide. */
+function buildRewritingStep(
+  source: string,
+  lines: WorkingLine[],
+  title: string,
+  result: string,
+): StepDraft {
+  return {
+    title,
+    body: `両辺に同じことをしても等式は成り立つから、解きやすい形に変えていこう。\n${result}`,
+    narration:
+      '方程式ができたら、あとは計算だね。一行ごとに、両辺に何をしたのかを確かめながら進もう。',
+    reason:
+      'つり合ったてんびんは、左右に同じことをしてもつり合ったままだね。だから、式の形を変えても解は変わらないんだ。',
+    figure: buildEquationFigure(source, ...lines),
   };
 }
 
@@ -166,8 +221,14 @@ function buildSolvingMove({equations}: Algebra): {
     return {
       move: {
         result: buildAnswer(`${linear.value}`),
-        buildSlides: endsWithBlank =>
-          buildEquationSteps(linear, {endsWithBlank}),
+        buildSlides: endsWithBlank => [
+          buildRewritingStep(
+            sources[0],
+            listEquationLines(linear, {endsWithBlank}),
+            '方程式を解く',
+            `$x=${endsWithBlank ? '\\square' : linear.value}$`,
+          ),
+        ],
       },
       bindings: [{x: `${linear.value}`}],
     };
@@ -176,16 +237,45 @@ function buildSolvingMove({equations}: Algebra): {
   return {
     move: {
       result: buildAnswer(`${quadratic.roots[0]}`),
-      buildSlides: () => buildQuadraticSteps(quadratic),
+      buildSlides: () => [
+        ...(quadratic.moves.length > 0
+          ? [
+              buildRewritingStep(
+                sources[0],
+                listEquationLines(quadratic),
+                '式を整理する',
+                `$${quadratic.equation}$`,
+              ),
+            ]
+          : []),
+        ...buildQuadraticSteps(quadratic).slice(quadratic.moves.length),
+      ],
     },
     bindings: listRootBindings(quadratic),
   };
 }
 
+function describeRootChoice(presenter: Presenter, roots: Binding[]): string {
+  const {algebra, alternativeValues} = presenter.solution;
+  const [unknown] = algebra!.unknowns;
+  const rejected = roots
+    .map(({x}) => getValue(x))
+    .find(root => !root.equals(presenter.write(unknown).value))!;
+  if (alternativeValues) {
+    return 'どちらの解も、問題の条件に合うね。';
+  }
+  if (rejected.compare(0) <= 0) {
+    return `「${unknown.label}」は正の数だから、$x=${rejected}$は問題に合わないね。`;
+  }
+  return unknown.unit.dimension === 'length'
+    ? `$x=${rejected}$では、問題のとおりの図がかけないね。`
+    : `$x=${rejected}$は、問題の条件に合わないね。`;
+}
+
 /** Goes back from the roots to the question: which root fits, and what was asked. */
-function createInterpretingMove(presenter: Presenter, rootCount: number): Move {
+function createInterpretingMove(presenter: Presenter, roots: Binding[]): Move {
   const {solution} = presenter;
-  const {algebra, model, alternativeValues} = solution;
+  const {algebra, model} = solution;
   const derived = model.targets
     .map(({quantity}) => quantity)
     .filter(quantity => !algebra!.unknowns.includes(quantity));
@@ -200,13 +290,7 @@ function createInterpretingMove(presenter: Presenter, rootCount: number): Move {
     },
   });
   const lines = [
-    ...(rootCount > 1
-      ? [
-          alternativeValues
-            ? 'どちらの解も、問題の条件に合うね。'
-            : `$x$は「${algebra!.unknowns[0].label}」だから、条件に合う解だけを選ぶよ。`,
-        ]
-      : []),
+    ...(roots.length > 1 ? [describeRootChoice(presenter, roots)] : []),
     ...derived.map(
       quantity =>
         `「${quantity.label}」は${formatExpression(presenter, quantity)}。`,
@@ -262,9 +346,7 @@ export function explainEquation(presenter: Presenter): ExplanationDraft {
     solution.model.targets.some(({quantity}) => !unknowns.includes(quantity));
   const moves = [
     move,
-    ...(needsInterpreting
-      ? [createInterpretingMove(presenter, bindings.length)]
-      : []),
+    ...(needsInterpreting ? [createInterpretingMove(presenter, bindings)] : []),
     ...listFinishingMoves(presenter),
   ];
   const answer = buildStoryAnswer(solution);

@@ -1,7 +1,6 @@
 import {formatValue} from '../../rules/wording/answers';
 import type {Unit} from '../lexicon/counters';
 import {MINUTES_PER_HALF_DAY} from '../parsing/scanAmount';
-import type {Mention} from '../parsing/types';
 
 /** Kana counters whose first sound changes, as [plain, after 3, after 1, 6, 8 and 10]. */
 // prettier-ignore
@@ -63,19 +62,15 @@ export function formatAmount(
   const isSum =
     /.[-+]/.test(latex.replace(/\{.*\}/, '')) && unit.spelling !== '';
   const number =
-    latex === '?' ? latex : formatValue(isSum ? `(${latex})` : latex);
+    latex === '?'
+      ? latex
+      : formatValue(
+          isSum
+            ? `(${latex})`
+            : latex +
+                (/[a-z]$/.test(latex) && /^[a-zL]/.test(unit.spelling)
+                  ? '\\,'
+                  : ''),
+        );
   return prefix + number + formatUnit(unit, latex);
-}
-
-/** Markup for an amount as the story prints it. */
-export function formatPrintedAmount({token}: Mention): string {
-  return token.surface
-    .replace(
-      /\d*と?\\frac\{\d+\}\{\d+\}|^-[\d.]+/,
-      latex => `$${latex.replace('と', '')}$`,
-    )
-    .replace(/^([時分秒]速|毎[時分秒])?([a-z])/, '$1$$$2$$')
-    .replace(/\^2/g, '²')
-    .replace(/\^3/g, '³')
-    .replace('°C', '℃');
 }

@@ -1,13 +1,19 @@
 import type {FigureOf} from '@pintoku/common';
 import type {SlideDraft, StepDraft} from '../../explanation/types';
+import {typesetNotation} from '../../problem/notationRuns';
 import {
   getMaxBodyLength,
   measureBodyLength,
 } from '../../verification/textLength';
 import type {Quantity} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
-import {getDistinctName, qualifyNoun} from '../readers/labels';
-import {formatPrintedAmount} from './formatAmount';
+import {joinSurfaces} from '../parsing/tokens';
+import {
+  formatPrintedAmount,
+  getDistinctName,
+  qualifyNoun,
+} from '../readers/labels';
+
 import type {Presenter} from './Presenter';
 
 /** Returns the first of `bodies` that fits a slide, since a story's own nouns can be long. */
@@ -25,6 +31,32 @@ export function formatAskedLabels({solution}: Presenter): string {
     .join('と');
 }
 
+/** The numbers of a puzzle mean nothing apart from its sentences, so those are listed instead. */
+function listFactRows(presenter: Presenter): string[][] {
+  const {story, relations} = presenter.solution.model;
+  if (relations.some(({meaning}) => meaning === 'phrase')) {
+    const sentences = new Set(
+      presenter
+        .listGivens()
+        .flatMap(({mention}) => (mention ? [mention.clause.sentence] : [])),
+    );
+    return Array.from(sentences, sentence => [
+      'じょうけん',
+      typesetNotation(joinSurfaces(sentence)).replaceAll(',', '、'),
+    ]);
+  }
+  const equation = story.tokens.find(token => token.kind === 'equation');
+  return [
+    ...(equation
+      ? [['関係の 式', `$${equation.surface.replace(/m$/, '')}$`]]
+      : []),
+    ...presenter
+      .listGivens()
+      .filter(({label}) => !label.startsWith('$') || label.includes(' '))
+      .map(quantity => [quantity.label, presenter.formatGiven(quantity)]),
+  ];
+}
+
 /** The first hint: what is known and what is asked. */
 export function buildFactsHint(
   presenter: Presenter,
@@ -35,15 +67,7 @@ export function buildFactsHint(
     type: 'table',
     hasHeaderColumn: true,
     rows: [
-      ...presenter.listGivens().map(quantity => {
-        const text = presenter.formatGiven(quantity);
-        return [
-          /^[-$\d\\]/.test(quantity.label) && !quantity.label.includes(' ')
-            ? '出て くる 数'
-            : quantity.label,
-          text,
-        ];
-      }),
+      ...listFactRows(presenter),
       ...presenter.solution.model.targets.map(({quantity}) => [
         quantity.label,
         {text: '?', tone: 'accent' as const, isHighlighted: true},

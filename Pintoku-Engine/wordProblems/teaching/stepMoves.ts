@@ -1,4 +1,4 @@
-import type {SingleFigure} from '@pintoku/common';
+import {isGradeAtLeast, type SingleFigure} from '@pintoku/common';
 import type {StepDraft} from '../../explanation/types';
 import {isTerminating} from '../../math/decimals';
 import {createOperation, parseNumeral} from '../../math/numeral';
@@ -39,10 +39,12 @@ export function buildStepDiagram(
     isQuantity(formula) && pending.includes(formula)
       ? presenter.formatValue(formula, '?')
       : presenter.formatValue(formula);
-  return buildDiagram(
-    {relation: step.relation, presenter, getText},
-    stage === 'hint',
-  );
+  return buildDiagram({
+    relation: step.relation,
+    presenter,
+    getText,
+    isHint: stage === 'hint',
+  });
 }
 
 /** The left side of the step's 式. First grade adds equal groups instead of multiplying. */
@@ -125,6 +127,17 @@ function buildCalculationFigure(
           showsResult ? {} : {roundCount: 0, pendingDigit: '□'},
         );
   }
+  const significantDigitCounts = operands.map(
+    latex => latex.replace(/0+$/, '').length,
+  );
+  const isMental =
+    isGradeAtLeast(presenter.grade, 'E3') &&
+    operands.every(latex => /^\d+$/.test(latex)) &&
+    (Math.max(...significantDigitCounts) === 1 ||
+      (formula.operator === '×' && operands[0].length < operands[1].length));
+  if (isMental) {
+    return undefined;
+  }
   const [left, right] = operands.map(parseNumeral);
   return buildOperationFigure(
     createOperation(left, formula.operator, right),
@@ -164,6 +177,9 @@ function formatCalculation(
   const {quantity, division} = step;
   const {value} = presenter.write(quantity);
   const expression = formatStepExpression(presenter, step);
+  if (isLast && value.letters.length > 0 && !presenter.isJuniorHigh) {
+    return '数や 文字を あてはめた 式は □';
+  }
   if (!hasExpression(step) || (isLast && value.letters.length > 0)) {
     const lead = hasExpression(step)
       ? `$${expression}$ を 文字式の きまりで 書くと`

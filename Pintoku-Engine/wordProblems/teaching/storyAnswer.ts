@@ -1,3 +1,4 @@
+import {isJuniorHigh} from '@pintoku/common';
 import type {Answer} from '../../explanation/types';
 import {Polynomial} from '../../math/Polynomial';
 import type {Unit} from '../lexicon/counters';
@@ -52,6 +53,19 @@ export function buildTargetAnswer(
       !text.includes('分');
     const fullText = asksMinutes ? `${text}0分` : text;
     return {text: fullText, values: fullText.match(/\d+/g)!};
+  }
+  const {latex: unsimplified, value: working} = solution.values.get(quantity)!;
+  if (
+    exact.letters.length > 0 &&
+    !isJuniorHigh(story.grade) &&
+    exact.equals(working)
+  ) {
+    return {
+      text: askedSymbol
+        ? `$${unsimplified}=${askedSymbol}$`
+        : formatAmount(unsimplified, units[0]),
+      values: [unsimplified],
+    };
   }
   if (asksExpression && askedSymbol) {
     const latex =

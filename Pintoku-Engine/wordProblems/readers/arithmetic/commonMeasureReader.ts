@@ -114,7 +114,9 @@ function buildModel(builder: ModelBuilder): void {
     (unit.isCounter && question.amount.unit.isCounter);
   const common = builder.deriveQuantity(
     isLeast ? 'commonMultiple' : 'commonDivisor',
-    isLeast ? '最小公倍数' : '最大公約数',
+    containsTag(story.tokens, 'shape')
+      ? '1辺の 長さ'
+      : `${isLeast ? 'はじめて そろう' : '分けられる いちばん 大きい'} ${getUnitNoun(isDirect && question.amount.unit !== NO_UNIT ? question.amount.unit : unit)}`,
     isDirect && question.amount.unit !== NO_UNIT
       ? question.amount.unit
       : unit.isCounter

@@ -40,6 +40,10 @@ export const workReader: StoryReader = {
         !/空|から(?:に|っぽ)|排水/.test(story.text),
       'the workers do not simply work together',
     );
+    builder.model.story = {
+      ...story,
+      directions: {answerForm: 'fraction', ...story.directions},
+    };
     const whole = {label: '全体の 量', unit: NO_UNIT, value: ONE};
     const paceNoun = `1${times[0].amount.unit.symbol}あたりの 量`;
     const paces = times.map(time => {

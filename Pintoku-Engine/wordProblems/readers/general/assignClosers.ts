@@ -1,12 +1,7 @@
 import {requireThat} from '../../model/ReadingFailure';
-import {
-  containsTag,
-  hasTag,
-  listLemmas,
-  listMarkedPhrases,
-} from '../../parsing/tokens';
+import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
-import {hasMarker, isNegated, listLeadingTokens} from '../mentions';
+import {findRoute, hasMarker, isNegated} from '../mentions';
 import {areComplements, isHypernym, listNamedLemmas} from './selectTerms';
 import {
   hasRole,
@@ -73,13 +68,7 @@ function isPartOf(term: Term, whole: Term): boolean {
 
 /** 家から公園まで and 公園から駅まで make up 家から駅まで. */
 function findWholeRoute(terms: Term[]): Term | undefined {
-  const routes = terms.map(term =>
-    ['から', 'まで'].map(
-      particle =>
-        listMarkedPhrases(listLeadingTokens(term), particle).at(-1)?.at(-1)
-          ?.lemma,
-    ),
-  );
+  const routes = terms.map(term => findRoute(term).map(place => place?.lemma));
   if (routes.flat().includes(undefined) || terms.length < 3) {
     return undefined;
   }

@@ -70,6 +70,20 @@ function isAboutSomethingElse(term: Term, used: Term[]): boolean {
   );
 }
 
+/** 「カードは10枚入りの箱に入っています」 in a story that never counts boxes. */
+function isIdlePackSize(
+  {term, denominatorKind}: RateTerm,
+  used: Term[],
+): boolean {
+  return (
+    denominatorKind === 'unlinked' &&
+    term.role === 'stock' &&
+    hasTag(term.after[0], 'holding') &&
+    ['に', 'で'].includes(getParticle(term) ?? '') &&
+    used.every(other => other.kind === used[0].kind)
+  );
+}
+
 /** Marks the amounts outside every relation that can be shown not to matter. */
 export function excuseUnusedTerms(
   builder: ModelBuilder,
@@ -94,9 +108,10 @@ export function excuseUnusedTerms(
     ) {
       builder.markStructural(term);
     } else if (
-      isSameKind
+      rates.some(rate => rate.term === term && isIdlePackSize(rate, used)) ||
+      (isSameKind
         ? isOnlyCompared && !isRate && term.role === used.find(isGiven)?.role
-        : isAboutSomethingElse(term, used)
+        : isAboutSomethingElse(term, used))
     ) {
       builder.markDistractor(term);
     }

@@ -28,7 +28,11 @@ export function getTermLabel(
     ['cost', 'total', 'final'].includes(role) &&
     !hasTag(verb, 'hold', 'exist', 'acquire');
   const noun =
-    isCost && measureNoun === 'お金' && role !== 'final' ? '代金' : measureNoun;
+    isCost && measureNoun === 'お金' && role !== 'final'
+      ? hasTag(verb, 'copula') && mention.item && !mention.isItemElided
+        ? 'ねだん'
+        : '代金'
+      : measureNoun;
   const others = peers.filter(peer => peer.token !== mention.token);
   if (role === 'difference') {
     return 'ちがい';

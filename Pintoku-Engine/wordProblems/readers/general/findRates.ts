@@ -56,6 +56,19 @@ function isCoordinated(
   );
 }
 
+/** 「各テーブルには女性が7人、男性が3人」: what is said before the list holds for all of it. */
+function isInSameList(mention: Mention, previous: Mention): boolean {
+  const isAfterComma =
+    previous.clause === mention.clause &&
+    mention.before.some(token => token.kind === 'comma') &&
+    !containsLemma(mention.before, 'に', 'は', 'で');
+  return (
+    isCoordinated(mention, previous) ||
+    (isAfterComma &&
+      !containsTag(mention.before, 'total', 'remainder', 'loose', 'sequence'))
+  );
+}
+
 function isUnitAmount(mention: Mention): boolean {
   const {value, unit, printedUnits} = mention.amount;
   return (
@@ -128,7 +141,7 @@ function listNumerators(unitMention: Mention, mentions: Mention[]): Mention[] {
   const coordinated = siblings.filter(
     other =>
       other.token.offset > numerator.token.offset &&
-      isCoordinated(other, mentions[mentions.indexOf(other) - 1]) &&
+      isInSameList(other, mentions[mentions.indexOf(other) - 1]) &&
       other.amount.unit.symbol === numerator.amount.unit.symbol &&
       mentions[mentions.indexOf(other) - 1].amount.unit.symbol ===
         other.amount.unit.symbol,
@@ -346,7 +359,22 @@ export function findRates(mentions: Mention[], story: Story): Rate[] {
       rates.push({
         mention,
         unitMention,
-        denominator: {unit: amount.unit, noun: isOwnNoun ? item : undefined},
+        denominator: {
+          unit: amount.unit,
+          noun:
+            (isOwnNoun ? item : undefined) ??
+            (!mention.amount.unit.isCounter &&
+            amount.unit.symbol === '個' &&
+            mention.modified.includes(mention.item!) &&
+            mentions.some(
+              other =>
+                other !== unitMention &&
+                hasValue(other, 1) &&
+                other.item?.lemma === mention.item!.lemma,
+            )
+              ? mention.item
+              : undefined),
+        },
       });
     }
   });
@@ -357,7 +385,7 @@ export function findRates(mentions: Mention[], story: Story): Rate[] {
     const previous = rates.find(rate => rate.mention === untaken[index - 1]);
     const isShared =
       previous &&
-      isCoordinated(mention, previous.mention) &&
+      isInSameList(mention, previous.mention) &&
       mention.amount.unit.symbol === previous.mention.amount.unit.symbol;
     const denominator =
       findDenominator(mention, untaken, story) ??

@@ -128,7 +128,8 @@ export function insertImpliedTerm(
   const words = listDescriptors(phrase);
   const {unit} = template.quantity;
   const noun =
-    phrase.findLast(isAttribute)?.surface ?? getMeasureNoun(template, unit);
+    phrase.findLast(isAttribute)?.surface ??
+    template.quantity.label.split(' ').at(-1)!;
   const owner = words.find(word => isPerson(word) && unit.symbol !== '人');
   const item = words.findLast(
     word => word !== owner && !isQuality(word) && !hasTag(word, 'time'),

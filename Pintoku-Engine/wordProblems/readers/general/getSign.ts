@@ -140,6 +140,11 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
 export function getSign(term: Term, timeline: Timeline): number {
   const {closer, terms} = timeline;
   const holder = findHolder(timeline);
+  requireThat(
+    !hasTag(term.owner, 'pronoun') ||
+      terms.filter(other => hasRole(other, 'stock')).length < 2,
+    `"${term.owner?.surface}" may be either holder`,
+  );
   const isOtherParty =
     holder &&
     !hasRole(term, 'subset') &&

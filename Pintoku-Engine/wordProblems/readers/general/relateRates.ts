@@ -394,7 +394,16 @@ export function relateRates(
       names[role] ?? rates[0].denominator.noun?.surface ?? '',
     );
     if (isCloser(count)) {
-      terms.push(count);
+      // 「Aさんは何本持っていますか」 counts only the boxes of the person asked about.
+      const {owner, descriptors} = builder.story.mentions.find(isAsked)!;
+      terms.push(
+        Object.assign(count, {
+          owner,
+          descriptors: descriptors.filter(
+            word => word === owner || hasTag(word, 'colour', 'time'),
+          ),
+        }),
+      );
     } else {
       terms.splice(
         role === 'stock' ? 0 : terms.indexOf(counts[0]) + 1,

@@ -3,6 +3,7 @@ import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import {containsTag} from '../../parsing/tokens';
+import {formatPrintedAmount} from '../labels';
 import {hasRole, isCloser, isMoney, isQuestion, type Term} from './terms';
 
 function requalify(quantity: Quantity, qualifier: string): void {
@@ -46,6 +47,12 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
     relation.result = first.quantity;
     if (first.isProduct) {
       requalify(first.quantity, '全体');
+    } else if (
+      relation.meaning === 'perUnit' &&
+      factors[1]?.value &&
+      factors[1].mention
+    ) {
+      requalify(first.quantity, formatPrintedAmount(factors[1].mention));
     }
     return [];
   }

@@ -291,7 +291,8 @@ function getVerbRole(mention: Mention, story: Story): Role {
       'ask',
       'stand',
       'combine',
-    )
+    ) ||
+    (hasTag(verb, 'start', 'finish') && getParticle(mention) === 'で')
   ) {
     return hasLemma(verb, '咲く') && !isState ? 'gain' : 'stock';
   }

@@ -10,7 +10,7 @@ import {
   listSignedTerms,
 } from '../../model/formula';
 import type {Formula, Meaning} from '../../model/types';
-import {formatClockTime} from '../formatAmount';
+import {formatClockTime, formatUnit} from '../formatAmount';
 import {getLabel} from '../Presenter';
 import {splitProduct} from '../wording/productWording';
 import {buildShapeDiagram} from './shapeDiagram';
@@ -33,6 +33,7 @@ function buildDoubleNumberLine({
   relation,
   presenter,
   getText,
+  isHint,
 }: Drawing): SingleFigure {
   const {rate, count, whole} = splitProduct({relation});
   const size = presenter.getSize(count);
@@ -48,8 +49,15 @@ function buildDoubleNumberLine({
     bottom,
     isHighlighted: isUnknownText(top + bottom),
   });
-  const getAxisName = (formula: Formula) =>
-    getLabel(formula).split(' ').at(-1)!;
+  const getAxisName = (formula: Formula) => {
+    const noun = getLabel(formula).split(' ').at(-1)!;
+    return isQuantity(formula) && /^[量数]$/.test(noun) && formula.unit.symbol
+      ? `(${formatUnit(presenter.getUnit(formula.unit))})`
+      : noun;
+  };
+  const factor = isUnknownText(getText(count))
+    ? '?'
+    : `$${presenter.write(count).latex}$`;
   return {
     type: 'doubleNumberLine',
     topLabel: getAxisName(whole),
@@ -64,15 +72,13 @@ function buildDoubleNumberLine({
       ),
       createMark(position, getText(whole), getText(count)),
     ].sort((left, right) => left.position - right.position),
-    arrows: [
-      {
-        from: 1,
-        to: position,
-        label: isUnknownText(getText(count))
-          ? '×?'
-          : `$×${presenter.write(count).latex}$`,
-      },
-    ],
+    arrows: isHint
+      ? []
+      : [
+          isUnknownText(getText(rate))
+            ? {from: position, to: 1, label: `÷${factor}`}
+            : {from: 1, to: position, label: `×${factor}`},
+        ],
   };
 }
 
@@ -104,9 +110,11 @@ function buildTimesDiagram(drawing: Drawing): SingleFigure {
   const {relation, presenter, getText} = drawing;
   const {rate, count, whole} = splitProduct({relation});
   const [base, multiple] =
-    relation.meaning === 'half' ? [count, rate] : [rate, count];
-  return isSmallCount(presenter.getSize(multiple)) &&
-    !isUnknownText(getText(multiple))
+    count === relation.result ? [count, rate] : [rate, count];
+  return isSmallCount(
+    presenter.getSize(multiple),
+    relation.meaning === 'work' ? 60 : MAX_SEGMENT_COUNT,
+  ) && !isUnknownText(getText(multiple))
     ? buildEqualPartsDiagram([
         {label: getLabel(base), count: 1, text: getText(base)},
         {
@@ -203,15 +211,13 @@ function buildGapDiagram({relation}: Drawing): SingleFigure {
   return {
     type: 'geometry',
     elements: [
-      ...points
-        .slice(isRing ? 0 : 1)
-        .map(point => ({
-          kind: 'segment' as const,
-          from: points.at(points.indexOf(point) - 1)!,
-          to: point,
-          label: 'あいだ',
-          tone: 'secondary' as const,
-        })),
+      ...points.slice(isRing ? 0 : 1).map(point => ({
+        kind: 'segment' as const,
+        from: points.at(points.indexOf(point) - 1)!,
+        to: point,
+        label: 'あいだ',
+        tone: 'secondary' as const,
+      })),
       ...points.map(at => ({
         kind: 'point' as const,
         at,
@@ -221,10 +227,12 @@ function buildGapDiagram({relation}: Drawing): SingleFigure {
   };
 }
 
-function buildMeasureTable(
-  {relation, presenter, getText}: Drawing,
-  isHint: boolean,
-): SingleFigure {
+function buildMeasureTable({
+  relation,
+  presenter,
+  getText,
+  isHint,
+}: Drawing): SingleFigure {
   const common = presenter.getSize(relation.result);
   const isMultiple = relation.meaning === 'commonMultiple';
   const rows = listQuantities(relation.formula).map(quantity => {
@@ -297,9 +305,7 @@ function buildSignedLine({
   };
 }
 
-const BUILDERS: Partial<
-  Record<Meaning, (drawing: Drawing, isHint: boolean) => SingleFigure>
-> = {
+const BUILDERS: Partial<Record<Meaning, (drawing: Drawing) => SingleFigure>> = {
   compare: buildComparisonDiagram,
   matching: buildComparisonDiagram,
   clock: buildTimeline,
@@ -307,6 +313,7 @@ const BUILDERS: Partial<
   groups: buildGroupsDiagram,
   times: buildTimesDiagram,
   half: buildTimesDiagram,
+  work: buildTimesDiagram,
   ratio: buildRatioDiagram,
   commonMultiple: buildMeasureTable,
   commonDivisor: buildMeasureTable,
@@ -328,7 +335,7 @@ const BUILDERS: Partial<
 };
 
 /** Draws one relation with the story's own nouns. */
-export function buildDiagram(drawing: Drawing, isHint = false): SingleFigure {
+export function buildDiagram(drawing: Drawing): SingleFigure {
   const {relation, presenter} = drawing;
   const isSum = listSignedTerms(relation.formula).length > 1;
   const hasNegative = listRelatedQuantities(relation).some(
@@ -346,5 +353,5 @@ export function buildDiagram(drawing: Drawing, isHint = false): SingleFigure {
     isSum && relation.meaning === 'groups'
       ? buildDefault
       : (BUILDERS[relation.meaning] ?? buildDefault)
-  )(drawing, isHint);
+  )(drawing);
 }

@@ -91,5 +91,14 @@ export function buildShapeDiagram({
         : [];
     },
   );
-  return {type: 'geometry', elements: [outline, ...segments]};
+  const rightAngles = measures
+    .filter(([name]) => name === '高さ')
+    .map(([, vertex, to]): GeometryElement => ({
+      kind: 'angle',
+      vertex,
+      from: [0, 0],
+      to,
+      isRight: true,
+    }));
+  return {type: 'geometry', elements: [outline, ...segments, ...rightAngles]};
 }

@@ -9,6 +9,8 @@ export interface Drawing {
   relation: Relation;
   presenter: Presenter;
   getText(formula: Formula): string;
+  /** A hint leaves out what gives the operation away. */
+  isHint?: boolean;
 }
 
 type Tape = FigureOf<'tapeDiagram'>['tapes'][number];
