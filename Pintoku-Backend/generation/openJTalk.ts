@@ -14,6 +14,8 @@ const DEFAULT_VOICE_FILE = 'openjtalk-voice.htsvoice';
 
 /** The engine copies text, at up to four bytes a character, into an unchecked 8,192-byte buffer. */
 export const MAX_TEXT_LENGTH = 400;
+/** A run of unknown kana becomes one token, whose fields have fixed buffers too. */
+export const MAX_TOKEN_LENGTH = 100;
 const MAX_SAMPLE_COUNT = 48_000 * 120;
 
 // The wrapper is an ES module. Node's own require loads one; Jest's does not.

@@ -58,6 +58,11 @@ export interface GenerationOptions {
   signal: AbortSignal;
 }
 
+export type SimilarProblemSource = Pick<
+  Explanation,
+  'unitId' | 'problemText' | 'grade'
+>;
+
 /** The work that runs outside the API process. */
 export interface ExplanationGenerator {
   /** How many attempts the queue should run at once. */
@@ -69,6 +74,11 @@ export interface ExplanationGenerator {
   ): Promise<GenerationResult>;
   /** Reads stored markup aloud: a chat reply, a similar problem or a rejection message. */
   synthesizeSpeech(markup: string, grade: Grade): Promise<Speech>;
+  /** More practice, with ruby. It runs ahead of the attempts' waiting tasks. */
+  generateSimilarProblems(
+    source: SimilarProblemSource,
+    seed: number,
+  ): Promise<SimilarProblem[]>;
   /**
    * Present with a model server. Answers a screened message that the tutor did
    * not understand, as markup without ruby. Resolves to null when the model

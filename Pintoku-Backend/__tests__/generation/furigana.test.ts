@@ -64,7 +64,7 @@ describe('annotateRuby', () => {
   });
 
   it('annotates text far longer than the engine buffer', () => {
-    const text = '三角形の面積'.repeat(1000);
+    const text = '三角形の面積'.repeat(1000) + 'ア'.repeat(1000);
     const markup = analyzer.annotateRuby(text);
     expect(findKanjiWithoutRuby(markup)).toEqual([]);
     expect(stripRuby(markup)).toBe(text);

@@ -53,6 +53,9 @@ describe('with the built-in voice', () => {
       {stage: 'voicing', problemText: explanation.problemText},
     ]);
     expect(similarProblems).toHaveLength(3);
+    expect(await generator.generateSimilarProblems(explanation, 1)).toEqual(
+      similarProblems,
+    );
     expect(findKanjiWithoutRuby(explanation.parentGuide.method)).toEqual([]);
     expect(speeches).toHaveLength(explanation.slides.length);
 

@@ -66,10 +66,12 @@ describe('pronunciation', () => {
     );
   });
 
-  it('says all of a sentence that exceeds the engine buffer', () => {
-    expect(pronounceMarkup('箱と'.repeat(600), 'E3')).toBe(
-      'はこと'.repeat(600),
-    );
+  it.each([
+    ['箱と、', 'はこと'],
+    ['ア', 'あ'],
+    ['1', 'いち'],
+  ])('says all of "%s" repeated past the engine buffers', (text, expected) => {
+    expect(pronounceMarkup(text.repeat(600), 'E3')).toBe(expected.repeat(600));
   });
 
   it('gives only kana for odd text', () => {

@@ -27,14 +27,17 @@ describe('WorkerPool', () => {
   });
   afterEach(() => pool.close());
 
-  it('fails only the task whose worker crashes', async () => {
-    const [before, crashed, after] = await Promise.allSettled(
-      ['getPid', 'crash', 'getPid'].map(name => runTask(name)),
-    );
-    expect(crashed.reason.message).toMatch('task crash failed');
-    expect(after.value).toEqual(expect.any(Number));
-    expect(after.value).not.toBe(before.value);
-  });
+  it.each(['crash', 'trap'])(
+    'fails only the task that ends in a %s',
+    async fault => {
+      const [before, crashed, after] = await Promise.allSettled(
+        ['getPid', fault, 'getPid'].map(name => runTask(name)),
+      );
+      expect(crashed.reason.message).toMatch(`task ${fault} failed`);
+      expect(after.value).toEqual(expect.any(Number));
+      expect(after.value).not.toBe(before.value);
+    },
+  );
 
   it('replaces a worker that died while idle without failing a task', async () => {
     const pid = await runTask('getPid');
@@ -55,10 +58,23 @@ describe('WorkerPool', () => {
   it('drops the waiting tasks of an aborted attempt and keeps the worker', async () => {
     const controller = new AbortController();
     const first = runTask('getPid');
-    const aborted = pool.createTaskRunner(controller.signal)('crash');
+    const aborted = pool.createTaskRunner({signals: [controller.signal]})(
+      'crash',
+    );
     controller.abort(new Error('abandoned'));
     await expect(aborted).rejects.toThrow('abandoned');
     expect(await runTask('getPid')).toBe(await first);
+  });
+
+  it('starts a task of higher priority ahead of those that wait', async () => {
+    const finishOrder = [];
+    await Promise.all(
+      [0, 0, 1].map(async priority => {
+        await pool.createTaskRunner({priority})('getPid');
+        finishOrder.push(priority);
+      }),
+    );
+    expect(finishOrder).toEqual([0, 1, 0]);
   });
 
   it('stops its workers on close and starts no others', async () => {

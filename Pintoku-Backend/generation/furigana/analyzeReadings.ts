@@ -4,7 +4,7 @@ import {assignQuantityReadings} from './assignQuantityReadings';
 import {assignTokenReadings} from './assignTokenReadings';
 import {CONTEXT_RULES} from './contextRules';
 import {COUNTERS} from './counters';
-import {convertToHiragana, KANA_PATTERN, KANJI, KANJI_PATTERN} from './kana';
+import {convertToHiragana, KANA_PATTERN, KANJI} from './kana';
 import lexicon from './lexicon.json';
 import {ReadingMap, type Reading} from './ReadingMap';
 import {tokenizeText, type Token} from './tokenizeText';

@@ -1,6 +1,6 @@
 import type {Morpheme} from '@pintoku/engine';
 import {
-  MAX_TEXT_LENGTH,
+  MAX_TOKEN_LENGTH,
   type FrontendToken,
   type OpenJTalk,
 } from '../openJTalk';
@@ -29,7 +29,12 @@ const ATOM_PATTERN = new RegExp(
   `(?<number>${NUMBER})|(?<word>${LETTER}+)|(?<japanese>${KANA}|${KANJI}|[ヵヶ])|(?<space>\\s+)|[^]`,
   'gu',
 );
-const CHUNK_PATTERN = new RegExp(`[^。\\n]{0,${MAX_TEXT_LENGTH - 1}}[^]`, 'gu');
+const CHUNK_BODY = `[^。\\n]{0,${MAX_TOKEN_LENGTH - 1}}`;
+/** A sentence; a longer one is cut at a comma or a space if it has any. */
+const CHUNK_PATTERN = new RegExp(
+  `${CHUNK_BODY}(?:[。\\n]|[^]$)|${CHUNK_BODY}[、，\\s]|${CHUNK_BODY}[^]`,
+  'gu',
+);
 const NUMBER_TAGS = ['名詞', '数'];
 const COUNTER_TAGS = ['名詞', '接尾', '助数詞'];
 const SYMBOL_CATEGORIES: [RegExp, string, string][] = [

@@ -28,7 +28,7 @@ const SCOPES = [
 ] as const;
 
 export const transcriptionSchema = z.object({
-  problemTexts: z.array(textSchema.min(1)).max(MAX_CHOICE_COUNT),
+  problemTexts: z.array(textSchema).max(MAX_CHOICE_COUNT),
   scope: z.enum([...SCOPES, 'unreadable']),
 });
 

@@ -1,4 +1,5 @@
-import {delay, Semaphore} from 'es-toolkit';
+import {delay} from 'es-toolkit';
+import PQueue from 'p-queue';
 import workerpool, {type Pool} from 'workerpool';
 import type {TaskRunner} from './tasks';
 
@@ -8,7 +9,7 @@ const IDLE_DELAY_MS = 1000;
 const DEAD_WORKER_MESSAGE = 'Worker is terminated';
 
 interface WorkerPoolOptions {
-  /** A TypeScript module that registers the method `runTask`. */
+  /** A TypeScript module that calls serveTasks. */
   workerFile: string;
   workerArguments: string[];
   workerCount: number;
@@ -16,18 +17,24 @@ interface WorkerPoolOptions {
   taskTimeoutMs: number;
 }
 
+interface TaskOptions {
+  /** After one of them aborts, tasks that have not started are rejected. */
+  signals?: AbortSignal[];
+  /** A higher one starts first. */
+  priority?: number;
+}
+
 /** Child processes, so that a native crash or an endless loop costs one task and not the server. */
 export class WorkerPool {
   private readonly pool: Pool;
   // Tasks wait here, because workerpool can only cancel one by killing its worker.
-  private readonly workerSlots: Semaphore;
+  private readonly queue: PQueue;
   private readonly closeController = new AbortController();
-  private activeTaskCount = 0;
   private lastTaskEndMs = -Infinity;
   readonly closeSignal = this.closeController.signal;
 
   constructor(private readonly options: WorkerPoolOptions) {
-    this.workerSlots = new Semaphore(options.workerCount);
+    this.queue = new PQueue({concurrency: options.workerCount});
     this.pool = workerpool.pool(options.workerFile, {
       workerType: 'process',
       minWorkers: options.workerCount,
@@ -40,28 +47,21 @@ export class WorkerPool {
     });
   }
 
-  /** After one of `signals` aborts, tasks that have not started are rejected. */
-  createTaskRunner(...signals: AbortSignal[]): TaskRunner {
-    return async (name, ...args) => {
-      this.activeTaskCount++;
-      try {
-        return await this.queueTask<never>([name, ...args], signals);
-      } finally {
-        this.activeTaskCount--;
+  createTaskRunner(taskOptions: TaskOptions = {}): TaskRunner {
+    return (name, ...args) =>
+      this.queueTask<never>([name, ...args], taskOptions).finally(() => {
         this.lastTaskEndMs = performance.now();
-      }
-    };
+      });
   }
 
   /** For background work: waits until no other task has run for IDLE_DELAY_MS. */
   readonly runTaskWhenIdle: TaskRunner = async (name, ...args) => {
-    while (
-      this.activeTaskCount > 0 ||
-      performance.now() < this.lastTaskEndMs + IDLE_DELAY_MS
-    ) {
+    await this.queue.onIdle();
+    while (performance.now() < this.lastTaskEndMs + IDLE_DELAY_MS) {
       await delay(IDLE_DELAY_MS, {signal: this.closeSignal});
+      await this.queue.onIdle();
     }
-    return this.queueTask<never>([name, ...args], []);
+    return this.queueTask<never>([name, ...args], {});
   };
 
   async close(): Promise<void> {
@@ -70,17 +70,15 @@ export class WorkerPool {
     await this.pool.terminate(true, CLOSE_TIMEOUT_MS).catch(() => {});
   }
 
-  private async queueTask<Result>(
+  private queueTask<Result>(
     parameters: unknown[],
-    signals: AbortSignal[],
+    {signals = [], priority = 0}: TaskOptions,
   ): Promise<Result> {
-    await this.workerSlots.acquire();
-    try {
+    const startTask = async () => {
       signals.forEach(signal => signal.throwIfAborted());
-      return await this.executeTask(parameters);
-    } finally {
-      this.workerSlots.release();
-    }
+      return this.executeTask<Result>(parameters);
+    };
+    return this.queue.add(startTask, {priority});
   }
 
   private async executeTask<Result>(parameters: unknown[]): Promise<Result> {

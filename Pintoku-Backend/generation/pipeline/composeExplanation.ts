@@ -68,7 +68,11 @@ async function rereadPhoto(
   signal: AbortSignal,
 ): Promise<Rejection | null> {
   const {scope, problemTexts} = await transcribePhoto(model, image, signal);
-  if (scope !== 'in_scope' || problemTexts.length === 0) {
+  if (
+    scope !== 'in_scope' ||
+    problemTexts.length === 0 ||
+    problemTexts.includes('')
+  ) {
     return buildRejection(
       scope === 'in_scope' ? 'unreadable' : scope,
       readerText ?? '',

@@ -20,7 +20,7 @@ const MODEL_ATTEMPT_COUNT = 4;
 /** Above the longest chat reply or worked solution with its ruby. */
 const MAX_SPOKEN_MARKUP_LENGTH = 8000;
 
-export interface GeneratorOptions extends GenerationSettings {
+interface GeneratorOptions extends GenerationSettings {
   /** Receives the errors that fail no attempt: a lost sentence, a failed chat request. */
   onError?(error: unknown): void;
 }
@@ -49,13 +49,15 @@ export async function createExplanationGenerator({
     return null;
   };
   const createVoicingRunner = (...signals: AbortSignal[]) =>
-    pool.createTaskRunner(...signals, AbortSignal.timeout(stageTimeoutMs));
+    pool.createTaskRunner({
+      signals: [...signals, AbortSignal.timeout(stageTimeoutMs)],
+    });
 
   async function generateExplanation(
     request: GenerationRequest,
     {onProgress, signal}: GenerationOptions,
   ): Promise<GenerationResult> {
-    const runTask = pool.createTaskRunner(signal);
+    const runTask = pool.createTaskRunner({signals: [signal]});
     const composed = await composeExplanation(request, {
       runTask,
       model,
@@ -113,6 +115,12 @@ export async function createExplanationGenerator({
       );
       return speech;
     },
+    generateSimilarProblems: (source, seed) =>
+      pool.createTaskRunner({priority: 1})(
+        'generateSimilarProblems',
+        source,
+        seed,
+      ),
     replyWithModel: model
       ? request => replyWithModel(model, request).catch(reportError)
       : undefined,

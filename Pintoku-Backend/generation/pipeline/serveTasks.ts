@@ -12,5 +12,13 @@ export function serveTasks(runTask: TaskRunner): void {
   new Worker(ORPHAN_WATCHDOG, {eval: true, execArgv: []}).unref();
   // Ctrl-C reaches the whole process group; the server stops its workers itself.
   process.on('SIGINT', () => {});
-  workerpool.worker({runTask});
+  const runTaskOrExit: TaskRunner = (name, ...args) =>
+    runTask(name, ...args).catch((error: Error) => {
+      // After a trap the WebAssembly heap is in an unknown state, so the pool must replace this worker.
+      if (error.name === 'RuntimeError') {
+        process.exit(1);
+      }
+      throw error;
+    });
+  workerpool.worker({runTask: runTaskOrExit});
 }

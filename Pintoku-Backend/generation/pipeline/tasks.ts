@@ -19,7 +19,7 @@ import {createClipEncoder} from '../speech/audio';
 import {SentenceSynthesizer} from '../speech/SentenceSynthesizer';
 import {prepareSentences, type Sentence} from '../speech/sentences';
 import {createOpenJTalkVoice, createVoicevoxVoice} from '../speech/voices';
-import type {GeneratedExplanation} from '../types';
+import type {GeneratedExplanation, SimilarProblemSource} from '../types';
 
 /** The other workers wait while a lone photo is read, so the reader borrows one more core. */
 const MAX_READER_THREAD_COUNT = 2;
@@ -47,6 +47,15 @@ async function createTasks(settings: WorkerSettings) {
     encodeClip,
     settings.cacheDirectory,
   );
+
+  const annotateForProblem = <Content>(
+    content: Content,
+    {problemText}: SimilarProblemSource,
+  ) =>
+    annotateContent(
+      content,
+      memoize((markup: string) => annotateRuby(openJTalk, markup, problemText)),
+    );
 
   /** Returns the sentences of each slide. */
   const prepareNarration = ({
@@ -85,13 +94,12 @@ async function createTasks(settings: WorkerSettings) {
         seed,
         analyzeMorphemes,
       }),
-    ) =>
-      annotateContent(
-        {explanation, similarProblems},
-        memoize((markup: string) =>
-          annotateRuby(openJTalk, markup, explanation.problemText),
-        ),
-      ),
+    ) => annotateForProblem({explanation, similarProblems}, explanation),
+    generateSimilarProblems: (source: SimilarProblemSource, seed: number) =>
+      annotateForProblem(
+        generateSimilarProblems(source, {seed, analyzeMorphemes}),
+        source,
+      ).content,
     prepareNarration,
     prepareText: (markup: string, grade: Grade) =>
       prepareSentences(annotateRuby(openJTalk, markup), grade),

@@ -3,7 +3,7 @@ import {toRomaji} from 'wanakana';
 import {analyzeReadings} from '../furigana/analyzeReadings';
 import {KANA_COUNTERS} from '../furigana/counters';
 import {convertToHiragana, convertToKatakana} from '../furigana/kana';
-import {MAX_TEXT_LENGTH, type OpenJTalk} from '../openJTalk';
+import {MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH, type OpenJTalk} from '../openJTalk';
 
 /** A word, with the spellings that are still to be tried for it, the current one first. */
 interface SpelledWord {
@@ -12,8 +12,6 @@ interface SpelledWord {
 }
 
 const PUNCTUATION_PATTERN = /^[、。？]$/;
-/** Keeps an utterance within the engine's limit after its kanji have become kana. */
-const MAX_UTTERANCE_LENGTH = MAX_TEXT_LENGTH / 2;
 const VOWEL_BY_KANA = new Map(
   Array.from({length: 0x54}, (_, index) => {
     const kana = String.fromCharCode('ぁ'.charCodeAt(0) + index);
@@ -122,6 +120,27 @@ function spellUtterance(openJTalk: OpenJTalk, words: SpelledWord[]): string {
   }
 }
 
+/** Cuts a sentence that is too long for the engine, at a pause where there is one. */
+function splitUtterances(words: SpelledWord[]): SpelledWord[][] {
+  const utterances: SpelledWord[][] = [[]];
+  let utteranceLength = 0;
+  let phraseLength = 0;
+  for (const word of words) {
+    const length = Math.max(...word.spellings.map(spelling => spelling.length));
+    const isFull =
+      phraseLength === 0 &&
+      utteranceLength > MAX_TEXT_LENGTH - MAX_TOKEN_LENGTH;
+    if (isFull || phraseLength + length > MAX_TOKEN_LENGTH) {
+      utterances.push([]);
+      utteranceLength = phraseLength = 0;
+    }
+    utterances.at(-1)!.push(word);
+    utteranceLength += length;
+    phraseLength = word.kana ? phraseLength + length : 0;
+  }
+  return utterances;
+}
+
 /**
  * Returns the synthesizer's input for spoken markup: one text, or several for a
  * very long sentence, that is pronounced as the furigana reads.
@@ -130,27 +149,24 @@ export function spellForSynthesizer(
   openJTalk: OpenJTalk,
   spokenMarkup: string,
 ): string[] {
-  const utterances: SpelledWord[][] = [[]];
-  let length = 0;
-  for (const {text, kana} of analyzeReadings(openJTalk, spokenMarkup)) {
-    const isPunctuation = PUNCTUATION_PATTERN.test(text);
-    const wordLength = Math.max(text.length, kana?.length ?? 0);
-    if ((!kana && !isPunctuation) || wordLength > MAX_UTTERANCE_LENGTH) {
-      continue;
-    }
-    const words = utterances.at(-1)!;
-    const isAfterNumber = /\d$/.test(words.at(-1)?.spellings[0] ?? '');
-    words.push({
-      kana: kana ?? '',
-      spellings: kana ? listSpellings(text, kana, isAfterNumber) : [text],
-    });
-    length += wordLength;
-    if (length > MAX_UTTERANCE_LENGTH / (isPunctuation ? 2 : 1)) {
-      utterances.push([]);
-      length = 0;
-    }
-  }
-  return utterances
-    .filter(words => words.some(word => /[^っー]/.test(word.kana)))
-    .map(words => spellUtterance(openJTalk, words));
+  const words = analyzeReadings(openJTalk, spokenMarkup).flatMap(
+    ({text, kana}, index, allWords): SpelledWord[] => {
+      if (!kana) {
+        return PUNCTUATION_PATTERN.test(text)
+          ? [{kana: '', spellings: [text]}]
+          : [];
+      }
+      if (Math.max(text.length, kana.length) > MAX_TOKEN_LENGTH) {
+        return Array.from(kana, mora => ({
+          kana: mora,
+          spellings: [convertToKatakana(mora)],
+        }));
+      }
+      const isAfterNumber = /\d$/.test(allWords[index - 1]?.text ?? '');
+      return [{kana, spellings: listSpellings(text, kana, isAfterNumber)}];
+    },
+  );
+  return splitUtterances(words)
+    .filter(utterance => utterance.some(word => /[^っー]/.test(word.kana)))
+    .map(utterance => spellUtterance(openJTalk, utterance));
 }

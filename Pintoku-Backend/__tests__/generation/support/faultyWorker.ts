@@ -4,6 +4,7 @@ import {serveTasks} from '../../../generation/pipeline/serveTasks';
 const TASKS = {
   getPid: () => process.pid,
   crash: () => process.kill(process.pid, 'SIGKILL'),
+  trap: () => Promise.reject(new WebAssembly.RuntimeError()),
   blockThread(shouldPrintPid) {
     if (shouldPrintPid) {
       writeSync(1, `${process.pid}`);
