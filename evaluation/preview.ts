@@ -18,6 +18,7 @@ import {createTextAnalyzer} from '../Pintoku-Backend/generation/furigana';
 import type {SlideContent} from '../Pintoku-Client/components/slide/content';
 import {findChromium} from '../e2e/support/findChromium';
 import {
+  createSlideContent,
   openSlideDocument,
   renderSlide,
   showContactSheet,

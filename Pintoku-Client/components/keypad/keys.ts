@@ -71,7 +71,8 @@ const KEYS: Record<Keypad['keys'][number], Key[]> = {
   ],
   pi: [createSymbolKey('π', 'pi')],
   colon: [createSymbolKey(':', 'colon')],
-  comma: [createSymbolKey(',', 'comma')],
+  // Without the space, "7,700" would be one number.
+  comma: [createSymbolKey(', ', 'comma', ',')],
 };
 const LINE_BREAK_KEY: Key = {
   ...createSymbolKey('\n', 'lineBreak'),

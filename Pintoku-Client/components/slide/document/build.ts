@@ -20,7 +20,9 @@ function listCommonCharacters(): string {
     ],
   );
   const latin = String.fromCharCode(...Array(0x100).keys());
-  return `${latin}−〜ℓ${new TextDecoder('euc-jp').decode(Uint8Array.from(eucBytes.flat()))}`;
+  const characters = `${latin}−〜ℓ${new TextDecoder('euc-jp').decode(Uint8Array.from(eucBytes.flat()))}`;
+  // This font's degree and prime signs are full-width, so KaTeX's are used instead.
+  return characters.replace(/[°′]/g, '');
 }
 
 const fontSubsetPlugin: Plugin = {

@@ -32,10 +32,12 @@ export interface LabelMetrics extends Size {
   markBoxes: Box[];
 }
 
+export type LabelFormat = Required<
+  Pick<LabelStyle, 'fontSize' | 'maxWidth' | 'isVertical'>
+>;
 export type MeasureLabel = (
   markup: string,
-  fontSize: number,
-  maxWidth: number,
+  format: LabelFormat,
 ) => LabelMetrics;
 
 /** A label is centred on `at`, or sits beside it on the side of the unit vector `direction`. */
@@ -164,12 +166,13 @@ export class Drawing {
   }
 
   measureLabel(markup = '', style: LabelStyle = {}): LabelMetrics {
+    const {
+      fontSize = DEFAULT_FONT_SIZE,
+      maxWidth = this.width,
+      isVertical = false,
+    } = style;
     return markup
-      ? this.measure(
-          markup,
-          style.fontSize ?? DEFAULT_FONT_SIZE,
-          style.maxWidth ?? this.width,
-        )
+      ? this.measure(markup, {fontSize, maxWidth, isVertical})
       : {width: 0, height: 0, axisOffset: 0, markBoxes: []};
   }
 

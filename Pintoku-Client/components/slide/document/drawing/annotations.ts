@@ -146,7 +146,7 @@ export function drawBrace(
   const [labelLength, labelDepth] =
     side[0] === 0 ? [width, height] : [height, width];
   const isInline = labelLength + 30 < length && labelDepth < 34;
-  const depth = clearance + (isInline ? Math.max(labelDepth / 2 + 4, 10) : 9);
+  const depth = clearance + (isInline ? Math.max(labelDepth / 2 + 6, 10) : 9);
   const shoulderLength = Math.min(
     (length - (isInline ? labelLength + 8 : 0)) / 2,
     26 + depth,
@@ -203,8 +203,8 @@ export function drawDot(
   part: PartStyle & {isOpen?: boolean},
   radius = 4,
 ): void {
-  const color = getInkColor(part);
-  drawing.addCircle(at, radius, {
+  const color = getStrokePaint(part).stroke;
+  drawing.addCircle(at, part.isHighlighted ? Math.max(radius, 3.6) : radius, {
     stroke: color,
     strokeWidth: 1.8,
     fill: part.isOpen ? 'surface' : color,

@@ -56,10 +56,13 @@ export function drawCounterRun(
     }
   }
   for (const center of centers) {
-    drawing.addCircle(center, pitch * 0.35, {
-      fill: `${tone}Solid`,
-      fillOpacity: isCrossed ? 0.4 : 1,
-    });
+    drawing.addCircle(
+      center,
+      pitch * 0.35,
+      isCrossed
+        ? {fill: `${tone}Soft`, stroke: `${tone}Solid`, strokeWidth: 1.4}
+        : {fill: `${tone}Solid`},
+    );
     if (isCrossed) {
       drawStrike(drawing, createBox(center, pitch * 0.62));
     }

@@ -1,4 +1,4 @@
-import type {LabelMetrics, MeasureLabel} from './Drawing';
+import type {LabelFormat, LabelMetrics, MeasureLabel} from './Drawing';
 import {getBounds, listCorners, moveBox, type Box} from './vectors';
 
 /** Distance from the baseline to the middle of a digit, in em. */
@@ -19,17 +19,17 @@ function getInkBox(element: Element): Box {
 
 function measureHtml(
   html: string,
-  fontSize: number,
-  maxWidth: number,
+  {fontSize, maxWidth, isVertical}: LabelFormat,
 ): LabelMetrics {
   const label = document.body.appendChild(document.createElement('div'));
   label.className = 'label isMeasured';
+  label.classList.toggle('isVertical', isVertical);
   label.style.cssText = `font-size:${fontSize}px;max-width:${Math.max(0, maxWidth)}px`;
   label.innerHTML = html;
 
   const range = document.createRange();
   range.selectNodeContents(label);
-  const {left, width} = range.getBoundingClientRect();
+  const {left, width} = (isVertical ? label : range).getBoundingClientRect();
   const {top, height} = label.getBoundingClientRect();
   const markBoxes = Array.from(label.querySelectorAll('.mark'), mark =>
     moveBox(getInkBox(mark), [-left, -top]),
@@ -44,9 +44,10 @@ function measureHtml(
   return {
     width: Math.ceil(width),
     height,
-    axisOffset: isWrapped
-      ? height / 2
-      : baseline - DIGIT_CENTER_HEIGHT * fontSize,
+    axisOffset:
+      isWrapped || isVertical
+        ? height / 2
+        : baseline - DIGIT_CENTER_HEIGHT * fontSize,
     markBoxes,
   };
 }
@@ -55,17 +56,16 @@ export function createLabelMeasurer(
   renderText: (markup: string) => string,
 ): MeasureLabel {
   const cache = new Map<string, LabelMetrics>();
-  const measureLabel: MeasureLabel = (markup, fontSize, maxWidth) => {
-    const key = `${fontSize} ${maxWidth} ${markup}`;
-    const metrics =
-      cache.get(key) ?? measureHtml(renderText(markup), fontSize, maxWidth);
+  const measureLabel: MeasureLabel = (markup, format) => {
+    const key = JSON.stringify([markup, format]);
+    const metrics = cache.get(key) ?? measureHtml(renderText(markup), format);
     cache.set(key, metrics);
     return metrics;
   };
-  return (markup, fontSize, maxWidth) => {
-    const unwrapped = measureLabel(markup, fontSize, Infinity);
-    return unwrapped.width <= maxWidth
+  return (markup, format) => {
+    const unwrapped = measureLabel(markup, {...format, maxWidth: Infinity});
+    return unwrapped.width <= format.maxWidth
       ? unwrapped
-      : measureLabel(markup, fontSize, maxWidth);
+      : measureLabel(markup, format);
   };
 }

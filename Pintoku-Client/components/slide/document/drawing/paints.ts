@@ -35,6 +35,7 @@ export interface LabelStyle {
   /** Wraps the label; the default is the width of the figure. */
   maxWidth?: number;
   isHighlighted?: boolean;
+  isVertical?: boolean;
   /** Hides the strokes behind the label. */
   hasBackdrop?: boolean;
 }
@@ -65,7 +66,9 @@ export function getStrokePaint(part: PartStyle): Paint {
   const isEmphasized =
     part.isHighlighted || (part.tone && part.tone !== 'muted');
   return {
-    stroke: getInkColor(part),
+    stroke: getInkColor(
+      part.isHighlighted ? applyDefaultTone(part, 'primary') : part,
+    ),
     strokeWidth: isEmphasized ? 2.4 : 1.8,
     isDashed: part.isDashed,
     isHighlighted: part.isHighlighted,

@@ -49,6 +49,7 @@ function renderLabel({box, style}: Label, bounds: Box, html: string): string {
   const classNames = [
     'label',
     style.hasBackdrop && 'hasBackdrop',
+    style.isVertical && 'isVertical',
     style.isHighlighted && 'isHighlighted',
   ].filter(Boolean);
   const declarations = [

@@ -35,14 +35,19 @@ export function drawColumn(
     ),
   );
   const columnCount = Math.max(digitCount, operandDigitCount + 1);
-  const getPlaceWidth = (fontSize: number) =>
-    drawing.measureLabels(placeLabels, {fontSize}).width + 3;
+  const getPlaceWidth = (size: number, isRotated: boolean) =>
+    drawing.measureLabels(placeLabels, {
+      fontSize: size,
+      maxWidth: isRotated ? undefined : 0,
+      isVertical: isRotated,
+    }).width + 2;
+  // A table of large numbers names its places in vertical writing, as textbooks do.
+  const isVertical =
+    getPlaceWidth(MIN_PLACE_FONT_SIZE, false) * digitCount > drawing.width &&
+    !placeLabels.some(label => label.includes('$'));
   const pitch = Math.max(
     getDigitPitch(drawing, rows, columnCount),
-    drawing.measureLabels(placeLabels, {
-      fontSize: MIN_PLACE_FONT_SIZE,
-      maxWidth: 0,
-    }).width + 3,
+    getPlaceWidth(MIN_PLACE_FONT_SIZE, isVertical),
   );
 
   drawDigitRows(drawing, rows, digitCount, pitch).forEach((bottom, index) => {
@@ -62,9 +67,13 @@ export function drawColumn(
   const fontSize = findFittingSize(
     14,
     MIN_PLACE_FONT_SIZE,
-    size => getPlaceWidth(size) <= pitch,
+    size => getPlaceWidth(size, isVertical) <= pitch,
   );
-  const placeStyle = {fontSize, maxWidth: pitch - 3};
+  const placeStyle = {
+    fontSize,
+    isVertical,
+    maxWidth: isVertical ? undefined : pitch - 3,
+  };
   const headerHeight =
     drawing.measureLabels(placeLabels, placeStyle).height + 5;
   // Without a header cell around them, 十 and 一 would read as a plus and a minus sign.

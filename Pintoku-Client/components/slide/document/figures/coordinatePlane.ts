@@ -39,7 +39,7 @@ type Curve = NonNullable<Plane['curves']>[number];
 const AXIS_PAINT: Paint = {stroke: 'textMuted', strokeWidth: 1.5};
 const LABEL_FONT_SIZE = 14;
 const MIN_GRID_SPACING = 11;
-const MAX_ASPECT_DISTORTION = 2.2;
+const MAX_ASPECT_RATIO = 1.9;
 
 function evaluateCurve({kind, a, b = 0}: Curve, x: number): number {
   return {line: a * x + b, parabola: a * x * x, hyperbola: a / x}[kind];
@@ -80,12 +80,11 @@ function getPlotSize(
 ): Point {
   const maxWidth =
     drawing.width - 40 - Math.min(drawing.measureLabel(xLabel).width, 50);
-  const maxHeight = clamp(drawing.height - 38, 150, 250);
+  const maxHeight = clamp(drawing.height - 38, 165, 215);
   const [xSpan, ySpan] = [xRange, yRange].map(([min, max]) => max - min || 1);
-  const [xUnit, yUnit] = [maxWidth / xSpan, maxHeight / ySpan];
-  const unit = Math.min(xUnit, yUnit);
+  const unit = Math.min(maxWidth / xSpan, maxHeight / ySpan);
   // Squares show a slope truthfully, unless they would leave a sliver of a plot.
-  return Math.max(xUnit, yUnit) / unit <= MAX_ASPECT_DISTORTION
+  return Math.max(xSpan / ySpan, ySpan / xSpan) <= MAX_ASPECT_RATIO
     ? [xSpan * unit, ySpan * unit]
     : [Math.min(maxWidth, maxHeight * 1.25), maxHeight];
 }

@@ -256,7 +256,7 @@ export function drawGeometry(
       ),
     ),
   );
-  const height = clamp(drawing.height, 170, 260);
+  const height = clamp(drawing.height, 170, 205);
   const getScale = (marginX: number, marginY: number) => {
     const scale = Math.min(
       (drawing.width - marginX) / extent.width,

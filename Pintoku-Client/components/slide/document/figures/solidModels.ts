@@ -75,6 +75,14 @@ function listRectangleCorners({width, depth}: Lengths, y: number): Point[] {
   ];
 }
 
+/** Stacked cubes hide the base, so the visible sides of their lowest layer stand for it. */
+function listBottomLayerOutline(lengths: Lengths, unit: number): Point[] {
+  const [lower, upper] = [0, unit].map(y =>
+    listRectangleCorners(lengths, y).slice(0, 3),
+  );
+  return [...lower, ...upper.reverse()];
+}
+
 function buildCuboid(lengths: Lengths): SolidModel {
   const [a, b, c, d] = listRectangleCorners(lengths, 0);
   const [e, f, g, h] = listRectangleCorners(lengths, lengths.height);
@@ -263,8 +271,12 @@ export function buildSolidModel(solid: Solid, scale: number): SolidModel {
     depth: getLength(depth),
     height: getLength(height),
   };
-  return {
-    ...MODEL_BUILDERS[shape](lengths),
-    gridLines: hasGrid ? listGridLines(lengths, scale) : undefined,
-  };
+  const model = MODEL_BUILDERS[shape](lengths);
+  return hasGrid
+    ? {
+        ...model,
+        gridLines: listGridLines(lengths, scale),
+        base: listBottomLayerOutline(lengths, scale),
+      }
+    : model;
 }

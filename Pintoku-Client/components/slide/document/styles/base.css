@@ -76,6 +76,7 @@ body {
   color: var(--text);
   font:
     500 var(--bodyFontSize, 1rem) / 1.8 ZenMaruGothic,
+    KaTeX_Main,
     sans-serif;
   font-synthesis: none;
   line-break: strict;

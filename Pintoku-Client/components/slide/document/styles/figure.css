@@ -54,3 +54,14 @@ figure {
   min-width: min-content;
   visibility: hidden;
 }
+.label.isMeasured .katex-mathml {
+  display: none;
+}
+.label.isVertical {
+  writing-mode: vertical-rl;
+  text-orientation: upright;
+  white-space: nowrap;
+}
+.label.isVertical rt {
+  transform: translateX(-0.3em);
+}
