@@ -45,11 +45,7 @@ const OPERATIONS: Record<string, Operation> = {
   '÷': dividePolynomials,
 };
 
-/**
- * Returns the exact value, or null when `node` has ±, □, a unit, a geometry
- * label, a letter under a root or a divisor that is a sum with letters.
- */
-export function evaluatePolynomial(node: Expression): Polynomial | null {
+function computeValue(node: Expression): Polynomial | null {
   const reduceOperands = (operands: Expression[], operation: Operation) =>
     operands
       .map(evaluatePolynomial)
@@ -100,6 +96,19 @@ export function evaluatePolynomial(node: Expression): Polynomial | null {
     default:
       return null;
   }
+}
+
+// Each rewrite rule looks at the values of the same nodes.
+const valueByNode = new WeakMap<Expression, Polynomial | null>();
+
+/**
+ * Returns the exact value, or null when `node` has ±, □, a unit, a geometry
+ * label, a letter under a root or a divisor that is a sum with letters.
+ */
+export function evaluatePolynomial(node: Expression): Polynomial | null {
+  const value = valueByNode.get(node) ?? computeValue(node);
+  valueByNode.set(node, value);
+  return value;
 }
 
 /** Like evaluatePolynomial, from LaTeX or typed notation. */

@@ -108,7 +108,7 @@ const transformationQuestion = defineQuestion<
           title: '横と縦に分ける',
           body: hint,
           narration: '横の位置と縦の位置を、別々に考えよう。',
-          figure: buildFigure('?'),
+          figure: buildGraph([], points),
         },
       ],
       steps: [

@@ -37,6 +37,8 @@ import {buildAnswer, formatValue} from '../../rules/wording/answers';
 interface Substitution {
   expression: Expression;
   values: Record<string, Polynomial>;
+  /** The root whose fractional part is the one value. */
+  root?: Polynomial;
 }
 
 /** The form to substitute into: factored when that makes a factor simple, and otherwise simplified. */
@@ -82,6 +84,16 @@ function prepareExpression({expression, values}: Substitution): {
     : {latex: source, steps: []};
 }
 
+function buildFractionalPartStep(root: Polynomial, letter: string): StepDraft {
+  const whole = Math.floor(root.toNumber());
+  return {
+    title: '小数部分を式で表す',
+    body: `$${whole}<${root}<${whole + 1}$だから、整数部分は${whole}。小数部分は、もとの数から整数部分をひいた残りだね。\n$${letter}=${root}-${whole}$`,
+    narration: '限りなく続く小数も、こう書けば正確に表せるよ。',
+    reason: `$${root.pow(2)}$は$${whole}^2$と$${whole + 1}^2$の間にあるからだよ。`,
+  };
+}
+
 function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
   const {expression, values} = substitution;
   const source = formatLatex(expression);
@@ -119,6 +131,9 @@ function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
     ],
     hintValues: [`${value}`],
     steps: [
+      ...(substitution.root
+        ? [buildFractionalPartStep(substitution.root, letter)]
+        : []),
       ...prepared.steps,
       {
         title: '代入する',
@@ -174,7 +189,13 @@ function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
 const substitutionQuestion = defineQuestion<Substitution>({
   trigger: /とき|代入|として|とする/,
   readQuestion(reader) {
-    const values = reader.takeAssignments();
+    const [, rootLatex, partLetter] =
+      reader.takeMatch(/(\\sqrt\{\d{1,4}\})の小数部分を([a-z])/) ?? [];
+    const root = rootLatex ? getValue(rootLatex) : undefined;
+    const values = root
+      ? {[partLetter]: root.sub(Math.floor(root.toNumber()))}
+      : reader.takeAssignments();
+    reader.takeMatch(/[a-z](?:,[a-z])?(?:の式で|を使って)/);
     const [expression] = reader.takeExpressions('<expression>');
     reader.takeMatches(/を代入し(?:て|た|なさい)|を代入すると|簡単に|式|値/);
     const letters = expression ? listVariables(expression) : [];
@@ -185,7 +206,7 @@ const substitutionQuestion = defineQuestion<Substitution>({
       isDefined &&
       letters.length > 0 &&
       expression.type !== 'variable' &&
-      letters.every(letter => letter in values) && {expression, values}
+      letters.every(letter => letter in values) && {expression, values, root}
     );
   },
   buildExplanation: buildSubstitutionDraft,

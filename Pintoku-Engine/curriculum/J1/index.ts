@@ -3,6 +3,7 @@ import {constructions} from './constructions';
 import {coordinates} from './coordinates';
 import {dataDistribution} from './dataDistribution';
 import {equationConstants} from './equationConstants';
+import {equationSolutions} from './equationSolutions';
 import {expressionNotation} from './expressionNotation';
 import {expressionValues} from './expressionValues';
 import {inverseFunctions} from './inverseFunctions';
@@ -29,6 +30,7 @@ export const J1_UNITS: CurriculumUnit[] = [
   termsAndDegree,
   linearExpressions,
   expressionValues,
+  equationSolutions,
   linearEquations,
   proportionEquations,
   equationConstants,

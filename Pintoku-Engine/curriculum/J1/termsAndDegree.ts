@@ -92,7 +92,7 @@ const termQuestion = defineQuestion<TermQuestion>({
     const isSimplified =
       expression &&
       summands.every(isPlainTerm) &&
-      getValue(expression).terms.length === terms.length;
+      (asksTerms || getValue(expression).terms.length === terms.length);
     return (
       isSimplified &&
       getValue(expression).getDenominator().isRational &&

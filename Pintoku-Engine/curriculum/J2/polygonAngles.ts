@@ -83,13 +83,24 @@ const POLYGON: FormulaModel = {
       label: '対角線(?:の本?数|は,?(?:全部で)?何本(?:ひけますか)?)',
       unit: '本',
     },
+    G: {name: 'わかっている外角の和', unit: '°'},
+    x: {name: '残りの外角', label: '残りの(?:1つの)?外角', unit: '°'},
     n: {name: '頂点の数', label: '(?:頂点|辺)の数', unit: 1},
   },
   readSpecialParts(reader) {
     const numeral = reader.takeMatch(/([\d一二三四五六七八九十百]+)角形/)?.[1];
     const n = numeral && parseJapaneseNumeral(numeral);
+    const angles = reader
+      .takeMatch(/\dつの外角(?:の大きさ)?[がは]((?:,?\d+°)+)/)?.[1]
+      .match(/\d+/g)
+      ?.map(Number);
+    if (angles && !(n && n.equals(angles.length + 1))) {
+      return null;
+    }
     return {
-      givens: n ? {n: Polynomial.from(n)} : undefined,
+      givens: n
+        ? {n: Polynomial.from(n), ...(angles && {G: Polynomial.sum(angles)})}
+        : undefined,
       ...(reader.takeMatch(/何角形/) && {asked: ['n'], unit: '角形'}),
     };
   },
@@ -133,6 +144,19 @@ const POLYGON: FormulaModel = {
         formula: '180×(n-2)',
         name: '内角の和と外角の和の混同',
         hint: 'それは内角の和だね。外側の角を考えよう。',
+      },
+    },
+    {
+      target: 'x',
+      formula: '360-G',
+      hint: '<n>個の外角を全部たすと、何度になるかな。',
+      body: '外角の和は、どんな多角形でも360°。わかっている外角を全部たすと<G>°だから、その残りを求めよう。',
+      narration: '頂点がいくつあっても、外角の和は変わらないんだったね。',
+      reason: WALK_REASON,
+      mistake: {
+        formula: '180×(n-2)-G',
+        name: '内角の和と外角の和の混同',
+        hint: '使うのは、内角の和かな、外角の和かな。',
       },
     },
     {

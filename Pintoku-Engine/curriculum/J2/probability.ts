@@ -32,7 +32,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/,?次の(?:確率を求め|問いに答え)なさい。?/g, '。'],
 ];
 const QUESTION_PATTERN =
-  /^(.*?)(?:(確率)|(?:場合|の|目の出方|出方)(?:の数|は,?(?:全部で)?何通り))(.*)$/;
+  /^(.*?)(?:(確率)|(?:場合|の|目の出方|出方|選び方|取り出し方|[引ひ]き方|[並な]ら?び方)(?:の数|は,?(?:全部で)?何通り))(.*)$/;
 
 const OBSERVATIONS: Record<Experiment['kind'], string> = {
   dice: '「1と2」と「2と1」は、同じ出方かな、別の出方かな。',
@@ -46,13 +46,13 @@ const OBSERVATIONS: Record<Experiment['kind'], string> = {
 
 function describeTotal(
   {items, drawCount, mode}: Experiment,
-  total: number,
+  total: number | string,
 ): string {
   const factors = listIntegers(0, drawCount - 1)
     .map(index => items.length - (mode === 'repeated' ? 0 : index))
     .join('×');
   if (drawCount === 1) {
-    return `1つ1つを区別すれば、どれが出ることも同様に確からしい。全部で${total}通りだね。`;
+    return `1つ1つを区別すれば、どれが出ることも同様に確からしい。全部で$${total}$通りだね。`;
   }
   return {
     repeated: `1つ目の${items.length}通りのそれぞれに、次も${items.length}通りずつある。どれも同様に確からしい。\n$${factors}=${total}$（通り）`,
@@ -181,6 +181,49 @@ function buildProbabilityDraft({
   };
 }
 
+/** For a question that only counts the outcomes. */
+function buildTotalDraft(question: ProbabilityQuestion): ExplanationDraft {
+  const {experiment} = question;
+  const draft = buildProbabilityDraft(question);
+  const [{label}] = experiment.items;
+  const branchCounts = experiment.items
+    .map(
+      item =>
+        listOutcomes(experiment).filter(([first]) => first === item).length,
+    )
+    .filter(Boolean);
+  const swappedMode = experiment.mode === 'unordered' ? 'ordered' : 'unordered';
+  return {
+    ...draft,
+    topic: '場合の数',
+    hints: [
+      draft.hints[0],
+      {
+        title: '1つ目を決めよう',
+        body: `1つ目が「${label}」のとき、そのあとは何通りあるかな。`,
+        narration: draft.hints[1].narration,
+      },
+    ],
+    steps: [{...draft.steps[0], body: describeTotal(experiment, '\\square')}],
+    conclusion: {
+      ...draft.conclusion,
+      check: `1つ目ごとに数えると $${branchCounts.join('+')}=${draft.answer.values[0]}$`,
+    },
+    mistakes: [
+      {
+        name: '順番の区別のまちがい',
+        answerText: `${listOutcomes({...experiment, mode: swappedMode}).length}通り`,
+        hint: '順番を入れかえたものは、同じ場合かな、別の場合かな。',
+      },
+    ],
+    simplerExplanations: [
+      `まず1つ目を「${label}」に決めて、全部書き出そう。終わったら、1つ目を次のものに変えるよ。`,
+      '辞書のように順番を決めてならべると、書き落としも重なりもなくなるよ。',
+    ],
+    alternativeMethod: '樹形図の代わりに、縦と横の表を作って数えてもいいよ。',
+  };
+}
+
 function listPractice(
   {kind, drawCount}: Experiment,
   random: Random,
@@ -251,14 +294,21 @@ export const probability = defineUnit<ProbabilityQuestion>({
           experiment,
           setup.includes('けたの') ? '整数が' : '',
         );
-      if (event && listOutcomes(experiment).length > 0) {
+      if (
+        event &&
+        !(event.isCertain && probabilityWord) &&
+        listOutcomes(experiment).length > 0
+      ) {
         return {experiment, event, eventText, asksCount: !probabilityWord};
       }
     }
     return null;
   },
 
-  buildExplanation: buildProbabilityDraft,
+  buildExplanation: question =>
+    (question.event.isCertain ? buildTotalDraft : buildProbabilityDraft)(
+      question,
+    ),
   generateSimilarProblems: ({experiment}, random) =>
     listPractice(experiment, random),
 });

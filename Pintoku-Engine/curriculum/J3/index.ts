@@ -1,4 +1,5 @@
 import type {CurriculumUnit} from '../unit';
+import {completingSquare} from './completingSquare';
 import {expansion} from './expansion';
 import {factoring} from './factoring';
 import {inscribedAngles} from './inscribedAngles';
@@ -20,6 +21,7 @@ export const J3_UNITS: CurriculumUnit[] = [
   squareRoots,
   rootArithmetic,
   significantFigures,
+  completingSquare,
   quadraticEquations,
   quadraticFunctions,
   similarity,

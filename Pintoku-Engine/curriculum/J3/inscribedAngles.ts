@@ -22,7 +22,7 @@ const INSCRIBED_ANGLE: FormulaModel = {
   topic: '円周角の定理',
   trigger: /円周角/,
   subject:
-    /(?:1つの|ある)?円O?(?:において)?|(?:同じ|1つの|ある)?(?:弧|\\overset\{\\frown\}|⌒)(?:\{?AB\}?)?に対する/,
+    /(?:1つの|ある)?円O?(?:において|の?周上に3点A,B,[A-Z])?|(?:同じ|1つの|ある)?(?:弧|\\overset\{\\frown\}|⌒)(?:\{?AB\}?)?に対する/,
   quantities: {
     c: {name: '中心角', label: '中心角(?:∠AOB)?', unit: '°'},
     p: {name: '円周角', label: '円周角(?:∠A[C-NP-Z]B)?', unit: '°'},

@@ -58,21 +58,37 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
     : null;
 }
 
-/** The size of the population is known, and the question counts the same thing as the sample did. */
-function readSurvey(story: CountStory): Estimation | null {
+/** The size of the population is known, and the question counts what the sample counted, or the other of two colours. */
+function readSurvey(story: CountStory, sentence: string): Estimation | null {
   const [hits, sample, population] = story.clauses.toSorted(
     (left, right) => left.count - right.count,
   );
   const isInOrder = story.clauses.indexOf(sample) < story.clauses.indexOf(hits);
+  const [allColours, counted, asked] = [
+    sentence,
+    hits.text,
+    story.question,
+  ].map(text => [...new Set(text.match(COLOUR_PATTERN))]);
+  const isOtherColour =
+    allColours.length === 2 &&
+    counted.length === 1 &&
+    asked.length === 1 &&
+    counted[0] !== asked[0];
   return isInOrder &&
     SAMPLING_VERB_PATTERN.test(sample.text) &&
-    isSameAttribute(hits.text, story.question) &&
+    (isOtherColour || isSameAttribute(hits.text, story.question)) &&
     !/入れ|加え|印/.test(population.text + sample.text)
     ? {
         ...SHARED,
         story,
-        columnNames: ['あてはまる数', '全部'],
-        sample: [hits.count, sample.count],
+        columnNames: [isOtherColour ? asked[0] : 'あてはまる数', '全部'],
+        ...(isOtherColour && {
+          basis: `標本の${asked[0]}は$${sample.count}-${hits.count}=${sample.count - hits.count}$。${SHARED.basis}`,
+        }),
+        sample: [
+          isOtherColour ? sample.count - hits.count : hits.count,
+          sample.count,
+        ],
         whole: ['x', population.count],
       }
     : null;
@@ -104,7 +120,7 @@ export const sampling = defineUnit<Estimation>({
       ? readCountStory(sentence)
       : null;
     const estimation =
-      story && (readMixing(story, sentence) ?? readSurvey(story));
+      story && (readMixing(story, sentence) ?? readSurvey(story, sentence));
     return estimation && hasWholeEstimate(estimation) ? estimation : null;
   },
 

@@ -23,6 +23,10 @@ import type {FormulaModel, QuantityValues} from './types';
 const MAX_VARIATION_COUNT = 25;
 const MEASUREMENT_PATTERN = /(?<![\d.{])\d+(?=(°|度)|π?[ckm]?m)/g;
 
+function hasOperation(formula: string): boolean {
+  return /\W/.test(formula);
+}
+
 /** Words one solution of a model. */
 class ModelWriter {
   constructor(
@@ -103,13 +107,12 @@ class ModelWriter {
     const {plan, values, names} = this.solution;
     return plan.map(({target, formula, body, narration, reason}, index) => {
       const isLast = index === plan.length - 1;
-      const question =
-        listInputs(formula).length > 0
-          ? `$${stripDecorations(formatSubstitution(formula, values))}=\\square$`
-          : `${names[target]}は □${this.getUnit(target)}`;
+      const result = hasOperation(formula)
+        ? `$${formatSubstitution(formula, values)}=${isLast ? '\\square' : values[target]}$`
+        : `${names[target]}は ${isLast ? `□${this.getUnit(target)}` : this.formatQuantity(target)}`;
       return {
         title: `${names[target]}を求める`,
-        body: `${this.fillText(body)}\n${isLast ? question : this.formatWorking(formula)}`,
+        body: `${this.fillText(body)}\n${result}`,
         narration: this.fillText(narration),
         reason: this.fillText(reason),
         figure: this.buildFigure(isLast ? index : index + 1, [target]),
@@ -130,7 +133,7 @@ class ModelWriter {
     if (inverse) {
       return `逆に${names[inverse.target]}を求めると ${this.formatWorking(inverse.formula)}`;
     }
-    return listInputs(last.formula).length > 0
+    return hasOperation(last.formula)
       ? buildValueCheck(
           parseExpression(formatSubstitution(last.formula, values))!,
         ).check
@@ -179,7 +182,7 @@ class ModelWriter {
       topic,
       hints: [
         {
-          title: '図で整理しよう',
+          title: `求めるのは${names[asked[0]]}`,
           body: this.fillText(observation),
           narration: `わかっているのは${givenNames}、求めるのは${askedNames}だね。図の中で確かめよう。`,
           figure: this.buildFigure(0, asked),

@@ -39,7 +39,9 @@ function readModel(
 ): Required<Reading> | null {
   const reader = new QuestionReader(problem.sentence);
   const unit = reader.takeLengthUnit();
-  reader.takeMatch(/円周率[はを]π(?:とします|とする|として|を使って)/);
+  reader.takeMatch(
+    /円周率[はを]π(?:とします|とする|として|を使って|を(?:用いる|使う)(?:こと|ものとする)?|を用いなさい)/,
+  );
   const special = model.readSpecialParts
     ? model.readSpecialParts(reader, problem)
     : {};

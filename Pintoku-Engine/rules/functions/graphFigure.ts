@@ -35,15 +35,19 @@ export function buildGraph(
   points: (Point & {label?: string})[],
 ): Graph {
   const positions = points.map(getPosition);
+  // A hyperbola needs room for both of its tails.
+  const reaches = functions.flatMap(({kind, a}) =>
+    kind === 'inverse' ? 2.4 * Math.sqrt(a.abs().toNumber()) : [],
+  );
   const kinds = functions.map(({kind}) => kind);
   return {
     type: 'coordinatePlane',
     xRange: getAxisRange(
-      positions.map(([x]) => x),
+      [...positions.map(([x]) => x), ...reaches],
       kinds.includes('inverse') || kinds.includes('quadratic'),
     ),
     yRange: getAxisRange(
-      positions.map(([, y]) => y),
+      [...positions.map(([, y]) => y), ...reaches],
       kinds.includes('inverse'),
     ),
     curves: functions.map(({kind, a, b}, index) => ({

@@ -9,6 +9,7 @@ import {
   solveQuadraticEquation,
 } from '../equations';
 import {defineQuestion} from '../questions/problemForms';
+import {buildListAnswer} from '../wording/answers';
 import {buildGraph} from './graphFigure';
 import {buildSolvingForYSteps} from './graphQuestion';
 import {
@@ -25,6 +26,8 @@ interface Intersection {
   /** Two graphs, or one with `axis`. */
   functions: SchoolFunction[];
   axis: string | undefined;
+  /** Set when only this coordinate is asked for. */
+  askedAxis?: 'x' | 'y';
 }
 
 function solveForX({functions: [first, second], axis}: Intersection) {
@@ -39,11 +42,14 @@ function solveForX({functions: [first, second], axis}: Intersection) {
 }
 
 function buildIntersectionDraft(intersection: Intersection): ExplanationDraft {
-  const {functions, axis} = intersection;
+  const {functions, axis, askedAxis} = intersection;
   const [first] = functions;
   const {equation, linear, quadratic, roots} = solveForX(intersection);
   const points = roots.map(x => getPoint(first, x));
-  const answer = buildPointAnswer(...points);
+  const blank = buildPointAnswer(...points);
+  const answer = askedAxis
+    ? buildListAnswer(points.map(point => point[askedAxis]))
+    : blank;
   const hiddenGraph = buildGraph(
     functions,
     points.map(point => ({...point, label: '?'})),
@@ -94,6 +100,7 @@ function buildIntersectionDraft(intersection: Intersection): ExplanationDraft {
         figure: hiddenGraph,
       },
     ],
+    blank,
     answer,
     conclusion: {
       check: `$${formatEvaluation(functions.at(-1)!.formula, {x: roots[0]}, points[0].y)}$`,
@@ -172,6 +179,9 @@ export function defineIntersectionQuestion({
       reader.takeMatch(
         /と?の?(?:2つの)?(?:交点|交わる点)[A-Z]?(?:の座標)?(?:をすべて)?/,
       );
+      const askedAxis = reader.takeMatch(
+        /([xy])座標/,
+      )?.[1] as Intersection['askedAxis'];
       skipFunctionWords(reader);
       const degrees = functions
         .map(({formula}) => formula.degree)
@@ -182,7 +192,11 @@ export function defineIntersectionQuestion({
         : degrees === (axis ? '1' : '11');
       return (
         isExpected &&
-        solveForX({functions, axis}).roots.length > 0 && {functions, axis}
+        solveForX({functions, axis}).roots.length > 0 && {
+          functions,
+          axis,
+          askedAxis,
+        }
       );
     },
     buildExplanation: buildIntersectionDraft,

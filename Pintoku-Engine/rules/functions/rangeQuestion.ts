@@ -17,6 +17,13 @@ import {
 /** `sign` is ≦ or ＜. */
 export type Bound = {value: Polynomial; sign: string};
 
+interface RangeQuestion {
+  schoolFunction: SchoolFunction;
+  domain: Bound[];
+  /** 最大値 or 最小値, when these are asked for rather than the range. */
+  extremes: string[];
+}
+
 /** The lower and upper bound of `axis`, or none. */
 export function readBounds(reader: QuestionReader, axis: 'x' | 'y'): Bound[] {
   const lead = `${axis}の変域[がはを],?`;
@@ -70,10 +77,8 @@ function buildRangeAnswer([min, max]: Bound[]): Answer {
 function buildRangeDraft({
   schoolFunction,
   domain,
-}: {
-  schoolFunction: SchoolFunction;
-  domain: Bound[];
-}): ExplanationDraft {
+  extremes,
+}: RangeQuestion): ExplanationDraft {
   const {kind, a, formula} = schoolFunction;
   const [start, end] = domain.map(({value}) => getPoint(schoolFunction, value));
   const endBounds = [start, end].map(({y}, index) => ({
@@ -100,7 +105,17 @@ function buildRangeDraft({
   const shape = hasVertex
     ? `$x$の変域に0がふくまれるから、グラフは原点で折り返す。いちばん${a.hasMinusSign ? '高い' : '低い'}のは、はしではなく原点だよ。`
     : `この範囲でグラフは${start.y.compare(end.y) < 0 ? '上がり' : '下がり'}続けるから、両はしが最小と最大になる。小さい値を左に書こう。`;
-  const answer = buildRangeAnswer(range);
+  const blank = buildRangeAnswer(range);
+  const values = extremes.map(name => blank.values[Number(name === '最大値')]);
+  const answer =
+    values.length > 0
+      ? {
+          text: extremes
+            .map((name, index) => `${name}$${values[index]}$`)
+            .join('、'),
+          values,
+        }
+      : blank;
   return {
     hints: [
       {
@@ -136,6 +151,7 @@ function buildRangeDraft({
         figure: buildDomainGraph(schoolFunction, domain, true),
       },
     ],
+    blank,
     answer,
     conclusion: {
       check: `途中の$x=${middle.x}$では$y=${middle.y}$で、範囲に入る。`,
@@ -171,18 +187,24 @@ function buildRangeDraft({
 
 /** yの変域. */
 export function defineRangeQuestion(kind: FunctionKind) {
-  return defineQuestion({
-    trigger: /yの変域/,
+  return defineQuestion<RangeQuestion>({
+    trigger: /yの変域|最[大小]値/,
     readQuestion(reader) {
       const domain = readBounds(reader, 'x');
       reader.takeMatch(/(?<=,)\)/);
+      const extremes = domain.every(({sign}) => sign === '≦')
+        ? reader.takeMatches(/(?:yの)?(最[大小]値)/).map(match => match[1])
+        : [];
       const schoolFunction =
-        reader.takeMatch(/yの変域/) && readFunctionOfKind(reader, kind);
+        (extremes.length > 0 || reader.takeMatch(/yの変域/)) &&
+        readFunctionOfKind(reader, kind);
       const isContinuous =
         domain.length > 0 &&
         (kind !== 'inverse' ||
           domain[0].value.mul(domain[1].value).compare(0) > 0);
-      return schoolFunction && isContinuous && {schoolFunction, domain};
+      return (
+        schoolFunction && isContinuous && {schoolFunction, domain, extremes}
+      );
     },
     buildExplanation: buildRangeDraft,
     generateSimilarProblems(_, random) {

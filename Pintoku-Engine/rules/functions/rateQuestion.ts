@@ -137,7 +137,7 @@ export function defineRateQuestion(kind: FunctionKind) {
       const run =
         reader.takeValue('xの増加量<is><number>') ??
         reader.takeValue(
-          'x<is><number>(?:だけ)?(?:増加(?:する|した)|増える|ふえる)と?',
+          'x<is><number>(?:だけ)?(?:増加(?:する|した)|増える|ふえる)(?:と(?!き))?',
         );
       const asksRate = reader.takeMatch(/変化の割合/) !== null;
       const asksRise =

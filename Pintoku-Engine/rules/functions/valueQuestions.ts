@@ -58,7 +58,7 @@ export function readValueRequest(reader: QuestionReader): ValueRequest | null {
   }
   for (const [givenAxis, askedAxis] of ['xy', 'yx']) {
     const given = reader.takeValue(
-      `${givenAxis}(?:座標)?<is><number>(?:のとき|[とに]なる(?:とき)?|である(?:とき|点)|の点|に対応する)[の,]*${askedAxis}(?:の値|座標|(?=を求))(?![がは]-?\\d)`,
+      `${givenAxis}(?:座標)?<is><number>(?:のとき|[とに]なる(?:とき)?|である(?:とき|点)|の点|に対応する)[の,]*${askedAxis}(?:の値|座標|(?=を求))(?![がは]-?\\d)(?:をすべて)?`,
     );
     if (given) {
       return {givenAxis: givenAxis as 'x' | 'y', given};

@@ -8,6 +8,8 @@ export interface ProbabilityEvent {
   occursIn: Test<Outcome>;
   /** The number that the event is about, such as the sum of two dice. */
   measure?: (outcome: Outcome) => number;
+  /** True when the question names no event and counts every outcome. */
+  isCertain?: boolean;
 }
 
 const COUNTER = '[個枚本人回つ]';
@@ -134,7 +136,7 @@ function parseCountTest(
 ): Test<Outcome> | null {
   const {drawCount, drawNames = []} = experiment;
   const position =
-    /^(?:([1-3])[回個枚本]目|([A-C])(?:さん|君|くん)?|(大き|小さ)い(?:方の|ほうの)?さいころ(?:の出?[たる]?目)?)[がはにで](.+)$/.exec(
+    /^(?:([1-3])[回個枚本]目|([A-C])(?:さん|君|くん)?|(大き|小さ)い(?:方の|ほうの)?さいころ(?:の出?[たる]?目)?)(?:[がにで]|は(?!ずれ))(.+)$/.exec(
       text,
     );
   if (position && experiment.mode !== 'unordered') {
@@ -163,8 +165,9 @@ function parseCountTest(
     .replace(/ちょうど|だけ/, '');
   const amount = `\\d${COUNTER}(?:以上|以下)?`;
   const {count = '1個以上', item = quantified} =
-    new RegExp(`^(?<count>${amount})[がは]?(?<item>.+)$`).exec(quantified)
-      ?.groups ??
+    new RegExp(`^(?<count>${amount})(?:が|は(?!ずれ))?(?<item>.+)$`).exec(
+      quantified,
+    )?.groups ??
     new RegExp(`^(?<item>.+?)[がをは]?(?<count>${amount})は?$`).exec(quantified)
       ?.groups ??
     {};
@@ -310,6 +313,9 @@ export function parseEvent(
     .replace(/当たる$/, '当たりである')
     .replace(/はずれる$/, 'はずれである')
     .replace(/当たらない$/, 'はずれである');
+  if (/^(?:表と?裏の|その|起こりうる)?$/.test(text)) {
+    return {occursIn: () => true, isCertain: true};
+  }
   const isNegated = NEGATIVE_END.test(normalized);
   const core = normalized.replace(
     isNegated ? NEGATIVE_END : AFFIRMATIVE_END,

@@ -1,7 +1,6 @@
 import {listIntegers} from '../../../math/integers';
 import {Polynomial} from '../../../math/Polynomial';
 import type {Random} from '../../../math/random';
-import {formatList} from '../../../rules/algebra/display';
 import {defineQuestion} from '../../../rules/questions/problemForms';
 import {
   buildSelectionAnswer,
@@ -15,6 +14,7 @@ import {
 import {buildListAnswer} from '../../../rules/wording/answers';
 
 const MAX_BOUND = 100;
+const MAX_LISTED_COUNT = 25;
 const BOUND_TESTS: Record<string, (comparison: number) => boolean> = {
   以上: comparison => comparison >= 0,
   以下: comparison => comparison <= 0,
@@ -117,25 +117,30 @@ export const absoluteValueQuestion = defineQuestion<{
 interface IntegerRange {
   bounds: {value: Polynomial; word: string}[];
   isByMagnitude: boolean;
+  /** 1 or −1 when only positive or negative integers count. */
+  sign: number | undefined;
   selection: Selection;
 }
 
 function listMatchingIntegers({
   bounds,
   isByMagnitude,
+  sign,
 }: Omit<IntegerRange, 'selection'>): number[] {
-  return listIntegers(-MAX_BOUND, MAX_BOUND).filter(integer =>
-    bounds.every(({value, word}) =>
-      BOUND_TESTS[word](
-        (isByMagnitude ? Math.abs(integer) : integer) - value.toNumber(),
+  return listIntegers(-MAX_BOUND, MAX_BOUND).filter(
+    integer =>
+      (sign ?? Math.sign(integer)) === Math.sign(integer) &&
+      bounds.every(({value, word}) =>
+        BOUND_TESTS[word](
+          (isByMagnitude ? Math.abs(integer) : integer) - value.toNumber(),
+        ),
       ),
-    ),
   );
 }
 
 /** The integers between two bounds, or whose absolute value is. */
 export const integerRangeQuestion = defineQuestion<IntegerRange>({
-  trigger: /(?:絶対値|-).*整数/,
+  trigger: /(?:絶対値|-).*(?:整|自然)数/,
   readQuestion(reader) {
     const isByMagnitude = reader.takeMatch(/絶対値が/) !== null;
     const between = reader
@@ -152,21 +157,37 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
           .map(value => ({value, word})),
       ),
     ].sort((left, right) => left.value.compare(right.value));
-    reader.takeMatches(/整数|数直線上/);
-    const integers = listMatchingIntegers({bounds, isByMagnitude});
+    const signWord = reader.takeMatch(/[正負]の整数|自然数/)?.[0];
+    const sign = signWord ? (signWord === '負の整数' ? -1 : 1) : undefined;
+    const integers = listMatchingIntegers({bounds, isByMagnitude, sign});
     const selection = readSelection(reader);
-    const isBounded = !integers.some(
+    reader.takeMatches(/整数|数直線上|数/);
+    const relevant =
+      {smallest: integers.slice(0, 1), largest: integers.slice(-1)}[
+        selection as string
+      ] ?? integers;
+    const isBounded = !relevant.some(
       integer => Math.abs(integer) === MAX_BOUND,
     );
     return (
       isBounded &&
+      bounds.length > 0 &&
       integers.length > 0 &&
-      integers.length <= 25 && {bounds, isByMagnitude, selection}
+      relevant.length <= MAX_LISTED_COUNT && {
+        bounds,
+        isByMagnitude,
+        sign,
+        selection,
+      }
     );
   },
   buildExplanation(range) {
     const {bounds, isByMagnitude, selection} = range;
-    const integers = listMatchingIntegers(range);
+    const matches = listMatchingIntegers(range);
+    const isEndless = matches.length > MAX_LISTED_COUNT;
+    const nearest =
+      selection === 'smallest' ? matches.slice(0, 3) : matches.slice(-3);
+    const integers = isEndless ? nearest : matches;
     const limit = bounds.at(-1)!;
     const condition = bounds
       .map(({value, word}) => `$${value}$${word.replace(/[さき]$/, '$&い')}`)
@@ -174,7 +195,7 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
     const ends = bounds.flatMap(({value}) =>
       isByMagnitude ? [value, value.neg()] : [value],
     );
-    const line = buildNumberLine(ends);
+    const line = buildNumberLine([...ends, ...integers.map(Polynomial.from)]);
     line.ticks.push(
       ...ends.map(value => ({value: value.toNumber(), label: `$${value}$`})),
     );
@@ -203,7 +224,7 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
       steps: [
         {
           title: 'あてはまる整数に印をつける',
-          body: `${isByMagnitude ? '絶対値は0からの距離だから、0の左右両方を調べる。距離が' : '数直線では右ほど大きい。'}${condition}という条件に合う目もりに、印をつけよう。\n${question}`,
+          body: `${isByMagnitude ? '絶対値は0からの距離だから、0の左右両方を調べる。距離が' : '数直線では右ほど大きい。'}${condition}という条件に合う${range.sign ? `${range.sign > 0 ? '正' : '負'}の` : ''}整数に、印をつけよう。\n${question}`,
           narration: '左のはしから順に見ていくと、数え落としがないよ。',
           reason: `整数は、数直線に1ずつの間かくでならんでいる。$${limit.value}$のようなはしの位置さえ決まれば、残りは順に拾えるんだ。`,
           figure,
@@ -211,7 +232,7 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
       ],
       answer,
       conclusion: {
-        check: `あてはまる整数は $${integers.join(',\\ ')}$`,
+        check: `あてはまる整数は $${integers.join(',\\ ')}$${isEndless ? ' など' : ''}`,
         takeaway: 'はしの数が入るかどうかと、0を確かめよう。',
         narration: '数直線の印と、1つずつ照らし合わせてみよう。',
         figure,
@@ -230,7 +251,7 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
         {
           name: 'はしの数のあつかいのまちがい',
           kept: listMatchingIntegers({
-            isByMagnitude,
+            ...range,
             bounds: bounds.with(-1, {...limit, word: flippedWord}),
           }),
           hint: `$${limit.value}$ちょうどが入るかどうか、問題の言葉を確かめよう。`,

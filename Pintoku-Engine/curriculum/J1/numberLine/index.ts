@@ -2,7 +2,7 @@ import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {absoluteValueQuestion, integerRangeQuestion} from './absoluteValue';
 import {classifyingQuestion} from './classifying';
 import {comparingQuestion} from './comparing';
-import {offsetQuestion} from './offset';
+import {wordedCalculationQuestion} from './wordedCalculation';
 
 export const numberLine = defineUnitFromForms({
   id: 'J1/numberLine',
@@ -31,7 +31,7 @@ export const numberLine = defineUnitFromForms({
   forms: [
     absoluteValueQuestion,
     integerRangeQuestion,
-    offsetQuestion,
+    wordedCalculationQuestion,
     comparingQuestion,
     classifyingQuestion,
   ],

@@ -20,6 +20,7 @@ const GOAL_PATTERNS = {
     /(?:どんな|どのような|何の?)(?:自然数の|数の)?(?:2乗|平方)(?:になっていますか)?/,
   divisorCount: /約数(?:の個数|は,?(?:全部で)?(?:何個|いくつ))/,
   divisors: /約数を,?(?:すべて|全て)?/,
+  primes: /素因数を,?(?:すべて|全て)?/,
 };
 type Goal = keyof typeof GOAL_PATTERNS;
 
@@ -74,6 +75,12 @@ function describeGoal(goal: Goal, values: number[]) {
       question: '小さい順に書くと □',
       check: `個数は $${optionCounts}=${divisors.length}$`,
     },
+    primes: {
+      answer: buildListAnswer([...new Set(listPrimeFactors(first))]),
+      rule: '素因数は、約数のうち素数であるもの。素因数分解に出てきた素数を、1回ずつ書けばいい。',
+      question: '小さい順に書くと □',
+      check: `$${listPrimeFactors(first).join('×')}=${first}$`,
+    },
   }[goal];
 }
 
@@ -82,7 +89,7 @@ export const applicationQuestion = defineQuestion<{
   goals: Goal[];
   values: number[];
 }>({
-  trigger: /素因数分解|の(?:2乗|平方)/,
+  trigger: /素因数|\^\d.*[約倍]数|の(?:2乗|平方)/,
   readQuestion(reader, {sentence}) {
     const goals = (Object.keys(GOAL_PATTERNS) as Goal[])
       .filter(goal => reader.takeMatch(GOAL_PATTERNS[goal]))
@@ -94,7 +101,9 @@ export const applicationQuestion = defineQuestion<{
     reader.takeMatches(
       /素因数分解(?:を使って|を?して|し|によって)|[23]つの(?:自然)?数/,
     );
-    const values = reader.takeMatches(/\d+/).map(Number);
+    const values = reader
+      .takeAllValues(/(\d[\d^×]*)/)
+      .map(([value]) => value.toNumber());
     const isForSeveral = goals.every(goal => goal === 'gcd' || goal === 'lcm');
     const isAnswerable = isForSeveral
       ? goals.length > 0 && [2, 3].includes(values.length)

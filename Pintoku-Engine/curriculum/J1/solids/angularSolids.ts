@@ -23,6 +23,7 @@ const BASE_QUANTITIES: Record<string, Quantity> = {
   q: {name: '横', label: '横', unit: 1},
   u: {name: '底面の底辺', unit: 1},
   v: {name: '底面の高さ', unit: 1},
+  w: {name: '底面の斜辺', unit: 1},
 };
 
 const BASE_AREA_RULES = [
@@ -43,6 +44,12 @@ function readTriangleBase(reader: QuestionReader): QuantityValues {
   const [u, v] = reader.takeValues(
     '底辺<is><number>,*高さ<is><number>,?の(?:直角)?三角形|直角をはさむ2辺<is><number>[,と]+<number>,?の直角三角形',
   );
+  const sides = reader
+    .takeValues('3辺<is><numbers>,?の直角三角形')
+    .sort((left, right) => left.compare(right));
+  if (sides.length === 3) {
+    return {u: sides[0], v: sides[1], w: sides[2]};
+  }
   return v ? {u, v} : {};
 }
 
@@ -52,7 +59,7 @@ function createSideAreaRule(perimeter: string): FormulaRule {
     formula: `${perimeter}×h`,
     hint: '側面を切り開いてつなげると、どんな形になるかな。',
     body: '側面を開くと、1つの長方形になる。横は底面の周の長さ、縦は高さだね。',
-    narration: '4つの面を1枚ずつ計算しなくても、まとめて求められるよ。',
+    narration: '側面を1枚ずつ計算しなくても、まとめて求められるよ。',
     reason: '側面はどれも高さが同じ長方形だから、横に1列につなげられるんだ。',
   };
 }
@@ -76,6 +83,7 @@ export const PRISM: FormulaModel = {
     ...BASE_AREA_RULES,
     createSideAreaRule('a×4'),
     createSideAreaRule('(p+q)×2'),
+    createSideAreaRule('(u+v+w)'),
     ...PRISM_RULES,
   ],
   buildFigure: ({sizes: {a, p, q, u, v, h}, target, getLabel}) => ({

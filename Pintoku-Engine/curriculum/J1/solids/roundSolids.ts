@@ -6,6 +6,11 @@ import {
   usesPi,
 } from '../../../rules/formulas/circleRules';
 import {
+  assignParts,
+  readNamedParts,
+  sortLetters,
+} from '../../../rules/formulas/namedParts';
+import {
   buildSegment,
   getPolarPosition,
   ORIGIN,
@@ -105,6 +110,21 @@ export const CYLINDER: FormulaModel = {
   subject: new RegExp(`円柱形?|${SOLID_WORDS}`),
   quantities: {...RADIUS_QUANTITIES, ...SOLID_QUANTITIES},
   readSpecialParts(reader, problem) {
+    const axisName = reader.takeMatch(
+      /長方形ABCDを,?(?:辺|直線)(AB|BC|CD|DC|AD)を(?=軸|回転の軸)/,
+    )?.[1];
+    if (axisName) {
+      const getDirection = (name: string) =>
+        ['AB', 'BC', 'CD', 'AD'].indexOf(sortLetters(name)) % 2;
+      const parts = readNamedParts(reader, 'side').filter(
+        ({name}) => getDirection(name) >= 0,
+      );
+      return {
+        givens: assignParts(parts, name =>
+          getDirection(name) === getDirection(axisName) ? 'h' : 'r',
+        )?.givens,
+      };
+    }
     const sides = reader.takeValues(
       '(?:縦|たて)<is><number>,*横<is><number>,?の長方形',
     );

@@ -40,6 +40,20 @@ function createSupplementRule(
   };
 }
 
+function createEqualAngleRule(target: string, body: string): FormulaRule {
+  return {
+    ...createSupplementRule(target, 'a', body),
+    formula: 'a',
+    narration: '2つの角の開き方が同じであることを、図でも確かめよう。',
+    reason: 'どちらの角も、<180-a>°の角と合わせると180°になる。',
+    mistake: {
+      formula: '180-a',
+      name: '等しい角の取りちがえ',
+      hint: `それは、となりの角の大きさだね。[${target}]の位置を確かめよう。`,
+    },
+  };
+}
+
 export const PARALLEL_LINES: FormulaModel = {
   topic: '平行線と角',
   trigger: /同位角|錯角|対頂角|同側内角/,
@@ -51,7 +65,6 @@ export const PARALLEL_LINES: FormulaModel = {
     c: {name: '同位角', label: '同位角', unit: '°'},
     z: {name: '錯角', label: '錯角', unit: '°'},
     i: {name: '同じ側の内角', label: '同側内角', unit: '°'},
-    n: {name: 'となりの角', unit: '°'},
     a: {name: 'もとの角', label: '角の[1一]つ|[1一]つの角', unit: '°'},
   },
   readSpecialParts(reader, {sentence}) {
@@ -63,30 +76,22 @@ export const PARALLEL_LINES: FormulaModel = {
       : null;
   },
   rules: [
-    createSupplementRule(
-      'n',
-      'a',
-      'となり合う2つの角は、合わせると一直線になる。',
-    ),
-    createSupplementRule(
+    createEqualAngleRule(
       'v',
-      'n',
-      '対頂角も、同じ「となりの角」と合わせて一直線になる。だから対頂角は等しくなるね。',
+      '向かい合う2つの角は、どちらも同じとなりの角と合わせて一直線になる。だから対頂角は等しい。',
     ),
     createSupplementRule(
       'i',
       'a',
       '平行線では同位角が等しいから、同じ側の2つの内角は、合わせると一直線になる。',
     ),
-    createSupplementRule(
+    createEqualAngleRule(
       'c',
-      'i',
-      '同位角は、同じ側の内角と合わせて一直線になる。だから平行線の同位角は等しくなるね。',
+      '平行な2直線は向きが同じだから、ずらすと角がぴったり重なる。だから平行線の同位角は等しい。',
     ),
-    createSupplementRule(
+    createEqualAngleRule(
       'z',
-      'i',
-      '錯角は、同じ側の内角と合わせて一直線になる。だから平行線の錯角は等しくなるね。',
+      '平行線の同位角は等しく、錯角はその対頂角にあたる。だから平行線の錯角も等しい。',
     ),
   ],
   buildFigure({sizes: {a}, getLabel}) {
@@ -116,7 +121,6 @@ export const PARALLEL_LINES: FormulaModel = {
           interpolatePosition(ORIGIN, upper, 1.6),
         ),
         ...buildMark('a', ORIGIN, 0, a),
-        ...buildMark('n', ORIGIN, a, 180),
         ...buildMark('v', ORIGIN, 180, 180 + a),
         ...buildMark('c', upper, 0, a),
         ...buildMark('z', upper, 180, 180 + a),
@@ -174,10 +178,9 @@ export const PARALLELOGRAM: FormulaModel = {
   rules: [
     createSupplementRule('b', 'a', NEIGHBOUR_RULE),
     createSupplementRule('d', 'a', NEIGHBOUR_RULE),
-    createSupplementRule(
+    createEqualAngleRule(
       'c',
-      'b',
-      '[c]も[b]と合わせて180°。だから、平行四辺形の向かい合う角は等しくなるね。',
+      '平行四辺形は、対角線で合同な2つの三角形に分かれる。だから向かい合う角は等しい。',
     ),
   ],
   buildFigure({sizes: {a}, names, getLabel}) {

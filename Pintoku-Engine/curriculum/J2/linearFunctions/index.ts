@@ -18,6 +18,7 @@ import {
   defineQuestion,
   defineUnitFromForms,
 } from '../../../rules/questions/problemForms';
+import {axisParallelLineQuestion} from './axisParallelLine';
 import {lineFromConditionsQuestion} from './lineFromConditions';
 
 const slopeAndInterceptQuestion = defineQuestion<{
@@ -129,6 +130,7 @@ export const linearFunctions = defineUnitFromForms({
     '一次関数$y=-2x+1$で，$x$の変域が$-1\\leqq x\\leqq 3$のとき，$y$の変域を求めなさい。',
     '2直線$y=2x-3$，$y=-x+6$の交点の座標を求めなさい。',
     '方程式$2x+3y=6$のグラフをかきなさい。',
+    '点$(2,\\ -3)$を通り，$x$軸に平行な直線の式を求めなさい。',
   ],
   parentGuide: {
     method:
@@ -145,5 +147,6 @@ export const linearFunctions = defineUnitFromForms({
     slopeAndInterceptQuestion,
     defineIntersectionQuestion({hasParabola: false}),
     lineFromConditionsQuestion,
+    axisParallelLineQuestion,
   ],
 });

@@ -66,13 +66,13 @@ function readOtherLine(
 function readSlopes(reader: QuestionReader, sentence: string): Slope[] {
   const [run, rise] = [
     ...reader.takeValues(
-      'x<is><number>(?:だけ|ずつ)?(?:増加する|増える|ふえる)(?:とき|と|ごとに),?y<is><number>(?:だけ|ずつ)?(?:増加|減少)(?:する|し)',
+      'x<is><number>(?:だけ|ずつ)?(?:増加する|増える|ふえる)(?:とき|と|ごとに),?y<is><number>(?:だけ|ずつ)?(?:(?:増加|減少)(?:する|し)|[増ふ]える?|減[るり])',
     ),
     ...reader.takeValues(
       'xの増加量<is><number>のとき[の,]?yの増加量<is><number>',
     ),
   ];
-  const signedRise = rise?.mul(sentence.includes('減少') ? -1 : 1);
+  const signedRise = rise?.mul(sentence.includes('減') ? -1 : 1);
   return [
     ...reader.takeValues('(?:傾き|変化の割合)<is><number>').map(value => ({
       value,

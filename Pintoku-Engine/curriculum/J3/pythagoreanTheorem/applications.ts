@@ -117,6 +117,53 @@ const SQUARE: FormulaModel = {
   buildFigure: RECTANGLE.buildFigure,
 };
 
+const RHOMBUS: FormulaModel = {
+  ...APPLICATION,
+  trigger: /ひし形/,
+  subject: /ひし形/,
+  quantities: {
+    p: {name: '横の対角線', unit: 1},
+    q: {name: '縦の対角線', unit: 1},
+    a: {name: '横の対角線の半分', unit: 1},
+    b: {name: '縦の対角線の半分', unit: 1},
+    c: SQUARE.quantities.a,
+  },
+  readSpecialParts(reader) {
+    const [p, q] = reader.takeValues(
+      '(?:2[本つ]の)?対角線<is><number>[,と]+<number>',
+    );
+    return {givens: q && {p, q}};
+  },
+  rules: [
+    ...['ap', 'bq'].map(([target, diagonal]) => ({
+      target,
+      formula: `${diagonal}÷2`,
+      hint: 'ひし形の2本の対角線は、どのように交わるかな。',
+      body: 'ひし形の対角線は、それぞれの真ん中で垂直に交わる。その半分が、直角三角形の1辺になる。',
+      narration: '対角線で、合同な直角三角形が4つできるね。',
+      reason: 'ひし形は、どちらの対角線で折ってもぴったり重なるからだよ。',
+    })),
+    createHypotenuseRule(
+      'c',
+      'a',
+      'b',
+      'ひし形の1辺は、直角三角形の斜辺になる。',
+    ),
+  ],
+  buildFigure: context =>
+    buildRightTriangle(context, (a, b) => [
+      {
+        kind: 'polygon',
+        points: [
+          [-a, 0],
+          [0, -b],
+          [a, 0],
+          [0, b],
+        ],
+      },
+    ]),
+};
+
 const ISOSCELES_TRIANGLE: FormulaModel = {
   ...APPLICATION,
   trigger: /(?:正|二等辺)三角形/,
@@ -222,7 +269,7 @@ const CHORD: FormulaModel = {
 const TANGENT: FormulaModel = {
   ...APPLICATION,
   trigger: /接線/,
-  subject: /円O?(?:に[ひ引]いた)?|点[A-Z]?(?:から)?/,
+  subject: /円O?|[ひ引]いた|点[A-Z]?(?:から)?/,
   quantities: {
     c: {name: '中心からの距離', label: '中心O?からの距離', unit: 1},
     b: {name: '半径', label: '半径', unit: 1},
@@ -293,6 +340,7 @@ const CUBOID: FormulaModel = {
 export const APPLICATION_MODELS = [
   RECTANGLE,
   SQUARE,
+  RHOMBUS,
   ISOSCELES_TRIANGLE,
   CHORD,
   TANGENT,

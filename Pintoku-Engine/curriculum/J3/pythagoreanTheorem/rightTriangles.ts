@@ -130,6 +130,17 @@ export const RIGHT_TRIANGLE: FormulaModel = {
     c: {name: '斜辺', label: '斜辺', unit: 1},
   },
   readSpecialParts(reader) {
+    if (
+      reader.takeMatch(
+        /直角をはさむ2辺(?:の長さ)?をa,b(?:とし)?,斜辺(?:の長さ)?をc/,
+      )
+    ) {
+      const givens = reader.takeAssignments();
+      return {
+        givens,
+        asked: reader.takeMatches(/([abc])(?:の値)?/).map(match => match[1]),
+      };
+    }
     const triangle = reader.takeMatch(TRIANGLE_NAME_PATTERN)?.[1];
     const [a, b] = reader.takeValues(
       '直角を(?:はさ|挟)む2(?:つの)?辺<is><number>[,と]+<number>|(?:他の|ほかの|直角をはさむ|もう)(?:[1一](?:つの)?)辺<is><number>',

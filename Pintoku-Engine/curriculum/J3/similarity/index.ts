@@ -1,6 +1,6 @@
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
-import {CUT_MODELS, SIMILAR_SIDES} from './lengths';
+import {CUT_MODELS, SIMILAR_SIDES, TRAPEZOID_MIDLINE} from './lengths';
 import {ratioQuestion} from './ratios';
 
 export const similarity = defineUnitFromForms({
@@ -27,7 +27,9 @@ export const similarity = defineUnitFromForms({
     ],
   },
   forms: [
-    ...[SIMILAR_SIDES, ...CUT_MODELS].map(defineFormulaQuestion),
+    ...[SIMILAR_SIDES, ...CUT_MODELS, TRAPEZOID_MIDLINE].map(
+      defineFormulaQuestion,
+    ),
     ratioQuestion,
   ],
 });

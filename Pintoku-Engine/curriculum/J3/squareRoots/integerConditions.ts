@@ -72,7 +72,10 @@ interface IntegerCondition extends Pick<
 }
 
 /** 2＜√n＜3 or √10＜n＜√50. */
-function readInequality(reader: QuestionReader): IntegerCondition | null {
+function readInequality(
+  reader: QuestionReader,
+  isNatural: boolean,
+): IntegerCondition | null {
   const match = reader.takeMatch(
     '<number>([<≦])(\\\\sqrt\\{[a-z]\\}|[a-z])([<≦])<number>',
   );
@@ -81,14 +84,29 @@ function readInequality(reader: QuestionReader): IntegerCondition | null {
     : reader.takeValues(
         '<number>(?:より大きく,?|と)<number>(?:より小さい|の間にある)',
       );
-  const [, , lowerSign = '<', middle = 'n', upperSign = '<'] = match ?? [];
-  const [min, max] = match
-    ? [match[1], match[5]].map(parsePolynomial)
-    : between;
+  const upperOnly =
+    match || between.length > 0 || !isNatural
+      ? null
+      : (reader.takeMatch('(\\\\sqrt\\{[a-z]\\})([<≦])<number>') ??
+        reader.takeMatch('()()<number>より小さい(?=自然数|正の整数)'));
+  const [
+    ,
+    lowerLatex = '0',
+    lowerSign = '<',
+    middleLatex,
+    upperSymbol,
+    upperLatex = '',
+  ] = match ?? (upperOnly ? ['', '0', '<', ...upperOnly.slice(1)] : []);
+  const [middle, upperSign] = [middleLatex || 'n', upperSymbol || '<'];
+  const [min, max] =
+    between.length > 0
+      ? between
+      : [lowerLatex, upperLatex].map(parsePolynomial);
   if (
     !min ||
     !max ||
     min.hasMinusSign ||
+    (min.isZero && !isNatural) ||
     !min.pow(2).add(max.pow(2)).isRational ||
     max.pow(2).compare(MAX_CANDIDATE) >= 0
   ) {
@@ -252,7 +270,8 @@ export const integerConditionQuestion = defineQuestion<
       sentence,
     );
     const condition =
-      readInequality(reader) ?? (isNatural ? readWholeRoot(reader) : null);
+      readInequality(reader, /自然数|正の整数/.test(sentence)) ??
+      (isNatural ? readWholeRoot(reader) : null);
     const selection = readSelection(reader);
     skipConditionWords(reader, condition?.letter ?? 'n');
     const count = condition?.integers.length ?? 0;
