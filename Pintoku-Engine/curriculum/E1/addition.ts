@@ -59,11 +59,13 @@ export const addition = defineUnit({
               title: '0は いくつ？',
               body: '0は、1こも ない ことだね。\nあわせると、かずは ふえるかな。',
               narration: `空っぽのお皿と、${larger}個のったお皿を合わせるよ。数は変わるかな。`,
+              figure: joined,
             }
           : {
               title: 'つづきを かぞえよう',
               body: `${larger}こは もう わかって いるね。\n${larger}の つぎの かずは なにかな。`,
               narration: `はじめから数え直さなくてもいいよ。${larger}の続きから、${smaller}個数えてみよう。`,
+              figure: buildCounterFigure(larger, '+', smaller),
             },
       ],
       steps: [

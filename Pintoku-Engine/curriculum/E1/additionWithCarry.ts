@@ -34,7 +34,7 @@ function buildNumberBond(
 export const additionWithCarry = defineUnit<Addends>({
   id: 'E1/additionWithCarry',
   grade: 'E1',
-  topic: 'くり上がりの たし算',
+  topic: 'くり上がりの たしざん',
   prerequisiteId: 'E1/numberBonds',
   keywords: ['たし算', 'あわせて', 'さくらんぼ'],
   examples: ['$8+5$', '$3+9$'],

@@ -54,9 +54,12 @@ export const clockReading = defineUnit({
   },
 
   buildExplanation({hour, mark, minute}) {
-    const buildClock = (highlightedHand?: 'hour' | 'minute') => ({
+    const buildClock = (
+      highlightedHand?: 'hour' | 'minute',
+      hasMinuteNumbers = false,
+    ) => ({
       type: 'clock' as const,
-      faces: [{hour, minute, highlightedHand}],
+      faces: [{hour, minute, highlightedHand, hasMinuteNumbers}],
     });
     return {
       hints: [
@@ -94,7 +97,7 @@ export const clockReading = defineUnit({
               : `1で5分、2で10分。${mark}まで数えると、何分かな。`,
           reason:
             '小さい 1めもりが 1ぷんで、すうじと すうじの あいだに 5めもり あるからだよ。',
-          figure: buildClock('minute'),
+          figure: buildClock('minute', true),
         },
       ],
       answer: {

@@ -13,10 +13,12 @@ import {subtractionWithBorrowing} from './subtractionWithBorrowing';
 import {tens} from './tens';
 import {tensAndOnes} from './tensAndOnes';
 import {threeNumbers} from './threeNumbers';
+import {wordedCalculation} from './wordedCalculation';
 
 export const E1_UNITS: CurriculumUnit[] = [
   sequences,
   numberBonds,
+  wordedCalculation,
   moreAndLess,
   placeValue,
   placeDigits,

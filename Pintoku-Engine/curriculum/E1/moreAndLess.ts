@@ -103,6 +103,7 @@ export const moreAndLess = defineUnit({
           body: `${base}より ${word} 数は、数直線で ${base}の 右に あるかな、左に あるかな。`,
           narration:
             '数の線を思いうかべよう。数は、どちらへ行くほど大きくなるかな。',
+          figure: {...line, ticks: line.ticks.slice(0, 1), arrows: []},
         },
         {
           title: '数直線で 見よう',

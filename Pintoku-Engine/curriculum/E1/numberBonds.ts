@@ -1,7 +1,9 @@
+import type {Figure} from '@pintoku/common';
 import {createOperation, formatOperation} from '../../math/numeral';
 import {
   buildNumberBond,
   buildTenFrames,
+  type CounterRun,
 } from '../../rules/arithmetic/counterFigures';
 import {buildPartWholeFigure} from '../../rules/arithmetic/figures';
 import {
@@ -28,6 +30,8 @@ const PATTERNS = [
   `${WHOLE}[はを]${FIRST}と${SECOND}(?:を合わせた|に[わ分]け(?:られます|ます|られる|なさい))?`,
   `${FIRST}と${SECOND}(?:で|を合わせると|を合わせた数は?)${WHOLE}?`,
   `${FIRST}[はに]あと${SECOND}を?(?:で|たすと)${WHOLE}`,
+  `あと(?<second>□)で${WHOLE}(?:になりますか|ですか)。${FIRST}`,
+  `${WHOLE}になるように。${FIRST}と${SECOND}`,
 ];
 
 export const numberBonds = defineUnit({
@@ -87,15 +91,23 @@ export const numberBonds = defineUnit({
     const isCountable = grade === 'E1' && wholeCount <= 20;
     const isJoining = blankIndex === 0;
     const known = blankIndex === 1 ? second : first;
+    const runs: CounterRun[] = [
+      {count: firstCount, tone: 'primary', isHighlighted: blankIndex === 1},
+      {count: secondCount, tone: 'secondary', isHighlighted: blankIndex === 2},
+    ];
+    // Empty cells of a ten-frame would suggest making ten, so a part is lined up under its whole.
+    const buildCounters = (shownRuns: CounterRun[]): Figure =>
+      isJoining
+        ? buildTenFrames(...shownRuns)
+        : {
+            type: 'counters',
+            rows: [
+              {label: whole, runs: [{count: wholeCount, tone: 'muted'}]},
+              {runs: shownRuns},
+            ],
+          };
     const picture = isCountable
-      ? buildTenFrames(
-          {count: firstCount, tone: 'primary', isHighlighted: blankIndex === 1},
-          {
-            count: secondCount,
-            tone: 'secondary',
-            isHighlighted: blankIndex === 2,
-          },
-        )
+      ? buildCounters(runs)
       : buildOperationFigure(operation, false);
     return spellDraftForGrade(grade, {
       topic: 'いくつと いくつ',
@@ -114,7 +126,7 @@ export const numberBonds = defineUnit({
             : `${known}は もう あるよ。\n${whole}まで、あと どれだけかな。`,
           narration: `${known}の続きから考えてみよう。${isJoining ? 'いくつまで増えるかな。' : 'いくつ増やせばいいかな。'}`,
           figure: isCountable
-            ? buildTenFrames({count: Number(known), tone: 'primary'})
+            ? buildCounters([runs[blankIndex === 1 ? 1 : 0]])
             : buildPartWholeFigure(whole, [
                 [firstCount, first],
                 [secondCount, second],

@@ -138,6 +138,7 @@ export const placeDigits = defineUnit({
           title: '位を たどろう',
           body: `位は、${path}と ならぶよ。\n${asked === 'digit' ? getPlaceName(exponent) : digit}は、いくつめかな。`,
           narration: '位の名前を言いながら、指を1つずつ動かしてみよう。',
+          figure: {...buildPlaceChart([value], [0]), placeLabels: undefined},
         },
       ],
       steps: [

@@ -4,6 +4,7 @@ import {listIntegers} from '../../math/integers';
 import {formatWithMyriads} from '../../math/kanjiNumerals';
 import {
   matchQuestion,
+  NUMBER,
   NUMBER_OR_BLANK,
   parseNumber,
 } from '../../rules/shortQuestions/ShortQuestionReader';
@@ -14,6 +15,13 @@ import {
 import {defineUnit} from '../unit';
 
 const SEPARATOR = '[-,→―ー─ ]';
+
+const PATTERNS = [
+  `(?<row>${NUMBER_OR_BLANK}(?:${SEPARATOR}${NUMBER_OR_BLANK}){2,9})`,
+  `(?<first>${NUMBER})と(?<last>${NUMBER})の(?:(?<between>あいだ|間)|(?:ちょうど)?(?:まん|真ん)(?:なか|中))の数`,
+];
+const IGNORED =
+  /順に?|ならんでいます|あいている|ところ|\d+(?:とびで|ずつ)(?:(?:かぞ|数)え(?:ます|なさい)|(?:ふえて|へって|[大小][きさ]くなって)い(?:ます|きます))/;
 
 function buildRow(
   items: string[],
@@ -49,19 +57,17 @@ export const sequences = defineUnit({
   },
 
   recognizeProblem(problem) {
-    const groups = matchQuestion(
-      problem,
-      `(?<row>${NUMBER_OR_BLANK}(?:${SEPARATOR}${NUMBER_OR_BLANK}){2,9})`,
-      /順に?|ならんでいます|あいている|ところ/,
-    );
-    const items = groups?.row.split(new RegExp(SEPARATOR)) ?? [];
+    const groups = matchQuestion(problem, PATTERNS, IGNORED);
+    const items = groups?.first
+      ? [groups.first, '□', groups.last]
+      : (groups?.row.split(new RegExp(SEPARATOR)) ?? []);
     const knowns = items.flatMap((item, index) =>
       item === '□' ? [] : {index, value: parseNumber(item).value},
     );
     if (
       knowns.length < 2 ||
       knowns.length === items.length ||
-      groups!.row.includes('frac')
+      items.join().includes('frac')
     ) {
       return null;
     }
@@ -79,8 +85,9 @@ export const sequences = defineUnit({
     const isRegular =
       knowns.every(({index, value}) => value.equals(values[index])) &&
       values.every(value => value.gte(0)) &&
-      isTerminating(difference, groups!.row.includes('.') ? 4 : 0);
-    return isRegular && !difference.equals(0)
+      isTerminating(difference, items.join().includes('.') ? 4 : 0);
+    const hasOneAnswer = !groups?.between || difference.abs().equals(1);
+    return isRegular && hasOneAnswer && !difference.equals(0)
       ? {items, values, difference, fromIndex: from.index, toIndex: to.index}
       : null;
   },
@@ -95,14 +102,12 @@ export const sequences = defineUnit({
     const [change, sign] = difference.gt(0)
       ? ['大きく', '＋']
       : ['小さく', '−'];
-    const arrows = items
-      .slice(1)
-      .map((_, index) => ({
-        side: 'above' as const,
-        fromIndex: index,
-        toIndex: index + 1,
-        label: sign + step,
-      }));
+    const arrows = items.slice(1).map((_, index) => ({
+      side: 'above' as const,
+      fromIndex: index,
+      toIndex: index + 1,
+      label: sign + step,
+    }));
     const text = missing.map(value => formatNumber(value)).join('、');
     const blankIndex = items.indexOf('□');
     return spellDraftForGrade(getNumberGrade(values), {

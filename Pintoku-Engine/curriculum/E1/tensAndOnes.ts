@@ -8,6 +8,7 @@ import {
 import {buildBlocksFigure} from '../../rules/arithmetic/placeValueFigures';
 import {recognizeWholeOperands} from '../../rules/arithmetic/recognize';
 import {buildAnswer} from '../../rules/wording/answers';
+import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
 
 /** The blocks of `base`, with `change` added to or crossed out of its own column. */
@@ -84,7 +85,7 @@ export const tensAndOnes = defineUnit({
       change < 10 ? ['ばら', '10の まとまり'] : ['10の まとまり', 'ばら'];
     const verb = operator === '+' ? 'たす' : 'ひく';
     const figure = buildChangeFigure(base, operator, change);
-    return {
+    return spellDraftForGrade('E1', {
       hints: [
         {
           title: `${base}を わけよう`,
@@ -146,7 +147,7 @@ export const tensAndOnes = defineUnit({
         `まず $${changedPart}${operator}${change}$だけ やって みよう。その あとで ${keptPart}を あわせてね。`,
       ],
       alternativeMethod: `かずの せんで、${base}から ${change} ${operator === '+' ? 'すすんでも' : 'もどっても'} いいよ。`,
-    };
+    });
   },
 
   generateSimilarProblems({base, operator}, random) {

@@ -205,6 +205,7 @@ export const calculationLaws = defineUnit({
             title: 'きまりを 見つけよう',
             body: wording.question,
             narration: '計算のきまりを使えば、全部計算しなくても分かるよ。',
+            figure: comparison,
           },
         ],
         steps: [

@@ -1,3 +1,4 @@
+import type {Figure} from '@pintoku/common';
 import {getPowerOfTen} from '../../math/decimals';
 import {formatWithMyriads} from '../../math/kanjiNumerals';
 import {buildArrowFigure} from '../../rules/arithmetic/figures';
@@ -69,6 +70,20 @@ export const countingUnits = defineUnit({
     const answer = asksTotal ? buildAnswer(total) : buildAnswer(count, 'こ');
     const result = asksTotal ? total : count;
     const place = getPlaceName(exponent);
+    const chart = buildPlaceChart(
+      [asksTotal ? {hidden: total} : total],
+      [exponent],
+    );
+    const pieces: Figure | undefined =
+      asksTotal && count.lt(70)
+        ? {
+            type: 'groups',
+            groupCount: Number(count.n / 10n),
+            itemCount: 10,
+            remainderCount: Number(count.n % 10n),
+            groupLabel: '10こ',
+          }
+        : undefined;
     return spellDraftForGrade(
       getNumberGrade([total, getPowerOfTen(exponent)]),
       {
@@ -83,11 +98,8 @@ export const countingUnits = defineUnit({
           {
             title: '位を そろえよう',
             body: `${unit}の 数は、どの 位を 見ると わかるかな。`,
-            narration: `位の表で、${unit}の1がある位を見てみよう。`,
-            figure: buildPlaceChart([
-              getPowerOfTen(exponent),
-              asksTotal ? {hidden: total} : total,
-            ]),
+            narration: `${unit}が10個集まると、1つ上の位のまとまりになるね。`,
+            figure: pieces ?? chart,
           },
         ],
         steps: [
@@ -109,10 +121,7 @@ export const countingUnits = defineUnit({
               : `${unit}の 数だから、左はしから ${place}までを 読むよ。\n${total}は ${unit}が □こ`,
             narration: `色のついた位が、${unit}の位だよ。数字のない位は、0と考えよう。`,
             reason: `${place}は ${unit}が 1こ、その 左の 位は ${unit}が 10こ あつまった 大きさだからだよ。`,
-            figure: buildPlaceChart(
-              [getPowerOfTen(exponent), asksTotal ? {hidden: total} : total],
-              [exponent],
-            ),
+            figure: chart,
           },
         ],
         answer,

@@ -96,6 +96,7 @@ export const kanjiNumerals = defineUnit({
           narration: isLarge
             ? '万や億は、右から4けたごとの区切りだったね。'
             : '千、百、十という、位の名前に目をつけよう。',
+          figure: {type: 'expression', lines: [{text: given}]},
         },
         {
           title: '位の 表に 入れよう',

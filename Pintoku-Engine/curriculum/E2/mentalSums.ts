@@ -1,3 +1,4 @@
+import Fraction from 'fraction.js';
 import {createOperation} from '../../math/numeral';
 import {
   formatInverseCheck,
@@ -8,6 +9,7 @@ import {buildJumpFigure} from '../../rules/arithmetic/figures';
 import {recognizeWholeOperands} from '../../rules/arithmetic/recognize';
 import {buildAnswer} from '../../rules/wording/answers';
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
+import {buildBlocksFigure} from '../../rules/arithmetic/placeValueFigures';
 import {defineUnit} from '../unit';
 
 export const mentalSums = defineUnit({
@@ -59,6 +61,10 @@ export const mentalSums = defineUnit({
               ? `${left}は、いくつ ${verb}と ちょうど 何十に なるかな。`
               : `${right}は、何十と いくつに 分けられるかな。`,
           narration: `${right}をいっぺんに${verb}のは大変だね。何十という、きりのいい数を使えないかな。`,
+          figure: buildBlocksFigure(
+            [new Fraction(right < 10 ? left : right)],
+            0,
+          ),
         },
         {
           title: `${right}を 分けよう`,

@@ -49,6 +49,10 @@ export const missingFactor = defineUnit({
           title: '何の だん？',
           body: `${isBlankFirst ? `$□×${factor}$は $${factor}×□$と 答えが 同じだね。` : `${factor}の いくつ分かで ${product}に なるよ。`}\n何の だんの 九九が つかえるかな。`,
           narration: '分かっている数に目をつけよう。どの段を唱えればいいかな。',
+          figure: {
+            type: 'expression',
+            lines: [{text: formatEquation('\\markA{□}')}],
+          },
         },
         {
           title: 'じゅんに となえよう',

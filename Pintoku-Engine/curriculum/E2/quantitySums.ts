@@ -1,4 +1,4 @@
-import type {FigureOf} from '@pintoku/common';
+import {hasNodeType, type FigureOf} from '@pintoku/common';
 import Fraction from 'fraction.js';
 import type {StepDraft} from '../../explanation/types';
 import type {MeasurementUnit} from '../../math/measurementUnits';
@@ -35,6 +35,12 @@ import {
   spellDraftForGrade,
 } from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
+
+const TARGET = `(?<target>${QUANTITY})`;
+const PATTERNS = [
+  `(?<sum>${KNOWN_QUANTITY}(?:[-+]${KNOWN_QUANTITY}){1,2})(?:[=は]${TARGET})?`,
+  `(?<sum>${KNOWN_QUANTITY}(?:と${KNOWN_QUANTITY}){1,2})を合わせ(?:ると|た(?:長さ|重さ|かさ|時間)は)${TARGET}`,
+];
 
 interface QuantitySum {
   terms: Quantity[];
@@ -178,16 +184,24 @@ export const quantitySums = defineUnit<QuantitySum>({
   },
 
   recognizeProblem(problem) {
-    const groups = matchQuestion(
-      problem,
-      `(?<sum>${KNOWN_QUANTITY}(?:[-+]${KNOWN_QUANTITY}){1,2})(?:[=は](?<target>${QUANTITY}))?`,
-      /計算|[たひ][しき]算|長さ|重さ|かさ|時間(?=の計算)/,
-    );
+    // With a calculation, 3a+2a has letters rather than units.
+    const groups =
+      !(
+        problem.calculation &&
+        hasNodeType(problem.calculation.notation, 'variable')
+      ) &&
+      matchQuestion(
+        problem,
+        PATTERNS,
+        /計算|[たひ][しき]算|長さ|重さ|かさ|時間(?=の計算)/,
+      );
     if (!groups) {
       return null;
     }
-    const terms = groups.sum.split(/[-+]/).map(parseQuantity);
-    const operators = groups.sum.match(/[-+]/g) as QuantitySum['operators'];
+    const terms = groups.sum.split(/[-+と]/).map(parseQuantity);
+    const operators = groups.sum
+      .replaceAll('と', '+')
+      .match(/[-+]/g) as QuantitySum['operators'];
     const target = groups.target ? [parseQuantity(groups.target)] : [];
     const units = listUnits([...terms, ...target]);
     const value = sumSigned(
@@ -239,6 +253,7 @@ export const quantitySums = defineUnit<QuantitySum>({
             body: `${first}と ${others[0]}で、同じ 単位の 数は あるかな。`,
             narration:
               '足したり引いたりできるのは、同じ単位の数どうしだけだよ。',
+            figure: {type: 'table', rows: [[first, ...others]]},
           },
           {
             title: '単位ごとに ならべよう',
@@ -249,6 +264,9 @@ export const quantitySums = defineUnit<QuantitySum>({
           },
         ],
         steps: buildUnitwiseSteps(sum) ?? buildConvertingSteps(sum),
+        hintValues: terms.flatMap(term =>
+          units.map(unit => getAmount(term, unit)),
+        ),
         answer,
         conclusion: {
           result: formatQuantity(result),

@@ -184,6 +184,7 @@ export const shortcuts = defineUnit({
           body: move,
           narration:
             '答えを変えずに、式の形だけを変えたいね。どの計算のきまりが使えるかな。',
+          figure: buildWorkingFigure(latex, '□'),
         },
       ],
       steps: [

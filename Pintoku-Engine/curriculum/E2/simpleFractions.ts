@@ -1,6 +1,7 @@
 import {isGradeAtLeast} from '@pintoku/common';
 import {readRateQuestion} from '../../rules/shortQuestions/rateQuestion';
 import {buildAnswer} from '../../rules/wording/answers';
+import {buildFractionBars} from '../../rules/fractions/figures';
 import {defineUnit} from '../unit';
 
 export const simpleFractions = defineUnit({
@@ -34,11 +35,11 @@ export const simpleFractions = defineUnit({
     const partCount = Number(/[2-9]/.exec(question?.rateText ?? '')?.[0] ?? 2);
     const total = Number(question?.base?.value);
     return question?.asked === 'compared' && total % partCount === 0
-      ? {total, partCount, unit: question.unit}
+      ? {total, partCount, unit: question.unit, conversion: question.conversion}
       : null;
   },
 
-  buildExplanation({total, partCount, unit}) {
+  buildExplanation({total, partCount, unit, conversion}) {
     const part = total / partCount;
     const fraction = `$\\frac{1}{${partCount}}$`;
     const buildTape = (label: string) => ({
@@ -65,9 +66,12 @@ export const simpleFractions = defineUnit({
       hints: [
         {
           title: `${fraction}の いみ`,
-          body: `${fraction}は、もとの 大きさを いくつに 分けた 1つ分かな。`,
+          body: `${conversion}${fraction}は、もとの 大きさを いくつに 分けた 1つ分かな。`,
           narration:
             '分数の下の数は、同じ大きさにいくつに分けたかを表しているよ。',
+          figure: buildFractionBars([
+            {whole: 0, numerator: 1, denominator: partCount},
+          ]),
         },
         {
           title: '同じ 大きさに 分けよう',

@@ -2,6 +2,7 @@ import type {Figure} from '@pintoku/common';
 import {
   createNumeral,
   createOperation,
+  formatOperation,
   isWholeNumeral,
 } from '../../math/numeral';
 import {getOperationsGrade} from '../../rules/arithmetic/evaluation';
@@ -100,6 +101,7 @@ export const timesAsMany = defineUnit({
       count && asked === 'compared'
         ? {
             ...solution.step,
+            figure: tapes,
             body: solution.step.body.replace(
               /.*/,
               () => `${times}は ${count}つ分の ことだから、かけ算だよ。`,
@@ -125,7 +127,7 @@ export const timesAsMany = defineUnit({
       ],
       steps: [step],
       answer: buildAnswer(result.latex, answerUnit),
-      hintValues: [conversion],
+      hintValues: [formatOperation(operation)],
       conclusion: {
         check:
           asked === 'compared' && count > 1

@@ -55,6 +55,7 @@ export const timesTableStep = defineUnit({
           title: '図を くらべよう',
           body: `$${after}$に すると、図は どこが かわるかな。`,
           narration: 'かける数は、列の数を表していたね。',
+          figure,
         },
       ],
       steps: [

@@ -242,6 +242,10 @@ export const unitConversion = defineUnit({
             title: 'どちらが 大きい 単位？',
             body: `${describeUnit(smaller, larger)}だね。\n1${largerName}と くらべると、どちらが 大きいかな。`,
             narration: 'まず、それぞれの単位の大きさを思いうかべよう。',
+            figure: {
+              type: 'table',
+              rows: [[`1${smallerName}`, `1${largerName}`]],
+            },
           },
           {
             title: `1${largerName}は どれだけ？`,

@@ -67,7 +67,11 @@ export const missingDividend = defineUnit({
       terms[0] === '□' ? [terms[0], restored] : [restored, terms[0]]
     ).map(latex => parseExpression(latex)!);
     const solution = solveForUnknown(unknownSide, knownSide);
+    const [, divisor, , remainder] = terms.map(term =>
+      Number(term === '□' ? solution?.value.value : term),
+    );
     return solution &&
+      remainder < divisor &&
       (isWholeNumeral(solution.value) || terms.join().includes('.'))
       ? {terms, restored, solution}
       : null;

@@ -1,8 +1,10 @@
 import {
   formatLatex,
+  isEarlyGrade,
   isExpression,
   isJuniorHigh,
   listNodes,
+  parseExpression,
   type Notation,
 } from '@pintoku/common';
 import {
@@ -29,6 +31,7 @@ import {
   getLatestGrade,
   spellDraftForGrade,
 } from '../../rules/wording/gradeSpelling';
+import {formatUnitFraction} from '../../rules/fractions/steps';
 import {defineUnit} from '../unit';
 
 /** 4÷□=4/7 is read off the fraction, which E5 teaches. */
@@ -39,6 +42,27 @@ function listUnknowns(node: Notation): Notation[] {
   return listNodes(node).filter(
     ({type}) => type === 'blank' || type === 'variable',
   );
+}
+
+/** For a sum of fractions with one denominator whose □ is a numerator. */
+function findSharedDenominator(relation: Notation): number | undefined {
+  const terms = formatLatex(relation)
+    .split(/[-+=]/)
+    .filter(term => !/^\d+$/.test(term));
+  const [denominator, ...others] = new Set(
+    terms.map(term => /^\\frac\{(?:\d+|\\square)\}\{(\d+)\}$/.exec(term)?.[1]),
+  );
+  return denominator && others.length === 0 ? Number(denominator) : undefined;
+}
+
+function countUnitFractions(side: Notation, denominator: number): Notation {
+  return parseExpression(
+    formatLatex(side).replace(
+      /\\frac\{(.+?)\}\{\d+\}|\d+/g,
+      (term, numerator?: string) =>
+        numerator ?? `${Number(term) * denominator}`,
+    ),
+  )!;
 }
 
 export const missingNumber = defineUnit({
@@ -80,7 +104,11 @@ export const missingNumber = defineUnit({
     const [unknown] = listUnknowns(relation);
     const symbol = unknown.type === 'variable' ? unknown.name : '□';
     const isLetter = /[a-z]/i.test(symbol);
-    const [unknownSide, knownSide] = relation.operands.toSorted(
+    const denominator = findSharedDenominator(relation);
+    const sides = denominator
+      ? relation.operands.map(side => countUnitFractions(side, denominator))
+      : relation.operands;
+    const [unknownSide, knownSide] = sides.toSorted(
       (left, right) => listUnknowns(right).length - listUnknowns(left).length,
     );
     const isAlgebra =
@@ -98,11 +126,15 @@ export const missingNumber = defineUnit({
           symbol,
           isLetter,
           solution,
+          denominator,
         }
       : null;
   },
 
-  buildExplanation({latex, unknown, symbol, isLetter, solution}) {
+  buildExplanation(
+    {latex, unknown, symbol, isLetter, solution, denominator},
+    {grade},
+  ) {
     const {unwindings, reductions, value} = solution;
     const [first] = unwindings;
     const {inverse} = unwindings.at(-1)!;
@@ -130,14 +162,18 @@ export const missingNumber = defineUnit({
       ...unwindings.map(unwinding => unwinding.inverse),
     ];
     return spellDraftForGrade(
-      getLatestGrade(getOperationsGrade(operations), isLetter ? 'E6' : 'E1'),
+      getLatestGrade(
+        getOperationsGrade(operations),
+        isLetter ? 'E6' : isEarlyGrade(grade) ? grade : 'E3',
+      ),
       {
         topic: isLetter ? '文字と式' : '□を 使った 式',
         hints: [
           {
             title: '式を 読もう',
-            body:
-              unwindings.length > 1
+            body: denominator
+              ? `分母は${denominator}だね。\n何のこ数で考えると、整数の式になるかな。`
+              : unwindings.length > 1
                 ? `${name}から はじめて、どんな 順番で 計算して いる 式かな。`
                 : `「＝」の 左と 右は 同じ 大きさだよ。\n${name}は、${formatValue(first.total.latex)}より 大きいかな、小さいかな。`,
             narration: `色のついた所が、分からない数だね。計算すると${formatValue(first.total.latex)}になる数をさがすよ。`,
@@ -152,7 +188,20 @@ export const missingNumber = defineUnit({
             figure: buildUnwindingFigure(first, '?'),
           },
         ],
-        steps: buildUnwindingSteps(solution),
+        steps: [
+          ...(denominator
+            ? [
+                {
+                  title: '分子だけで考える',
+                  body: `どれも${formatUnitFraction(denominator)}の集まりだから、そのこ数の式にできるよ。\n$${solution.equation}$`,
+                  narration: '分母が同じなら、分子だけを見ればいいね。',
+                  reason: `1こ分の大きさが同じだから、こ数が等しければ大きさも等しいんだ。1は${denominator}こ分だよ。`,
+                  figure: buildUnwindingFigure(first, '?'),
+                },
+              ]
+            : []),
+          ...buildUnwindingSteps(solution),
+        ],
         answer: isLetter
           ? {text: `$${symbol}=${value.latex}$`, values: [value.latex]}
           : buildAnswer(value.latex),

@@ -1,3 +1,6 @@
+import {isGradeAtLeast} from '@pintoku/common';
+import type Fraction from 'fraction.js';
+import type {Answer, StepDraft} from '../../explanation/types';
 import {getPowerOfTen, isTerminating} from '../../math/decimals';
 import {listIntegers} from '../../math/integers';
 import {formatWithMyriads} from '../../math/kanjiNumerals';
@@ -14,40 +17,144 @@ import {
   matchQuestion,
   NUMBER,
   parseNumber,
+  ShortQuestionReader,
 } from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer} from '../../rules/wording/answers';
 import {
   getLatestGrade,
   getNumberGrade,
 } from '../../rules/wording/gradeSpelling';
+import {formatScale} from '../../rules/wording/places';
 import {defineUnit} from '../unit';
 
-const BASE = `(?<base>${NUMBER})`;
-const PATTERNS = [
-  `${BASE}[をの](?<factor>${NUMBER})倍(?:に?した|に?すると)?`,
-  String.raw`${BASE}[をの](?<factor>\\frac\{1\}\{10+\})(?:にした|にすると)?`,
-  `${BASE}を(?<divisor>10+)でわ(?:った|ると)`,
-  `${BASE}(?<=[万億兆]\\d*)(?:×(?<factor>10+)|÷(?<divisor>10+))`,
-  String.raw`(?<target>${NUMBER})は${BASE}[をの](?<asked>□倍|□分の[一1]|\\frac\{1\}\{□\})(?:に?した)?`,
-];
+interface Scaling {
+  base: string;
+  /** Powers of ten, one for each result that is asked for. */
+  shifts: number[];
+  /** 万, 億 or 兆, when the answer box is followed by one. */
+  answerUnit?: string;
+  /** The given result and the form of the box, when the factor is asked for. */
+  target?: string;
+  asked?: string;
+}
 
-function readScaling(problem: Problem): Record<string, string> | null {
+const FACTOR_QUESTION = String.raw`(?<target>${NUMBER})は(?<base>${NUMBER})[をの](?<asked>□倍|□分の[一1]|\\frac\{1\}\{□\})(?:に?した)?`;
+const FACTOR = String.raw`(?:(?<![\d.])1(0+)倍|\\frac\{1\}\{1(0+)\}倍?|(?<![\d.])1(0+)でわ(?:った|ると))(?:に?した|に?すると)?|(?<=[万億兆]\d*)(?:×1(0+)|÷1(0+))(?![\d万億.×÷])`;
+
+function readScaling(problem: Problem): Scaling | null {
   const operation = recognizeOperation(problem, ['×', '÷']);
-  if (!operation) {
-    return matchQuestion(problem, PATTERNS, /計算/);
+  if (operation) {
+    const {left, right, operator} = operation;
+    const hasRemainder =
+      operator === '÷' &&
+      isWholeOperation(operation) &&
+      !left.value.divisible(right.value) &&
+      !isGradeAtLeast(problem.grade, 'E5');
+    return hasRemainder
+      ? null
+      : {
+          base: left.latex,
+          shifts: [
+            (findExponent(right.value) ?? 0) * (operator === '×' ? 1 : -1),
+          ],
+        };
   }
-  const {left, right, operator} = operation;
-  const hasRemainder =
-    operator === '÷' &&
-    isWholeOperation(operation) &&
-    !left.value.divisible(right.value) &&
-    /E[1-4]/.test(problem.grade);
-  return hasRemainder
-    ? null
-    : {
-        base: left.latex,
-        [operator === '×' ? 'factor' : 'divisor']: right.latex,
-      };
+  const groups = matchQuestion(problem, FACTOR_QUESTION);
+  if (groups) {
+    const shift =
+      findExponent(
+        parseNumber(groups.target).value.div(parseNumber(groups.base).value),
+      ) ?? 0;
+    return shift < 0 || groups.asked === '□倍'
+      ? {
+          base: groups.base,
+          target: groups.target,
+          asked: groups.asked,
+          shifts: [shift],
+        }
+      : null;
+  }
+  const reader = new ShortQuestionReader(problem);
+  // "10倍した数を100倍" chains its factors instead of listing them.
+  const factors = reader.takeMatch(`(?:${FACTOR})数?[をの](?:${FACTOR})`)
+    ? []
+    : reader.takeMatches(FACTOR);
+  const shifts = factors.map(
+    ([, up, down, divided, times, over]) =>
+      (up ?? times)?.length ?? -(down ?? divided ?? over).length,
+  );
+  const answerUnit = reader.takeMatch(/□([万億兆])/)?.[1];
+  const base = shifts.length > 0 && reader.takeMatch(NUMBER)?.[0];
+  return base && reader.isFullyRead(/計算|□/)
+    ? {base, shifts, answerUnit}
+    : null;
+}
+
+function describeShift(shift: number) {
+  const [single, movement, side] =
+    shift > 0 ? ['10倍する', '上がる', '右'] : ['10でわる', '下がる', '左'];
+  return {
+    single,
+    movement,
+    side,
+    count: Math.abs(shift),
+    scale: formatScale(shift),
+  };
+}
+
+function formatLike(base: string, value: Fraction): string {
+  return /[万億兆]/.test(base) ? formatWithMyriads(value) : `${value}`;
+}
+
+function buildScaledAnswer(
+  {base, asked, answerUnit}: Scaling,
+  shift: number,
+): Answer {
+  const factor = getPowerOfTen(shift);
+  const result = parseNumber(base).value.mul(factor);
+  if (asked) {
+    return asked === '□倍'
+      ? buildAnswer(factor, '倍')
+      : buildAnswer(
+          asked.includes('frac')
+            ? factor.inverse()
+            : `\\frac{1}{${factor.inverse()}}`,
+        );
+  }
+  return answerUnit
+    ? buildAnswer(result.div(parseNumber(answerUnit).value), answerUnit)
+    : {text: formatLike(base, result), values: [`${result}`]};
+}
+
+function buildShiftStep(
+  scaling: Scaling,
+  shift: number,
+  isOpen: boolean,
+): StepDraft {
+  const {base, target, asked, answerUnit = ''} = scaling;
+  const {single, movement, side, count, scale} = describeShift(shift);
+  const {value} = parseNumber(base);
+  const result = value.mul(getPowerOfTen(shift));
+  const hasDecimal = value.d > 1n || result.d > 1n;
+  const effect = hasDecimal
+    ? `小数点は${side}へ${count}けた動くね。`
+    : `数字で書くと、右はしの0が${count}こ${shift > 0 ? 'ふえる' : 'へる'}ね。`;
+  const goal = asked
+    ? `${target}は${base}の${asked === '□倍' ? asked : asked.includes('frac') ? '□分の1' : '□'}`
+    : `${base}の${scale}は${isOpen ? `□${answerUnit}` : buildScaledAnswer(scaling, shift).text}`;
+  const rows = listIntegers(0, Math.min(count, 3) - 1).map(index =>
+    value.mul(getPowerOfTen(index * Math.sign(shift))),
+  );
+  return {
+    title: `位が${count}つ${movement}`,
+    body: `${single}ごとに、位が1つ${movement}よ。${count > 1 ? `その${count}回分だから、` : ''}${effect}\n${goal}`,
+    narration: `数字の並び方は変わらずに、位だけが動くよ。${hasDecimal ? 'あいた位には0を書こう。' : ''}`,
+    reason: `となりの位どうしは、大きさが10倍ちがうからだよ。${base}のどの数字も、いっしょに動くんだ。`,
+    figure: buildPlaceChart([
+      ...rows,
+      target || !isOpen ? result : {hidden: result},
+    ]),
+  };
 }
 
 export const timesTen = defineUnit({
@@ -60,7 +167,7 @@ export const timesTen = defineUnit({
     '350を10倍した数はいくつですか。',
     '$4700÷10$',
     '$2.74×100$',
-    '3.6を$\\frac{1}{100}$にした数を書きましょう。',
+    '3.6を10倍した数、$\\frac{1}{100}$にした数を書きましょう。',
     '4000億を10倍した数を書きましょう。',
     '314は3.14を何倍した数ですか。',
     '0.25は25を何分の一にした数ですか。',
@@ -77,61 +184,37 @@ export const timesTen = defineUnit({
   },
 
   recognizeProblem(problem) {
-    const groups = readScaling(problem);
-    if (
-      !groups ||
-      `${groups.base}${groups.target}`.includes('frac') ||
-      groups.base === '0'
-    ) {
-      return null;
-    }
-    const {base, target, factor, divisor, asked} = groups;
-    const {value} = parseNumber(base);
-    const scale = target
-      ? parseNumber(target).value.div(value)
-      : factor
-        ? parseNumber(factor).value
-        : parseNumber(divisor).value.inverse();
-    const shift = findExponent(scale);
-    return shift &&
-      isTerminating(value.mul(scale)) &&
-      (shift < 0 || !asked || asked === '□倍')
-      ? {base, value, shift, target, asked}
+    const scaling = readScaling(problem);
+    const numeral = scaling && parseNumber(scaling.base);
+    return numeral &&
+      !numeral.parts &&
+      numeral.value.gt(0) &&
+      scaling.shifts.every(
+        shift =>
+          shift && isTerminating(numeral.value.mul(getPowerOfTen(shift))),
+      )
+      ? scaling
       : null;
   },
 
-  buildExplanation({base, value, shift, target, asked}) {
+  buildExplanation(scaling) {
+    const {base, shifts, target} = scaling;
+    const [shift] = shifts;
+    const {value} = parseNumber(base);
     const result = value.mul(getPowerOfTen(shift));
-    const formatNumber = /[万億兆]/.test(base) ? formatWithMyriads : String;
-    const count = Math.abs(shift);
-    const scale = getPowerOfTen(count);
-    const [single, whole, movement, side] =
-      shift > 0
-        ? ['10倍する', `${scale}倍`, '上がる', '右']
-        : ['10でわる', `$\\frac{1}{${scale}}$`, '下がる', '左'];
-    const hasDecimal = value.d > 1n || result.d > 1n;
-    const effect = hasDecimal
-      ? `小数点は${side}へ${count}けた動くね。`
-      : `右はしの0が${count}こ${shift > 0 ? 'ふえる' : 'へる'}ね。`;
-    const buildScaledAnswer = (offset: number) => {
-      const [scaled, factor] = [result, getPowerOfTen(shift)].map(each =>
-        each.mul(getPowerOfTen(offset)),
-      );
-      if (!asked) {
-        return {text: formatNumber(scaled), values: [`${scaled}`]};
-      }
-      return asked === '□倍'
-        ? buildAnswer(factor, '倍')
-        : buildAnswer(
-            asked.includes('frac')
-              ? factor.inverse()
-              : `\\frac{1}{${factor.inverse()}}`,
-          );
+    const {single, movement, count, scale} = describeShift(shift);
+    const buildJoinedAnswer = (chosen: number[]) => {
+      const answers = chosen.map(each => buildScaledAnswer(scaling, each));
+      return {
+        text: answers.map(each => each.text).join('、'),
+        values: answers.flatMap(each => each.values),
+      };
     };
-    const answer = buildScaledAnswer(0);
-    const rows = listIntegers(0, Math.min(count, 3) - 1).map(index =>
-      value.mul(getPowerOfTen(index * Math.sign(shift))),
-    );
+    const answer = buildJoinedAnswer(shifts);
+    const nextQuestion =
+      count > 1
+        ? `${scale}にするのは、${single}ことの何回分かな。`
+        : `${base}のいちばん左の数字は、何の位へ動くかな。`;
     return {
       grade: getLatestGrade('E3', getNumberGrade([value, result])),
       hints: [
@@ -145,42 +228,34 @@ export const timesTen = defineUnit({
           title: 'いくつ動く？',
           body: target
             ? `${base}と${target}は、数字のならびが同じだね。\n位はいくつずれているかな。`
-            : `${whole}にするのは、${single}ことの何回分かな。`,
+            : nextQuestion,
           narration: `${single}たびに、位が1つ${movement}よ。`,
-          figure: buildArrowFigure(base, target ? '?' : whole, target ?? '□'),
+          figure: buildArrowFigure(base, target ? '?' : scale, target ?? '□'),
         },
       ],
-      steps: [
-        {
-          title: `位が${count}つ${movement}`,
-          body: `1回${single}ごとに位が1つ${movement}よ。${count}回分だから、${effect}\n${target ? `${target}は${base}の${asked === '□倍' ? '□倍' : asked.includes('frac') ? '□分の1' : '□'}` : `${base}の${whole}は□`}`,
-          narration: `数字の並び方は変わらずに、位だけが動くよ。${hasDecimal ? 'あいた位には0を書こう。' : ''}`,
-          reason: `となりの位どうしは、大きさが10倍ちがうからだよ。${base}のどの数字も、いっしょに動くんだ。`,
-          figure: buildPlaceChart([
-            ...rows,
-            target ? result : {hidden: result},
-          ]),
-        },
-      ],
+      steps: shifts.map((each, index) =>
+        buildShiftStep(scaling, each, index === shifts.length - 1),
+      ),
       answer,
+      blank: buildJoinedAnswer(shifts.slice(-1)),
       conclusion: {
-        check: `$${result}${shift > 0 ? '÷' : '×'}${scale}=${value}$`,
+        check: `$${result}${shift > 0 ? '÷' : '×'}${getPowerOfTen(count)}=${value}$`,
         takeaway: `${single}と、位が1つ${movement}よ。`,
-        narration: `答えは${answer.text}。位を${count}つ戻すと、もとの数になるね。`,
+        narration: `答えは${answer.text}。動かした位を戻すと、もとの数になるね。`,
         figure: buildPlaceChart([value, result]),
       },
       mistakes: [
         ...[1, -1].map(offset => ({
           name: '位を動かす数のまちがい',
-          answerText: buildScaledAnswer(offset).text,
+          answerText: buildJoinedAnswer(shifts.map(each => each + offset)).text,
           hint: '位をいくつ動かしたかな。1つずつ数えなおそう。',
         })),
-        ...(asked || !isTerminating(value.div(scale))
+        ...(target
           ? []
           : [
               {
                 name: '動かす向きのまちがい',
-                answerText: buildScaledAnswer(-2 * shift).text,
+                answerText: buildJoinedAnswer(shifts.map(each => -each)).text,
                 hint: `${base}より大きくなるのかな、小さくなるのかな。`,
               },
             ]),
@@ -191,23 +266,25 @@ export const timesTen = defineUnit({
           : '100円を10人で分けると10円、10円を10人で分けると1円だね。',
         `${base}のいちばん左の数字だけを見よう。${single}と、何の位に動くかな。`,
       ],
-      alternativeMethod: `${base}を位ごとに分けて、それぞれを${whole}にしてから合わせてもいいよ。`,
+      alternativeMethod: `${base}を位ごとに分けて、それぞれを${single}ことから考えてもいいよ。`,
     };
   },
 
-  generateSimilarProblems({base, value, shift}, random) {
-    const formatNumber = /[万億兆]/.test(base) ? formatWithMyriads : String;
+  generateSimilarProblems({base, shifts: [shift]}, random) {
     const scale = getPowerOfTen(Math.abs(shift));
     const pickSmaller = () =>
-      pickDecimal(`${shift > 0 ? value : value.div(scale)}`, random);
-    const pickProblem = (chosen: typeof scale) =>
+      pickDecimal(
+        `${parseNumber(base).value.div(shift > 0 ? 1 : scale)}`,
+        random,
+      );
+    const pickProblem = (chosen: Fraction) =>
       shift > 0
-        ? `${formatNumber(pickSmaller())}を${chosen}倍した数はいくつですか。`
-        : `${formatNumber(pickSmaller().mul(chosen))}を${chosen}でわった数はいくつですか。`;
+        ? `${formatLike(base, pickSmaller())}を${chosen}倍した数はいくつですか。`
+        : `${formatLike(base, pickSmaller().mul(chosen))}を${chosen}でわった数はいくつですか。`;
     const other = pickSmaller();
     return [
       pickProblem(scale),
-      `${formatNumber(other.mul(scale))}は${formatNumber(other)}を何倍した数ですか。`,
+      `${formatLike(base, other.mul(scale))}は${formatLike(base, other)}を何倍した数ですか。`,
       pickProblem(scale.mul(10)),
     ];
   },

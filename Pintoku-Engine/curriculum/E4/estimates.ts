@@ -62,7 +62,10 @@ export const estimates = defineUnit({
     const target =
       problem.sentence.includes('がい数') && takeRoundingTarget(reader);
     const expression =
-      target && reader.takeMatch(`${DECIMAL}(?:[-+×÷]${DECIMAL}){1,3}`)?.[0];
+      target &&
+      reader.takeMatch(
+        String.raw`${DECIMAL}(?:[-+×÷](?:${DECIMAL}|\([-+\d]+\))){1,3}`,
+      )?.[0];
     // For a product or quotient, がい数で求める rounds the result instead.
     const roundsFirst =
       /見[積つ]も|[が概]い?算|がい数にして/.test(problem.sentence) ||
@@ -85,7 +88,7 @@ export const estimates = defineUnit({
 
   buildExplanation({expression, target, rounded}) {
     const [operands, roundedOperands] = [expression, rounded].map(latex =>
-      latex.split(/[-+×÷]/),
+      latex.match(/[\d.]+/g)!,
     );
     const first = new Fraction(operands[0]);
     const checkedExponent = getKeptExponent(target, first) - 1;

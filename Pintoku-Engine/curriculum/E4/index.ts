@@ -1,4 +1,5 @@
 import type {CurriculumUnit} from '../unit';
+import {cuboidRelations} from './cuboidRelations';
 import {decimalDivision} from './decimalDivision';
 import {decimalMultiplication} from './decimalMultiplication';
 import {estimates} from './estimates';
@@ -9,6 +10,7 @@ import {orderOfOperations} from './orderOfOperations';
 import {rectangleArea} from './rectangleArea';
 import {rounding} from './rounding';
 import {roundingRange} from './roundingRange';
+import {scaledFacts} from './scaledFacts';
 import {substitution} from './substitution';
 import {trailingZeroDivision} from './trailingZeroDivision';
 import {turningAngles} from './turningAngles';
@@ -26,5 +28,7 @@ export const E4_UNITS: CurriculumUnit[] = [
   orderOfOperations,
   rectangleArea,
   turningAngles,
+  cuboidRelations,
+  scaledFacts,
   substitution,
 ];

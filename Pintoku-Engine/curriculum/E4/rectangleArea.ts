@@ -63,7 +63,18 @@ const rectangle: Formula = {
 const square: Formula = {
   ...rectangle,
   shape: '正方形',
-  dimensions: [{name: '1辺'}],
+  dimensions: [
+    {
+      name: '1辺',
+      sources: [
+        {
+          name: 'まわり',
+          suffix: '÷4',
+          explanation: 'まわりは、同じ長さの辺4本分だよ。',
+        },
+      ],
+    },
+  ],
   words: '1辺×1辺',
   formatExpression: ([side]) => `${side}×${side}`,
   describe: ([side]) => ({

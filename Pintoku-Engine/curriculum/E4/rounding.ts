@@ -64,12 +64,18 @@ export const rounding = defineUnit({
         : null);
     const direction = reader.takeMatch(/切り(?:(上げ)|[捨す]て)て?/);
     reader.takeMatches(ROUNDING_WORDS);
+    // The subject of 「ある市の人口は…人です」 does not affect the rounding.
+    reader.takeMatch(
+      `^[^\\d□。,]{1,25}は(?=${NUMBER}${ANY_UNIT}(?:です|でした)。)`,
+    );
     const number = reader.takeMatch(`(${NUMBER})(${ANY_UNIT})?`);
     if (
       !target ||
       !number ||
       number[1].includes('frac') ||
-      !reader.isFullyRead(/小数|\(\)の中の位まで/)
+      !reader.isFullyRead(
+        String.raw`小数|でした|\(\)の中の位まで|□${number[2]?.replace('^', '\\^') ?? ''}`,
+      )
     ) {
       return null;
     }

@@ -24,7 +24,7 @@ const FORMULA = `${OPERAND}(?:[-+×÷=]${OPERAND})+`;
 function readSubstitution({sentence, grade}: Problem) {
   const reader = new SentenceReader(sentence);
   const given = reader.takeMatch(
-    `(?<![-+×÷])(${SYMBOL})(?:の値)?[がを=に](${FRACTION}|${DECIMAL})(?=のとき|と(?:した|する)|をあてはめ|に対応する)`,
+    `(?<![-+×÷])(${SYMBOL})(?:の値)?[がを=に](${FRACTION}|${DECIMAL})(?=(?:の|になる)とき|と(?:した|する)|をあてはめ|に対応する)`,
   );
   const formula =
     given && !isJuniorHigh(grade) && reader.takeMatch(FORMULA)?.[0];
@@ -39,7 +39,7 @@ function readSubstitution({sentence, grade}: Problem) {
       reader.takeMatch(`${asked}(?=の値|の表す|は|を求|にあてはまる)`)
     : !formula.includes('=');
   reader.takeMatches(
-    `${SYMBOL}と${SYMBOL}の関係|で表される|という|をあてはめ(?:た|ると|て)|とした|とすると|に?対応する|あてはまる数|表す数|式|値`,
+    `${SYMBOL}と${SYMBOL}の関係|で表される|という|になる|をあてはめ(?:た|ると|て)|とした|とすると|に?対応する|あてはまる数|表す数|式|値`,
   );
   return isAsked &&
     symbols.includes(symbol) &&
@@ -153,7 +153,11 @@ export const substitution = defineUnit({
           : buildReductionSteps(reductions, '')),
       ],
       answer: buildAnswer(result),
-      bindings: [{[symbol]: value, ...(asked && {[asked]: result})}],
+      // A figure's □ stands for the result, also when □ is the given symbol.
+      bindings: [
+        {[symbol]: value, ...(asked && {[asked]: result})},
+        {'□': result},
+      ],
       conclusion: {
         result: asked && `$${asked}=${result}$`,
         check:

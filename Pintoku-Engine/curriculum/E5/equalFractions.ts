@@ -91,6 +91,10 @@ export const equalFractions = defineUnit({
   buildExplanation({equation, base, value, targets}) {
     const getNames = (given: string) =>
       given === 'denominator' ? ['分母', '分子'] : ['分子', '分母'];
+    const getLayout = (given: string) => ({
+      headers: ['分子', '分母'],
+      askedRowIndex: given === 'denominator' ? 0 : 1,
+    });
     const [{given, scaling: first}] = targets;
     const values = targets.map(({scaling}) => scaling.result.latex);
     const [numerator, denominator] = (
@@ -112,7 +116,7 @@ export const equalFractions = defineUnit({
           title: `${getNames(given)[0]}をくらべよう`,
           body: `${getNames(given)[0]}は、${first.from.latex}から${first.to.latex}になっているね。\nどんなかけ算やわり算をしたのかな。`,
           narration: '両方とも分かっている所を見ると、変わり方が分かるよ。',
-          figure: buildScalingTable(first, false),
+          figure: buildScalingTable(first, getLayout(given), false),
         },
       ],
       steps: targets.map((target, index) => {
@@ -123,7 +127,11 @@ export const equalFractions = defineUnit({
           body: `${givenName}の${from.latex}は、${action}と${to.latex}。大きさを変えないためには、${askedName}も同じようにするよ。\n$${formatOperation(operation)}=${index === targets.length - 1 ? '□' : result.latex}$`,
           narration: `片方だけ変えると、大きさが変わってしまうよ。${askedName}も、${action}んだ。`,
           reason: `ますを切ったりまとめたりすると、${from.latex}も${operation.left.latex}も、同じ割合で変わるからだよ。`,
-          figure: buildScalingTable(target.scaling, true),
+          figure: buildScalingTable(
+            target.scaling,
+            getLayout(target.given),
+            true,
+          ),
         };
       }),
       answer,

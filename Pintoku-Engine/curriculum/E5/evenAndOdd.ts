@@ -1,12 +1,18 @@
+import {listIntegers} from '../../math/integers';
 import {buildPlaceChart} from '../../rules/arithmetic/placeValueFigures';
 import {
   parseNumberList,
   ShortQuestionReader,
 } from '../../rules/shortQuestions/ShortQuestionReader';
-import {buildChoiceAnswer, buildListAnswer} from '../../rules/wording/answers';
+import {
+  buildAnswer,
+  buildChoiceAnswer,
+  buildListAnswer,
+} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
 
 const PARITY_NAMES = ['偶数', '奇数'];
+const MAX_LISTED_COUNT = 30;
 
 export const evenAndOdd = defineUnit({
   id: 'E5/evenAndOdd',
@@ -39,35 +45,47 @@ export const evenAndOdd = defineUnit({
           .map(([name]) => PARITY_NAMES.indexOf(name)),
       ),
     ];
-    const list =
-      parities.length > 0 && reader.takeMatch(/\d+(?:[, ]\d+){0,11}/);
+    const range = reader.takeMatch(/(\d{1,3})から(\d{1,3})まで/);
+    const list = range
+      ? listIntegers(Number(range[1]), Number(range[2])).join()
+      : reader.takeMatch(/\d+(?:[, ]\d+){0,11}/)?.[0];
+    const asksCount = reader.takeMatch(/□(?:こ|(?=あ[りる]))/) !== null;
     if (
+      parities.length === 0 ||
       !list ||
       reader.takeMatch('□') ||
       !reader.isFullyRead(
-        /整数|中から|うち|から|すべて|全部|選(?:びなさい|んで)|どれ|どちら|それとも|[分わ]けなさい|(?<=,)か/,
+        /整数|中|うち|から|すべて|全部|選(?:びなさい|んで)|どれ|どちら|それとも|[分わ]けなさい|(?<=,)か/,
       )
     ) {
       return null;
     }
-    const values = parseNumberList(list[0]).map(numeral => numeral.value);
+    const values = parseNumberList(list).map(numeral => numeral.value);
     const hasMembers = parities.every(parity =>
       values.some(value => value.mod(2).equals(parity)),
     );
-    return (values.length === 1 ? parities.length === 2 : hasMembers)
-      ? {values, parities}
+    const isListable = asksCount
+      ? parities.length === 1
+      : values.length <= MAX_LISTED_COUNT;
+    return isListable &&
+      (values.length === 1 ? parities.length === 2 : hasMembers)
+      ? {values, parities, asksCount, isRange: range !== null}
       : null;
   },
 
-  buildExplanation({values, parities}) {
+  buildExplanation({values, parities, asksCount, isRange}) {
     const sample = values.at(-1)!;
     const sampleParity = Number(sample.mod(2));
+    const ones = Number(sample.mod(10)) || 10;
     const buildParityAnswer = (offset: number) => {
       const groups = parities.map(parity =>
         buildListAnswer(
           values.filter(value => value.add(offset).mod(2).equals(parity)),
         ),
       );
+      if (asksCount) {
+        return buildAnswer(groups[0].values.length, 'こ');
+      }
       return values.length === 1
         ? buildChoiceAnswer(
             PARITY_NAMES[(sampleParity + offset) % 2],
@@ -91,12 +109,12 @@ export const evenAndOdd = defineUnit({
         {
           title: '2こずつ組にすると',
           body: `偶数と奇数は、2でわったあまりで分けるよ。\n${sample}こを2こずつ組にすると、あまりは出るかな。`,
-          narration: 'たとえば7個なら、2個ずつ組にすると1個余るね。',
+          narration: `図は、ばらの${ones}個を2個ずつ組にしたところだよ。`,
           figure: {
             type: 'groups',
-            groupCount: 3,
+            groupCount: Math.floor(ones / 2),
             itemCount: 2,
-            remainderCount: 1,
+            remainderCount: ones % 2,
           },
         },
         {
@@ -109,7 +127,7 @@ export const evenAndOdd = defineUnit({
       steps: [
         {
           title: '一の位で決める',
-          body: `あまりが出るかは、一の位で決まるよ。0、2、4、6、8なら偶数、ほかは奇数だね。\n${answer.choices ? `${sample}はどちらかな。` : parities.map(parity => `${PARITY_NAMES[parity]}は□`).join('、')}`,
+          body: `あまりが出るかは、一の位で決まるよ。0、2、4、6、8なら偶数、ほかは奇数だね。${isRange ? `${values.length}この整数に、かわりばんこに出てくるよ。` : ''}\n${answer.choices ? `${sample}はどちらかな。` : parities.map(parity => `${PARITY_NAMES[parity]}は□${asksCount ? 'こ' : ''}`).join('、')}`,
           narration:
             '色のついた一の位の数字が、2で割り切れるかを見よう。0は偶数だよ。',
           reason: `${sample}は${sample.sub(sample.mod(10))}と${sample.mod(10)}に分けられて、何十の部分は必ず2でわりきれるからだよ。`,
@@ -117,9 +135,13 @@ export const evenAndOdd = defineUnit({
             type: 'expression',
             lines: [
               {
-                text: values
-                  .map(value => `$${`${value}`.replace(/\d$/, '\\markA{$&}')}$`)
-                  .join('、'),
+                text:
+                  values
+                    .slice(0, 12)
+                    .map(
+                      value => `$${`${value}`.replace(/\d$/, '\\markA{$&}')}$`,
+                    )
+                    .join('、') + (values.length > 12 ? '…' : ''),
               },
             ],
           },

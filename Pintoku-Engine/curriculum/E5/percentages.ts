@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import type {StepDraft} from '../../explanation/types';
-import {createNumeral} from '../../math/numeral';
+import {createNumeral, formatOperation} from '../../math/numeral';
 import {formatInverseCheck} from '../../rules/arithmetic/checks';
 import {buildOperationFigure} from '../../rules/arithmetic/operationFigure';
 import {
@@ -144,7 +144,7 @@ export const percentages = defineUnit({
           ? [step]
           : [closedStep, notationStep],
       answer,
-      hintValues: [conversion],
+      hintValues: [formatOperation(operation)],
       conclusion: {
         check:
           question.asked === 'compared'

@@ -53,9 +53,15 @@ export const quotientAsFraction = defineUnit({
   },
 
   recognizeProblem(problem) {
-    const operands = recognizeWholeOperands(problem, ['÷'], {
-      answerForm: ['fraction', 'improperFraction', 'mixedNumber'],
-    });
+    const worded = matchQuestion(
+      problem,
+      String.raw`(?<left>\d+)÷(?<right>\d+)を分数で`,
+    );
+    const operands = worded
+      ? {left: Number(worded.left), right: Number(worded.right)}
+      : recognizeWholeOperands(problem, ['÷'], {
+          answerForm: ['fraction', 'improperFraction', 'mixedNumber'],
+        });
     return operands && operands.left > 0 && operands.right > 1
       ? {...operands, equation: null}
       : readEquation(problem);

@@ -137,10 +137,16 @@ export const speed = defineUnit({
       : duration
         ? `${lengthText}${lengthUnit.symbol}を${timeText}でわると、${perTime}あたりに進む道のりになるよ。`
         : `${lengthText}${lengthUnit.symbol}が${perLength}のいくつ分かが、かかる時間になるから、わり算だよ。`;
+    const figure = buildRateLines(
+      [lengthUnit.symbol, timeUnit.symbol],
+      [speedText, timeText, lengthText],
+      Number((duration ?? result).value),
+    );
     const step = buildOperationStep(
       operation,
       {
-        title: '式を立てる',
+        figure,
+        title: `${length ? (duration ? '速さ' : '時間') : '道のり'}を求める`,
         body,
         narration: '時間が2倍、3倍になると、道のりも2倍、3倍になるね。',
         reason: `${perTime}ごとに${perLength}ずつ進むから、「速さ×時間」が道のりになるんだ。`,
@@ -173,11 +179,7 @@ export const speed = defineUnit({
           body: `${perTime}で${perLength}進むんだね。\n□を求めるのは、かけ算かな、わり算かな。`,
           narration:
             '上が道のり、下が時間の目盛りだよ。単位がそろっているかも確かめよう。',
-          figure: buildRateLines(
-            [lengthUnit.symbol, timeUnit.symbol],
-            [speedText, timeText, lengthText],
-            Number((duration ?? result).value),
-          ),
+          figure,
         },
       ],
       steps,
@@ -253,7 +255,8 @@ export const speedConversion = defineUnit({
 
   recognizeProblem(problem) {
     const reader = new ShortQuestionReader(problem);
-    const [given, ...targets] = takeSpeeds(reader);
+    const speeds = takeSpeeds(reader);
+    const [given, ...targets] = speeds[0]?.amount ? speeds : speeds.reverse();
     const isConversion =
       given?.amount &&
       targets.length > 0 &&

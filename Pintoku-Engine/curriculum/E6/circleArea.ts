@@ -118,5 +118,13 @@ export const circleArea = defineFormulaUnit(
       4,
       String.raw`円を4等分した(?:うちの)?(?:1つ分?の?)?(?:図?形|おうぎ形)?|円の\\frac\{1\}\{4\}|\\frac\{1\}\{4\}の?円|四分円`,
     ),
+    ...[3, 4, 5, 6, 8, 12].map(partCount => {
+      const angle = `中心角[がは]?${360 / partCount}°`;
+      return createPartFormula(
+        `中心角${360 / partCount}°のおうぎ形`,
+        partCount,
+        `${angle}|(?<=${angle}.*)おうぎ形`,
+      );
+    }),
   ],
 );

@@ -73,6 +73,11 @@ export const equalRatios = defineUnit({
     const {from, to, operation, result, action} = scaling;
     const symbol = terms[index].replace('\\square', '□');
     const name = formatValue(symbol);
+    const layout = {
+      headers: ['前の数', '後ろの数'],
+      askedRowIndex: index % 2,
+      unknown: name,
+    };
     const [askedSide, givenSide] = index % 2 ? ['後ろ', '前'] : ['前', '後ろ'];
     const formatRatios = ([first, second, third, fourth]: string[]) =>
       `${first}:${second}=${third}:${fourth}`;
@@ -97,7 +102,7 @@ export const equalRatios = defineUnit({
           title: '何倍になっている？',
           body: `${fromText}を${toText}にするには、どんなかけ算やわり算をすればいいかな。`,
           narration: 'たし算やひき算ではなくて、何倍かで考えよう。',
-          figure: buildScalingTable(scaling, false, name),
+          figure: buildScalingTable(scaling, layout, false),
         },
       ],
       steps: [
@@ -106,14 +111,14 @@ export const equalRatios = defineUnit({
           body: `わかっている組で、変わり方を調べるよ。\n$${from.latex}${operation.operator}${operation.right.latex}=${to.latex}$`,
           narration: `${fromText}は、${action}と${toText}になるね。`,
           reason: `${fromText}と${toText}は、どちらも比の${givenSide}の数で、対応しているからだよ。`,
-          figure: buildScalingTable(scaling, true, name),
+          figure: buildScalingTable(scaling, layout, true),
         },
         {
           title: `${askedSide}の数も同じように`,
           body: `両方の数に同じことをすると等しい比になるから、${askedSide}の数も${action}よ。\n$${formatOperation(operation)}=□$`,
           narration: '上の矢印と同じ計算を、下の矢印でもしてみよう。',
           reason: `片方だけ変えると割合が変わってしまうよ。${formatValue(operation.left.latex)}も同じだけ倍にすると、割合が同じままなんだ。`,
-          figure: buildScalingTable(scaling, true, name),
+          figure: buildScalingTable(scaling, layout, true),
         },
       ],
       answer:

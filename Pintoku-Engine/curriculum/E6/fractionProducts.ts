@@ -53,8 +53,7 @@ function buildAreaGrid({
     cellShape: 'square',
     rowCount,
     columnCount,
-    leftLabel: formatValue(operands[0].latex),
-    topLabel: `$${operators[0]}${operands[1].latex}$`,
+
     regions: [
       {...region, columnCount: columns.denominator, tone: 'secondary'},
       {
@@ -62,6 +61,9 @@ function buildAreaGrid({
         columnCount: columns.numerator,
         tone: 'primary',
         isHighlighted: true,
+        leftLabel: formatValue(operands[0].latex),
+        topLabel:
+          operators[0] === '×' ? formatValue(operands[1].latex) : '1つ分',
       },
     ],
   };

@@ -1,6 +1,7 @@
 import type {CurriculumUnit} from '../unit';
 import {circleArea} from './circleArea';
 import {countingCases} from './countingCases';
+import {enlargement} from './enlargement';
 import {equalRatios} from './equalRatios';
 import {fractionDivision, fractionMultiplication} from './fractionProducts';
 import {prismVolume} from './prismVolume';
@@ -22,6 +23,7 @@ export const E6_UNITS: CurriculumUnit[] = [
   sharingByRatio,
   proportion,
   scale,
+  enlargement,
   circleArea,
   prismVolume,
   symmetry,

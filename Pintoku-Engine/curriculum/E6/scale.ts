@@ -51,6 +51,9 @@ function readScale(problem: Problem) {
   ) {
     return null;
   }
+  if (!printed && !real.value.divisible(map.value)) {
+    return null;
+  }
   const isRealAsked = /実際[^\d]*□/.test(getQuestion(problem));
   return quantities.filter(hasBlank).length === (printed ? 1 : 0) &&
     isRealAsked === hasBlank(real)

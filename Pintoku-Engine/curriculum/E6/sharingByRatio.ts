@@ -1,3 +1,4 @@
+import type {Figure} from '@pintoku/common';
 import {getSum} from '../../math/integers';
 import {createNumeral} from '../../math/numeral';
 import {buildPartWholeFigure} from '../../rules/arithmetic/figures';
@@ -11,6 +12,7 @@ import {
 import {formatValue} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
 
+const MAX_SEGMENT_COUNT = 20;
 const PATTERN = String.raw`(?<total>${DECIMAL})(?<unit>${ANY_UNIT})?を(?<ratio>[1-9]\d*(?::[1-9]\d*){1,2})(?:の(?:比|割合))?(?:[にで]|になるように)分け(?:なさい|ます。|ると|たとき)(?:(?:(?<larger>大きい|長い|多い)|(?<smaller>小さい|短い|少ない))ほう|□\k<unit>(?:と□\k<unit>)+)?`;
 
 export const sharingByRatio = defineUnit({
@@ -59,10 +61,39 @@ export const sharingByRatio = defineUnit({
       askedCounts
         .map(count => formatValue(getShare(count, divisor)) + unit)
         .join('、');
-    const figure = buildPartWholeFigure(
-      `${total}${unit}`,
-      counts.map(count => [count, `${count}つ分`]),
-    );
+    const figure: Figure =
+      totalCount > MAX_SEGMENT_COUNT
+        ? buildPartWholeFigure(
+            `${total}${unit}`,
+            counts.map(count => [count, `${count}つ分`]),
+          )
+        : {
+            type: 'tapeDiagram',
+            tapes: [
+              {
+                segments: counts.flatMap((count, index) =>
+                  Array(count).fill({
+                    length: 1,
+                    tone: index % 2 ? 'secondary' : 'primary',
+                  }),
+                ),
+                braces: [
+                  {
+                    side: 'above',
+                    from: 0,
+                    to: totalCount,
+                    label: `${total}${unit}`,
+                  },
+                  ...counts.map((count, index) => ({
+                    side: 'below' as const,
+                    from: getSum(counts.slice(0, index)),
+                    to: getSum(counts.slice(0, index + 1)),
+                    label: `${count}`,
+                  })),
+                ],
+              },
+            ],
+          };
     return {
       hints: [
         {

@@ -3,7 +3,8 @@ import {formatOperation, type Operation} from '../../math/numeral';
 import {formatValue} from '../wording/answers';
 import {OPERATION_NAMES} from './checks';
 import type {Reduction} from './evaluation';
-import {buildOperationFigure} from './operationFigure';
+import {buildWorkingFigure} from './figures';
+import {buildOperationFigure, isBasicFact} from './operationFigure';
 import {isWholeOperation} from './recognize';
 
 /** Narration on how to carry out `operation`. */
@@ -22,14 +23,9 @@ export function describeWorking(operation: Operation): string {
       ? '小数点をそろえて計算するよ。'
       : '整数と同じように計算して、小数点の位置に気をつけよう。';
   }
-  const isColumn = ['column', 'longDivision'].includes(
-    buildOperationFigure(operation, false).type,
-  );
-  return isColumn
+  return !isBasicFact(operation)
     ? '難しければ、筆算で位ごとに計算しよう。'
-    : isSum
-      ? '図を見て考えよう。'
-      : '九九が使えるね。';
+    : '暗算でできるね。';
 }
 
 function describeRule(
@@ -55,7 +51,7 @@ function describeRule(
       reason: `順番を かえると 答えが かわる ことが あるから、左の ${part}から する やくそくなんだ。`,
     },
     last: {
-      title: isFirst ? '計算する' : `さいごの ${name}`,
+      title: isFirst ? `${name}を する` : `さいごの ${name}`,
       body: `あとは ${name}を すれば、答えが 出るね。`,
       reason: `のこって いる 計算は、${part}だけだからだよ。`,
     },
@@ -75,9 +71,11 @@ export function buildReductionSteps(
     const isOpen = blankUnit !== undefined && index === reductions.length - 1;
     const wording = describeRule(reduction, index === 0);
     const part = formatOperation(operation);
+    // The whole expression is the figure, unless the operation needs that room for its working.
+    const isBasic = isBasicFact(operation);
     const working =
-      reduction.rule === 'last'
-        ? `$${part}=${after}$`
+      isBasic || reduction.rule === 'last'
+        ? `$${part}=${result.latex}$`
         : `$${before}$\n$=${after}$`;
     return {
       ...wording,
@@ -85,15 +83,20 @@ export function buildReductionSteps(
       narration: isOpen
         ? `$${part}$は、いくつかな。${describeWorking(operation)}`
         : `${describeWorking(operation)}$${part}$は、${formatValue(result.latex)}だね。`,
-      figure: buildOperationFigure(operation, !isOpen),
+      figure: isBasic
+        ? buildWorkingFigure(before, isOpen ? '□' : after)
+        : buildOperationFigure(operation, !isOpen),
     };
   });
 }
 
-/** The slide that turns a question into `operation` and leaves its result to the child. */
+/**
+ * The slide that turns a question into `operation` and leaves its result to the
+ * child. The given figure stays unless the operation needs a written working.
+ */
 export function buildOperationStep(
   operation: Operation,
-  {title, body, narration, reason}: Omit<StepDraft, 'figure'>,
+  {title, body, narration, reason, figure}: StepDraft,
   unit = '',
 ): StepDraft {
   return {
@@ -101,6 +104,9 @@ export function buildOperationStep(
     body: `${body}\n$${formatOperation(operation)}=□$${unit && `（${unit}）`}`,
     narration: narration + describeWorking(operation),
     reason,
-    figure: buildOperationFigure(operation, false),
+    figure:
+      figure && isBasicFact(operation)
+        ? figure
+        : buildOperationFigure(operation, false),
   };
 }

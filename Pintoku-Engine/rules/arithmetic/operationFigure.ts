@@ -57,6 +57,23 @@ function buildCountingFigure(
   }
 }
 
+/** True for sums to 20, the 九九 with any zeros, and doubling or halving: they need no written working. */
+export function isBasicFact(operation: Operation): boolean {
+  const {left, right} = operation;
+  const result = computeOperation(operation);
+  const roundCount = [left, right, result].filter(({latex}) =>
+    /^\d0*$/.test(latex),
+  ).length;
+  const isMental = '+-'.includes(operation.operator)
+    ? roundCount === 3
+    : /^\d0*$/.test(right.latex) &&
+      (roundCount >= 2 || (right.latex === '2' && left.value.lt(50)));
+  return (
+    [left, result].every(isWholeNumeral) &&
+    (isMental || buildCountingFigure(operation, result) !== null)
+  );
+}
+
 function buildColumnFigure(
   {operator, left, right}: Operation,
   result: Numeral,
@@ -78,7 +95,8 @@ function buildColumnFigure(
     const trace = traceProduct(left.latex, right.latex);
     return buildFinishedProductFigure(
       trace,
-      showsResult ? undefined : '□'.repeat(trace.digits.length),
+      // Placing the decimal point is the step that is left to the child.
+      showsResult ? undefined : trace.decimalPlaces > 0 ? trace.digits : blanks,
     );
   }
   const trace = traceSum(operator, [left.latex, right.latex]);

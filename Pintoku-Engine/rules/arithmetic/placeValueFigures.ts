@@ -31,7 +31,7 @@ export function buildBlocksFigure(
     type: 'placeValueBlocks',
     places: exponents.map(exponent => ({
       value: getPowerOfTen(exponent).valueOf(),
-      label: getPlaceLabel(exponent),
+      label: `${getPlaceLabel(exponent)}の位`,
     })),
     rows: values.map((value, rowIndex) => ({
       cells: exponents.map(exponent => [

@@ -83,7 +83,7 @@ function buildUnitFigure(counting: UnitCounting): Figure {
       type: 'groups',
       groupCount: rightCount,
       itemCount: operator === '×' ? leftCount : resultCount,
-      groupLabel: `●は ${unit}`,
+      groupLabel: operator === '×' ? operation.left.latex : undefined,
     };
   }
   const runs: CounterRun[] = [

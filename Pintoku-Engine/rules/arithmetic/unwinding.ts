@@ -18,7 +18,11 @@ import {INVERSE_OPERATORS, OPERATION_NAMES} from './checks';
 import {reduceExpression, type Reduction} from './evaluation';
 import {describeWorking} from './evaluationSteps';
 import {buildArrowFigure, buildPartWholeFigure} from './figures';
-import {buildOperationFigure, computeOperation} from './operationFigure';
+import {
+  buildOperationFigure,
+  computeOperation,
+  isBasicFact,
+} from './operationFigure';
 
 /** Undoes one operation of `target operator known = total`, or of `known operator target = total`. */
 export interface Unwinding {
@@ -195,7 +199,7 @@ export function buildUnwindingSteps({
         : `$${target}$をひとまとまりとみて、先にその大きさを求めよう。`,
       reason: `${formatValue(inverse.left.latex)}と ${formatValue(inverse.right.latex)}は わかって いるね。図で ${formatValue(target)}の 場所を 見ると、${name}に なるよ。`,
       figure:
-        unwindings.length === 1
+        unwindings.length === 1 && !isBasicFact(inverse)
           ? buildOperationFigure(inverse, false)
           : buildUnwindingFigure(
               unwinding,

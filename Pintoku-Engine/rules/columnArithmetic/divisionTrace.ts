@@ -89,7 +89,7 @@ function buildOperandCells(
   const printedCount = dividend.replace('.', '').length;
   const visibleCount = Math.max(
     printedCount,
-    usedDigitCount,
+    Math.min(usedDigitCount, digits.length),
     isShifted ? onesIndex + 1 : 0,
   );
   const dividendCells = buildDigitCells(

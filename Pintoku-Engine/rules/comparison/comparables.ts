@@ -112,9 +112,8 @@ function describePlaceMethod({texts, numerals}: Comparables): Method {
       : '大きい 位から 順に 見よう。\nはじめて 数字が ちがうのは、どの 位かな。',
     picture: isCountable
       ? counters
-      : values.length === 2
-        ? buildBlocksFigure(values)
-        : undefined,
+      : (values.length === 2 && buildBlocksFigure(values)) ||
+        buildPlaceChart(values),
     rule: isCountable ? 'れつが ながい ほど、大きい 数だよ。' : placeRule,
     reason: isCountable
       ? '1こずつ くみに して いくと、大きい 数の ほうが あまるからだよ。'
@@ -224,12 +223,16 @@ export function buildComparisonDraft(
             : method.notice,
         narration:
           'ぱっと見た数字だけで決めないで、何を見ればいいかを考えよう。',
+        figure: {type: 'table', rows: [texts]},
       },
       {
         title: 'ならべて みよう',
         body: method.question,
         narration: '同じ大きさのものどうしを比べるのが、こつだよ。',
-        figure: method.picture,
+        figure: method.picture ?? {
+          type: 'table',
+          rows: texts.map(text => [text]),
+        },
       },
     ],
     steps: [

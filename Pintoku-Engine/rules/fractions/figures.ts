@@ -38,7 +38,9 @@ export function buildFractionBars(
   return {
     type: 'fractionBars',
     bars: drawnTerms.map((term, index) => ({
-      label: `$${formatParts(term)}$`,
+      label: getPartsValue(term).equals(0)
+        ? undefined
+        : `$${formatParts(term)}$`,
       denominator: term.denominator,
       coarseDenominator: commonDenominator && terms[index].denominator,
       runs: [

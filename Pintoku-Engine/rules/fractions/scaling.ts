@@ -45,21 +45,31 @@ export function findScaling(
   };
 }
 
-/** Two rows, the known change above the one to find, with the same arrow on both. */
+/** Two rows named by `headers`, with the same arrow on both; the value to find is in row `askedRowIndex`. */
 export function buildScalingTable(
   {from, to, operation}: Scaling,
+  {
+    headers,
+    askedRowIndex,
+    unknown = '□',
+  }: {headers: string[]; askedRowIndex: number; unknown?: string},
   showsFactor: boolean,
-  unknown = '□',
 ): FigureOf<'table'> {
   const label = showsFactor
     ? `$${operation.operator}${operation.right.latex}$`
     : '?';
+  const givenRow = [from, to].map(({latex}) => formatValue(latex));
+  const askedRow = [
+    formatValue(operation.left.latex),
+    {text: unknown, isHighlighted: true},
+  ];
   return {
     type: 'table',
-    rows: [
-      [from, to].map(({latex}) => formatValue(latex)),
-      [formatValue(operation.left.latex), {text: unknown, isHighlighted: true}],
-    ],
+    hasHeaderColumn: true,
+    rows: headers.map((header, index) => [
+      header,
+      ...(index === askedRowIndex ? askedRow : givenRow),
+    ]),
     arrows: (['above', 'below'] as const).map(side => ({
       side,
       fromIndex: 0,

@@ -1,4 +1,4 @@
-import {parseExpression} from '@pintoku/common';
+import {parseExpression, type Figure} from '@pintoku/common';
 import {
   defineUnit,
   type CurriculumUnit,
@@ -41,11 +41,13 @@ function solveForward(
   {words}: Formula,
   expression: string,
   unit: string,
+  figure: Figure,
 ): Solution {
   const reductions = listReductions(expression);
   const {operation, result} = reductions.at(-1)!;
   const wording = {
-    title: '式に あてはめる',
+    figure,
+    title: words.length > 10 ? '式に あてはめる' : words,
     body: `「${words}」に、わかって いる 数を 入れよう。`,
     narration: '言葉の式の順番どおりに、数を入れていくよ。',
     reason: `「${words}」は 大きさが かわっても 使える 式だから、この 形では $${expression}$に なるんだ。`,
@@ -110,7 +112,7 @@ function solveBackward(
     : solvePower(expression, total, unit);
   const equationStep = {
     title: '□を 使った 式に する',
-    body: `わからない 所を □に して、「${words}」に あてはめよう。\n$${expression}=${total.latex}$`,
+    body: `わからない ところを □に して、「${words}」に あてはめよう。\n$${expression}=${total.latex}$`,
     narration: '逆を聞かれても、まずはいつもの式を書くと考えやすいよ。',
     reason: `「${words}」の 答えが ${formatValue(total.latex)}に なると わかって いるからだよ。`,
   };
@@ -165,10 +167,24 @@ function buildFormulaDraft({
         total,
         formatUnit(askedUnit),
       )
-    : solveForward({...formula, words}, expression, formatUnit(askedUnit));
+    : solveForward(
+        {...formula, words},
+        expression,
+        formatUnit(askedUnit),
+        formula.buildFigure(
+          amounts.slice(0, -1).map(amount => Number(amount!.value)),
+          labels,
+          true,
+        ),
+      );
   const sizes = amounts
     .slice(0, -1)
     .map(amount => Number((amount ?? solution.result).value));
+  if (solution.result.parts && !amounts.some(amount => amount?.parts)) {
+    throw new RangeError(
+      `result ${solution.result.latex} needs an instruction on rounding`,
+    );
+  }
   const wording = formula.describe(labels);
   const ideaFigure = formula.buildFigure(sizes, labels, true);
   const {steps, answer} = finishInUnits(
@@ -209,13 +225,13 @@ function buildFormulaDraft({
     topic: measure === '円周' ? '円周の長さ' : `${shape}の ${measure}`,
     hints: [
       {
-        title: '図に かこう',
+        title: `${shape}を かこう`,
         body: wording.notice,
         narration: `${shape}をかいて、分かっている長さを書きこんだよ。`,
         figure: formula.buildFigure(sizes, labels, false),
       },
       {
-        title: '見方を かえよう',
+        title: `${measure}の 見方`,
         body: wording.question,
         narration: `${measure}の求め方を、図から思い出してみよう。`,
         figure: ideaFigure,
@@ -242,7 +258,7 @@ function buildFormulaDraft({
     })),
     simplerExplanations: [
       wording.simpler,
-      `${shape}を 自分で かいて、${labels.join('と ')}の 所を 色えんぴつで なぞって みよう。`,
+      `${shape}を 自分で かいて、${labels.join('と ')}の ところを 色えんぴつで なぞって みよう。`,
     ],
     alternativeMethod: total
       ? `$${expression}$の □に 数を 順に 入れて、${formatValue(total.latex)}に なる 数を さがしても いいよ。`

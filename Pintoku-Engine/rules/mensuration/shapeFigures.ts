@@ -74,10 +74,18 @@ export function buildPrismFigure(
     .map(([x, y]): Point => [x, y * 0.4]);
   const top = bottom.map(([x, y]): Point => [x, y + 6]);
   return buildDrawing(
-    drawPolygon(bottom),
+    drawPolygon(bottom, {tone: 'primary', isDashed: true}),
+    bottom.flatMap((point, index) =>
+      point[1] + bottom.at(index - 1)![1] < 0
+        ? drawSegment(bottom.at(index - 1)!, point)
+        : [],
+    ),
     bottom.map((point, index) =>
       drawSegment(point, top[index], index === 0 ? heightLabel : undefined, {
         isHighlighted: highlighted === 'edges',
+        isDashed: [index - 1, (index + 1) % sideCount].every(
+          other => point[1] + bottom.at(other)![1] >= 0,
+        ),
       }),
     ),
     drawPolygon(top, {tone: 'secondary', label: baseLabel}),

@@ -1,3 +1,5 @@
+import {replaceJapaneseNumerals} from '../../math/japaneseNumerals';
+
 /** Canonical spelling, then the variants that elementary workbooks print for it. */
 // prettier-ignore
 const SPELLINGS: [string, string][] = [
@@ -52,6 +54,9 @@ const REWRITES: [RegExp, string][] = [
 export function normalizeQuestion(sentence: string): string {
   return REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    sentence,
+    sentence.replace(
+      /[二三四五六七八九十]分の[一二三四五六七八九]/g,
+      replaceJapaneseNumerals,
+    ),
   );
 }

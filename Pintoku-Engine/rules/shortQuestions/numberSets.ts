@@ -4,7 +4,7 @@ import type {ShortQuestionReader} from './ShortQuestionReader';
 const MAX_BASE = 9999;
 const BASES = String.raw`\d+(?:[,と ]\d+){0,2}`;
 
-export const NUMBER_SET_WORDS = String.raw`\(\)(?:の中|内)の|各?組|[23]つの|整数|すべて|全部|ぜんぶ|順に?|うち|中(?:から|[にで])`;
+export const NUMBER_SET_WORDS = String.raw`\(\)(?:の中|内)の|各?組|[23]つの|整数|すべて|全部|ぜんぶ|(?:小さい(?:ほうから)?)?順に?|うち|中(?:から|[にで])`;
 
 /** Takes the one to three numbers that `nounSource` (倍数, 公約数) is about, and the noun. */
 export function takeBaseNumbers(

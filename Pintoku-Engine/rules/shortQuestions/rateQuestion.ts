@@ -136,6 +136,11 @@ export function solveRateQuestion(
   const filled = [question.base, knownRate, question.compared].map(
     numeral => numeral ?? result,
   );
+  const figure = buildRateLines(
+    [unit, '倍'],
+    [base, rate, compared],
+    Number(filled[1].value),
+  );
   const body = {
     compared: `${base}${unit}を 1と みた とき ${rate}に あたる 大きさだから、かけ算だよ。`,
     rate: `${compared}${unit}が ${base}${unit}の いくつ分かを 求めるから、${base}で わるよ。`,
@@ -145,14 +150,11 @@ export function solveRateQuestion(
     operation,
     result,
     check: `${filled[0].latex}×${filled[1].latex}=${filled[2].latex}`,
-    figure: buildRateLines(
-      [unit, '倍'],
-      [base, rate, compared],
-      Number(filled[1].value),
-    ),
+    figure,
     step: buildOperationStep(
       operation,
       {
+        figure,
         title: asked === 'compared' ? 'なぜ かけ算？' : 'なぜ わり算？',
         body,
         narration:

@@ -24,3 +24,12 @@ export function formatPlaceUnit(exponent: number): string {
     ? `${getPowerOfTen(exponent)}`
     : `${getPowerOfTen(exponent % 4)}${LARGE_UNITS[Math.floor(exponent / 4)]}`;
 }
+
+/** A change by 10^`shift`: 100倍, 1/10 or そのまま. */
+export function formatScale(shift: number): string {
+  return shift > 0
+    ? `${getPowerOfTen(shift)}倍`
+    : shift < 0
+      ? getPlaceLabel(shift)
+      : 'そのまま';
+}

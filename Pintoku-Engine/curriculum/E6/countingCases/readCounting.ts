@@ -14,10 +14,10 @@ export interface Counting {
 
 const MAX_ITEM_COUNT = 10;
 const MAX_OUTCOME_COUNT = 20_000;
-const COUNTER = '(?:人|チーム|種類|まい|枚|色|つ|こ|本|冊)';
+const COUNTER = '(?:人|(?:つの)?チーム|種類|まい|枚|色|つ|こ|本|冊)';
 const NAME = '(?:[A-J]|[赤青黄緑白黒])';
 const NEUTRAL_WORDS =
-  /全部で|中から|うち|から|ちがう|異なる|カード|数字|1(?:まい|枚|回)ずつ|(?:すべて|全部)?使って|使い|[つ作]く?(?:ります|る|れる|れますか)|できる|ができますか|します|する|をし|選(?:んで|びます|ぶ|び方|び)|アイスクリーム|ケーキ|くだもの|色紙/;
+  /全部で|中から|うち|から|ちがう|異なる|カード|数字|1(?:まい|枚|回)ずつ|(?:すべて|全部)?使って|使い|[つ作]く?(?:ります|る|れる|れますか)|できる|ができますか|します|する|選(?:んで|びます|ぶ|び方|び)|アイスクリーム|ケーキ|くだもの|色紙/;
 
 function takeItems(reader: ShortQuestionReader): string[] | null {
   const listed = reader
@@ -108,7 +108,7 @@ export function readCounting(problem: Problem): Counting | null {
     reader.takeMatch(/□(?:通り|とおり|試合|(?<=けた.*)こ)/) &&
     (takeCoinTosses(reader) ?? takeSelection(reader));
   if (counting?.kind === 'combination') {
-    reader.takeMatches(/試合/);
+    reader.takeMatches(/(?:[ァ-ー]+の|野球の)?試合/);
   }
   return counting &&
     (counting.kind === 'repetition' ||
