@@ -3,7 +3,7 @@ import http from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {LRUCache} from 'lru-cache';
 import {Server as SocketServer} from 'socket.io';
-import {openDatabase} from './db/openDatabase';
+import {checkDatabase, openDatabase} from './db/openDatabase';
 import {FairQueue} from './generation/queue/FairQueue';
 import {
   resumeUnfinishedJobs,
@@ -58,6 +58,7 @@ export async function createServer(
   address: {port: number; host?: string},
 ): Promise<RunningServer> {
   const context = createContext(dependencies);
+  await checkDatabase(context.database);
   const httpServer = http.createServer(
     {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
     createApp(context),

@@ -93,7 +93,7 @@ export const serverSettingsSchema = z
   });
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
 
-/** Parses the environment and `Pintoku-Backend/.env`; exits with every fault listed. An empty value is unset. */
+/** Parses the environment and `Pintoku-Backend/.env`; exits with the faults listed. An empty value is unset. */
 export function loadSettings<Schema extends z.ZodType>(
   schema: Schema,
 ): z.output<Schema> {

@@ -1,4 +1,5 @@
-import {openDatabase} from '../db/openDatabase';
+import {existsSync} from 'node:fs';
+import {getDatabasePath, openDatabase} from '../db/openDatabase';
 import {loadSettings, storageSettingsSchema} from '../settings';
 import {createAdminProgram} from './createAdminProgram';
 
@@ -15,6 +16,14 @@ const program = createAdminProgram({
 });
 
 program
+  .hook('preAction', () => {
+    // A mistyped directory would otherwise be created, and backed up empty.
+    if (!existsSync(getDatabasePath(storage.dataDirectory))) {
+      throw new Error(
+        `${storage.dataDirectory} has no database: set DATA_DIRECTORY, or start the server once`,
+      );
+    }
+  })
   .parseAsync()
   .finally(() => database.destroy())
   .catch(error => program.error(`error: ${error.message}`));

@@ -38,8 +38,7 @@ function applyMigrations(connection: Sqlite.Database): void {
   });
 }
 
-/** Opens the database in `dataDirectory`, creating and migrating it as needed. */
-export function openDatabase(dataDirectory: string): Database {
+function openConnection(dataDirectory: string): Sqlite.Database {
   mkdirSync(dataDirectory, {recursive: true, mode: 0o700});
   const connection = new Sqlite(getDatabasePath(dataDirectory), {
     timeout: BUSY_TIMEOUT_MS,
@@ -49,9 +48,17 @@ export function openDatabase(dataDirectory: string): Database {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   connection.transaction(applyMigrations).immediate(connection);
+  return connection;
+}
 
-  const dialect = new SqliteDialect({database: connection});
-  dialect.createDriver = () =>
-    new ImmediateTransactionDriver({database: connection});
+/** The first query opens the file in `dataDirectory`, creating and migrating it as needed. */
+export function openDatabase(dataDirectory: string): Database {
+  const config = {database: async () => openConnection(dataDirectory)};
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new ImmediateTransactionDriver(config);
   return new Kysely({dialect});
+}
+
+export async function checkDatabase(database: Database): Promise<void> {
+  await database.executeQuery(CompiledQuery.raw('SELECT 1'));
 }

@@ -21,7 +21,7 @@ export const CONTENT_VERSION = 1;
 type Flag = number;
 
 /** Columns that end in `At` hold ISO 8601 timestamps in UTC. */
-export interface Tables {
+interface Tables {
   organizations: {
     id: string;
     name: string;

@@ -18,6 +18,15 @@ export function createSilentSpeech(markup: string): Speech {
   };
 }
 
+export function composeSimilarProblems(
+  {analyzeMorphemes, annotateRuby}: TextAnalyzer,
+  source: Parameters<typeof generateSimilarProblems>[0],
+  seed: number,
+) {
+  const problems = generateSimilarProblems(source, {seed, analyzeMorphemes});
+  return annotateContent(problems, annotateRuby).content;
+}
+
 /** The Engine's real explanation of `text`, in this process and with silence for narration. */
 export function composeSilentResult(
   textAnalyzer: TextAnalyzer,
@@ -37,8 +46,10 @@ export function composeSilentResult(
     speeches: explanation.slides.map(slide =>
       createSilentSpeech(slide.narration),
     ),
-    similarProblems: annotateStrings(
-      generateSimilarProblems(result.explanation, {seed, analyzeMorphemes}),
+    similarProblems: composeSimilarProblems(
+      textAnalyzer,
+      result.explanation,
+      seed,
     ),
   };
 }

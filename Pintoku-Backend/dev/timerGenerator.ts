@@ -4,7 +4,11 @@ import type {
   GenerationProgress,
   TextAnalyzer,
 } from '../generation/types';
-import {composeSilentResult, createSilentSpeech} from './composeSilentResult';
+import {
+  composeSilentResult,
+  composeSimilarProblems,
+  createSilentSpeech,
+} from './composeSilentResult';
 
 export const TIMER_OUTCOMES = ['succeed', 'fail', 'reject'] as const;
 
@@ -47,6 +51,8 @@ export function createTimerGenerator(
       }
       return result;
     },
+    generateSimilarProblems: async (source, seed) =>
+      composeSimilarProblems(textAnalyzer, source, seed),
     synthesizeSpeech: async markup => createSilentSpeech(markup),
     async close() {},
   };

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {
   composeSilentResult,
+  composeSimilarProblems,
   createSilentSpeech,
 } from '../dev/composeSilentResult';
 import type {
@@ -58,6 +59,12 @@ export class ScriptedGenerator implements ExplanationGenerator {
         this.hasAudio ? speech : {...speech, audio: null},
       ),
     };
+  }
+
+  async generateSimilarProblems(
+    ...request: Parameters<ExplanationGenerator['generateSimilarProblems']>
+  ) {
+    return composeSimilarProblems(this.textAnalyzer, ...request);
   }
 
   async synthesizeSpeech(markup: string) {

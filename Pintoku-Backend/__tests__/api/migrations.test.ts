@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {MIGRATIONS} from '../../db/migrations';
-import {getDatabasePath, openDatabase} from '../../db/openDatabase';
+import {getDatabasePath} from '../../db/openDatabase';
 import {backend, user} from './setUpBackend';
 
 /** Rewrites the database as the release with `version` migrations would have stored the same data. */
@@ -65,7 +65,7 @@ it('refuses a database from a later release', async () => {
     .exec('PRAGMA user_version = 999')
     .close();
 
-  expect(() => openDatabase(backend.dataDirectory)).toThrow(
+  await expect(backend.start()).rejects.toThrow(
     'database version 999 is newer',
   );
 });

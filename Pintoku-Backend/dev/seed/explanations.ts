@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {stripRuby, type ChildProfile} from '@pintoku/common';
-import {canonicalizeSentence} from '@pintoku/engine';
+import {normalizeNotation, stripRuby, type ChildProfile} from '@pintoku/common';
 import {escape, noop} from 'es-toolkit';
 import sharp from 'sharp';
 import type {GenerationResult} from '../../generation/types';
@@ -21,13 +20,13 @@ import {composeSilentResult} from '../composeSilentResult';
 
 const PAPER_COLOR = '#f6f1e7';
 
-export interface PreparedExplanation {
+interface PreparedExplanation {
   result: ReadyResult;
   upload: Awaited<ReturnType<typeof encodeUpload>>;
 }
 
 export function renderPhoto(problemText: string): Promise<Buffer> {
-  const text = canonicalizeSentence(stripRuby(problemText))
+  const text = normalizeNotation(stripRuby(problemText).replaceAll('$', ''))
     .replaceAll('}{', '/')
     .replaceAll('\\sqrt', '√')
     .replace(/\\(?:begin|end)\{\w+\}|\\[a-z]*|[{}]/g, '');

@@ -47,7 +47,11 @@ export function createApnsSender(options: ApnsOptions): PushSender {
     return session;
   };
 
-  const postNotification = async (deviceToken: string, payload: object) => {
+  const postNotification = async (
+    deviceToken: string,
+    {title, body, ...ids}: ExplanationReadyEvent,
+  ) => {
+    const payload = {aps: {alert: {title, body}, sound: 'default'}, ...ids};
     const authorization = `bearer ${await getProviderToken()}`;
     const usedSession = getSession();
     try {
@@ -59,6 +63,8 @@ export function createApnsSender(options: ApnsOptions): PushSender {
           authorization,
           'apns-topic': options.bundleId,
           'apns-push-type': 'alert',
+          // A retry, or a local notification with the same id, shows once.
+          'apns-collapse-id': ids.explanationId,
         },
         {signal},
       );
@@ -72,11 +78,10 @@ export function createApnsSender(options: ApnsOptions): PushSender {
   };
 
   return {
-    async sendPush(deviceToken, {title, body, ...ids}) {
-      const payload = {aps: {alert: {title, body}, sound: 'default'}, ...ids};
+    async sendPush(deviceToken, event) {
       // An idle connection may have been dropped silently; the retry opens a new one.
-      const response = await postNotification(deviceToken, payload).catch(() =>
-        postNotification(deviceToken, payload),
+      const response = await postNotification(deviceToken, event).catch(() =>
+        postNotification(deviceToken, event),
       );
       if (response.status !== 200 && response.status !== 410) {
         throw new Error(`APNs returned ${response.status}: ${response.body}`);

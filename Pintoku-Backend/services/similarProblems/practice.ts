@@ -1,7 +1,6 @@
 import {randomInt} from 'node:crypto';
-import {setImmediate} from 'node:timers/promises';
 import {stripRuby} from '@pintoku/common';
-import {generateSimilarProblems, type SimilarProblem} from '@pintoku/engine';
+import type {Explanation, SimilarProblem} from '@pintoku/engine';
 import type {Context} from '../context';
 import {
   getReadyExplanation,
@@ -18,18 +17,17 @@ import {
 const MAX_SET_COUNT = 4;
 const RECENT_PROBLEM_COUNT = 12;
 
-/** Generates one set with new numbers, after letting waiting requests run. */
-export async function generateProblemSet(
-  {textAnalyzer}: Context,
-  source: Parameters<typeof generateSimilarProblems>[0],
+export function generateProblemSet(
+  {generator}: Context,
+  {
+    unitId,
+    problemText,
+    grade,
+  }: Pick<Explanation, 'unitId' | 'problemText' | 'grade'>,
 ): Promise<SimilarProblem[]> {
-  await setImmediate();
-  return generateSimilarProblems(
-    {...source, problemText: stripRuby(source.problemText)},
-    {
-      seed: randomInt(2 ** 31),
-      analyzeMorphemes: textAnalyzer.analyzeMorphemes,
-    },
+  return generator.generateSimilarProblems(
+    {unitId, grade, problemText: stripRuby(problemText)},
+    randomInt(2 ** 31),
   );
 }
 
