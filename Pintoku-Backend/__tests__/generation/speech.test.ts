@@ -59,6 +59,7 @@ describe('pronunciation', () => {
     ['J2', '$\\begin{cases}x=2\\\\-y=1\\end{cases}$', 'えっくす いこーる に まいなすわい いこーる いち'],
     ['J3', '$\\frac{-1\\pm\\sqrt{5}}{2}$', 'にぶんの まいなすいち ぷらすまいなす るーとご'],
     ['J3', '$\\overset{\\frown}{AB}$の角の数', 'こ えーびーの かくの かず'],
+    ['J3', '電話（0120-0-783）', 'でんわ ぜろいちにぜろの ぜろの ななはちさん'],
     ['J3', '<b>実は</b>😀', 'じつわ'],
   ])('%s says %s as %s', (grade, markup, expected) => {
     expect(normalizePronunciation(pronounceMarkup(markup, grade))).toBe(

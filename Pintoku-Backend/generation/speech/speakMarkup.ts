@@ -5,7 +5,8 @@ import {
   parseMarkup,
   type Grade,
 } from '@pintoku/common';
-import {KANA, KANJI} from '../furigana/kana';
+import {convertToKatakana, KANA, KANJI} from '../furigana/kana';
+import {readNumber} from '../furigana/numerals';
 import {speakNotation} from './speakNotation';
 import {LONG_UNIT, UNIT_SUFFIX} from './spokenWords';
 
@@ -19,6 +20,7 @@ const AMOUNT_END_PATTERN = /(?:[\d０-９□$]|何《なん》|なん) ?$/;
 const QUANTITY_END_PATTERN = /(?:\$|[\d０-９□$](?:｜[^｜]+》|こ|まい|つ)+) ?$/;
 /** The /時 of km/時, whose slash may end a math span. */
 const RATE_PATTERN = /[/／](\}?\$)?(?=｜[時分秒]間?《)/g;
+const PHONE_NUMBER_PATTERN = /^[\s(（]*0\d+(?:-\d+){2}[\s)）]*$/;
 const OPERATION_PATTERN = /[-+×÷=^]/;
 const CONTEXT_LENGTH = 30;
 
@@ -54,6 +56,15 @@ function markUnits(run: string, grade: Grade, isAfterAmount: boolean): string {
 }
 
 function speakSymbolRun(run: string, grade: Grade, before: string): string {
+  // The helpline's number is not a subtraction.
+  if (PHONE_NUMBER_PATTERN.test(run)) {
+    return run
+      .replace(/[^\d-]/g, '、')
+      .replaceAll('-', 'の、')
+      .replace(/\d/g, digit =>
+        digit === '0' ? 'ゼロ' : convertToKatakana(readNumber(digit)),
+      );
+  }
   // Outside `$…$`, a backslash or a brace is stray text and not LaTeX.
   const notation = normalizeNotation(
     run.replace(/<\/?[a-z]+\b[^<>]*>|[\\{}｜《》$]/g, ''),
