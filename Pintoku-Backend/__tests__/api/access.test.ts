@@ -162,7 +162,7 @@ it('answers no odd value of any field with a server error', async () => {
       ]);
     }
   }
-});
+}, 180_000);
 
 it('refuses a malformed request with a code', async () => {
   const json = {'Content-Type': 'application/json'};

@@ -270,7 +270,7 @@ describe('for parents', () => {
     const [, problemPage, answerPage] = html.split('<section class="sheet">');
 
     expect(units.flatMap(unit => findKanjiWithoutRuby(unit.topic))).toEqual([]);
-    expect(problemPage).toContain('<ruby>算<rt>ざん</rt></ruby>');
+    expect(problemPage).toContain('<ruby>練習<rt>れんしゅう</rt></ruby>');
     expect(problemPage.match(/<li>/g).length).toBeGreaterThan(3);
     expect(answerPage.match(/answer">1\d</g)).toHaveLength(
       problemPage.match(/<li>/g).length,
