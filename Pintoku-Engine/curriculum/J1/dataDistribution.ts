@@ -132,12 +132,14 @@ const RELATIVE_FREQUENCY: FormulaModel = {
 const EMPIRICAL_PROBABILITY: FormulaModel = {
   ...RELATIVE_FREQUENCY,
   topic: '多数回の試行と確率',
-  trigger: /\d\d回.*投げ.*確率/,
+  trigger: /\d\d回.*(?:確率|相対度数)/,
   readSpecialParts(reader, {sentence}) {
     const [, hitClause = '', question] =
-      /投げ[^,]*,([^。]+)。(.*確率)/.exec(sentence) ?? [];
+      /\d回[^,。]*?(?:ところ|とき|結果|うち|と|で|中)?[,。](.*?\d回[^,。]*)[,。](.*(?:確率|相対度数))/.exec(
+        sentence,
+      ) ?? [];
     const [n, f, ...others] = reader.takeAllValues('<number>回').flat();
-    reader.takeMatch(/1[個枚つ]の/);
+    reader.takeMatches(/1[個枚つ]の|相対度数/);
     reader.skipDataDescription();
     return f &&
       others.length === 0 &&
@@ -148,13 +150,49 @@ const EMPIRICAL_PROBABILITY: FormulaModel = {
           asked: ['r'],
           unit: '回',
           names: {
-            r: '確率とみなす相対度数',
+            r: question.endsWith('確率') ? '確率とみなす相対度数' : '相対度数',
             f: '起こった回数',
-            n: '投げた回数',
+            n: '全部の回数',
           },
         }
       : null;
   },
+};
+
+const COMPLEMENT: FormulaModel = {
+  topic: '起こらない確率',
+  trigger: /起こらない確率/,
+  subject: /ある|ことがら|事柄|A/,
+  quantities: {
+    p: {name: '起こる確率', label: '起こる確率', unit: ''},
+    q: {name: '起こらない確率', label: '起こらない確率', unit: ''},
+  },
+  rules: ['qp', 'pq'].map(([target, source]) => ({
+    target,
+    formula: `1-${source}`,
+    hint: `必ず起こることの確率は、いくつかな。そのうちの<${source}>を除くと、どれだけ残るかな。`,
+    body: '起こるか起こらないかの、どちらかに必ずなる。だから2つの確率の和は1になる。',
+    narration: '全体の1から、わかっているほうをひこう。',
+    reason:
+      '起こる場合と起こらない場合を合わせると、ちょうど全部の場合になるからだよ。',
+    mistake: {
+      formula: source,
+      name: '起こらない場合を答える',
+      hint: `それは[${source}]だね。`,
+    },
+  })),
+  buildFigure: ({sizes, getLabel}) =>
+    buildPartWholeFigure('全体 1', [
+      [sizes.p, `${getLabel('p')}`],
+      [sizes.q, `${getLabel('q')}`],
+    ]),
+  observation: '「起こる」と「起こらない」のほかに、ありうる場合はあるかな。',
+  takeaway: '起こる確率と起こらない確率の和は1。',
+  simplerExplanation:
+    '雨の確率が30%なら、降らない確率は70%だね。100%を1と書いただけだよ。',
+  alternativeMethod:
+    '分母を全部の場合の数とみて、残りの場合の数を数えてもいいよ。',
+  listPractice,
 };
 
 const CLASS_INTERVAL: FormulaModel = {
@@ -274,9 +312,12 @@ export const dataDistribution = defineUnitFromForms({
     questions: ['「全体はいくつ？」', '「そのうちの、どれくらいの割合？」'],
   },
   forms: [
-    ...[RELATIVE_FREQUENCY, EMPIRICAL_PROBABILITY, CLASS_INTERVAL].map(
-      defineFormulaQuestion,
-    ),
+    ...[
+      RELATIVE_FREQUENCY,
+      EMPIRICAL_PROBABILITY,
+      COMPLEMENT,
+      CLASS_INTERVAL,
+    ].map(defineFormulaQuestion),
     predictionForm,
   ],
 });

@@ -24,7 +24,7 @@ const INSCRIBED_ANGLE: FormulaModel = {
   subject:
     /(?:1つの|ある)?円O?(?:において|の?周上に3点A,B,[A-Z])?|(?:同じ|1つの|ある)?(?:弧|\\overset\{\\frown\}|⌒)(?:\{?AB\}?)?に対する/,
   quantities: {
-    c: {name: '中心角', label: '中心角(?:∠AOB)?', unit: '°'},
+    c: {name: '中心角', label: '中心角(?:∠AOB)?|∠AOB(?=.*に対する)', unit: '°'},
     p: {name: '円周角', label: '円周角(?:∠A[C-NP-Z]B)?', unit: '°'},
     f: {name: '円周に対する弧の割合', unit: ''},
   },
