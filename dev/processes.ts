@@ -43,7 +43,6 @@ export function spawnExpo(expoArguments: string[]) {
     {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },
   );

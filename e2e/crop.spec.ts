@@ -2,22 +2,31 @@ import sharp from 'sharp';
 import {expect, test} from './support/fixtures';
 import {drawGradientPhoto, drawTransparentImage} from './support/photos';
 
-/** Of 255. A crop that is off by a twentieth of the photo exceeds it. */
-const MAX_CHANNEL_DIFFERENCE = 10;
+/** Of 255. A crop that is off by 3% of the photo exceeds it. */
+const MAX_CHANNEL_DIFFERENCE = 7;
+const SAMPLE_POSITIONS = [0.05, 0.5, 0.95];
 /** Hides the handles and the outline, which overlap the rectangle. */
 const SCREENSHOT_OPTIONS = {style: '[data-testid^=crop-] {opacity: 0}'};
 
-async function expectSameColors(actualImage, expectedImage) {
-  const [actual, expected] = await Promise.all(
-    [actualImage, expectedImage].map(image =>
-      sharp(image)
-        .autoOrient()
-        .resize(4, 4, {fit: 'fill'})
-        .removeAlpha()
-        .raw()
-        .toBuffer(),
-    ),
+async function sampleColors(image) {
+  const {data, info} = await sharp(image)
+    .autoOrient()
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  return SAMPLE_POSITIONS.flatMap(y =>
+    SAMPLE_POSITIONS.flatMap(x => {
+      const offset =
+        (Math.floor(y * info.height) * info.width +
+          Math.floor(x * info.width)) *
+        info.channels;
+      return [...data.subarray(offset, offset + 3)];
+    }),
   );
+}
+
+async function expectSameColors(actualImage, expectedImage) {
+  const actual = await sampleColors(actualImage);
+  const expected = await sampleColors(expectedImage);
   expect(
     Math.max(
       ...actual.map((value, index) => Math.abs(value - expected[index])),

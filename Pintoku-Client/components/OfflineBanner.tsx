@@ -43,7 +43,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.button,
     backgroundColor: colors.accent,
   },
-  message: {flex: 1},
+  message: {flex: 1, marginVertical: spacing.xs},
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

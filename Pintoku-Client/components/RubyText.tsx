@@ -10,7 +10,10 @@ import {
 } from 'react-native';
 import {fonts, fontSizes, type ColorName} from '../config/theme';
 import {useTheme} from '../hooks/useTheme';
-import {useReadingLevel} from '../screens/Contexts/ReadingLevelContext';
+import {
+  useReadingLevel,
+  type ReadingLevel,
+} from '../screens/Contexts/ReadingLevelContext';
 import {splitPhrases} from '../utils/splitPhrases';
 import {parseMathNodes} from './text/mathNodes';
 import MathText, {scaleFont, type Font} from './text/MathText';
@@ -41,6 +44,28 @@ function needsPhraseLayout(markup: string): boolean {
   );
 }
 
+/** Joins each word whose reading is hidden with the text around it. */
+function applyFuriganaMode(
+  phrase: MarkupToken[],
+  {grade, furiganaMode}: ReadingLevel,
+): MarkupToken[] {
+  const tokens: MarkupToken[] = [];
+  for (const token of phrase) {
+    const previous = tokens.at(-1);
+    if (
+      token.type === 'math' ||
+      (token.type === 'ruby' && shouldShowRuby(token.base, furiganaMode, grade))
+    ) {
+      tokens.push(token);
+    } else if (previous?.type === 'text') {
+      previous.text += getTokenText(token);
+    } else {
+      tokens.push({type: 'text', text: getTokenText(token)});
+    }
+  }
+  return tokens;
+}
+
 /** The app's text: markup laid out natively, with ruby in the active furigana mode. */
 const RubyText = ({
   children: markup,
@@ -53,7 +78,7 @@ const RubyText = ({
   style,
 }: RubyTextProps) => {
   const {colors} = useTheme();
-  const {grade, furiganaMode} = useReadingLevel();
+  const readingLevel = useReadingLevel();
   const {fontScale} = useWindowDimensions();
   const fontSize = typeof size === 'number' ? size : fontSizes[size];
   const font: Font = {
@@ -87,16 +112,13 @@ const RubyText = ({
     marginHorizontal: -scaledFontSize * 0.15,
   };
 
-  const hasReading = (token: MarkupToken) =>
-    token.type === 'ruby' && shouldShowRuby(token.base, furiganaMode, grade);
-
   const renderToken = (token: MarkupToken, index: number) => {
     if (token.type === 'math') {
       return (
         <MathText key={index} nodes={parseMathNodes(token.latex)} font={font} />
       );
     }
-    return token.type === 'ruby' && hasReading(token) ? (
+    return token.type === 'ruby' ? (
       <View key={index} style={styles.ruby}>
         <Text testID="ruby-reading" style={[readingFont, readingOffsets]}>
           {token.reading}
@@ -105,14 +127,16 @@ const RubyText = ({
       </View>
     ) : (
       <Text key={index} style={[font, styles.block]}>
-        {getTokenText(token)}
+        {token.text}
       </Text>
     );
   };
 
   const renderLine = (line: string, lineIndex: number) => {
-    const phrases = splitPhrases(line);
-    const padding = phrases.flat().some(hasReading) && {
+    const phrases = splitPhrases(line).map(phrase =>
+      applyFuriganaMode(phrase, readingLevel),
+    );
+    const padding = phrases.flat().some(token => token.type === 'ruby') && {
       paddingTop: readingHeight,
     };
     return (

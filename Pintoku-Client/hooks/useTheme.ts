@@ -1,8 +1,11 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {colorSchemes, type Colors, type ColorSchemeName} from '../config/theme';
 
+export const ColorSchemeContext = createContext<ColorSchemeName>('light');
+
 export function useTheme(): {scheme: ColorSchemeName; colors: Colors} {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useContext(ColorSchemeContext);
   return {scheme, colors: colorSchemes[scheme]};
 }
 

@@ -1,6 +1,7 @@
 export default {
   title: 'アカウントの削除',
-  introduction: '{{email}}のアカウントを削除します。元に戻すことはできません。',
+  introduction:
+    '{{email}}のアカウントを削除します。\n元に戻すことはできません。',
   scope:
     'お子さまのプロフィール、写真、解説、チャット、練習の記録が、すべて削除されます。',
   billingContinues:

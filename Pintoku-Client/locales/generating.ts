@@ -23,7 +23,7 @@ export default {
     header: 'つくれなかったよ',
     header_junior: '｜作成《さくせい》できません',
     title: 'ごめんね、とちゅうで とまっちゃった',
-    title_junior: '｜途中《とちゅう》で｜止《と》まってしまいました',
+    title_junior: '｜途中《とちゅう》で｜止《と》まりました',
     message: 'しゃしんは そのままで、もういちど ためせるよ。',
     message_junior:
       '｜同《おな》じ｜写真《しゃしん》のまま、やり｜直《なお》せます。',
@@ -47,7 +47,7 @@ export default {
       header: 'とりなおそう',
       header_junior: '｜撮《と》り｜直《なお》そう',
       title: '｜字《じ》が よく よめなかったよ',
-      title_junior: '｜文字《もじ》を｜読《よ》み｜取《と》れませんでした',
+      title_junior: '｜文字《もじ》を｜読《よ》み｜取《と》れません',
       message: 'あかるい ところで、ちかづいて とってね。',
       message_junior:
         '｜明《あか》るい｜場所《ばしょ》で、｜近《ちか》づいて｜撮《と》ってください。',
@@ -85,7 +85,7 @@ export default {
     unsupported: {
       header: 'ヒントを さがそう',
       header_junior: 'ヒントを｜探《さが》そう',
-      title: 'ごめんね、この ｜問題《もんだい》は まだ せつめい できないよ',
+      title: 'ごめんね、まだ せつめい できないよ',
       title_junior:
         'この｜問題《もんだい》は、まだ｜解説《かいせつ》できません',
       message:

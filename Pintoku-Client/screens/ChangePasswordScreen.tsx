@@ -3,10 +3,10 @@ import {ENDPOINTS} from '@pintoku/common';
 import {useForm} from 'react-hook-form';
 import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import DiscardGuard from '../components/form/DiscardGuard';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
 import {StateView} from '../components/StateView';
@@ -62,10 +62,8 @@ const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <ErrorNotice error={formError} />
-      <Button
-        variant="parent"
-        icon="check"
+      <SubmitButton
+        error={formError}
         label={t('submit')}
         isLoading={change.isPending}
         onPress={submitForm}

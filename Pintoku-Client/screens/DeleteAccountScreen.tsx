@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import Checkbox from '../components/form/Checkbox';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import Notice from '../components/Notice';
 import ManageSubscriptionLink from '../components/plans/ManageSubscriptionLink';
 import RubyText from '../components/RubyText';
@@ -38,8 +37,8 @@ const DeleteAccountScreen = ({route}: RouteProps<'DeleteAccount'>) => {
         isChecked={isConfirmed}
         onChange={setIsConfirmed}
       />
-      <ErrorNotice error={deletion.error} />
-      <Button
+      <SubmitButton
+        error={deletion.error}
         variant="danger"
         icon="delete-forever"
         label={t('submit')}

@@ -3,8 +3,8 @@ import {ENDPOINTS} from '@pintoku/common';
 import {useForm} from 'react-hook-form';
 import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
@@ -63,10 +63,8 @@ const InviteCodeScreen = ({navigation}: RouteProps<'InviteCode'>) => {
               onSubmitEditing={submitForm}
             />
           </FormCard>
-          <ErrorNotice error={formError} />
-          <Button
-            variant="parent"
-            icon="check"
+          <SubmitButton
+            error={formError}
             label={t('submit')}
             isLoading={redemption.isPending}
             onPress={submitForm}

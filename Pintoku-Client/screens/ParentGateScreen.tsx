@@ -4,10 +4,9 @@ import {StackActions} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {splitFormError} from '../api/ApiError';
-import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import InfoBox from '../components/InfoBox';
 import {layout} from '../components/layout';
@@ -79,9 +78,8 @@ const ParentGateScreen = ({navigation, route}: RouteProps<'ParentGate'>) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <ErrorNotice error={formError} />
-      <Button
-        variant="parent"
+      <SubmitButton
+        error={formError}
         icon="lock-open-variant"
         label={t('submit')}
         isLoading={verification.isPending}

@@ -4,9 +4,9 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import DiscardGuard from '../components/form/DiscardGuard';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
 import {useApiMutation} from '../hooks/useApi';
@@ -40,9 +40,8 @@ const CodeRequestForm = ({email, onSent}: CodeRequestFormProps) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <ErrorNotice error={request.error} />
-      <Button
-        variant="parent"
+      <SubmitButton
+        error={request.error}
         icon="send"
         label={t('request')}
         isLoading={request.isPending}
@@ -90,10 +89,8 @@ const NewPasswordForm = ({email, onRestart}: NewPasswordFormProps) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <ErrorNotice error={formError} />
-      <Button
-        variant="parent"
-        icon="check"
+      <SubmitButton
+        error={formError}
         label={t('submit')}
         isLoading={reset.isPending}
         onPress={submitForm}

@@ -3,11 +3,10 @@ import {ENDPOINTS} from '@pintoku/common';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {splitFormError} from '../api/ApiError';
-import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import Checkbox from '../components/form/Checkbox';
 import DiscardGuard from '../components/form/DiscardGuard';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import LegalLinks from '../components/LegalLinks';
 import Screen from '../components/Screen';
@@ -71,10 +70,8 @@ const SignUpScreen = ({route}: RouteProps<'SignUp'>) => {
         isChecked={hasConsent}
         onChange={setHasConsent}
       />
-      <ErrorNotice error={formError} />
-      <Button
-        variant="parent"
-        icon="check"
+      <SubmitButton
+        error={formError}
         label={t('submit')}
         isDisabled={!hasConsent}
         isLoading={signUp.isPending}

@@ -1,10 +1,12 @@
 import {ENDPOINTS} from '@pintoku/common';
+import {expect} from '@playwright/test';
 import getPort from 'get-port';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {spawnDevBackend, waitUntilServing} from '../../dev/processes';
+import {connectDevControls} from '../../Pintoku-Backend/dev/remoteControls';
 
 export interface BackendPorts {
   apiPort: number;
@@ -29,6 +31,10 @@ export async function startBackend(generator: 'real' | 'succeed') {
     `http://127.0.0.1:${ports.apiPort}${ENDPOINTS.getHealth.path}`,
     server,
   );
+  // The controls start listening after the API does.
+  await expect(() =>
+    connectDevControls(ports.controlPort).getResetCode(''),
+  ).toPass();
   return {
     ports,
     async stop() {

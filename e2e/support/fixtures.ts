@@ -15,7 +15,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   backendPorts: ({}, provide) =>
     provide(JSON.parse(process.env.E2E_BACKEND_PORTS!)),
   backend: ({backendPorts}, provide) =>

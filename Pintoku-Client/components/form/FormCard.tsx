@@ -23,7 +23,7 @@ const FormCard = ({icon, introduction, children}: FormCardProps) => (
         background="parentTint"
         color="parentText"
       />
-      <RubyText size={15} color="textSecondary">
+      <RubyText size={15} color="textSecondary" isCentered>
         {introduction}
       </RubyText>
     </View>
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     borderRadius: radii.form,
   },
-  introduction: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  introduction: {alignItems: 'center', gap: spacing.sm},
 });

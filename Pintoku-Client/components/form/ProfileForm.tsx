@@ -4,10 +4,9 @@ import {useForm} from 'react-hook-form';
 import type {ApiBody} from '../../api/ApiClient';
 import {useText} from '../../hooks/useText';
 import type {ReadingLevel} from '../../screens/Contexts/ReadingLevelContext';
-import Button from '../Button';
-import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
 import FormCard from './FormCard';
+import SubmitButton from './SubmitButton';
 import ReadingLevelFields from './ReadingLevelFields';
 import TextField from './TextField';
 
@@ -50,9 +49,8 @@ const ProfileForm = ({onSubmit, isSubmitting, error}: ProfileFormProps) => {
       {formState.errors.grade && (
         <Notice tone="error" message={t('gradeRequired')} />
       )}
-      <ErrorNotice error={error} />
-      <Button
-        variant="parent"
+      <SubmitButton
+        error={error}
         icon="arrow-right"
         label={t('submit')}
         isLoading={isSubmitting}

@@ -1,6 +1,7 @@
 import type {ExplanationSummary} from '@pintoku/common';
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '../../config/theme';
 import {useText} from '../../hooks/useText';
 import Button from '../Button';
 import InfoBox from '../InfoBox';
@@ -13,28 +14,34 @@ const ProblemAsRead = ({explanation}: {explanation: ExplanationSummary}) => {
   const {id, isExample, problemText} = explanation;
   return (
     problemText !== '' && (
-      <InfoBox style={layout.row}>
-        <View style={layout.fill}>
-          <RubyText size="caption" color="textSecondary">
+      <InfoBox style={styles.box}>
+        <View style={[layout.row, styles.heading]}>
+          <RubyText size="caption" color="textSecondary" style={layout.fill}>
             {t(isExample ? 'exampleProblem' : 'problemAsRead')}
           </RubyText>
-          <RubyText size="label">{problemText}</RubyText>
+
+          {!isExample && (
+            <Button
+              variant="link"
+              label={t('correct')}
+              onPress={() =>
+                navigation.navigate('Correction', {
+                  explanationId: id,
+                  mode: 'edit',
+                })
+              }
+            />
+          )}
         </View>
-        {!isExample && (
-          <Button
-            variant="link"
-            label={t('correct')}
-            onPress={() =>
-              navigation.navigate('Correction', {
-                explanationId: id,
-                mode: 'edit',
-              })
-            }
-          />
-        )}
+        <RubyText size="label">{problemText}</RubyText>
       </InfoBox>
     )
   );
 };
 
 export default ProblemAsRead;
+
+const styles = StyleSheet.create({
+  box: {gap: 0, paddingTop: 0},
+  heading: {minHeight: sizes.touchTarget, marginBottom: -spacing.xs},
+});

@@ -8,6 +8,10 @@ import ErrorNotice from '../ErrorNotice';
 import IconBadge from '../IconBadge';
 import {layout} from '../layout';
 import RubyText from '../RubyText';
+import {getPlainText} from '../text/plainText';
+
+/** Short choices are set large, since they often differ in one symbol. */
+const MAX_SHORT_CHOICE_LENGTH = 10;
 
 interface ProblemChoicesProps {
   imageId: string;
@@ -23,6 +27,11 @@ const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
     'createExplanation',
     useGenerationCallbacks(),
   );
+  const textSize = choices.every(
+    choice => getPlainText(choice).length <= MAX_SHORT_CHOICE_LENGTH,
+  )
+    ? 'headline'
+    : 'label';
   const pendingText =
     creation.isPending && creation.variables.body?.problemText;
   return (
@@ -35,7 +44,7 @@ const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
           disabled={creation.isPending}
           onPress={() => creation.mutate({body: {imageId, problemText}})}
           style={styles.choice}>
-          <RubyText size="title" isBold style={layout.fill}>
+          <RubyText size={textSize} isBold style={layout.fill}>
             {problemText}
           </RubyText>
           {problemText === pendingText ? (

@@ -55,9 +55,9 @@ const ProblemTile = ({summary, prefersNotation}: ProblemTileProps) => {
         <Image
           source={{uri}}
           accessibilityLabel=""
-          contentFit="cover"
+          contentFit="contain"
           cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
+          style={styles.thumbnail}
         />
       )}
       {!notation && !uri && (
@@ -72,6 +72,7 @@ const ProblemTile = ({summary, prefersNotation}: ProblemTileProps) => {
 export default ProblemTile;
 
 const styles = StyleSheet.create({
+  thumbnail: {position: 'absolute', inset: 6, borderRadius: 4},
   tile: {
     width: TILE_WIDTH,
     height: 56,

@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {fonts} from '../../config/theme';
 import type {MathNode} from './mathNodes';
 
@@ -44,6 +45,28 @@ const MathElement = ({node, font}: {node: MathNode; font: Font}) => {
       return (
         <View style={{paddingBottom: font.fontSize * 0.55}}>
           <MathText nodes={node.children} font={scaleFont(font, 0.65)} />
+        </View>
+      );
+    case 'root':
+      return (
+        <View style={styles.root}>
+          <View style={{width: font.fontSize * 0.65}}>
+            <Svg
+              width="100%"
+              height="100%"
+              viewBox="0 0 10 20"
+              preserveAspectRatio="none"
+              style={StyleSheet.absoluteFill}>
+              <Path
+                d="M0.5 13 L2.5 11.5 L5 19 L10 0"
+                fill="none"
+                stroke={font.color}
+                strokeWidth={1.3}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+          <MathElement node={{...node, type: 'overline'}} font={font} />
         </View>
       );
     case 'overline':
@@ -93,7 +116,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1.5,
     marginHorizontal: -1,
   },
-  overline: {borderTopWidth: 1.5, paddingRight: 1},
+  root: {flexDirection: 'row', marginHorizontal: 1},
+  overline: {borderTopWidth: 1.5, paddingHorizontal: 1},
   environment: {flexDirection: 'row', flexShrink: 1, alignItems: 'center'},
   system: {flexShrink: 1},
   column: {alignItems: 'flex-end', borderBottomWidth: 1.5},

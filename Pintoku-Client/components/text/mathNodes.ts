@@ -2,7 +2,7 @@
 export type MathNode =
   | {type: 'symbols' | 'variable'; text: string}
   | {type: 'fraction'; numerator: MathNode[]; denominator: MathNode[]}
-  | {type: 'superscript' | 'overline'; children: MathNode[]}
+  | {type: 'superscript' | 'overline' | 'root'; children: MathNode[]}
   | {type: 'rows'; hasBrace: boolean; rows: MathNode[][]};
 
 const TOKEN_PATTERN = /\\[a-zA-Z]+|\\.|\S/gu;
@@ -77,10 +77,7 @@ function readAtom(tokens: string[]): MathNode[] {
         },
       ];
     case '\\sqrt':
-      return [
-        ...createSymbols('√'),
-        {type: 'overline', children: readAtom(tokens)},
-      ];
+      return [{type: 'root', children: readAtom(tokens)}];
     case '\\overline':
       return [{type: 'overline', children: readAtom(tokens)}];
     case '^': {
@@ -126,6 +123,8 @@ export function formatMathText(nodes: MathNode[]): string {
       }
       case 'superscript':
         return `の${formatMathText(node.children)}乗`;
+      case 'root':
+        return `√${formatMathText(node.children)}`;
       case 'overline':
         return formatMathText(node.children);
       case 'rows':
@@ -153,6 +152,8 @@ export function estimateMathWidth(nodes: MathNode[]): number {
         );
       case 'rows':
         return Math.max(0, ...node.rows.map(estimateMathWidth)) + 1;
+      case 'root':
+        return estimateMathWidth(node.children) + 1;
       default:
         return estimateMathWidth(node.children);
     }
