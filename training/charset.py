@@ -42,11 +42,31 @@ CIRCLED = {
 SYMBOLS = "+−×÷=()[]{}.,:/*?!%<>≦≧±π°℃∠△□○●◎★☆▲■∥⊥≡∽ℓθ∫^'|〜…→←↑↓・、。「」〈〉【】々¥"
 
 KANJI_GRADES = load_kanji_grades()
-NON_JOYO_KANJI = '錐楕菱梯矩辻鯉鮭苺栗柿飴餅蝶兎狸猪鳩雀笹桶樽壺鞄絆翔颯蓮悠莉凛葵菜也之乃伊智彦宏浩聡綾幌函札碁掴剥填頬叱'
+NON_JOYO_KANJI = (
+    '錐楕菱梯矩辻鯉鮭苺栗柿飴餅蝶兎狸猪鳩雀笹桶樽壺鞄絆翔颯蓮悠莉凛葵菜也之乃伊智彦宏浩聡綾幌函札碁掴剥填頬叱'
+)
 KANJI = ''.join(dict.fromkeys([*KANJI_GRADES, *NON_JOYO_KANJI]))
 
-CLASSES = ''.join([
-    BLANK, ANY_KANJI, NOT_TEXT, ' ', '√', OVERLINE_END, LONG_DIVISION, BOX_START, BOX_END,
-    DIGITS, LOWERCASE, UPPERCASE, SYMBOLS, *SUPERSCRIPTS, *SUBSCRIPTS, *CIRCLED, HIRAGANA, KATAKANA,
-])
+CLASSES = ''.join(
+    [
+        BLANK,
+        ANY_KANJI,
+        NOT_TEXT,
+        ' ',
+        '√',
+        OVERLINE_END,
+        LONG_DIVISION,
+        BOX_START,
+        BOX_END,
+        DIGITS,
+        LOWERCASE,
+        UPPERCASE,
+        SYMBOLS,
+        *SUPERSCRIPTS,
+        *SUBSCRIPTS,
+        *CIRCLED,
+        HIRAGANA,
+        KATAKANA,
+    ]
+)
 IDENTITY_INDEXES = {character: index for index, character in enumerate(CLASSES + KANJI)}

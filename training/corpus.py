@@ -17,13 +17,13 @@ TRAINING_DIRECTORY = Path(__file__).parent
 ENGINE_DIRECTORY = TRAINING_DIRECTORY.parent / 'Pintoku-Engine'
 
 UNITS = 'cm cm cm m m mm km g kg mg t L L dL mL a ha cm² m² km² cm³ m³ % % ° ° ℃ ℓ'.split()
-COUNTERS = '''こ こ 個 人 人 にん 円 円 本 ほん ぼん ぽん まい 枚 ひき びき ぴき 匹 さつ だい 台 わ つ つ
-回 倍 ばい 日 分 ふん ぷん 秒 時 時間 点 度 ページ けた 割 年 組 万 億 辺 乗 はい ぱい'''.split()
+COUNTERS = """こ こ 個 人 人 にん 円 円 本 ほん ぼん ぽん まい 枚 ひき びき ぴき 匹 さつ だい 台 わ つ つ
+回 倍 ばい 日 分 ふん ぷん 秒 時 時間 点 度 ページ けた 割 年 組 万 億 辺 乗 はい ぱい""".split()
 PARTICLES = [*'のののはががををににとでもへやか、、、,,。', 'では', 'には', 'から', 'より', 'ずつ']
 NAMED_NOTATION = "ℓ∥m ℓ∥m f(x) g(x) f'(x) sinθ cosθ tanθ θ 2θ log₂ aₙ {aₙ} a₁ Sₙ dx ∫".split()
-ENGLISH_WORDS = '''Solve Solve solve for for x What is Find the value of Calculate Simplify Evaluate Factor
+ENGLISH_WORDS = """Solve Solve solve for for x What is Find the value of Calculate Simplify Evaluate Factor
 Expand Compute equation Answer Question Problem Total Name and if when how many sin cos tan log lim dx f(x)
-quick jump why zero Work out Add Subtract Multiply Divide by plus minus times expression following'''.split()
+quick jump why zero Work out Add Subtract Multiply Divide by plus minus times expression following""".split()
 
 
 def is_supported(text):
@@ -38,8 +38,12 @@ def load_phrases():
 @cache
 def load_curriculum_phrases():
     """Returns the Japanese wording in the Engine's source."""
-    paths = [path for name in ['curriculum', 'wordProblems'] for path in (ENGINE_DIRECTORY / name).rglob('*.ts')]
-    phrases = {phrase for path in paths for phrase in re.findall('[ぁ-ヶー一-龠]{2,9}[、。]?', path.read_text())}
+    paths = [
+        path for name in ['curriculum', 'wordProblems'] for path in (ENGINE_DIRECTORY / name).rglob('*.ts')
+    ]
+    phrases = {
+        phrase for path in paths for phrase in re.findall('[ぁ-ヶー一-龠]{2,9}[、。]?', path.read_text())
+    }
     return sorted(filter(is_supported, phrases)) + load_phrases()
 
 
@@ -55,8 +59,11 @@ def load_common_words():
         for kanji in words_by_kanji.keys() & set(word):
             words_by_kanji[kanji].append(word)
     # Elementary kanji are drawn three times as often as the rest.
-    groups = [group for kanji, group in words_by_kanji.items()
-              for _ in range(3 if charset.KANJI_GRADES.get(kanji, 8) <= 6 else 1)]
+    groups = [
+        group
+        for kanji, group in words_by_kanji.items()
+        for _ in range(3 if charset.KANJI_GRADES.get(kanji, 8) <= 6 else 1)
+    ]
     return kana_words, [word for word in words if word[0] in charset.KATAKANA], groups
 
 
@@ -67,7 +74,7 @@ def call_weighted(*weighted_samplers):
 
 def sample_integer():
     digit_count = choices([1, 2, 3, 4, 5], [36, 40, 18, 5, 1])[0]
-    digits = str(randint(10 ** (digit_count - 1), 10 ** digit_count - 1))
+    digits = str(randint(10 ** (digit_count - 1), 10**digit_count - 1))
     return digits + choices(['', '0', '00', '000', digits[-1]], [86, 6, 3, 2, 3])[0]
 
 
@@ -97,12 +104,15 @@ def sample_operand(is_algebra, depth):
         return choice(['', '', choice(DIGITS)]) + group + sample_exponent(0.25) if is_algebra else group
     if not is_algebra:
         mixed_number = f'{randint(1, 9)} {randint(1, 9)}/{randint(2, 15)}'
-        return choices([sample_number(), '□', mixed_number], [95, 4, 1])[0]
+        return choices([sample_number(), '□', mixed_number, f'{randint(1000, 99999):,}'], [93, 4, 1.5, 1])[0]
     return call_weighted(
         (10, sample_monomial),
         (6, lambda: sample_number() + sample_exponent(0.15)),
         (3, lambda: choice(['', choice(DIGITS)]) + '√' + sample_number() + OVERLINE_END),
-        (0.5, lambda: '√' + sample_expression(False, 2).replace('□', 'x') + sample_exponent(0.4) + OVERLINE_END),
+        (
+            0.5,
+            lambda: '√' + sample_expression(False, 2).replace('□', 'x') + sample_exponent(0.4) + OVERLINE_END,
+        ),
     )
 
 
@@ -119,8 +129,17 @@ def sample_problem_number():
     number = choice([randint(1, 9), randint(1, 9), randint(1, 20)])
     circled = chr(ord('①') + number - 1)
     # A tab is an unlabelled gap. A space is labelled, since it alone tells "5. 6" from "5.6".
-    labels = [f'({number})\t', f'{circled}\t', f'{number}. \t', f'{number}. ', f'{number})\t', f'問{number} \t',
-              f'{number} \t', f'[{number}]\t', f'{BOX_START}{number}{BOX_END}\t']
+    labels = [
+        f'({number})\t',
+        f'{circled}\t',
+        f'{number}. \t',
+        f'{number}. ',
+        f'{number})\t',
+        f'問{number} \t',
+        f'{number} \t',
+        f'[{number}]\t',
+        f'{BOX_START}{number}{BOX_END}\t',
+    ]
     return [(choices(labels, [6, 8, 2.5, 2.5, 0.5, 0.5, 1, 0.5, 1])[0], PROSE)] if random() < 0.3 else []
 
 
@@ -162,21 +181,26 @@ def sample_handwritten_line():
 
 
 def sample_geometry_name():
-    return choice(['', '', '', '', '△', '∠', '点', '辺']) + ''.join(
-        sample(choice(['ABCD', 'ABCDEFGHMNOPQ', UPPERCASE]), randint(1, 3))) + choice([''] * 9 + [*'==∥⊥≡∽,'])
+    return (
+        choice(['', '', '', '', '△', '∠', '点', '辺'])
+        + ''.join(sample(choice(['ABCD', 'ABCDEFGHMNOPQ', UPPERCASE]), randint(1, 3)))
+        + choice([''] * 9 + [*'==∥⊥≡∽,'])
+    )
 
 
 def sample_label():
     """Returns a fraction's part, a row of 筆算 or a figure's label."""
-    return [call_weighted(
-        (4, lambda: (choice(['', '', *'+−×']) + sample_number(), MATH)),
-        (2, lambda: (sample_number() + choice(UNITS), PROSE)),
-        (3, lambda: (sample_written_answer(), PEN)),
-        (1, lambda: (sample_monomial(), MATH)),
-        (2, lambda: (choice('+−×÷=()1'), MATH)),
-        (2, lambda: (choice([*'ABCDEFMNOPQアイウエ', *charset.CIRCLED]), PROSE)),
-        (1.5, lambda: (sample_number() + LONG_DIVISION + sample_number() + OVERLINE_END, MATH)),
-    )]
+    return [
+        call_weighted(
+            (4, lambda: (choice(['', '', *'+−×']) + sample_number(), MATH)),
+            (2, lambda: (sample_number() + choice(UNITS), PROSE)),
+            (3, lambda: (sample_written_answer(), PEN)),
+            (1, lambda: (sample_monomial(), MATH)),
+            (2, lambda: (choice('+−×÷=()1'), MATH)),
+            (2, lambda: (choice([*'ABCDEFMNOPQアイウエ', *charset.CIRCLED]), PROSE)),
+            (2.5, lambda: (sample_number() + LONG_DIVISION + sample_number() + OVERLINE_END, MATH)),
+        )
+    ]
 
 
 def sample_prose_runs():
@@ -191,7 +215,7 @@ def sample_prose_runs():
         (20, lambda: [(sample_number() + choice(choice([UNITS, COUNTERS, COUNTERS, ['']])), PROSE)]),
         (1.5, lambda: [(choice(',、').join(sample_number() for _ in range(3)), PROSE)]),
         (0.5, lambda: [(f'{randint(1000, 99999):,}', PROSE)]),
-        (3, lambda: [(sample_geometry_name(), PROSE)]),
+        (5, lambda: [(sample_geometry_name(), PROSE)]),
         (3, lambda: [(choice('xxxyyabnrhℓπ'), MATH), (choice(['', choice(UNITS + COUNTERS)]), PROSE)]),
         (2, lambda: [(choice('xyab') + '=' + sample_expression(True, 2), MATH)]),
         (1, lambda: [(f'({randint(-9, 9)},{randint(-9, 12)})'.replace('-', '−'), MATH)]),
@@ -202,7 +226,12 @@ def sample_prose_runs():
         (0.7, lambda: [(choice(['円O', '点O', '原点O', '中心O', '円O']), PROSE)]),
         (0.5, sample_filled_box),
         (2.5, lambda: [(choice(charset.SYMBOLS), PROSE)]),
-        (1.5, lambda: [(choice(load_phrases()).join(choice(['()', '()', '()', '「」', '〈〉', '【】', '[]'])), PROSE)]),
+        (
+            1.5,
+            lambda: [
+                (choice(load_phrases()).join(choice(['()', '()', '()', '「」', '〈〉', '【】', '[]'])), PROSE)
+            ],
+        ),
     )
 
 

@@ -32,8 +32,10 @@ def generate_row():
     while x < ROW_WIDTH - 60:
         pixels, labels = generate_line()
         width = min(pixels.shape[1], ROW_WIDTH - x)
-        row[:, x:x + width] = pixels[:, :width]
-        row_labels += [replace(label, center_x=label.center_x + x) for label in labels if 0 < label.center_x < width - 2]
+        row[:, x : x + width] = pixels[:, :width]
+        row_labels += [
+            replace(label, center_x=label.center_x + x) for label in labels if 0 < label.center_x < width - 2
+        ]
         x += width
     return row, row_labels
 

@@ -23,17 +23,26 @@ def add_stray_ink(canvas):
     if random() < 0.12:
         y = BASELINE + choice([randint(1, 16), randint(-40, 16)])
         start = (choice([0, 0, randint(0, width)]), y)
-        cv2.line(layer, start, (width, y + randint(-3, 3)), randint(40, 220 if y > BASELINE else 110), randint(1, 2), cv2.LINE_AA)
+        cv2.line(
+            layer,
+            start,
+            (width, y + randint(-3, 3)),
+            randint(40, 220 if y > BASELINE else 110),
+            randint(1, 2),
+            cv2.LINE_AA,
+        )
     if random() < 0.05:
         spacing, level = randint(35, 70), randint(30, 110)
-        layer[:, randint(0, spacing)::spacing] = level
-        layer[randint(0, spacing)::spacing] = level
+        layer[:, randint(0, spacing) :: spacing] = level
+        layer[randint(0, spacing) :: spacing] = level
     if random() < 0.03:
         x, y = width - MARGIN - randint(-10, 40), BASELINE + randint(4, 20)
         points = np.array([(x - 14, y - 12), (x, y), (x + randint(30, 60), y - randint(25, 60))])
         cv2.polylines(layer, [points], False, randint(60, 170), 2, cv2.LINE_AA)
     if random() < 0.1:
-        shift = np.float32([[1, 0, randint(-60, 60)], [0, 1, choice([-1, 1]) * (ink_height + randint(1, 10))]])
+        shift = np.float32(
+            [[1, 0, randint(-60, 60)], [0, 1, choice([-1, 1]) * (ink_height + randint(1, 10))]]
+        )
         layer = np.maximum(layer, cv2.warpAffine(canvas[:, ::-1], shift, (width, height)))
     return np.maximum(canvas, layer)
 
@@ -61,7 +70,7 @@ def resample_line(line):
     source_x = columns + left + slant * rows
     # Like the reader, follow the centres of the tall glyphs nearby.
     distances = ((columns + left) / x_scale - glyph_xs[:, None]) / (typical_height * uniform(2, 8))
-    weights = np.where(glyph_heights > 0.55 * typical_height, 1, 1e-3)[:, None] / (1 + distances ** 4)
+    weights = np.where(glyph_heights > 0.55 * typical_height, 1, 1e-3)[:, None] / (1 + distances**4)
     source_y = rows + glyph_ys @ weights / weights.sum(0) * y_scale + drift
     if is_handwritten or random() < 0.3:
         amplitude = uniform(0.2, 1.1 if is_handwritten else 0.55)
@@ -77,7 +86,9 @@ def degrade_line(pixels, severity):
     if random() < 0.4:
         pixels = pixels * (1 + uniform(0, 0.2) * create_smooth_noise(width, choice([3, 10, 60]))).clip(0.3, 2)
     sigma = 0.2 + 1.7 * severity
-    pixels = cv2.GaussianBlur(pixels, (0, 0), sigmaX=sigma * uniform(0.6, 1.15), sigmaY=sigma * uniform(0.6, 1.15))
+    pixels = cv2.GaussianBlur(
+        pixels, (0, 0), sigmaX=sigma * uniform(0.6, 1.15), sigmaY=sigma * uniform(0.6, 1.15)
+    )
     if random() < 0.2:
         pixels = pixels + uniform(0.3, 1.2) * (pixels - cv2.GaussianBlur(pixels, (0, 0), 2))
     pixels = (pixels.clip(0) / max(pixels.max(), 0.05)) ** uniform(0.75, 1.3)
@@ -88,8 +99,12 @@ def degrade_line(pixels, severity):
     noise = cv2.randn(np.empty_like(small), 0, uniform(0.005, 0.03 + 0.04 * severity))
     photo = (220 - contrast * (small + noise)).clip(0, 255).astype(np.uint8)
     if random() < 0.5:
-        _, encoded = cv2.imencode('.jpg', photo, [cv2.IMWRITE_JPEG_QUALITY, randint(int(70 - 35 * severity), 92)])
+        _, encoded = cv2.imencode(
+            '.jpg', photo, [cv2.IMWRITE_JPEG_QUALITY, randint(int(70 - 35 * severity), 92)]
+        )
         photo = cv2.imdecode(encoded, cv2.IMREAD_GRAYSCALE)
-    pixels = (220 - cv2.resize(photo, (width, LINE_HEIGHT), interpolation=cv2.INTER_CUBIC).astype(np.float32)) / contrast
+    pixels = (
+        220 - cv2.resize(photo, (width, LINE_HEIGHT), interpolation=cv2.INTER_CUBIC).astype(np.float32)
+    ) / contrast
     pixels += uniform(-0.06, 0.04) + uniform(0, 0.03) * create_smooth_noise(width, 40)
     return (pixels * uniform(0.85, 1.35)).clip(0, 1)

@@ -17,13 +17,13 @@ EM = 44
 DIGIT_HEIGHT = 0.72 * EM
 FONT_DIRECTORIES = ['/usr/share/fonts', '/usr/share/texmf/fonts/opentype']
 
-JAPANESE_FONTS = '''
+JAPANESE_FONTS = """
 NotoSansCJK-Regular NotoSansCJK-Regular NotoSansCJK-Bold NotoSerifCJK-Regular NotoSerifCJK-Regular
 NotoSerifCJK-Bold BIZUDGothic-Regular BIZUDPGothic-Regular BIZUDPGothic-Bold BIZUDMincho-Regular
 BIZUDPMincho-Regular ipaexg ipaexm KleeOne-Regular KleeOne-SemiBold KleeOne-SemiBold
 VL-PGothic-Regular ume-tgo4 ume-pmo3 Mplus1-Regular Mplus2-Medium YOzREF YOzBSF setofont
-'''.split()
-LATIN_FONTS = '''
+""".split()
+LATIN_FONTS = """
 KaTeX_Main-Regular KaTeX_Main-Regular KaTeX_Main-Regular KaTeX_Main-Bold KaTeX_SansSerif-Regular
 LiberationSans-Regular LiberationSans-Bold LiberationSerif-Regular LiberationSerif-Regular
 LiberationSerif-Bold LiberationMono-Regular LiberationSansNarrow-Regular DejaVuSans DejaVuSans-Bold
@@ -31,17 +31,17 @@ DejaVuSansMono DejaVuSerif OpenSans-Regular OpenSans-Light Roboto-Regular Roboto
 Andika-Regular STIXGeneral-Regular STIXGeneral-Bold texgyreschola-regular texgyreschola-bold
 texgyrepagella-regular texgyrebonum-regular texgyreadventor-regular texgyreheros-regular
 texgyrecursor-regular texgyretermes-regular lmmono10-regular ComicNeue-Bold
-'''.split()
-ITALIC_FONTS = '''
+""".split()
+ITALIC_FONTS = """
 KaTeX_Math-Italic KaTeX_Math-Italic KaTeX_Math-Italic KaTeX_Math-BoldItalic STIXGeneral-Italic
 LiberationSerif-Italic texgyreschola-italic texgyrepagella-italic texgyretermes-bolditalic
 LiberationSans-Italic DejaVuSerif-Italic
-'''.split()
-HANDWRITING_FONTS = '''
+""".split()
+HANDWRITING_FONTS = """
 setofont setofont YOzREF YOzBSF KleeOne-Regular YuseiMagic-Regular dkg Breip Humor-Sans Rufscript010
 SteveHand Delphine TomsonTalks Purisa ComicNeue-Regular BecauseWeBuild-Regular BecauseWeConnect-Regular
 BecauseWeCreate-Regular BecauseWeLearn-Regular BecauseWeMentor-Regular BecauseWeOrganize-Regular
-'''.split()
+""".split()
 FALLBACK_FONTS = ['NotoSansCJK-Regular', 'DejaVuSans']
 
 

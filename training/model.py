@@ -30,7 +30,9 @@ class LineRecognizer(nn.Module):
             create_convolution(128, CHANNEL_COUNT, padding=(0, 1)),
         )
         self.context_layers = nn.ModuleList(
-            create_convolution(CHANNEL_COUNT, CHANNEL_COUNT, (1, 3), padding=(0, dilation), dilation=(1, dilation))
+            create_convolution(
+                CHANNEL_COUNT, CHANNEL_COUNT, (1, 3), padding=(0, dilation), dilation=(1, dilation)
+            )
             for dilation in (2, 4, 7, 1)
         )
         self.class_head = nn.Linear(CHANNEL_COUNT, len(CLASSES))
@@ -52,7 +54,7 @@ class LineRecognizer(nn.Module):
         # The likeliest frame is always included, because ONNX Runtime's TopK fails on no rows.
         kanji_presence = class_probabilities[0, :, CLASSES.index(ANY_KANJI)]
         kanji_frames = (kanji_presence >= kanji_presence.max().clamp(max=5e-5)).nonzero()[:, 0]
-        kanji = self.identity_head(features[0, kanji_frames])[:, len(CLASSES):].softmax(-1)
+        kanji = self.identity_head(features[0, kanji_frames])[:, len(CLASSES) :].softmax(-1)
         kanji_probabilities, kanji_indexes = kanji.topk(4)
         return (
             class_probabilities,

@@ -20,7 +20,7 @@ ROWS_PER_PROCESS = 4
 WARMUP_STEP_COUNT = 40
 CHECKPOINT_INTERVAL = 100
 # Holding each label this many frames from its known position makes CTC converge quickly.
-ALIGNMENT_TOLERANCE = 1.6
+ALIGNMENT_TOLERANCE = 1.2
 FORBIDDEN_LOG_PROBABILITY = -30.0
 
 
@@ -71,8 +71,13 @@ def compute_losses(model, ink, row_labels):
         mask[rows, find_frames(offset), classes] = 0
     log_probabilities = model.class_head(features).log_softmax(-1) + mask
     ctc_loss = functional.ctc_loss(
-        log_probabilities.transpose(0, 1), classes, torch.full((row_count,), frame_count), label_counts,
-        reduction='sum', zero_infinity=True)
+        log_probabilities.transpose(0, 1),
+        classes,
+        torch.full((row_count,), frame_count),
+        label_counts,
+        reduction='sum',
+        zero_infinity=True,
+    )
     # ctc_loss's gradient assumes normalized input; this zero-valued term corrects it for the mask.
     allowed_mass = log_probabilities.exp().sum()
     ctc_loss = (ctc_loss - allowed_mass + allowed_mass.detach()) / len(labels)
@@ -80,7 +85,9 @@ def compute_losses(model, ink, row_labels):
     label_features = features[rows, find_frames(torch.empty(len(labels)).uniform_(-1.3, 1.3))]
     identity_loss = functional.cross_entropy(model.identity_head(label_features), identities)
     handwriting_loss = functional.binary_cross_entropy_with_logits(
-        model.handwriting_head(label_features)[:, 0], torch.tensor([float(label.is_handwritten) for label in labels]))
+        model.handwriting_head(label_features)[:, 0],
+        torch.tensor([float(label.is_handwritten) for label in labels]),
+    )
     return torch.stack([ctc_loss, identity_loss, 0.3 * handwriting_loss])
 
 
@@ -88,7 +95,9 @@ def average_gradients(parameters):
     gradients = parameters_to_vector(parameter.grad.contiguous() for parameter in parameters)
     distributed.all_reduce(gradients)
     gradients /= distributed.get_world_size()
-    for parameter, gradient in zip(parameters, gradients.split([parameter.numel() for parameter in parameters])):
+    for parameter, gradient in zip(
+        parameters, gradients.split([parameter.numel() for parameter in parameters])
+    ):
         parameter.grad.copy_(gradient.view(parameter.shape))
 
 
@@ -99,9 +108,13 @@ def train_model(checkpoint_path, step_count):
     parameters = list(model.parameters())
     optimizers = [
         Muon([parameter for parameter in parameters if parameter.ndim == 4], lr=0.02),
-        torch.optim.AdamW([parameter for parameter in parameters if parameter.ndim < 4], 3e-3, (0.9, 0.99), fused=True),
+        torch.optim.AdamW(
+            [parameter for parameter in parameters if parameter.ndim < 4], 3e-3, (0.9, 0.99), fused=True
+        ),
     ]
-    stateful_parts = dict(zip(['model', 'averaged_model', 'muon', 'adam'], [model, averaged_model, *optimizers]))
+    stateful_parts = dict(
+        zip(['model', 'averaged_model', 'muon', 'adam'], [model, averaged_model, *optimizers])
+    )
     first_step = 1
     if checkpoint_path.exists():
         checkpoint = torch.load(checkpoint_path)
@@ -130,14 +143,19 @@ def train_model(checkpoint_path, step_count):
             print(f'{step=} {ctc_loss=:.4f} {identity_loss=:.4f} {handwriting_loss=:.4f}', flush=True)
             loss_sums.zero_()
             temporary_path = checkpoint_path.with_suffix('.tmp')
-            torch.save({'step': step, **{name: part.state_dict() for name, part in stateful_parts.items()}}, temporary_path)
+            torch.save(
+                {'step': step, **{name: part.state_dict() for name, part in stateful_parts.items()}},
+                temporary_path,
+            )
             temporary_path.replace(checkpoint_path)
 
 
 if __name__ == '__main__':
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument('checkpoint_path', type=Path, help='written every 100 steps, and resumed if it exists')
-    parser.add_argument('--step-count', type=int, default=14000)
+    parser.add_argument(
+        'checkpoint_path', type=Path, help='written every 100 steps, and resumed if it exists'
+    )
+    parser.add_argument('--step-count', type=int, default=11000)
     arguments = parser.parse_args()
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)

@@ -1,8 +1,10 @@
 """Draws a line's runs as ink on a canvas and records where each label is."""
 
+import re
 from dataclasses import dataclass, replace
 from random import choice, choices, random, uniform
 
+import cv2
 import numpy as np
 
 import charset
@@ -17,8 +19,18 @@ BASELINE = 80
 MARGIN = 60
 OPERATORS = '+−×÷=:<>≦≧*/'
 GLYPH_VARIANTS = {
-    '−': '−−−－-–', '+': '++＋', '=': '==＝', ',': ',，', ':': ':：', '%': '%％', '?': '?？',
-    '∥': ['∥', '//'], '≦': '≦≦≤', '≧': '≧≧≥', '○': '○◯', '*': '**∗',
+    '−': '−−−－-–',
+    '+': '++＋',
+    '=': '==＝',
+    ',': ',，',
+    ':': ':：',
+    '%': '%％',
+    '?': '?？',
+    '∥': ['∥', '//'],
+    '≦': '≦≦≤',
+    '≧': '≧≧≥',
+    '○': '○◯',
+    '*': '**∗',
 }
 PICTOGRAMS = '☀☁☂☃☎☕☘☺♠♣♥♪♫✂✈✉✎✏✓✔✿❀❄❤➤'
 ASYMMETRIC_GLYPHS = '234457723457あかきさしすたなまょをんはがで計算数何次求'
@@ -58,12 +70,18 @@ class Typesetter:
         if random() < 0.06:
             self.variants.update(zip(charset.DIGITS, charset.list_range('０', '９')))
         is_short = sum(len(text) for text, _ in runs) < 9
-        self.tracking = EM * (uniform(0.1, 0.4) if is_short and random() < 0.3 else choice([0, uniform(-0.05, 0.1)]))
+        self.tracking = EM * (
+            uniform(0.1, 0.4) if is_short and random() < 0.3 else choice([0, uniform(-0.05, 0.1)])
+        )
         self.operator_gap = EM * choice([0, uniform(0, 0.3), uniform(0.15, 0.35), uniform(0, 0.6)])
         self.space_width = EM * uniform(0.25, 0.65)
         self.rule_thickness = uniform(1.2, 2.8)
         self.overline_y = -EM * uniform(0.8, 0.98)
         self.has_ruby = random() < 0.15
+        # Typed text has a √ without an overline, which covers just the number after it.
+        self.has_typed_radicals = random() < 0.12 and not re.search(
+            r'√[\d.]*[^\d.⌉]|⟌', ''.join(text for text, _ in runs)
+        )
 
         is_all_pen = all(style == PEN for _, style in runs)
         self.writer = Writer()
@@ -77,12 +95,12 @@ class Typesetter:
                 self.x += uniform(-0.3, 0.35) * EM - self.operator_gap * choice([0, 1])
             for character in text:
                 self.add_character(character, style)
-        self.canvas = self.canvas[:, :int(self.x) + MARGIN]
+        self.canvas = self.canvas[:, : int(self.x) + MARGIN]
 
     def paste_glyph(self, glyph, x, opacity=1.0):
         left, top = max(0, round(x + glyph.left)), max(0, round(BASELINE + glyph.top))
-        target = self.canvas[top:top + glyph.pixels.shape[0], left:left + glyph.pixels.shape[1]]
-        source = glyph.pixels[:target.shape[0], :target.shape[1]]
+        target = self.canvas[top : top + glyph.pixels.shape[0], left : left + glyph.pixels.shape[1]]
+        source = glyph.pixels[: target.shape[0], : target.shape[1]]
         np.maximum(target, source if opacity == 1 else (source * opacity).astype(np.uint8), out=target)
 
     def add_glyph(self, character, glyph, style):
@@ -124,7 +142,7 @@ class Typesetter:
             self.x += self.space_width
         elif character in charset.SUPERSCRIPTS or character in charset.SUBSCRIPTS:
             self.add_script(character, style)
-        elif character in charset.CIRCLED and random() < 0.4:
+        elif character in charset.CIRCLED and random() < 0.55:
             self.add_circled(character)
         elif character == '□' and random() < 0.8:
             width = EM * uniform(0.6, 2.2)
@@ -151,7 +169,9 @@ class Typesetter:
 
     def add_script(self, character, style):
         is_raised = character in charset.SUPERSCRIPTS
-        glyph = self.create_glyph((charset.SUPERSCRIPTS if is_raised else charset.SUBSCRIPTS)[character], style)
+        glyph = self.create_glyph(
+            (charset.SUPERSCRIPTS if is_raised else charset.SUBSCRIPTS)[character], style
+        )
         scale = uniform(0.55, 0.74)
         y_shift = EM * (-uniform(0.33, 0.46) if is_raised else 0.17)
         self.add_glyph(character, scale_glyph(glyph, scale, scale, y_shift), style)
@@ -163,7 +183,19 @@ class Typesetter:
         self.paste_glyph(content, self.x + radius - content.advance / 2)
         angles = np.linspace(0, 2 * np.pi, 25)
         points = np.stack([1 + np.cos(angles), np.sin(angles)], 1) * radius - [0, EM * 0.38]
-        self.add_glyph(character, self.draw_rule(points, 2 * radius + 3), PROSE)
+        outline = self.draw_rule(points, 2 * radius + 3)
+        if random() < 0.5:
+            self.invert_area(outline, is_round=random() < 0.5)
+        self.add_glyph(character, outline, PROSE)
+
+    def invert_area(self, outline, is_round):
+        """Turns what is under `outline` into white on a black disc or square."""
+        height, width = outline.pixels.shape
+        fill = np.full((height, width), 0 if is_round else 255, np.uint8)
+        cv2.circle(fill, (width // 2, height // 2), width // 2 - 1, 255, cv2.FILLED)
+        left, top = round(self.x + outline.left), round(BASELINE + outline.top)
+        area = self.canvas[top : top + height, left : left + width]
+        area[:] = cv2.subtract(fill, area) * uniform(0.6, 1)
 
     def add_clutter(self):
         if random() < 0.25:
@@ -177,7 +209,9 @@ class Typesetter:
     def draw_box(self, width, minimum_height=0.95):
         half_height = min(EM * uniform(minimum_height, 1.45), max(width, EM * minimum_height)) / 2
         top, bottom = -DIGIT_HEIGHT / 2 - half_height, -DIGIT_HEIGHT / 2 + half_height
-        return self.draw_rule([(0, top), (width, top), (width, bottom), (0, bottom), (0, top)], width + EM * 0.12)
+        return self.draw_rule(
+            [(0, top), (width, top), (width, bottom), (0, bottom), (0, top)], width + EM * 0.12
+        )
 
     def open_enclosure(self, character, style):
         top = self.overline_y
@@ -186,6 +220,9 @@ class Typesetter:
             self.labels.append(Label(character, self.x, False))
             self.enclosure_starts.append(self.x)
             self.x += EM * uniform(0.15, 0.5)
+        elif character == '√' and self.has_typed_radicals:
+            self.enclosure_starts.append(self.x)
+            self.add_glyph(character, render_glyph(self.math_font, character), style)
         elif character == '√':
             width, bottom = EM * uniform(0.5, 0.85), EM * uniform(0, 0.2)
             hook_y = -EM * uniform(0.2, 0.45)
@@ -201,7 +238,9 @@ class Typesetter:
             top = self.overline_y = top * uniform(1, 1.2)
             progress = np.linspace(0, 1, 9)
             bulge = EM * uniform(0.12, 0.35)
-            points = np.stack([4 + bulge * np.sin(progress * np.pi), top + progress * (EM * uniform(0.1, 0.35) - top)], 1)
+            points = np.stack(
+                [4 + bulge * np.sin(progress * np.pi), top + progress * (EM * uniform(0.1, 0.35) - top)], 1
+            )
             self.enclosure_starts.append(self.x + 4)
             self.add_glyph(character, self.draw_rule(points, bulge + uniform(7, 16)), style)
 
@@ -210,8 +249,10 @@ class Typesetter:
         if character == BOX_END:
             self.x += EM * uniform(0.15, 0.5)
             self.paste_glyph(self.draw_box(self.x - start_x, 1.1), start_x)
-        else:
+        elif not self.has_typed_radicals:
             self.x += uniform(0, 4)
-            self.paste_glyph(self.draw_rule([(0, self.overline_y), (self.x - start_x, self.overline_y)]), start_x)
+            self.paste_glyph(
+                self.draw_rule([(0, self.overline_y), (self.x - start_x, self.overline_y)]), start_x
+            )
         self.labels.append(Label(character, self.x + 2, style == PEN))
         self.x += uniform(2, 7)

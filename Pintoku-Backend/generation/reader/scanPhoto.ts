@@ -7,6 +7,7 @@ import {findTextRegions, keepRegions} from './image/textRegions';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Models} from './recognition/models';
 import {recognizeLines, type RecognizedLine} from './recognition/recognizeLine';
+import {isHandwritten} from './text/handwriting';
 import {selectLines, type LineSelection} from './text/selectLines';
 
 /** More ink than any single problem has; the limits bound the time spent on a page or on noise. */
@@ -95,8 +96,18 @@ export async function scanPhoto(
   for (const degrees of isSideways ? [90, 270, 0, 180] : [0, 180, 90, 270]) {
     const scan = await scanRegions(degrees);
     // 6+9 is as legible upside down, so another orientation has to be clearly better.
+    // Almost any handwritten digit passes for another when inverted.
+    const rotationMargin =
+      scan?.problemLines.every(line => isHandwritten(line.tokens)) &&
+      best.degrees === 0
+        ? 8
+        : 1.3;
     if (
-      isBetter(scan, best.scan, degrees === 0 ? Number(!scan?.isClear) : 1.3)
+      isBetter(
+        scan,
+        best.scan,
+        degrees === 0 ? Number(!scan?.isClear) : rotationMargin,
+      )
     ) {
       best = {degrees, scan};
     }
@@ -110,6 +121,9 @@ export async function scanPhoto(
   const margin = best.scan?.isClear && !wholeScan?.isClear ? 0.8 : 1.2;
   return {
     scan: isBetter(best.scan, wholeScan, margin) ? best.scan : wholeScan,
-    hasText: regions.length > 0,
+    // The detector also fires on a lone eye or button, but text is elongated.
+    hasText: regions.some(
+      region => Math.abs(Math.log2(getWidth(region) / getHeight(region))) > 1,
+    ),
   };
 }

@@ -4,7 +4,6 @@ import {
   createPlane,
   dilatePlane,
   erodePlane,
-  getQuantile,
   poolPlane,
   resizePlane,
   type Plane,

@@ -133,7 +133,10 @@ export function eraseRulings(ink: Plane): Plane {
     {length: height, breadth: width, getIndex: (y, x) => y * width + x},
   ];
   for (const axis of axes) {
-    const crossings = findEdgeCrossings(ink, axis).slice(0, MAX_CROSSING_COUNT);
+    const crossings = findEdgeCrossings(ink, axis);
+    if (crossings.length > MAX_CROSSING_COUNT) {
+      continue;
+    }
     const rulings = crossings.flatMap(start =>
       crossings
         .filter(

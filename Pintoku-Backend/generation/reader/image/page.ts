@@ -9,6 +9,7 @@ import {
 import {mergeDashes} from './dashes';
 import type {Photo} from './decodePhoto';
 import {createRotation, rotatePlane, type Plane} from './plane';
+import {splitTouchingBars} from './touchingBars';
 
 const MAX_SKEW_DEGREES = 24;
 const SKEW_SAMPLE_COUNT = 2000;
@@ -52,7 +53,8 @@ function estimateTextAngle(
   const samples = glyphs.flatMap(({pixelIndexes}) =>
     range(0, pixelIndexes.length, step).map(index => pixelIndexes[index]),
   );
-  const binSize = Math.max(1.5, glyphSize / 10);
+  // With few glyphs, fine rows would align single slanted strokes rather than the line.
+  const binSize = Math.max(1.5, glyphSize / Math.min(glyphs.length, 10));
   const xs = samples.map(index => (index % width) / binSize);
   const ys = samples.map(index => Math.floor(index / width) / binSize);
   const radius = Math.ceil(Math.max(0, ...xs) + Math.max(0, ...ys)) + 1;
@@ -70,7 +72,8 @@ function estimateTextAngle(
     // A few handwritten glyphs line up by chance, so a tilt has to earn its angle.
     return (
       bins.reduce((total, count) => total + count * count, 0) *
-      (1 - 0.006 * Math.abs(degrees - baseDegrees))
+      (1 -
+        Math.max(0.006, 0.05 / glyphs.length) * Math.abs(degrees - baseDegrees))
     );
   }
 
@@ -109,7 +112,10 @@ export function createPage(
   const segmentation = mergeDashes(findComponents(ink), width);
   const glyphHeight = estimateGlyphSize(segmentation.components.map(getHeight));
   return {
-    ...removeSpecks(segmentation, glyphHeight),
+    ...removeSpecks(
+      splitTouchingBars(segmentation, width, glyphHeight),
+      glyphHeight,
+    ),
     ink,
     glyphHeight,
     createGreyPlane: () => rotatePlane(photo.grey, rotation),

@@ -1,17 +1,24 @@
-import {difference, partition, sortBy} from 'es-toolkit';
+import {difference, inRange, partition, sortBy} from 'es-toolkit';
 import {
   containsCenter,
   getCenterX,
   getCenterY,
+  getGap,
   getHeight,
   getHorizontalGap,
+  getVerticalGap,
   getWidth,
 } from '../image/box';
 import type {Component} from '../image/components';
 import type {Page} from '../image/page';
 import {createAnswerBox, groupEnclosures} from './enclosures';
 import {createLine, groupLines, isGlyph} from './lines';
-import {isBar, isHollowRectangle, isOverlineWithHook} from './shapes';
+import {
+  isBar,
+  isHollowRectangle,
+  isOverlineWithHook,
+  MAX_BAR_WIDTH,
+} from './shapes';
 import {groupStacks} from './stacks';
 import type {Glyph, Item, Line} from './types';
 
@@ -59,7 +66,7 @@ function groupRectangles(glyphs: Glyph[], page: Page): Item[] {
 function isGraphic(glyph: Glyph, page: Page): boolean {
   const width = getWidth(glyph) / page.glyphHeight;
   const height = getHeight(glyph) / page.glyphHeight;
-  if (height > 3.2) {
+  if (height > 3.2 || (width >= MAX_BAR_WIDTH && isBar(glyph, page))) {
     return true;
   }
   const meanThickness =
@@ -98,27 +105,63 @@ function trimLeadingSliver(line: Line, page: Page): Line {
     : line;
 }
 
+/** The last characters of a wrapped sentence, such as う。, are too few to show their own size. */
+function inheritGlyphHeight(line: Line, index: number, lines: Line[]): Line {
+  const previous = lines[index - 1];
+  const isEndOfSentence =
+    previous &&
+    getWidth(line) < 3 * previous.glyphHeight &&
+    getWidth(previous) > 10 * previous.glyphHeight &&
+    Math.abs(line.left - previous.left) < 2 * previous.glyphHeight &&
+    getVerticalGap(line, previous) < 1.6 * previous.glyphHeight;
+  return isEndOfSentence
+    ? {...line, glyphHeight: Math.max(line.glyphHeight, previous.glyphHeight)}
+    : line;
+}
+
 export function analyzeLayout(page: Page): Layout {
   const glyphs = page.components.map((component): Glyph => ({
     ...component,
     kind: 'glyph',
   }));
-  const items = groupEnclosures(
-    groupStacks(groupRectangles(glyphs, page), page),
-    page,
+  // A brace or bracket is as tall as a drawing, and is one only if no structure takes it.
+  const [wideGraphics, textItems] = partition(
+    groupRectangles(glyphs, page),
+    item =>
+      isGlyph(item) &&
+      getWidth(item) > 2.3 * page.glyphHeight &&
+      !isBar(item, page) &&
+      isGraphic(item, page),
   );
+  const items = [
+    ...groupEnclosures(groupStacks(textItems, page), page),
+    ...wideGraphics,
+  ];
   const [underlines, others] = partition(
     items.filter(isGlyph),
-    glyph => getWidth(glyph) > 2.4 * page.glyphHeight && isBar(glyph, page),
+    glyph =>
+      inRange(getWidth(glyph) / page.glyphHeight, 2.4, MAX_BAR_WIDTH) &&
+      isBar(glyph, page),
   );
-  const graphics = others.filter(glyph => isGraphic(glyph, page));
+  // What hugs a fraction may be an unrecognized radical or bracket; dropping it would change the problem.
+  const hugsFraction = (glyph: Glyph) =>
+    items.some(
+      item =>
+        item.kind === 'fraction' &&
+        getGap(item, glyph) < 0.4 * page.glyphHeight &&
+        Math.max(getHeight(glyph), getWidth(glyph) / 2) < 1.6 * getHeight(item),
+    );
+  const graphics = others.filter(
+    glyph => isGraphic(glyph, page) && !hugsFraction(glyph),
+  );
   const lines = groupLines(
     difference(items, [...underlines, ...graphics]),
   ).filter(line => line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight));
   return {
     lines: lines
       .filter(line => !lines.some(base => isRuby(line, base)))
-      .map(line => trimLeadingSliver(line, page)),
+      .map(line => trimLeadingSliver(line, page))
+      .map(inheritGlyphHeight),
     graphics,
   };
 }

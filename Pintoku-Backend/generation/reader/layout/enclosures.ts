@@ -10,7 +10,7 @@ import {
 } from '../image/box';
 import type {Page} from '../image/page';
 import {createLine, groupLines, isGlyph} from './lines';
-import {isOverlineWithHook} from './shapes';
+import {isRadical} from './shapes';
 import {groupStacks} from './stacks';
 import type {Glyph, Item, Line, Structure} from './types';
 
@@ -98,18 +98,27 @@ function findTallBracket(
 
 /** The recognizer reads a radical over one line by itself, but not one over a fraction. */
 function findTallRoot(radical: Glyph, items: Item[], page: Page): Structure[] {
+  const region = {
+    ...radical,
+    right: Math.max(radical.right, radical.left + 0.75 * getHeight(radical)),
+  };
   const contents = items.filter(
-    item => item !== radical && containsCenter(radical, item),
+    item =>
+      item !== radical &&
+      containsCenter(region, item) &&
+      getCenterY(item) > radical.top + 0.1 * getHeight(radical),
   );
-  return contents.some(item => item.kind === 'fraction') &&
-    isOverlineWithHook(radical, page)
+  return contents.some(item => item.kind === 'fraction')
     ? [createStructure('root', radical, [createLine(contents)], page)]
     : [];
 }
 
 function findEnclosure(glyph: Glyph, items: Item[], page: Page): Structure[] {
-  if (getWidth(glyph) > 0.42 * getHeight(glyph)) {
+  if (isRadical(glyph, page)) {
     return findTallRoot(glyph, items, page);
+  }
+  if (getWidth(glyph) > 0.42 * getHeight(glyph)) {
+    return [];
   }
   const system = findSystem(glyph, items, page);
   return system.length > 0 ? system : findTallBracket(glyph, items, page);

@@ -3,6 +3,9 @@ import type {Component} from '../image/components';
 import type {Page} from '../image/page';
 import {getQuantile} from '../image/plane';
 
+/** In glyph heights; a longer horizontal line is an axis or a number line. */
+export const MAX_BAR_WIDTH = 14;
+
 /** Per column or row of the bounding box: the distance from that side to the first ink. */
 type Outline = Record<'top' | 'bottom' | 'left' | 'right', number[]>;
 
@@ -32,7 +35,7 @@ export function isBar(component: Component, page: Page): boolean {
   const thickness = component.pixelIndexes.length / width;
   return (
     width >= 0.35 * page.glyphHeight &&
-    width >= 2.5 * getHeight(component) &&
+    width >= 2 * getHeight(component) &&
     thickness <= 0.28 * page.glyphHeight &&
     getHeight(component) <=
       thickness +
@@ -62,6 +65,19 @@ export function isHollowRectangle(component: Component, page: Page): boolean {
     Object.values(traceOutline(component, page)).every(
       distances => getQuantile(distances, 0.85) <= tolerance,
     )
+  );
+}
+
+/** A short stroke down to a tip and a long one up from it, whether or not the overline is attached. */
+export function isRadical(component: Component, page: Page): boolean {
+  const height = getHeight(component);
+  const {top, bottom} = traceOutline(component, page);
+  const peakX = top.findIndex(distance => distance < 0.12 * height);
+  return (
+    top[0] > 0.3 * height &&
+    peakX > 0.15 * height &&
+    peakX < 0.7 * height &&
+    bottom.indexOf(0) < 0.75 * peakX
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../image/box';
 import type {Page} from '../image/page';
 import {createLine, isGlyph} from './lines';
-import {isBar} from './shapes';
+import {isBar, MAX_BAR_WIDTH} from './shapes';
 import type {Glyph, Item, Line, Structure} from './types';
 
 const ABOVE = -1;
@@ -86,7 +86,22 @@ function isFractionTerm(
       !term.includes(item) &&
       !isOnOwnBar(item),
   );
+  // The top stroke of a kanji under furigana: the bar and the term together are one character of a line.
+  const character = mergeBoxes([bar, box]);
+  const isCharacterOfLine = items.some(
+    item =>
+      item !== bar &&
+      !term.includes(item) &&
+      getHorizontalGap(item, character) < page.glyphHeight &&
+      Math.max(
+        Math.abs(item.top - character.top),
+        Math.abs(item.bottom - character.bottom),
+      ) <
+        0.17 * page.glyphHeight &&
+      !isOnOwnBar(item),
+  );
   return (
+    !isCharacterOfLine &&
     getHeight(box) >= 0.35 * page.glyphHeight &&
     overhang < 0.3 * page.glyphHeight &&
     !hasNeighbor
@@ -194,7 +209,13 @@ function findColumn(
 
 /** Replaces each bar and the rows on it by a structure, from the narrowest so that fractions nest. */
 export function groupStacks(items: Item[], page: Page): Item[] {
-  const bars = items.filter(isGlyph).filter(glyph => isBar(glyph, page));
+  const bars = items
+    .filter(isGlyph)
+    .filter(
+      glyph =>
+        isBar(glyph, page) &&
+        getWidth(glyph) < MAX_BAR_WIDTH * page.glyphHeight,
+    );
   // The main bar of a fraction of fractions may be no wider than the bars above and below it.
   const isBetweenBars = (bar: Glyph) =>
     [ABOVE, BELOW].every(direction =>

@@ -1,4 +1,4 @@
-import {partition, sortBy} from 'es-toolkit';
+import {minBy, partition, sortBy} from 'es-toolkit';
 import {
   containsCenter,
   getVerticalGap,
@@ -7,6 +7,7 @@ import {
   getHeight,
   getHorizontalGap,
   getWidth,
+  mergeBoxes,
   type Box,
 } from '../image/box';
 import {mergeStackedBoxes} from '../layout/lines';
@@ -50,6 +51,37 @@ function findUnreadInk(boxes: Box[], characters: Token[]): Token[] {
         Math.max(getWidth(box), getHeight(box)) > 0.4 * STRIP_GLYPH_HEIGHT,
     )
     .map(box => createToken(NOT_TEXT, getCenterX(box)));
+}
+
+/** Returns a NOT_TEXT token where one digit was read for ink as wide as two. */
+function findMergedDigits(boxes: Box[], characters: Token[]): Token[] {
+  const tallStacks = mergeStackedBoxes(boxes).filter(
+    stack => getHeight(stack) > 0.6 * STRIP_GLYPH_HEIGHT,
+  );
+  const owners = tallStacks.map(stack =>
+    minBy(characters, token => Math.abs(token.column - getCenterX(stack))),
+  );
+  return characters
+    .filter(token => {
+      const stacks = tallStacks.filter((_, index) => owners[index] === token);
+      const box = mergeBoxes(stacks);
+      const isAlone = characters.every(
+        other =>
+          other === token ||
+          findBoxesAt(
+            [box],
+            other,
+            NARROW_PATTERN.test(getBestText(other)) ? 0 : 0.6,
+          ).length === 0,
+      );
+      return (
+        /\d/.test(getBestText(token)) &&
+        stacks.length > 1 &&
+        isAlone &&
+        (getBestText(token) === '1' || getWidth(box) > getHeight(box))
+      );
+    })
+    .map(token => createToken(NOT_TEXT, token.column));
 }
 
 /** Returns a NOT_TEXT token where digits stand above each other: a fraction whose bar was not found. */
@@ -102,6 +134,7 @@ function estimateSpaceProbability(
   const digitHeight = Math.max(...stacks.map(getHeight));
   const pitch = (getCenterX(stacks[1]) - getCenterX(stacks[0])) / digitHeight;
   const width = getHorizontalGap(stacks.at(-2)!, stacks.at(-1)!) / digitHeight;
+  const leadingWidth = getHorizontalGap(stacks[0], stacks[1]) / digitHeight;
   if (isHandwritten) {
     return width > (followsDot ? 0.9 : 1.5) ? 0.5 : 0;
   }
@@ -110,10 +143,9 @@ function estimateSpaceProbability(
     return pitch > 1.65 ? 1 : pitch > 1.05 ? readProbability : 0;
   }
   if (width > 0.75) {
-    return pitch > 0.9 && width < 1.4 ? 0.5 : 1;
+    return pitch > 0.76 && leadingWidth > 0.3 && width < 1.4 ? 0.5 : 1;
   }
-  const isLopsided =
-    width > 0.25 + getHorizontalGap(stacks[0], stacks[1]) / digitHeight;
+  const isLopsided = width > 0.25 + leadingWidth;
   return width < 0.3
     ? 0
     : Math.max(
@@ -201,6 +233,7 @@ export function checkAgainstInk(tokens: Token[], boxes: Box[]): Token[] {
     [
       ...checkDigitGaps(tokens, characters, boxes),
       ...findUnreadInk(boxes, characters),
+      ...findMergedDigits(boxes, characters),
       ...findStackedDigits(boxes, characters),
     ],
     ['column'],

@@ -60,8 +60,12 @@ const sumPresence = (frame: Frame) =>
   sumBy(listCharacters(frame), candidate => candidate.probability);
 
 function continuesPeak(peak: Frame[], frame: Frame): boolean {
-  const texts = new Set([...peak, frame].map(getBestText).filter(Boolean));
-  return peak.at(-1)!.frameIndex === frame.frameIndex - 1 && texts.size <= 1;
+  const previous = peak.at(-1)!;
+  const startsNextCharacter =
+    getBestText(frame) !== '' &&
+    peak.some(getBestText) &&
+    getBestText(previous) !== getBestText(frame);
+  return previous.frameIndex === frame.frameIndex - 1 && !startsNextCharacter;
 }
 
 /** A character is absent only if every frame of its peak is blank. */

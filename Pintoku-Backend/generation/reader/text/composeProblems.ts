@@ -2,6 +2,7 @@ import {minBy} from 'es-toolkit';
 import {getCenterY, type Box} from '../image/box';
 import {areOnSameRow} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
+import {createToken} from '../recognition/tokens';
 import {JAPANESE_PATTERN} from './characters';
 import {
   isFormula,
@@ -36,9 +37,14 @@ function joinBrokenFormulas(lines: RecognizedLine[]): RecognizedLine[] {
         !JAPANESE_PATTERN.test(previousText) &&
         (isBrokenAtOperator || isRestOfRow)
       ) {
+        // Two operators around a gap enclose an underlined blank.
+        const blank =
+          /[+−×÷]$/.test(previousText) && /^[+×÷=]/.test(text)
+            ? [createToken('□', NaN)]
+            : [];
         joined[joined.length - 1] = {
           ...previous,
-          tokens: [...previous.tokens, ...line.tokens],
+          tokens: [...previous.tokens, ...blank, ...line.tokens],
         };
         continue;
       }

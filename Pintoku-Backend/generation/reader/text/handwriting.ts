@@ -88,6 +88,20 @@ function weighPenBoundaries(tokens: Token[]): Token[] {
   });
 }
 
-/** Revises a printed line's candidates by where the child's handwriting begins. */
+/** A handwritten 1 is often as curved as a bracket, but a bracket would have a partner. */
+function straightenLoneBrackets(tokens: Token[]): Token[] {
+  const text = tokens.map(getBestText).join('');
+  if (!isHandwritten(tokens) || /\(.*\)|^\d\) ?\d/.test(text)) {
+    return tokens;
+  }
+  return tokens.map(token =>
+    /^[()]$/.test(getBestText(token)) &&
+    token.candidates.some(candidate => candidate.text === '1')
+      ? {...token, candidates: [{text: '1', probability: 1}]}
+      : token,
+  );
+}
+
+/** Revises a line's candidates by where the child's handwriting is. */
 export const applyHandwritingCues = (tokens: Token[]) =>
-  weighPenBoundaries(restoreEqualsSign(tokens));
+  straightenLoneBrackets(restoreEqualsSign(weighPenBoundaries(tokens)));

@@ -5,7 +5,7 @@ import {convertToLatex, correctLookAlikes} from './spelling';
 
 const PROBLEM_NUMBER_PATTERN = new RegExp(
   `^(?:${[
-    '[①-⑳]',
+    '[①-⑳]+',
     String.raw`[(\[【] ?\d{1,2}[)\]】](?![×÷=])`,
     String.raw`(?:問題?|もんだい|Q) ?\d{1,2}(?:[.:]? |[.:]?(?!\d))`,
     String.raw`\d{1,2}(?:\.(?!\d)|\) ?(?![\d. ]+$|[+−×÷=]))`,
@@ -16,6 +16,8 @@ const PROBLEM_NUMBER_PATTERN = new RegExp(
 );
 export const POINT_VALUE_PATTERN =
   /[([【〈](?:各|1つ|1問)? ?\d+(?:点|てん)(?:×\d+)?[)\]】〉]/g;
+const EQUATION_LABEL_PATTERN =
+  /(?:…|[…・.。]{2,})(?:[①-③]|\([1-3]\))|[①-③](?=\\\\|\\end)/g;
 /** Handwriting in a printed line is written ‹thus› while the line is parsed. */
 const PEN_MARK_PATTERN = /[‹›]/g;
 const UNKNOWN_PATTERN = /(?<!\\[a-z]*)[a-zA-Z□○△?]/;
@@ -74,7 +76,8 @@ export function parseLine(tokens: Token[]): ParsedLine {
   let text = markHandwrittenNumbers(tokens)
     .replace(/^([([]?)‹(\d{1,2})›(?=[).\] ])/, '$1$2')
     .replace(/^⟦(\d{1,2})⟧(?![+−×÷=⟦,、]|$)/, '($1)')
-    .replace(POINT_VALUE_PATTERN, '');
+    .replace(POINT_VALUE_PATTERN, '')
+    .replace(EQUATION_LABEL_PATTERN, '');
   const hasProblemNumber = PROBLEM_NUMBER_PATTERN.test(text);
   text = text.replace(PROBLEM_NUMBER_PATTERN, '');
   if (!text.includes('=') && (text.match(/⟦\d⟧/g) ?? []).length >= 3) {

@@ -88,9 +88,10 @@ function isWellFormedLine(line: string): boolean {
   ) {
     return !UNPAIRED_MARK_PATTERN.test(line);
   }
-  const hasLeadingZero = /(?<![\d.,])0\d/.test(line);
+  // The grammar allows 07 and 3−−2, but no workbook prints them.
+  const isImplausible = /(?<![\d.,:])0\d|−−|\+\+/.test(line);
   return (
-    !hasLeadingZero &&
+    !isImplausible &&
     !line.includes('√') &&
     parseNotation(line.replace(/=?\??$/, '').replace('?', '□')) !== null
   );
@@ -212,7 +213,12 @@ export function resolveReading(
   const text = delimitLatex(
     fullText.replace(new RegExp(UNPAIRED_MARK_PATTERN, 'g'), ''),
   );
-  const hasMath = hasMathContent(canonicalizeSentence(text));
+  const hasMath =
+    lines.some(
+      line =>
+        line.legibility >= MIN_LEGIBILITY &&
+        isFormula(parseLine(line.tokens).text),
+    ) || hasMathContent(canonicalizeSentence(text));
   const rejection: Reading = {
     status: 'rejected',
     reason: hasMath ? 'unreadable' : 'no_math',

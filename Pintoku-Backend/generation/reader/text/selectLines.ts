@@ -69,16 +69,16 @@ function findSlivers(lines: PageLine[], page: Page): PageLine[] {
     const isBeside =
       statements.length > 0 &&
       getHorizontalGap(line, mergeBoxes(statements)) > line.glyphHeight;
+    const isShort = line.glyphHeight < 0.7 * tallestHeight;
     if (countCutGlyphs(line) === 0) {
-      // The edge may pass between two characters.
+      // The edge may pass between two characters, or another sheet may cover the line just inside it.
+      const distance = Math.min(...distances) / tallestHeight;
       return (
-        isBeside &&
-        line.text !== '' &&
-        Math.min(...distances) < 0.6 * line.glyphHeight
+        (isBeside && line.text !== '' && distance < 0.6) ||
+        (isShort && line.legibility < 0.95 && distance < 1.3)
       );
     }
     const isCutLengthwise = countCutGlyphs(line) > 0.4 * distances.length;
-    const isShort = line.glyphHeight < 0.7 * tallestHeight;
     return (
       isBeside ||
       !isLegible(line) ||
@@ -98,6 +98,7 @@ function findFigureLines(
     containsCenter(graphic, line)
       ? !isStatement(line) ||
         (!/[。?]/.test(line.text) &&
+          !WRITTEN_METHOD_PATTERN.test(line.text) &&
           sentences.some(sentence => !containsCenter(graphic, sentence)))
       : !isStatement(line) &&
         !line.hasProblemNumber &&
@@ -109,10 +110,13 @@ function findFigureLines(
       graphics.some(graphic => isLabelOf(line, graphic)),
   );
   // Dashed lines and axis numbers lie between a figure and its outer labels.
-  return lines.filter(
-    line =>
-      labels.includes(line) || labels.some(label => isLabelOf(line, label)),
-  );
+  const figureLines = new Set(labels);
+  for (const label of figureLines) {
+    lines
+      .filter(line => isLabelOf(line, label))
+      .forEach(line => figureLines.add(line));
+  }
+  return lines.filter(line => figureLines.has(line));
 }
 
 const getInk = (line: PageLine) =>
@@ -129,9 +133,12 @@ function findAnswerLines(lines: PageLine[]): PageLine[] {
       ({text}) =>
         ANSWER_FIELD_PATTERN.test(text) || WORKING_FIELD_PATTERN.test(text),
     );
-  const problem = lines.find(
-    line => isStatement(line) && /\d|か[。?]/.test(line.text),
-  );
+  const problem =
+    lines.find(line => isStatement(line) && /\d|か[。?]/.test(line.text)) ??
+    lines.find(
+      line =>
+        isLegible(line) && !isHandwritten(line.tokens) && /\d/.test(line.text),
+    );
   const isChildsWriting = (line: PageLine) => {
     if (
       !problem ||

@@ -20,10 +20,6 @@ const createPattern = (source: string) => new RegExp(source, 'g');
 /** Characters that look alike in most fonts, told apart by their neighbours. */
 const LOOK_ALIKE_RULES: Replacement[] = [
   [
-    createPattern(`(?<=[${OPERAND_END}a-z=(])[ー一](?=[${OPERAND_START}a-z])`),
-    () => '−',
-  ],
-  [
     createPattern(
       `(?<=[${KATAKANA}])(?:−(?![${OPERAND_START}a-z])|一(?=[${KATAKANA}]))`,
     ),
@@ -62,11 +58,13 @@ const LOOK_ALIKE_RULES: Replacement[] = [
     () => '□',
   ],
   [
-    /(?<=[△∠A-KM-Z])0(?![\d.])|(?<![\d.])0(?=[A-KM-Z])|(?<=の円|原点|中心|^円)[0○](?![\d.])/g,
+    /(?<=[△∠A-KM-Z])0(?![\d.])|(?<![\d.])0(?=[A-KM-Z])|(?<=の円|原点|中心|^円|点を)[0○](?![\d.])/g,
     () => 'O',
   ],
   [/(?<=\d\.?)[Oo○](?![a-zA-Z])|(?<![a-zA-Z])[Oo](?=\.?\d)/g, () => '0'],
   [/(?<=^(?:\(\d+\))?[^(√]*\d ?)\)(?=[\d. ]+(?:⌉|$))/g, () => '⟌'],
+  [/(?<!\d ?)⟌/g, () => ')'],
+  [createPattern(`(?<=[${KATAKANA}])[0O□](?=[${KATAKANA}ー])`), () => 'ロ'],
   [/\/\//g, () => '∥'],
   [/(?<=直線|軸)[lI]|[lI](?= ?∥)/g, () => 'ℓ'],
   [
@@ -77,13 +75,17 @@ const LOOK_ALIKE_RULES: Replacement[] = [
     /(?<=[\d□⟧何])(?:C(?=m)|K(?=[mg]))|(?<![A-Z])X(?![A-Z])/g,
     match => match.toLowerCase(),
   ],
+  [
+    createPattern(`(?<=[${OPERAND_END}a-z=(])[ー一](?=[${OPERAND_START}a-z])`),
+    () => '−',
+  ],
   [createPattern(`(?<=[${HIRAGANA}])[.°o](?![a-z\\d])`), () => '。'],
   // Only a line's first number can be a problem number.
   [/(?<=[^\d問題].*\d\.) (?=\d)/g, () => ''],
   // Spaces matter only between words, between numbers and after a problem number.
   [
     createPattern(
-      `(?<![${JAPANESE}\\da-zA-Z.:]) +| +(?=[ +−×÷=)}\\\\、。]|$)(?<!\\. )`,
+      `(?<![${JAPANESE}\\da-zA-Z.:%]) +| +(?=[ +−×÷=)⟧}\\\\、。]|$)(?<!\\. )`,
     ),
     () => '',
   ],
@@ -102,7 +104,7 @@ const LATEX_RULES: Replacement[] = [
     /\\begin\{array\}.*|[\d. ]+\\overline.*/g,
     match => match.replaceAll(' ', ''),
   ],
-  [/[…・.]*[①-③](?=\\\\|\\end)/g, () => ''],
+
   [/\\\\/g, () => ' \\\\ '],
 ];
 

@@ -1,0 +1,102 @@
+import {resolveReading} from '../../generation/reader/text/resolveReading';
+import {createLines} from './support/tokens';
+
+const resolveLines = (...texts) =>
+  resolveReading({problemLines: createLines(...texts), answerLines: []}, false);
+
+describe('resolveReading', () => {
+  it.each([
+    ['⑧1辺が4cmの正方形', '1辺が4cmの正方形'],
+    ['5. 6÷4', '6÷4'],
+    ['5.6÷4', '5.6÷4'],
+    ['(2)3+4', '3+4'],
+    ['(2)×3', '(2)×3'],
+    ['⟦1⟧12+9', '12+9'],
+    ['2 3/4+1/4', '2 3/4+1/4'],
+    ['7+1. 5', '7+1.5'],
+    ['4x2', '4×2'],
+    ['1O一3', '10−3'],
+    ['ボ一ルがlこあります。(5点)', 'ボールが1こあります。'],
+    ['円0の面積は何cm²ですか。', '円Oの面積は何cm²ですか。'],
+    ['x²−√12⌉', '$x^{2}-\\sqrt{12}$'],
+    ['7⟌7 4 5⌉', '$7\\overline{)745}$'],
+  ])('reads %s as %s', (line, text) => {
+    expect(resolveLines(line)).toMatchObject({
+      status: 'read',
+      text,
+      writtenAnswer: null,
+    });
+  });
+
+  it.each([
+    ['98÷7=~1~4', '98÷7=', '14'],
+    ['47÷6=~7あまり~5', '47÷6=', '7あまり5'],
+    ['8+⟦~5⟧=13', '8+□=13', '5'],
+    ['8+(~5)=13', '8+□=13', '5'],
+    ['~3~+~4~×~2~=~3~+~8~=~1~1', '3+4×2=', '11'],
+    ['3x−4=11', '3x−4=11', null],
+    ['~3~x~=~1~2', '3x=12', null],
+    ['98÷7=~1~[49]', '98÷7=', null],
+    ['98÷7=~1�', '98÷7=', null],
+    ['98÷7[−=]~1~4', '98÷7=', '14'],
+  ])(
+    'splits %s into %s and the written answer %s',
+    (line, text, writtenAnswer) => {
+      expect(resolveLines(line)).toMatchObject({
+        status: 'read',
+        text,
+        writtenAnswer,
+      });
+    },
+  );
+
+  it('takes the written answer from the 答え field, not from the working', () => {
+    const selection = {
+      problemLines: createLines('3こと4こで何こですか。'),
+      answerLines: createLines('式~3~+~4', '答え(~8)'),
+    };
+    expect(resolveReading(selection, false)).toMatchObject({
+      writtenAnswer: '8',
+    });
+  });
+
+  it('joins wrapped prose and keeps a formula on its own line', () => {
+    expect(resolveLines('次の計算をし', 'なさい。', '①3+4')).toMatchObject({
+      text: '次の計算をしなさい。\n3+4',
+    });
+  });
+
+  it.each([
+    [['288[÷+]3'], ['$288\\div 3$', '$288+3$']],
+    [['3.43−2[.]6'], ['$3.43-2.6$', '$3.43-26$']],
+    [['98÷7~1~4'], ['$98\\div 7=$', '$98\\div 714$']],
+    [
+      ['計算をしましょう。', '①3+4', '②9−2'],
+      ['計算をしましょう。\n$3+4$', '計算をしましょう。\n$9-2$'],
+    ],
+    [
+      ['3+4=', '9−2='],
+      ['$3+4=$', '$9-2=$'],
+    ],
+  ])('offers a choice for %j', (lines, choices) => {
+    expect(resolveLines(...lines)).toEqual({status: 'ambiguous', choices});
+  });
+
+  it('settles a doubt when only one reading is in the grammar', () => {
+    expect(resolveLines('(3+4[1)]×2')).toMatchObject({
+      status: 'read',
+      text: '(3+4)×2',
+    });
+  });
+
+  it.each([
+    [['12+�3']],
+    [['12++×3']],
+    [['8+07']],
+    [['√12+3']],
+    [['3', '7', '1+2']],
+    [['[17][17][17]+[17][17]']],
+  ])('rejects %j', lines => {
+    expect(resolveLines(...lines)).toMatchObject({status: 'rejected'});
+  });
+});
