@@ -149,6 +149,8 @@ testAnswerTable([
   ['J1', '$-3^2$', 'J1/signedMultiplication', ['-9']],
   ['J1', '$(-3)^2$', 'J1/signedMultiplication', ['9']],
   ['J1', '$\\{2+(4-8)\\}\\times 3-(-2)^3$', 'J1/signedOperations', ['2']],
+  ['E4', '2(3+4)', 'J1/signedOperations', ['14']],
+  ['E6', '(3+5)(2+1)', 'J1/signedOperations', ['24']],
   ['J1', '直径12cmの球の表面積を求めなさい。', 'J1/solids', ['144\\pi']],
   ['J1', '半径3cmの半球の体積を求めなさい。', 'J1/solids', ['18\\pi']],
   ['J1', '底面の半径が3cm，高さが7cmの円柱の側面積を求めなさい。', 'J1/solids', ['42\\pi']],

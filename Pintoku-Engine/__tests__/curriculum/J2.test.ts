@@ -48,6 +48,7 @@ testAnswerTable([
   ['J2', '$\\frac{1}{2}x\\times\\frac{2}{3}y$', 'J2/monomialProducts', ['\\frac{1}{3}xy']],
   ['J2', '$12ab\\div 4a$', 'J2/monomialProducts', ['3b']],
   ['J2', '内角の和が1260°である多角形は何角形ですか。', 'J2/polygonAngles', ['9']],
+  ['J2', '1つの外角が24°である正多角形は正何角形か。', 'J2/polygonAngles', ['15']],
   ['J2', '正五角形の1つの外角の大きさを求めよ。', 'J2/polygonAngles', ['72']],
   ['J2', '1つの内角の大きさが140°である正多角形の辺の数を求めなさい。', 'J2/polygonAngles', ['9']],
   ['J2', '五角形の4つの外角が60°，75°，80°，55°のとき，残りの外角の大きさを求めなさい。', 'J2/polygonAngles', ['90']],

@@ -158,9 +158,6 @@ function buildSubstitutionDraft(substitution: Substitution): ExplanationDraft {
         ? '式を計算しやすい形にしてから、代入しよう。'
         : '×をもどし、負の数はかっこをつけて代入しよう。',
       narration: `答えは$${resultLatex}$。代入した式を省かずに書くのが、まちがえないこつだよ。`,
-      figure: buildWorkingFigure(
-        ...new Set([source, prepared.latex, substituted, resultLatex]),
-      ),
     },
     bindings: [createBinding(values), ...valueCheck.bindings],
     mistakes: [

@@ -91,7 +91,7 @@ const POLYGON: FormulaModel = {
     const numeral = reader.takeMatch(/([\d一二三四五六七八九十百]+)角形/)?.[1];
     const n = numeral && parseJapaneseNumeral(numeral);
     const angles = reader
-      .takeMatch(/\dつの外角(?:の大きさ)?[がは]((?:,?\d+°)+)/)?.[1]
+      .takeMatch(/[2-9]つの外角(?:の大きさ)?[がは]((?:,?\d+°)+)/)?.[1]
       .match(/\d+/g)
       ?.map(Number);
     if (angles && !(n && n.equals(angles.length + 1))) {
@@ -207,7 +207,11 @@ const REGULAR_POLYGON: FormulaModel = {
       '[1一]つの内角<is>(?:その|[1一]つの|それととなり合う)外角(?:の大きさ)?の<number>倍',
     );
     const reading = POLYGON.readSpecialParts!(reader, problem);
-    return {...reading, givens: {...reading?.givens, ...(k && {k})}};
+    return {
+      ...reading,
+      answerPrefix: reading?.unit ? '正' : '',
+      givens: {...reading?.givens, ...(k && {k})},
+    };
   },
   rules: [
     ...POLYGON.rules,

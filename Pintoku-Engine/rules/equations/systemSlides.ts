@@ -175,7 +175,7 @@ export function buildSystemSteps(
       figure: buildEquationFigure(
         source,
         [latex, `${firstResult}を代入`],
-        ...listEquationLines(second, {endsWithBlank}),
+        ...listEquationLines(second).slice(0, endsWithBlank ? -1 : undefined),
       ),
     },
   ];

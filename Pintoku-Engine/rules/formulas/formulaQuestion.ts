@@ -94,7 +94,9 @@ class ModelWriter {
     values = this.solution.values,
   ): Answer {
     const getName = (letter: string) =>
-      letters.length > 1 ? this.solution.names[letter] : '';
+      letters.length > 1
+        ? this.solution.names[letter]
+        : this.solution.answerPrefix;
     return {
       text: letters
         .map(letter => getName(letter) + this.formatQuantity(letter, values))
@@ -124,10 +126,14 @@ class ModelWriter {
   private describeCheck(): string {
     const {plan, givens, values, names} = this.solution;
     const last = plan.at(-1)!;
+    // Undoing one operation says little about a root, so an earlier result may be checked instead.
+    const checkedLetters = (values[last.target].hasRoot ? plan : [last]).map(
+      rule => rule.target,
+    );
     const inverse = this.model.rules.find(
       ({target, formula}) =>
         target in givens &&
-        listInputs(formula).includes(last.target) &&
+        listInputs(formula).some(letter => checkedLetters.includes(letter)) &&
         evaluateFormula(formula, values),
     );
     if (inverse) {
@@ -201,7 +207,6 @@ class ModelWriter {
         check: this.describeCheck(),
         takeaway,
         narration: `答えは、${answer.text}。${takeaway}`,
-        figure: this.buildFigure(plan.length, asked),
       },
       mistakes: this.listMistakes(),
       simplerExplanations: [

@@ -84,6 +84,7 @@ function readModel(
     reader.isFullyRead()
     ? {
         unit,
+        answerPrefix: '',
         ...special,
         givens,
         asked,

@@ -40,6 +40,8 @@ export interface Reading {
   names: Record<string, string>;
   /** Overrides the length unit. */
   unit?: string;
+  /** Stands before the answer's value: the 正 of 正12角形. */
+  answerPrefix?: string;
 }
 
 export interface FigureContext {

@@ -20,8 +20,8 @@ export type Bound = {value: Polynomial; sign: string};
 interface RangeQuestion {
   schoolFunction: SchoolFunction;
   domain: Bound[];
-  /** 最大値 or 最小値, when these are asked for rather than the range. */
-  extremes: string[];
+  /** The ends that are asked for by name (最大値, or the b of a≦y≦b) rather than as a range. */
+  extremes: {name: string; endIndex: number}[];
 }
 
 /** The lower and upper bound of `axis`, or none. */
@@ -106,12 +106,16 @@ function buildRangeDraft({
     ? `$x$の変域に0がふくまれるから、グラフは原点で折り返す。いちばん${a.hasMinusSign ? '高い' : '低い'}のは、はしではなく原点だよ。`
     : `この範囲でグラフは${start.y.compare(end.y) < 0 ? '上がり' : '下がり'}続けるから、両はしが最小と最大になる。小さい値を左に書こう。`;
   const blank = buildRangeAnswer(range);
-  const values = extremes.map(name => blank.values[Number(name === '最大値')]);
+  const values = extremes.map(({endIndex}) => blank.values[endIndex]);
   const answer =
     values.length > 0
       ? {
           text: extremes
-            .map((name, index) => `${name}$${values[index]}$`)
+            .map(({name}, index) =>
+              name.length === 1
+                ? `$${name}=${values[index]}$`
+                : `${name}$${values[index]}$`,
+            )
             .join('、'),
           values,
         }
@@ -161,7 +165,12 @@ function buildRangeDraft({
           : '右下がりのときは、両はしの大小が入れかわる。',
       narration: `答えは${answer.text}。式だけでなく、グラフで確かめる習慣をつけよう。`,
     },
-    bindings: listFunctionBindings(schoolFunction, [start, end, middle]),
+    bindings: [
+      Object.fromEntries(
+        extremes.map(({name}, index) => [name, values[index]]),
+      ),
+      ...listFunctionBindings(schoolFunction, [start, end, middle]),
+    ],
     mistakes: [
       {
         name: hasVertex ? '原点の見落とし' : '変域の大小の逆転',
@@ -193,8 +202,17 @@ export function defineRangeQuestion(kind: FunctionKind) {
       const domain = readBounds(reader, 'x');
       reader.takeMatch(/(?<=,)\)/);
       const extremes = domain.every(({sign}) => sign === '≦')
-        ? reader.takeMatches(/(?:yの)?(最[大小]値)/).map(match => match[1])
+        ? reader
+            .takeMatches(/(?:yの)?(最[大小]値)/)
+            .map(([, name]) => ({name, endIndex: Number(name === '最大値')}))
         : [];
+      const letters = reader.takeMatch(/([a-q])≦y≦([a-q])/)?.slice(1) ?? [];
+      extremes.push(
+        ...letters.flatMap((name, endIndex) =>
+          reader.takeMatch(`${name}(?:の値)?`) ? {name, endIndex} : [],
+        ),
+      );
+      reader.takeMatch(/□≦y≦□/);
       const schoolFunction =
         (extremes.length > 0 || reader.takeMatch(/yの変域/)) &&
         readFunctionOfKind(reader, kind);

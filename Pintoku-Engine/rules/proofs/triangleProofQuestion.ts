@@ -155,7 +155,6 @@ function buildProofDraft(proof: TriangleProof): ExplanationDraft {
       check: `${correspondence}が対応している。`,
       takeaway: '等しいものには、1つずつ根拠をそえよう。',
       narration: `${criterion}がそれぞれ等しいので、2つの三角形は${claim}だといえたね。頂点は、対応する順に書こう。`,
-      figure,
     },
     bindings: [
       Object.fromEntries(

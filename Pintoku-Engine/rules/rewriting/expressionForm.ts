@@ -14,7 +14,6 @@ import type {Random} from '../../math/random';
 import type {Problem} from '../../problem/types';
 import {isAsSimple, varyNumbers} from '../algebra/practice';
 import {hasSum, isSum, listSummands, splitProduct} from '../algebra/structure';
-import {buildWorkingFigure} from '../arithmetic/figures';
 import {findNotation} from '../questions/instructions';
 import type {ProblemForm} from '../questions/problemForms';
 import {buildAnswer} from '../wording/answers';
@@ -26,8 +25,6 @@ import {
   listRewriteMistakes,
 } from './rewriteSlides';
 import {simplifyExpression, type Simplification} from './simplifyExpression';
-
-const MAX_SUMMARY_LINE_COUNT = 5;
 
 type ExpressionKind =
   | 'signedSum'
@@ -91,7 +88,7 @@ function classifyNumbers(
     nodes.some(node => getValue(node).hasMinusSign);
   if (
     !hasSign &&
-    !hasNodeType(expression, 'power') &&
+    !hasNodeType(expression, 'power', 'product') &&
     !isJuniorHigh(problem.grade)
   ) {
     return null;
@@ -151,10 +148,6 @@ export function buildRewriteDraft(
 ): ExplanationDraft {
   const {takeaway, ...tutorTexts} = getRewriteLesson(rewrites);
   const {check, bindings} = buildValueCheck(expression);
-  const lines = [
-    formatLatex(expression),
-    ...rewrites.map(rewrite => rewrite.after),
-  ];
   const isSpeakable = getValue(expression).terms.length <= 3;
   return {
     ...buildRewriteHints(rewrites[0], narrations),
@@ -165,11 +158,7 @@ export function buildRewriteDraft(
       result: `$${resultLatex}$`,
       check,
       takeaway,
-      narration: `答えは${isSpeakable ? `$${resultLatex}$` : 'この式だよ'}。自分の途中の式と、1行ずつくらべてみよう。`,
-      figure:
-        lines.length <= MAX_SUMMARY_LINE_COUNT
-          ? buildWorkingFigure(...lines)
-          : undefined,
+      narration: `答えは${isSpeakable ? `$${resultLatex}$` : 'この式だよ'}。ちがっていたら、前のスライドにもどって、途中の式を1行ずつくらべよう。`,
     },
     bindings,
     mistakes: listRewriteMistakes(rewrites),

@@ -157,9 +157,14 @@ export function listRewriteMistakes(rewrites: NamedRewrite[]): Mistake[] {
   });
 }
 
-/** The lesson of the first rule that has one. */
+/** The lesson of the first rule that has one. A power is the main idea only when nothing else is. */
 export function getRewriteLesson(rewrites: NamedRewrite[]): Lesson {
-  const wordings = rewrites.map(describeRewrite);
+  const wordings = rewrites
+    .toSorted(
+      (left, right) =>
+        Number(left.ruleName === 'power') - Number(right.ruleName === 'power'),
+    )
+    .map(describeRewrite);
   return (
     wordings.find(wording => wording.lesson)?.lesson ?? {
       takeaway: '答えは、いちばん簡単な形で書こう。',
