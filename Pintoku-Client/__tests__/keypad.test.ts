@@ -106,6 +106,7 @@ describe('parseEditorTokens', () => {
     [String.raw`$3\overline{)72}$`, '72÷3'],
     ['｜面積《めんせき》は１２cm²です。', '面積は12cm²です。'],
     [String.raw`$\frac{3}{4}$Lの水`, String.raw`$\frac{3}{4}$Lの水`],
+    [String.raw`$0.\dot{2}\dot{7}$`, String.raw`$0.\dot{2}\dot{7}$`],
     [String.raw`$\sin x$`, 'sin x'],
   ])('makes %s editable as %s', (markup, expected) => {
     const tokens = parseEditorTokens(markup);

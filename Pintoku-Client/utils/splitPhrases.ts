@@ -14,9 +14,9 @@ const LINE_START_PROHIBITED = /[ \u3000\u200b、。，：！？!?）)」』ー�
 const LINE_END_PROHIBITED = /[（(「『]/;
 // In these two patterns a newline marks the boundary in question.
 const PARTICLE_END_PATTERN =
-  /(?:を|どんな|まま|から|ずつ|ると|[^ぁ-ん両](?:[はがにとでものへ]|[にでと]は|より|まで|して))\n/;
+  /(?:を|どんな|まま|から|ずつ|ると|[^ぁ-ん](?:[はがにとでものへ]|[にでと]は|より|まで|して))\n/;
 const COMPOUND_TERM_PATTERN =
-  /(?:くり|[一-龠][りきちみ])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算/;
+  /(?:くり|[一-龠][りきちみ])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算|は\nし/;
 const ALPHANUMERIC_PAIR = /^[\w.]{2}$/;
 
 function getPlainText(token: MarkupToken): string {

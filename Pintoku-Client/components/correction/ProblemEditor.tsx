@@ -5,7 +5,7 @@ import {
   type Keypad,
 } from '@pintoku/common';
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useApiMutation} from '../../hooks/useApi';
 import {useGenerationCallbacks} from '../../hooks/useExplanation';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -21,11 +21,11 @@ import {hasEmptySlot} from '../keypad/editorState';
 import MathKeypad from '../keypad/MathKeypad';
 import {useEditor} from '../keypad/useEditor';
 import {layout} from '../layout';
-import ProblemPhoto from '../ProblemPhoto';
 import Screen from '../Screen';
 import {documentLayout} from '../slide/documentLayout';
 import DocumentView from '../slide/DocumentView';
 import TextComposer from '../TextComposer';
+import EnlargeablePhoto from './EnlargeablePhoto';
 
 interface ProblemEditorProps {
   explanation: ExplanationDetail;
@@ -51,14 +51,11 @@ const ALGEBRA_KEYPAD = {
   symbols: ['x', 'y', 'a', 'b', ':', '\n'],
 } satisfies Partial<Keypad>;
 const ALGEBRA_PATTERN = /[xy^]|\\sqrt/;
-/** What the header, the keypad and a usable text field need, in pixels. */
-const HEIGHT_WITHOUT_PHOTO = 500;
 
 const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
   const t = useText('correction');
   const isOnline = useIsOnline();
   const {grade} = useReadingLevel();
-  const {height} = useWindowDimensions();
   const {id, status, problemText, hasFreeCorrection} = explanation;
   // A photo without math may have been read as any text at all.
   const task =
@@ -107,10 +104,7 @@ const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
   return (
     <Screen title={t(`${task}.title`)} bodyLayout="edgeToEdge">
       <View style={documentLayout.above}>
-        <ProblemPhoto
-          explanation={explanation}
-          maxHeight={Math.max(44, (height - HEIGHT_WITHOUT_PHOTO) / 2)}
-        />
+        <EnlargeablePhoto explanation={explanation} />
       </View>
       <DocumentView
         label={t('field')}

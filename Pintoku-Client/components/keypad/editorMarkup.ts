@@ -19,11 +19,15 @@ import {
 const LATEX_TOKEN_PATTERN = /\\[a-zA-Z]*|[^]/gu;
 /** Text without Japanese characters or line breaks. */
 const NOTATION_RUN_PATTERN = /[^\n\u3001-\u30ff\u3400-\u9fff]+/g;
+/** The combining mark of a recurring decimal's digit. */
+const DOT_ABOVE = '\u0307';
 const TRAILING_UNIT_PATTERN = /(?:[cdkm]?[mgL][²³]?)? *$/;
 
 function formatNode(node: EditorNode): string {
   if (node.type === 'symbol') {
-    return node.text.replace(/[{}]/, '\\$&');
+    return node.text.endsWith(DOT_ABOVE)
+      ? `\\dot{${node.text[0]}}`
+      : node.text.replace(/[{}]/, '\\$&');
   }
   const [first, second, third] = node.slots.map(formatRow);
   return {
@@ -86,6 +90,13 @@ function readAtom(source: string[]): EditorToken[] {
       return createStructure('root', [readArgument(source)]);
     case '^':
       return createStructure('power', [readArgument(source)]);
+    case '\\dot':
+      return [
+        {
+          type: 'symbol',
+          text: formatEditorTokens(readArgument(source)) + DOT_ABOVE,
+        },
+      ];
     case '\\text':
     case '\\overline':
       return readArgument(source);

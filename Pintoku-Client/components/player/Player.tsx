@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {useKeyedState} from '../../hooks/useKeyedState';
 import {useNarration} from '../../hooks/useNarration';
 import {useText} from '../../hooks/useText';
 import type {
@@ -22,7 +23,6 @@ import PlayerControls from './PlayerControls';
 import PlayerMenu from './PlayerMenu';
 import {useBlank} from './useBlank';
 import {useSlideNavigation} from './useSlideNavigation';
-import {useKeyedState} from '../../hooks/useKeyedState';
 
 const PHOTO_HEIGHT_RATIO = 0.22;
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {radii, shadows, sizes} from '../../config/theme';
 import type {Narration} from '../../hooks/useNarration';
 import {usePlayerPreferences} from '../../hooks/usePlayerPreferences';
@@ -19,6 +19,8 @@ interface PlayerControlsProps {
 }
 
 const PLAY_BUTTON_SIZE = 56;
+/** In a shorter window the buttons shrink to the smallest touch target, to leave the slide room. */
+const MIN_REGULAR_HEIGHT = 700;
 
 const PlayerControls = ({
   explanationId,
@@ -30,6 +32,8 @@ const PlayerControls = ({
   const navigation = useNavigation();
   const {rate, isQuiet, selectNextRate, toggleQuietMode} =
     usePlayerPreferences();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const buttonStyle = [layout.fill, isCompact && styles.compactButton];
   const {slideIndex, canShowSlide, showSlide} = slideNavigation;
   const {hasAudio, isAudible, isPlaying} = narration;
 
@@ -71,7 +75,7 @@ const PlayerControls = ({
         />
         <IconButton
           variant="primary"
-          size={PLAY_BUTTON_SIZE}
+          size={isCompact ? sizes.touchTarget : PLAY_BUTTON_SIZE}
           {...getPlayProps()}
         />
         <Touchable
@@ -98,7 +102,7 @@ const PlayerControls = ({
           onPress={() =>
             navigation.navigate('Chat', {explanationId, slideIndex})
           }
-          style={layout.fill}
+          style={buttonStyle}
         />
         <Button
           variant="accent"
@@ -107,7 +111,7 @@ const PlayerControls = ({
           onPress={() =>
             navigation.navigate('SimilarProblems', {explanationId})
           }
-          style={layout.fill}
+          style={buttonStyle}
         />
       </View>
     </>
@@ -122,6 +126,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  compactButton: {minHeight: sizes.touchTarget, paddingVertical: 0},
   rateButton: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

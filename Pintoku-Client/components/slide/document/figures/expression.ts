@@ -7,7 +7,7 @@ import {clamp, DOWN, getCenter, RIGHT, sumValues, UP} from '../drawing/vectors';
 
 type Line = FigureOf<'expression'>['lines'][number];
 
-const LINE_GAP = 12;
+const LINE_GAP = 14;
 const NOTE_ARROW_LENGTH = 20;
 const SIDE_ARROW_WIDTH = 24;
 const SIDE_NOTE_STYLE = {

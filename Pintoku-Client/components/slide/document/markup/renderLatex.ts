@@ -28,11 +28,15 @@ function isTrustedCommand(context: TrustContext): boolean {
   );
 }
 
+/** A bare percent sign would start a comment, and a leading equals sign could wrap onto a line of its own. */
+function prepareLatex(latex: string): string {
+  return latex.replace(/\\?%/g, '\\%').replace(/^ *=/, '=\\nobreak ');
+}
+
 /** Returns HTML. `latex` that KaTeX cannot typeset is shown as text. */
 export function renderLatex(latex: string): string {
   try {
-    // An unescaped percent sign would start a comment and hide the rest.
-    return katex.renderToString(latex.replace(/\\?%/g, '\\%'), {
+    return katex.renderToString(prepareLatex(latex), {
       // KaTeX writes \gdef definitions into this object.
       macros: {...MACROS},
       trust: isTrustedCommand,

@@ -13,7 +13,7 @@ rt {
   display: block;
   flex: 1;
   min-width: 0;
-  padding-block: 2px;
+  padding-block: 0.15em;
   line-height: 1.6;
 }
 

@@ -78,7 +78,9 @@
   display: flex;
   flex: 1;
   flex-direction: column;
-  gap: 8px;
+  --gap: 8px;
+  gap: var(--gap);
+  scroll-behavior: smooth;
   padding: 0.85rem 1rem 0.6rem;
   /* The first layer scrolls with the content and hides the shadow at its end. */
   background:
@@ -93,12 +95,31 @@
 .slideScroller > .spacer {
   flex: 1 0 0;
   max-height: 3vh;
-  margin-block: -4px;
+  margin-block: calc(var(--gap) / -2);
 }
 .slideScroller > .chipButton {
   align-self: center;
   padding-inline: 22px;
   font-size: 1.05rem;
+}
+.scrollEnd,
+.scrollHint {
+  margin-top: calc(-1 * var(--gap));
+}
+.scrollHint {
+  position: sticky;
+  bottom: 0;
+}
+.scrollHint .icon {
+  position: absolute;
+  right: -14px;
+  bottom: -9px;
+  width: 44px;
+  height: 44px;
+  border: 6px solid transparent;
+  border-radius: 50%;
+  background: var(--secondary) padding-box;
+  color: var(--onBright);
 }
 .isVisuallyHidden {
   position: absolute;
@@ -235,7 +256,22 @@
   color: var(--accentStrong);
 }
 
+@media (min-height: 560px) {
+  .hasAudio .sentences:has(.mfrac) {
+    height: 5.2em;
+  }
+}
 @media (max-height: 440px) {
+  .page {
+    gap: 6px;
+    padding-bottom: 4px;
+  }
+  .problem.isExpanded p {
+    max-height: calc(100vh - 24px);
+  }
+  .problem.isExpanded + .slide {
+    visibility: hidden;
+  }
   .problem:not(.isExpanded) p {
     -webkit-line-clamp: 1;
   }
@@ -247,7 +283,7 @@
     font-size: 1.1rem;
   }
   .slideScroller {
-    gap: 6px;
+    --gap: 6px;
     padding-top: 0.6rem;
     line-height: 1.6;
   }

@@ -21,12 +21,17 @@ function measureFreeSize(area: HTMLElement): Size {
 const FigureArea = ({figure}: {figure: Figure}) => {
   const ref = useRef<HTMLDivElement>(null);
   const [size, setSize] = useState<Size>({width: 0, height: 0});
+  // The text below sizes itself in its own layout effects, so this waits for a second pass.
+  const [isTextLaidOut, setIsTextLaidOut] = useState(false);
   useLayoutEffect(() => {
+    if (!isTextLaidOut) {
+      return setIsTextLaidOut(true);
+    }
     const updateSize = () => setSize(measureFreeSize(ref.current!));
     updateSize();
     window.addEventListener('resize', updateSize);
     return () => window.removeEventListener('resize', updateSize);
-  }, []);
+  }, [isTextLaidOut]);
   return (
     <div ref={ref} className="figureArea">
       {size.width > 0 && <FigureView figure={figure} {...size} />}

@@ -9,7 +9,7 @@ import {MarkupContext} from '../markup/Markup';
 
 /** Figures are laid out for at most this size, and magnified to fill a larger one. */
 const BASE_SIZE: Size = {width: 300, height: 190};
-const MAX_SCALE = 1.7;
+const MAX_SCALE = 1.5;
 /** Below this scale a tall figure scrolls instead of shrinking further. */
 const MIN_HEIGHT_SCALE = 0.86;
 

@@ -6,6 +6,7 @@ import AnswerInput from './AnswerInput';
 import Captions from './Captions';
 import FeedbackView from './FeedbackView';
 import Icon from './Icon';
+import ScrollHint from './ScrollHint';
 import SlideBody from './SlideBody';
 
 const ProblemStrip = ({
@@ -85,6 +86,7 @@ const SlideView = ({
             <FeedbackView key={feedback.kind} {...feedback} />
           ))}
           {captions && !captions.onSelect && <Captions {...captions} />}
+          <ScrollHint />
         </div>
         {captions?.onSelect && <Captions {...captions} />}
       </article>
