@@ -40,12 +40,10 @@ describe('choices', () => {
     );
 
     expect(parts).toMatchObject(
-      choices
-        .toReversed()
-        .map(problemText => ({
-          status: 'ready',
-          otherParts: [{problemText, usesQuota: false}],
-        })),
+      choices.toReversed().map(problemText => ({
+        status: 'ready',
+        otherParts: [{problemText, usesQuota: false}],
+      })),
     );
     expect(await user.getUsedCount()).toBe(5);
     expect(
@@ -79,7 +77,14 @@ describe('choices', () => {
       'readings',
     ],
     ['', ['$28+14$', '$63-37$'], 'problems'],
-    ['', ['$x=3$のとき\n$y$の値は？', '$x=3$のとき\n$z$の値は？'], 'story'],
+    [
+      '',
+      [
+        '1本80円のペンがあります。\n3本では何円ですか。',
+        '1本80円のペンがあります。\n5本では何円ですか。',
+      ],
+      'story',
+    ],
   ])(
     'classifies the choices for "%s", %j, as %s',
     (problemText, choices, expected) => {
