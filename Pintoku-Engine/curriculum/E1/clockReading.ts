@@ -72,7 +72,7 @@ export const clockReading = defineUnit({
         },
         {
           title: 'ながい はり',
-          body: `ながい はりは ${mark}だね。\nすうじ 1つぶんで、小さい めもりは いくつ あるかな。`,
+          body: `ながい はりは ${mark}だね。\n${minute === 0 ? 'スタートの ばしょから すすんで いるかな。' : 'すうじ 1つぶんで、小さい めもりは いくつ あるかな。'}`,
           narration: '長い針は、数字ではなくて、小さい目盛りを読むよ。',
           figure: buildClock('minute'),
         },

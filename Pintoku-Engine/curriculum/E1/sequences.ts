@@ -86,7 +86,10 @@ export const sequences = defineUnit({
       knowns.every(({index, value}) => value.equals(values[index])) &&
       values.every(value => value.gte(0)) &&
       isTerminating(difference, items.join().includes('.') ? 4 : 0);
-    const hasOneAnswer = !groups?.between || difference.abs().equals(1);
+    // 10-□-2 may be a subtraction that lost its right side.
+    const mayBeSubtraction = items.length === 3 && groups?.row?.includes('-');
+    const hasOneAnswer =
+      !(groups?.between || mayBeSubtraction) || difference.abs().equals(1);
     return isRegular && hasOneAnswer && !difference.equals(0)
       ? {items, values, difference, fromIndex: from.index, toIndex: to.index}
       : null;

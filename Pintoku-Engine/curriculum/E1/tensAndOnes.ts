@@ -104,13 +104,17 @@ export const tensAndOnes = defineUnit({
         },
       ],
       steps: [
-        {
-          title: `${changedName}を けいさん`,
-          body: `${change}は ${changedName}の なかまだから、${changedName}だけ けいさんするよ。\n$${changedPart}${operator}${change}=${newPart}$`,
-          narration: `${changedPart}${operator === '+' ? 'に' : 'から'}${change}を${verb}と、${newPart}。${keptPart}のほうは、さわらないよ。`,
-          reason: `10の まとまり 1こと、ばらの 1こは 大きさが ちがうよ。だから ${changedPart}と ${change}のように、おなじ なかまで けいさんするんだ。`,
-          figure,
-        },
+        ...(changedPart === 0
+          ? []
+          : [
+              {
+                title: `${changedName}を けいさん`,
+                body: `${change}は ${changedName}の なかまだから、${changedName}だけ けいさんするよ。\n$${changedPart}${operator}${change}=${newPart}$`,
+                narration: `${changedPart}${operator === '+' ? 'に' : 'から'}${change}を${verb}と、${newPart}。${keptPart}のほうは、さわらないよ。`,
+                reason: `10の まとまり 1こと、ばらの 1こは 大きさが ちがうよ。だから ${changedPart}と ${change}のように、おなじ なかまで けいさんするんだ。`,
+                figure,
+              },
+            ]),
         {
           title: 'ぜんぶで いくつ？',
           body: `${keptPart}は そのまま のこって いるから、あわせよう。\n$${keptPart}+${newPart}=□$`,

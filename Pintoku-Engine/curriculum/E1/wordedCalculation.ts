@@ -63,7 +63,7 @@ const WORDINGS: {
   {
     operator: '-',
     pattern: `${FIRST}と${SECOND}の(?:ちがい|差)`,
-    meaning: '大きい ほうが どれだけ 多いか',
+    meaning: 'くらべた ときに はみ出す 数',
     isUnordered: true,
   },
   {

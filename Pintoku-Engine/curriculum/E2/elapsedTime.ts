@@ -81,7 +81,10 @@ export const elapsedTime = defineUnit({
     const isSplit = legs.length > 1;
     const splitting = {
       title: 'くぎって 数える',
-      body: `ちょうどの 時こくで くぎると 数えやすいよ。\n${legs.join('と ')}だね。`,
+      body: `${stops
+        .slice(1, -1)
+        .map(minutes => formatClockTime({minutes, style: 'dial'}))
+        .join('と ')}で くぎると 数えやすいよ。\n${legs.join('と ')}だね。`,
       narration:
         '時間の線を、ちょうどの時刻で区切ったよ。1つずつの長さを見てみよう。',
       reason: `${startText}と ${endText}の 数を そのまま ひいても、時間には ならないからだよ。`,

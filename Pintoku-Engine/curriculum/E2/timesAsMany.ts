@@ -23,6 +23,7 @@ import {
 } from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer, formatValue} from '../../rules/wording/answers';
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
+import {findExponent} from '../../rules/shortQuestions/placeTerms';
 import {defineUnit} from '../unit';
 
 export const timesAsMany = defineUnit({
@@ -65,7 +66,16 @@ export const timesAsMany = defineUnit({
       question.asked === 'rate'
         ? undefined
         : parseNumber(question.rateText.replace(/倍|[つこ]分/, ''));
-    return rate?.value.equals(0) ? null : {question, rate};
+    const factor =
+      rate?.value ?? question.compared!.value.div(question.base!.value);
+    // 10倍 of a bare number is taught as a shift of places.
+    const isPlaceShift =
+      question.unit === '' &&
+      question.base &&
+      !question.base.parts &&
+      findExponent(factor) &&
+      (rate || factor.gt(1));
+    return factor.equals(0) || isPlaceShift ? null : {question, rate};
   },
 
   buildExplanation({question, rate}, problem) {

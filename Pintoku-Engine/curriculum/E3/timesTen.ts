@@ -14,6 +14,7 @@ import {
 import {pickDecimal} from '../../rules/arithmetic/variation';
 import {findExponent} from '../../rules/shortQuestions/placeTerms';
 import {
+  getQuestion,
   matchQuestion,
   NUMBER,
   parseNumber,
@@ -40,6 +41,9 @@ interface Scaling {
 
 const FACTOR_QUESTION = String.raw`(?<target>${NUMBER})は(?<base>${NUMBER})[をの](?<asked>□倍|□分の[一1]|\\frac\{1\}\{□\})(?:に?した)?`;
 const FACTOR = String.raw`(?:(?<![\d.])1(0+)倍|\\frac\{1\}\{1(0+)\}倍?|(?<![\d.])1(0+)でわ(?:った|ると))(?:に?した|に?すると)?|(?<=[万億兆]\d*)(?:×1(0+)|÷1(0+))(?![\d万億.×÷])`;
+
+/** The number to scale stands before its factor, or alone after the instruction. */
+const BASE_POSITION = `${NUMBER}(?:を(?:それぞれ)?|の)?(?:${FACTOR})|なさい。${NUMBER}$`;
 
 function readScaling(problem: Problem): Scaling | null {
   const operation = recognizeOperation(problem, ['×', '÷']);
@@ -83,11 +87,13 @@ function readScaling(problem: Problem): Scaling | null {
     ([, up, down, divided, times, over]) =>
       (up ?? times)?.length ?? -(down ?? divided ?? over).length,
   );
+  reader.takeMatches(/(?<=,)(?:の?数は|は|=)?□(?![万億兆をの])/);
   const answerUnit = reader.takeMatch(/□([万億兆])/)?.[1];
-  const base = shifts.length > 0 && reader.takeMatch(NUMBER)?.[0];
-  return base && reader.isFullyRead(/計算|□/)
-    ? {base, shifts, answerUnit}
-    : null;
+  const base =
+    shifts.length > 0 &&
+    new RegExp(BASE_POSITION).test(getQuestion(problem)) &&
+    reader.takeMatch(NUMBER)?.[0];
+  return base && reader.isFullyRead(/計算/) ? {base, shifts, answerUnit} : null;
 }
 
 function describeShift(shift: number) {

@@ -83,7 +83,7 @@ export const cuboidRelations = defineUnit({
     commonMistake: '見取図の点線（見えない辺や面）を数え落としがちです。',
     questions: [
       '「直角に交わるのはどれ？」',
-      '「どこまでのばしても交わらないのはどれ？」',
+      '「同じ向きにならんでいるのはどれ？」',
     ],
   },
 
@@ -100,7 +100,7 @@ export const cuboidRelations = defineUnit({
     const {parts, explanation} = RELATIONS[given + relation + asked];
     const opposite = relation === '垂直' ? '平行' : '垂直';
     const meaning =
-      relation === '垂直' ? '直角に交わる' : 'どこまで行っても交わらない';
+      relation === '垂直' ? '直角に交わる' : 'はばがどこも等しくならぶ';
     const buildFigure = (marked: string[]) =>
       buildDrawing(
         [...TOP_EDGES, ...VERTICAL_EDGES, ...BOTTOM_EDGES].map(edge =>

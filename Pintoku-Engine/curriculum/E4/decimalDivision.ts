@@ -197,7 +197,9 @@ export const decimalDivision = defineUnit({
           : formatDivisionCheck(dividend, divisor, value, remainder),
         takeaway: takeaways[ending],
         narration: `答えは${isRounded ? '約' : ''}${answer.text}。かけ算で戻してみると、小数点の位置を確かめられるよ。`,
-        figure: buildDivisionFigure(trace),
+        figure: buildDivisionFigure(trace, {
+          hasRemainderPoint: ending === 'remainder',
+        }),
       },
       mistakes: [
         ...[value.mul(10), value.div(10)].map(wrongValue => ({

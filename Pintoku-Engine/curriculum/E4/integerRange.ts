@@ -76,7 +76,7 @@ export const integerRange = defineUnit({
       steps: [
         {
           title: 'はんいの整数',
-          body: `「以」がつくときだけ、その数も入るよ。${low}は${hasLow ? '入り' : '入らず'}、${high}は${hasHigh ? '入る' : '入らない'}ね。\nあてはまる整数は□${asksCount ? 'こ' : ''}`,
+          body: `「以」がつくときだけ、その数も入るよ。${low}は${hasLow ? '入り' : '入らず'}、${high}${hasLow === hasHigh ? 'も' : 'は'}${hasHigh ? '入る' : '入らない'}ね。\nあてはまる整数は□${asksCount ? 'こ' : ''}`,
           narration:
             '黒い丸は入る数、白い丸は入らない数だよ。間の目盛りを順に読もう。',
           reason:

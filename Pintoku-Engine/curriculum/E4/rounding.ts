@@ -48,7 +48,14 @@ export const rounding = defineUnit({
   },
 
   recognizeProblem(problem) {
-    if (!/四捨五入|がい数|切り[上捨す]|[約そ][何□]/.test(problem.sentence)) {
+    const isResultGiven =
+      /(?:と|たら|とき),?約?\d[\d.万億]*(?:です|で[あし]|にな)/.test(
+        problem.sentence,
+      );
+    if (
+      isResultGiven ||
+      !/四捨五入|がい数|切り[上捨す]|[約そ][何□]/.test(problem.sentence)
+    ) {
       return null;
     }
     const reader = new ShortQuestionReader(problem);
@@ -114,7 +121,7 @@ export const rounding = defineUnit({
       points: [{value: Number(value), label: `${value}`, isHighlighted: true}],
     });
     const decision = isNearest
-      ? `${digit}は${goesUp ? '5以上で、大きい' : '4以下で、小さい'}ほうに近いから、切り${goesUp ? '上げ' : '捨て'}るよ。`
+      ? `${goesUp ? '5から9なら、大きい' : '0から4なら、小さい'}ほうに近いね。${digit}は切り${goesUp ? '上げ' : '捨て'}るよ。`
       : `${mode}だから、はしたの${value.sub(low)}を${goesUp ? step : 0}とみるよ。`;
     return {
       hints: [

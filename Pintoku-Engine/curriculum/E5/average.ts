@@ -32,7 +32,8 @@ export const average = defineUnit({
   recognizeProblem(problem) {
     const reader = new ShortQuestionReader(problem);
     return (
-      reader.takeMatch(/平均(?:値|点|すると|して)?/) && takeDataList(reader)
+      reader.takeMatch(/平均(?![値点]?[がは]\d)(?:値|点|すると|して)?/) &&
+      takeDataList(reader)
     );
   },
 

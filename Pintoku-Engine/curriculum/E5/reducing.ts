@@ -35,7 +35,7 @@ export const reducing = defineUnit({
       matchQuestion(
         problem,
         `(?<fraction>${FRACTION})`,
-        /約分(?:すると|して)?|(?:できるだけ|いちばん)簡単な|分数/,
+        /約分(?:すると(?!,で)|して)?|(?:できるだけ|いちばん)簡単な|分数/,
       );
     const parts = groups ? parseNumber(groups.fraction).parts : null;
     return parts &&

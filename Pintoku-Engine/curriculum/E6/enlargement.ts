@@ -43,7 +43,7 @@ export const enlargement = defineUnit({
     const reader = new ShortQuestionReader(problem);
     // A measurement that comes after the scale may belong to the new figure instead.
     const given = reader.takeMatch(
-      `(${DECIMAL})(mm|cm|m|°)(?=.*(?:拡大|縮)図)`,
+      `(${DECIMAL})(mm|cm|m|°)(?=.*[はを].*(?:拡大|縮)図)`,
     );
     const factor =
       given &&

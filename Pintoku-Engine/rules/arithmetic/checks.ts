@@ -1,4 +1,4 @@
-import type {Operation} from '../../math/numeral';
+import {formatOperation, type Operation} from '../../math/numeral';
 import type {ArithmeticOperator} from '../../math/rational';
 import type {Printable} from '../wording/answers';
 
@@ -17,13 +17,15 @@ export const INVERSE_OPERATORS: Record<ArithmeticOperator, ArithmeticOperator> =
     '÷': '×',
   };
 
-/** Markup for たしかめ by the inverse operation. */
+/** Markup for たしかめ by the inverse operation; E2 has no division, so its products are reversed. */
 export function formatInverseCheck(
   {operator, left, right}: Operation,
   result: Printable,
 ): string {
-  return operator === '×' && right.value.equals(0)
-    ? `$0×${left.latex}=0$`
+  return operator === '×' &&
+    (right.value.equals(0) ||
+      /^[1-9]\d?×\d$/.test(formatOperation({operator, left, right})))
+    ? `$${right.latex}×${left.latex}=${result}$`
     : `$${result}${INVERSE_OPERATORS[operator]}${right.latex}=${left.latex}$`;
 }
 

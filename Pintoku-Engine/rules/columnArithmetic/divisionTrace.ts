@@ -114,6 +114,7 @@ function buildOperandCells(
 function buildWorkingRows(
   trace: DivisionTrace,
   roundCount: number,
+  hasRemainderPoint: boolean,
 ): DigitRow[] {
   const {rounds, digits, remainder, onesIndex, shift} = trace;
   const buildRow = (text: string, endIndex: number, isHighlighted: boolean) => {
@@ -141,7 +142,13 @@ function buildWorkingRows(
       },
       next
         ? buildRow(`${next.partialDividend}`, next.digitIndex, isLatest)
-        : buildRow(remainderText, digits.length - 1, isLatest),
+        : buildRow(
+            hasRemainderPoint
+              ? remainderText
+              : removeDecimalPoint(remainderText),
+            digits.length - 1,
+            isLatest,
+          ),
     ];
   });
 }
@@ -152,7 +159,12 @@ function buildWorkingRows(
  */
 export function buildDivisionFigure(
   trace: DivisionTrace,
-  {roundCount = trace.rounds.length, pendingDigit = '', isShifted = true} = {},
+  {
+    roundCount = trace.rounds.length,
+    pendingDigit = '',
+    isShifted = true,
+    hasRemainderPoint = false,
+  } = {},
 ): FigureOf<'longDivision'> {
   const {rounds, digits, onesIndex} = trace;
   const writtenDigits =
@@ -180,6 +192,6 @@ export function buildDivisionFigure(
     type: 'longDivision',
     ...buildOperandCells(trace, usedDigitCount, isShifted),
     quotient,
-    rows: buildWorkingRows(trace, roundCount),
+    rows: buildWorkingRows(trace, roundCount, hasRemainderPoint),
   };
 }

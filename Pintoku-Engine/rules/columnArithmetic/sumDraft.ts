@@ -33,14 +33,14 @@ function describeAddition(
   const sum = terms.join('+');
   const lead = carry
     ? `くり上げた ${carry}も たして、`
-    : `${unit}の 数どうしを たして、`;
+    : '同じ 位どうしを たして、';
   const carryReason = carry
     ? `下の 位から きた ${carry}も、${unit}が ${carry}こ という いみだから たすんだ。`
     : '';
   const nextCarry = Math.floor(total / 10);
   if (isOpen || nextCarry === 0) {
     return {
-      body: `${lead}$${sum}${isOpen ? '' : `=${total}`}$。`,
+      body: `${lead}${unit}が ぜんぶで いくつかを 出すよ。\n$${sum}${isOpen ? '' : `=${total}`}$`,
       narration: `${carry ? `小さく書いた${carry}を、忘れないでね。` : ''}${unit}は全部で${isOpen ? '何個になるかな。答えを完成させよう' : `${total}個。そのまま真下に書こう`}。`,
       reason: `${getPlaceName(exponent)}の 数字は、どれも ${unit}が いくつ あるかを 表すよ。${carryReason || '同じ 大きさどうしだから たせるんだ。'}`,
     };
@@ -62,11 +62,11 @@ function describeSubtraction(
   const [top, bottom = 0] = terms;
   const statement = `$${top}-${bottom}${isOpen ? '' : `=${total}`}$`;
   if (lenderIndex === undefined) {
-    const ending = terms.length === 1 ? 'ひく 数は ないね。' : `${statement}。`;
+    const ending = terms.length === 1 ? 'ひく 数は ないね。' : `\n${statement}`;
     return {
       body: carry
         ? `くり下げた あとだから、上の 数は ${top}。${ending}`
-        : `${unit}の 数どうしで ひけるね。${ending}`,
+        : `同じ 位どうしで、そのまま ひけるね。${ending}`,
       narration: `${carry ? '右の位に1あげたことを、忘れないでね。' : 'ここは、そのまま引けるね。'}${unit}は、${isOpen ? '何個残るかな。答えを完成させよう' : `${total}個残るよ`}。`,
       reason: carry
         ? `${unit}を 1こ くずして 右の 位に あげたから、のこりの ${top}こで 計算するんだ。`
@@ -108,7 +108,7 @@ function buildColumnStep(
   );
   const leadingZeroNote =
     column.total === 0 && column.columnIndex > 0
-      ? '先頭の 0は 書かないよ。'
+      ? '\n先頭の 0は 書かないよ。'
       : '';
   return {
     ...wording,

@@ -109,7 +109,7 @@ function describePlaceMethod({texts, numerals}: Comparables): Method {
     notice: `${texts[0]}と ${texts[1]}は、${isCountable ? '1から 数えると どちらが あとに 出て くる' : 'どの 位から くらべると いい'}かな。`,
     question: isCountable
       ? 'はしを そろえて ならべたよ。\nながく のびて いるのは どれかな。'
-      : '大きい 位から 順に 見よう。\nはじめて 数字が ちがうのは、どの 位かな。',
+      : '大きい 位から 順に 見よう。\n数字が ちがう 位は あるかな。',
     picture: isCountable
       ? counters
       : (values.length === 2 && buildBlocksFigure(values)) ||

@@ -105,7 +105,7 @@ export function buildFractionSolution(
       takeaway,
       narration: `答えは$${result}$。${otherForm ? `$${otherForm}$と同じ大きさだよ。` : ''}逆の計算をすると、はじめの数に戻るね。`,
       figure:
-        lines.length > 1 && lines.length <= 3
+        lines.length === 2
           ? buildWorkingFigure(expression, ...lines)
           : undefined,
     },

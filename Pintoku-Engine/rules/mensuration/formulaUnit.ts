@@ -5,14 +5,16 @@ import {
   type UnitSummary,
 } from '../../curriculum/unit';
 import type {ExplanationDraft, StepDraft} from '../../explanation/types';
-import {createNumeral, createOperation, type Numeral} from '../../math/numeral';
-import type {Random} from '../../math/random';
-import {formatInverseCheck} from '../arithmetic/checks';
-import {listReductions} from '../arithmetic/evaluation';
 import {
-  buildOperationStep,
-  buildReductionSteps,
-} from '../arithmetic/evaluationSteps';
+  createNumeral,
+  createOperation,
+  formatOperation,
+  type Numeral,
+} from '../../math/numeral';
+import type {Random} from '../../math/random';
+import {formatInverseCheck, OPERATION_NAMES} from '../arithmetic/checks';
+import {listReductions} from '../arithmetic/evaluation';
+import {buildOperationStep} from '../arithmetic/evaluationSteps';
 import {buildWorkingFigure} from '../arithmetic/figures';
 import {computeOperation} from '../arithmetic/operationFigure';
 import {buildUnwindingSteps, solveForUnknown} from '../arithmetic/unwinding';
@@ -45,6 +47,7 @@ function solveForward(
 ): Solution {
   const reductions = listReductions(expression);
   const {operation, result} = reductions.at(-1)!;
+  const previous = reductions.at(-2);
   const wording = {
     figure,
     title: words.length > 10 ? '式に あてはめる' : words,
@@ -55,18 +58,27 @@ function solveForward(
   return {
     result,
     check: formatInverseCheck(operation, result.latex),
-    steps:
-      reductions.length === 1
-        ? [buildOperationStep(operation, wording, unit)]
-        : [
+    steps: !previous
+      ? [buildOperationStep(operation, wording, unit)]
+      : [
+          {
+            ...wording,
+            figure: buildWorkingFigure(
+              ...reductions.map(reduction => reduction.before),
+            ),
+          },
+          buildOperationStep(
+            operation,
             {
-              ...wording,
-              figure: buildWorkingFigure(
-                ...reductions.map(reduction => reduction.before),
-              ),
+              title: `さいごの ${OPERATION_NAMES[operation.operator]}`,
+              body: `$${formatOperation(previous.operation)}=${previous.result.latex}$まで できたね。のこりの 計算を しよう。`,
+              narration: 'あと1回の計算で、答えが出るよ。',
+              reason: `$${expression}$を 順に 計算すると、$${formatOperation(operation)}$が のこるからだよ。`,
+              figure,
             },
-            ...buildReductionSteps(reductions.slice(-1), unit),
-          ],
+            unit,
+          ),
+        ],
   };
 }
 
@@ -243,7 +255,7 @@ function buildFormulaDraft({
     hintValues: values,
     conclusion: {
       check: solution.check,
-      takeaway: `${measure}は「${words}」だよ。`,
+      takeaway: `${measure === '円周' ? '' : `${shape}の `}${measure}は「${words}」だよ。`,
       narration: `答えは${answer.text}。単位まで正しく書けたか、確かめよう。`,
     },
     mistakes: mistakes.map(([name, latex, hint]) => ({

@@ -13,7 +13,7 @@ export const NUMBER_OR_BLANK = `(?:${NUMBER}|□)`;
 export const NUMBER_LIST = `${NUMBER}(?:[,と ]${NUMBER})+`;
 
 const FILLER_PATTERN =
-  /あてはまる|答え(?!なさい)|に?なり?ます(?!か)|になる(?!か)|あります(?!か)|できますか|にし(?:なさい)?|にすると|いくつ|また|数字|[数とも]/;
+  /あてはまる|答え(?!なさい)|あります(?!か)|できますか|にし(?:なさい)?|にすると|いくつ|また|数字|[数とも]/;
 
 const questionByProblem = new WeakMap<Problem, string>();
 
@@ -50,8 +50,12 @@ export class ShortQuestionReader extends SentenceReader {
     if (ignored) {
       this.takeMatches(ignored);
     }
-    const hasUnreadBlank =
-      this.takeMatches('□').length > 0 && this.blankCount > 1;
+    const unreadBlankCount = this.takeMatches('□').length;
+    // Elsewhere, "…になります" states a result, which must not be read as the input.
+    if (this.blankCount > 0 && unreadBlankCount === 0) {
+      this.takeMatches(/になります(?!か)|になる$/);
+    }
+    const hasUnreadBlank = unreadBlankCount > 0 && this.blankCount > 1;
     this.takeMatches(
       /数字で(?![すし])|とします|とする|[この]*とき|[表な]お?すと/,
     );

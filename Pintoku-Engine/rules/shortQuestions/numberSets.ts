@@ -12,7 +12,8 @@ export function takeBaseNumbers(
   nounSource: string,
 ): {bases: number[]; noun: string} | null {
   const attached = reader.takeMatch(`\\(?(${BASES})\\)?の(${nounSource})`);
-  const noun = attached?.[2] ?? reader.takeMatch(nounSource)?.[0];
+  const noun =
+    attached?.[2] ?? reader.takeMatch(`(?:${nounSource})(?![がは]\\d)`)?.[0];
   const list =
     attached?.[1] ?? (noun && reader.takeMatch(`${BASES}(?![\\dつこ番])`)?.[0]);
   const bases = list ? list.split(/[,と ]/).map(Number) : [];

@@ -49,8 +49,10 @@ export function readRateQuestion(
   const groups = matchQuestion(
     problem,
     [
-      `${COMPARED}[はが]${BASE}の${rate}(?:にあたり(?:ますか?)?)?`,
+      `${COMPARED}[はが]${BASE}[のを]${rate}(?:した|にあたり(?:ますか?)?)?`,
       `${BASE}の${rate}${AMOUNT_NOUN}(?:[はが]${COMPARED})?`,
+      `${BASE}を${rate}(?:すると|した数は)${COMPARED}`,
+      `${rate}すると${COMPARED}になる数`,
       `${BASE}(?:をもとにし?た(?:とき)?の?|をもとにすると|に対する|を1とみると)${COMPARED}(?:の割合|(?=は□))(?:は${rate})?`,
     ],
     `[小分]数で|ある数${ignored && `|${ignored}`}`,
@@ -143,7 +145,7 @@ export function solveRateQuestion(
   );
   const body = {
     compared: `${base}${unit}を 1と みた とき ${rate}に あたる 大きさだから、かけ算だよ。`,
-    rate: `${compared}${unit}が ${base}${unit}の いくつ分かを 求めるから、${base}で わるよ。`,
+    rate: `${compared}${unit}が ${base}${unit}の 何倍かを 求めるから、${base}で わるよ。`,
     base: `もとの 大きさに ${rate}を かけると ${compared}に なるから、わり算で もどすよ。`,
   }[asked];
   return {
