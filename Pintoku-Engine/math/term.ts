@@ -34,7 +34,7 @@ export function extractSquareFactor(value: number): {
 }
 
 /** Alphabetical, except that π leads and the h of a formula such as πr²h trails. */
-export function listTermLetters({exponents}: Term): string[] {
+function listTermLetters({exponents}: Term): string[] {
   const getSortKey = (letter: string) =>
     ({[PI_SYMBOL]: ' ', h: 'w'})[letter] ?? letter;
   return Object.keys(exponents).sort((left, right) =>
@@ -117,7 +117,7 @@ function formatLetters(term: Term, exponentSign: 1 | -1): string {
 }
 
 /** 'coefficient' prints (2/3)x, 'quotient' prints 2x over 3, and 'decimal' prints 0.5x where it is exact. */
-export type TermStyle = 'coefficient' | 'quotient' | 'decimal';
+type TermStyle = 'coefficient' | 'quotient' | 'decimal';
 
 export function formatTerm(term: Term, style: TermStyle): string {
   const {coefficient, radicand} = term;

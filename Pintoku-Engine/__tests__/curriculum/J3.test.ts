@@ -75,6 +75,7 @@ testAnswerTable([
   ['J3', '関数$y=2x^2$で，$y=18$となる$x$の値をすべて求めなさい。', 'J3/quadraticFunctions', ['3', '-3']],
   ['J3', '関数$y=\\frac{1}{4}x^2\\ (-2\\leqq x\\leqq 4)$の$y$の変域を求めなさい。', 'J3/quadraticFunctions', ['0', '4']],
   ['J3', '関数$y=-2x^2$で，$-1\\leqq x\\leqq 3$のときの$y$の最大値と最小値を求めなさい。', 'J3/quadraticFunctions', ['0', '-18']],
+  ['J3', '関数$y=-2x^2$で，$x$の変域が$-1\\leqq x\\leqq 3$のとき，$y$の変域は$p\\leqq y\\leqq q$です。$p$，$q$の値を求めなさい。', 'J3/quadraticFunctions', ['-18', '0']],
   ['J3', '次の数を根号を使わずに表しなさい。$-\\sqrt{81}$', 'J3/rootArithmetic', ['-9']],
   ['J3', '$\\sqrt{(-5)^2}$', 'J3/rootArithmetic', ['5']],
   ['J3', '$(-\\sqrt{7})^2$', 'J3/rootArithmetic', ['7']],

@@ -8,7 +8,7 @@ import {getValue} from '../../math/evaluatePolynomial';
 import {addBrackets, ONE, type Polynomial} from '../../math/Polynomial';
 
 /** multiplier × (sum)^exponent × … */
-export interface BracketProduct {
+interface BracketProduct {
   multiplier: Polynomial;
   brackets: {sum: Expression; exponent: number}[];
 }

@@ -17,7 +17,7 @@ export const QUADRATIC_METHODS = [
 ] as const;
 export type QuadraticMethod = (typeof QUADRATIC_METHODS)[number];
 
-export type QuadraticPlan =
+type QuadraticPlan =
   /** base² = square. */
   | {method: 'squareRoot'; base: Polynomial; square: Polynomial}
   | {method: 'completingSquare'; base: Polynomial; square: Polynomial}
@@ -129,10 +129,7 @@ function planFromStandardForm(
 }
 
 /** LaTeX of center ± offset over one denominator. */
-export function formatPlusMinus(
-  center: Polynomial,
-  offset: Polynomial,
-): string {
+function formatPlusMinus(center: Polynomial, offset: Polynomial): string {
   if (center.isZero) {
     return `±${offset}`;
   }

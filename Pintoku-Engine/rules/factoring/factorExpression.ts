@@ -1,7 +1,7 @@
 import {formatLatex, parseExpression, type Expression} from '@pintoku/common';
 import {ProblemRejection} from '../../explanation/ProblemRejection';
 import {getValue} from '../../math/evaluatePolynomial';
-import {addBrackets, joinTerms, Polynomial} from '../../math/Polynomial';
+import {joinTerms, Polynomial} from '../../math/Polynomial';
 import {markLatex} from '../algebra/display';
 import {
   listExpandedTerms,

@@ -12,7 +12,7 @@ const PART_PATTERNS = {
   angle: '∠([A-Z]{3}|[A-Z](?![A-Z])(?:の外角)?)',
 };
 
-export interface NamedPart {
+interface NamedPart {
   name: string;
   /** Absent when the part is asked for. */
   value?: Polynomial;

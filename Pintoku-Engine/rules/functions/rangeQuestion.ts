@@ -214,7 +214,7 @@ export function defineRangeQuestion(kind: FunctionKind) {
       );
       reader.takeMatch(/□≦y≦□/);
       const schoolFunction =
-        (extremes.length > 0 || reader.takeMatch(/yの変域/)) &&
+        (reader.takeMatch(/yの変域/) || extremes.length > 0) &&
         readFunctionOfKind(reader, kind);
       const isContinuous =
         domain.length > 0 &&

@@ -16,7 +16,7 @@ const NEGATION_PATTERN = /ない|なかっ|ません/;
 const GENERIC_NOUN_PATTERN =
   /^(?:中|出|入|含|答|調|見|回答|回数|個数|人数|結果|生徒|人|数|混|[一-鿿]*調査|検査)$/;
 
-export interface CountedClause {
+interface CountedClause {
   count: number;
   /** The clause that contains the count. */
   text: string;

@@ -13,7 +13,7 @@ export interface Item {
 export type Outcome = Item[];
 
 /** 'repeated' draws from the full set each time; 'ordered' and 'unordered' draw without replacement. */
-export type DrawMode = 'repeated' | 'ordered' | 'unordered';
+type DrawMode = 'repeated' | 'ordered' | 'unordered';
 
 export interface Experiment {
   kind: 'dice' | 'coins' | 'cards' | 'balls' | 'lots' | 'people' | 'hands';

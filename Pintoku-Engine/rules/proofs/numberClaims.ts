@@ -5,7 +5,7 @@ import {listFactors} from '../factoring/factorFormulas';
 import type {QuestionReader} from '../questions/QuestionReader';
 
 /** The numbers that a claim is about, in letters. */
-export interface NumberSubject {
+interface NumberSubject {
   name: string;
   numbers: Polynomial[];
   /** Why these expressions cover every such number. */

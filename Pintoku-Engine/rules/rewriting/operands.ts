@@ -14,7 +14,7 @@ export interface ChainOperand {
   isDivisor: boolean;
 }
 
-export function stripSigns(node: Expression): Expression {
+function stripSigns(node: Expression): Expression {
   if (node.type === 'group') {
     return stripSigns(node.inner);
   }

@@ -10,7 +10,7 @@ import {
   type Position,
 } from '../../../rules/formulas/planeFigures';
 
-export interface Stroke {
+interface Stroke {
   title: string;
   body: string;
   narration: string;

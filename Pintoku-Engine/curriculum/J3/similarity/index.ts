@@ -1,7 +1,8 @@
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
-import {CUT_MODELS, SIMILAR_SIDES, TRAPEZOID_MIDLINE} from './lengths';
+import {CUT_MODELS, SIMILAR_SIDES} from './lengths';
 import {ratioQuestion} from './ratios';
+import {TRAPEZOID_MIDLINE} from './trapezoidMidline';
 
 export const similarity = defineUnitFromForms({
   id: 'J3/similarity',
