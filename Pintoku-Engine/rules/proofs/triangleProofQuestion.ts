@@ -192,7 +192,11 @@ export function defineTriangleProofQuestion(claim: Claim, problems: string[]) {
       const picked = pickDistinct(random, problems, 3);
       return problems
         .filter(problem => picked.includes(problem))
-        .map(renameVertices) as [string, string, string];
+        .map(problem => `${renameVertices(problem)}使う条件はどれですか。`) as [
+        string,
+        string,
+        string,
+      ];
     },
   });
 }

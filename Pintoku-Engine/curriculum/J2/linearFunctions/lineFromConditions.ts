@@ -220,8 +220,13 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
           ? `この直線は${formatPoint(checkedPoint)}を通るね。その座標を式に代入すると、何がわかるかな。`
           : `${points.map(formatPoint).join('から')}まで、横と縦にそれぞれいくつ進むかな。`,
         narration:
-          'グラフを見て、右上がりか右下がりか、$y$軸のどのあたりを通るかを予想しよう。',
-        figure: graph,
+          '直線を思いうかべて、右上がりか右下がりか、$y$軸のどのあたりを通るかを予想しよう。',
+        figure: {
+          ...buildGraph([], points),
+          segments: slope
+            ? []
+            : listStepSegments(points[0], checkedPoint, ['?', '?']),
+        },
       },
     ],
     hintValues: points.map(formatPoint),
