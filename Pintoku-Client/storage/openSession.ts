@@ -12,14 +12,26 @@ export async function openSession(
   token: string | null,
   onExpired: () => void,
 ) {
+  const queryClient = createQueryClient();
   let isClosed = token === null;
+  let isTokenRefused = false;
+
+  // Sign-out, deletion and a password reset revoke the token before they return, and close the session themselves.
+  function expireWhenIdle() {
+    if (isTokenRefused && !isClosed && queryClient.isMutating() === 0) {
+      isClosed = true;
+      onExpired();
+    }
+  }
+  queryClient.getMutationCache().subscribe(expireWhenIdle);
+
   const api = new ApiClient({
     baseUrl: apiBaseUrl,
     token,
     onError({code}) {
-      if (code === 'UNAUTHORIZED' && !isClosed) {
-        isClosed = true;
-        onExpired();
+      if (code === 'UNAUTHORIZED') {
+        isTokenRefused = true;
+        expireWhenIdle();
       } else if (
         (code === 'UNREACHABLE' || code === 'TIMEOUT') &&
         onlineManager.isOnline()
@@ -36,7 +48,7 @@ export async function openSession(
     storage,
     media,
     explanations: new ExplanationStore(api, storage, media),
-    queryClient: createQueryClient(),
+    queryClient,
     async clearDeviceData() {
       isClosed = true;
       await Promise.all([storage.clear(), media.clear()]);
