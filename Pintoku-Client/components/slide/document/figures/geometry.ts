@@ -208,6 +208,21 @@ function drawElement(
   }
 }
 
+/** Returns the centre of the only polygon that has `element` as a side or a corner, so that its label goes outside. */
+function findShapeCenter(
+  element: GeometryElement,
+  elements: GeometryElement[],
+): Point | null {
+  const polygons = elements
+    .flatMap(other => (other.kind === 'polygon' ? [other.points] : []))
+    .filter(corners =>
+      listOutlinePoints(element).every(point =>
+        corners.some(corner => getDistance(corner, point) < 0.5),
+      ),
+    );
+  return polygons.length === 1 ? getCentroid(polygons[0]) : null;
+}
+
 function createScaledLayer(
   drawing: Drawing,
   sourceElements: GeometryElement[],
@@ -228,7 +243,12 @@ function createScaledLayer(
   elements
     .map(element => ({
       element,
-      anchors: drawElement(layer, element, center, corners),
+      anchors: drawElement(
+        layer,
+        element,
+        findShapeCenter(element, elements) ?? center,
+        corners,
+      ),
     }))
     .sort(
       (left, right) =>

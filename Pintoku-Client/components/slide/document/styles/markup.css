@@ -43,6 +43,7 @@ rt {
   margin: 0;
 }
 .katex .text,
+.katex .mathrm,
 .katex .cjk_fallback {
   font-family: ZenMaruGothic, sans-serif;
 }

@@ -266,12 +266,7 @@
     gap: 6px;
     padding-bottom: 4px;
   }
-  .problem.isExpanded p {
-    max-height: calc(100vh - 24px);
-  }
-  .problem.isExpanded + .slide {
-    visibility: hidden;
-  }
+
   .problem:not(.isExpanded) p {
     -webkit-line-clamp: 1;
   }
@@ -289,5 +284,13 @@
   }
   .hasAudio .sentences:not(:has(.mfrac)) {
     height: 2.1em;
+  }
+}
+@media (max-height: 320px) {
+  .problem.isExpanded p {
+    max-height: calc(100vh - 24px);
+  }
+  .problem.isExpanded + .slide {
+    visibility: hidden;
   }
 }
