@@ -1,4 +1,5 @@
 import {normalizeWidth, stripRuby} from '@pintoku/common';
+import {linkParts} from './linkParts';
 
 const CIRCLED_LABEL = '[①-⑳❶-❿➀-➓⑴-⒇㋐-㋾]';
 // "(5)-(3)" and "(2)×3" start with an operand, not a label.
@@ -98,11 +99,14 @@ export function splitProblemTexts(rawText: string): string[] {
   if (startIndexes.length < 2) {
     return [joinLines(lines)];
   }
-  const header = lines.slice(0, startIndexes[0]);
-  return startIndexes.map((startIndex, itemIndex) =>
-    joinLines([
-      ...header,
-      ...lines.slice(startIndex, startIndexes[itemIndex + 1]),
-    ]),
+  const header = joinLines(lines.slice(0, startIndexes[0]));
+  const items = startIndexes.map((startIndex, itemIndex) =>
+    joinLines(lines.slice(startIndex, startIndexes[itemIndex + 1])),
+  );
+  const isStory =
+    /\d[^\n]*(?:ます|ました|です|でした|る|た)。/.test(header) &&
+    !/[=△∠]/.test(header);
+  return (isStory ? linkParts(items) : items).map(item =>
+    [header, item].filter(Boolean).join('\n'),
   );
 }

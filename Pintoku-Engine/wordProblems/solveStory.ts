@@ -10,6 +10,8 @@ import {solveModel} from './model/solveModel';
 import type {Solution} from './model/types';
 import type {Story} from './parsing/types';
 import {listApplicableReaders} from './readers';
+import {listsSeveralAmounts} from './readers/askedPhrases';
+import {isAsked} from './readers/mentions';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
 import {findTrap} from './readers/traps';
 import {buildStoryAnswer} from './teaching/storyAnswer';
@@ -25,6 +27,11 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
   requireThat(!trap, `${trap}`);
   const builder = new ModelBuilder(story);
   reader.buildModel(builder);
+  requireThat(
+    builder.model.targets.length > 1 ||
+      !story.mentions.filter(isAsked).some(listsSeveralAmounts),
+    'the question asks for more than the reading answers',
+  );
   const quantities = builder.listQuantities();
   requireThat(
     story.directions.asksExpression ||
@@ -72,7 +79,7 @@ export function listReadings(story: Story): (Solution | ReadingFailure)[] {
 
 /** Returns null unless some reader accounts for the whole story and all that do so agree. */
 export function solveStory(story: Story): Solution | null {
-  if (!story.mentions.some(({amount}) => amount.status === 'asked')) {
+  if (!story.mentions.some(isAsked)) {
     return null;
   }
   const solutions = listReadings(story).filter(

@@ -13,8 +13,9 @@ const TABLES = {
 
 type KeyOf<Table> = Table extends unknown ? keyof Table : never;
 export type WordClass = keyof typeof TABLES;
-/** `name` is a proper name and `label` a numbered one, such as 1組 or 2回目. */
-export type Tag = KeyOf<(typeof TABLES)[WordClass][number]> | 'name' | 'label';
+/** `name` is a proper name, `label` a numbered one such as 2回目, and `denomination` the 10円 of 10円玉. */
+export type Tag =
+  KeyOf<(typeof TABLES)[WordClass][number]> | 'name' | 'label' | 'denomination';
 
 export interface Entry {
   wordClass: WordClass;

@@ -58,7 +58,16 @@ export function checkPlausibility(
     );
   }
   for (const {quantity} of model.targets) {
-    const {coefficient, isRational} = values.get(quantity)!.value;
+    const {coefficient, isRational, isZero} = values.get(quantity)!.value;
+    requireThat(
+      !isZero ||
+        model.allowsNegatives ||
+        model.relations.some(relation =>
+          [relation.result, relation.remainder].includes(quantity),
+        ) ||
+        story.mentions.some(({amount}) => amount.value?.isZero),
+      `the hidden amount "${quantity.label}" is 0`,
+    );
     const isFractionExpected =
       getNumberForm(story) !== 'decimal' ||
       (isGradeAtLeast(story.grade, 'E3') &&

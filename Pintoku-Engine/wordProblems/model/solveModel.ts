@@ -131,10 +131,32 @@ function prefersEquation({model: {story}, steps, values}: Solution): boolean {
   );
 }
 
+/** A comparison that is understood but leads to someone who is not asked about is a distractor. */
+function markUnneededComparisons({model, steps, algebra}: Solution): void {
+  if (
+    algebra ||
+    !model.relations.every(
+      ({meaning}) => meaning === 'compare' || meaning === 'times',
+    )
+  ) {
+    return;
+  }
+  const needed = steps.flatMap(({relation}) => listRelatedQuantities(relation));
+  const unneeded = model.relations
+    .flatMap(listRelatedQuantities)
+    .filter(quantity => !needed.includes(quantity));
+  model.distractors.push(...unneeded.flatMap(({mention}) => mention ?? []));
+}
+
 /** Every amount of the story is used, only shapes a relation, or is a distractor. */
 function checkCoverage({model, steps, algebra}: Solution): void {
-  const usedTokens = [...steps, ...(algebra?.equations ?? [])]
-    .flatMap(({relation}) => listRelatedQuantities(relation))
+  const usedRelations = [...steps, ...(algebra?.equations ?? [])].map(
+    ({relation}) => relation,
+  );
+  const usedTokens = (
+    model.story.hasCarriedResult ? model.relations : usedRelations
+  )
+    .flatMap(listRelatedQuantities)
     .map(quantity => quantity.mention?.token);
   const excusedTokens = [...model.structuralMentions, ...model.distractors].map(
     mention => mention.token,
@@ -170,6 +192,7 @@ export function solveModel(model: StoryModel): Solution {
   if (!solution) {
     throw algebraic;
   }
+  markUnneededComparisons(solution);
   checkCoverage(solution);
   return solution;
 }

@@ -30,6 +30,7 @@ export type Meaning =
   | 'shortage'
   | 'age'
   | 'road'
+  | 'passage'
   | 'equalize'
   | 'matching'
   | 'ordinal'

@@ -24,6 +24,7 @@ export function normalizeStoryText(markup: string): string {
       /(?<=ます|ました|です|でした|すか|たか)\s*\n(?![かがとのら。,])/g,
       '。',
     )
+    .replace(/(?<=です|ます|ました)(?=[こそ]の)/g, '。')
     .replace(/\n/g, '')
     .replace(/(?<=[!-~□])\s+(?=[!-~])/g, '')
     .replace(/(?:\s*。)+/g, '。');

@@ -28,6 +28,7 @@ function readModifiedPhrase(after: Token[]): Token[] {
   const isJoined =
     isParticle(phrase[0], 'の') ||
     (phrase[0]?.kind === 'noun' &&
+      !hasTag(phrase[0], 'daily', 'weekly', 'monthly', 'each', 'average') &&
       (!isParticle(next, 'に', 'で', 'から', 'へ') ||
         /^(?:玉|札|さつ|硬貨|引き|びき|増し|まし|後|前)$/.test(
           phrase[0].surface,
@@ -94,7 +95,14 @@ function createMentions(
       before,
       after,
       modified,
-      verb: findVerb(clause, nextClause, before),
+      // The verb of 「1人5こで、4こあまる」 belongs to the second amount alone.
+      verb:
+        isParticle(after[0], 'で') &&
+        after[1]?.kind === 'comma' &&
+        hasTag(clause.predicate, 'remain', 'suffice') &&
+        order < indexes.length - 1
+          ? undefined
+          : findVerb(clause, nextClause, before),
       isItemElided: false,
       modifiers: [],
       descriptors: [],
@@ -156,7 +164,14 @@ function listItemPhrases(
       token => isEntity(token) || isParticle(token, 'と', 'に', 'で', 'から'),
     );
   return [
-    modified,
+    // The balloons of 「2人の風船」 are not what 2人 counts.
+    amount.unit.symbol === '人' &&
+    countedLemmas.has(modified.at(-1)?.lemma ?? '') &&
+    !isPerson(modified.at(-1)) &&
+    !hasTag(modified.at(-1), 'container') &&
+    amount.value?.compare(4) === -1
+      ? []
+      : modified,
     before.at(-1)?.kind === 'noun' ? readPhraseBefore(before) : [],
     ...listObjects(before),
     ...subjects.toReversed(),

@@ -6,7 +6,7 @@ import {
   PROPORTION_UNIT,
   type Unit,
 } from '../lexicon/counters';
-import {containsTag, hasTag, isParticle} from './tokens';
+import {containsTag, hasLemma, hasTag, isParticle} from './tokens';
 import type {Amount, Directions, Token} from './types';
 
 const DOZEN_SIZE = new Fraction(12);
@@ -69,6 +69,15 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
     const dimension = ['本', '枚', '冊'].find(hasDimension) ?? '個';
     return {...unit, dimension, size: DOZEN_SIZE, isCounter: true};
   }
+  if (
+    unit.symbol === '個' &&
+    isParticle(tokens[index - 1], 'の') &&
+    hasLemma(tokens[index + 1], '分') &&
+    latex !== '1' &&
+    !hasDimension('parts')
+  ) {
+    return getUnit('倍');
+  }
   if (unit.symbol === '席' && hasDimension('人')) {
     return {...unit, dimension: '人'};
   }
@@ -112,6 +121,19 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
   if (hasTag(token, 'half')) {
     return convertToAmount(token, '\\frac{1}{2}', PROPORTION_UNIT);
   }
+  const isOnlySpan = tokens.every(
+    ({amount}) =>
+      amount?.unit.dimension !== 'time' ||
+      (amount.unit.symbol === '日' && amount.value?.equals(1)),
+  );
+  if (
+    hasLemma(token, '先週', '今週') &&
+    isOnlySpan &&
+    containsTag(tokens, 'average') &&
+    tokens.filter(other => hasTag(other, 'time')).length === 1
+  ) {
+    return convertToAmount(token, '7', getUnit('日'));
+  }
   if (hasTag(token, 'double')) {
     return convertToAmount(token, '2', getUnit('倍'));
   }
@@ -133,7 +155,29 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
         (hasTag(other, 'other') ||
           tokens[otherIndex + 1]?.amount?.value?.equals(1)),
     );
-  if (isOrdinalName || isOneOfTwo) {
+  // In a story that only counts coins, 10円硬貨 is a name too.
+  const isCoin = (coinIndex: number) =>
+    hasLemma(tokens[coinIndex + 1], '玉', '札', '硬貨', '切手');
+  const isCoinName =
+    token.amount.unit.dimension === 'money' &&
+    tokens.every((other, otherIndex) =>
+      other.amount?.unit.dimension === 'money'
+        ? isCoin(otherIndex)
+        : other.surface !== 'いくら' && !hasTag(other, 'money'),
+    );
+  if (isCoinName) {
+    return {...token, kind: 'noun', tags: ['denomination'], amount: undefined};
+  }
+  const isTimeName =
+    token.amount.unit.dimension === 'clock' &&
+    !containsTag(tokens, 'duration', 'clock', 'wage') &&
+    tokens.every(
+      ({amount}) =>
+        amount?.unit.dimension !== 'time' &&
+        !amount?.perUnit &&
+        !(amount?.status === 'asked' && amount.unit.dimension === 'clock'),
+    );
+  if (isOrdinalName || isOneOfTwo || isTimeName) {
     return {
       ...token,
       kind: 'noun',

@@ -105,6 +105,17 @@ function scanNumber(text: string, offset: number): NumberMatch | null {
   );
 }
 
+/** A word that follows both a number and 何 is a counter, even one that the lexicon lacks. */
+function listRepeatedCounters(text: string, offset: number): Unit[] {
+  const [word] =
+    matchAt('[ァ-ヴー]{2,}|(?![万億兆千時番曜月])[一-鿿]', text, offset) ?? [];
+  return word &&
+    text.includes(`何${word}`) &&
+    new RegExp(`\\d${word}`).test(text)
+    ? [{...getUnit('個'), symbol: word, spelling: word, dimension: word}]
+    : [];
+}
+
 function listUnitsAt(text: string, offset: number): Unit[] {
   const units = UNITS_BY_LENGTH.filter(
     ({spelling}) =>
@@ -119,6 +130,9 @@ function listUnitsAt(text: string, offset: number): Unit[] {
         /[\da-z]/.test(text[offset + spelling.length] ?? '')
       ),
   );
+  if (units.length === 0) {
+    return listRepeatedCounters(text, offset);
+  }
   // ばい is 杯 in a story about cups, and otherwise 倍.
   return /コップ|カップ|\d[はぱ]い|ばい(?:ぶん|分)/.test(text)
     ? units.filter(unit => unit.symbol !== '倍' || unit.spelling === '倍')

@@ -133,4 +133,6 @@ export interface Story {
   clauses: Clause[];
   mentions: Mention[];
   directions: Directions;
+  /** True when the text includes a solved sub-question, whose amounts need not be used again. */
+  hasCarriedResult?: boolean;
 }

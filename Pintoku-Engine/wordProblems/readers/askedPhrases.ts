@@ -51,7 +51,11 @@ function listBestMatches(
   const dimension = getAskedDimension(question, phrase);
   const lemmas = listLemmas(phrase);
   const pool = candidates.filter(
-    ({quantity}) => !dimension || quantity.unit.dimension === dimension,
+    ({quantity}) =>
+      !dimension ||
+      (quantity.perUnit && quantity.unit.dimension === 'length'
+        ? 'speed'
+        : quantity.unit.dimension) === dimension,
   );
   const getScore = (candidate: Candidate) =>
     candidate.lemmas.filter(lemma => lemmas.includes(lemma)).length;
@@ -91,4 +95,28 @@ export function addNamedTargets(
       builder.addTarget(quantity, question, name);
     }
   }
+}
+
+/** True for 「長さと速さを求めなさい」, which one value cannot answer. */
+export function listsSeveralAmounts(question: Mention): boolean {
+  const tokens = listTokensBefore(question);
+  const index = tokens.findIndex(
+    (token, tokenIndex) =>
+      isAttribute(token) && isParticle(tokens[tokenIndex + 1], 'と'),
+  );
+  return (
+    index >= 0 &&
+    tokens.slice(index + 1).some(isAttribute) &&
+    !containsTag(
+      question.clause.tokens,
+      'difference',
+      'operation',
+      'total',
+      'which',
+      'combine',
+      'average',
+      'differ',
+      'same',
+    )
+  );
 }

@@ -15,6 +15,7 @@ import {
 } from './arithmetic/ratioReader';
 import {workReader} from './arithmetic/workReader';
 import {ageReader} from './equations/ageReader';
+import {equalAreaReader} from './equations/equalAreaReader';
 import {functionReader} from './equations/functionReader';
 import {groupPercentReader} from './equations/groupPercentReader';
 import {mixtureReader} from './equations/mixtureReader';
@@ -23,6 +24,7 @@ import {numberReader} from './equations/numberReader';
 import {basketReader, twoKindsReader} from './equations/purchaseReaders';
 import {reshapeReader} from './equations/reshapeReader';
 import {surplusReader} from './equations/surplusReader';
+import {trainReader} from './equations/trainReader';
 import {twoPartyReader} from './equations/twoPartyReader';
 import {generalReader, singleCountReader} from './general/generalReader';
 import type {StoryReader} from './reader';
@@ -40,6 +42,8 @@ const EXCLUSIVE_READERS: StoryReader[] = [
   overlapReader,
   workReader,
   reshapeReader,
+  equalAreaReader,
+  trainReader,
   functionReader,
 ];
 

@@ -16,5 +16,5 @@ export interface StoryReader {
 export const GUARDED_TAGS: Tag[] = [
   'unmodelled', 'roundTrip', 'interval', 'apart', 'average', 'density', 'ratio', 'scale', 'proportional', 'inverse', 'gear',
   'lever', 'shadow', 'overlap', 'chance', 'digit', 'bound', 'who', 'chase', 'meet', 'mistake', 'swap', 'continue', 'discount',
-  'markup', 'reduce', 'free', 'opposite', 'solution',
+  'markup', 'reduce', 'free', 'opposite', 'solution', 'pass',
 ];

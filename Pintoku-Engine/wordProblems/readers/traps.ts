@@ -55,6 +55,10 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
     ) &&
     containsTag(story.tokens, 'simultaneous') &&
     !containsTag(story.tokens, 'apart', 'every', 'full'),
+  'a plan was changed': ({text}) =>
+    /(?:つもり|予定|はず)(?:でしたが|だったが|が、|が,|のところ)|(?:代|か)わりに|個数を(?:逆|反対|とりちが)/.test(
+      text,
+    ) && !/ある(?:数|整数|自然数)/.test(text),
   'pairs or offers are not plain groups': ({text}) =>
     /あく手|握手|総当たり|リーグ戦|トーナメント|おまけ|サービス|ポイントカード|空きびん|[たお]がいに/.test(
       text,

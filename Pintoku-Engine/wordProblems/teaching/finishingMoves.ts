@@ -1,5 +1,6 @@
 import type {Answer, StepDraft} from '../../explanation/types';
 import {getLeadingExponent, roundDown} from '../../math/decimals';
+import {findMeasurementUnit} from '../../math/measurementUnits';
 import type {Target} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {formatAmount} from './formatAmount';
@@ -41,7 +42,7 @@ function listConversionMoves(presenter: Presenter, target: Target): Move[] {
   const buildSlides = (isLast: boolean) => [
     {
       title: '答えの 単位に なおす',
-      body: `聞かれて いる 単位に なおそう。\n${presenter.formatValue(quantity)}＝${isLast ? blanks : result.text}`,
+      body: `聞かれて いる 単位に なおそう。\n${presenter.formatValue(quantity)}${findMeasurementUnit(units[0].spelling) ? '＝' : 'は '}${isLast ? blanks : result.text}`,
       narration: reason,
       reason,
     },

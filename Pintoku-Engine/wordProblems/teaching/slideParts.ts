@@ -1,5 +1,6 @@
 import type {FigureOf} from '@pintoku/common';
 import type {SlideDraft, StepDraft} from '../../explanation/types';
+import {findMeasurementUnit} from '../../math/measurementUnits';
 import {typesetNotation} from '../../problem/notationRuns';
 import {
   getMaxBodyLength,
@@ -138,7 +139,7 @@ function buildConversionSteps(presenter: Presenter): StepDraft[] {
   const converted = listConvertedGivens(presenter);
   const lines = converted.map(
     quantity =>
-      `${presenter.formatGiven(quantity)}${isEstimate ? '→約' : '＝'}${presenter.formatValue(quantity)}`,
+      `${presenter.formatGiven(quantity)}${isEstimate ? '→約' : [quantity.unit, presenter.getUnit(quantity.unit)].every(({spelling}) => !spelling || findMeasurementUnit(spelling)) ? '＝' : 'は '}${presenter.formatValue(quantity)}`,
   );
   const createStep = (
     title: string,

@@ -3,8 +3,7 @@ import {defineUnit, type CurriculumUnit} from '../../curriculum/unit';
 import {createRandom} from '../../math/random';
 import type {Problem} from '../../problem/types';
 import type {Solution} from '../model/types';
-import {parseStory} from '../parsing/parseStory';
-import {solveStory} from '../solveStory';
+import {solveStoryText} from '../solveStoryText';
 import {explainStory} from '../teaching/explainStory';
 import {classifySolution} from './classifySolution';
 import {renumberStory} from './renumberStory';
@@ -20,11 +19,10 @@ function readProblem(problem: Problem) {
   if (!readingsByProblem.has(problem)) {
     const {text, grade, analyzeMorphemes, calculation} = problem;
     readingsByProblem.set(problem, null);
-    const story =
+    const solution =
       analyzeMorphemes && !calculation
-        ? parseStory(text, grade, analyzeMorphemes)
+        ? solveStoryText(text, grade, analyzeMorphemes)
         : null;
-    const solution = story && solveStory(story);
     readingsByProblem.set(
       problem,
       solution && {unitId: classifySolution(solution), solution},

@@ -86,6 +86,13 @@ function buildModel(builder: ModelBuilder): void {
     'no mean covers the values',
   );
 
+  requireThat(
+    findSize(overall) ||
+      means.length === 1 ||
+      means.length === values.length ||
+      hasMarker(overall, 'total'),
+    'the overall mean has no count',
+  );
   const groups = values
     .filter(mention => mention !== overall)
     .map((mention, index): Group => {

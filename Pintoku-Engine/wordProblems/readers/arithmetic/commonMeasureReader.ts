@@ -1,14 +1,15 @@
-import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {getUnit} from '../../lexicon/counters';
 import {
   buildGcd,
   buildLcm,
   buildProduct,
   buildQuotient,
   buildSum,
+  listQuantities,
 } from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
-import type {Quantity} from '../../model/types';
+import type {Quantity, Relation} from '../../model/types';
 import {CLOCK_UNIT} from '../../parsing/scanAmount';
 import {
   containsLemma,
@@ -16,17 +17,28 @@ import {
   hasInflection,
   hasTag,
 } from '../../parsing/tokens';
-import type {Story} from '../../parsing/types';
+import type {Mention, Story} from '../../parsing/types';
+import {listPartNames} from './geometryReader';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,
-  getQuestion,
+  getParticle,
   hasValue,
+  isAsked,
   isGiven,
   listHeadcounts,
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+
+function listMeasures({mentions}: Story): Mention[] {
+  return mentions.filter(
+    mention =>
+      isGiven(mention) &&
+      !hasValue(mention, 1) &&
+      getDimension(mention) !== 'clock',
+  );
+}
 
 function listRepeats({mentions}: Story) {
   return mentions.filter(({after}) =>
@@ -65,16 +77,64 @@ function findExtreme(story: Story): 'greatest' | 'least' | undefined {
     : undefined;
 }
 
+/** The question is the common measure itself, the time at which it is reached, or how many pieces it gives. */
+function findAsked(
+  builder: ModelBuilder,
+  question: Mention,
+  common: Relation,
+): Quantity {
+  const {story} = builder;
+  const {result, formula, meaning} = common;
+  const {unit} = question.amount;
+  requireThat(
+    !containsTag(question.clause.tokens, 'distributive', 'each', 'remain') &&
+      !containsLemma(question.before, '残り') &&
+      !question.clause.tokens.some(token => token.amount?.value?.equals(1)),
+    'the question is about each share',
+  );
+  if (getDimension(question) === 'clock') {
+    const start = createQuantity(
+      requireOne(listMentions(story, 'clock').filter(isGiven), 'given time'),
+      'はじめの 時こく',
+    );
+    return builder.addRelation(
+      'clock',
+      {...createQuantity(question, '次の 時こく'), unit: CLOCK_UNIT},
+      buildSum(start, result),
+    ).result;
+  }
+  if ([result.unit.dimension, 'none'].includes(getDimension(question))) {
+    return result;
+  }
+  requireThat(
+    result.unit.dimension === 'length' &&
+      unit.isCounter &&
+      containsTag(story.tokens, 'shape'),
+    'the question is not about the common measure',
+  );
+  const counts = listQuantities(formula).map(side =>
+    builder.deriveQuantity(
+      'groups',
+      side.label.replace('長さ', '数'),
+      unit,
+      meaning === 'commonMultiple'
+        ? buildQuotient(result, side)
+        : buildQuotient(side, result),
+    ),
+  );
+  return builder.deriveQuantity(
+    'groups',
+    '全部の 数',
+    unit,
+    buildProduct(...counts),
+  );
+}
+
 function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
-  const question = getQuestion(story);
+  const questions = story.mentions.filter(isAsked);
   const isLeast = findExtreme(story) === 'least';
-  const givens = story.mentions.filter(
-    mention =>
-      isGiven(mention) &&
-      getDimension(mention) !== 'clock' &&
-      !hasValue(mention, 1),
-  );
+  const givens = listMeasures(story);
   const mentions = givens.filter(
     mention =>
       !listHeadcounts(story, givens.length - 1).includes(mention) ||
@@ -83,6 +143,12 @@ function buildModel(builder: ModelBuilder): void {
   const {unit} = mentions[0].amount;
   requireThat(
     mentions.length >= 2 &&
+      !mentions.some(
+        mention =>
+          ['で', 'に'].includes(getParticle(mention) ?? '') ||
+          hasTag(mention.after[0], 'distributive'),
+      ) &&
+      getParticle(mentions[0]) !== 'から' &&
       mentions.every(
         ({amount}) =>
           amount.unit.dimension === unit.dimension ||
@@ -95,88 +161,48 @@ function buildModel(builder: ModelBuilder): void {
       mention => mention.amount.unit.isCounter && !mentions.includes(mention),
     ),
   );
-  const operands = mentions.map(mention =>
-    createQuantity(
+  const operands = mentions.map(mention => {
+    const name =
+      listPartNames(mention.before).at(-1) ??
+      getDistinctName(
+        mention,
+        mentions.filter(other => other !== mention),
+      );
+    return createQuantity(
       mention,
       qualifyNoun(
-        getDistinctName(
-          mention,
-          mentions.filter(other => other !== mention),
-        ),
+        name,
         unit.dimension === 'time' ? '間かく' : getUnitNoun(mention.amount.unit),
       ),
-    ),
-  );
-  const dimension = getDimension(question);
-  const isDirect =
-    dimension === unit.dimension ||
-    dimension === 'none' ||
-    (unit.isCounter && question.amount.unit.isCounter);
-  const common = builder.deriveQuantity(
+    );
+  });
+  const commonUnit = unit.isCounter
+    ? [questions[0].amount.unit, getUnit('つ')].find(
+        ({isCounter}) => isCounter,
+      )!
+    : unit;
+  const label = containsTag(story.tokens, 'shape')
+    ? '1辺の 長さ'
+    : `${isLeast ? 'はじめて そろう' : '分けられる いちばん 大きい'} ${getUnitNoun(commonUnit)}`;
+  const common = builder.addRelation(
     isLeast ? 'commonMultiple' : 'commonDivisor',
-    containsTag(story.tokens, 'shape')
-      ? '1辺の 長さ'
-      : `${isLeast ? 'はじめて そろう' : '分けられる いちばん 大きい'} ${getUnitNoun(isDirect && question.amount.unit !== NO_UNIT ? question.amount.unit : unit)}`,
-    isDirect && question.amount.unit !== NO_UNIT
-      ? question.amount.unit
-      : unit.isCounter
-        ? getUnit('つ')
-        : unit,
+    {label, unit: commonUnit},
     (isLeast ? buildLcm : buildGcd)(...operands),
   );
-  let asked: Quantity = common;
-  if (dimension === 'clock') {
-    const start = createQuantity(
-      requireOne(listMentions(story, 'clock').filter(isGiven), 'given time'),
-      'はじめの 時こく',
-    );
-    asked = builder.addRelation(
-      'clock',
-      {...createQuantity(question, '次の 時こく'), unit: CLOCK_UNIT},
-      buildSum(start, common),
-    ).result;
-  } else if (!isDirect) {
-    requireThat(
-      unit.dimension === 'length' &&
-        question.amount.unit.isCounter &&
-        containsTag(story.tokens, 'shape'),
-      'the question is not about the common measure',
-    );
-    const counts = operands.map(operand =>
-      builder.deriveQuantity(
-        'groups',
-        operand.label.replace('長さ', '数'),
-        question.amount.unit,
-        isLeast
-          ? buildQuotient(common, operand)
-          : buildQuotient(operand, common),
-      ),
-    );
-    asked = builder.deriveQuantity(
-      'groups',
-      '全部の 数',
-      question.amount.unit,
-      buildProduct(...counts),
-    );
-  }
-  requireThat(
-    !containsTag(question.clause.tokens, 'distributive', 'each') &&
-      !question.clause.tokens.some(token => token.amount?.value?.equals(1)),
-    'the question is about each share',
+  builder.markDistractor(
+    ...listMentions(story, 'clock').filter(
+      () => !questions.some(question => getDimension(question) === 'clock'),
+    ),
   );
-  builder.addTarget(asked, question);
+  questions.forEach(question =>
+    builder.addTarget(findAsked(builder, question, common), question),
+  );
 }
 
 /** Events that coincide again, and things shared or cut with nothing left over. */
 export const commonMeasureReader: StoryReader = {
   handledTags: ['apart', 'interval'],
   isApplicable: story =>
-    findExtreme(story) !== undefined &&
-    story.mentions.filter(
-      mention =>
-        isGiven(mention) &&
-        !hasValue(mention, 1) &&
-        getDimension(mention) !== 'clock',
-    ).length >= 2,
+    findExtreme(story) !== undefined && listMeasures(story).length >= 2,
   buildModel,
 };

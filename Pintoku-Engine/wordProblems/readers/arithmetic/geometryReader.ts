@@ -17,6 +17,7 @@ import {
   hasLemma,
   hasTag,
   isParticle,
+  joinSurfaces,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention, Story, Token} from '../../parsing/types';
@@ -76,7 +77,15 @@ const FORMULAS_BY_SHAPE: Record<string, Formulas> = {
   正八角形: buildRegularFormulas(8),
   三角形: TRIANGLE,
   直角三角形: TRIANGLE,
-  平行四辺形: {面積: getPart => buildProduct(getPart('底辺'), getPart('高さ'))},
+  二等辺三角形: {
+    [PERIMETER]: getPart =>
+      buildSum(buildProduct(getPart('等しい 辺'), 2), getPart('残りの 辺')),
+  },
+  平行四辺形: {
+    面積: getPart => buildProduct(getPart('底辺'), getPart('高さ')),
+    [PERIMETER]: getPart =>
+      buildProduct(buildSum(getPart('1辺'), getPart('となりの 辺')), 2),
+  },
   台形: {
     面積: getPart =>
       buildQuotient(
@@ -195,16 +204,25 @@ function findPartName(
   if (dimension === 'area' || dimension === 'volume') {
     return dimension === 'volume'
       ? '体積'
-      : /底面/.test(
-            listLeadingTokens(mention)
-              .map(token => token.surface)
-              .join(''),
-          )
+      : /底面/.test(joinSurfaces(listLeadingTokens(mention)))
         ? '底面積'
         : '面積';
   }
   if (hasCount && !['半径', '直径', PERIMETER].includes(name ?? '')) {
     return '全体の 長さ';
+  }
+  if (name === '1辺' || (shape === '二等辺三角形' && name === '底辺')) {
+    const leading = joinSurfaces(listLeadingTokens(mention));
+    const isoscelesName = /等しい|同じ/.test(leading)
+      ? '等しい 辺'
+      : /残り|のこり|もう|底辺/.test(leading)
+        ? '残りの 辺'
+        : undefined;
+    return shape === '二等辺三角形'
+      ? isoscelesName
+      : /となり|隣/.test(leading)
+        ? 'となりの 辺'
+        : name;
   }
   const isOutline =
     hasLemma(mention.item, 'ひも', '針金', 'ろーぷ') ||
@@ -247,7 +265,14 @@ function buildModel(builder: ModelBuilder): void {
     return parts.get(name)!;
   };
   requireThat(
-    !containsTag(story.tokens, 'remainder', 'remain', 'distributive', 'per') &&
+    (shape === '二等辺三角形' ||
+      !containsTag(
+        story.tokens,
+        'remainder',
+        'remain',
+        'distributive',
+        'per',
+      )) &&
       !/表面|側面|対角線.*[求何]|厚さ|しずめ|沈め|石/.test(
         story.text.replace(/ひし形.*|対角線.*ひし形.*/, ''),
       ),

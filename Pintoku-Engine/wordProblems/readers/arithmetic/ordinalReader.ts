@@ -25,8 +25,8 @@ interface LineFact {
   quantity: Quantity;
 }
 
-function findDirection({before, after}: Mention): Token | undefined {
-  return [...before, after[0]].findLast(token =>
+function findDirection({lead, before, after}: Mention): Token | undefined {
+  return [...lead, ...before, after[0]].findLast(token =>
     hasTag(token, 'front', 'back'),
   );
 }

@@ -265,7 +265,17 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two cases of the same two quantities: 3mで240円, 5mでは何円. */
 export const proportionReader: StoryReader = {
-  handledTags: ['proportional', 'inverse', 'gear', 'lever', 'shadow', 'ratio'],
-  isApplicable: story => listPairedMentions(story).length === 4,
+  handledTags: [
+    'proportional',
+    'inverse',
+    'gear',
+    'lever',
+    'shadow',
+    'ratio',
+    'opposite',
+  ],
+  isApplicable: story =>
+    listPairedMentions(story).length === 4 &&
+    !containsTag(story.tokens, 'number'),
   buildModel,
 };

@@ -142,13 +142,17 @@ function relateChase(scene: Scene): void {
     '先に 進んだ 時間',
   );
   const question = getQuestion(builder.story);
-  const reference = question.clause.sentence.find(token =>
-    [slow.name, fast.name].includes(token.surface),
-  );
+  const leader = builder.story.tokens.find(isPerson);
+  const reference = question.lead.findLast(isPerson);
   const countsFromSlow =
-    reference?.surface === slow.name &&
-    containsLemma(question.clause.sentence, 'から') &&
-    containsTag(question.clause.sentence, 'start');
+    reference !== undefined &&
+    reference.lemma === leader?.lemma &&
+    containsTag(question.lead, 'start');
+  requireThat(
+    !leader ||
+      !containsLemma(builder.story.clauses[0].tokens.slice(0, 3), 'と'),
+    'either traveller may have left first',
+  );
   if (
     !isJuniorHigh(builder.story.grade) &&
     !countsFromSlow &&

@@ -228,7 +228,14 @@ class PhraseMachine {
       unit: NO_UNIT,
     };
     const subject = preceding.at(-2);
-    if (isAsked(mention)) {
+    if (isAsked(mention) && mention.amount.latex) {
+      // 「xの値を求めなさい」 makes one of the x's the question.
+      this.current = this.subjects.findNumbers([]);
+      this.builder.addTarget(
+        requireOne(this.subjects.findNumbers([]), 'number'),
+        mention,
+      );
+    } else if (isAsked(mention)) {
       this.readQuestion(mention, preceding);
     } else if (dimension === 'exponent' || dimension === 'proportion') {
       requireThat(

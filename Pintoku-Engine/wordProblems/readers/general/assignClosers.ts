@@ -1,8 +1,20 @@
 import {requireThat} from '../../model/ReadingFailure';
-import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  listLemmas,
+  listMarkedPhrases,
+} from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {findRoute, hasMarker, isNegated} from '../mentions';
-import {areComplements, isHypernym, listNamedLemmas} from './selectTerms';
+import {getDirection} from './relateComparisons';
+import {
+  areComplements,
+  isHypernym,
+  listNamedLemmas,
+  listOwnWords,
+} from './selectTerms';
 import {
   hasRole,
   isChange,
@@ -13,12 +25,10 @@ import {
   type Term,
 } from './terms';
 
-function listOwnWords(term: Term) {
-  return [...term.descriptors, ...term.after];
-}
-
 function setRole(terms: Term[], target: Term, role: Role): Term[] {
-  return terms.map(term => (term === target ? {...term, role} : term));
+  return terms.map(term =>
+    term === target ? {...term, role, isUnmarked: true} : term,
+  );
 }
 
 /** True when `rest` is named as whatever `parts` leave of a whole: 男の子と女の子, 「残りは黒」. */
@@ -119,13 +129,19 @@ function findUnmarkedTotal(terms: Term[], {tokens}: Story): Term {
   );
   const isNewParty = total.descriptors.some(
     word =>
-      hasTag(word, 'person', 'time', 'colour') &&
+      (hasTag(word, 'person', 'time', 'colour') ||
+        (!isMoney(total.kind) &&
+          listMarkedPhrases(total.before, 'に', 'は', 'が').some(
+            phrase => phrase.at(-1) === word,
+          ) &&
+          hasRole(total, 'stock'))) &&
       !knownLemmas.includes(word.lemma) &&
       word !== total.item,
   );
   const isNewItem =
     total.item &&
-    total.item.tags.length > 0 &&
+    !isMoney(total.kind) &&
+    new Set(parts.map(part => part.item?.lemma)).size < 2 &&
     !knownLemmas.includes(total.item.lemma) &&
     !parts.every(part => isHypernym(total.item, part.item));
   const isPaid = payment && parts.some(part => hasRole(part, 'cost'));
@@ -149,6 +165,17 @@ function promoteCloser(terms: Term[], story: Story): Term[] {
     }));
   }
   const middle = terms.slice(1, -1);
+  // 「1回目は2m、2回目は3m。何mのびましたか」 compares two records.
+  if (
+    middle.length === 1 &&
+    isQuestion(last) &&
+    getDirection(last) !== 0 &&
+    first.verb?.lemma === middle[0].verb?.lemma &&
+    getDirection(first) === 0 &&
+    !hasRole(first, 'loss', 'cost', 'gain')
+  ) {
+    return setRole(terms, last, 'difference');
+  }
   const parts = middle.filter(
     term =>
       isPartOf(term, first) ||
@@ -216,7 +243,10 @@ function moveInitialStock(terms: Term[]): Term[] {
   const stocks = terms.filter(term => hasRole(term, 'stock', 'total'));
   const initial =
     stocks.find(term => hasMarker(term, 'initial') && isQuestion(term)) ??
-    (hasBalance && stocks.length === 1 && isQuestion(stocks[0])
+    (hasBalance &&
+    stocks.length === 1 &&
+    isQuestion(stocks[0]) &&
+    !containsLemma(stocks[0].before, 'だけ')
       ? stocks[0]
       : undefined);
   return initial &&
@@ -232,6 +262,18 @@ function reviseClosers(terms: Term[]): Term[] {
     term => hasRole(term, 'shortage') && hasMarker(term, 'further'),
   );
   return terms.map((term, index): Term => {
+    // 「あと何個で兄と同じになりますか」
+    if (
+      hasShortage &&
+      isQuestion(term) &&
+      terms.length === 3 &&
+      containsTag(term.clause.sentence, 'same') &&
+      terms[0].owner?.lemma !== terms[1].owner?.lemma &&
+      !hasTag(term.verb, 'give') &&
+      !containsLemma(term.before, 'から')
+    ) {
+      return {...term, role: 'difference'};
+    }
     if (hasShortage && hasRole(term, 'final')) {
       return {...term, role: 'goal'};
     }
@@ -243,7 +285,12 @@ function reviseClosers(terms: Term[]): Term[] {
     ) {
       return {...term, role: 'final'};
     }
-    return index === 0 && closers.length > 1 && isCloser(term)
+    const hasLaterState = terms.some(
+      other => hasRole(other, 'stock') && hasMarker(other, 'current'),
+    );
+    return index === 0 &&
+      (closers.length > 1 || (hasLaterState && !hasRole(term, 'final'))) &&
+      isCloser(term)
       ? {...term, role: 'stock'}
       : term;
   });

@@ -102,9 +102,8 @@ export function excuseUnusedTerms(
     const isRate = rates.some(rate => rate.term === term);
     const isSameKind = used.some(other => other.kind === term.kind);
     if (
-      !isRate &&
       !isSameKind &&
-      (isHeadcount(term, builder, used) || hasValue(term, 1))
+      ((!isRate && isHeadcount(term, builder, used)) || hasValue(term, 1))
     ) {
       builder.markStructural(term);
     } else if (
@@ -182,6 +181,11 @@ export function checkClauses(
     ),
     'a price is of several goods together',
   );
+  requireThat(
+    !containsLemma(tokens, 'できるだけ', '最大', '少なくとも') ||
+      model.relations.some(({quotientRounding}) => quotientRounding),
+    'the story asks for an extreme',
+  );
   for (const clause of clauses) {
     const hasAmount = clause.tokens.some(token => token.amount);
     const isEvent = hasTag(
@@ -201,7 +205,9 @@ export function checkClauses(
           isParticle(clause.tokens[index + 1], 'だけ', 'に')),
     );
     requireThat(
-      !copiesAmount || rates.length > 0,
+      !copiesAmount ||
+        rates.length > 0 ||
+        (clause.isQuestion && containsTag(clause.sentence, 'further')),
       'an amount is given only as equal to another',
     );
     requireThat(

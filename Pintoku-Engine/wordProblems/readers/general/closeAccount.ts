@@ -6,12 +6,18 @@ import {
 } from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import {hasInflection, hasTag} from '../../parsing/tokens';
+import {
+  containsLemma,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  listLemmas,
+} from '../../parsing/tokens';
 import {getMeasureNoun} from '../labels';
-import {hasMarker} from '../mentions';
+import {hasMarker, isGiven} from '../mentions';
 import {assignClosers} from './assignClosers';
 import {getSign} from './getSign';
-import {selectTerms} from './selectTerms';
+import {areComplements, selectTerms} from './selectTerms';
 import {
   hasRole,
   isChange,
@@ -81,6 +87,36 @@ function inferSign(
     : undefined;
 }
 
+/** What is told after a known balance must have happened before it, and a part of a loss is not another loss. */
+function checkTimeOrder(closer: Term, terms: Term[]): void {
+  const isOutcome =
+    isGiven(closer) &&
+    !closer.isDerived &&
+    (hasRole(closer, 'remainder', 'shortage') ||
+      terms.some(term => hasRole(term, 'loss')));
+  terms.forEach((term, index) => {
+    const isLater =
+      term.clause.sentence !== closer.clause.sentence &&
+      term.token.offset > closer.token.offset;
+    const isRecalled =
+      hasInflection(term.verb, 'past') ||
+      hasMarker(term, 'initial', 'total') ||
+      (isQuestion(term) && (index === 0 || hasRole(term, 'cost'))) ||
+      hasRole(closer, 'shortage');
+    requireThat(
+      !isOutcome || !isLater || isRecalled,
+      `"${term.token.surface}" comes after the balance`,
+    );
+    requireThat(
+      !hasMarker(term, 'among') ||
+        !hasRole(terms[index - 1], 'loss') ||
+        index === 1 ||
+        terms[index - 1].clause === term.clause,
+      `"${term.token.surface}" is part of a loss`,
+    );
+  });
+}
+
 function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
   const focus = closer.isItemElided ? (all.find(isQuestion) ?? closer) : closer;
   const selected =
@@ -100,6 +136,7 @@ function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
     selected.filter(term => signs.get(term) !== 0),
   );
   requireThat(terms.length >= 2, 'a balance needs 2 terms');
+  checkTimeOrder(closer, terms);
   const goal = terms.find(term => hasRole(term, 'goal'));
   const hasRemoval = terms.some(
     term => signs.get(term)! < 0 && terms[0] === goal,
@@ -143,6 +180,61 @@ function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
     closer.quantity,
     buildSignedSum(signedTerms),
   );
+}
+
+/** Without a word such as 全部で, amounts add up only when they are like things told apart. */
+function areParallel(terms: Term[], closer: Term): boolean {
+  const [first] = terms;
+  const isLight = (term: Term) =>
+    !term.verb ||
+    hasTag(
+      term.verb,
+      'exist',
+      'hold',
+      'copula',
+      'become',
+      'ask',
+      'need',
+      'cost',
+      'pay',
+      'do',
+    );
+  const isOneEvent = terms.every(
+    term => term.verb?.lemma === first.verb?.lemma,
+  );
+  const areAlike =
+    isOneEvent ||
+    terms.every(term => hasRole(term, 'cost', 'rebate')) ||
+    terms.every(term => hasRole(term, 'loss')) ||
+    terms.every(
+      term => hasTag(term.verb, 'move') && !term.quantity.unit.isCounter,
+    ) ||
+    terms.every(
+      term =>
+        hasRole(term, 'stock', 'gain') ||
+        (hasRole(term, 'moved') && hasLemma(term.verb, '取る')),
+    );
+  const states = terms.filter(
+    term => hasRole(term, 'stock') && !term.isDerived,
+  );
+  const identities = states.map(term =>
+    term.clause === first.clause && term !== first
+      ? term.token.offset
+      : listLemmas(term.descriptors).sort().join(),
+  );
+  const isAskedAlike =
+    isLight(closer) ||
+    (hasLemma(closer.verb, '減る', 'なくなる') && hasRole(first, 'loss')) ||
+    (terms.every(isLight) &&
+      !hasTag(closer.verb, 'arrive', 'leave', 'consume', 'give', 'add')) ||
+    (isOneEvent &&
+      !areComplements([first.verb!], [closer.verb!]) &&
+      !hasTag(closer.verb, 'arrive', 'leave', 'consume', 'give')) ||
+    terms.some(term =>
+      term.verb?.tags.some(tag => closer.verb!.tags.includes(tag)),
+    ) ||
+    isMoney(closer.kind);
+  return areAlike && isAskedAlike && new Set(identities).size === states.length;
 }
 
 /** 「全部で何個食べましたか」 totals what was eaten; 「全部で何個ありますか」 is a balance. */
@@ -200,14 +292,20 @@ function relateTotal(builder: ModelBuilder, closer: Term, all: Term[]): void {
   );
   requireThat(terms.length >= 2, 'a total needs 2 terms');
   requireThat(
-    !isQuestion(closer) ||
-      hasMarker(closer, 'total') ||
-      terms.every(
-        term =>
-          hasRole(term, 'stock', 'goal') === hasRole(terms[0], 'stock', 'goal'),
-      ) ||
-      isMoney(closer.kind),
-    'an unmarked total mixes states and events',
+    !pool.some(
+      term =>
+        hasRole(term, 'cost') &&
+        hasInflection(term.verb, 'past') &&
+        !hasTag(term.verb, 'copula'),
+    ) ||
+      terms.length === pool.length ||
+      containsLemma(closer.before, 'と') ||
+      new Set(pool.map(({owner}) => owner?.lemma)).size > 1,
+    'a total of what was spent leaves a purchase out',
+  );
+  requireThat(
+    !(closer.isUnmarked || closer.isDerived) || areParallel(terms, closer),
+    'nothing shows that the amounts add up',
   );
   builder.addRelation(
     terms.some(term => hasRole(term, 'rebate')) ? 'change' : 'combine',

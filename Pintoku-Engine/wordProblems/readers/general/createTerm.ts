@@ -4,6 +4,7 @@ import {hasLemma, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getDistinctName, getMeasureNoun, qualifyNoun} from '../labels';
 import {findAttribute, hasMarker, isNegated} from '../mentions';
+import {DAYS_KIND} from './kinds';
 import {getRole, isMoney, type Role, type Term} from './terms';
 
 const QUALIFIER_BY_ROLE: Partial<Record<Role, string>> = {
@@ -108,7 +109,7 @@ export function createTerm(
     (isCounted ? getUnit('こ') : NO_UNIT);
   const quantity = {
     ...createQuantity(mention, getTermLabel(mention, role, unit, peers)),
-    unit,
+    unit: kind === DAYS_KIND ? {...unit, dimension: kind} : unit,
   };
   return {...mention, quantity, kind, role, sources: [mention]};
 }

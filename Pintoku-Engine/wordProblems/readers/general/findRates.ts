@@ -106,7 +106,8 @@ function listNumerators(unitMention: Mention, mentions: Mention[]): Mention[] {
     ['を', 'から'].includes(particle ?? '') &&
     hasTag(unitMention.verb, 'divide', 'consume', 'take', 'put', 'do') &&
     !containsLemma(unitMention.after, 'のに', 'ごと');
-  if (isListed || isActedOn || particle === 'と') {
+  const isSpan = containsTag(unitMention.after, 'daily', 'weekly', 'monthly');
+  if (isListed || isActedOn || isSpan || particle === 'と') {
     return [];
   }
   const following = mentions

@@ -106,8 +106,15 @@ function sortAmounts(
   const plain = sorted.rates.filter(({mention, kind, denominatorKind}) => {
     const isSharedCount =
       sorted.rates.filter(rate => rate.denominatorKind === kind).length > 1;
+    const [first, second] = mentions.filter(
+      other => sorted.kinds.get(other) === kind,
+    );
     const isFirstOfKind =
-      mentions.find(other => sorted.kinds.get(other) === kind) === mention;
+      first === mention &&
+      !(
+        second?.clause === mention.clause &&
+        hasTag(mention.verb, 'buy', 'acquire')
+      );
     const isSingle =
       !hasMarker(mention, 'each', 'daily') &&
       !hasTag(mention.after[0], 'distributive') &&

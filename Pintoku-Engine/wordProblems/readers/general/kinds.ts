@@ -5,7 +5,7 @@ import {
   type Unit,
 } from '../../lexicon/counters';
 import {requireOne} from '../../model/ReadingFailure';
-import {hasTag, isPerson} from '../../parsing/tokens';
+import {hasLemma, hasTag, isPerson} from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
 import {
   findComparative,
@@ -24,11 +24,13 @@ export interface KindedRate extends Rate {
 
 /** The people listed by name before それぞれ, who are counted although no amount says how many. */
 export const PARTIES_KIND = 'parties';
+/** The groups of 「4個ずつ分けると何個あまりますか」, which the story never counts. */
+export const IMPLIED_COUNT_KIND = 'groups';
 const GENERIC_COUNTER = '個';
 
 const SECONDS_PER_HOUR = 3600;
 /** In 「1日に30分」 days count the minutes, so they are a kind of their own. */
-const DAYS_KIND = 'days';
+export const DAYS_KIND = 'days';
 
 function isDailyDuration({mention, denominator: {unit}}: Rate): boolean {
   return getDimension(mention) === 'time' && unit?.dimension === 'time';
@@ -124,6 +126,7 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
       !isGeneric(other.amount.unit) &&
       (other.amount.unit.dimension === getNounKind(noun) ||
         (other.item?.lemma === noun.lemma &&
+          other.amount.unit.symbol !== '人' &&
           !isContainerCounter(other.amount.unit, rates))),
   );
   return counted?.amount.unit.dimension ?? GENERIC_COUNTER;
@@ -264,6 +267,12 @@ export function assignKinds(
     const isCount = (other: string) =>
       other === 'parts' ||
       (findUnit(other)?.isCounter ?? !/^[a-z]/.test(other));
+    const asksOnlyRemainder =
+      rates.length === 1 &&
+      plain.length === 2 &&
+      hasTag(rate.mention.after[0], 'distributive') &&
+      hasLemma(question?.verb, 'あまる') &&
+      kinds.get(question) === kind;
     const isShared = (named: string) =>
       rates.some(
         other =>
@@ -295,7 +304,9 @@ export function assignKinds(
         .find(list => list.length === 1)?.[0] ??
       (hasMarker(rate.mention, 'each') && countListedParties(rate.mention) > 1
         ? PARTIES_KIND
-        : 'unlinked');
+        : asksOnlyRemainder
+          ? IMPLIED_COUNT_KIND
+          : 'unlinked');
     kindedRates.push({...rate, kind, denominatorKind});
   }
   return {kinds, rates: kindedRates};

@@ -12,10 +12,16 @@ import {
 function isRestatement(mention: Mention, {mentions}: Story): boolean {
   const {amount, clause, modified} = mention;
   return (
-    modified.length > 0 &&
+    (modified.length > 0 ||
+      clause.head.length > 0 ||
+      (amount.unit.symbol === '週間' && !hasTag(mention.verb, 'become'))) &&
     isGiven(mention) &&
-    !hasValue(mention, 1) &&
-    mentions.some(other => other.clause === clause && isAsked(other)) &&
+    (!hasValue(mention, 1) || amount.unit.symbol === '週間') &&
+    mentions.some(
+      other =>
+        isAsked(other) &&
+        (other.clause === clause || other.before.includes(clause.head[0])),
+    ) &&
     mentions
       .slice(0, mentions.indexOf(mention))
       .some(
@@ -40,7 +46,7 @@ function isPartyCount(mention: Mention, {mentions}: Story): boolean {
   const partyCounts = [
     new Set(
       others.flatMap(({owner}) =>
-        hasTag(owner, 'person') ? [owner!.lemma] : [],
+        owner && !hasTag(owner, 'everyone', 'pronoun') ? [owner.lemma] : [],
       ),
     ).size,
     containsTag(clause.tokens, 'difference', 'operation') ? 2 : 0,

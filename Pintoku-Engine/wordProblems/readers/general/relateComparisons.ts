@@ -14,6 +14,7 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  isEntity,
   isParticle,
   isPerson,
   listLemmas,
@@ -28,6 +29,7 @@ import {
   getDimension,
   hasMarker,
   isAsked,
+  isGiven,
   isNegated,
   listTokensBefore,
 } from '../mentions';
@@ -38,7 +40,7 @@ import {
   insertImpliedTerm,
   listKeywords,
 } from './findTerm';
-import {areComplements} from './selectTerms';
+import {areComplements, isHypernym, listOwnWords} from './selectTerms';
 import {getRole, hasRole, isQuestion, type Term} from './terms';
 
 const RISE_LEMMAS = [
@@ -155,6 +157,12 @@ function findByElimination(
     !hasRole(other, 'remainder', 'shortage', 'difference') &&
     (!hasRole(other, 'total') || containsTag(phrase, 'total')) &&
     !hasTag(other.owner, 'everyone') &&
+    !other.clause.sentence.some(
+      (token, index, sentence) =>
+        isParticle(token, 'と') &&
+        isEntity(sentence[index - 1]) &&
+        isEntity(sentence[index + 1]),
+    ) &&
     !(
       hasTag(other.verb, 'divide') ||
       (other.kind !== '人' &&
@@ -423,13 +431,32 @@ function relateMultiple(
     );
     return;
   }
+  if (
+    !base &&
+    containsTag(phrase, 'initial') &&
+    terms.length === 2 &&
+    isAsked(mention)
+  ) {
+    relateProportion(builder, mention, terms[0].quantity, terms[1].quantity);
+    return;
+  }
   const others = terms.filter(other => other !== base);
   const siblings = others.filter(
     other => other.clause === mention.clause && !other.isDerived,
   );
   let subject = siblings.at(-1) ?? findTerm(subjectPhrase, phrase, others);
   if (phrase.length === 0 && !base && isAsked(mention) && terms.length === 2) {
-    requireThat(mention.amount.unit.symbol !== '倍', 'a multiple has no base');
+    requireThat(
+      mention.amount.unit.symbol !== '倍' &&
+        !areComplements(listOwnWords(terms[0]), listOwnWords(terms[1])) &&
+        !isNegated(mention) &&
+        terms.some(other =>
+          listKeywords(mention.before).some(word =>
+            containsLemma(listOwnWords(other), word.lemma),
+          ),
+        ),
+      'a proportion has no base',
+    );
     const [first, second] = terms.map(({quantity}) =>
       quantity.value?.mul(quantity.unit.size),
     );
@@ -438,6 +465,24 @@ function relateMultiple(
   }
   if (listKeywords(subjectPhrase).length === 0 && preceding !== base) {
     subject ??= preceding;
+  }
+  const areSiblings =
+    terms.length > 1 &&
+    terms.every(
+      other =>
+        isGiven(other) &&
+        other.role === terms[0].role &&
+        other.clause.sentence === terms[0].clause.sentence &&
+        !isHypernym(terms[0].item, other.item),
+    ) &&
+    !containsTag(story.tokens, 'among');
+  if (!base && containsTag(phrase, 'total') && areSiblings) {
+    base = Object.assign(insertImpliedTerm(terms, terms[0], mention, []), {
+      role: 'total',
+      item: undefined,
+      owner: undefined,
+    });
+    base.quantity.label = `全体の ${base.quantity.label}`;
   }
   base ??= findByElimination(phrase, subject, terms, story);
   subject ??= findByElimination(subjectPhrase, base, terms, story);

@@ -18,10 +18,10 @@ import {
   getUnitNoun,
   qualifyNoun,
 } from '../labels';
-import {hasMarker, isAsked, isNegated} from '../mentions';
+import {findComparative, hasMarker, isAsked, isNegated} from '../mentions';
 import {getTermLabel} from './createTerm';
 import {countListedParties} from './findRates';
-import {PARTIES_KIND, type KindedRate} from './kinds';
+import {IMPLIED_COUNT_KIND, PARTIES_KIND, type KindedRate} from './kinds';
 import {
   actsOnRemainder,
   getRole,
@@ -222,7 +222,10 @@ function multiplyRate(
   const {term, kind} = rate;
   const {unit} = term.quantity;
   const meaning = getMeaning(rate, count.quantity);
-  const perUnit = rate.denominator.unit ?? count.quantity.unit;
+  const perUnit = {
+    ...(rate.denominator.unit ?? count.quantity.unit),
+    dimension: count.quantity.unit.dimension,
+  };
   const noun =
     isMoney(kind) && getMeasureNoun(term, unit) === 'お金'
       ? 'ねだん'
@@ -361,27 +364,54 @@ export function relateRates(
     });
   } else if (counts.length === 0) {
     requireThat(
-      !isOneKind,
+      !isOneKind || rates[0].denominatorKind === IMPLIED_COUNT_KIND,
       `the rate "${rates[0].term.token.surface}" has no count`,
     );
-    counts.push(createCount(rates[0], undefined, 'stock', ''));
+    counts.push(
+      createCount(
+        rates[0],
+        undefined,
+        'stock',
+        rates[0].denominator.noun?.surface ?? 'まとまり',
+      ),
+    );
   }
   const isCompared = terms.some(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
   const canMerge =
     rates.every(
-      ({term}) => term.clause.sentence === rates[0].term.clause.sentence,
+      ({term}) =>
+        hasRole(term, 'stock', 'cost', rates[0].term.role) &&
+        !findComparative(term) &&
+        term.clause.sentence === rates[0].term.clause.sentence,
     ) &&
     terms.filter(term => term.kind === rates[0].kind && isCloser(term))
       .length <= 1;
-  requireThat(!isOneKind || canMerge, 'several rates compete for one count');
+  requireThat(
+    rates.length === 1 || !isOneKind || canMerge,
+    'several rates compete for one count',
+  );
   const shared =
     rates.length > 1 && isOneKind && !isCompared
       ? [mergeRates(builder, rates)]
       : rates;
-  let [count] = counts;
-  if (counts.length > 1) {
+  // 「3ふくろ食べました。食べたあめは何個ですか」
+  const {verb} = builder.story.mentions.find(isAsked)!;
+  const named = counts.filter(
+    term =>
+      hasRole(term, 'loss') &&
+      hasInflection(verb, 'past') &&
+      !hasInflection(verb, 'negative') &&
+      term.verb?.lemma === verb?.lemma,
+  );
+  let [count] = named.length === 1 ? named : counts;
+  if (named.length === 1 && counts.length > 1) {
+    counts.forEach(term => Object.assign(term, {isSettled: true}));
+    builder.markDistractor(
+      ...counts.filter(term => term !== count && hasRole(term, 'stock')),
+    );
+  } else if (counts.length > 1) {
     const role = getCountRole(rates[0], counts, builder.story);
     const names: Partial<Record<Role, string>> = {
       total: '全部',

@@ -21,7 +21,11 @@ export function isHypernym(
   if (!noun || !other || noun.lemma === other.lemma) {
     return false;
   }
-  if (other.lemma.endsWith(noun.lemma) && !hasTag(other, 'thing')) {
+  if (
+    (other.lemma.endsWith(noun.lemma) ||
+      (noun.lemma.length > 2 && other.lemma.startsWith(noun.lemma))) &&
+    !hasTag(other, 'thing')
+  ) {
     return true;
   }
   const category = CATEGORY_TAGS.find(tag =>
@@ -44,7 +48,15 @@ export function areComplements(left: Token[], right: Token[]): boolean {
 }
 
 export function isQuality(token: Token): boolean {
-  return token.kind === 'adjective' || hasTag(token, 'colour');
+  return token.kind === 'adjective' || hasTag(token, 'colour', 'denomination');
+}
+
+export function listOwnWords(term: Term): Token[] {
+  return [
+    ...term.descriptors,
+    ...term.after,
+    ...(term.verb ? [term.verb] : []),
+  ];
 }
 
 type Facet = (term: Term) => Token[];
@@ -93,6 +105,7 @@ function isOutnamed(
     return (
       ownOnly.length > 0 &&
       theirsOnly.length > 0 &&
+      (facet !== getContext || theirsOnly.length <= ownOnly.length) &&
       theirsOnly.every(lemma => named.includes(lemma)) &&
       !ownOnly.some(lemma => named.includes(lemma))
     );

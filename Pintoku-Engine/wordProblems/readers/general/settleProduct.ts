@@ -4,7 +4,14 @@ import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import {containsTag} from '../../parsing/tokens';
 import {formatPrintedAmount} from '../labels';
-import {hasRole, isCloser, isMoney, isQuestion, type Term} from './terms';
+import {
+  actsOnRemainder,
+  hasRole,
+  isCloser,
+  isMoney,
+  isQuestion,
+  type Term,
+} from './terms';
 
 function requalify(quantity: Quantity, qualifier: string): void {
   quantity.label = `${qualifier}の ${quantity.label.split(' ').at(-1)}`;
@@ -22,8 +29,13 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
     return account;
   }
   const factors = listQuantities(relation.formula);
-  const isDivision = factors.some(factor =>
-    targets.some(({quantity}) => quantity === factor),
+  const isDivision = factors.some(
+    factor =>
+      targets.some(({quantity}) => quantity === factor) ||
+      (!factor.mention &&
+        !factor.value &&
+        builder.listQuantities().filter(quantity => quantity === factor)
+          .length === 1),
   );
   const leftover = account.find(
     term => isDivision && isQuestion(term) && hasRole(term, 'remainder'),
@@ -55,6 +67,16 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       requalify(first.quantity, formatPrintedAmount(factors[1].mention));
     }
     return [];
+  }
+  // 「のこりは42まいです。のこりを6人で分けると」
+  const stated = others.findLast(
+    term =>
+      hasRole(term, 'remainder') &&
+      term.token.offset < product.clause.tokens[0].offset,
+  );
+  if (stated && actsOnRemainder(product.clause.tokens)) {
+    relation.result = stated.quantity;
+    return others;
   }
   const opened = others.map((term): Term =>
     term === first && hasRole(term, 'total', 'goal') && !isQuestion(term)

@@ -51,6 +51,8 @@ export interface Term extends Mention {
   sources: Mention[];
   /** True when another relation defines `quantity`. */
   isDerived?: boolean;
+  /** True for a total that no word marks as one. */
+  isUnmarked?: boolean;
   /** True for a rate times its count. */
   isProduct?: boolean;
   /** True for a count that belongs to its own rate and to no account. */
@@ -143,7 +145,7 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   if (
     hasTag(verb, 'remain') ||
     ([...before, ...modified, ...after.slice(0, 1)].some(isRemainderWord) &&
-      !actsOnRemainder(before))
+      (!actsOnRemainder(before) || containsLemma(before, 'おつり')))
   ) {
     return 'remainder';
   }
@@ -174,6 +176,15 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   ) {
     return 'goal';
   }
+  // A tank that holds 80L is full at 80L.
+  if (
+    hasLemma(verb, '入る') &&
+    verb!.inflections.every(form => form === 'plain') &&
+    !isAsked(mention) &&
+    containsTag(story.tokens, 'full')
+  ) {
+    return 'final';
+  }
   if (isTotal(mention, story)) {
     return 'total';
   }
@@ -195,7 +206,10 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   return hasTag(verb, 'become') || isOutcome ? 'final' : undefined;
 }
 
-function getMoneyRole(mention: Mention, {tokens}: Story): Role | undefined {
+function getMoneyRole(
+  mention: Mention,
+  {tokens, mentions}: Story,
+): Role | undefined {
   const {verb, item, isItemElided, modified} = mention;
   const isCash =
     hasLemma(item, ...CASH_LEMMAS) && !isParticle(modified[0], 'の');
@@ -209,14 +223,20 @@ function getMoneyRole(mention: Mention, {tokens}: Story): Role | undefined {
   }
   if (
     hasLemma(verb, '出す', '出し合う') ||
-    (hasTag(verb, 'pay', 'give') && containsLemma(tokens, 'おつり')) ||
+    (mentions.findLast(
+      other => !isAsked(other) && hasTag(other.verb, 'pay', 'give'),
+    ) === mention &&
+      containsLemma(tokens, 'おつり')) ||
     (!hasGoods && hasTag(verb, 'buy') && getParticle(mention) === 'で')
   ) {
     return 'stock';
   }
   const isPrice =
     (hasGoods &&
-      (modified.includes(item) || !verb || hasTag(verb, 'copula'))) ||
+      (modified.includes(item) ||
+        getParticle(mention) === 'で' ||
+        !verb ||
+        hasTag(verb, 'copula'))) ||
     hasLemma(findAttribute(mention), '値段', '代金', '費用', '料金');
   return isPrice || hasTag(verb, 'buy', 'pay', 'cost') || hasLemma(verb, '使う')
     ? 'cost'
@@ -244,7 +264,23 @@ function getVerbRole(mention: Mention, story: Story): Role {
   const isAmong =
     containsTag(before, 'among') ||
     (whole !== undefined && getParticle(mention) === 'は' && !isAsked(mention));
+  // 「2Lのジュースを3dL飲む」 acts on part of the first amount.
+  const isActedOnInPart =
+    getParticle(mention) === 'を' &&
+    mention.modified.length > 0 &&
+    story.mentions.some(
+      other =>
+        other.clause === clause &&
+        other.token.offset > mention.token.offset &&
+        other.amount.unit.dimension === mention.amount.unit.dimension &&
+        other.modified.length === 0 &&
+        !other.before.some(
+          token => isEntity(token) && !hasTag(token, 'time', 'person'),
+        ) &&
+        !containsLemma(other.before, 'は', 'が'),
+    );
   if (
+    isActedOnInPart ||
     getParticle(mention) === 'から' ||
     (getParticle(mention) === 'の' &&
       mention.after.length === mention.modified.length + 1) ||

@@ -138,6 +138,11 @@ const DESCRIBERS: Record<Meaning, DescribeStep> = {
   change: describeChange,
   age: describeChange,
   road: describeChange,
+  passage: (step, presenter) => ({
+    ...describeCombine(step, presenter),
+    notice: '通りおわった とき、列車の 先頭は どこに あるかな。',
+    why: '最後の 車両が 出るまでに、先頭は 列車の 長さの ぶんも 進むから、たし算だよ。',
+  }),
   compare: describeCompare,
   shortage: describeShortage,
   equalize: describeEqualize,
