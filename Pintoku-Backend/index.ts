@@ -7,6 +7,7 @@ import {
   generationSettingsSchema,
   getVoiceCredit,
 } from './generation';
+import {createRemoteGenerator} from './generation/remote/createRemoteGenerator';
 import {
   loadSettings,
   serverSettingsSchema,
@@ -22,8 +23,11 @@ const settings = loadSettings(
 const logger = createLogger(settings.LOG_LEVEL);
 
 async function startBackend(): Promise<void> {
+  const createGenerator = settings.REDIS_URL
+    ? createRemoteGenerator
+    : createExplanationGenerator;
   const [generator, textAnalyzer] = await Promise.all([
-    createExplanationGenerator({
+    createGenerator({
       ...settings,
       cacheDirectory: path.join(storage.dataDirectory, 'speech-cache'),
       onError: err => logger.warn({err}, 'generation error'),

@@ -19,6 +19,8 @@ export const generationSettingsSchema = z.object({
     .min(1)
     .default(Math.min(availableParallelism(), DEFAULT_MAX_WORKER_COUNT)),
   GENERATION_STAGE_TIMEOUT_SECONDS: secondsSchema.default(60),
+  REDIS_URL: z.url({protocol: /^rediss?$/}).optional(),
+  REDIS_JOB_CONCURRENCY: z.coerce.number().int().min(1).default(8),
   READER_MODEL_DIRECTORY: z.string().optional(),
   VOICE_FILE: z.string().optional(),
   VOICEVOX_URL: baseUrlSchema.optional(),
