@@ -14,6 +14,18 @@ const PLACE = String.raw`(?:(一の位|整数)|(\\frac\{1\}\{10\}の位|1/10の�
 
 /** Tried in order at each offset, so a longer phrase stands before its prefix. */
 const PHRASES: Phrase[] = [
+  // These only restate the method or the ending that elementary units use anyway.
+  [
+    String.raw`(?:計算の)?(?:順序|順じょ|じゅんじょ|順番)(?:に(?:気をつけ|注意し)て|を考えて)|(?:\(\)|かっこ)の中を先に|通分して|わりきれない(?:とき|もの|場合)は|(?:2つの)?比が等しくなるように`,
+  ],
+  [
+    `答えは,?(?:できるだけ)?約分${DO}|(?:商[はを])?小数第[二2]位[でを](?=四捨五入して,?小数第[一1]位)|(?:商[はを])?小数第[三3]位[でを](?=四捨五入して,?小数第[二2]位)`,
+  ],
+  [`答えとあまり${FIND}`, {division: 'remainder'}],
+  [
+    `答え(?:[はを],?帯分数(?:か|または|や)整数|が仮分数(?:になったら|のときは|になるときは),?帯分数(?:(?:か|または|や)整数)?)(?:で|になおし)(?:${FIND}|なさい)?`,
+    {answerForm: 'mixedNumber'},
+  ],
   [`筆算(?:で|になおして|を)${DO}?`, {task: 'calculate', method: 'column'}],
   [`暗算で${DO}?`, {task: 'calculate', method: 'mental'}],
   [

@@ -31,7 +31,7 @@ const PATTERNS = [
   `${FIRST}と${SECOND}(?:で|を合わせると|を合わせた数は?)${WHOLE}?`,
   `${FIRST}[はに]あと${SECOND}を?(?:で|たすと)${WHOLE}`,
   `あと(?<second>□)で${WHOLE}(?:になりますか|ですか)。${FIRST}`,
-  `${WHOLE}になるように。${FIRST}と${SECOND}`,
+  `(?:合わせて)?${WHOLE}になる(?:ように|数を書きなさい)。${FIRST}と${SECOND}`,
 ];
 
 export const numberBonds = defineUnit({

@@ -38,6 +38,7 @@ import {defineUnit} from '../unit';
 
 const TARGET = `(?<target>${QUANTITY})`;
 const PATTERNS = [
+  `(?<sum>${KNOWN_QUANTITY}より${KNOWN_QUANTITY})(?:長い|重い|多い|(?<isLess>短い|軽い|少ない))(?:長さ|重さ|かさ|時間)は${TARGET}`,
   `(?<sum>${KNOWN_QUANTITY}(?:[-+]${KNOWN_QUANTITY}){1,2})(?:[=は]${TARGET})?`,
   `(?<sum>${KNOWN_QUANTITY}(?:と${KNOWN_QUANTITY}){1,2})を合わせ(?:ると|た(?:長さ|重さ|かさ|時間)は)${TARGET}`,
 ];
@@ -198,9 +199,9 @@ export const quantitySums = defineUnit<QuantitySum>({
     if (!groups) {
       return null;
     }
-    const terms = groups.sum.split(/[-+と]/).map(parseQuantity);
+    const terms = groups.sum.split(/[-+と]|より/).map(parseQuantity);
     const operators = groups.sum
-      .replaceAll('と', '+')
+      .replace(/と|より/g, groups.isLess ? '-' : '+')
       .match(/[-+]/g) as QuantitySum['operators'];
     const target = groups.target ? [parseQuantity(groups.target)] : [];
     const units = listUnits([...terms, ...target]);

@@ -136,7 +136,7 @@ export const shapeFacts = defineUnit({
       blank: buildAnswer(counts.at(-1)!),
       conclusion: {
         result: parts
-          .map((part, index) => `${part} ${counts[index]}`)
+          .map((part, index) => `${part}は ${counts[index]}`)
           .join('、'),
         check: 'ぎゃく回りに 数えても 同じ',
         takeaway: '図を かいて、しるしを つけて 数えよう。',

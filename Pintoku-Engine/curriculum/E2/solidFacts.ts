@@ -7,9 +7,7 @@ import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
 
 /** What each part is, and how many a prism has at one end and around its side. */
-function describeParts(
-  sideCount: number,
-): Record<
+function describeParts(sideCount: number): Record<
   string,
   {
     meaning: string;
@@ -110,7 +108,7 @@ export const solidFacts = defineUnit({
         blank: buildAnswer(counts.at(-1)!),
         conclusion: {
           result: parts
-            .map((part, index) => `${part} ${counts[index]}`)
+            .map((part, index) => `${part}は ${counts[index]}`)
             .join('、'),
           check: '図に しるしを つけて 数える',
           takeaway: '上、下、まわりに 分けて 数えよう。',

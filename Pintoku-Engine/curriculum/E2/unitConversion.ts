@@ -41,6 +41,7 @@ import {
 import {defineUnit} from '../unit';
 
 const PATTERNS = [
+  `(?<sides>${QUANTITY}ですか。${KNOWN_QUANTITY})`,
   `(?<sides>${QUANTITY}(?:[=はを]${QUANTITY}){1,3})`,
   String.raw`(?<sides>${KNOWN_QUANTITY})(?:[をは]|\()(?<unit>${UNIT})(?:\)|(?:の|を)?単位(?:で|に|として)|[でに])(?:.*□\k<unit>)?`,
 ];
@@ -165,7 +166,7 @@ export const unitConversion = defineUnit({
     const groups = matchQuestion(problem, PATTERNS, IGNORED);
     const sides = groups
       ? [
-          ...groups.sides.split(/[=はを]/),
+          ...groups.sides.split(/[=はを]|ですか。/),
           ...(groups.unit ? [`□${groups.unit}`] : []),
         ].map(parseQuantity)
       : [];

@@ -109,7 +109,7 @@ export const columnMultiplication = defineUnit({
       conclusion: {
         result: `$${expression}=${result}$`,
         check: formatProductEstimate(left, right),
-        takeaway: '位ごとに分ければ、大きいかけ算も九九でできるね。',
+        takeaway: '位ごとに分けて、九九で計算しよう。',
         narration: `答えは${result}。およその数で計算した見当と比べて、けた数がずれていないか確かめよう。`,
         figure: buildFinishedProductFigure(trace),
       },

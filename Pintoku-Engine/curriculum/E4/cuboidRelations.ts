@@ -140,7 +140,6 @@ export const cuboidRelations = defineUnit({
         check: `ほかの${given}で調べても${parts.length}`,
         takeaway: 'となり合うと垂直、向かい合うと平行だよ。',
         narration: `答えは${parts.length}。どの${given}を選んでも、同じ数になるよ。`,
-        figure: buildFigure(parts),
       },
       mistakes: [
         {

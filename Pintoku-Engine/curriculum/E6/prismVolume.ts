@@ -109,6 +109,16 @@ const BASES: Base[] = [
     formatArea: ([depth, width]) => `${depth}×${width}`,
     describeSolid: ([depthLabel, widthLabel]) => ({depthLabel, widthLabel}),
   },
+  {
+    shape: '四角柱',
+    shapeLabel: '正?四角柱|正方形(?=.*四角柱)',
+    dimensions: [
+      {name: '底面の正方形の1辺', label: '1辺(?=.*正)|(?<=正.*)1辺'},
+    ],
+    words: '1辺×1辺',
+    formatArea: ([side]) => `${side}×${side}`,
+    describeSolid: ([label]) => ({depthLabel: label, widthLabel: label}),
+  },
   ...['円', '三角', '四角', '五角', '六角', '角'].map(
     (prefix, index): Base => ({
       shape: `${prefix}柱`,

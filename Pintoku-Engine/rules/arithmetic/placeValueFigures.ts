@@ -55,7 +55,12 @@ export function buildPlaceChart(
   const decimalPlaces = -exponents.at(-1)!;
   return {
     type: 'column',
-    placeLabels: exponents.map(getPlaceLabel),
+    // Narrow columns get one character each: 億, 千, 百, 十, 万.
+    placeLabels: exponents.map(exponent =>
+      exponents.length > 8 && exponent >= 4
+        ? getPlaceLabel(exponent)[exponent % 4 === 0 ? 1 : 0]
+        : getPlaceLabel(exponent),
+    ),
     rows: values.map((value, rowIndex) => ({
       cells: buildDigitCells(
         (value === rows[rowIndex]

@@ -3,7 +3,6 @@ import Fraction from 'fraction.js';
 import {
   countDecimalPlaces,
   formatFixed,
-  getPowerOfTen,
   removeDecimalPoint,
   roundDown,
 } from '../../math/decimals';

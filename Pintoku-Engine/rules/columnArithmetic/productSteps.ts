@@ -37,7 +37,11 @@ function buildDigitSteps(
       isOpen
         ? digits.slice(digits.length - columnIndex).padStart(digits.length, '□')
         : digits,
-      index => index >= columnIndex && HIGHLIGHT,
+      index =>
+        index >= columnIndex && {
+          ...HIGHLIGHT,
+          ...(carry > 0 && index === columnIndex && {carry: `${carry}`}),
+        },
     );
     return {
       title: `${trace.decimalPlaces > 0 ? '' : `${getPlaceName(columnIndex)}の`}${digit}にかける`,

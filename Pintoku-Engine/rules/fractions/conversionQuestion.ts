@@ -11,7 +11,7 @@ import {
 import {buildAnswer, buildListAnswer} from '../wording/answers';
 
 /** Regular expression source for a fraction or mixed number, any part of which may be □. */
-export const FRACTION_TEMPLATE = String.raw`(?:\d+|□と?)?\\frac\{(?:\d+|□)\}\{(?:\d+|□)\}`;
+const FRACTION_TEMPLATE = String.raw`(?:\d+|□と?)?\\frac\{(?:\d+|□)\}\{(?:\d+|□)\}`;
 const FORM = '(?:[仮帯]?分数|小数|整数)';
 
 /** One number to write in another form, which words or a template name. */

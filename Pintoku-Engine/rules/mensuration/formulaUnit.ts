@@ -71,7 +71,7 @@ function solveForward(
             operation,
             {
               title: `さいごの ${OPERATION_NAMES[operation.operator]}`,
-              body: `$${formatOperation(previous.operation)}=${previous.result.latex}$まで できたね。のこりの 計算を しよう。`,
+              body: `$${formatOperation(previous.operation)}=${previous.result.latex}$まで できたね。\nのこりの 計算を しよう。`,
               narration: 'あと1回の計算で、答えが出るよ。',
               reason: `$${expression}$を 順に 計算すると、$${formatOperation(operation)}$が のこるからだよ。`,
               figure,
@@ -254,6 +254,9 @@ function buildFormulaDraft({
     bindings: total && [{'□': solution.result.latex}],
     hintValues: values,
     conclusion: {
+      expression: total
+        ? undefined
+        : `$${expression}=${solution.result.latex}$`,
       check: solution.check,
       takeaway: `${measure === '円周' ? '' : `${shape}の `}${measure}は「${words}」だよ。`,
       narration: `答えは${answer.text}。単位まで正しく書けたか、確かめよう。`,

@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 import {formatKanjiNumeral} from '../../math/kanjiNumerals';
 import {parseNumber} from '../shortQuestions/ShortQuestionReader';
 
-export const MAX_SIDE_COUNT = 20;
+const MAX_SIDE_COUNT = 20;
 
 /** Regular expression source for the 六 of 六角形. */
 export const SIDE_COUNT = String.raw`(?:二?十[一二三四五六七八九]?|[三四五六七八九]|\d{1,2})`;

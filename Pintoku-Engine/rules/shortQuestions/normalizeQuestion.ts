@@ -17,7 +17,7 @@ const SPELLINGS: [string, string][] = [
 ];
 
 const REQUEST_VERB =
-  '(?:を(?:求め|書き|答え|入れ|いれ)なさい|は(?:いくつ|何)ですか)?';
+  '(?:を(?:求め|書き|答え|入れ|いれ)なさい|は(?:いくつ|何)(?:ですか|でしょうか?|かな))?';
 
 /** Rewrites that leave □ as the one way to ask for a value. */
 const REWRITES: [RegExp, string][] = [
@@ -25,6 +25,7 @@ const REWRITES: [RegExp, string][] = [
     new RegExp(variants, 'g'),
     spelling,
   ]),
+  [/^数(?:の(?:せん|線)|直線)(?:で|を(?:見|み|使っ)て(?:答えなさい。)?),?/, ''],
   [/[[〔【]/g, '('],
   [/[\]〕】]/g, ')'],
   [/(\d+)分の(\d+)(?![\d.]*(?:分|時間|秒))/g, '\\frac{$2}{$1}'],

@@ -24,7 +24,7 @@ export function takeRoundingTarget(
     };
   }
   const place = reader.takeMatch(
-    `(${PLACE})(?:(まで|未満を)|(?:の数字)?[をで](?=四捨五入|切り))`,
+    `(${PLACE})(?:(まで|未満を|(?<=位まで.*)[)])|(?:の数字)?[をで](?=四捨五入|切り))`,
   );
   return place && {exponent: parsePlace(place[1]) + (place[2] ? 0 : 1)};
 }

@@ -20,7 +20,7 @@ import {formatValue} from '../wording/answers';
 import type {Shortcut} from './types';
 
 /** The operands of nested `operator` nodes, through any brackets. */
-export function flattenOperands(
+function flattenOperands(
   expression: Expression,
   operator: string,
 ): Expression[] {
