@@ -18,7 +18,7 @@ def create_smooth_noise(width, cell_size):
 def add_stray_ink(canvas):
     """Adds ruled lines, a grid, a teacher's tick or slivers of the neighbouring lines."""
     height, width = canvas.shape
-    _, ink_top, _, ink_height = cv2.boundingRect(canvas)
+    *_, ink_height = cv2.boundingRect(canvas)
     layer = np.zeros_like(canvas)
     if random() < 0.12:
         y = BASELINE + choice([randint(1, 16), randint(-40, 16)])

@@ -15,7 +15,7 @@ const MAX_COMPONENT_COUNT = 2500;
 const MAX_LINE_COUNT = 120;
 /** This many illegible lines suggest a desk or other texture around the paper. */
 const MAX_CLUTTER_COUNT = 4;
-const CLEAR_LEGIBILITY = 0.9;
+const CLEAR_LEGIBILITY = 0.94;
 
 /** A photo's lines, recognized and sorted by role. */
 export interface Scan extends LineSelection {

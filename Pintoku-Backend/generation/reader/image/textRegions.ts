@@ -1,5 +1,12 @@
 import {difference} from 'es-toolkit';
-import {containsCenter, getGap, getHeight, getWidth, type Box} from './box';
+import {
+  containsCenter,
+  getGap,
+  getVerticalGap,
+  getHeight,
+  getWidth,
+  type Box,
+} from './box';
 import {findClusters} from './clusters';
 import {findComponents, type Component} from './components';
 import type {Photo} from './decodePhoto';
@@ -43,12 +50,25 @@ export function keepRegions(
   components: Component[],
   regions: Box[],
 ): Photo {
-  const kept = findClusters(components, areAlike).flatMap(cluster => {
+  const text = findClusters(components, areAlike).flatMap(cluster => {
     const detected = cluster.filter(component =>
       regions.some(region => containsCenter(region, component)),
     );
     return detected.length >= 0.3 * cluster.length ? cluster : detected;
   });
+  // A faint minus sign resembles nothing, but has text on both sides.
+  const hasTextBeside = (component: Component, direction: number) =>
+    text.some(
+      other =>
+        direction * (other.left - component.left) > 0 &&
+        getVerticalGap(other, component) < 2 &&
+        getGap(other, component) < 1.5 * getSize(component),
+    );
+  const kept = components.filter(
+    component =>
+      text.includes(component) ||
+      (hasTextBeside(component, -1) && hasTextBeside(component, 1)),
+  );
   const result = createPlane(ink.width, ink.height);
   for (const component of kept) {
     const margin = Math.ceil(Math.min(0.4 * getSize(component), 16));

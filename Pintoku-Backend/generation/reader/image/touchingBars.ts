@@ -41,7 +41,7 @@ function cutAlongBar(
   });
   const barColumns = new Set(sides[0]?.map(pixel => pixel.left));
   if (
-    thickness > 0.2 * glyphHeight ||
+    thickness > 0.26 * glyphHeight ||
     Math.abs(slope) > 0.2 ||
     !range(component.left, component.right).every(x => barColumns.has(x))
   ) {
@@ -66,21 +66,26 @@ function splitComponent(
     getHorizontalGap(component, other) < 0.3 * glyphHeight &&
     getHorizontalGap(component, other) > -0.2 * glyphHeight &&
     Math.abs(getCenterY(other) - getCenterY(component)) < 0.25 * glyphHeight;
+  // No character is as wide as a long bar, whose terms may therefore be small.
+  const minTermHeight =
+    (getWidth(component) > 1.8 * glyphHeight ? 0.48 : 0.6) * glyphHeight;
   const counterparts = components.filter(
     other =>
       getCenterX(other) > component.left &&
       getCenterX(other) < component.right &&
       Math.abs(getVerticalGap(component, other)) < 0.45 * glyphHeight &&
-      getHeight(other) > 0.6 * glyphHeight,
+      getHeight(other) > minTermHeight,
   );
   const height = getHeight(component) / glyphHeight;
   const isCandidate =
     height > 1.6 ||
-    (height > 0.7 && counterparts.length > 0 && !components.some(isInLine));
+    (getHeight(component) > minTermHeight &&
+      counterparts.length > 0 &&
+      !components.some(isInLine));
   if (
     !isCandidate ||
     height > 3 ||
-    !inRange(getWidth(component) / glyphHeight, 0.8, 4) ||
+    !inRange(getWidth(component) / glyphHeight, 0.8, 8) ||
     component.pixelIndexes.length > MAX_PIXEL_COUNT
   ) {
     return [component];
@@ -92,7 +97,7 @@ function splitComponent(
       ...counterparts.filter(
         other => Math.sign(getCenterY(other) - getCenterY(component)) === side,
       ),
-    ].find(term => term && getHeight(term) > 0.6 * glyphHeight),
+    ].find(term => term && getHeight(term) > minTermHeight),
   );
   // Two thin arms make a large plus sign.
   const isFraction =

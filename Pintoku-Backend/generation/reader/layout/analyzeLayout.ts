@@ -124,7 +124,7 @@ export function analyzeLayout(page: Page): Layout {
     ...component,
     kind: 'glyph',
   }));
-  // A brace or bracket is as tall as a drawing, and is one only if no structure takes it.
+  // The grid behind 筆算 must not be taken for one of its rows.
   const [wideGraphics, textItems] = partition(
     groupRectangles(glyphs, page),
     item =>
@@ -133,10 +133,10 @@ export function analyzeLayout(page: Page): Layout {
       !isBar(item, page) &&
       isGraphic(item, page),
   );
-  const items = [
-    ...groupEnclosures(groupStacks(textItems, page), page),
-    ...wideGraphics,
-  ];
+  const items = groupEnclosures(
+    [...groupStacks(textItems, page), ...wideGraphics],
+    page,
+  );
   const [underlines, others] = partition(
     items.filter(isGlyph),
     glyph =>

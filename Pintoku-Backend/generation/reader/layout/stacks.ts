@@ -36,7 +36,8 @@ function findAdjacentRow(
   const [seed] = sortBy(
     candidates.filter(
       item =>
-        getVerticalGap(item, base) <= maxGap && getHeight(item) > 0.3 * maxGap,
+        getVerticalGap(item, base) <= maxGap &&
+        getHeight(item) > 0.38 * Math.min(maxGap, getWidth(base)),
     ),
     [item => getVerticalGap(item, base)],
   );

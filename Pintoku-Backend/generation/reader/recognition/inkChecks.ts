@@ -145,13 +145,12 @@ function estimateSpaceProbability(
   if (width > 0.75) {
     return pitch > 0.76 && leadingWidth > 0.3 && width < 1.4 ? 0.5 : 1;
   }
-  const isLopsided = width > 0.25 + leadingWidth;
+  // A fixed-width font leaves almost as much room after a decimal point as a space does.
+  const digitDistance =
+    (getCenterX(stacks.at(-1)!) - getCenterX(stacks[0])) / digitHeight;
   return width < 0.3
     ? 0
-    : Math.max(
-        readProbability,
-        isLopsided && width > 0.45 && pitch < 0.55 ? 0.3 : 0,
-      );
+    : Math.min(readProbability, digitDistance < 1.5 ? 0.8 : 1);
 }
 
 function hasUnreadDot({followsDot, stacks}: Gap): boolean {
@@ -226,12 +225,32 @@ function checkDigitGaps(
   );
 }
 
-/** Adds the tokens that the ink calls for and the recognizer missed. `boxes` are at the strip's scale. */
+/** True for a minus sign that was read from one arm of a wide + or ÷. */
+function isOperatorArm(
+  token: Token,
+  characters: Token[],
+  boxes: Box[],
+): boolean {
+  const ownBoxes = findBoxesAt(boxes, token, 0.2);
+  return (
+    getBestText(token) === '−' &&
+    ownBoxes.length > 0 &&
+    characters.some(
+      other =>
+        /[+÷]/.test(getBestText(other)) &&
+        findBoxesAt(ownBoxes, other, 0).length === ownBoxes.length,
+    )
+  );
+}
+
+/** Reconciles the recognizer's tokens with the ink. `boxes` are at the strip's scale. */
 export function checkAgainstInk(tokens: Token[], boxes: Box[]): Token[] {
   const characters = tokens.filter(token => getBestText(token).trim());
   return sortBy(
     [
-      ...checkDigitGaps(tokens, characters, boxes),
+      ...checkDigitGaps(tokens, characters, boxes).filter(
+        token => !isOperatorArm(token, characters, boxes),
+      ),
       ...findUnreadInk(boxes, characters),
       ...findMergedDigits(boxes, characters),
       ...findStackedDigits(boxes, characters),

@@ -77,8 +77,8 @@ function measureLegibility(characters: Token[]): number {
   const hasAnswer =
     answerIndex > 3 &&
     characters
-      .slice(answerIndex)
-      .some(token => token.handwritingProbability > 0.5);
+      .slice(0, answerIndex)
+      .every(token => /[\d.+−×÷()=①-⑳]/.test(getBestText(token)));
   const probabilities = (
     hasAnswer ? characters.slice(0, answerIndex) : characters
   ).map(({candidates: [best]}) =>

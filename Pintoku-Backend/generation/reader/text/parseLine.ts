@@ -20,6 +20,9 @@ const EQUATION_LABEL_PATTERN =
   /(?:…|[…・.。]{2,})(?:[①-③]|\([1-3]\))|[①-③](?=\\\\|\\end)/g;
 /** Handwriting in a printed line is written ‹thus› while the line is parsed. */
 const PEN_MARK_PATTERN = /[‹›]/g;
+const OPERATION_PATTERN =
+  /[\da-z□)}›][+−×÷*/=:^]|\\(?:frac|sqrt|begin|overline)/;
+const ALGEBRAIC_TERM_PATTERN = /\d›?x|[a-z].*[+−×÷:/}²]|[+−×÷:/{].*[a-z]/;
 const UNKNOWN_PATTERN = /(?<!\\[a-z]*)[a-zA-Z□○△?]/;
 
 export interface ParsedLine {
@@ -50,9 +53,13 @@ function splitAtAnswer(formula: string, isPrinted: boolean): [string, string?] {
   if (!answer || JAPANESE_PATTERN.test(left) || /[□?]/.test(rest.join(''))) {
     return [formula];
   }
+  // After an operation, a stray letter is a teacher's tick or a scrawl rather than an unknown.
+  const unknownPattern = OPERATION_PATTERN.test(left)
+    ? ALGEBRAIC_TERM_PATTERN
+    : /[a-z]/;
   const isArithmetic =
     !UNKNOWN_PATTERN.test(left) &&
-    (!/[xyab]/.test(answer.replaceAll('\\frac', '')) ||
+    (!unknownPattern.test(answer.replaceAll('\\frac', '')) ||
       (isPrinted && answer.includes('‹')));
   const isPenOnly =
     isPrinted &&
@@ -102,9 +109,6 @@ export function parseLine(tokens: Token[]): ParsedLine {
     writtenAnswers: [...writtenAnswers, answer].map(finishText).filter(Boolean),
   };
 }
-
-const OPERATION_PATTERN =
-  /[\da-z□)}][+−×÷*/=:^]|\\(?:frac|sqrt|begin|overline)/;
 
 /** True for a line that holds an operation and no Japanese. */
 export function isFormula(text: string): boolean {

@@ -89,7 +89,7 @@ function isWellFormedLine(line: string): boolean {
     return !UNPAIRED_MARK_PATTERN.test(line);
   }
   // The grammar allows 07 and 3−−2, but no workbook prints them.
-  const isImplausible = /(?<![\d.,:])0\d|−−|\+\+/.test(line);
+  const isImplausible = /(?<![\d.,:])0\d|−[+−]|\+\+/.test(line);
   return (
     !isImplausible &&
     !line.includes('√') &&
@@ -112,7 +112,9 @@ function listReadings(lines: RecognizedLine[]): Candidate[] {
     composeProblems(variant).problems.join('\n');
   // Spacing between words does not change the problem.
   const doubts = findDoubts(lines, variant =>
-    getText(variant).replace(/(?<!\d) | (?!\d)/g, ''),
+    getText(variant)
+      .toLowerCase()
+      .replace(/(?<!\d) | (?!\d)/g, ''),
   );
   if (doubts.length > MAX_DOUBT_COUNT) {
     return [];

@@ -1,4 +1,4 @@
-import {difference} from 'es-toolkit';
+import {difference, sumBy} from 'es-toolkit';
 import {
   containsCenter,
   getCenterY,
@@ -38,7 +38,7 @@ export interface LineSelection {
   answerLines: RecognizedLine[];
   /** Text in or beside a graphic, and rows of symbols to count. */
   figureLines: RecognizedLine[];
-  /** The number of illegible lines outside the problem and its figures. */
+  /** The number of illegible lines outside the problem and its figures; a dense one counts as several. */
   clutterCount: number;
 }
 
@@ -197,12 +197,16 @@ export function selectLines(
       statement =>
         getGap(statement, line) <
           (isLegible(line) ? 1.6 : 1.2) * statement.glyphHeight &&
-        line.glyphHeight > 0.6 * statement.glyphHeight,
+        line.glyphHeight > 0.6 * statement.glyphHeight &&
+        (isLegible(line) || line.characterCount > 1 || !isSentence(statement)),
     );
   const problemLines = remainingLines.filter(line => !isClutter(line));
-  const clutterCount = difference(allLines, [
+  const illegibleLines = difference(allLines, [
     ...problemLines,
     ...figureLines,
-  ]).filter(line => !isLegible(line)).length;
+  ]).filter(line => !isLegible(line));
+  const clutterCount = sumBy(illegibleLines, line =>
+    Math.ceil(line.items.length / 25),
+  );
   return {problemLines, answerLines, figureLines, clutterCount};
 }

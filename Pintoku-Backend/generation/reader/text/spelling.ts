@@ -21,7 +21,7 @@ const createPattern = (source: string) => new RegExp(source, 'g');
 const LOOK_ALIKE_RULES: Replacement[] = [
   [
     createPattern(
-      `(?<=[${KATAKANA}])(?:−(?![${OPERAND_START}a-z])|一(?=[${KATAKANA}]))`,
+      `(?<=[${KATAKANA}])(?:−(?![${OPERAND_START}a-z])|一(?=[${KATAKANA}玉]))`,
     ),
     () => 'ー',
   ],
