@@ -1,6 +1,23 @@
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './e2e/support/findChromium';
 
+const DISABLED_FEATURES = [
+  // Each context would otherwise start a renderer for an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // This list replaces Playwright's own, which disables these.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -20,7 +37,11 @@ export default defineConfig({
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-gpu',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+      ],
     },
   },
 });

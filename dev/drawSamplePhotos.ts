@@ -39,10 +39,11 @@ const LINES_BY_FILE_NAME = {
 
 async function drawSamplePhotos() {
   const browser = await chromium.launch({executablePath: findChromium()});
+  const context = await browser.newContext();
   for (const [fileName, lines] of Object.entries(LINES_BY_FILE_NAME)) {
     await writeFile(
       path.join(OUTPUT_DIRECTORY, `${fileName}.jpg`),
-      await drawWorkbookPhoto(browser, lines),
+      await drawWorkbookPhoto(context, lines),
     );
   }
   await browser.close();

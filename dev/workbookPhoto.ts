@@ -1,5 +1,5 @@
 import {parseMarkup, type MarkupToken} from '@pintoku/common';
-import type {Browser} from '@playwright/test';
+import type {BrowserContext} from '@playwright/test';
 import katex from 'katex';
 import {pathToFileURL} from 'node:url';
 
@@ -34,17 +34,15 @@ function renderToken(token: MarkupToken): string {
 
 /** Returns a JPEG of a workbook page. Each line is trusted markup; an empty one is a gap. */
 export async function drawWorkbookPhoto(
-  browser: Browser,
+  context: BrowserContext,
   lines: string[],
 ): Promise<Buffer> {
-  const page = await browser.newPage({
-    viewport: {width: 1400, height: 1200},
-    deviceScaleFactor: 1,
-  });
+  const page = await context.newPage();
   try {
     const paragraphs = lines.map(
       line => `<p>${parseMarkup(line).map(renderToken).join('')}</p>`,
     );
+    await page.setViewportSize({width: 1000, height: 900});
     // Only a page with a file: origin may load the fonts.
     await page.goto(KATEX_STYLES_URL.replace('katex.min.css', ''));
     await page.setContent(

@@ -124,7 +124,7 @@ export class AppDriver {
   /** From Home to Crop, through the photo library. Lines of markup are drawn as a workbook page. */
   async pickPhoto(photo: Buffer | string[]): Promise<void> {
     const buffer = Array.isArray(photo)
-      ? await drawWorkbookPhoto(this.page.context().browser()!, photo)
+      ? await drawWorkbookPhoto(this.page.context(), photo)
       : photo;
     await this.pressButton(/^(問題を ?[と撮]る|とりなおす|撮り直す)$/);
     // The camera is denied unless a test grants it, and the screen changes when that is known.
