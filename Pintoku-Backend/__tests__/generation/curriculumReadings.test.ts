@@ -1,5 +1,5 @@
 import {parseMarkup} from '@pintoku/common';
-import {CURRICULUM_UNITS} from '@pintoku/engine';
+import {CURRICULUM_UNITS, explainProblem} from '@pintoku/engine';
 import {memoize, uniqBy} from 'es-toolkit';
 import {annotateRuby, buildTextAnalyzer} from '../../generation/furigana';
 import {analyzeReadings} from '../../generation/furigana/analyzeReadings';
@@ -11,7 +11,6 @@ import {
   spellForSynthesizer,
 } from '../../generation/speech/pronunciation';
 import {prepareSentences} from '../../generation/speech/sentences';
-import {listUnitExplanations} from './support/listUnitExplanations';
 
 let openJTalk;
 beforeAll(async () => {
@@ -49,7 +48,11 @@ it.each(CURRICULUM_UNITS)(
   '$id has ruby on every kanji and is pronounced as its ruby reads',
   unit => {
     const {analyzeMorphemes} = buildTextAnalyzer(openJTalk);
-    const explanations = listUnitExplanations(unit, 1, analyzeMorphemes);
+    const explanations = unit.examples.flatMap(
+      text =>
+        explainProblem({text, grade: unit.grade, analyzeMorphemes})
+          .explanation ?? [],
+    );
     const {content, kanjiWithoutRuby} = annotateContent(
       explanations,
       memoize(markup => annotateRuby(openJTalk, markup)),
