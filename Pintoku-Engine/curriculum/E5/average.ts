@@ -67,7 +67,7 @@ export const average = defineUnit({
           title: '計算でならすには',
           body: '全部を一度集めてから、等しく配りなおそう。\nいくつに分ければいいかな。',
           narration: 'ならしても、全部を合わせた量は変わらないね。',
-          figure: buildChart('?'),
+          figure: buildChart(),
         },
       ],
       steps: [

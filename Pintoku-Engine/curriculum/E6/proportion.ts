@@ -186,6 +186,7 @@ export const proportion = defineUnit({
       figure: table,
     };
     const askedWording = {
+      figure: table,
       title: '式にあてはめる',
       body: `どの組でも$y=${formula}$になるから、わかっている値をあてはめるよ。`,
       narration: '決まった数が分かれば、どんな値のときも計算できるね。',

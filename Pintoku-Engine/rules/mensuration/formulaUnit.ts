@@ -1,4 +1,4 @@
-import {parseExpression, type Figure} from '@pintoku/common';
+import {isEarlyGrade, parseExpression, type Figure} from '@pintoku/common';
 import {
   defineUnit,
   type CurriculumUnit,
@@ -192,7 +192,7 @@ function buildFormulaDraft({
   const sizes = amounts
     .slice(0, -1)
     .map(amount => Number((amount ?? solution.result).value));
-  if (solution.result.parts && !amounts.some(amount => amount?.parts)) {
+  if (solution.result.parts && formula.words.includes('3.14')) {
     throw new RangeError(
       `result ${solution.result.latex} needs an instruction on rounding`,
     );
@@ -254,9 +254,10 @@ function buildFormulaDraft({
     bindings: total && [{'□': solution.result.latex}],
     hintValues: values,
     conclusion: {
-      expression: total
-        ? undefined
-        : `$${expression}=${solution.result.latex}$`,
+      expression:
+        total || isEarlyGrade(formula.grade)
+          ? undefined
+          : `$${expression}=${solution.result.latex}$`,
       check: solution.check,
       takeaway: `${measure === '円周' ? '' : `${shape}の `}${measure}は「${words}」だよ。`,
       narration: `答えは${answer.text}。単位まで正しく書けたか、確かめよう。`,

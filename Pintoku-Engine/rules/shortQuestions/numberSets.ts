@@ -25,7 +25,7 @@ export function takeBaseNumbers(
     : null;
 }
 
-/** `numbers` in rows of six, with those that pass `isMarked` highlighted. */
+/** `numbers` in one row, or in rows of six when that is too wide, with those that pass `isMarked` highlighted. */
 export function buildNumberGrid(
   numbers: (number | string)[],
   isMarked: (value: number, index: number) => boolean = () => false,
@@ -35,10 +35,13 @@ export function buildNumberGrid(
     isHighlighted:
       typeof value === 'number' ? isMarked(value, index) : value === '□',
   }));
+  const rowLength =
+    numbers.length <= 9 && numbers.join('').length <= 18 ? 9 : 6;
   return {
     type: 'table',
-    rows: Array.from({length: Math.ceil(cells.length / 6)}, (_, index) =>
-      cells.slice(index * 6, index * 6 + 6),
+    rows: Array.from(
+      {length: Math.ceil(cells.length / rowLength)},
+      (_, index) => cells.slice(index * rowLength, (index + 1) * rowLength),
     ),
   };
 }
