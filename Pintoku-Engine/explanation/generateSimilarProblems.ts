@@ -3,6 +3,7 @@ import {createRandom} from '../math/random';
 import {parseProblem} from '../problem/parseProblem';
 import type {MorphemeAnalyzer} from '../problem/types';
 import {explainProblem} from './explainProblem';
+import {listWorkingLines} from './listWorkingLines';
 import type {Explanation, SimilarProblem} from './types';
 
 export const SIMILAR_PROBLEM_COUNT = 3;
@@ -12,16 +13,17 @@ function convertToSimilarProblem({
   problemText,
   answer,
   slides,
+  blank,
   mistakes,
 }: Explanation): SimilarProblem {
   return {
     prompt: problemText,
     answer,
     hint: slides[0].body,
-    solution: slides
-      .filter(slide => slide.stepType !== 'hint')
-      .map(slide => slide.body)
-      .join('\n'),
+    solution: [
+      ...listWorkingLines({slides, blank}),
+      slides[slides.length - 1].body,
+    ].join('\n'),
     mistakes,
   };
 }

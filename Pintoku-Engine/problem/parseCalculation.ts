@@ -2,6 +2,7 @@ import {
   hasNodeType,
   isExpression,
   listNodes,
+  listVariables,
   parseExpression,
   parseNotation,
   type Notation,
@@ -15,6 +16,8 @@ const ANSWER_FIELD = String.raw`(?:□|\?|_+|\(\)|\[\])`;
 const TRAILING_FIELD_PATTERN = new RegExp(
   `^([^=]*)=${ANSWER_FIELD}?((?:あまり|…)${ANSWER_FIELD}?)?$`,
 );
+const ASKED_LETTER_PATTERN =
+  /[a-z](?=(?:,[a-z])?(?:の値|にあてはまる|に入る|[のが]表す|を求め))/g;
 const TARGET_VARIABLE_PATTERN = /\[[a-zA-Zℓ]\]$/;
 
 /**
@@ -81,7 +84,13 @@ function parseRun(run: string, surroundingText: string): Calculation | null {
       instruction: {...instruction, method: 'column'},
     };
   }
-  return notation && listNodes(notation).length > 1
+  // 「2x=6のとき、yの値」 asks for a letter that solving this notation does not give.
+  const askedLetters = [...new Set(surroundingText.match(ASKED_LETTER_PATTERN))]
+    .sort()
+    .join('');
+  return notation &&
+    listNodes(notation).length > 1 &&
+    [listVariables(notation).join(''), ''].includes(askedLetters)
     ? {notation, instruction}
     : null;
 }
