@@ -1,4 +1,7 @@
 import {escape} from 'es-toolkit';
+import {BASE_STYLES, MARK_URL} from './inlineAssets';
+
+export const BRAND_HTML = `<img src="${MARK_URL}" alt="">ピンとく`;
 
 /** `bodyHtml` and `headHtml` are trusted; callers escape any text that they put in. */
 export function renderDocument(
@@ -13,7 +16,7 @@ export function renderDocument(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escape(title)}｜ピンとく</title>
 <link rel="icon" href="/assets/mark.svg">
-<link rel="stylesheet" href="/assets/base.css">
+<style>${BASE_STYLES}</style>
 ${headHtml}
 </head>
 <body>${bodyHtml}</body>
@@ -24,7 +27,7 @@ export function renderParentPage(title: string, cardHtml: string): string {
   return renderDocument(
     title,
     `<header class="banner">
-      <p class="brand"><img src="/assets/mark.svg" alt="">ピンとく</p>
+      <p class="brand">${BRAND_HTML}</p>
       <h1>${escape(title)}</h1>
     </header>
     <main class="card">${cardHtml}</main>`,

@@ -10,7 +10,8 @@ import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
 import {escape, sortBy, sumBy} from 'es-toolkit';
 import katex from 'katex';
 import type {TextAnalyzer} from '../generation/types';
-import {renderDocument} from './layout';
+import {WORKSHEET_STYLES} from './inlineAssets';
+import {BRAND_HTML, renderDocument} from './layout';
 
 interface RubySettings extends Pick<ChildProfile, 'grade' | 'furiganaMode'> {
   textAnalyzer: TextAnalyzer;
@@ -27,6 +28,11 @@ interface Worksheet {
   ruby: RubySettings;
 }
 
+export interface RenderedWorksheet {
+  title: string;
+  sheetsHtml: string;
+}
+
 /** From the densest. `lineLength` is in full-width characters; the rest of a cell is for working. */
 const LAYOUTS = [
   {columnCount: 2, problemCount: 10, lineLength: 15, maxLineCount: 3},
@@ -37,8 +43,7 @@ const LAYOUTS = [
 
 export const MAX_SHEET_PROBLEM_COUNT = LAYOUTS[0].problemCount;
 
-const HEAD_HTML = `<link rel="stylesheet" href="/assets/katex/katex.min.css">
-<link rel="stylesheet" href="/assets/worksheet.css">
+const HEAD_HTML = `<style>${WORKSHEET_STYLES}</style>
 <script defer src="/assets/print.js"></script>`;
 
 function renderToken(token: MarkupToken, ruby: RubySettings): string {
@@ -80,7 +85,11 @@ function estimateLineCount(markup: string, lineLength: number): number {
 }
 
 /** Renders two A4 pages: the problems, then their answers. */
-export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
+export function renderWorksheet({
+  unit,
+  problems,
+  ruby,
+}: Worksheet): RenderedWorksheet {
   const render = (markup: string) =>
     parseMarkup(ruby.textAnalyzer.annotateRuby(markup))
       .map(token => renderToken(token, ruby))
@@ -110,7 +119,7 @@ export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
     <ol class="columns${columnCount}">${printedProblems
       .map(problem => `<li>${renderCell(problem)}</li>`)
       .join('')}</ol>
-    <footer class="brand"><img src="/assets/mark.svg" alt="">ピンとく</footer>
+    <footer class="brand">${BRAND_HTML}</footer>
   </section>`;
 
   const problemSheet = renderSheet(
@@ -125,10 +134,21 @@ export function renderWorksheetPage({unit, problems, ruby}: Worksheet): string {
     problem =>
       `<p class="question">${render(problem.prompt)}</p><p class="answerLine answer">${render(problem.answer.text)}</p>`,
   );
+  return {
+    title: `${stripRuby(unit.topic)} 練習プリント`,
+    sheetsHtml: problemSheet + answerSheet,
+  };
+}
+
+/** Adds the styles and fonts, which are too large to keep with each sheet. */
+export function renderWorksheetPage({
+  title,
+  sheetsHtml,
+}: RenderedWorksheet): string {
   return renderDocument(
-    `${stripRuby(unit.topic)} 練習プリント`,
+    title,
     `<nav class="toolbar"><p>A4で2枚です。2枚目は答えです。</p><button id="print">印刷する</button></nav>
-    <main>${problemSheet}${answerSheet}</main>`,
+    <main>${sheetsHtml}</main>`,
     HEAD_HTML,
   );
 }

@@ -8,6 +8,7 @@ import {
   renderAccountDeletionForm,
 } from '../pages/accountDeletionPage';
 import {renderExpiredLinkPage} from '../pages/layout';
+import {renderWorksheetPage} from '../pages/worksheetPage';
 import {authenticateCredentials} from '../services/accounts/passwords';
 import type {Context} from '../services/context';
 import {deleteAccount} from '../services/deletion';
@@ -44,7 +45,9 @@ export function createPageRouter(context: Context): Router {
 
   router.get('/worksheets/:token', (request, response) => {
     const page = context.worksheetPages.get(request.params.token);
-    response.status(page ? 200 : 404).send(page ?? renderExpiredLinkPage());
+    response
+      .status(page ? 200 : 404)
+      .send(page ? renderWorksheetPage(page) : renderExpiredLinkPage());
   });
 
   router.get('/exports/:token', async (request, response) => {

@@ -9,6 +9,7 @@ import type {
   GenerationResult,
   TextAnalyzer,
 } from '../generation/types';
+import type {RenderedWorksheet} from '../pages/worksheetPage';
 import {addMilliseconds} from '../utils/time';
 import type {StoreClient} from './billing/storeClient';
 import type {MediaStore} from './MediaStore';
@@ -53,7 +54,7 @@ export interface Context extends Dependencies {
   /** Narrated worked examples by unit and grade. They hold nothing of any account. */
   exampleResults: LRUCache<string, GenerationResult>;
   /** Rendered sheets by the token in their URL. */
-  worksheetPages: LRUCache<string, string>;
+  worksheetPages: LRUCache<string, RenderedWorksheet>;
   /** Account ids by the token in their export URL. */
   exportAccountIds: LRUCache<string, string>;
   /** Syntheses in progress, by media key. */

@@ -141,7 +141,7 @@ export const ACCOUNT_ENDPOINTS = {
     request: emptySchema,
     response: emptySchema,
   },
-  /** `url` is a path to open in the system browser within five minutes. It downloads a ZIP file. */
+  /** `url` is the path of a ZIP file. It is valid for five minutes. */
   exportAccount: {
     method: 'post',
     path: '/account/export',

@@ -110,7 +110,7 @@ export const FAMILY_ENDPOINTS = {
     request: z.object({grade: gradeSchema}),
     response: z.object({units: z.array(unitSchema)}),
   },
-  /** `url` is the path of a printable A4 page, to open in the system browser within an hour. */
+  /** `url` is the path of a printable A4 page that holds its own styles. It is valid for an hour. */
   createWorksheet: {
     method: 'post',
     path: '/worksheets',

@@ -275,7 +275,9 @@ describe('for parents', () => {
     expect(answerPage.match(/answer">1\d</g)).toHaveLength(
       problemPage.match(/<li>/g).length,
     );
-    for (const [, path] of html.matchAll(/(?:href|src)="([^"]+)"/g)) {
+    expect(html).not.toContain('rel="stylesheet"');
+    expect(html).toContain('url(data:font/woff2');
+    for (const [, path] of html.matchAll(/(?:href|src)="(?!data:)([^"]+)"/g)) {
       expect([
         path[0],
         (await backend.anonymous.fetchPath(path)).status,

@@ -2,13 +2,13 @@
   font-family: 'Zen Maru Gothic';
   font-weight: 500;
   font-display: swap;
-  src: url('fonts/500Medium/ZenMaruGothic_500Medium.ttf');
+  src: url('/assets/fonts/500Medium/ZenMaruGothic_500Medium.ttf');
 }
 @font-face {
   font-family: 'Zen Maru Gothic';
   font-weight: 700;
   font-display: swap;
-  src: url('fonts/700Bold/ZenMaruGothic_700Bold.ttf');
+  src: url('/assets/fonts/700Bold/ZenMaruGothic_700Bold.ttf');
 }
 
 * {

@@ -2,7 +2,7 @@ import type {ENDPOINTS, RequestOf} from '@pintoku/common';
 import type {UnitSummary} from '@pintoku/engine';
 import {
   MAX_SHEET_PROBLEM_COUNT,
-  renderWorksheetPage,
+  renderWorksheet,
   type SheetProblem,
 } from '../../pages/worksheetPage';
 import {generateToken} from '../../utils/tokens';
@@ -47,7 +47,7 @@ export async function createWorksheet(
   const {grade, furiganaMode} = await getProfile(context, accountId, profileId);
   const unit = getUnit(unitId);
   await context.rateLimiter.consumePoints('practiceRequests', accountId);
-  const page = renderWorksheetPage({
+  const page = renderWorksheet({
     unit,
     problems: await generateSheetProblems(context, unit),
     ruby: {grade, furiganaMode, textAnalyzer},
