@@ -22,3 +22,5 @@ export const REVIEW_DAYS = [1, 3, 7] as const;
 
 /** Accuracy and recurring mistakes on the progress screen cover this many days. */
 export const PROGRESS_PERIOD_DAYS = 90;
+/** A unit needs more practice below this first-try accuracy. */
+export const WEAK_ACCURACY = 0.7;

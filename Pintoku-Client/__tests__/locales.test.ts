@@ -10,6 +10,7 @@ const CHILD_NAMESPACES = [
   'generating',
   'history',
   'home',
+  'review',
   'settings',
 ];
 

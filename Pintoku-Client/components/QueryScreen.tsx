@@ -1,15 +1,16 @@
-import Screen from './Screen';
+import Screen, {type ScreenProps} from './Screen';
 import {ErrorView, LoadingView} from './StateView';
 
-interface QueryScreenProps {
-  /** Markup. */
-  title: string;
+interface QueryScreenProps extends Pick<ScreenProps, 'title' | 'tone'> {
   query: {error: Error | null; refetch: () => void};
 }
 
 /** A screen whose data has not arrived: loading, or the error with a retry. */
-const QueryScreen = ({title, query: {error, refetch}}: QueryScreenProps) => (
-  <Screen title={title}>
+const QueryScreen = ({
+  query: {error, refetch},
+  ...screenProps
+}: QueryScreenProps) => (
+  <Screen {...screenProps}>
     {error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />}
   </Screen>
 );

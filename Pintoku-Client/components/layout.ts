@@ -11,4 +11,7 @@ export const layout = StyleSheet.create({
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   fill: {flex: 1},
+  /** Holds `rowButton`s side by side, or stacked when they do not fit. */
+  buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  rowButton: {flexGrow: 1, flexBasis: 140},
 });

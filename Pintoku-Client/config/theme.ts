@@ -71,6 +71,9 @@ const darkColors: Colors = {
 export const colorSchemes = {light: lightColors, dark: darkColors};
 export type ColorSchemeName = keyof typeof colorSchemes;
 
+/** One for each child of an account, behind `onBright` text. */
+export const avatarColors = ['#FFD58A', '#8FE3DC', '#A9CBFB', '#D9C5F7'];
+
 export const fonts = {
   medium: 'ZenMaruGothic-Medium',
   bold: 'ZenMaruGothic-Bold',

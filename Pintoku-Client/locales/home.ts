@@ -17,4 +17,23 @@ export default {
   recent_junior: '｜最近《さいきん》の｜問題《もんだい》',
   showAll: 'ぜんぶ ｜見《み》る',
   showAll_junior: 'すべて｜見《み》る',
+  progress: '｜学習《がくしゅう》のようす',
+  progressDetail: 'おうちの｜方《かた》へ',
+  progressDetail_junior: '｜保護者《ほごしゃ》の｜方《かた》へ',
+  switcher: {
+    label: 'つかう ｜人《ひと》を かえる',
+    label_junior: '｜使《つか》う｜人《ひと》を｜切《き》り｜替《か》える',
+    title: 'だれが つかう？',
+    title_junior: 'だれが｜使《つか》いますか？',
+    manage: 'お｜子《こ》さまの｜管理《かんり》',
+  },
+  gradeOffer: {
+    title: '{{grade}}に なったかな？',
+    title_junior: '{{grade}}に｜進級《しんきゅう》しましたか？',
+    message: 'あたらしい ｜学年《がくねん》に あわせて せつめいするよ。',
+    message_junior:
+      '｜新《あたら》しい｜学年《がくねん》に｜合《あ》わせて｜解説《かいせつ》します。',
+    accept: '{{grade}}に する',
+    decline: '{{grade}}の まま',
+  },
 };

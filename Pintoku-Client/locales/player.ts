@@ -61,6 +61,8 @@ export default {
   },
   menu: {
     title: 'メニュー',
+    parentGuide: 'おうちの｜方《かた》へ',
+    parentGuideDetail: '｜教《おし》え｜方《かた》と｜丸《まる》つけ',
     startQuietMode: 'しずかモード',
     startQuietMode_junior: '｜消音《しょうおん》モード',
     quietModeDetail: 'こえの かわりに もじで よむ',

@@ -3,6 +3,10 @@ export default {
   title_junior: '｜設定《せってい》',
   parentSection: 'おうちの｜方《かた》へ',
   parentSection_junior: '｜保護者《ほごしゃ》の｜方《かた》へ',
+  progress: '｜学習《がくしゅう》のようす',
+  worksheets: '｜練習《れんしゅう》プリント',
+  children: 'お｜子《こ》さまの｜管理《かんり》',
+  childrenDetail: 'きょうだいの｜追加《ついか》・｜削除《さくじょ》',
   plans: 'プラン',
   inviteCode: '｜招待《しょうたい》コード',
   changePassword: 'パスワードの｜変更《へんこう》',
@@ -13,6 +17,7 @@ export default {
     licenses: 'ライセンス',
   },
   accountSection: 'アカウント',
+  dataExport: 'データの｜書《か》き｜出《だ》し',
   deleteAccount: 'アカウントの｜削除《さくじょ》',
   signOut: {
     label: 'ログアウト',

@@ -11,14 +11,18 @@ import {useNotifications} from '../hooks/useNotifications';
 import {useServerEvents} from '../hooks/useServerEvents';
 import {useTheme} from '../hooks/useTheme';
 import AccountLoadingScreen from '../screens/AccountLoadingScreen';
+import AnswerPageScreen from '../screens/AnswerPageScreen';
 import CameraScreen from '../screens/CameraScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import ChatScreen from '../screens/ChatScreen';
+import ChildFormScreen from '../screens/ChildFormScreen';
 import ChildProfileScreen from '../screens/ChildProfileScreen';
+import ChildrenScreen from '../screens/ChildrenScreen';
 import {AccountProvider} from '../screens/Contexts/AccountContext';
 import {useSession} from '../screens/Contexts/SessionContext';
 import CorrectionScreen from '../screens/CorrectionScreen';
 import CropScreen from '../screens/CropScreen';
+import DataExportScreen from '../screens/DataExportScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import GeneratingScreen from '../screens/GeneratingScreen';
 import HistoryScreen from '../screens/HistoryScreen';
@@ -26,14 +30,19 @@ import HomeScreen from '../screens/HomeScreen';
 import InviteCodeScreen from '../screens/InviteCodeScreen';
 import LegalScreen from '../screens/LegalScreen';
 import ParentGateScreen from '../screens/ParentGateScreen';
+import ParentGuideScreen from '../screens/ParentGuideScreen';
 import PasswordResetScreen from '../screens/PasswordResetScreen';
 import PlansScreen from '../screens/PlansScreen';
 import PlayerScreen from '../screens/PlayerScreen';
+import ProgressScreen from '../screens/ProgressScreen';
+import ReviewScreen from '../screens/ReviewScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInScreen from '../screens/SignInScreen';
 import SignUpScreen from '../screens/SignUpScreen';
 import SimilarProblemsScreen from '../screens/SimilarProblemsScreen';
+import UnitScreen from '../screens/UnitScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
+import WorksheetsScreen from '../screens/WorksheetsScreen';
 import {navigationRef} from './navigationRef';
 import type {Routes} from './routes';
 
@@ -120,6 +129,15 @@ const RootStack = () => {
               />
               <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
               <Stack.Screen name="ParentGate" component={ParentGateScreen} />
+              <Stack.Screen name="ParentGuide" component={ParentGuideScreen} />
+              <Stack.Screen name="AnswerPage" component={AnswerPageScreen} />
+              <Stack.Screen name="Review" component={ReviewScreen} />
+              <Stack.Screen name="Unit" component={UnitScreen} />
+              <Stack.Screen name="Progress" component={ProgressScreen} />
+              <Stack.Screen name="Worksheets" component={WorksheetsScreen} />
+              <Stack.Screen name="Children" component={ChildrenScreen} />
+              <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+              <Stack.Screen name="DataExport" component={DataExportScreen} />
               <Stack.Screen name="Plans" component={PlansScreen} />
               <Stack.Screen
                 name="DeleteAccount"

@@ -1,3 +1,4 @@
+import type {ChildProfile, Unit} from '@pintoku/common';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Photo} from '../services/imageEditor/ImageEditor';
 
@@ -5,6 +6,11 @@ import type {Photo} from '../services/imageEditor/ImageEditor';
 type ParentRoutes = {
   Plans: {shouldRestore?: boolean};
   DeleteAccount: {};
+  AnswerPage: {explanationId: string};
+  Progress: {};
+  Children: {};
+  ChildForm: {profile?: ChildProfile};
+  DataExport: {};
 };
 
 export type ParentDestination = {
@@ -31,6 +37,10 @@ export type Routes = {
   Chat: {explanationId: string; slideIndex?: number};
   SimilarProblems: {explanationId: string};
   Correction: {explanationId: string; mode: 'edit' | 'expression'};
+  ParentGuide: {explanationId: string};
+  Review: undefined;
+  Unit: {unit: Unit};
+  Worksheets: {profileId: string};
   History: undefined;
   Settings: undefined;
   ChangePassword: undefined;

@@ -20,6 +20,7 @@ const ChildProfileScreen = () => {
   return (
     <Screen isRoot tone="parent" title={t('title')}>
       <ProfileForm
+        submitButton={{icon: 'arrow-right', label: t('submit')}}
         onSubmit={body => creation.mutate({body})}
         isSubmitting={creation.isPending}
         error={creation.error}

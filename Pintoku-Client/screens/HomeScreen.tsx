@@ -1,6 +1,10 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '../components/Button';
+import ChildSwitcher from '../components/family/ChildSwitcher';
+import GradeOfferCard from '../components/family/GradeOfferCard';
+import LinkCard from '../components/family/LinkCard';
+import ReviewCards from '../components/family/ReviewCards';
 import Header from '../components/Header';
 import EmptyHistory from '../components/history/EmptyHistory';
 import HistoryRow from '../components/history/HistoryRow';
@@ -27,7 +31,7 @@ const HomeScreen = ({navigation}: RouteProps<'Home'>) => {
   const styles = useStyles();
   const t = useText('home');
   const insets = useSafeAreaInsets();
-  const {activeProfile} = useAccount();
+  const {activeProfile, profiles} = useAccount();
   const history = useHistory({limit: RECENT_COUNT});
   const openExplanation = useOpenExplanation();
 
@@ -42,12 +46,15 @@ const HomeScreen = ({navigation}: RouteProps<'Home'>) => {
           })}
           headerStyle={styles.header}
           headerAction={
-            <IconButton
-              variant="header"
-              icon="cog"
-              label={t('settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
+            <>
+              {profiles.length > 1 && <ChildSwitcher />}
+              <IconButton
+                variant="header"
+                icon="cog"
+                label={t('settings')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </>
           }
         />
         <View style={[layout.column, styles.content]}>
@@ -61,6 +68,8 @@ const HomeScreen = ({navigation}: RouteProps<'Home'>) => {
               {t('takePhoto')}
             </RubyText>
           </Touchable>
+          <GradeOfferCard key={activeProfile.id} />
+          <ReviewCards />
           <View style={[layout.row, styles.listHeading]}>
             <RubyText role="heading" size={17} isBold style={layout.fill}>
               {t('recent')}
@@ -80,6 +89,17 @@ const HomeScreen = ({navigation}: RouteProps<'Home'>) => {
             />
           ))}
           {history.summaries.length === 0 && <EmptyHistory history={history} />}
+          <LinkCard
+            tone="parent"
+            icon="chart-box"
+            title={t('progress')}
+            detail={t('progressDetail')}
+            onPress={() =>
+              navigation.navigate('ParentGate', {
+                destination: {name: 'Progress'},
+              })
+            }
+          />
         </View>
       </ScrollView>
       <View style={[styles.statusBarBackground, {height: insets.top}]} />

@@ -8,7 +8,7 @@ import Screen from '../components/Screen';
 import SignOutDialog from '../components/SignOutDialog';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useText} from '../hooks/useText';
-import type {RouteProps} from '../navigation/routes';
+import type {ParentDestination, RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
 
 const DOCUMENTS = [
@@ -29,6 +29,8 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
   } = useAccount();
   const isOnline = useIsOnline();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const openParentGate = (destination: ParentDestination) =>
+    navigation.navigate('ParentGate', {destination});
 
   return (
     <Screen title={t('title')}>
@@ -40,12 +42,28 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
       />
       <Card title={t('parentSection')}>
         <MenuRow
+          icon="chart-box-outline"
+          label={t('progress')}
+          onPress={() => openParentGate({name: 'Progress'})}
+        />
+        <MenuRow
+          icon="printer-outline"
+          label={t('worksheets')}
+          onPress={() =>
+            navigation.navigate('Worksheets', {profileId: activeProfile.id})
+          }
+        />
+        <MenuRow
+          icon="account-multiple-outline"
+          label={t('children')}
+          detail={t('childrenDetail')}
+          onPress={() => openParentGate({name: 'Children'})}
+        />
+        <MenuRow
           icon="crown-outline"
           label={t('plans')}
           detail={tPlans(`names.${entitlement.plan}`)}
-          onPress={() =>
-            navigation.navigate('ParentGate', {destination: {name: 'Plans'}})
-          }
+          onPress={() => openParentGate({name: 'Plans'})}
         />
         <MenuRow
           icon="ticket-confirmation-outline"
@@ -73,6 +91,11 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
           {account.email}
         </RubyText>
         <MenuRow
+          icon="export-variant"
+          label={t('dataExport')}
+          onPress={() => openParentGate({name: 'DataExport'})}
+        />
+        <MenuRow
           icon="logout"
           label={t('signOut.label')}
           onPress={() => setIsSigningOut(true)}
@@ -81,11 +104,7 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
           isDestructive
           icon="account-remove-outline"
           label={t('deleteAccount')}
-          onPress={() =>
-            navigation.navigate('ParentGate', {
-              destination: {name: 'DeleteAccount'},
-            })
-          }
+          onPress={() => openParentGate({name: 'DeleteAccount'})}
         />
       </Card>
       {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}

@@ -18,17 +18,11 @@ const SimilarProblemsScreen = ({route}: RouteProps<'SimilarProblems'>) => {
     queryFn: () => api.request('listSimilarProblems', {id: explanationId}),
     staleTime: Infinity,
   });
+  const title = t(isPractice ? 'practiceTitle' : 'title');
   return query.data ? (
-    <ExerciseSet
-      explanationId={explanationId}
-      initialProblems={query.data.problems}
-      isPractice={isPractice}
-    />
+    <ExerciseSet initialTitle={title} initialProblems={query.data.problems} />
   ) : (
-    <QueryScreen
-      title={t(isPractice ? 'practiceTitle' : 'title')}
-      query={query}
-    />
+    <QueryScreen title={title} query={query} />
   );
 };
 

@@ -5,7 +5,9 @@ import type {ConnectivityService} from './connectivity/ConnectivityService';
 import type {FileStore} from './files/FileStore';
 import type {ImageEditor} from './imageEditor/ImageEditor';
 import type {PhotoLibrary} from './photoLibrary/PhotoLibrary';
+import type {Printer} from './printer/Printer';
 import type {PushService} from './push/PushService';
+import type {SharingService} from './sharing/SharingService';
 import type {SecureTokenStore} from './tokenStore/SecureTokenStore';
 import type {WebViewService} from './webView/WebViewService';
 
@@ -20,7 +22,9 @@ export interface Services {
   files: FileStore;
   imageEditor: ImageEditor;
   photoLibrary: PhotoLibrary;
+  printer: Printer;
   push: PushService;
+  sharing: SharingService;
   tokenStore: SecureTokenStore;
   webView: WebViewService;
 }

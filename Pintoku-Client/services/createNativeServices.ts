@@ -5,7 +5,9 @@ import {nativeFileStore} from './files/nativeFileStore';
 import {removeOrphanedFiles} from './files/temporaryFiles';
 import {nativeImageEditor} from './imageEditor/nativeImageEditor';
 import {nativePhotoLibrary} from './photoLibrary/nativePhotoLibrary';
+import {nativePrinter} from './printer/nativePrinter';
 import type {Services} from './Services';
+import {nativeSharing} from './sharing/nativeSharing';
 import {keychainTokenStore} from './tokenStore/keychainTokenStore';
 import {nativeWebView} from './webView/nativeWebView';
 
@@ -29,6 +31,8 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     files: nativeFileStore,
     imageEditor: nativeImageEditor,
     photoLibrary: nativePhotoLibrary,
+    printer: nativePrinter,
+    sharing: nativeSharing,
     tokenStore: keychainTokenStore,
     webView: nativeWebView,
   };

@@ -107,6 +107,20 @@ export class ExplanationStore {
     await this.evictExplanations([id]);
   }
 
+  /** Deletes a child on the server, and the child's explanations and media on this device. */
+  async deleteProfile(id: string, parentToken: string): Promise<void> {
+    await this.api
+      .request('deleteProfile', {id, parentToken})
+      .catch(ignoreNotFound);
+    await this.evictExplanations(
+      this.listCachedSummaries()
+        .filter(summary => summary.profileId === id)
+        .map(summary => summary.id),
+    );
+    // Removes thumbnails without an entry, and what a running prefetch still stores.
+    this.synchronize();
+  }
+
   /** Stores `progress` on the device; if the server cannot take it now, `synchronize` sends it. */
   async saveProgress(id: string, progress: Partial<Progress>): Promise<void> {
     await this.updateEntry(id, ({summary, hasUnsentProgress}) => {

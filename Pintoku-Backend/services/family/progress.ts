@@ -1,4 +1,8 @@
-import {PROGRESS_PERIOD_DAYS, type LearningProgress} from '@pintoku/common';
+import {
+  PROGRESS_PERIOD_DAYS,
+  WEAK_ACCURACY,
+  type LearningProgress,
+} from '@pintoku/common';
 import {findUnit} from '@pintoku/engine';
 import {groupBy, orderBy, range, sortBy, sumBy, union} from 'es-toolkit';
 import {getJapanDate, getJapanMidnight} from '../../utils/time';
@@ -9,8 +13,7 @@ import {selectDueReviews} from './reviews';
 
 const MAX_MISTAKE_COUNT = 5;
 const MAX_NEXT_STEP_COUNT = 3;
-/** More practice is suggested below this first-try accuracy, given enough problems to tell. */
-const WEAK_ACCURACY = 0.7;
+/** With fewer problems, a low accuracy suggests nothing. */
 const MIN_JUDGED_PROBLEM_COUNT = 3;
 
 interface ActivityEvent {

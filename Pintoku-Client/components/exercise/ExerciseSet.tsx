@@ -7,6 +7,7 @@ import {useText} from '../../hooks/useText';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 import IconButton from '../IconButton';
+import Notice from '../Notice';
 import Screen from '../Screen';
 import {documentLayout} from '../slide/documentLayout';
 import {StateView} from '../StateView';
@@ -15,10 +16,10 @@ import Exercise from './Exercise';
 import ExerciseSummary from './ExerciseSummary';
 
 interface ExerciseSetProps {
-  explanationId: string;
+  /** Markup, as is `summaryNote`. Both belong to the first set; later sets are practice. */
+  initialTitle: string;
   initialProblems: SimilarProblem[];
-  /** A unit's practice, rather than problems like the child's own. */
-  isPractice: boolean;
+  summaryNote?: string;
 }
 
 const STEP_COLORS = {
@@ -36,9 +37,9 @@ function getProgress({correct, childAnswer, solution}: SimilarProblem) {
 
 /** A set of problems, one at a time, then the score and a new set on request. */
 const ExerciseSet = ({
-  explanationId,
+  initialTitle,
   initialProblems,
-  isPractice,
+  summaryNote,
 }: ExerciseSetProps) => {
   const t = useText('exercise');
   const navigation = useNavigation();
@@ -50,13 +51,15 @@ const ExerciseSet = ({
     ),
   );
   const [prerequisiteUnit, setPrerequisiteUnit] = useState<Unit | null>(null);
+  const [isFirstSet, setIsFirstSet] = useState(true);
   const practice = useApiMutation('createPracticeProblems', {
     onSuccess(response) {
       setProblems(response.problems);
       setProblemIndex(0);
+      setIsFirstSet(false);
     },
   });
-  const title = t(isPractice ? 'practiceTitle' : 'title');
+  const title = isFirstSet ? initialTitle : t('practiceTitle');
   const finishButton = (
     <Button
       variant="outline"
@@ -74,6 +77,9 @@ const ExerciseSet = ({
     );
   }
   if (problemIndex === problems.length) {
+    // A review mixes explanations; practice continues with one that is still unsolved.
+    const {explanationId} =
+      problems.find(({correct}) => !correct) ?? problems[0];
     return (
       <Screen
         title={title}
@@ -93,6 +99,9 @@ const ExerciseSet = ({
           problems={problems}
           prerequisiteUnit={prerequisiteUnit}
         />
+        {isFirstSet && summaryNote !== undefined && (
+          <Notice message={summaryNote} />
+        )}
       </Screen>
     );
   }

@@ -1,28 +1,47 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS, getDefaultFuriganaMode} from '@pintoku/common';
+import {
+  ENDPOINTS,
+  getDefaultFuriganaMode,
+  type ChildProfile,
+} from '@pintoku/common';
+import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import type {ApiBody} from '../../api/ApiClient';
 import {useText} from '../../hooks/useText';
 import type {ReadingLevel} from '../../screens/Contexts/ReadingLevelContext';
+import type {ButtonProps} from '../Button';
 import Notice from '../Notice';
+import DiscardGuard from './DiscardGuard';
 import FormCard from './FormCard';
 import SubmitButton from './SubmitButton';
 import ReadingLevelFields from './ReadingLevelFields';
 import TextField from './TextField';
 
 interface ProfileFormProps {
+  /** The profile to edit; without it the form starts empty. */
+  profile?: ChildProfile;
+  submitButton: Pick<ButtonProps, 'icon' | 'label'>;
   onSubmit(profile: ApiBody<'createProfile'>): void;
   isSubmitting: boolean;
   error: unknown;
 }
 
-const ProfileForm = ({onSubmit, isSubmitting, error}: ProfileFormProps) => {
+const ProfileForm = ({
+  profile,
+  submitButton,
+  onSubmit,
+  isSubmitting,
+  error,
+}: ProfileFormProps) => {
   const t = useText('profile');
+  const navigation = useNavigation();
   const {control, formState, handleSubmit, setValue, watch} = useForm({
     resolver: zodResolver(ENDPOINTS.createProfile.request),
-    defaultValues: {nickname: ''},
+    defaultValues: profile ?? {nickname: ''},
   });
-  const isModeChosen = formState.touchedFields.furiganaMode;
+  const isModeChosen =
+    formState.touchedFields.furiganaMode ||
+    (profile && profile.furiganaMode !== getDefaultFuriganaMode(profile.grade));
 
   const changeReadingLevel = ({grade, furiganaMode}: Partial<ReadingLevel>) => {
     if (!grade) {
@@ -51,10 +70,16 @@ const ProfileForm = ({onSubmit, isSubmitting, error}: ProfileFormProps) => {
       )}
       <SubmitButton
         error={error}
-        icon="arrow-right"
-        label={t('submit')}
+        {...submitButton}
         isLoading={isSubmitting}
         onPress={handleSubmit(onSubmit)}
+      />
+      <DiscardGuard
+        hasUnsavedInput={
+          !!formState.dirtyFields.nickname &&
+          !isSubmitting &&
+          navigation.canGoBack()
+        }
       />
     </>
   );

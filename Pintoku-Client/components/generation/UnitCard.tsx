@@ -65,7 +65,7 @@ const UnitCard = ({unit}: {unit: Unit}) => {
       </View>
       <RubyText color="textSecondary">{unit.exampleText}</RubyText>
       <ErrorNotice error={creation.error} />
-      <View style={styles.actions}>
+      <View style={layout.buttonRow}>
         {ACTIONS.map(({label, destination, ...buttonProps}) => (
           <Button
             {...buttonProps}
@@ -73,7 +73,7 @@ const UnitCard = ({unit}: {unit: Unit}) => {
             label={t(label)}
             isDisabled={creation.isPending}
             onPress={() => openExample(destination)}
-            style={styles.action}
+            style={layout.rowButton}
           />
         ))}
       </View>
@@ -90,6 +90,4 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.round,
     backgroundColor: colors.pastelBlue,
   },
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  action: {flexGrow: 1, flexBasis: 140},
 }));

@@ -60,6 +60,12 @@ const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
             />
           )}
           <MenuRow
+            icon="human-male-child"
+            label={t('menu.parentGuide')}
+            detail={t('menu.parentGuideDetail')}
+            onPress={() => navigation.navigate('ParentGuide', {explanationId})}
+          />
+          <MenuRow
             icon="flag"
             label={t('menu.report')}
             onPress={() => setPage('report')}

@@ -1,4 +1,4 @@
-import type {FuriganaMode, Grade, Slide} from '@pintoku/common';
+import type {AnswerPage, FuriganaMode, Grade, Slide} from '@pintoku/common';
 import type {ColorSchemeName} from '../../config/theme';
 import type {EditorState} from '../keypad/editorState';
 
@@ -124,8 +124,22 @@ export interface EditorContent {
   field: Field;
 }
 
+export interface AnswerPageContent {
+  view: 'answerPage';
+  page: AnswerPage;
+  labels: Record<
+    'expression' | 'answer' | 'working' | 'blank' | 'check',
+    string
+  >;
+  notices: string[];
+}
+
 export type DocumentContent =
-  SlideContent | ChatContent | ExerciseContent | EditorContent;
+  | SlideContent
+  | ChatContent
+  | ExerciseContent
+  | EditorContent
+  | AnswerPageContent;
 
 export interface DocumentProps {
   appearance: Appearance;

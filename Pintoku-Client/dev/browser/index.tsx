@@ -9,6 +9,8 @@ import {browserCamera} from './browserCamera';
 import {browserFileStore} from './browserFileStore';
 import {browserImageEditor} from './browserImageEditor';
 import {browserPhotoLibrary} from './browserPhotoLibrary';
+import {browserPrinter} from './browserPrinter';
+import {browserSharing} from './browserSharing';
 import {browserTokenStore} from './browserTokenStore';
 import {browserWebView} from './browserWebView';
 import {presentNotification} from './presentNotification';
@@ -31,7 +33,9 @@ const services: Services = {
   files: browserFileStore,
   imageEditor: browserImageEditor,
   photoLibrary: browserPhotoLibrary,
+  printer: browserPrinter,
   push: new FakePush(presentNotification),
+  sharing: browserSharing,
   tokenStore: browserTokenStore,
   webView: browserWebView,
 };

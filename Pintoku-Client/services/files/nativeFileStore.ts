@@ -15,7 +15,7 @@ const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
 const getMediaPath = (fileName: string) => `${MEDIA_DIRECTORY}/${fileName}`;
 
 /** Returns the HTTP status. */
-function downloadToPath(
+export function downloadToPath(
   {url, headers, timeoutMs}: DownloadRequest,
   path: string,
 ): Promise<number> {

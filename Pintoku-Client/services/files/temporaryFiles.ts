@@ -10,7 +10,7 @@ const TEMPORARY_DIRECTORIES = new Set([
   CachesDirectoryPath,
   `${CachesDirectoryPath}/ImageManipulator`,
 ]);
-const TEMPORARY_FILE_PATTERN = /\.(jpe?g|png|hei[cf]|webp|gif|download)$/i;
+const TEMPORARY_FILE_PATTERN = /\.(jpe?g|png|hei[cf]|webp|gif|zip|download)$/i;
 
 let downloadCount = 0;
 
@@ -18,7 +18,7 @@ export function createDownloadPath(): string {
   return `${CachesDirectoryPath}/${Date.now()}-${downloadCount++}.download`;
 }
 
-/** Removes the photos and partial downloads that were in use when the app was last terminated. */
+/** Removes the photos, exports and partial downloads that were in use when the app was last terminated. */
 export async function removeOrphanedFiles(): Promise<void> {
   for (const directory of TEMPORARY_DIRECTORIES) {
     const entries = await listDirectory(directory);

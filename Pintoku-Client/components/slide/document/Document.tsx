@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import type {DocumentProps} from '../content';
 import {MarkupContext} from './markup/Markup';
 import {renderMarkup} from './markup/renderMarkup';
+import AnswerPageView from './views/AnswerPageView';
 import ChatView from './views/ChatView';
 import EditorView from './views/EditorView';
 import ExerciseView from './views/ExerciseView';
@@ -21,6 +22,7 @@ const Document = ({
       {content.view === 'chat' && <ChatView {...content} />}
       {content.view === 'exercise' && <ExerciseView {...content} />}
       {content.view === 'editor' && <EditorView {...content} />}
+      {content.view === 'answerPage' && <AnswerPageView {...content} />}
     </MarkupContext>
   );
 };

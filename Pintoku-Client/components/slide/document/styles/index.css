@@ -6,3 +6,4 @@
 @import './slide.css';
 @import './answer.css';
 @import './chat.css';
+@import './answerPage.css';

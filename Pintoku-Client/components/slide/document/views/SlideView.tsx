@@ -6,6 +6,7 @@ import AnswerInput from './AnswerInput';
 import Captions from './Captions';
 import FeedbackView from './FeedbackView';
 import Icon from './Icon';
+import Notices from './Notices';
 import ScrollHint from './ScrollHint';
 import SlideBody from './SlideBody';
 
@@ -73,12 +74,7 @@ const SlideView = ({
               <Markup>{slide.title}</Markup>
             </h1>
           </header>
-          {notices.map(notice => (
-            <p key={notice} className="notice">
-              <Icon name="notice" />
-              <Markup>{notice}</Markup>
-            </p>
-          ))}
+          <Notices notices={notices} />
           <SlideBody {...slide} />
           {blankAction && <ActionButton variant="chip" action={blankAction} />}
           {answerArea && <AnswerInput {...answerArea} />}

@@ -1,0 +1,80 @@
+import type {ChildProfile} from '@pintoku/common';
+import {Fragment, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {radii, sizes, spacing} from '../../config/theme';
+import {useText} from '../../hooks/useText';
+import {createStyles} from '../../hooks/useTheme';
+import {useAccount} from '../../screens/Contexts/AccountContext';
+import {layout} from '../layout';
+import RubyText from '../RubyText';
+import {escapeMarkup} from '../text/plainText';
+import Touchable from '../Touchable';
+import ChildAvatar from './ChildAvatar';
+
+interface ChildTabsProps {
+  /** The default is the active child. */
+  initialProfileId?: string;
+  /** Its state starts over for each child. */
+  renderContent(profile: ChildProfile): ReactNode;
+}
+
+/** Lets a parent look at any child without changing the active one. An only child gets no tabs. */
+const ChildTabs = ({initialProfileId, renderContent}: ChildTabsProps) => {
+  const styles = useStyles();
+  const t = useText('profile');
+  const {profiles, activeProfile} = useAccount();
+  const [selectedId, setSelectedId] = useState(initialProfileId);
+  const selected = profiles.find(({id}) => id === selectedId) ?? activeProfile;
+  return (
+    <>
+      {profiles.length > 1 && (
+        <View role="radiogroup" aria-label={t('title')} style={styles.tabs}>
+          {profiles.map(profile => {
+            const isSelected = profile.id === selected.id;
+            const nickname = escapeMarkup(profile.nickname);
+            return (
+              <Touchable
+                key={profile.id}
+                role="radio"
+                label={nickname}
+                aria-checked={isSelected}
+                onPress={() => setSelectedId(profile.id)}
+                style={[styles.tab, isSelected && styles.selectedTab]}>
+                <ChildAvatar profile={profile} size={33} />
+                <RubyText
+                  size={15}
+                  color={isSelected ? 'parentText' : 'textSecondary'}
+                  isBold
+                  isProse>
+                  {nickname}
+                </RubyText>
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
+      <Fragment key={selected.id}>{renderContent(selected)}</Fragment>
+    </>
+  );
+};
+
+export default ChildTabs;
+
+const useStyles = createStyles(colors => ({
+  tabs: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tab: {
+    ...layout.row,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+    borderRadius: radii.form,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTab: {
+    borderColor: colors.parentText,
+    backgroundColor: colors.parentTint,
+  },
+}));

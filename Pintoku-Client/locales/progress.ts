@@ -1,0 +1,51 @@
+export default {
+  title: '学習のようす',
+  problemCount: '{{problemCount}}問',
+  empty: {
+    title: '最近の記録はありません',
+    message:
+      '{{nickname}}さんが解説を見たり、似た問題を解いたりすると、ここに1週間のようすと単元ごとの正解率が表示されます。',
+  },
+  worksheets: '練習プリントを作る',
+  week: {
+    current: 'この7日間',
+    past: '{{weeksAgo}}週間前',
+    previous: '前の週',
+    next: '次の週',
+    dateFormat: 'M月d日',
+    weekdays: '日月火水木金土',
+    explanations: '解説',
+    explanationUnit: '件',
+    problems: '解いた問題',
+    problemUnit: '問',
+    accuracy: '1回で正解',
+    missed: 'つまずいた',
+    empty: 'この週の記録はありません',
+    day: '{{date}}：解説{{explanationCount}}件、解いた問題{{problemCount}}問、1回で正解{{firstTryCorrectCount}}問',
+  },
+  nextSteps: {
+    title: '次にすること',
+    reviews: '復習が{{problemCount}}問あります',
+    reviewsReason: 'つまずいた問題を、数を変えて出します。',
+    startReview: '復習を始める',
+    practice: '「{{topic}}」を練習する',
+    practiceReason: '1回で正解できない問題が多めです。',
+    prerequisite: '「{{topic}}」に戻る',
+    prerequisiteReason:
+      '「{{topic}}」でつまずきが続いています。その土台になる単元です。',
+    startPractice: 'アプリで',
+    print: 'プリント',
+    none: '今日の復習と、特に練習が必要な単元はありません。',
+  },
+  units: {
+    title: '単元ごとの正解率',
+    description: '過去{{dayCount}}日に、1回目で正解した割合です。',
+    score: '{{problemCount}}問中{{firstTryCorrectCount}}問',
+    none: 'まだ解いた問題がありません。解説のあとの「にた問題」を解くと表示されます。',
+    showAll: 'すべて見る（{{unitCount}}単元）',
+  },
+  mistakes: {
+    title: 'くり返しているまちがい',
+    none: '同じまちがいのくり返しは、記録されていません。',
+  },
+};
