@@ -30,6 +30,7 @@ export type Meaning =
   | 'shortage'
   | 'age'
   | 'road'
+  | 'pythagoras'
   | 'passage'
   | 'equalize'
   | 'matching'
@@ -95,8 +96,8 @@ export interface StoryModel {
   orderings: [Formula, Formula][];
   allowsNegatives: boolean;
   requiresIntegers: boolean;
-  /** The targets are the terms of one ratio. */
-  isRatioAnswer?: boolean;
+  /** Joins targets that make up one answer, such as the terms of a ratio. */
+  answerSeparator?: string;
 }
 
 /** A value with the way that the working writes it. */

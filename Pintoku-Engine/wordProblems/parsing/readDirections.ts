@@ -35,6 +35,10 @@ type Phrase = [source: string, read?: (match: RegExpExecArray) => Directions];
 
 const PHRASES: Phrase[] = [
   [
+    String.raw`(?<=。)([xy])(?:の値が|が|=)(\d+(?:\.\d+)?)(?:の|になる)とき[の,]?(?:対応する)?(?=[xy]の値)`,
+    ([, letter, latex]) => ({substitution: {letter, latex}}),
+  ],
+  [
     `${ROUNDING_SUBJECT}(?:${ROUND})?上から([1-3])(?:けた|桁)${ROUNDING_TAIL}`,
     match => ({
       rounding: {

@@ -60,6 +60,8 @@ function findVerb(
   );
   const isLight =
     !predicate ||
+    (hasInflection(relativeVerb, 'negative') &&
+      isParticle(ownTokens.at(-1), 'は')) ||
     hasTag(predicate, 'copula', 'ask', 'become') ||
     (hasLemma(predicate, 'ある', 'いる') &&
       hasInflection(

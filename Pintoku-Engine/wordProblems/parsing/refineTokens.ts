@@ -32,6 +32,18 @@ function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
     };
   }
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (
+    token.surface === 'した' &&
+    (previous?.amount || isParticle(previous, 'を'))
+  ) {
+    return {
+      ...token,
+      kind: 'verb',
+      lemma: 'する',
+      tags: ['do'],
+      inflections: ['past', 'plain'],
+    };
+  }
   if (token.lemma === '前' && previous?.kind === 'verb') {
     return {...token, tags: ['initial']};
   }
@@ -192,6 +204,21 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
     : {...token, amount: {...token.amount, unit, printedUnits: [unit]}};
 }
 
+function substituteLetter(token: Token, {substitution}: Directions): Token {
+  const {amount, surface} = token;
+  return amount && substitution && amount.latex === substitution.letter
+    ? {
+        ...token,
+        surface: surface.replace(amount.latex, substitution.latex),
+        amount: {
+          ...amount,
+          latex: substitution.latex,
+          value: getValue(substitution.latex),
+        },
+      }
+    : token;
+}
+
 /** Without a question word, the last amount written with `askedSymbol` is the question. */
 function markAskedSymbol(tokens: Token[], {askedSymbol}: Directions): Token[] {
   const candidates = tokens.filter(
@@ -245,6 +272,7 @@ export function refineTokens(tokens: Token[], directions: Directions): Token[] {
           !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),
       )
       .map(unifyLemma)
+      .map(token => substituteLetter(token, directions))
       .map(refineAmount),
     directions,
   );

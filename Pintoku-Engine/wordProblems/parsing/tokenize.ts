@@ -42,7 +42,7 @@ const EQUATION = String.raw`\([-+\d.tx]+\^2[-+\d.tx]*\)m|[a-z]=(?:[-+\da-z.^()]|
 // prettier-ignore
 const PATTERN_WORDS: [source: string, kind: Token['kind'], cost: number, ...Tag[]][] = [
   ['。', 'period', 0], ['[,()「」『』・]', 'comma', 1], [EQUATION, 'equation', 0],
-  [NUMBERED_LABEL, 'noun', 3, 'label'],
+  [NUMBERED_LABEL, 'noun', 2, 'label'],
   ['[A-Z][A-Za-z]*|[a-z]{2,}\\d?', 'noun', 11], ['[ァ-ヴ][ァ-ヴー]+', 'noun', 11],
   ['(?:[一-鿿々]{1,3}|[ァ-ヴー]{2,6}|[A-Z])(?:さん|くん|君|ちゃん)', 'noun', 11, 'name', 'person'],
 ];

@@ -123,6 +123,8 @@ export interface Directions {
   asksExpression?: boolean;
   /** The amount written with this letter or □ is the one asked for. */
   askedSymbol?: string;
+  /** 「xの値が40のとき」, with the number as LaTeX. */
+  substitution?: {letter: string; latex: string};
 }
 
 export interface Story {

@@ -1,5 +1,5 @@
 import {arrayReader} from './arithmetic/arrayReader';
-import {averageReader} from './arithmetic/averageReader';
+import {averageReader, deviationReader} from './arithmetic/averageReader';
 import {clockReader} from './arithmetic/clockReader';
 import {commonMeasureReader} from './arithmetic/commonMeasureReader';
 import {geometryReader} from './arithmetic/geometryReader';
@@ -18,6 +18,7 @@ import {ageReader} from './equations/ageReader';
 import {equalAreaReader} from './equations/equalAreaReader';
 import {functionReader} from './equations/functionReader';
 import {groupPercentReader} from './equations/groupPercentReader';
+import {ladderReader} from './equations/ladderReader';
 import {mixtureReader} from './equations/mixtureReader';
 import {motionReader} from './equations/motionReader';
 import {numberReader} from './equations/numberReader';
@@ -44,6 +45,8 @@ const EXCLUSIVE_READERS: StoryReader[] = [
   reshapeReader,
   equalAreaReader,
   trainReader,
+  ladderReader,
+  deviationReader,
   functionReader,
 ];
 

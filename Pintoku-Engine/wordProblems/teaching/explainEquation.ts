@@ -53,6 +53,8 @@ const INSIGHTS: Partial<Record<Meaning, string>> = {
     '溶けている量は、全体の重さ×濃度。混ぜてもうすめても、その合計は変わらないね。',
   percent: 'もとにする量に割合をかけると、その部分の量を表せるね。',
   passage: '最後の車両が出るまでに、先頭は列車の長さの分も余分に進むね。',
+  pythagoras:
+    '壁と地面は垂直だから、直角三角形ができる。三平方の定理が使えるね。',
   age: '同じ年数がたつと、2人とも同じだけ年をとるね。',
   road: '道をはしに寄せても、残りの面積は変わらない。残りは1つの長方形になるね。',
   phrase: '数どうしの関係や位のしくみを使うと、ほかの数も文字で表せるね。',
@@ -140,9 +142,14 @@ function buildEquationStep(
   const equality = describeEquality(equation, presenter);
   const isSystem = presenter.solution.algebra!.equations.length > 1;
   const hasOwnDiagram =
-    ['combine', 'compare', 'geometry', 'proportion', 'change'].includes(
-      relation.meaning,
-    ) &&
+    [
+      'combine',
+      'compare',
+      'geometry',
+      'pythagoras',
+      'proportion',
+      'change',
+    ].includes(relation.meaning) &&
     isOperation(relation.formula) &&
     listRelatedQuantities(relation).every(
       quantity => !presenter.write(quantity).value.hasMinusSign,

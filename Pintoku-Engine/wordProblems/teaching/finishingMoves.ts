@@ -5,7 +5,11 @@ import type {Target} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {formatAmount} from './formatAmount';
 import type {Presenter} from './Presenter';
-import {buildTargetAnswer, getTargetValue} from './storyAnswer';
+import {
+  buildTargetAnswer,
+  getTargetValue,
+  listAnswerUnits,
+} from './storyAnswer';
 
 /** Slides that state a result, or stop at a □ for it when they are the last. */
 export interface Move {
@@ -15,7 +19,8 @@ export interface Move {
 
 function listConversionMoves(presenter: Presenter, target: Target): Move[] {
   const {solution} = presenter;
-  const {quantity, units} = target;
+  const {quantity} = target;
+  const units = listAnswerUnits(solution, target);
   const result = buildTargetAnswer(solution, target);
   if (
     solution.model.story.directions.rounding ||

@@ -1,7 +1,7 @@
 import {isJuniorHigh} from '@pintoku/common';
 import type {Answer} from '../../explanation/types';
 import {Polynomial} from '../../math/Polynomial';
-import type {Unit} from '../lexicon/counters';
+import {NO_UNIT, type Unit} from '../lexicon/counters';
 import type {Quantity, Solution, Target, Written} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {roundValue, writeValue} from '../model/writeValues';
@@ -34,6 +34,17 @@ export function getTargetValue(
     );
 }
 
+/** 「どれだけ」 is not answered with 0L7dL. */
+export function listAnswerUnits(solution: Solution, target: Target): Unit[] {
+  const {units, quantity} = target;
+  const size = getTargetValue(solution, target).mul(units.at(-1)!.size);
+  return quantity.mention?.amount.unit === NO_UNIT
+    ? units.filter(
+        unit => unit === units.at(-1) || size.compare(unit.size) >= 0,
+      )
+    : units;
+}
+
 export function buildTargetAnswer(
   solution: Solution,
   target: Target,
@@ -41,7 +52,8 @@ export function buildTargetAnswer(
 ): Answer {
   const {story} = solution.model;
   const {rounding, askedSymbol, asksExpression} = story.directions;
-  const {units, quantity} = target;
+  const {quantity} = target;
+  const units = listAnswerUnits(solution, target);
   const exact = getTargetValue(solution, target, from);
   if (units[0].dimension === 'clock') {
     const text = formatClockTime(
@@ -113,7 +125,7 @@ export function buildStoryAnswer(solution: Solution): Answer {
   return {
     text: answers
       .map(({text}) => text)
-      .join(solution.model.isRatioAnswer ? '：' : '、'),
+      .join(solution.model.answerSeparator ?? '、'),
     values: answers.flatMap(({values}) => values),
   };
 }

@@ -52,7 +52,10 @@ function listEquationRules(solution: Solution): Rule[] {
   return [
     ['J3/functionStory', hasMeaning('function') && degree === 2],
     ['J2/linearFunctionStory', hasMeaning('function')],
-    ['J3/quadraticAreaStory', degree === 2 && hasMeaning('geometry')],
+    [
+      'J3/quadraticAreaStory',
+      degree === 2 && hasMeaning('geometry', 'pythagoras'),
+    ],
     ['J3/quadraticNumberStory', degree === 2],
     [
       'J2/systemRateStory',

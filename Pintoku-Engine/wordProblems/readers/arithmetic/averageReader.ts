@@ -4,7 +4,7 @@ import {buildProduct, buildSum} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsLemma, containsTag} from '../../parsing/tokens';
+import {containsLemma, containsTag, isParticle} from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
@@ -13,7 +13,9 @@ import {
   hasValue,
   isAsked,
   isGiven,
+  listHeadcounts,
   listLeadingTokens,
+  listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
 
@@ -43,12 +45,27 @@ function buildModel(builder: ModelBuilder): void {
       : question.amount;
   const isValue = (mention: Mention) =>
     isAsked(mention) ||
-    mention.amount.unit.dimension === unit.dimension ||
+    (mention.amount.unit.dimension === unit.dimension &&
+      (unit.symbol === '日' ||
+        !['日', '週間'].includes(mention.amount.unit.symbol)) &&
+      !(
+        hasValue(mention, 1) &&
+        containsTag(mention.after.slice(0, 3), 'average', 'per')
+      )) ||
     mention.amount.unit === NO_UNIT;
   const sizes = story.mentions.filter(
     mention => !isValue(mention) && !hasValue(mention, 1),
   );
   const values = story.mentions.filter(isValue);
+  requireThat(
+    !values.some(
+      mention =>
+        isGiven(mention) &&
+        isParticle(mention.after[0], 'の') &&
+        unit.isCounter,
+    ),
+    'a count has the unit of the values',
+  );
   const means = values.filter(mention =>
     isMean(mention, story.mentions[story.mentions.indexOf(mention) - 1]),
   );
@@ -166,4 +183,76 @@ export const averageReader: StoryReader = {
     containsTag(story.tokens, 'average') &&
     story.mentions.filter(isGiven).length > 1,
   buildModel,
+};
+
+/** 仮平均: values given as signed differences from a standard. */
+export const deviationReader: StoryReader = {
+  handledTags: ['average'],
+  isApplicable: ({text, tokens}) =>
+    containsTag(tokens, 'average') &&
+    /基準|目標|仮/.test(text) &&
+    /-\d/.test(text),
+  buildModel(builder) {
+    const {story} = builder;
+    const question = getQuestion(story);
+    const deviations = story.mentions.filter(({token}) =>
+      /^(?:[-+]|0(?!\.))/.test(token.surface),
+    );
+    const sizes = listHeadcounts(story, deviations.length).concat(
+      listMentions(story, 'time').filter(mention =>
+        hasValue(mention, deviations.length),
+      ),
+    );
+    const standards = story.mentions.filter(
+      mention =>
+        isGiven(mention) &&
+        ![...deviations, ...sizes].includes(mention) &&
+        !hasValue(mention, 1),
+    );
+    requireThat(
+      isMean(question, undefined) &&
+        standards.length > 0 &&
+        standards.every(
+          ({token}) => token.surface === standards[0].token.surface,
+        ) &&
+        !containsLemma(story.tokens, '前日', '前回'),
+      'the differences are not from one standard',
+    );
+    const {unit} = standards[0].amount;
+    const differences = deviations.map((mention, index) => ({
+      ...createQuantity(mention, `${index + 1}つ目の 差`),
+      unit,
+    }));
+    const meanDifference = {label: '差の 平均', unit};
+    const count = {
+      label: '個数',
+      unit: sizes[0]?.amount.unit ?? getUnit('個'),
+      value: Polynomial.from(deviations.length),
+    };
+    builder.addRelation(
+      'average',
+      builder.deriveQuantity(
+        'combine',
+        '差の 合計',
+        unit,
+        buildSum(...differences),
+      ),
+      buildProduct(meanDifference, count),
+    );
+    builder.addTarget(
+      builder.deriveQuantity(
+        'combine',
+        '平均',
+        unit,
+        buildSum(createQuantity(standards[0], '基準'), meanDifference),
+      ),
+      question,
+    );
+    builder.markStructural(
+      ...sizes,
+      ...standards,
+      ...story.mentions.filter(mention => hasValue(mention, 1)),
+    );
+    builder.model.allowsNegatives = true;
+  },
 };

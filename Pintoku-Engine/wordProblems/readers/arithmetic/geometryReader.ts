@@ -294,7 +294,9 @@ function buildModel(builder: ModelBuilder): void {
         )
       : [];
   for (const mention of story.mentions) {
-    if (repeats.includes(mention)) {
+    if (mention.amount.status === 'indefinite') {
+      builder.markStructural(mention);
+    } else if (repeats.includes(mention)) {
       const isRow = mention.amount.unit.symbol === '個';
       requireThat(
         repeats.length === 1 &&

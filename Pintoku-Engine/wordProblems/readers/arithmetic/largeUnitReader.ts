@@ -1,11 +1,12 @@
 import {Polynomial} from '../../../math/Polynomial';
-import {buildProduct} from '../../model/formula';
-import {createQuantity} from '../../model/ModelBuilder';
+import {buildProduct, buildSum} from '../../model/formula';
+import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import {containsTag} from '../../parsing/tokens';
+import type {Quantity} from '../../model/types';
+import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getUnitNoun} from '../labels';
-import {getQuestion, isAsked, listUnitFacts} from '../mentions';
+import {findComparative, isAsked, isGiven, listUnitFacts} from '../mentions';
 import type {StoryReader} from '../reader';
 
 function listAmounts(story: Story): Mention[] {
@@ -14,21 +15,42 @@ function listAmounts(story: Story): Mention[] {
   );
 }
 
-/** Weeks, years and dozens as equal groups of the smaller unit: 3週間は何日. */
-export const largeUnitReader: StoryReader = {
-  handledTags: [],
-  isApplicable(story) {
-    const units = listAmounts(story).map(({amount}) => amount.unit);
-    return (
-      units.length === 2 &&
-      units[0].dimension === units[1].dimension &&
-      units.filter(({symbol}) => ['週間', '年', 'ダース'].includes(symbol))
-        .length === 1
-    );
-  },
-  buildModel(builder) {
-    const {story} = builder;
-    requireThat(
+function listUnits(story: Story) {
+  const units = listAmounts(story).flatMap(({amount}) => amount.printedUnits);
+  return units
+    .filter(
+      (unit, index) =>
+        units.findIndex(({symbol}) => symbol === unit.symbol) === index,
+    )
+    .sort((left, right) => left.size.compare(right.size));
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const [given, ...questions] = listAmounts(story);
+  const earlierTokens = story.tokens.filter(
+    token =>
+      token.offset < questions[0].clause.sentence[0].offset ||
+      given.clause.tokens.includes(token),
+  );
+  requireThat(
+    questions[0].clause.sentence.every(
+      token =>
+        !['noun', 'verb', 'adjective'].includes(token.kind) ||
+        containsLemma(earlierTokens, token.lemma) ||
+        hasTag(
+          token,
+          'anaphor',
+          'pronoun',
+          'copula',
+          'exist',
+          'become',
+          'ask',
+          'total',
+          'count',
+          'equal',
+        ),
+    ) &&
       !containsTag(
         story.tokens,
         'distributive',
@@ -38,26 +60,87 @@ export const largeUnitReader: StoryReader = {
         'each',
         'remainder',
         'remain',
+        'shape',
+        'side',
+      ) &&
+      !findComparative(given),
+    'the question is not the same amount in another unit',
+  );
+  const [small, large] = listUnits(story);
+  const noun = getUnitNoun(small);
+  const size = {
+    label: `1${large.spelling}の ${noun}`,
+    unit: small,
+    value: Polynomial.from(large.size.div(small.size)),
+  };
+  const count: Quantity = {
+    label: `${large.spelling}の 数`,
+    unit: {...large, dimension: large.symbol},
+  };
+  const rest: Quantity = {label: `はしたの ${noun}`, unit: small};
+  const whole: Quantity = {label: `全部の ${noun}`, unit: small};
+  const {value, printedUnits, unit} = given.amount;
+  const isSplit =
+    questions.flatMap(({amount}) => amount.printedUnits).length > 1;
+  if (printedUnits.length > 1) {
+    requireThat(
+      questions[0].amount.unit.symbol === small.symbol && !isSplit,
+      'a compound amount is asked in the larger unit',
+    );
+    count.value = Polynomial.from(value!.div(size.value).coefficient.floor());
+    rest.value = value!.sub(size.value.mul(count.value));
+  } else {
+    (unit.symbol === large.symbol ? count : whole).value = value;
+  }
+  const product = buildProduct(size, count);
+  if (rest.value) {
+    builder.addRelation(
+      'combine',
+      whole,
+      buildSum(
+        builder.deriveQuantity(
+          'groups',
+          `${count.value}${large.spelling}の ${noun}`,
+          small,
+          product,
+        ),
+        rest,
       ),
-      'an amount is a rate or a part',
     );
-    const [small, large] = listAmounts(story).sort((left, right) =>
-      left.amount.unit.size.compare(right.amount.unit.size),
+  } else {
+    builder.addRelation(
+      'groups',
+      whole,
+      product,
+      isSplit ? {remainder: rest, quotientRounding: 'down'} : {},
     );
-    const {unit} = large.amount;
-    const noun = getUnitNoun(small.amount.unit);
-    const size = {
-      label: `1${unit.spelling}の ${noun}`,
-      unit: small.amount.unit,
-      value: Polynomial.from(unit.size.div(small.amount.unit.size)),
-    };
-    const count = {
-      ...createQuantity(large, `${unit.spelling}の 数`),
-      unit: {...unit, dimension: unit.symbol},
-    };
-    const whole = createQuantity(small, `全部の ${noun}`);
-    builder.addRelation('groups', whole, buildProduct(size, count));
-    builder.markStructural(...listUnitFacts(story));
-    builder.addTarget(isAsked(small) ? whole : count, getQuestion(story));
+  }
+  builder.markStructural(...story.mentions);
+  builder.model.targets.push(
+    ...(whole.value ? [count, ...(isSplit ? [rest] : [])] : [whole]).map(
+      quantity => ({quantity, units: [quantity.unit]}),
+    ),
+  );
+  requireThat(!isSplit || whole.value, 'a larger unit is asked as a compound');
+  builder.model.answerSeparator = '';
+}
+
+/** A larger unit as equal groups of a smaller one: 3週間は何日, 85秒は何分何秒. */
+export const largeUnitReader: StoryReader = {
+  handledTags: [],
+  isApplicable(story) {
+    const units = listUnits(story);
+    const [given, ...questions] = listAmounts(story);
+    return (
+      units.length === 2 &&
+      units[0].dimension === units[1].dimension &&
+      units[0].size.lt(units[1].size) &&
+      units[0].dimension !== 'proportion' &&
+      isGiven(given) &&
+      given.amount.value!.isRational &&
+      questions.every(isAsked) &&
+      !story.mentions.some(({amount}) => amount.perUnit)
+    );
   },
+  buildModel,
 };

@@ -21,6 +21,7 @@ import {
   getQuestion,
   hasValue,
   isAsked,
+  isGiven,
   listLeadingTokens,
 } from '../mentions';
 import type {StoryReader} from '../reader';
@@ -35,6 +36,8 @@ function listPairedMentions({mentions}: Story): Mention[] {
       !(
         mentions.filter(other => other.token.surface === mention.token.surface)
           .length === 2 ||
+        (isGiven(mention) && !mention.amount.value?.isRational) ||
+        mention.amount.status === 'indefinite' ||
         (mention.amount.unit.spelling === 'つ' && hasValue(mention, 2))
       ),
   );
@@ -144,9 +147,18 @@ function buildModel(builder: ModelBuilder): void {
   const getKey = createKeyFunction(mentions, story);
   const orderPair = (pair: Mention[]) =>
     (getKey(pair[0]) === getKey(question) ? pair.toReversed() : pair) as Pair;
-  const [known, sought] = [mentions.slice(0, 2), mentions.slice(2)].map(
-    orderPair,
+  // The known case is the two amounts that stand together, wherever the story puts them.
+  const startIndex = mentions.findIndex(
+    (mention, index) =>
+      mention !== question &&
+      mentions[index + 1] !== question &&
+      mention.clause === mentions[index + 1]?.clause,
   );
+  const knownPair = mentions.slice(Math.max(startIndex, 0)).slice(0, 2);
+  const [known, sought] = [
+    knownPair,
+    mentions.filter(mention => !knownPair.includes(mention)),
+  ].map(orderPair);
   requireThat(
     sought[1] === question &&
       known.every(

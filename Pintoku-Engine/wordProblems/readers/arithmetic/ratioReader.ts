@@ -262,6 +262,6 @@ export const lowestRatioReader: StoryReader = {
       builder.addRelation('times', amount, buildProduct(divisor, term));
       builder.addTarget(term, question);
     }
-    builder.model.isRatioAnswer = true;
+    builder.model.answerSeparator = '：';
   },
 };

@@ -23,7 +23,22 @@ import {
 } from '../mentions';
 import type {StoryReader} from '../reader';
 
-const LINEAR_PATTERN = /[1一]次関数/;
+const LINEAR_PATTERN = /[1一]次関数|(?:のび|伸び)[^。]*比例/;
+const STEADY_CHANGE_PATTERN =
+  /一定の(?:割合|速さ)で(?:燃|増|減|短|水)|ろうそく|線香/;
+const ZERO_INPUT_PATTERN =
+  /つるさない|火をつける前|(?:はじめ|もと|最初)の[^。]*。$/;
+const ZERO_OUTPUT_PATTERN =
+  /(?:真上|上げ).*(?:地上|地面|もとの位置)に(?:もど|戻|落ち)|燃えつき|燃え尽き|なくなるの/;
+
+/** 「火をつける前」 and 「燃えつきる」 give a value of 0 without a numeral. */
+function listImpliedZeros(
+  {text}: Story,
+  pattern: RegExp,
+  label: string,
+): Quantity[] {
+  return pattern.test(text) ? [{label, unit: NO_UNIT, value: ZERO}] : [];
+}
 
 function findEquation({tokens}: Story): string | undefined {
   return tokens
@@ -178,13 +193,15 @@ function buildModel(builder: ModelBuilder): void {
       story.directions.asksExpression && inputLetter
         ? [createValue(inputLetter)]
         : [];
-    const [input = asked] = [...inputs, ...symbolic];
-    const landing =
-      /(?:地上|地面|もとの位置)に(?:もど|戻|落ち)/.test(story.text) &&
-      /真上|上げ/.test(story.text)
-        ? [{label: '地面の 高さ', unit: NO_UNIT, value: ZERO}]
-        : [];
-    const [output = asked] = [...outputs, ...landing];
+    const [input = asked] = [
+      ...inputs,
+      ...symbolic,
+      ...listImpliedZeros(story, ZERO_INPUT_PATTERN, 'はじめの ときの 値'),
+    ];
+    const [output = asked] = [
+      ...outputs,
+      ...listImpliedZeros(story, ZERO_OUTPUT_PATTERN, 'おわりの 値'),
+    ];
     requireThat(
       input !== output &&
         [input, output].includes(asked) &&
@@ -201,7 +218,11 @@ export const functionReader: StoryReader = {
   handledTags: ['proportional', 'average', 'roundTrip'],
   isApplicable: story =>
     findEquation(story) !== undefined ||
-    LINEAR_PATTERN.test(story.text) ||
+    ((LINEAR_PATTERN.test(story.text) ||
+      STEADY_CHANGE_PATTERN.test(story.text)) &&
+      story.mentions.filter(({amount}) => amount.value?.isRational).length >=
+        4 &&
+      !containsTag(story.tokens, 'distributive', 'per')) ||
     (containsTag(story.tokens, 'proportional') &&
       listMentions(story, 'exponent').length > 0),
   buildModel,

@@ -121,6 +121,10 @@ class PhraseMachine {
   }
 
   private equate(left: Formula[], right: Formula[]): void {
+    requireThat(
+      this.slots.every(({particle}) => particle === 'は'),
+      'a phrase is left out of the equation',
+    );
     const sides = [left, right].map(side =>
       requireOne(side, 'value on each side'),
     );

@@ -114,7 +114,14 @@ export const twoKindsReader: StoryReader = {
   isApplicable: story => listValueMentions(story).length >= 3,
   buildModel(builder) {
     const {story} = builder;
-    const [first, second, ...totals] = listValueMentions(story);
+    const values = listValueMentions(story);
+    const isTotalFirst = values
+      .slice(1)
+      .every(({amount}) => amount.value!.compare(values[0].amount.value!) < 0);
+    const [first, second] = values.slice(Number(isTotalFirst));
+    const totals = values.filter(
+      mention => mention !== first && mention !== second,
+    );
     const ones = story.mentions.filter(mention => hasValue(mention, 1));
     const link = requireOne(
       story.mentions.filter(
@@ -135,7 +142,7 @@ export const twoKindsReader: StoryReader = {
       unit &&
         (isComparison(link) ||
           hasMarker(link, 'total') ||
-          containsLemma(listLeadingTokens(link), '混ぜる')),
+          containsTag(listLeadingTokens(link), 'combine')),
       'the count is not of both kinds',
     );
     const wordLists = [first, second].map(mention => [

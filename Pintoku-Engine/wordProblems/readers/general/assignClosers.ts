@@ -170,9 +170,12 @@ function promoteCloser(terms: Term[], story: Story): Term[] {
     middle.length === 1 &&
     isQuestion(last) &&
     getDirection(last) !== 0 &&
-    first.verb?.lemma === middle[0].verb?.lemma &&
+    (first.verb?.lemma === middle[0].verb?.lemma ||
+      hasTag(middle[0].verb, 'copula')) &&
     getDirection(first) === 0 &&
-    !hasRole(first, 'loss', 'cost', 'gain')
+    (!hasRole(first, 'loss', 'cost', 'gain') ||
+      !first.verb ||
+      hasTag(first.verb, 'copula'))
   ) {
     return setRole(terms, last, 'difference');
   }

@@ -17,7 +17,7 @@ import {getMeasureNoun} from '../labels';
 import {hasMarker, isGiven} from '../mentions';
 import {assignClosers} from './assignClosers';
 import {getSign} from './getSign';
-import {areComplements, selectTerms} from './selectTerms';
+import {areComplements, listNamedLemmas, selectTerms} from './selectTerms';
 import {
   hasRole,
   isChange,
@@ -182,6 +182,23 @@ function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
   );
 }
 
+/** After 「月曜に12ページ、火曜に23ページ読んだ」, 「何ページ読みましたか」 is not a third day. */
+function isSumOfOthers(question: Term, terms: Term[]): boolean {
+  const others = terms.filter(
+    term =>
+      term !== question &&
+      isChange(term) &&
+      term.verb?.lemma === question.verb?.lemma,
+  );
+  const knownLemmas = listLemmas(others.flatMap(term => term.descriptors));
+  return (
+    others.length > 0 &&
+    question.token === question.sources[0].token &&
+    !hasMarker(question, 'other') &&
+    listNamedLemmas(question).every(lemma => knownLemmas.includes(lemma))
+  );
+}
+
 /** Without a word such as 全部で, amounts add up only when they are like things told apart. */
 function areParallel(terms: Term[], closer: Term): boolean {
   const [first] = terms;
@@ -233,7 +250,7 @@ function areParallel(terms: Term[], closer: Term): boolean {
     terms.some(term =>
       term.verb?.tags.some(tag => closer.verb!.tags.includes(tag)),
     ) ||
-    isMoney(closer.kind);
+    (isMoney(closer.kind) && hasTag(closer.verb, 'consume', 'buy', 'acquire'));
   return areAlike && isAskedAlike && new Set(identities).size === states.length;
 }
 
@@ -292,6 +309,10 @@ function relateTotal(builder: ModelBuilder, closer: Term, all: Term[]): void {
   );
   requireThat(terms.length >= 2, 'a total needs 2 terms');
   requireThat(
+    !terms.some(term => isQuestion(term) && isSumOfOthers(term, terms)),
+    'the asked part is not told apart from the given ones',
+  );
+  requireThat(
     !pool.some(
       term =>
         hasRole(term, 'cost') &&
@@ -334,6 +355,7 @@ export function closeAccount(builder: ModelBuilder, account: Term[]): void {
     if (hasRole(term, 'difference')) {
       relateDifference(builder, term, open);
     } else if (
+      open.length > 1 &&
       open.every(other => hasRole(other, 'subset')) &&
       hasRole(term, 'total')
     ) {

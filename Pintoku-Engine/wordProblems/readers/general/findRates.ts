@@ -137,7 +137,14 @@ function listNumerators(unitMention: Mention, mentions: Mention[]): Mention[] {
       previous?.clause === clause &&
       (isDistributive(previous) ||
         (getParticle(previous) === 'で' && getDimension(previous) !== 'money'));
-    return isReversed && unitMention.amount.unit.isCounter ? [previous] : [];
+    // タイヤを4個使って、車を1台作ります
+    const isMadeFrom =
+      previous?.clause.sentence === clause.sentence &&
+      previous.verb?.lemma === '使う' &&
+      unitMention.verb?.lemma === '作る';
+    return (isReversed || isMadeFrom) && unitMention.amount.unit.isCounter
+      ? [previous]
+      : [];
   }
   const coordinated = siblings.filter(
     other =>
@@ -210,6 +217,7 @@ function findCountedNoun(
           other.clause === mention.clause && mention.clause.head.includes(item)
         ) &&
         !other.isItemElided &&
+        !(hasTag(mention.verb, 'buy') && hasTag(other.verb, 'hold', 'exist')) &&
         (other.amount.unit.isCounter || other.token.surface === 'いくつ') &&
         (other.amount.unit.spelling !== amount.unit.spelling ||
           !amount.unit.isCounter) &&

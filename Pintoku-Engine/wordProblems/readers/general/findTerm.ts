@@ -112,7 +112,7 @@ export function findTerm(
     return undefined;
   }
   requireThat(
-    matches.length <= 1,
+    matches.length <= 1 || containsTag(words, 'total'),
     `"${joinName(words)}" fits ${matches.length} amounts`,
   );
   return matches[0];

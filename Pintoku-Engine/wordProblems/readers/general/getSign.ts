@@ -1,5 +1,6 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {
+  containsLemma,
   hasInflection,
   hasLemma,
   hasTag,
@@ -190,6 +191,28 @@ export function getSign(term: Term, timeline: Timeline): number {
       `"${term.verb?.surface}" may add or remove`,
     );
     return isSupply ? 1 : -1;
+  }
+  // 「池から上がる」 leaves the pond although 上がる is a rise.
+  const places = listLemmas(
+    listMarkedWords(terms[0], 'に').filter(
+      word => !isPerson(word) && !hasTag(word, 'time'),
+    ),
+  );
+  if (
+    hasTag(term.verb, 'arrive') &&
+    hasRole(term, 'gain') &&
+    containsLemma(listMarkedWords(term, 'から'), ...places)
+  ) {
+    requireThat(
+      !containsLemma(listMarkedWords(term, 'に', 'へ'), ...places),
+      `"${term.token.surface}" moves between two places`,
+    );
+    return containsLemma(
+      listMarkedWords(term, 'から'),
+      ...listLemmas(terms[0].descriptors),
+    )
+      ? -1
+      : 1;
   }
   const recipients = listLemmas(listMarkedWords(term, 'に'));
   const isWithinPool =

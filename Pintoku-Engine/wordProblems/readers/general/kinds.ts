@@ -285,7 +285,10 @@ export function assignKinds(
       listNamedKinds(rate).find(isShared) ??
       (isMeasured ? 'unlinked' : undefined) ??
       kindedRates.find(
-        earlier => earlier.kind === kind && listNamedKinds(rate).length === 0,
+        earlier =>
+          earlier.kind === kind &&
+          listNamedKinds(rate).length === 0 &&
+          local.length !== 1,
       )?.denominatorKind ??
       [
         local,

@@ -358,7 +358,8 @@ function findPart(
       .at(-1) === mention;
   const stated =
     isOnlyShare &&
-    !terms.some(term => hasRole(term, 'remainder') && !term.isDerived)
+    ((base.isDerived && hasRole(base, 'stock')) ||
+      !terms.some(term => hasRole(term, 'remainder') && !term.isDerived))
       ? findTerm(description, [], others)
       : undefined;
   if (stated) {
@@ -422,6 +423,16 @@ function relateMultiple(
         !other.isDerived &&
         canBeWhole(other),
     );
+    if (
+      !base &&
+      phrase.length > 0 &&
+      terms.some(other => hasRole(other, 'remainder') && isGiven(other))
+    ) {
+      base = Object.assign(insertImpliedTerm(terms, terms[0], mention, []), {
+        role: 'stock',
+      });
+      base.quantity.label = `はじめの ${base.quantity.label}`;
+    }
     requireThat(base, `"${mention.token.surface}" has no base`);
     relateProportion(
       builder,

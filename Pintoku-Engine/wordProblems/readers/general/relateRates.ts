@@ -124,6 +124,7 @@ function createCount(
     ...rate.term,
     verb: undefined,
     before: [],
+    lead: [],
     item: template?.item,
     isItemElided: true,
     descriptors: [],
@@ -251,7 +252,7 @@ function multiplyRate(
   // 「1個は80円です。3個買いました」: the event is in the clause of the count.
   const event =
     hasRole(term, 'stock', 'cost', 'final') &&
-    isChange(count) &&
+    (isChange(count) || hasTag(count.verb, 'divide')) &&
     !(hasRole(term, 'cost') && hasRole(count, 'activity', 'moved')) &&
     !count.isDerived &&
     !isAsked(count)
@@ -384,7 +385,7 @@ export function relateRates(
       ({term}) =>
         hasRole(term, 'stock', 'cost', rates[0].term.role) &&
         !findComparative(term) &&
-        term.clause.sentence === rates[0].term.clause.sentence,
+        term.clause === rates[0].term.clause,
     ) &&
     terms.filter(term => term.kind === rates[0].kind && isCloser(term))
       .length <= 1;
@@ -425,13 +426,11 @@ export function relateRates(
     );
     if (isCloser(count)) {
       // 「Aさんは何本持っていますか」 counts only the boxes of the person asked about.
-      const {owner, descriptors} = builder.story.mentions.find(isAsked)!;
+      const {owner, descriptors, item} = builder.story.mentions.find(isAsked)!;
       terms.push(
         Object.assign(count, {
           owner,
-          descriptors: descriptors.filter(
-            word => word === owner || hasTag(word, 'colour', 'time'),
-          ),
+          descriptors: descriptors.filter(word => word !== item),
         }),
       );
     } else {

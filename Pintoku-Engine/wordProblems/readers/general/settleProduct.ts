@@ -4,6 +4,7 @@ import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import {containsTag} from '../../parsing/tokens';
 import {formatPrintedAmount} from '../labels';
+import {isAsked} from '../mentions';
 import {
   actsOnRemainder,
   hasRole,
@@ -100,6 +101,7 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
     requireThat(!leftover, 'a remainder follows another balance');
     return account;
   }
+  const question = builder.story.mentions.find(isAsked)!;
   const isOutflow = (term: Term) => hasRole(term, 'loss', 'cost', 'subset');
   const isRest =
     containsTag(
@@ -111,6 +113,13 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
     hasRole(first, 'total') ||
     (opened.slice(1).some(isOutflow) && !isOutflow(first)) ||
     containsTag(product.clause.tokens, 'remain');
+  requireThat(
+    isRest ||
+      factors.every(factor => factor.mention) ||
+      !isDivision ||
+      containsTag(question.clause.sentence, 'total', 'average', 'combine'),
+    'the rate may be of one case or of all of them',
+  );
   requalify(product.quantity, isRest ? '残り' : '全部');
   return [
     ...opened.map((term, index): Term =>
@@ -120,7 +129,8 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       ...product,
       role: isRest ? 'remainder' : 'total',
       verb: undefined,
-      descriptors: [],
+      descriptors: question.descriptors.filter(word => word !== question.item),
+      lead: [],
       isItemElided: true,
     },
   ];

@@ -318,6 +318,7 @@ const BUILDERS: Partial<Record<Meaning, (drawing: Drawing) => SingleFigure>> = {
   commonMultiple: buildMeasureTable,
   commonDivisor: buildMeasureTable,
   geometry: buildShapeDiagram,
+  pythagoras: buildShapeDiagram,
   phrase: buildStatementFigure,
   function: buildStatementFigure,
   constantProduct: drawing =>

@@ -170,6 +170,7 @@ const DESCRIBERS: Record<Meaning, DescribeStep> = {
   geometry: describeGeometry,
   proportion: describePhrase,
   phrase: describePhrase,
+  pythagoras: describePhrase,
   function: describePhrase,
 };
 
