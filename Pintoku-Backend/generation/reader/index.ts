@@ -1,30 +1,14 @@
 import path from 'node:path';
+import {readFigureProblem} from './figures/readFigureProblem';
 import {decodePhoto} from './image/decodePhoto';
 import {eraseRulings} from './image/eraseRulings';
 import {crossCheckLines} from './recognition/crossCheck';
 import {loadModels, type Models} from './recognition/models';
-import {scanPhoto, type Scan} from './scanPhoto';
-import {parseLine} from './text/parseLine';
+import {scanPhoto} from './scanPhoto';
 import {resolveReading} from './text/resolveReading';
 import type {Reader, ReaderOptions, Reading} from './types';
 
 export type * from './types';
-
-const FIGURE_REFERENCE_PATTERN =
-  /[下右左上次]の ?(?:図|表(?!面)|グラフ)|図の|めもり|目もり/;
-
-/** An illustration has no numbers on it, and the problem beside it has its own. */
-function hasDataFigure({graphics, figureLines, problemLines}: Scan): boolean {
-  const [figureText, problemText] = [figureLines, problemLines].map(lines =>
-    lines.map(line => parseLine(line.tokens).text).join(''),
-  );
-  return (
-    graphics.length + figureLines.length > 0 &&
-    (/\d/.test(figureText) ||
-      !/\d/.test(problemText) ||
-      FIGURE_REFERENCE_PATTERN.test(problemText))
-  );
-}
 
 async function readImage(image: Buffer, models: Models): Promise<Reading> {
   const {grey, ink} = await decodePhoto(image);
@@ -44,9 +28,10 @@ async function readImage(image: Buffer, models: Models): Promise<Reading> {
     models,
   );
   const answerLines = lines.splice(scan.problemLines.length);
-  return resolveReading(
-    {problemLines: lines, answerLines},
-    hasDataFigure(scan),
+  const checkedScan = {...scan, problemLines: lines, answerLines};
+  return (
+    (await readFigureProblem(checkedScan, models)) ??
+    resolveReading(checkedScan, false)
   );
 }
 

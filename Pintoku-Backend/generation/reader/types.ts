@@ -12,7 +12,11 @@ export type Reading =
       /** Each a complete problem text: the readings of a doubtful symbol, or the problems in the crop. */
       choices: string[];
     }
-  | {status: 'rejected'; reason: 'no_math' | 'unreadable'; text: string};
+  | {
+      status: 'rejected';
+      reason: 'no_math' | 'unreadable' | 'unsupported';
+      text: string;
+    };
 
 export interface Reader {
   readImage(image: Buffer): Promise<Reading>;

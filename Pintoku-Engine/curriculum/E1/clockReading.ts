@@ -3,7 +3,7 @@ import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReade
 import {defineUnit} from '../unit';
 
 function formatTime(hour: number, minute: number): string {
-  return `${hour}じ${minute === 0 ? '' : minute + (minute % 10 === 0 ? 'ぷん' : 'ふん')}`;
+  return `${hour}じ${minute === 0 ? '' : minute + ([2, 5, 7, 9].includes(minute % 10) ? 'ふん' : 'ぷん')}`;
 }
 
 export const clockReading = defineUnit({
@@ -15,6 +15,7 @@ export const clockReading = defineUnit({
   examples: [
     'みじかい はりが 3と 4の あいだ、ながい はりが 8を さして います。なんじなんぷんですか。',
     'ながい はりが 12、みじかい はりが 7の とき、なんじですか。',
+    'みじかい はりが 9と 10の あいだ、ながい はりが 4の 3めもり さきを さして います。なんじなんぷんですか。',
   ],
   parentGuide: {
     method:
@@ -32,7 +33,9 @@ export const clockReading = defineUnit({
     const short = reader.takeMatch(
       /短いはり[がは](\d+)(?:と(\d+)の(?:あいだ|間|まんなか|まん中))?/,
     );
-    const long = short && reader.takeMatch(/長いはり[がは](\d+)/);
+    const long =
+      short &&
+      reader.takeMatch(/長いはり[がは](\d+)(?:の([1-4])めもり(?:さき|先))?/);
     if (
       !short ||
       !long ||
@@ -42,14 +45,18 @@ export const clockReading = defineUnit({
     ) {
       return null;
     }
-    const [hour, nextHour, mark] = [short[1], short[2] ?? 0, long[1]].map(
-      Number,
-    );
-    const isConsistent = nextHour === (mark === 12 ? 0 : (hour % 12) + 1);
+    const [hour, nextHour, mark, tickCount] = [
+      short[1],
+      short[2] ?? 0,
+      long[1],
+      long[2] ?? 0,
+    ].map(Number);
+    const minute = (mark % 12) * 5 + tickCount;
+    const isConsistent = nextHour === (minute === 0 ? 0 : (hour % 12) + 1);
     return isConsistent &&
       Math.min(hour, mark) >= 1 &&
       Math.max(hour, mark) <= 12
-      ? {hour, mark, minute: (mark % 12) * 5}
+      ? {hour, mark, minute}
       : null;
   },
 
@@ -72,7 +79,7 @@ export const clockReading = defineUnit({
         },
         {
           title: 'ながい はり',
-          body: `ながい はりは ${mark}だね。\n${minute === 0 ? 'スタートの ばしょから すすんで いるかな。' : 'すうじ 1つぶんで、小さい めもりは いくつ あるかな。'}`,
+          body: `ながい はりは ${mark}${minute % 5 ? 'の さき' : ''}だね。\n${minute === 0 ? 'スタートの ばしょから すすんで いるかな。' : 'すうじ 1つぶんで、小さい めもりは いくつ あるかな。'}`,
           narration: '長い針は、数字ではなくて、小さい目盛りを読むよ。',
           figure: buildClock('minute'),
         },
@@ -90,11 +97,11 @@ export const clockReading = defineUnit({
           body:
             minute === 0
               ? 'ながい はりが 12の ときは、ちょうどの じこくだよ。\n□じ'
-              : 'すうじ 1つぶんは 5ふん。12から 5とびで かぞえよう。\n□じ□ふん',
+              : `すうじ 1つぶんは 5ふん。12から 5とびで${minute % 5 ? '、のこりは 1ずつ' : ''} かぞえよう。\n□じ□ふん`,
           narration:
             minute === 0
               ? '12は、長い針のスタートの場所だよ。'
-              : `1で5分、2で10分。${mark}まで数えると、何分かな。`,
+              : `1で5分、2で10分。${mark}${minute % 5 ? `の${minute % 5}目盛り先` : ''}まで数えると、何分かな。`,
           reason:
             '小さい 1めもりが 1ぷんで、すうじと すうじの あいだに 5めもり あるからだよ。',
           figure: buildClock('minute', true),
@@ -108,8 +115,10 @@ export const clockReading = defineUnit({
         check:
           minute === 0
             ? 'ながい はりは ま上'
-            : listIntegers(1, mark)
-                .map(count => count * 5)
+            : listIntegers(1, minute)
+                .filter(
+                  count => count % 5 === 0 || count > minute - (minute % 5),
+                )
                 .slice(-4)
                 .join('、'),
         takeaway: 'みじかい はりで「じ」、ながい はりで「ふん」。',

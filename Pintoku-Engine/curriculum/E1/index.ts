@@ -2,6 +2,7 @@ import type {CurriculumUnit} from '../unit';
 import {addition} from './addition';
 import {additionWithCarry} from './additionWithCarry';
 import {clockReading} from './clockReading';
+import {countingSymbols} from './countingSymbols';
 import {moreAndLess} from './moreAndLess';
 import {numberBonds} from './numberBonds';
 import {ordering} from './ordering';
@@ -31,4 +32,5 @@ export const E1_UNITS: CurriculumUnit[] = [
   threeNumbers,
   additionWithCarry,
   subtractionWithBorrowing,
+  countingSymbols,
 ];

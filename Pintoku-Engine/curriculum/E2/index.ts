@@ -1,4 +1,5 @@
 import type {CurriculumUnit} from '../unit';
+import {boxEdges} from './boxEdges';
 import {calculationLaws} from './calculationLaws';
 import {clockShift} from './clockShift';
 import {columnAddition, columnSubtraction} from './columnSums';
@@ -10,6 +11,7 @@ import {mentalSums} from './mentalSums';
 import {missingFactor} from './missingFactor';
 import {perimeter} from './perimeter';
 import {quantitySums} from './quantitySums';
+import {scaleReading} from './scaleReading';
 import {shapeFacts} from './shapeFacts';
 import {shortcuts} from './shortcuts';
 import {simpleFractions} from './simpleFractions';
@@ -42,4 +44,6 @@ export const E2_UNITS: CurriculumUnit[] = [
   shapeFacts,
   solidFacts,
   perimeter,
+  scaleReading,
+  boxEdges,
 ];

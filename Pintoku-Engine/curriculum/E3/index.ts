@@ -1,4 +1,6 @@
 import type {CurriculumUnit} from '../unit';
+import {chartReading} from './chartReading';
+import {circleRow} from './circleRow';
 import {columnMultiplication} from './columnMultiplication';
 import {decimalSums} from './decimalSums';
 import {digitCards} from './digitCards';
@@ -32,4 +34,6 @@ export const E3_UNITS: CurriculumUnit[] = [
   missingNumber,
   radiusAndDiameter,
   digitCards,
+  chartReading,
+  circleRow,
 ];

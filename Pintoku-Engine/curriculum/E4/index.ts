@@ -1,5 +1,6 @@
 import type {CurriculumUnit} from '../unit';
 import {cuboidRelations} from './cuboidRelations';
+import {cutOutShapes} from './cutOutShapes';
 import {decimalDivision} from './decimalDivision';
 import {decimalMultiplication} from './decimalMultiplication';
 import {estimates} from './estimates';
@@ -12,6 +13,7 @@ import {rounding} from './rounding';
 import {roundingRange} from './roundingRange';
 import {scaledFacts} from './scaledFacts';
 import {substitution} from './substitution';
+import {totalsTable} from './totalsTable';
 import {trailingZeroDivision} from './trailingZeroDivision';
 import {turningAngles} from './turningAngles';
 
@@ -31,4 +33,6 @@ export const E4_UNITS: CurriculumUnit[] = [
   cuboidRelations,
   scaledFacts,
   substitution,
+  totalsTable,
+  cutOutShapes,
 ];

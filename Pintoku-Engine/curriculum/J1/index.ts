@@ -6,10 +6,12 @@ import {equationConstants} from './equationConstants';
 import {equationSolutions} from './equationSolutions';
 import {expressionNotation} from './expressionNotation';
 import {expressionValues} from './expressionValues';
+import {frequencyTables} from './frequencyTables';
 import {inverseFunctions} from './inverseFunctions';
 import {linearEquations} from './linearEquations';
 import {linearExpressions} from './linearExpressions';
 import {numberLine} from './numberLine';
+import {pointReading} from './pointReading';
 import {primeFactors} from './primeFactors';
 import {proportionEquations} from './proportionEquations';
 import {proportionalFunctions} from './proportionalFunctions';
@@ -41,4 +43,6 @@ export const J1_UNITS: CurriculumUnit[] = [
   solids,
   constructions,
   dataDistribution,
+  frequencyTables,
+  pointReading,
 ];

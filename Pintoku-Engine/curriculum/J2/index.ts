@@ -1,6 +1,8 @@
 import type {CurriculumUnit} from '../unit';
 import {algebraicProofs} from './algebraicProofs';
 import {angleChasing} from './angleChasing';
+import {angleFigures} from './angleFigures';
+import {boxPlotReading} from './boxPlotReading';
 import {congruenceProofs} from './congruenceProofs';
 import {linearFunctions} from './linearFunctions';
 import {literalEquations} from './literalEquations';
@@ -23,4 +25,6 @@ export const J2_UNITS: CurriculumUnit[] = [
   congruenceProofs,
   quartiles,
   probability,
+  angleFigures,
+  boxPlotReading,
 ];

@@ -3,6 +3,7 @@ import {completingSquare} from './completingSquare';
 import {expansion} from './expansion';
 import {factoring} from './factoring';
 import {inscribedAngles} from './inscribedAngles';
+import {parallelCuts} from './parallelCuts';
 import {pythagoreanTheorem} from './pythagoreanTheorem';
 import {quadraticEquations} from './quadraticEquations';
 import {quadraticFunctions} from './quadraticFunctions';
@@ -29,4 +30,5 @@ export const J3_UNITS: CurriculumUnit[] = [
   inscribedAngles,
   pythagoreanTheorem,
   sampling,
+  parallelCuts,
 ];

@@ -1,0 +1,103 @@
+import {sumBy} from 'es-toolkit';
+import {normalizeCandidates} from '../recognition/tokens';
+import type {Drawing} from './drawing/traceDrawing';
+import {describeAngles} from './kinds/angles';
+import {describeBeakers} from './kinds/beakers';
+import {describeBoxPlot, describeChart} from './kinds/charts';
+import {describeCircle, describeCircleRow} from './kinds/circles';
+import {describeCompositeShape} from './kinds/compositeShapes';
+import {describeCoordinateGraph} from './kinds/coordinateGraph';
+import {
+  describeDotPlot,
+  describePictograph,
+  describeSymbols,
+} from './kinds/counters';
+import {describeClock, describeWeighingScale} from './kinds/dials';
+import {describeNumberLine, describeRuler} from './kinds/numberLine';
+import {describePolygon} from './kinds/polygons';
+import {describeSolid} from './kinds/solids';
+import {describeTable} from './kinds/tables';
+import {describeUnknownLength} from './kinds/unknownLengths';
+import type {FigureDescriber, Question} from './question';
+
+const DESCRIBERS: FigureDescriber[] = [
+  describeTable,
+  describeClock,
+  describeWeighingScale,
+  describeBoxPlot,
+  describeDotPlot,
+  describeCoordinateGraph,
+  describeChart,
+  describeBeakers,
+  describeRuler,
+  describeNumberLine,
+  describeSolid,
+  describePolygon,
+  describeCompositeShape,
+  describeCircle,
+  describeCircleRow,
+  describeUnknownLength,
+  describeAngles,
+  describeSymbols,
+  describePictograph,
+];
+/** A description needs no confirmation when it holds this share of the probability. */
+const MIN_CERTAINTY = 0.9;
+const MIN_TOTAL_PROBABILITY = 0.25;
+const MAX_ALTERNATIVE_COUNT = 8;
+const MAX_CHOICE_COUNT = 5;
+
+function listDescriptions(drawing: Drawing, question: Question): string[] {
+  for (const describe of DESCRIBERS) {
+    const descriptions = [describe(drawing, question) ?? []].flat();
+    if (descriptions.length > 0) {
+      return descriptions;
+    }
+  }
+  return [];
+}
+
+/**
+ * Returns the problem as one text that needs no figure, as several to choose from, or as none.
+ * Each doubtful label is also tried with its other readings, which the drawing may rule out.
+ */
+export function describeFigure(drawing: Drawing, question: Question): string[] {
+  const getNumbers = (text: string) =>
+    text.match(/-?[\d.]+|(?<=\d)[cmk]?m/g)?.join();
+  const alternatives = drawing.labels
+    .flatMap((label, index) =>
+      label.readings
+        .slice(1)
+        .filter(
+          ({text}) =>
+            getNumbers(text) !== getNumbers(label.text) ||
+            /^(?:[a-zA-Z㋐-㋔]|\d+°)$/.test(text),
+        )
+        .map(({text, probability}) => ({
+          labels: drawing.labels.with(index, {...label, text}),
+          probability: probability / label.readings[0].probability,
+        })),
+    )
+    .sort((first, second) => second.probability - first.probability);
+  const candidates = [
+    {labels: drawing.labels, probability: 1},
+    ...alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
+  ].flatMap(({labels, probability}) =>
+    listDescriptions({...drawing, labels}, question).map(text => ({
+      text,
+      probability,
+    })),
+  );
+  if (
+    sumBy(candidates, ({probability}) => probability) < MIN_TOTAL_PROBABILITY
+  ) {
+    return [];
+  }
+  const descriptions = normalizeCandidates(candidates);
+  return descriptions
+    .slice(
+      0,
+      descriptions[0].probability >= MIN_CERTAINTY ? 1 : MAX_CHOICE_COUNT,
+    )
+    .map(({text}) => text);
+}

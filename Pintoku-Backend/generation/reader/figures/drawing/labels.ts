@@ -1,0 +1,144 @@
+import {minBy, partition} from 'es-toolkit';
+import {
+  containsCenter,
+  getGap,
+  getHeight,
+  getHorizontalGap,
+  getVerticalGap,
+  getWidth,
+  mergeBoxes,
+  type Box,
+} from '../../image/box';
+import {findClusters} from '../../image/clusters';
+import type {Component} from '../../image/components';
+import type {Page} from '../../image/page';
+import {createLine} from '../../layout/lines';
+import {groupStacks} from '../../layout/stacks';
+import {crossCheckLines} from '../../recognition/crossCheck';
+import type {Models} from '../../recognition/models';
+import {recognizeLines} from '../../recognition/recognizeLine';
+import {
+  normalizeCandidates,
+  NOT_TEXT,
+  type Candidate,
+  type Token,
+} from '../../recognition/tokens';
+import {getCenter, type Point} from './geometry';
+
+const MIN_READING_PROBABILITY = 0.03;
+const MIN_DASH_COUNT = 4;
+
+/** A word or number in a figure; `x` and `y` are its centre. */
+export interface Label extends Box, Point {
+  text: string;
+  /** From the likeliest, which is `text`. */
+  readings: Candidate[];
+  components: Component[];
+}
+
+/** NaN unless `text` is a decimal number and nothing else. */
+export const parseValue = (text: string) =>
+  /^-?(?:0|[1-9]\d*)(?:\.\d+)?$/.test(text) ? Number(text) : NaN;
+
+/** Groups character-sized `components` into words, leaving out the dashes of broken lines. */
+export function groupWords(
+  components: Component[],
+  glyphHeight: number,
+): Component[][] {
+  const [bodies, marks] = partition(
+    components,
+    component =>
+      getHeight(component) > 0.36 * glyphHeight ||
+      getWidth(component) > 0.45 * glyphHeight,
+  );
+  const dashes = new Set(
+    findClusters(
+      marks,
+      (first, second) => getGap(first, second) < 0.3 * glyphHeight,
+    )
+      .filter(cluster => cluster.length >= MIN_DASH_COUNT)
+      .flat(),
+  );
+  const pieces = [...bodies, ...marks.filter(mark => !dashes.has(mark))];
+  const words = findClusters(
+    pieces,
+    (first, second) =>
+      (getHorizontalGap(first, second) < 0.42 * glyphHeight &&
+        -getVerticalGap(first, second) >
+          0.4 * Math.min(getHeight(first), getHeight(second))) ||
+      (getHorizontalGap(first, second) < 0 &&
+        getVerticalGap(first, second) < 0.25 * glyphHeight &&
+        getHeight(mergeBoxes([first, second])) < glyphHeight),
+  ).filter(word => getHeight(mergeBoxes(word)) > 0.3 * glyphHeight);
+  for (const dash of dashes) {
+    minBy(
+      words.filter(word => containsCenter(mergeBoxes(word), dash)),
+      word => word.length,
+    )?.push(dash);
+  }
+  return words;
+}
+
+function normalizeLabel(text: string): string {
+  return text
+    .replace(/ /g, '')
+    .replace(/^[−ー一](?=\d)/, '-')
+    .replace(/(?<=\d)[Oo](?=\d|[cmk]?m|°)|^[Oo](?=\.\d|以上|[〜~−])/g, '0')
+    .replace(/(?<=\d)[。º]$/, '°')
+    .replace(/(?<=[\dx])[Cc][mM]/, 'cm')
+    .replace(/^[×X](?=$|°|c?m)/, 'x')
+    .replace(/(?<=[m°])[.,、・'…]+$/, '');
+}
+
+function listReadings(tokens: Token[]): Candidate[] {
+  const readings = tokens.reduce<Candidate[]>(
+    (prefixes, {candidates}) =>
+      normalizeCandidates(
+        prefixes.flatMap(prefix =>
+          candidates.map(({text, probability}) => ({
+            text: prefix.text + text,
+            probability: prefix.probability * probability,
+          })),
+        ),
+      ).slice(0, 6),
+    [{text: '', probability: 1}],
+  );
+  return normalizeCandidates(
+    readings.map(reading => ({...reading, text: normalizeLabel(reading.text)})),
+  )
+    .filter(reading => reading.probability >= MIN_READING_PROBABILITY)
+    .slice(0, 3);
+}
+
+/** Recognizes and cross-checks each of `words`, and drops those that are not text. */
+export async function recognizeLabels(
+  words: Component[][],
+  page: Page,
+  models: Models,
+): Promise<Label[]> {
+  const lines = words.map(word =>
+    createLine(
+      groupStacks(
+        word.map(component => ({...component, kind: 'glyph'})),
+        page,
+      ),
+    ),
+  );
+  const recognizedLines = await crossCheckLines(
+    await recognizeLines(page, lines, models),
+    models,
+  );
+  return recognizedLines
+    .map(({tokens}, index) => {
+      const box = mergeBoxes(words[index]);
+      const readings = listReadings(tokens);
+      return {
+        ...box,
+        ...getCenter(box),
+        text: readings[0].text,
+        readings,
+        components: words[index],
+      };
+    })
+    .filter(label => label.text.replaceAll(NOT_TEXT, '') !== '');
+}

@@ -1,0 +1,349 @@
+import {maxBy, meanBy, minBy, range, sortBy, sumBy} from 'es-toolkit';
+import {
+  areParallel,
+  getCentroid,
+  getLength,
+  getLineDistance,
+  getMidpoint,
+  getOffsets,
+  getPointAt,
+  getSpanDistance,
+  intersectLines,
+  isHorizontal,
+  isOblique,
+  isVertical,
+  movePoint,
+  type Point,
+  type Span,
+} from '../drawing/geometry';
+import {isEvenlySpaced} from '../drawing/grid';
+import {parseValue, type Label} from '../drawing/labels';
+import {hasDot, measureCoverage} from '../drawing/marks';
+import {
+  findCrossings,
+  getTickPosition,
+  getTickValue,
+  readScale,
+  snapToTick,
+  type Scale,
+} from '../drawing/scales';
+import {sampleInk} from '../drawing/segments';
+import type {Drawing} from '../drawing/traceDrawing';
+import {isPlainSurvey, type FigureDescriber} from '../question';
+import {describeCategories, describeFrequencies} from './dataText';
+
+interface Chart {
+  scale: Scale;
+  baseline: Span;
+  /** The grid line farthest from the baseline; the two converge in perspective. */
+  farLine: Span;
+  /** In order along the baseline. */
+  names: Label[];
+}
+
+const UNIT_LABEL_PATTERN = /\(([^()]+)\)$/;
+
+const shiftLine = ({from, to}: Span, point: Point): Span => ({
+  from: point,
+  to: {x: point.x + to.x - from.x, y: point.y + to.y - from.y},
+});
+
+/** Whole and half ticks are read; anything between them is NaN. */
+function snapToHalfTick({ticks}: Scale, position: number): number {
+  return ticks[1] - ticks[0] > 18
+    ? snapToTick(2 * position) / 2
+    : snapToTick(position);
+}
+
+function readChart(
+  drawing: Drawing,
+  axis: Span,
+  baselines: Span[],
+): Chart | null {
+  const {labels, glyphHeight} = drawing;
+  const baseline = minBy(baselines, line => getLineDistance(line, axis.from))!;
+  const getDepth = (point: Point) =>
+    getOffsets(baseline, point).across *
+    Math.sign(getOffsets(baseline, axis.to).across);
+  const isBesideBaseline = (label: Label) =>
+    getDepth(label) < -0.4 * glyphHeight &&
+    getOffsets(baseline, label).along > -0.3 * glyphHeight;
+  const scale = readScale(
+    drawing,
+    axis,
+    labels.filter(label => !isBesideBaseline(label)),
+  );
+  const names = sortBy(
+    labels.filter(
+      label =>
+        isBesideBaseline(label) &&
+        !label.text.startsWith('(') &&
+        (isVertical(baseline) || getDepth(label) > -1.5 * glyphHeight),
+    ),
+    [label => getOffsets(baseline, label).along],
+  );
+  const positions = names.map(label => getOffsets(baseline, label).along);
+  const maxMargin = 1.3 * (positions[1] - positions[0]);
+  if (
+    !scale ||
+    !isEvenlySpaced(positions) ||
+    positions[0] > maxMargin ||
+    getLength(baseline) - positions.at(-1)! > maxMargin
+  ) {
+    return null;
+  }
+  const farLine = maxBy(baselines, line => getLineDistance(line, axis.from))!;
+  return {
+    scale,
+    baseline,
+    names,
+    farLine: farLine === baseline ? shiftLine(baseline, axis.to) : farLine,
+  };
+}
+
+/** Returns the points from the baseline, at `anchor`, to the far end of the chart. */
+function listColumnPoints(
+  {scale: {axis}, baseline, farLine}: Chart,
+  anchor: Point,
+): Point[] {
+  const from = intersectLines(baseline, shiftLine(axis, anchor));
+  const isFullWidth =
+    Math.abs(getLength(farLine) / getLength(baseline) - 1) < 0.07;
+  const to = isFullWidth
+    ? getPointAt(
+        farLine,
+        (getOffsets(baseline, from).along * getLength(farLine)) /
+          getLength(baseline),
+      )
+    : shiftLine(axis, from).to;
+  return range(5, Math.round(getLength(axis)) + 8).map(along =>
+    getPointAt({from, to}, along),
+  );
+}
+
+function measureTicks({scale, baseline, farLine}: Chart, point: Point): number {
+  const [start, end] = [baseline, farLine].map(line =>
+    intersectLines(line, scale.axis),
+  );
+  const [nearOffset, farOffset] = [baseline, farLine].map(
+    line => getOffsets(line, point).across,
+  );
+  const span = {from: start, to: end};
+  return snapToHalfTick(
+    scale,
+    getTickPosition(
+      scale,
+      getPointAt(
+        span,
+        (getLength(span) * nearOffset) / (nearOffset - farOffset),
+      ),
+    ),
+  );
+}
+
+/** The end of a bar is the darkest stroke across its column. */
+function measureBar(drawing: Drawing, chart: Chart, anchor: Point): number {
+  const listCrossPoints = (point: Point) =>
+    range(-8, 9, 2).map(along =>
+      getPointAt(shiftLine(chart.baseline, point), along),
+    );
+  const column = listColumnPoints(chart, anchor);
+  const inks = column.map(point =>
+    meanBy(listCrossPoints(point), sample =>
+      sampleInk(drawing.page.ink, sample),
+    ),
+  );
+  const end =
+    column[
+      maxBy(
+        range(1, column.length - 1),
+        index => inks[index - 1] + inks[index] + inks[index + 1],
+      )!
+    ];
+  const hasSide = drawing.segments.some(
+    segment =>
+      areParallel(segment, chart.scale.axis) &&
+      [segment.from, segment.to].some(
+        corner =>
+          getLineDistance(shiftLine(chart.baseline, end), corner) < 5 ||
+          getSpanDistance(segment, end) < 2.5 * drawing.glyphHeight,
+      ),
+  );
+  return hasSide && measureCoverage(drawing, listCrossPoints(end)) === 1
+    ? measureTicks(chart, end)
+    : NaN;
+}
+
+function measureDot(drawing: Drawing, chart: Chart, anchor: Point): number {
+  const measureInk = (point: Point) =>
+    sumBy(range(0, 360, 45), degrees =>
+      sumBy([2, 4], radius =>
+        sampleInk(drawing.page.ink, movePoint(point, degrees, radius)),
+      ),
+    );
+  const dot = maxBy(
+    listColumnPoints(chart, anchor).flatMap(point =>
+      range(-6, 7, 2).map(offset => movePoint(point, 0, offset)),
+    ),
+    measureInk,
+  )!;
+  return hasDot(drawing, dot) ? measureTicks(chart, dot) : NaN;
+}
+
+/** Bar charts either way up, histograms and line graphs. */
+export const describeChart: FigureDescriber = (drawing, question) => {
+  const {
+    grid: {rowLines, columnLines},
+    labels,
+    edges,
+  } = drawing;
+  if (
+    !/グラフ|ヒストグラム/.test(question.text) ||
+    rowLines.length === 0 ||
+    columnLines.length === 0
+  ) {
+    return null;
+  }
+  const chart =
+    readChart(
+      drawing,
+      {from: columnLines[0].to, to: columnLines[0].from},
+      rowLines,
+    ) ??
+    readChart(drawing, rowLines[0], columnLines) ??
+    readChart(drawing, rowLines.at(-1)!, columnLines);
+  if (!chart) {
+    return null;
+  }
+  const {scale, names, baseline} = chart;
+  const nameUnit =
+    UNIT_LABEL_PATTERN.exec(
+      labels.find(
+        label =>
+          UNIT_LABEL_PATTERN.test(label.text) &&
+          getLineDistance(baseline, label) < 3 * drawing.glyphHeight,
+      )?.text ?? '',
+    )?.[1] ?? '';
+  const texts = names.map(({text}) => text.replace(UNIT_LABEL_PATTERN, ''));
+  if (/ヒストグラム|柱状/.test(question.text)) {
+    const classes = names.slice(1).map((name, index) => ({
+      low: parseValue(texts[index]),
+      high: parseValue(texts[index + 1]),
+      count: getTickValue(
+        scale,
+        measureBar(drawing, chart, getCentroid([names[index], name])),
+      ),
+    }));
+    return describeFrequencies(classes, question, nameUnit);
+  }
+  const slopes = edges.filter(isOblique);
+  // Two series would cover the width twice.
+  if (
+    sumBy(slopes, ({from, to}) => Math.abs(to.x - from.x)) >
+    1.1 * getLength(baseline)
+  ) {
+    return null;
+  }
+  const tickCounts = names.map(name =>
+    (slopes.length > 0 ? measureDot : measureBar)(drawing, chart, name),
+  );
+  const startsAtZero = getTickValue(scale, 0) === 0;
+  const categories = tickCounts.map((tickCount, index) => ({
+    name:
+      texts[index] +
+      (/\d$/.test(texts[index])
+        ? nameUnit || (/\d([時月日])/.exec(question.request)?.[1] ?? '')
+        : ''),
+    value: getTickValue(scale, tickCount),
+    shownText: startsAtZero
+      ? `${tickCount}めもり`
+      : `${getTickValue(scale, tickCount)}`,
+  }));
+  const mark = scale.marks.find(({value}) => value > 0)!;
+  return describeCategories(
+    categories,
+    question,
+    startsAtZero
+      ? `${mark.tickIndex}めもりが${mark.value}を表すグラフで`
+      : 'グラフで',
+  );
+};
+
+export const describeBoxPlot: FigureDescriber = (
+  drawing,
+  {text, context, request},
+) => {
+  const [axis, ...others] = drawing.edges.filter(isHorizontal);
+  const scale =
+    axis &&
+    /箱ひげ/.test(text) &&
+    isPlainSurvey(context.replace(/\d+[人回日個]/g, ''), []) &&
+    readScale(drawing, axis);
+  if (!scale || others.length < 2) {
+    return null;
+  }
+  const byHeight = sortBy(others, [
+    edge => getLineDistance(axis, getMidpoint(edge)),
+  ]);
+  const [bottom, top] = [byHeight[0], byHeight.at(-1)!];
+  const sides = (['from', 'to'] as const).map(end => ({
+    from: top[end],
+    to: bottom[end],
+  }));
+  const middle = {from: getMidpoint(sides[0]), to: getMidpoint(sides[1])};
+  if (
+    !sides.every(isVertical) ||
+    byHeight
+      .slice(1, -1)
+      .some(whisker => getLineDistance(middle, getMidpoint(whisker)) > 5)
+  ) {
+    return null;
+  }
+  const findWhiskerEnd = (start: number, step: number) => {
+    let along = start;
+    while (measureCoverage(drawing, [getPointAt(middle, along + step)])) {
+      along += step;
+    }
+    return along - 2 * step;
+  };
+  const length = getLength(middle);
+  const medians = findCrossings(drawing, middle, 0).filter(
+    along =>
+      along > 5 &&
+      along < length - 5 &&
+      measureCoverage(drawing, [getPointAt(middle, along)]),
+  );
+  const guides = drawing.segments.filter(
+    segment =>
+      isVertical(segment) && getLength(segment) > 1.3 * getLength(sides[0]),
+  );
+  const values = [
+    findWhiskerEnd(0, -1),
+    findWhiskerEnd(length, 1),
+    0.5,
+    length - 0.5,
+    ...medians,
+  ].map(along => {
+    const point = getPointAt(middle, along);
+    const guide = minBy(guides.length > 0 ? guides : sides, line =>
+      getLineDistance(line, point),
+    )!;
+    return getTickValue(
+      scale,
+      snapToHalfTick(
+        scale,
+        getTickPosition(scale, intersectLines(axis, shiftLine(guide, point))),
+      ),
+    );
+  });
+  const unit =
+    drawing.labels
+      .map(label => UNIT_LABEL_PATTERN.exec(label.text)?.[1])
+      .find(Boolean) ?? '';
+  const [minimum, maximum, lower, upper, median] = values.map(
+    value => value + unit,
+  );
+  return values.length === 5 && !values.some(Number.isNaN)
+    ? `箱ひげ図で、ひげの両端は${minimum}と${maximum}、箱の両端は${lower}と${upper}、箱の中の線は${median}です。${request.replace(/^.*箱ひげ図(?:で|から|について|の)、?/, '')}`
+    : null;
+};

@@ -1,0 +1,198 @@
+import {groupBy, maxBy, minBy, sortBy, uniq} from 'es-toolkit';
+import {getCenterX, getCenterY, getHeight, getWidth} from '../../image/box';
+import {findClusters} from '../../image/clusters';
+import type {Component} from '../../image/components';
+import {
+  getCenter,
+  getOffsets,
+  isHorizontal,
+  splitRuns,
+} from '../drawing/geometry';
+import {
+  getTickPosition,
+  getTickValue,
+  readScale,
+  snapToTick,
+} from '../drawing/scales';
+import type {Drawing} from '../drawing/traceDrawing';
+import {classifySymbol} from '../drawing/symbols';
+import type {FigureDescriber} from '../question';
+import {describeCategories, describeStatistic} from './dataText';
+
+const SHAPE_WORDS: [RegExp, string][] = [
+  [/ほし|星/, '★☆'],
+  [/まる|丸/, '●○'],
+  [/さんかく|三角/, '▲△'],
+  [/しかく|四角/, '■◇'],
+  [/くろい?|黒い?|いろの(?:ついた|ぬってある)|いろをぬった/, '★●▲■'],
+  [/しろい?|白い?/, '☆○△◇'],
+];
+const COUNT_REQUEST_PATTERN =
+  /^(?<subject>[^、。\d]{1,10}?)(?:は、?(?:ぜんぶで)?(?:いくつ|なんこ)(?:あります|です)か。|の(?:かず|数)を(?:かぞえて、?)?(?:すうじで|数字で)?(?:かき|かぞえ)ましょう。)(?:(?:かずを)?すうじでかきましょう。)?$/;
+const ORDER_REQUEST_PATTERN =
+  /^(?<subject>[^、。\d]{1,10}?)は、?(?<side>ひだり|みぎ|左|右)から(?:なん|何)(?:ばんめ|ばん目|番目)(?:です|にあります)か。$/;
+
+/** Returns the stacks of equal circles above the line `getHeightAbove` measures from, each from its bottom; null if other ink is among them. */
+function findStacks(
+  drawing: Drawing,
+  getHeightAbove: (component: Component) => number,
+): Component[][] | null {
+  const marks = drawing.components.filter(
+    component =>
+      getHeightAbove(component) > 0 &&
+      getHeight(component) < 6 * drawing.glyphHeight &&
+      getWidth(component) < 2 * drawing.glyphHeight &&
+      getWidth(component) > 0.3 * drawing.glyphHeight,
+  );
+  if (
+    marks.length < 3 ||
+    !marks.every(mark => /[●○]/.test(classifySymbol(drawing, mark) ?? ''))
+  ) {
+    return null;
+  }
+  const size = getWidth(marks[0]);
+  const stacks = findClusters(
+    marks,
+    (first, second) =>
+      Math.abs(getCenterX(first) - getCenterX(second)) < 0.4 * size &&
+      Math.abs(getCenterY(first) - getCenterY(second)) < 2.3 * size,
+  );
+  return sortBy(
+    stacks.map(stack => sortBy(stack, [getHeightAbove])),
+    [([bottom]) => bottom.left],
+  );
+}
+
+export const describeDotPlot: FigureDescriber = (drawing, question) => {
+  const [axis] = drawing.segments.filter(isHorizontal);
+  const scale =
+    axis &&
+    /平均|中央値|最頻値|範囲/.test(question.request) &&
+    readScale(drawing, axis);
+  const stacks =
+    scale &&
+    findStacks(
+      drawing,
+      component => -getOffsets(axis, getCenter(component)).across,
+    );
+  if (!stacks) {
+    return null;
+  }
+  // A dot that touches the axis would be lost in it.
+  if (
+    stacks.some(
+      ([bottom]) =>
+        -getOffsets(axis, getCenter(bottom)).across > 1.4 * getHeight(bottom),
+    )
+  ) {
+    return null;
+  }
+  const values = stacks.flatMap(stack =>
+    stack.map(() =>
+      getTickValue(
+        scale,
+        snapToTick(getTickPosition(scale, getCenter(stack[0]))),
+      ),
+    ),
+  );
+  return describeStatistic(
+    values,
+    question,
+    drawing.labels.map(({text}) => /\((.+)\)$/.exec(text)?.[1]).find(Boolean) ??
+      '',
+  );
+};
+
+/** Columns of circles above a row of names. */
+export const describePictograph: FigureDescriber = (drawing, question) => {
+  const {
+    grid: {rowLines},
+    labels,
+    glyphHeight,
+  } = drawing;
+  const lowestName = maxBy(
+    labels.filter(({text}) => /[ぁ-ー一-龠]/.test(text)),
+    ({y}) => y,
+  );
+  const baseline =
+    lowestName &&
+    rowLines.findLast(line => getOffsets(line, lowestName).across > 0);
+  const stacks =
+    baseline &&
+    findStacks(
+      drawing,
+      component => -getOffsets(baseline, getCenter(component)).across,
+    );
+  if (!stacks) {
+    return null;
+  }
+  const names = labels.filter(label => getOffsets(baseline, label).across > 0);
+  const categories = stacks.map(stack => ({
+    name:
+      names.find(
+        ({x}) => Math.abs(x - getCenterX(stack[0])) < 0.5 * glyphHeight,
+      )?.text ?? '',
+    value: stack.length,
+    shownText: '●'.repeat(stack.length),
+  }));
+  return names.length === stacks.length
+    ? describeCategories(categories, question, 'グラフで')
+    : null;
+};
+
+/** Rows of circles, stars, triangles and squares to count, or to find a position in. */
+export const describeSymbols: FigureDescriber = (
+  drawing,
+  {context, request},
+) => {
+  const groups = (
+    COUNT_REQUEST_PATTERN.exec(request) ?? ORDER_REQUEST_PATTERN.exec(request)
+  )?.groups;
+  if (!groups || /\d/.test(context) || /と|より|ない/.test(groups.subject)) {
+    return null;
+  }
+  const marks = drawing.components.filter(
+    component =>
+      Math.max(getWidth(component), getHeight(component)) >
+      0.3 * drawing.glyphHeight,
+  );
+  const size = getHeight(minBy(marks, getHeight) ?? drawing.box);
+  const rows = splitRuns(
+    sortBy(marks, [getCenterY]),
+    0.6 * size,
+    getCenterY,
+  ).map(row =>
+    sortBy(row, [getCenterX]).map(mark => classifySymbol(drawing, mark)),
+  );
+  const symbols = uniq(rows.flat());
+  const filters = SHAPE_WORDS.filter(([pattern]) =>
+    pattern.test(groups.subject),
+  );
+  const otherWords = filters
+    .reduce((rest, [pattern]) => rest.replace(pattern, ''), groups.subject)
+    .replace(/の|かたち|形/g, '');
+  const targets = symbols.filter(
+    symbol =>
+      symbols.length === 1 ||
+      (filters.every(([, members]) => members.includes(symbol!)) &&
+        (otherWords === '' || otherWords === symbol)),
+  );
+  const hasOneSize = Object.values(
+    groupBy(marks, mark => classifySymbol(drawing, mark) ?? ''),
+  ).every(group =>
+    group.every(
+      mark => getHeight(mark) < 1.3 * getHeight(minBy(group, getHeight)!),
+    ),
+  );
+  if (
+    symbols.includes(null) ||
+    targets.length !== 1 ||
+    !hasOneSize ||
+    marks.length < 2 ||
+    (groups.side && rows.length > 1)
+  ) {
+    return null;
+  }
+  const side = /ひだり|左/.test(groups.side ?? '') ? 'ひだり' : 'みぎ';
+  return `${targets[0]}は ${groups.side ? `${side}から なんばんめですか。` : 'いくつ ありますか。'}\n${rows.map(row => row.join('')).join('\n')}`;
+};

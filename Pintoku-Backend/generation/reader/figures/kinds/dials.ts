@@ -1,0 +1,253 @@
+import {maxBy, mean, median, minBy, range, sortBy, sumBy} from 'es-toolkit';
+import type {Arc} from '../drawing/arcs';
+import {
+  getDirection,
+  movePoint,
+  normalizeDegrees,
+  splitRuns,
+  type Point,
+} from '../drawing/geometry';
+import {isEvenlySpaced} from '../drawing/grid';
+import {parseValue} from '../drawing/labels';
+import {hasInk} from '../drawing/marks';
+import {findPeaks, snapToTick} from '../drawing/scales';
+import {sampleInk} from '../drawing/segments';
+import type {Drawing} from '../drawing/traceDrawing';
+import type {FigureDescriber} from '../question';
+import {describeTick, formatScaleRequest} from './scaleText';
+
+const CLOCK = '(?:(?:[下右左上]|した|つぎ|次)の)?(?:時計|とけい)';
+const TIME = '(?:時こく|時刻|じこく)';
+const TIME_REQUEST_PATTERN = new RegExp(
+  `^(?:${CLOCK}を(?:見て|みて)、?(?:答え|こたえ)ましょう。|${CLOCK}(?:の${TIME})?を[よ読]みましょう。|(?:${CLOCK}[はの]?)?(?:${TIME}は)?、?(?:いま|今)?、?(?:何時|なんじ)(?:何分|なん[ぷぶふ]ん|はん|半)?(?:ですか|でしょう)[。?]?|${CLOCK}の${TIME}を(?:答え|こたえ|書き|かき)ましょう。)+$`,
+);
+const SHIFT_PATTERN =
+  /(?<duration>(?:\d+時間)?(?:\d+分間?)?)(?<=[間分])(?<direction>後|前|たつと|たった)/;
+
+interface Dial {
+  tickCount: number;
+  /** The fractional tick index of `point` as seen from the hub, clockwise from an arbitrary tick. */
+  getPosition(point: Point): number;
+  /** The tips, longest hand first. */
+  hands: Point[];
+}
+
+function findHub({page}: Drawing, {center, radius}: Arc): Point {
+  const offsets = range(
+    -Math.round(0.08 * radius),
+    Math.round(0.08 * radius) + 1,
+  );
+  return maxBy(
+    offsets.flatMap(x =>
+      offsets.map(y => ({x: center.x + x, y: center.y + y})),
+    ),
+    point =>
+      sumBy(range(0, 360, 30), degrees =>
+        sumBy([2, 4, 6, 8], distance =>
+          sampleInk(page.ink, movePoint(point, degrees, distance)),
+        ),
+      ),
+  )!;
+}
+
+function findHands(drawing: Drawing, hub: Point, radius: number): Point[] {
+  const measureReach = (degrees: number) =>
+    range(Math.round(radius)).find(
+      distance => !hasInk(drawing, movePoint(hub, degrees, distance)),
+    ) ?? radius;
+  const start = minBy(range(0, 360, 5), measureReach)!;
+  const rays = range(720)
+    .map(index => start + index / 2)
+    .map(degrees => ({degrees, reach: measureReach(degrees)}));
+  const hands = sortBy(
+    splitRuns(
+      rays.filter(({reach}) => reach > 0.36 * radius),
+      1,
+      ({degrees}) => degrees,
+    ).map(run => {
+      const reach = Math.max(...run.map(ray => ray.reach));
+      return {
+        reach,
+        degrees: mean(
+          run
+            .filter(ray => ray.reach > Math.min(0.88 * reach, 0.6 * radius))
+            .map(ray => ray.degrees),
+        ),
+      };
+    }),
+    [hand => -hand.reach],
+  );
+  return hands[1]?.reach > 0.88 * hands[0]?.reach
+    ? []
+    : hands.map(({degrees, reach}) => movePoint(hub, degrees, reach));
+}
+
+function readDial(drawing: Drawing): Dial | null {
+  const rim = maxBy(
+    drawing.arcs.filter(arc => arc.sweepDegrees > 300),
+    arc => arc.radius,
+  );
+  if (!rim) {
+    return null;
+  }
+  const hub = findHub(drawing, rim);
+  const rings = range(76, 99).map(percent => {
+    const sampleCount = Math.round((2 * Math.PI * rim.radius * percent) / 100);
+    const getPoint = (index: number) =>
+      rim.getPoint((360 * index) / sampleCount, percent / 100);
+    // The profile overlaps itself, so that a tick at its start is found once.
+    const peaks = findPeaks(
+      range(sampleCount + 60).map(index =>
+        sampleInk(drawing.page.ink, getPoint(index)),
+      ),
+    ).filter(index => index > 6);
+    return peaks
+      .filter(index => index < peaks[0] + sampleCount - 2)
+      .map(index => getDirection({from: hub, to: getPoint(index)}))
+      .sort((first, second) => first - second);
+  });
+  const ticks = maxBy(
+    rings
+      .map(ring => [...ring, ring[0] + 360])
+      .filter(ring => ring.length > 10 && isEvenlySpaced(ring)),
+    ({length}) => length,
+  );
+  return ticks
+    ? {
+        tickCount: ticks.length - 1,
+        hands: findHands(drawing, hub, rim.radius),
+        getPosition(point) {
+          const degrees =
+            ticks[0] +
+            normalizeDegrees(getDirection({from: hub, to: point}) - ticks[0]);
+          const index = ticks.findLastIndex(tick => tick <= degrees);
+          return (
+            index + (degrees - ticks[index]) / (ticks[index + 1] - ticks[index])
+          );
+        },
+      }
+    : null;
+}
+
+/** Returns the hands' distances from zero in ticks, or none unless most `numerals` agree on where zero is. */
+function measureHands(
+  {tickCount, hands, getPosition}: Dial,
+  numerals: (Point & {tickIndex: number})[],
+): number[] {
+  const wrapOffset = (ticks: number) =>
+    ticks - tickCount * Math.round(ticks / tickCount);
+  const offsets = numerals.map(
+    numeral => getPosition(numeral) - numeral.tickIndex,
+  );
+  const agreeing =
+    maxBy(
+      offsets.map(offset =>
+        offsets
+          .map(other => offset + wrapOffset(other - offset))
+          .filter(other => Math.abs(other - offset) < tickCount / 90),
+      ),
+      ({length}) => length,
+    ) ?? [];
+  const zero =
+    agreeing.length >= Math.max(3, 0.6 * numerals.length)
+      ? snapToTick(mean(agreeing))
+      : NaN;
+  return Number.isNaN(zero)
+    ? []
+    : hands.map(
+        hand =>
+          wrapOffset(getPosition(hand) - zero - tickCount / 2) + tickCount / 2,
+      );
+}
+
+function describeHands(hour: number, minute: number): string {
+  const shortHand =
+    minute === 0 ? `${hour}` : `${hour}と ${(hour % 12) + 1}の あいだ`;
+  const longHand = `${Math.floor(minute / 5) || 12}${minute % 5 === 0 ? '' : `の ${minute % 5}めもり さき`}`;
+  return `みじかい はりが ${shortHand}、ながい はりが ${longHand}を さして います。なんじ${minute === 0 ? '' : 'なんぷん'}ですか。`;
+}
+
+export const describeClock: FigureDescriber = (drawing, {text}) => {
+  const dial = /時計|とけい|何時|なんじ|時こく|時刻/.test(text)
+    ? readDial(drawing)
+    : null;
+  const [firstRim, ...otherRims] = drawing.arcs.filter(
+    arc => arc.sweepDegrees > 300,
+  );
+  if (
+    !dial ||
+    ![12, 60].includes(dial.tickCount) ||
+    otherRims.some(
+      ({center}) => Math.abs(center.x - firstRim.center.x) > firstRim.radius,
+    )
+  ) {
+    return null;
+  }
+  const numerals = drawing.labels
+    .filter(label => parseValue(label.text) <= 12)
+    .map(label => ({
+      ...label,
+      tickIndex: (parseValue(label.text) * dial.tickCount) / 12,
+    }));
+  const positions = measureHands(dial, numerals);
+  const minute = ((snapToTick(positions[0]) * 60) / dial.tickCount) % 60;
+  // The short hand must have advanced by the minutes that the long hand shows.
+  const hours = (positions[1] * 12) / dial.tickCount - minute / 60;
+  if (positions.length !== 2 || !(Math.abs(hours - Math.round(hours)) < 0.17)) {
+    return null;
+  }
+  const hour = ((Math.round(hours) + 11) % 12) + 1;
+  if (TIME_REQUEST_PATTERN.test(text)) {
+    return describeHands(hour, minute);
+  }
+  const shift = SHIFT_PATTERN.exec(text);
+  const isShiftAsked =
+    shift &&
+    new RegExp(`^(?:の?${TIME})?[はを、]*(?:何時|答え|求め|もとめ|書き)`).test(
+      text.slice(shift.index + shift[0].length),
+    );
+  return isShiftAsked &&
+    !/\d|おくれ|すすん|進ん/.test(text.replace(SHIFT_PATTERN, ''))
+    ? `${hour}時${minute === 0 ? '' : `${minute}分`}の${shift.groups!.duration}${shift.groups!.direction === '前' ? '前' : '後'}の時こくは何時何分ですか。`
+    : null;
+};
+
+export const describeWeighingScale: FigureDescriber = (drawing, {text}) => {
+  const dial =
+    /はかり|重さ|おもさ/.test(text) &&
+    !/\d|まで|あと|いちばん|ちがい/.test(text)
+      ? readDial(drawing)
+      : null;
+  if (dial?.hands.length !== 1) {
+    return null;
+  }
+  const weights = drawing.labels.flatMap(label => {
+    const [, kilograms, grams] =
+      /^(?:([\d.]+)kg)?(?:(\d*0)g?)?$/.exec(label.text) ?? [];
+    return kilograms || grams
+      ? [{...label, value: 1000 * Number(kilograms ?? 0) + Number(grams ?? 0)}]
+      : [];
+  });
+  const descriptions = [1, 2, 5, 10, 20, 25, 50, 100, 200].flatMap(
+    gramsPerTick => {
+      const marks = sortBy(weights, ['value']).map(weight => ({
+        ...weight,
+        tickIndex: weight.value / gramsPerTick,
+      }));
+      const tickIndex = snapToTick(measureHands(dial, marks)[0]);
+      return tickIndex > 0 &&
+        marks.every(
+          mark =>
+            Number.isInteger(mark.tickIndex) &&
+            mark.tickIndex <= dial.tickCount,
+        )
+        ? describeTick('はかり', marks, tickIndex, 'g') +
+            formatScaleRequest(
+              text,
+              tickIndex * gramsPerTick > 1000 ? '何kg何g' : '何g',
+            )
+        : [];
+    },
+  );
+  return descriptions.length === 1 ? descriptions : null;
+};

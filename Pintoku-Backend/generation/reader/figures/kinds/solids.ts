@@ -1,0 +1,388 @@
+import {maxBy, minBy, sortBy} from 'es-toolkit';
+import {
+  areParallel,
+  getCentroid,
+  getDistance,
+  getLength,
+  getMidpoint,
+  getOffsets,
+  isHorizontal,
+  isOblique,
+  isVertical,
+  listSides,
+  type Point,
+  type Span,
+} from '../drawing/geometry';
+import {
+  buildGraph,
+  findOutline,
+  getCornerPoints,
+  getLineSpan,
+  type Graph,
+} from '../drawing/graph';
+import {assignLengths, type Dimension, type Lengths} from '../drawing/lengths';
+import {hasCornerMark, isDrawn, isRightAngle} from '../drawing/marks';
+import type {Drawing} from '../drawing/traceDrawing';
+import {findShapeRequest, type FigureDescriber} from '../question';
+import {describeCircleSize, listCircleDimensions} from './circles';
+import {describeNotchedRectangle, listSideDimensions} from './compositeShapes';
+import {describeTriangle, listPolygonDimensions} from './polygons';
+
+type SolidDescriber = (
+  drawing: Drawing,
+  graph: Graph,
+  text: string,
+) => string | string[] | null;
+
+const EDGE_COUNT_PATTERN =
+  /^(?:下|右|つぎ|次)の(?:ような)?(?:はこの形|箱の形|直方体)(?:に|で|には)、?((?:長さが)?\d+cmの(?:へん|辺)は(?:いくつ|何本)(?:あります|です)か。)$/;
+
+/** Nine visible edges in three directions. */
+const describeCuboid: SolidDescriber = (drawing, graph, text) => {
+  const edges = graph.lines.map(getLineSpan);
+  const getRole = (edge: Span) =>
+    isHorizontal(edge) ? 'width' : isVertical(edge) ? 'height' : 'depth';
+  const depthEdges = edges.filter(isOblique);
+  const isCuboid =
+    findOutline(graph).length === 6 &&
+    depthEdges.every(edge => areParallel(edge, depthEdges[0])) &&
+    ['width', 'height', 'depth'].every(role =>
+      [3, 4].includes(edges.filter(edge => getRole(edge) === role).length),
+    );
+  const lengths =
+    isCuboid &&
+    assignLengths(
+      drawing,
+      edges.map(edge => ({
+        ...edge,
+        role: getRole(edge),
+        isForeshortened: isOblique(edge),
+      })),
+    );
+  if (!lengths) {
+    return null;
+  }
+  const {width, height, depth} = lengths;
+  const texts = new Set(Object.values(lengths).map(length => length!.text));
+  if (/立方体/.test(text)) {
+    return texts.size === 1 ? `1辺が${[...texts][0]}の立方体` : null;
+  }
+  return width && height && depth
+    ? `たて${depth.text}、横${width.text}、高さ${height.text}の直方体`
+    : null;
+};
+
+/** A block whose front face is a notched rectangle. */
+const describeSteppedBlock: SolidDescriber = (drawing, graph) => {
+  const depthEdges = graph.lines.filter(line => isOblique(getLineSpan(line)));
+  if (
+    depthEdges.length < 4 ||
+    !depthEdges.every(line =>
+      areParallel(getLineSpan(line), getLineSpan(depthEdges[0])),
+    )
+  ) {
+    return null;
+  }
+  const front = findOutline(
+    buildGraph({
+      ...drawing,
+      edges: drawing.edges.filter(edge => !isOblique(edge)),
+    }),
+  );
+  const lengths =
+    front.length > 4 &&
+    assignLengths(drawing, [
+      ...listSideDimensions(front),
+      ...depthEdges.map(line => ({
+        ...getLineSpan(line),
+        role: 'depth',
+        isForeshortened: true,
+      })),
+    ]);
+  const face =
+    lengths && lengths.depth && describeNotchedRectangle(front, lengths);
+  return face ? `${face}を底面とする、高さ${lengths.depth!.text}の立体` : null;
+};
+
+function listBaseDimensions(
+  drawing: Drawing,
+  from: Point,
+  to: Point,
+): Dimension[] {
+  const center = getCentroid([from, to]);
+  // A straight side runs on past the end of the ellipse's axis, so the axis is searched for.
+  const radii = [from, to].flatMap(
+    end =>
+      [0, -4, 4, -8, 8, -12, 12]
+        .map(offset => ({
+          from: {x: center.x, y: center.y + offset},
+          to: {x: end.x, y: end.y + offset},
+          role: '半径',
+        }))
+        .find(radius => isDrawn(drawing, radius, 2)) ?? [],
+  );
+  return radii.length === 1 ? radii : [...radii, {from, to, role: '直径'}];
+}
+
+function describeRoundSolid(
+  noun: string,
+  lengths: Lengths | null,
+): string | null {
+  const parts = [
+    ['半径', '底面の半径'],
+    ['直径', '底面の直径'],
+    ['height', '高さ'],
+    ['slant', '母線の長さ'],
+  ].flatMap(([role, name]) =>
+    lengths?.[role] && lengths[role].value > 0
+      ? `${name}が${lengths[role].text}`
+      : [],
+  );
+  return parts.length >= 2 ? `${parts.join('、')}の${noun}` : null;
+}
+
+const hasEllipse = ({curvePoints, arcs, segments, glyphHeight}: Drawing) =>
+  curvePoints.length > 2 * glyphHeight ||
+  arcs.length > 0 ||
+  segments.length > 8;
+
+const describeCylinder: SolidDescriber = drawing => {
+  const walls = sortBy(
+    drawing.edges.filter(
+      edge => isVertical(edge) && getLength(edge) > 2 * drawing.glyphHeight,
+    ),
+    [edge => edge.from.x],
+  );
+  if (
+    walls.length !== 2 ||
+    !hasEllipse(drawing) ||
+    Math.abs(getLength(walls[0]) / getLength(walls[1]) - 1) > 0.15
+  ) {
+    return null;
+  }
+  const [left, right] = walls;
+  const axis = {
+    from: getCentroid([left.from, right.from]),
+    to: getCentroid([left.to, right.to]),
+  };
+  return describeRoundSolid(
+    '円柱',
+    assignLengths(drawing, [
+      ...[...walls, ...(isDrawn(drawing, axis) ? [axis] : [])].map(span => ({
+        ...span,
+        role: 'height',
+      })),
+      ...listBaseDimensions(drawing, left.from, right.from),
+      ...listBaseDimensions(drawing, left.to, right.to),
+    ]),
+  );
+};
+
+const describeCone: SolidDescriber = drawing => {
+  const slants = drawing.edges
+    .filter(isOblique)
+    .slice(0, 2)
+    .map(edge =>
+      edge.from.y < edge.to.y ? edge : {from: edge.to, to: edge.from},
+    );
+  if (
+    slants.length < 2 ||
+    !hasEllipse(drawing) ||
+    getDistance(slants[0].from, slants[1].from) > 0.6 * drawing.glyphHeight ||
+    !isHorizontal({from: slants[0].to, to: slants[1].to})
+  ) {
+    return null;
+  }
+  const axis = {
+    from: getCentroid(slants.map(({from}) => from)),
+    to: getCentroid(slants.map(({to}) => to)),
+  };
+  return describeRoundSolid(
+    '円錐',
+    assignLengths(drawing, [
+      ...slants.map(span => ({...span, role: 'slant'})),
+      ...(isDrawn(drawing, axis, 6) ? [{...axis, role: 'height'}] : []),
+      ...listBaseDimensions(drawing, slants[0].to, slants[1].to),
+    ]),
+  );
+};
+
+const describeSphere: SolidDescriber = (drawing, _graph, text) => {
+  const outline = maxBy(
+    drawing.arcs.filter(arc => arc.sweepDegrees > 160),
+    arc => arc.radius * arc.sweepDegrees,
+  );
+  const noun = /半?球/.exec(text)?.[0];
+  return outline && noun && (noun === '球') === outline.sweepDegrees > 340
+    ? describeCircleSize(drawing, listCircleDimensions(drawing, outline)).map(
+        size => `${size}の${noun}`,
+      )
+    : null;
+};
+
+const describeSquarePyramid: SolidDescriber = (drawing, graph, text) => {
+  const outline = findOutline(graph);
+  const apex = minBy(outline, ({y}) => y);
+  const base = sortBy(
+    outline.filter(corner => corner !== apex),
+    ['x'],
+  );
+  if (!apex || base.length !== 3 || !/正四角/.test(text)) {
+    return null;
+  }
+  const baseEdges = listSides(base).slice(0, 2);
+  const lengths = assignLengths(drawing, [
+    ...baseEdges.map(edge => ({
+      ...edge,
+      role: '底面の1辺',
+      isForeshortened: isOblique(edge),
+    })),
+    ...base.map(to => ({from: apex, to, role: '他の辺'})),
+    ...[
+      {from: apex, to: getCentroid([base[0], base[2]]), role: '高さ'},
+      ...baseEdges.map(edge => ({
+        from: apex,
+        to: getMidpoint(edge),
+        role: '側面の三角形の高さ',
+      })),
+    ].filter(span => isDrawn(drawing, span, 5)),
+  ]);
+  const parts = Object.entries(lengths ?? {}).map(
+    ([role, length]) => `${role}が${length!.text}`,
+  );
+  return lengths?.底面の1辺 && parts.length > 1
+    ? `${sortBy(
+        parts.map(part => ({part})),
+        [({part}) => Number(!part.startsWith('底面'))],
+      )
+        .map(({part}) => part)
+        .join('、')}の正四角錐`
+    : null;
+};
+
+/** Either lying with a triangle in front, or standing on a right triangle. */
+const describeTriangularPrism: SolidDescriber = (drawing, graph, text) => {
+  const edges = graph.lines.map(getLineSpan);
+  const areJoined = (first: Point, second: Point) =>
+    edges.some(
+      ({from, to}) =>
+        (from === first && to === second) || (from === second && to === first),
+    );
+  const [triangle] = edges.flatMap(({from, to}) =>
+    graph.vertices
+      .filter(
+        third =>
+          areJoined(from, third) &&
+          areJoined(to, third) &&
+          getOffsets({from, to}, third).across !== 0,
+      )
+      .map(third => [from, to, third]),
+  );
+  const rails = triangle
+    ? edges
+        .filter(
+          ({from, to}) => triangle.includes(from) !== triangle.includes(to),
+        )
+        .filter(
+          (edge, _, all) =>
+            all.filter(other => areParallel(edge, other)).length > 1,
+        )
+    : [];
+  if (
+    rails.length < 2 ||
+    edges.length > 10 ||
+    !rails.every(rail => areParallel(rail, rails[0]))
+  ) {
+    return null;
+  }
+  const isStanding = isVertical(rails[0]);
+  const farEdges = edges
+    .filter(
+      edge => !triangle.includes(edge.from) && !triangle.includes(edge.to),
+    )
+    .flatMap(edge =>
+      listSideDimensions(triangle)
+        .filter(side => areParallel(side, edge))
+        .map(({role}) => ({...edge, role})),
+    );
+  const lengths = assignLengths(drawing, [
+    ...[...listPolygonDimensions(drawing, triangle), ...farEdges].map(span => ({
+      ...span,
+      isForeshortened: isStanding && !isHorizontal(span),
+    })),
+    ...rails.map(rail => ({
+      ...rail,
+      role: 'rail',
+      isForeshortened: !isStanding,
+    })),
+  ]);
+  if (!lengths?.rail) {
+    return null;
+  }
+  const isRightAt = (index: number) => {
+    const [first, hypotenuse, second] = [0, 1, 2].map(
+      offset => lengths[`side${(index + offset) % 3}`]?.value ?? NaN,
+    );
+    const corner = getCornerPoints(triangle, index);
+    return hypotenuse > 0
+      ? Math.hypot(first, second) === hypotenuse
+      : isStanding
+        ? hasCornerMark(drawing, ...corner)
+        : isRightAngle(...corner);
+  };
+  const base = /表面積|側面積/.test(text)
+    ? null
+    : describeTriangle(triangle, lengths, isRightAt);
+  return base && `底面が${base}で、高さが${lengths.rail.text}の三角柱`;
+};
+
+const DESCRIBERS: [string, SolidDescriber][] = [
+  ['直方体|立方体|四角柱|水そう|入れ物|箱', describeCuboid],
+  ['直方体を組み合わせた(?:立体|形)', describeSteppedBlock],
+  ['三角柱', describeTriangularPrism],
+  ['円柱', describeCylinder],
+  ['円錐|円すい', describeCone],
+  ['正四角錐|正四角すい', describeSquarePyramid],
+  ['半?球', describeSphere],
+];
+/** The outlines that are checked stroke by stroke, and so need no name in the question. */
+const UNNAMED_DESCRIBERS = [
+  describeCuboid,
+  describeSteppedBlock,
+  describeTriangularPrism,
+];
+
+export const describeSolid: FigureDescriber = (drawing, question) => {
+  const {text} = question;
+  const edgeRequest = EDGE_COUNT_PATTERN.exec(text)?.[1];
+  const request = findShapeRequest(
+    question,
+    `角柱|${DESCRIBERS.map(([nouns]) => nouns)
+      .toReversed()
+      .join('|')}`,
+  );
+  if (
+    !edgeRequest &&
+    !/^(?:体積|容積|[表側]面積|高さ|対角線)/.test(request ?? '')
+  ) {
+    return null;
+  }
+  const graph = buildGraph(drawing);
+  const named = DESCRIBERS.filter(([nouns]) =>
+    new RegExp(nouns).test(text),
+  ).map(([, describe]) => describe);
+  const shapes = (
+    edgeRequest
+      ? [describeCuboid]
+      : named.length > 0
+        ? named
+        : UNNAMED_DESCRIBERS
+  ).flatMap(describe => describe(drawing, graph, text) ?? []);
+  return /部分/.test(text)
+    ? null
+    : shapes.map(shape =>
+        edgeRequest
+          ? `${shape.replace('直方体', 'はこの形')}に、${edgeRequest}`
+          : `${shape}の${request!.replace(/^対角線(?:AG|BH|CE|DF)/, '対角線')}`,
+      );
+};
