@@ -9,6 +9,8 @@ const REQUEST_PHRASES = [
   'か$',
 ];
 const REQUEST_PATTERN = new RegExp(REQUEST_PHRASES.join('|'), 'g');
+/** Asks for the number of answers rather than for the answers, so a unit that counts must take it. */
+const COUNT_REQUEST_PATTERN = /いくつ,?あ[りる]/;
 
 /**
  * Reads a short standard question piece by piece, in any word order:
@@ -40,6 +42,9 @@ export class SentenceReader {
 
   /** True when nothing that could change the answer is left. */
   isFullyRead(): boolean {
-    return this.remainingText.replace(REQUEST_PATTERN, '') === '';
+    return (
+      !COUNT_REQUEST_PATTERN.test(this.remainingText) &&
+      this.remainingText.replace(REQUEST_PATTERN, '') === ''
+    );
   }
 }

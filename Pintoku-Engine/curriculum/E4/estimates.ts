@@ -66,10 +66,10 @@ export const estimates = defineUnit({
       reader.takeMatch(
         String.raw`${DECIMAL}(?:[-+×÷](?:${DECIMAL}|\([-+\d]+\))){1,3}`,
       )?.[0];
-    // For a product or quotient, がい数で求める rounds the result instead.
+    // 和を四捨五入する rounds the result instead, as does がい数で求める for a product or quotient.
     const roundsFirst =
       /見[積つ]も|[が概]い?算|がい数にして/.test(problem.sentence) ||
-      !/[×÷]/.test(problem.sentence);
+      !/[×÷]|(?:[和差]|答え)を,?四捨五入/.test(problem.sentence);
     if (
       !target ||
       !expression ||

@@ -33,9 +33,12 @@ export const perUnit = defineUnit({
 
   recognizeProblem(problem) {
     const reader = new ShortQuestionReader(problem);
-    const isDensity = reader.takeMatch(/人口(?:密度|みつ度)/) !== null;
+    const isDensity =
+      reader.takeMatch(/人口(?:密度|みつ度)(?![がは]?\d)/) !== null;
     const baseSymbol =
-      reader.takeMatch(`(?<![\\d.])1(${ANY_UNIT})[あ当]たり`)?.[1] ??
+      reader.takeMatch(
+        `(?<![\\d.])1(${ANY_UNIT})[あ当]たり(?![^□。を,]*\\d)`,
+      )?.[1] ??
       (isDensity && 'km^2');
     const amounts = baseSymbol
       ? reader.takeMatches(`(${NUMBER})(${ANY_UNIT})`)

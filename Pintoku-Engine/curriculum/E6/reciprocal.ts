@@ -40,7 +40,7 @@ export const reciprocal = defineUnit({
       matchQuestion(
         problem,
         `(?<number>${FRACTION}|${DECIMAL})`,
-        /逆数(?!.*逆数)|になる|[分小整]数/,
+        /逆数(?!.*逆数)|になる|[分整]数|小数(?![でに])/,
       );
     const given = groups ? parseNumber(groups.number) : null;
     return given?.value.gt(0) ? given : null;

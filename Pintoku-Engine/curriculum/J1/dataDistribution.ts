@@ -5,6 +5,7 @@ import {defineFormulaQuestion} from '../../rules/formulas/formulaQuestion';
 import type {FormulaModel, QuantityValues} from '../../rules/formulas/types';
 import {
   buildEstimationDraft,
+  hasNewNoun,
   hasWholeEstimate,
   isSameAttribute,
   readCountStory,
@@ -16,6 +17,7 @@ import {
 } from '../../rules/questions/problemForms';
 
 const CLASS_PATTERN = '<number>[^\\d以]{0,2}以上,?<number>[^\\d未]{0,2}未満';
+const OTHER_CLASS_PATTERN = /階級.*(?:次|前|上|下|となり|隣|最初|最後)の階級/;
 
 function listPractice(random: Random): [string, string, string] {
   const [total, count] = [
@@ -51,16 +53,21 @@ const RELATIVE_FREQUENCY: FormulaModel = {
   },
   readSpecialParts(reader, {sentence}) {
     const counter = /\d([人個回日])(?!以上|未満)/.exec(sentence)?.[1] ?? '';
-    reader.takeMatch(CLASS_PATTERN);
-    reader.takeMatches(/\d年生?(?:\d組)?|\d+,走/);
+    reader.takeMatches(/1(?:か月|週間|日(?=[のにあ]))|\d年生?(?:\d組)?|\d+,走/);
     const r = reader.takeValue('相対度数<is><number>');
     const total = reader.takeValue(
-      '(?:度数の合計|総度数|全体の度数|全体)<is><number>',
+      '(?:度数の合計|総度数|全体の[度人]数|全体|全部で)<is><number>',
     );
     const frequency = reader.takeValue('(?:度数|人数)<is><number>');
-    const counts = reader.takeAllValues(`<number>${counter || '人'}`).flat();
-    const n = total ?? counts.shift();
-    const f = frequency ?? counts.shift();
+    // An unlabelled count is the total before the class is named, and the frequency after it.
+    const count = `<number>${counter || '人'}(?!以上|未満)`;
+    const n =
+      total ??
+      reader.takeValue(`(?<!(?:階級|未満).*)${count}|${count}(?=中|のうち)`);
+    const f =
+      frequency ??
+      reader.takeValue(`(?<=(?:階級|未満).*|(?:中|のうち),?)${count}`);
+    reader.takeMatch(CLASS_PATTERN);
     const askPatterns = {
       r: /相対度数/,
       n: /度数の合計|(?:全体|全員|クラス)の(?:人数|生徒数)|全部で何人/,
@@ -69,9 +76,11 @@ const RELATIVE_FREQUENCY: FormulaModel = {
     const asked = Object.entries(askPatterns).flatMap(([letter, pattern]) =>
       reader.takeMatch(pattern) ? letter : [],
     );
-    reader.skipDataDescription();
+    reader.skipDataDescription(
+      /度数(?:の合計)?|人数|生徒数|何人(?:いますか|いるか)?/,
+    );
     const isExact = !f || !n || isTerminating(f.div(n).coefficient, 3);
-    return counts.length === 0 && isExact
+    return isExact && !OTHER_CLASS_PATTERN.test(sentence)
       ? {givens: convertToDecimals({r, n, f}), asked, unit: counter}
       : null;
   },
@@ -140,8 +149,10 @@ const EMPIRICAL_PROBABILITY: FormulaModel = {
       ) ?? [];
     const [n, f, ...others] = reader.takeAllValues('<number>回').flat();
     reader.takeMatches(/1[個枚つ]の|相対度数/);
-    reader.skipDataDescription();
+    reader.skipDataDescription(/確率|相対度数/);
     return f &&
+      !/^\D*(?:1[個枚つ]\D*)?[がは]\d+回[,出で]/.test(sentence) &&
+      !hasNewNoun(question, sentence.replace(question, '')) &&
       others.length === 0 &&
       isSameAttribute(hitClause, question) &&
       isTerminating(f.div(n).coefficient, 3)
@@ -207,10 +218,12 @@ const CLASS_INTERVAL: FormulaModel = {
   },
   readSpecialParts(reader, {sentence}) {
     const [a, b] = reader.takeValues(CLASS_PATTERN);
-    return {
-      givens: convertToDecimals({a, b}),
-      unit: /\d([^\d]{0,2})未満/.exec(sentence)?.[1],
-    };
+    return OTHER_CLASS_PATTERN.test(sentence)
+      ? null
+      : {
+          givens: convertToDecimals({a, b}),
+          unit: /\d([^\d]{0,2})未満/.exec(sentence)?.[1],
+        };
   },
   rules: [
     {
@@ -265,6 +278,7 @@ const predictionForm: ProblemForm<Estimation> = {
     const [trials, hits, planned] = story?.clauses ?? [];
     if (
       !story ||
+      trials.subject ||
       hits.count >= trials.count ||
       !story.question.includes(planned.text) ||
       !planned.text.includes('投げ') ||

@@ -184,8 +184,10 @@ const quartileQuestion = defineQuestion<QuartileQuestion>({
     const data = reader
       .takeValues('((?:-?[\\d.]+[, ]+){3,}-?[\\d.]+)')
       .sort((left, right) => left.compare(right));
-    reader.takeMatches(`(?<!\\d)${data.length}[人個回日試]|\\d年(?:\\d組)?`);
-    reader.skipDataDescription();
+    reader.takeMatches(
+      `(?<!\\d)${data.length}[人個回日試]|1(?:か月|週間|日)|\\d年(?:\\d組)?`,
+    );
+    reader.skipDataDescription(/四分位(?:数|範囲)|中央値|箱ひげ図/);
     return (
       askedIndexes.length > 0 &&
       data.length > 0 &&

@@ -21,14 +21,18 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
   const {clauses, question} = story;
   const [mixed, sample, hits] = clauses;
   if (
+    sample.subject ||
     hits.count >= sample.count ||
     hits.count > mixed.count ||
-    /ない|なかっ/.test(hits.text + question)
+    /ない|なかっ|なし|無印/.test(hits.text + question)
   ) {
     return null;
   }
   if (
     /印.*(?:もど|戻|放|返)/.test(sentence) &&
+    // Marked items that were not taken from the population enlarge it.
+    (/もど|戻|返/.test(sentence) ||
+      SAMPLING_VERB_PATTERN.test(sentence.split('印')[0])) &&
     hits.text.includes('印') &&
     !question.includes('印')
   ) {
@@ -75,6 +79,8 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     asked.length === 1 &&
     counted[0] !== asked[0];
   return isInOrder &&
+    !sample.subject &&
+    !(population.subject && isSameAttribute(hits.text, population.text)) &&
     SAMPLING_VERB_PATTERN.test(sample.text) &&
     (isOtherColour || isSameAttribute(hits.text, story.question)) &&
     !/入れ|加え|印/.test(population.text + sample.text)

@@ -15,6 +15,8 @@ import type {QuestionReader} from '../../rules/questions/QuestionReader';
 import {buildAnswer} from '../../rules/wording/answers';
 
 const UNIT = '(?:[ckm]?m(?:\\^[23])?|[km]?g|[md]?L|t|秒|人|円)';
+const ERROR_PATTERN =
+  /誤差の絶対値は,?(?:最大で?|大きくても|(?:いくつ|何[a-z]*|どれだけ)以下)/;
 const MAX_DIGIT_COUNT = 12;
 
 interface Measurement {
@@ -45,6 +47,7 @@ function readPrecision(reader: QuestionReader): number | undefined {
 function readMeasurement(
   reader: QuestionReader,
   sentence: string,
+  askedTerm: RegExp,
 ): Measurement | null {
   const digitCount = Number(
     reader.takeMatch(/有効数字[がはを]?([1-6])けた/)?.[1] ??
@@ -54,11 +57,12 @@ function readMeasurement(
   const [, digits, unit = ''] =
     reader.takeMatch(`(\\d+(?:\\.\\d+)?)(${UNIT})?`) ?? [];
   reader.takeMatches(/四捨五入/);
-  reader.skipDataDescription();
+  reader.skipDataDescription(askedTerm);
   if (
     !digits ||
     digits.length > MAX_DIGIT_COUNT ||
-    new Set(sentence.match(new RegExp(`(?<=\\d)${UNIT}`, 'g'))).size > 1
+    new Set(sentence.match(new RegExp(`(?:(?<=\\d)|(?=[a-zL]))${UNIT}`, 'g')))
+      .size > 1
   ) {
     return null;
   }
@@ -89,10 +93,15 @@ const scientificNotationQuestion = defineQuestion<Measurement>({
   readQuestion(reader, {sentence}) {
     const isRequested =
       reader.takeMatches(
-        /整数(?:の)?部分が1けた|×?\(?10の(?:累乗|何乗)|a×10\^\{?n\}?|はっきり|わかる(?:ように|形)/,
+        /整数(?:の)?部分が1けた|×?\(?10の(?:累乗|何乗)(?:\)?との積|の積)?|a×10\^\{?n\}?|はっきり|わかる(?:ように|形)/,
       ).length > 0;
-    const measurement = readMeasurement(reader, sentence);
+    const measurement = readMeasurement(
+      reader,
+      sentence,
+      /表(?:しなさい|せ)|形で/,
+    );
     return (
+      !sentence.includes('誤差') &&
       (isRequested || /けた(?:で|として),?表/.test(sentence)) &&
       measurement &&
       Number(measurement.digits) >= 10 &&
@@ -178,13 +187,15 @@ const trueValueQuestion = defineQuestion<
 >({
   trigger: /真の値|[a-z](?:の値)?の範囲|誤差の絶対値/,
   readQuestion(reader, {sentence}) {
-    const asksError =
-      reader.takeMatch(
-        /誤差の絶対値は,?(?:最大で?|大きくても|(?:いくつ|何[a-z]*|どれだけ)以下)/,
-      ) !== null;
+    const asksError = reader.takeMatch(ERROR_PATTERN) !== null;
     const asksRange = reader.takeMatch(/範囲/) !== null;
     const letter = /(?:数|値を?)([a-z])/.exec(sentence)?.[1] ?? 'a';
-    const measurement = readMeasurement(reader, sentence);
+    reader.takeMatches(`(?<![\\da-z])${letter}`);
+    const measurement = readMeasurement(
+      reader,
+      sentence,
+      asksError ? ERROR_PATTERN : /(?<!誤差の)範囲/,
+    );
     const isRounded =
       measurement &&
       roundHalfUp(

@@ -28,9 +28,14 @@ export function evaluateFormula(
   formula: string,
   values: QuantityValues,
 ): Polynomial | null {
-  return listInputs(formula).every(letter => letter in values)
+  const inputs = listInputs(formula);
+  const value = inputs.every(letter => letter in values)
     ? catchRejection(() => parsePolynomial(formatSubstitution(formula, values)))
     : null;
+  // A whole number loses isDecimal when it is printed and parsed again.
+  return value?.isRational && inputs.some(letter => values[letter].isDecimal)
+    ? value.withDecimals()
+    : value;
 }
 
 function readModel(

@@ -4,6 +4,10 @@ import {
   ShortQuestionReader,
 } from '../shortQuestions/ShortQuestionReader';
 
+/** 底面の辺 is a part of a part, and 面は何ですか asks for a name. */
+const OTHER_QUESTION_PATTERN =
+  /[面辺点](?:の|には?),?(?:[底側]?面|辺|頂点)|[面辺点]は何です/;
+
 /** "How many faces, edges and vertices does this shape have?", with the parts in the order asked. */
 export function readPartCountQuestion(
   problem: Problem,
@@ -17,6 +21,9 @@ export function readPartCountQuestion(
     ? reader.takeMatches(partSource).map(([part]) => part)
     : [];
   return shape &&
+    ![problem.sentence, getQuestion(problem)].some(text =>
+      OTHER_QUESTION_PATTERN.test(text),
+    ) &&
     parts.length > 0 &&
     new Set(parts).size === parts.length &&
     reader.isFullyRead(/□[本こつ]?|全部で|ぜんぶで|ずつ|かど|ひけますか?/)

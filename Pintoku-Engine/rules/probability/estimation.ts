@@ -11,15 +11,19 @@ const QUESTION_PATTERN = /([^。]*(?:およそ|約)[^。]*)/;
 const ROUNDING_PATTERN = /([一十百])の位を四捨五入|([十百千])の位まで/;
 /** Such wording relates the counts in a way that one proportion does not express. */
 const COMPLICATION_PATTERN =
-  /より|倍|[%割]|ずつ|残り|以外|平均|半分|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
+  /より|倍|[%割]|ずつ|残り|以外|平均|半分|[れり][か替]え|[代か]わりに|さらに|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
 const NEGATION_PATTERN = /ない|なかっ|ません/;
 const GENERIC_NOUN_PATTERN =
   /^(?:中|出|入|含|答|調|見|回答|回数|個数|人数|結果|生徒|人|数|混|[一-鿿]*調査|検査)$/;
+const QUESTION_WORD_PATTERN =
+  /何.|推[定測]|予[想測]|全[部体校]|母集団|確率|相対度数|[個人回総]数|発生|生息|最初|結果|[一十百千]の位|[考求答約中数出入含混起思]/g;
 
 interface CountedClause {
   count: number;
   /** The clause that contains the count. */
   text: string;
+  /** The 白玉 of 「白玉が60個」, a count of one kind and so never the size of a sample. */
+  subject: string | undefined;
 }
 
 export interface CountStory {
@@ -48,14 +52,21 @@ export function readCountStory(sentence: string): CountStory | null {
         .slice(0, index)
         .split(/[。,]|ところ|と(?=,)/)
         .at(-1) + text.slice(index).split(/[。,]/)[0],
+    subject: /([一-鿿ァ-ー]+)[ぁ-ん]?[がは]$/.exec(text.slice(0, index))?.[1],
   }));
   const counters = new Set(
     matches.map(match => match[2].replace(/[ひびぴ]き/, '匹')),
   );
   const [counter] = counters;
   const place = '一十百千'.indexOf(roundedPlace ?? keptPlace ?? '?');
+  const requestIndex = Math.max(
+    text.indexOf(question ?? ''),
+    text.lastIndexOf(clauses.at(-1)?.text ?? '') +
+      (clauses.at(-1)?.text.length ?? 0),
+  );
   return question &&
     clauses.length === 3 &&
+    !hasNewNoun(text.slice(requestIndex), text.slice(0, requestIndex)) &&
     counters.size === 1 &&
     !COMPLICATION_PATTERN.test(text) &&
     /何|数を/.test(question)
@@ -76,6 +87,13 @@ function listAttributes(clause: string): string[] {
       .replace(COUNT_PATTERN, ',')
       .match(/[一-鿿ァ-ーA-Z\d.]+|うら|おもて/g) ?? [];
   return nouns.filter(noun => !GENERIC_NOUN_PATTERN.test(noun));
+}
+
+/** True when `question` names something that `story` does not, such as another period. */
+export function hasNewNoun(question: string, story: string): boolean {
+  return listAttributes(question.replace(QUESTION_WORD_PATTERN, ',')).some(
+    noun => !story.includes(noun),
+  );
 }
 
 /** True when `other` speaks of the same thing as `clause` counts. */

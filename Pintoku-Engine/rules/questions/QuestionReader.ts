@@ -27,7 +27,15 @@ const PLACEHOLDER_PATTERN = new RegExp(
 
 const LENGTH_UNIT_PATTERN = /(?<=[\d}π何□])([ckm]?m)(?:\^[23])?/;
 const QUANTITATIVE_WORD_PATTERN =
-  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|誤|まちが|四捨五入|分数|[一二三四五六七八九十百千][人個回]/;
+  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|誤|まちが|四捨五入|[分偶奇素逆整]数|[正負]の|[上下]位|平方|合計|(?<![面体容])積|わっ[てた]|かけ[てたる]|[た足]し[てた]|[ひ引]い[てた]|[こ超]え|だけ|ほか|他の|男.*女|女.*男|[一二三四五六七八九十百千][人個回]/;
+const DESCRIPTION_PATTERN =
+  /[ぁ-んァ-ー一-鿿々A-Z℃°:・]+|(?<![a-z])(?:[ckm]?m|[km]?g|[dm]L)(?![a-z])/;
+/** What may follow the asked term besides request wording: the data, its unit and the answer's usual form. */
+const REQUEST_ENDING_SOURCE = [
+  String.raw`\([^()]*\)|(?<=。.*)-?${DECIMAL}[^\d,。]{0,2}|単位[はが:][^,。]{1,2}`,
+  '(?:答えは)?小数で|不等号(?:を使って|で)|およそ|約|ど[のれ][くぐ]らい|どの程度',
+  '(?:いくら|どれだけ)?(?:である|だ|になる)?と(?:考えられ|いえ|言え|推定でき|予想され)(?:ます|る)か',
+].join('|');
 const CONNECTIVE_PATTERN =
   /であり|であった|でした|ました|があり(?!ます)|があって|[とに]なる(?!か)|[とに]なった|とした|として|とすると(?!き)|ものと(?:します|する)|ような|ならば|また|場合|もの|こと|(?<!ただ)[しと](?=,)|(?<=,)と(?![きしす])/;
 
@@ -39,7 +47,7 @@ const CONNECTIVE_PATTERN =
 export class QuestionReader extends SentenceReader {
   private hasUnparsablePart = false;
 
-  constructor(sentence: string) {
+  constructor(private readonly sentence: string) {
     super(sentence.replaceAll('()', ''));
   }
 
@@ -106,12 +114,21 @@ export class QuestionReader extends SentenceReader {
 
   /**
    * Takes the nouns and verbs that only say where some data came from. Numbers
-   * and words that change a quantity stay unread.
+   * and words that change a quantity stay unread, and nothing is skipped after
+   * the last match of `askedTerm`, which must have no capture group.
    */
-  skipDataDescription(): void {
+  skipDataDescription(askedTerm: RegExp): void {
+    const ending = this.sentence.split(askedTerm).at(-1)!;
+    const endingReader = new SentenceReader(ending);
+    const askedUnit = endingReader.takeMatch(/何([a-z]+|[一-鿿℃])/)?.[1];
+    endingReader.takeMatches(REQUEST_ENDING_SOURCE);
+    const isUnitNew =
+      askedUnit !== undefined && this.sentence.split(askedUnit).length === 2;
     this.hasUnparsablePart ||=
+      isUnitNew ||
+      !endingReader.isFullyRead() ||
       this.takeMatch(QUANTITATIVE_WORD_PATTERN) !== null;
-    this.takeMatches(/[ぁ-んァ-ー一-鿿々A-Za-z℃°:・]+/);
+    this.takeMatches(DESCRIPTION_PATTERN);
   }
 
   override isFullyRead(): boolean {

@@ -39,10 +39,15 @@ export function parseNumberList(text: string): Numeral[] {
 /** A SentenceReader over the normalized question that also refuses a second, unread □. */
 export class ShortQuestionReader extends SentenceReader {
   private readonly blankCount: number;
+  /** True when □ stands for how many numbers qualify, rather than for one of them. */
+  private readonly asksCount: boolean;
 
   constructor(problem: Problem) {
     super(getQuestion(problem));
     this.blankCount = getQuestion(problem).split('□').length - 1;
+    this.asksCount = /[数値][はが](?:全部で)?□あ[りる]/.test(
+      getQuestion(problem),
+    );
   }
 
   /** `ignored` matches wording that is harmless in this kind of question. */
@@ -55,7 +60,8 @@ export class ShortQuestionReader extends SentenceReader {
     if (this.blankCount > 0 && unreadBlankCount === 0) {
       this.takeMatches(/になります(?!か)|になる$/);
     }
-    const hasUnreadBlank = unreadBlankCount > 0 && this.blankCount > 1;
+    const hasUnreadBlank =
+      unreadBlankCount > 0 && (this.blankCount > 1 || this.asksCount);
     this.takeMatches(
       /数字で(?![すし])|とします|とする|[この]*とき|[表な]お?すと/,
     );

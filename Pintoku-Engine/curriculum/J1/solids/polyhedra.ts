@@ -60,9 +60,13 @@ function defineCountModel(
     trigger: new RegExp(namePattern),
     subject: /何[個本]/,
     quantities: {
-      F: {name: '面の数', label: '面の(?:個)?数', unit: ''},
-      E: {name: '辺の数', label: '辺の本?数', unit: ''},
-      V: {name: '頂点の数', label: '頂点の(?:個)?数', unit: ''},
+      F: {name: '面の数', label: '面(?:の個?数|は(?:いくつ|何個))', unit: ''},
+      E: {name: '辺の数', label: '辺(?:の本?数|は(?:いくつ|何本))', unit: ''},
+      V: {
+        name: '頂点の数',
+        label: '頂点(?:の個?数|は(?:いくつ|何個))',
+        unit: '',
+      },
       n: {name: 'もとになる面の辺の数', unit: ''},
       k: {name: '1つの頂点に集まる面の数', unit: ''},
     },

@@ -110,7 +110,9 @@ function readLinePoints(reader: QuestionReader): Point[] {
   const roots = readOtherLine(reader, 'x軸上で交わ[るり]').map(({a, b}) =>
     b.neg().div(a),
   );
-  reader.takeMatches(/[xy]軸と(?:の交点(?:の座標)?)?|で交わ[るり]/);
+  reader.takeMatches(
+    /[xy]軸と(?:の交点(?:の座標)?(?=[がは][点A-Z]*\())?|で交わ[るり]/,
+  );
   return [
     ...intercepts.map(y => ({x: ZERO, y})),
     ...roots.map(x => ({x, y: ZERO})),
