@@ -39,6 +39,8 @@ export const RATE_LIMITS = {
   /** Syntheses on demand; a replay of a stored one is not counted. */
   speechRequests: {points: 300, duration: HOUR_SEC},
   purchases: {points: 60, duration: HOUR_SEC},
+  /** Anyone can post a notification, and each unknown purchase costs a request to the store. */
+  unknownPurchasesByStore: {points: 3000, duration: HOUR_SEC},
   storeNotificationsByPurchase: {points: 30, duration: HOUR_SEC},
   exports: {points: 10, duration: HOUR_SEC},
 

@@ -117,6 +117,22 @@ describe('App Store', () => {
     expect((await getEntitlement()).plan).toBe('free');
   });
 
+  it('grants a deferred purchase to its buyer on a notification alone', async () => {
+    setSubscription({transaction: {appAccountToken: user.accountId}});
+    const signedTransactionInfo = await signApplePayload({
+      originalTransactionId: '1000',
+    });
+
+    await postNotification('app-store', {
+      signedPayload: await signApplePayload({
+        notificationType: 'SUBSCRIBED',
+        data: {signedTransactionInfo},
+      }),
+    });
+
+    expect((await getEntitlement()).plan).toBe('standard');
+  });
+
   it('binds every transaction of a subscription to its buyer while that account exists', async () => {
     const other = await backend.createUser();
     await other.openParentGate();

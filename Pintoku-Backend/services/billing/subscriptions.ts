@@ -122,24 +122,33 @@ async function saveSubscription(
     .catch(err => context.logger.warn({err}, 'purchase was not acknowledged'));
 }
 
+async function fetchSubscription(
+  context: Context,
+  store: Store,
+  receipt: string,
+) {
+  return context.storeClients[store]
+    ?.fetchSubscription(receipt)
+    .catch(cause => {
+      throw new ApiError('SERVICE_UNAVAILABLE', `${store} did not answer`, {
+        cause,
+      });
+    });
+}
+
 export async function submitPurchase(
   context: Context,
   accountId: string,
   {store, receipt}: {store: Store; receipt: string},
 ): Promise<void> {
-  const client = context.storeClients[store];
-  if (!client) {
+  if (!context.storeClients[store]) {
     throw new ApiError(
       'BILLING_UNAVAILABLE',
       `the server has no credentials for ${store}`,
     );
   }
   await context.rateLimiter.consumePoints('purchases', accountId);
-  const subscription = await client.fetchSubscription(receipt).catch(cause => {
-    throw new ApiError('SERVICE_UNAVAILABLE', `${store} did not answer`, {
-      cause,
-    });
-  });
+  const subscription = await fetchSubscription(context, store, receipt);
   if (!subscription) {
     throw new ApiError('INVALID_PURCHASE', `${store} does not confirm receipt`);
   }
@@ -172,19 +181,33 @@ async function refreshSubscription(
   }
 }
 
-/** Nothing in a notification is trusted: it only prompts a check of a known purchase. */
+/** A deferred purchase (Ask to Buy, convenience-store payment) completes while the app is closed. */
+async function adoptPurchase(
+  context: Context,
+  {store, purchaseId}: Purchase,
+): Promise<void> {
+  await context.rateLimiter.consumePoints('unknownPurchasesByStore', store);
+  const subscription = await fetchSubscription(context, store, purchaseId);
+  const accountId =
+    subscription && (await findOwnerAccountId(context, store, subscription));
+  if (subscription && accountId) {
+    await saveSubscription(context, accountId, store, subscription);
+  }
+}
+
+/** Nothing in a notification is trusted: it only prompts a question to the store. */
 export async function handleStoreNotification(
   context: Context,
   purchase: Purchase,
 ): Promise<void> {
+  await context.rateLimiter.consumePoints(
+    'storeNotificationsByPurchase',
+    purchase.purchaseId,
+  );
   const row = await findSubscription(context, purchase);
-  if (row) {
-    await context.rateLimiter.consumePoints(
-      'storeNotificationsByPurchase',
-      row.purchaseId,
-    );
-    await refreshSubscription(context, row);
-  }
+  await (row
+    ? refreshSubscription(context, row)
+    : adoptPurchase(context, purchase));
 }
 
 export async function refreshDueSubscriptions(
