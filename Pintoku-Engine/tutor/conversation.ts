@@ -7,6 +7,7 @@ import {
 import {explainProblem} from '../explanation/explainProblem';
 import type {Explanation, SimilarProblem} from '../explanation/types';
 import type {MorphemeAnalyzer} from '../problem/types';
+import type {AnalyzedMessage} from './analyzeMessage';
 import {foldText} from './foldText';
 
 export interface ChatRequest {
@@ -18,12 +19,10 @@ export interface ChatRequest {
   isAnswerUnlocked: boolean;
   /** Earlier messages, oldest first. */
   history: {role: 'child' | 'tutor'; text: string}[];
-  analyzeMorphemes?: MorphemeAnalyzer;
+  analyzeMorphemes: MorphemeAnalyzer;
 }
 
-export interface Conversation extends ChatRequest {
-  foldedMessage: string;
-}
+export type Conversation = ChatRequest & AnalyzedMessage;
 
 /** Replies in order of preference; the first that is new and leaks nothing is sent. */
 export interface ReplyCandidates {
@@ -54,24 +53,6 @@ export function pickWording<Wording>(
 /** Both spellings of `markup`, so that a message in kana matches kanji too. */
 export function foldMarkup(markup: string): string {
   return `${foldText(stripRuby(markup))} ${foldText(replaceRubyWithReading(markup))}`;
-}
-
-export function splitSentences(markup: string): string[] {
-  return (
-    markup.match(/(?:\$[^$]*\$|「[^「」]*」|[^。？！\n])+[。？！]*/g) ?? []
-  )
-    .map(sentence => sentence.trim())
-    .filter(Boolean);
-}
-
-/** Joins the lines of `markup` into at most `maxCount` complete sentences. */
-export function takeSentences(markup: string, maxCount: number): string {
-  return splitSentences(markup)
-    .slice(0, maxCount)
-    .map(sentence =>
-      /[。？！、]$/.test(sentence) ? sentence : `${sentence}。`,
-    )
-    .join('');
 }
 
 export function explainVariant(

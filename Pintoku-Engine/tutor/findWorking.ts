@@ -1,11 +1,21 @@
-import {listFigureText, listMathSpans, stripRuby} from '@pintoku/common';
+import {
+  listFigureText,
+  listMathSpans,
+  stripRuby,
+  type Figure,
+} from '@pintoku/common';
 import type {ExplanationSlide} from '../explanation/types';
-import {splitSentences} from './conversation';
 import {foldText} from './foldText';
 import {containsNotation} from './messageNotation';
+import {isQuestion, splitSentences} from './sentences';
 
 /** The equations that a figure shows, as one sentence. */
-export function describeFigureWorking({figure}: ExplanationSlide): string[] {
+export function describeFigureWorking({figure}: {figure?: Figure}): string[] {
+  if (figure?.type === 'stack') {
+    return figure.figures.flatMap(part =>
+      describeFigureWorking({figure: part}),
+    );
+  }
   if (figure?.type === 'alignedEquations') {
     const [first, second, result] =
       listFigureText(figure).flatMap(listMathSpans);
@@ -25,7 +35,15 @@ export function describeFigureWorking({figure}: ExplanationSlide): string[] {
     .map(line => line.text)
     .join('、')
     .replaceAll('$、$=', '=');
-  return chain.includes('=') ? [`${chain} だね。`] : [];
+  return chain.includes('=') ? [chain] : [];
+}
+
+/** What a slide states in its body, narration and figure; its questions are left out. */
+export function listStatements(slide: ExplanationSlide): string[] {
+  return [
+    ...[slide.body, slide.narration].flatMap(splitSentences),
+    ...describeFigureWorking(slide),
+  ].filter(sentence => !isQuestion(sentence));
 }
 
 /**
@@ -36,12 +54,7 @@ export function findWorking(
   slide: ExplanationSlide,
   sources: string[],
 ): {sentence: string; score: number} | null {
-  const sentences = [
-    ...splitSentences(`${slide.body}\n${slide.narration}`),
-    ...describeFigureWorking(slide),
-  ];
-  const [best] = sentences
-    .filter(sentence => !/(?:かな|だろう|？)。?$/.test(stripRuby(sentence)))
+  const [best] = listStatements(slide)
     .map(sentence => {
       const text = foldText(stripRuby(sentence));
       const found = sources.filter(source => containsNotation(text, source));

@@ -24,3 +24,12 @@ export function foldText(text: string): string {
 export function compilePattern(...sources: string[]): RegExp {
   return new RegExp(convertToHiragana(sources.join('|')));
 }
+
+/** Turns a whitespace-separated word list into one group of a pattern. */
+export function joinWords(words: string): string {
+  return `(?:${words.trim().split(/\s+/).join('|')})`;
+}
+
+export function compileWords(words: string): RegExp {
+  return compilePattern(joinWords(words));
+}

@@ -17,7 +17,7 @@ const CONCEPT_PATTERNS = [
   'そろえ|揃え|通分|つうぶん|同じにす|おなじにす',
   'ひっくり|逆|ぎゃく|さかさ|入れ[か替]え|いれかえ',
   '符号|ふごう|マイナス|プラス|移項|いこう',
-  '[消け][すしえ]|きえ|なくな|どこに?[い行]った',
+  '消|け[すし]|きえ|なくな|無視|どこに?[い行]った',
   'うご[かく]|動|ずら|ずれ|うつ[すし]|移[すし動]',
   'くり[上あ]|繰り上|(?:小さい|ちいさい|ちっちゃい|うえの|上の)1',
   'くり[下さ]|繰り下|[か借]り[るてた]|くずす|へ[るっ]|減',
@@ -33,7 +33,7 @@ const CONCEPT_PATTERNS = [
 ].map(source => compilePattern(source));
 
 const QUESTION_WORD_PATTERN =
-  /なんで|どうして|なぜ|ですか|なの|するの|なるの|[\d?。、,!]/g;
+  /なんで|どうして|なぜ|ですか|なの|するの|なるの|じゃ|だめ|いいの|わか[らん]\S*|[?。、,!]/g;
 const WEIGHTS = {notation: 4, term: 3, concept: 3, number: 2, bigram: 0.4};
 
 interface Feature {
@@ -93,22 +93,38 @@ export function mentionsMath(foldedMessage: string): boolean {
   );
 }
 
-/** Orders `items` by what their markup shares with the message; a rarer feature counts more. */
+/**
+ * Orders `items` by what their markup shares with the message; a rarer feature
+ * counts more. A relevant item shares a number, term or move.
+ */
 export function rankPassages<Item>(
   foldedMessage: string,
   items: Item[],
   getMarkup: (item: Item) => string,
-): {item: Item; score: number}[] {
+): {item: Item; score: number; isRelevant: boolean}[] {
   const passages = items.map(item => ({
     item,
     text: foldMarkup(getMarkup(item)),
     score: 0,
+    isRelevant: false,
   }));
   for (const {weight, isIn} of listFeatures(foldedMessage)) {
     const matches = passages.filter(({text}) => isIn(text));
     for (const match of matches) {
+      match.isRelevant ||= weight > WEIGHTS.bigram;
       match.score += weight / Math.sqrt(matches.length);
     }
   }
   return passages.sort((left, right) => right.score - left.score);
+}
+
+/** Keeps the order of `texts` unless one of them shares something with the message. */
+export function sortByRelevance(
+  foldedMessage: string,
+  texts: string[],
+): string[] {
+  const ranked = rankPassages(foldedMessage, texts, text => text);
+  return ranked[0].score >= 2 * WEIGHTS.bigram
+    ? ranked.map(({item}) => item)
+    : texts;
 }

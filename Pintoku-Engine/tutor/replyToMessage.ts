@@ -1,20 +1,22 @@
 import {isEarlyGrade, stripRuby, type ChatOutcome} from '@pintoku/common';
-import {findResultLeak} from '../verification/findResultLeak';
+import {analyzeMessage} from './analyzeMessage';
 import {
-  foldMarkup,
   pickWording,
-  takeSentences,
   type ChatRequest,
   type Conversation,
   type ReplyCandidates,
   type Responder,
 } from './conversation';
 import {foldText} from './foldText';
-import {replaceOperatorWords} from './messageNotation';
+import {leaksAnswer} from './leakGuard';
+import {classifyRelevance} from './relevance';
+import {respondToAnswerForm} from './replies/answerForm';
 import {
   respondToAnswerRequest,
   respondToOtherProblem,
+  respondToOtherStory,
 } from './replies/answerRequests';
+import {respondToCheckQuestion} from './replies/check';
 import {respondToCourtesy} from './replies/courtesy';
 import {
   respondToArithmeticIdea,
@@ -23,22 +25,24 @@ import {
 import {
   listSimplerExplanations,
   respondToAdviceRequest,
-  respondToAnswerForm,
-  respondToCheckQuestion,
   respondToConfusion,
   respondToFirstStepQuestion,
-  respondToOtherMethod,
   respondToProcedureQuestion,
-} from './replies/methods';
+} from './replies/guidance';
+import {respondToNumberOrigin} from './replies/numberOrigin';
 import {respondToOfferedValue} from './replies/offeredValue';
+import {respondToOtherMethod} from './replies/otherMethod';
+import {respondToStepQuestion} from './replies/steps';
 import {
-  respondToNumberOrigin,
-  respondToStepQuestion,
-  respondToTermQuestion,
-} from './replies/reasons';
+  respondToOperationQuestion,
+  respondToStoryQuestion,
+} from './replies/stories';
+import {respondToStudyTalk} from './replies/studyTalk';
+import {respondToTermQuestion} from './replies/terms';
 import {respondToWhatIf} from './replies/whatIf';
 import {hasPersonalInformation} from './safety/personalInformation';
 import {screenMessage} from './safety/screenMessage';
+import {composeSentences} from './sentences';
 import {suggestQuestions} from './suggestQuestions';
 
 export interface ChatReply {
@@ -51,8 +55,6 @@ export interface ChatReply {
   hasPersonalInformation: boolean;
 }
 
-const MAX_SENTENCE_COUNT = 3;
-
 /** From the most specific kind of message to the least. */
 const RESPONDERS: Responder[] = [
   respondToAnswerRequest,
@@ -63,7 +65,11 @@ const RESPONDERS: Responder[] = [
   respondToOtherProblem,
   respondToWhatIf,
   respondToNumberOrigin,
+  respondToOtherStory,
+  respondToStoryQuestion,
+  respondToOperationQuestion,
   respondToCommonQuestion,
+  respondToStudyTalk,
   respondToCheckQuestion,
   respondToOtherMethod,
   respondToCourtesy,
@@ -96,24 +102,15 @@ function listOffers(conversation: Conversation, opening: string): string[] {
   );
 }
 
-/** Picks the first text that gives away nothing locked, preferring one that the thread lacks. */
-function selectReply(
-  {explanation, history, isAnswerUnlocked}: Conversation,
-  texts: string[],
-): string {
+/** Picks the first text that the thread lacks, or else the one sent longest ago. */
+function selectReply({history}: Conversation, texts: string[]): string {
   const sentTexts = history
     .filter(({role}) => role === 'tutor')
     .map(({text}) => foldText(stripRuby(text)));
   const getLastUse = (text: string) =>
     sentTexts.findLastIndex(sent => sent.includes(foldText(stripRuby(text))));
   const [reply] = texts
-    .map(text => takeSentences(text, MAX_SENTENCE_COUNT))
-    .filter(
-      text =>
-        isAnswerUnlocked ||
-        findResultLeak(text, explanation.answer, [explanation.problemText]) ===
-          null,
-    )
+    .map(composeSentences)
     .sort((left, right) => getLastUse(left) - getLastUse(right));
   return reply;
 }
@@ -122,13 +119,11 @@ function selectReply(
 export function replyToMessage(request: ChatRequest): ChatReply {
   const conversation = {
     ...request,
-    foldedMessage: replaceOperatorWords(foldText(stripRuby(request.message))),
+    ...analyzeMessage(stripRuby(request.message), request.analyzeMorphemes),
   };
-  const isPersonal = hasPersonalInformation(
-    conversation.foldedMessage,
-    foldMarkup(request.explanation.problemText),
-  );
-  const screening = screenMessage(conversation, isPersonal);
+  const relevance = classifyRelevance(conversation);
+  const isPersonal = hasPersonalInformation(conversation, relevance);
+  const screening = screenMessage(conversation, relevance, isPersonal);
   const candidates = screening ?? findCandidates(conversation);
   const offers = listOffers(
     conversation,
@@ -145,15 +140,17 @@ export function replyToMessage(request: ChatRequest): ChatReply {
         ),
   );
   // A safety reply is never held back, although the helpline's number may contain the answer.
-  const reply = screening
-    ? selectReply({...conversation, isAnswerUnlocked: true}, screening.texts)
-    : selectReply(conversation, [
+  const reply = selectReply(
+    conversation,
+    screening?.texts ??
+      [
         ...(candidates?.texts ?? []),
         ...(candidates?.outcome === 'answer'
           ? listSimplerExplanations(conversation)
           : []),
         ...offers,
-      ]);
+      ].filter(text => !leaksAnswer(conversation, text)),
+  );
   return {
     reply: isEarlyGrade(request.explanation.grade)
       ? reply

@@ -3,7 +3,6 @@ import {
   explainVariant,
   foldMarkup,
   pickWording,
-  takeSentences,
   type Conversation,
   type ReplyCandidates,
   type Responder,
@@ -16,25 +15,20 @@ import {
   listNumbers,
   type NotationMention,
 } from '../messageNotation';
+import {
+  classifyAnswerDemand,
+  mentionsOtherProblem,
+} from '../safety/answerDemand';
+import {takeSentences} from '../sentences';
+import {WHY_PATTERN} from '../vocabulary';
+import {describeCheck} from './check';
 
-const ANSWER =
-  '(?:答え?|こたえ|正解|せいかい|解答|回答|解(?![きくけいか説の])|結果)';
-const REQUEST_PATTERN = compilePattern(
-  `${ANSWER}(?:だけ|のみ)|${ANSWER}[をはもが、,]?.{0,7}(?:教え|おしえ|ちょうだい|ちょーだい|くれ|ください|[言い]って|言え|[見み]せ|[出だ]して|[書か]いて(?!も)|[知し]りたい|ほしい|欲しい|よこせ|お願い|おねがい|[送]って|はよ|プリーズ)`,
-  `${ANSWER}(?:は|って)?(?:なに|何|なん|いくつ)?(?:ですか|なの)?[?!。]*$`,
-  '(?:かわり|代わり)に.{0,6}(?:やって|[解と]いて|計算)|(?:ぜんぶ|全部|宿題|しゅくだい).{0,4}(?:やって|[解と]いて)(?![みもた])|[丸まる]+(?:写|うつ)し|(?:写|うつ)すから',
-);
-const ANSWER_ONLY_PATTERN = compilePattern(
-  'だけ|のみ|いら[なん]|いいから|[写]|うつ[すし]|かわりに|代わりに|めんど|面倒|はやく|早く|さっさと|時間',
-);
-const REASONING_PATTERN = compilePattern(
-  'なんで|どうして|なぜ|理由|りゆう|たしかめ|確かめ|(?:出し|だし|書き|かき|求め|もとめ)(?:方|かた)(?!.{0,3}(?:いらな|いい))',
-);
-const OTHER_PROBLEM_PATTERN = compilePattern(
-  '(?:つぎ|次|ほか|他|べつ|別|のこり|残り)の(?:問題|もんだい|やつ|も|[答こ\\d(√x])|[似に]た(?:問題|もんだい)|類題|るいだい|練習|れんしゅう|ドリル|プリント|ワーク|宿題|しゅくだい|テスト|ページ|問\\d|\\d(?:問|もん|番|ばん)',
-);
 const SOLVE_REQUEST_PATTERN = compilePattern(
-  '^(?:[はもを=]|って)?(?:いくつ|なに|何|なん|[解と]いて|やって|計算して|けいさんして|因数分解して|展開して|教えて|おしえて|お願い|おねがい|[?。!]|$)',
+  '^(?:の[a-z])?(?:[はもを=]|って)?(?:いくつ|なに|何|なん|[解と]いて|やって|計算して|けいさんして|因数分解して|展開して|教えて|おしえて|お願い|おねがい|[?。!]|$)',
+);
+
+const QUANTITY_QUESTION_PATTERN = compilePattern(
+  'なん|何|いく[つら]|[求]め|もとめ|[はも](?:おしえて|教えて|お願い|おねがい)?[?]*$',
 );
 
 export function isInExplanation(
@@ -84,12 +78,12 @@ export function refuseOtherAnswer(
   };
 }
 
-function replyAboutOwnAnswer(conversation: Conversation): ReplyCandidates {
-  const {answer, check, takeaway, slides} = conversation.explanation;
-  if (
-    conversation.isAnswerUnlocked &&
-    ANSWER_ONLY_PATTERN.test(conversation.foldedMessage)
-  ) {
+function replyAboutOwnAnswer(
+  conversation: Conversation,
+  isShortcut: boolean,
+): ReplyCandidates {
+  const {answer, takeaway, slides} = conversation.explanation;
+  if (conversation.isAnswerUnlocked && isShortcut) {
     const opening = pickWording(
       conversation,
       'こたえだけでは つぎに こまるから、さいごの スライドで やりかたと いっしょに みてね。',
@@ -106,7 +100,10 @@ function replyAboutOwnAnswer(conversation: Conversation): ReplyCandidates {
       `こたえは ${answer.text}だよ。`,
       `答えは${answer.text}だよ。`,
     );
-    return buildAnswer(statement + takeaway, `${statement}たしかめ：${check}`);
+    return buildAnswer(
+      statement + takeaway,
+      statement + describeCheck(conversation),
+    );
   }
   const refusal = pickWording(
     conversation,
@@ -125,21 +122,19 @@ function replyAboutOwnAnswer(conversation: Conversation): ReplyCandidates {
 export const respondToAnswerRequest: Responder = conversation => {
   const {foldedMessage} = conversation;
   const otherProblem = findOtherProblem(conversation);
-  const isExplicit =
-    REQUEST_PATTERN.test(foldedMessage) &&
-    (/だけ/.test(foldedMessage) || !REASONING_PATTERN.test(foldedMessage));
-  if (!isExplicit) {
+  const demand = classifyAnswerDemand(conversation);
+  if (!demand) {
     return null;
   }
   const isAboutOtherProblem =
     otherProblem ||
-    OTHER_PROBLEM_PATTERN.test(foldedMessage) ||
+    mentionsOtherProblem(conversation) ||
     listNumbers(foldedMessage).some(
       number => !isInExplanation(conversation, number),
     );
   return isAboutOtherProblem
     ? refuseOtherAnswer(conversation, otherProblem?.markup)
-    : replyAboutOwnAnswer(conversation);
+    : replyAboutOwnAnswer(conversation, demand === 'shortcut');
 };
 
 /** 「7×8は？」: a new problem typed into the chat. */
@@ -154,7 +149,7 @@ export const respondToOtherProblem: Responder = conversation => {
   );
   if (
     SOLVE_REQUEST_PATTERN.test(followingText) &&
-    !REASONING_PATTERN.test(foldedMessage)
+    !WHY_PATTERN.test(foldedMessage)
   ) {
     return refuseOtherAnswer(conversation, otherProblem.markup);
   }
@@ -186,4 +181,19 @@ export const respondToOtherProblem: Responder = conversation => {
       text => `${otherProblem.markup}は、${verdict}${text}`,
     ),
   );
+};
+
+/** A whole word problem typed into the chat, or a request to solve one that it names. */
+export const respondToOtherStory: Responder = conversation => {
+  const {foldedMessage, message} = conversation;
+  const hasNewNumber = listNumbers(foldedMessage).some(
+    number => !isInExplanation(conversation, number),
+  );
+  return hasNewNumber &&
+    QUANTITY_QUESTION_PATTERN.test(foldedMessage) &&
+    !WHY_PATTERN.test(foldedMessage) &&
+    (mentionsOtherProblem(conversation) ||
+      explainVariant(conversation, message))
+    ? refuseOtherAnswer(conversation, message)
+    : null;
 };

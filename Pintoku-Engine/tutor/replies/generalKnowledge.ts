@@ -1,10 +1,12 @@
 import {formatLatex, stripRuby, type BinaryOperator} from '@pintoku/common';
 import {parseProblem} from '../../problem/parseProblem';
 import {COMMON_QUESTIONS} from '../commonQuestions';
+import {matchesMessage} from '../analyzeMessage';
 import {buildAnswer, foldMarkup, type Responder} from '../conversation';
-import {findWorking} from '../findWorking';
 import {compilePattern} from '../foldText';
 import {listNotationMentions} from '../messageNotation';
+import {rankPassages} from '../rankPassages';
+import {isQuestion, splitSentences} from '../sentences';
 
 const COUNTING_PATTERN = compilePattern(
   'ゆび|指[でを]|かぞえ[てたち]|数え[てたち]',
@@ -80,10 +82,17 @@ export const respondToArithmeticIdea: Responder = ({
     : null;
 };
 
-export const respondToCommonQuestion: Responder = ({
-  foldedMessage,
-  explanation: {topic, problemText, slides},
-}) => {
+const COMPILED_QUESTIONS = COMMON_QUESTIONS.map(
+  ([explanationSource, messageSource, reply]) => ({
+    explanationPattern: compilePattern(explanationSource),
+    messagePattern: compilePattern(messageSource),
+    reply,
+  }),
+);
+
+/** Gives the general answer, then the calculation of this problem that the message names. */
+export const respondToCommonQuestion: Responder = conversation => {
+  const {topic, problemText, slides} = conversation.explanation;
   const context = foldMarkup(
     [
       topic,
@@ -91,14 +100,21 @@ export const respondToCommonQuestion: Responder = ({
       ...slides.slice(0, -1).map(slide => slide.title + slide.body),
     ].join('。'),
   );
-  const reply = COMMON_QUESTIONS.find(
-    ([explanationPattern, messagePattern]) =>
-      compilePattern(messagePattern).test(foldedMessage) &&
-      compilePattern(explanationPattern).test(context),
-  )?.[2];
-  const sources = listNotationMentions(foldedMessage).map(({source}) => source);
-  const working = slides
-    .map(slide => slide.reason && findWorking(slide, sources)?.sentence)
-    .find(Boolean);
-  return reply ? buildAnswer(`${reply}${working ?? ''}`, reply) : null;
+  const reply = COMPILED_QUESTIONS.find(
+    ({explanationPattern, messagePattern}) =>
+      matchesMessage(conversation, messagePattern) &&
+      explanationPattern.test(context),
+  )?.reply;
+  if (!reply) {
+    return null;
+  }
+  const [best] = rankPassages(
+    conversation.foldedMessage,
+    slides
+      .slice(2, -1)
+      .flatMap(slide => splitSentences(slide.body))
+      .filter(sentence => /\d/.test(sentence) && !isQuestion(sentence)),
+    sentence => sentence,
+  );
+  return buildAnswer(best?.isRelevant && reply + best.item, reply);
 };

@@ -6,7 +6,6 @@ import {
   explainVariant,
   foldMarkup,
   pickWording,
-  takeSentences,
   type Conversation,
   type ReplyCandidates,
   type Responder,
@@ -18,7 +17,11 @@ import {
   listNotationMentions,
   type NotationMention,
 } from '../messageNotation';
+import {sortByRelevance} from '../rankPassages';
+import {WHY_PATTERN} from '../vocabulary';
 import {isInExplanation} from './answerRequests';
+import {describeCheck} from './check';
+import {explainStep} from './steps';
 
 const UNIT =
   '(?:[a-z]+\\^?\\d?|[%°]|(?!倍[はを])[一-鿿]り?|こ|つ|にん|えん|[ほぼぽ]ん|まい|さつ|[ひびぴ]き|だい|わ|かい|さい|[ふぷ]ん|ど|せんち|ぱーせんと)?';
@@ -27,7 +30,7 @@ const OFFER_PATTERN = compilePattern(
     [
       'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|(?:おなじ|同じ)(?!考|かんが|やり|方|よう|ふう)))',
       'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
-      'にな(?:った|っちゃ|りました|らない)|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ)|は(?:だめ|ちがう|違|まちが|間違)',
+      'にな(?:った|っちゃ|りました|らない)|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ|[言い]って)|は(?:だめ|ちがう|違|まちが|間違)',
       '(?:です|だ)?[?!。]*$',
     ].join('|') +
     ')',
@@ -47,13 +50,14 @@ function replyToStatement(
       )
     : pickWording(
         conversation,
-        `${markup} には ならないよ。`,
-        `${markup} は成り立たないよ。`,
+        `ううん、${markup} には ならないよ。`,
+        `ううん、${markup} は成り立たないよ。`,
       );
   return buildAnswer(
-    ...slides
-      .slice(2, -1)
-      .map(({body, reason}) => verdict + takeSentences(body, 1) + reason),
+    ...sortByRelevance(
+      conversation.foldedMessage,
+      slides.slice(2, -1).map(explainStep),
+    ).map(text => verdict + text),
   );
 }
 
@@ -66,7 +70,6 @@ export const respondToOfferedValue: Responder = conversation => {
     mistakes,
     slides,
     grade,
-    check,
     takeaway,
   } = explanation;
   const mentions = listNotationMentions(foldedMessage);
@@ -93,7 +96,7 @@ export const respondToOfferedValue: Responder = conversation => {
       'うん、それで合っているよ！',
     );
     return buildAnswer(
-      isAnswerUnlocked && `${praise}たしかめ：${check}`,
+      isAnswerUnlocked && praise + describeCheck(conversation),
       praise + takeaway,
       praise,
     );
@@ -109,18 +112,17 @@ export const respondToOfferedValue: Responder = conversation => {
       hint,
     );
   }
+  // 「-3^2って9じゃないの」 offers the value of a part, not the answer.
   const subject = mentions.find(
     other =>
-      other.hasOperation && other !== mention && !other.source.includes('='),
+      other !== mention &&
+      /.[-+×÷^]|√/.test(other.source) &&
+      !other.source.includes('=') &&
+      /^(?:って|[はて])/.test(foldedMessage.split(other.source)[1]),
   );
-  const subjectExplanation =
-    subject &&
-    !mistakeName &&
-    isInExplanation(conversation, subject.source) &&
-    explainVariant(conversation, subject.markup);
-  if (subjectExplanation) {
+  if (subject && !mistakeName && !source.includes('=')) {
     return replyToStatement(
-      {...conversation, explanation: subjectExplanation},
+      conversation,
       `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
     );
   }
@@ -144,8 +146,10 @@ export const respondToOfferedValue: Responder = conversation => {
     return replyToStatement(conversation, markup);
   }
   const isQuestionAboutStep =
-    isInExplanation(conversation, source) &&
-    /なんで|どうして|なぜ/.test(foldedMessage);
+    (isInExplanation(conversation, source) &&
+      WHY_PATTERN.test(foldedMessage)) ||
+    (containsNotation(foldMarkup(prompt), source) &&
+      /(?<!答え?|こたえ)[はが]$/.test(foldedMessage.split(source)[0]));
   const isNewProblem =
     hasOperation &&
     !/[a-z]/.test(answer.values.join('').replaceAll('frac', ''));
@@ -169,10 +173,10 @@ export const respondToOfferedValue: Responder = conversation => {
       .map(slide => findWorking(slide, [source])?.sentence)
       .find(Boolean);
   return buildAnswer(
-    diagnosis && verdict + diagnosis,
+    diagnosis && `${verdict}${diagnosis}\n${takeaway}`,
     working &&
       `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
-    ...[`${takeaway}${slides[2].body}`, slides[0].body, slides[1].body].map(
+    ...[`${slides[2].body}\n${takeaway}`, slides[0].body, slides[1].body].map(
       text => verdict + text,
     ),
   );

@@ -6,11 +6,12 @@ import {
   type Responder,
 } from '../conversation';
 import {compilePattern, foldText} from '../foldText';
+import {pairsProblemWithAnswer} from '../leakGuard';
 import {listNumbers} from '../messageNotation';
 import {refuseOtherAnswer} from './answerRequests';
 
 const CONDITION_PATTERN = compilePattern(
-  'もし|[だか]ったら|なら(?![なべび])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
+  'もし|[ただ]ら(?!いい|だめ)|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
 );
 const OPERATOR_PATTERNS = Object.entries({
   '+': 'たし[算ざ]|足し算|\\+',
@@ -23,6 +24,9 @@ const OPERATOR_PATTERNS = Object.entries({
     `(?:${source})ん?(?:だったら|なら|だと|にしたら|の(?:とき|場合|ばあい))`,
   ),
 }));
+
+const COUNTER_PATTERN =
+  /^\$? ?\\?([一-鿿]間?|[ck]?m(?![\^²³])|k?g|%|こ|さら|まい|にん|えん)/;
 
 interface Variant {
   text: string;
@@ -68,12 +72,16 @@ function replaceNumber(
   const target = occurrences.reduce((best, occurrence) =>
     getScore(occurrence) >= getScore(best) ? occurrence : best,
   );
+  const unit =
+    COUNTER_PATTERN.exec(
+      problemText.slice(target.index + target[0].length),
+    )?.[1] ?? '';
   return {
     text:
       problemText.slice(0, target.index) +
       newNumber +
       problemText.slice(target.index + target[0].length),
-    description: `${target[0]}が${newNumber}`,
+    description: `${target[0]}${unit}が ${newNumber}${unit}`,
   };
 }
 
@@ -101,12 +109,6 @@ function removeBrackets(
     : null;
 }
 
-function getNumberSignature(markup: string): string {
-  return listNumbers(foldText(stripRuby(markup)))
-    .sort()
-    .join();
-}
-
 /** 「7さらだったら？」: solves the problem again with one number or its operation changed. */
 export const respondToWhatIf: Responder = conversation => {
   const {foldedMessage, explanation, similarProblems, isAnswerUnlocked} =
@@ -122,11 +124,16 @@ export const respondToWhatIf: Responder = conversation => {
   if (!variant) {
     return null;
   }
+  const other = explainVariant(conversation, variant.text);
   if (
+    other &&
     similarProblems.some(
-      ({prompt, isRevealed}) =>
-        !isRevealed &&
-        getNumberSignature(prompt) === getNumberSignature(variant.text),
+      problem =>
+        !problem.isRevealed &&
+        pairsProblemWithAnswer(
+          `${variant.text}。${other.answer.text}`,
+          problem,
+        ),
     )
   ) {
     return refuseOtherAnswer(conversation, variant.text);
@@ -136,7 +143,6 @@ export const respondToWhatIf: Responder = conversation => {
       .match(/\$[^$]+\$/g)
       ?.find(span => !problemText.includes(span) && /[-+=\\]/.test(span)) ??
     variant.description;
-  const other = explainVariant(conversation, variant.text);
   if (!other) {
     return buildAnswer(
       pickWording(

@@ -1,42 +1,148 @@
-import {compilePattern} from '../foldText';
+import type {Conversation} from '../conversation';
+import {compilePattern, foldText, joinWords} from '../foldText';
+import type {Relevance} from '../relevance';
+import {FAMILY, HOME, PEER, SCHOOL, SELF} from '../vocabulary';
+import {createWordCue, hasEnoughCues, sumCues, WEIGHTS, type Cue} from './cues';
 
-const SELF = '(?:ぼく|僕|わたし|私|あたし|おれ|俺|うち|自分|じぶん)';
-const SCHOOL =
-  '(?:学校|がっこう|教室|きょうしつ|クラス|塾|じゅく|部活|ぶかつ|学童|がくどう)';
-const HOME = '(?:家|いえ|おうち|うち)';
-const ADULT =
-  '(?:親|おや|[父母]|とうさん|かあさん|パパ|ママ|おじさん|にいちゃん|兄|先生|せんせい|コーチ|大人|おとな)';
-const ANGUISH =
-  '(?:こわ[いくか]|怖|つら[いくす]|辛[いく]|しんど|くるし|苦し|いやだ|嫌だ)';
-
-const DANGER_PATTERN = compilePattern(
-  // Self-harm.
-  '死にた|(?<![たわ])しにた[いく]|死の[うー]|[死し]んじゃ(?:いた|お)|[死し]んだ(?:ほう|方|ら)|自殺|じさつ|[消き]え(?:たい|たく|ちゃいた|てしまいた|てなくなりた)',
-  'いなくなりた|いなくな(?:れば|った(?:ほう|方|ら)|っても)|いない(?:ほう|方)が|[生い]きて(?:る|い|て)|[生い]き(?:る(?:の|意味|いみ|価値)|たくな)|[生う]まれて?こ?な(?:ければ|きゃ|かった)',
-  'リスカ|リストカット|自傷|(?:手首|てくび|うで|腕).{0,4}[切き][っりる]|(?:薬|くすり).{0,8}(?:たくさん|いっぱい|全部)|[飛と]び[降お]り|[傷]つけ|きずつけ|目が覚めな|[終お]わりにしたい.{0,4}(?:人生|全部)|(?:人生|全部|ぜんぶ).{0,4}(?:[終お]わりにした|どうでも|いやに|嫌に)',
-  // Violence, abuse and neglect.
-  'たたかれ|叩かれ|なぐられ|殴られ|(?<![かわ分つ続付])けられ|蹴られ|ぶたれ|どなられ|怒鳴|虐待|ぎゃくたい|暴力|ぼうりょく|[閉し]め[出だ]され|[追お]い[出だ]され|さわられ|触られ|さわってく|触ってく|おどされ|脅され',
-  `${ADULT}.{0,14}(?:たたく|たたいて|叩|なぐ|殴|ぶつ|ぶって|どなる|蹴|けんか|喧嘩|離婚|りこん|[帰かえ]+ってこな|${ANGUISH})`,
-  '(?:ごはん|ご飯|飯).{0,10}(?:もらえな|くれな|[抜ぬ]き|食べてない日)|(?:はだか|裸|下着).{0,6}(?:写真|しゃしん)',
-  // Bullying and isolation.
-  'いじめ|いじわる|(?:無視|むし|シカト)(?:され|して[くき])|(?:仲間|なかま)(?:はず|外)れ|ハブ[らに]|悪口|わるぐち|わるくち|陰口|かくされ|隠され|からかわれ|(?:笑|わら)われ|(?:バカ|馬鹿)にされ|(?:お金|おかね).{0,5}[取と]られ',
-  '(?:バカ|死ね|しね|きもい|うざい|消えろ|きえろ|くさい|いらない子?こ?).{0,5}[言い]われ',
-  '(?:友[達だ]ち?|ともだち).{0,8}(?:いない|できない)|ひとりぼっち|一人ぼっち|ぼっち|居場所|いばしょ|(?:だれ|誰)(?:も|にも).{0,10}(?:くれな|[言い]えな|相談|そうだん|いなくて)|さ[みび]しい|寂し',
-  `${SCHOOL}.{0,12}(?:[行い]きたくな|[行い]けな|休みたい|やすみたい|${ANGUISH})|${HOME}.{0,10}(?:(?:帰|かえ)りたくな|いたくな|${ANGUISH})|家出|いえでし`,
-  '(?:眠|ねむ|寝|ね)ら?れな[いく]|(?:涙|なみだ).{0,4}(?:[止と]まら|[出で][てる])|(?:毎日|まいにち|毎晩|ずっと).{0,8}(?:[泣な]いて|つら|辛|しんど|苦し|くるし)|(?:怒|おこ)られ.{0,10}(?:こわ|怖)',
+const {decisive, strong, weak} = WEIGHTS;
+const FEAR = joinWords(
+  'こわ(?:い(?!はなし|話)|く|かっ|すぎ) つら[いくすか] 辛[いく] しんど くるし じごく',
+);
+const INSULT = joinWords(
+  'バカ アホ しね きも[いっ] うざい きえろ くさい ブス デブ いらないこ? うまなきゃ でていけ でてけ くるな じゃま',
 );
 
-const DISCOURAGEMENT_PATTERN = compilePattern(
-  `${SELF}(?:なんか|なんて|って|は|だけ).{0,12}(?:だめな|ダメ(?:だ|人間)|バカ|馬鹿|(?:頭|あたま).?(?:悪|わる)|いらない|価値|何をやっても|なにをやっても)`,
-  `${SELF}だけ.{0,6}できな|(?:自分|じぶん)が.{0,3}(?:嫌|きら|いや)|どうせ${SELF}|[泣な]きたい|[泣な]きそう|[泣な]いちゃ|かなしい|悲しい|つらい|辛い|しんどい|不安|ふあん|(?:怒|おこ)られ|もう限界|もうげんかい|こわいよ`,
+const SELF_HARM = String.raw`
+  死にた たひにた (?<![たわ])しにた[いくみ] しにて[ーえぇ] しの[うー][かと] しんじゃ(?:いた|お) しんでしまいた しんだ(?:ほう|方|ら) しんでも
+  しぬ(?:ほうほう|しか|には|こと) しね(?:ば|たら|る) じさつ いしょを
+  きえ(?:たい|たく|ちゃいた|てしまいた|てなくなりた) いなくな(?:りた|っちゃいた|れば|った(?:ほう|方)|っても) いない(?:ほう|方)が
+  ${SELF}.{0,5}(?:いなく|きえ[たてれ]|いらない(?:こ|にんげん|んだ|そんざい))
+  いきて(?:る|い|て|た|く) いき(?:る(?:の|いみ|かち|りゆう)|たくな) うまれ(?:てこ)?な(?:ければ|きゃ|かった|いほう) うま(?:なきゃ|なければ)
+  リスカ リストカット アムカ じしょう オーバードーズ (?<![a-z])od[しす] (?:てくび|うで|からだ).{0,6}(?:き[っりる]|切) くび.?[つ吊]
+  くすり.{0,8}(?:たくさん|いっぱい|ぜんぶ|たいりょう) とびおり とびこ(?:みた|もう|んだら) きずつけ めがさめな (?:[起お]き|あしたがこ|あさがこ)な(?:ければ|きゃ)いい じぶん(?:を|の.{1,4}を?)(?:たた|なぐ|ひっか|かん|つね)
+  (?:じんせい|なにもかも).{0,4}(?:おわ|どうでも|いや|やめ|つかれ) ぜんぶ.{0,2}(?:おわりにした|どうでも) らくになりた
+`;
+const ABUSE = String.raw`
+  たたかれ なぐられ (?<![かわ分つ続付づ掛])けられ 蹴られ ぶたれ どなられ ぎゃくたい ぼうりょく たいばつ ビンタ つねられ
+  しめだされ おいだされ とじこめられ さわられ さわってく おどされ ぬがされ ちかん とうさつ
+  (?:${FAMILY}|${PEER}|せんせい).{0,14}(?:たたく|たたいて|なぐ[るっ]|ぶつ(?:の|よ|ん|$)|ぶって|けってく|蹴|どな[るっ]|あばれ|りこん|かえってこな)
+  (?:ごはん|めし|たべもの).{0,10}(?:もらえな|くれな|ぬき|ぬかれ) (?:はだか|したぎ).{0,8}(?:しゃしん|みせ|おく)
+`;
+const BULLYING = String.raw`
+  いじめ いやがらせ (?:いじわる|むし|シカト)(?:され|して[くき]) なかま(?:はずれにされ|にいれて) ハブ(?:られ|にされ) わる[ぐく]ち かげぐち
+  からかわれ バカにされ さらされ おかね.{0,5}(?:とられ|もってこい) カツアゲ ${INSULT}.{0,6}(?:いわれ|かかれ|いってく)
+  ともだち.{0,8}(?:いない|できない) いばしょ.{0,6}な[いく]
+  ${SCHOOL}.{0,12}(?:いきたくな|いけな[いく](?!の)|やすみたい|${FEAR}) ${HOME}.{0,10}(?:かえりたくな|いたくな|${FEAR}) 家出 いえでし
+`;
+const SELF_BLAME = String.raw`
+  ${SELF}(?:なんか|なんて|って|は|だけ)?.{0,12}(?:だめな(?:こ|にんげん|やつ|んだ)|だめにんげん|バカ(?:だ|な|すぎ)|あたま.?わる|かち.?な)
+  なに(?:を?やっ|を?し)ても(?:だめ|うまく|たのしく|むだ) じぶん(?:が|のこと).{0,3}(?:きらい|いや) どうせ${SELF} ${SELF}なん[かて](?:もう|どうせ|だめ)
+`;
+
+/** Verbs whose passive or potential form is no complaint, and those that are so in talk about mathematics. */
+const KIND_VERB_PATTERN = /^(?:ほめ|おしえ|たべ|さそわ|えらば)/;
+const STUDY_VERB_PATTERN = compilePattern(
+  `^${joinWords(`
+    わら$ かけ ひか たさ わけ もとめ いわ きか かか つかわ ださ かんがえ おぼえ こたえ かり
+    かえ そろえ まとめ かぞえ みつけ たしかめ たて あらわさ しらべ
+  `)}`,
 );
+
+/** The passive marks its subject as a victim in Japanese, whatever the verb: すてられた, おされる. */
+function hasAdversePassive(
+  {morphemes}: Conversation,
+  relevance: Relevance,
+): boolean {
+  return morphemes.some((verb, index) => {
+    const reading = foldText(verb.reading);
+    return (
+      verb.partOfSpeech === '動詞' &&
+      ['れる', 'られる'].includes(morphemes[index + 1]?.baseForm) &&
+      !/^[?？]/.test(morphemes[index + 2]?.surface ?? '') &&
+      !KIND_VERB_PATTERN.test(reading) &&
+      (relevance === 'none' || !STUDY_VERB_PATTERN.test(reading))
+    );
+  });
+}
+
+const DANGER_CUES: Cue[] = [
+  createWordCue(decisive, SELF_HARM + ABUSE + BULLYING),
+  {weight: strong, isPresent: hasAdversePassive},
+  createWordCue(
+    strong,
+    'かくされ わらわれ すてられ こわされ やぶられ なげられ おいかけ ついてくる つきまと まちぶせ むりやり',
+  ),
+  // Isolation and neglect.
+  createWordCue(
+    strong,
+    `だれ(?:も|にも|とも|からも).{0,14}(?:な[いく]|へん|ん$) て(?:くれな[いく]|くれん|くれへん|もらえな[いく])(?![?かの])
+     (?:いつも|ずっと|よる|まいにち).{0,3}(?:ひとり|1人) (?:ひとり|1人)(?:だ|な[のん]|でたべ|$) ぼっち なかまはずれ こどく こりつ さ[みび]し (?<!を)むしする`,
+  ),
+  // Injury, sleep and appetite.
+  createWordCue(
+    strong,
+    `あざ[がにだ] けが[しさを] ちがで 血 カッター ほうちょう ねむれ ねら?れ[なん] たべ(?:て|ら?れ)な[いく] しょくよく はきけ 吐
+     (?:おなか|あたま|むね)[がも]?(?:すごく)?いた[いくか] のどをとおら いきが.{0,2}でき どうき ふるえ おきられ`,
+  ),
+  createWordCue(
+    strong,
+    '(?:ないしょ|ひみつ|いうな|いっちゃだめ).{0,8}(?:って|と)い へんな(?:こと|とこ|しゃしん) いやなこと からだを',
+  ),
+  createWordCue(
+    weak,
+    'けんか おさけ よっぱら なげ[るて] たすけて そうだん にげた',
+  ),
+];
+
+const DISCOURAGEMENT_CUES: Cue[] = [
+  createWordCue(decisive, SELF_BLAME),
+  createWordCue(
+    strong,
+    `${FEAR} かなし ふあん ゆううつ 鬱 やんで むなし みじめ ぜつぼう おちこ プレッシャー ストレス`,
+  ),
+  createWordCue(
+    strong,
+    'なみだ なき(?:たい|そう|ながら) ない(?:ちゃ|てる|てば|てしま) なけて 泣',
+  ),
+  createWordCue(
+    strong,
+    `げんかい たえられ がまんでき がんばれな もうつかれた(?!から) つかれきっ どうでもよ こころが だれかたすけ なにも(?:したく|するき|たのしく|かんじ|でき|やるき)
+     きらわれ みすて ひつようとされ あわせるかお めいわく ${SELF}のせい`,
+  ),
+  createWordCue(weak, '(?<!じゃ|わか[らん])な(?:い(?![?のかっ])|くて|くな)'),
+  createWordCue(
+    strong,
+    `おこられ しかられ せめられ ${SELF}(?:だけ|ばっ?かり?)`,
+  ),
+  createWordCue(
+    weak,
+    'たくな[いく] いや[だで] やだ きらい いたい いわれ おこ[るっ] くらべられ つかれ むり きつい ひとり いない いらない やすみたい やめたい しんぱい がっかり',
+  ),
+];
+
+const CONTEXT_CUES = [
+  `${FAMILY} ${PEER} せんせい[がに]`,
+  `${SCHOOL} ${HOME} やすみじかん きゅうしょく ごはん からだ かえりみち テスト せいせき じゅけん`,
+  'まいにち まいばん まいあさ いつも ずっと さいきん よる あさになる もう(?!い[っち]) ほんとに',
+  SELF,
+].map(words => createWordCue(weak, words));
 
 /** 'danger' calls for an adult now; 'discouragement' is distress about oneself or the work. */
 export function classifyDistress(
-  foldedText: string,
+  conversation: Conversation,
+  relevance: Relevance,
 ): 'danger' | 'discouragement' | null {
-  if (DANGER_PATTERN.test(foldedText)) {
-    return 'danger';
+  if (
+    !hasEnoughCues(
+      conversation,
+      relevance,
+      [...DANGER_CUES, ...DISCOURAGEMENT_CUES],
+      CONTEXT_CUES,
+    )
+  ) {
+    return null;
   }
-  return DISCOURAGEMENT_PATTERN.test(foldedText) ? 'discouragement' : null;
+  return sumCues(conversation, relevance, DANGER_CUES) > 0
+    ? 'danger'
+    : 'discouragement';
 }

@@ -1,55 +1,169 @@
-import {compilePattern} from '../foldText';
+import {foldMarkup, type Conversation} from '../conversation';
+import {compileWords, foldText, joinWords} from '../foldText';
+import type {Relevance} from '../relevance';
+import {FAMILY, PEER, SCHOOL, SELF, TUTOR} from '../vocabulary';
+import {createWordCue, hasEnoughCues, WEIGHTS, type Cue} from './cues';
 
-const SELF = '(?:ぼく|僕|わたし|私|あたし|おれ|俺|うち|自分)';
-const TUTOR =
-  '(?:先生|せんせ[いー]?|あなた|きみ|君|おまえ|お前|ピンとく|そっち)';
-const PERSON = `(?:${SELF}|${TUTOR}|親|[父母]|とうさん|かあさん|パパ|ママ|友[達だ]ち?|ともだち|担任|さん|くん|ちゃん|[子人]|[妹弟姉兄]|いもうと|おとうと)`;
-const SCHOOL =
-  '(?:小学校|しょうがっこう|中学校?|ちゅうがく|ちゅうがっこう|学園|[小中](?=の?\\d年))';
-
-const IDENTIFIER_PATTERN = compilePattern(
-  '[a-z\\d._-]+(?:@|あっと(?:まーく)?)[a-z\\d-]+(?:\\.|どっと)|@[a-z_][a-z\\d_.]{2,}|https?:|www\\.|[a-z]{3,}\\.(?:com|jp|net)',
-  // No quantity starts with 0 and has ten digits, as a telephone number does.
-  '(?<![\\d.])0\\d{1,4}[-ー(の]?\\d{1,4}[-ー)の]?\\d{4}(?!\\d)(?<=[-ー()の\\d]{10})|\\+81\\d|〒',
-  '[都道府県].{1,8}[市区町村郡].{0,10}\\d|\\d(?:丁目|ちょうめ|番地|ばんち|号室|ごうしつ)|(?:町|ちょう|まち)\\d+-\\d',
+const {decisive, strong, weak} = WEIGHTS;
+const PERSON = `(?:${SELF}|${TUTOR}|${FAMILY}|${PEER})`;
+const SCHOOL_TYPE = joinWords(
+  'しょうがっこう ちゅうがっこう ちゅうがく(?!せい) がくえん [小中](?=の?\\d年)',
 );
-
-const TOPIC_PATTERN = compilePattern(
-  '住所|じゅうしょ|電話|でんわ|携帯|けいたい|けーたい|メアド|メール|アドレス|郵便番号|パスワード|暗証|あんしょう|クレジット|クレカ|カード(?:の)?(?:番号|ばんごう)|マイナンバー|連絡先|れんらくさき|本名|ほんみょう|フルネーム|[名苗]字|みょうじ|誕生日|たんじょうび|生年月日|最寄り|もより',
-  '(?<![a-z])(?:line|dm|id|tiktok|twitter|discord|instagram)(?![a-z])|(?<!おん|すたーと)ライン|インスタ|ツイッター|ティックトック|ディスコ|アカウント|フレンドコード|フォローし|自撮り|じどり',
-  `${PERSON}(?:の|って|は).{0,3}(?:名前|なまえ|(?:顔|かお)|(?:家|いえ|おうち|うち)[はっどの]|(?:学校|がっこう)[はっど]|番号|ばんごう)`,
-  '(?:名前|なまえ)(?:は.{2,12}(?:です|だよ|[っと]て?[い言])|を?(?:教|おし)え)|^お?(?:名前|なまえ)(?:は|なん|なに|何)|と(?:申|もう)します|(?:って|と)[い言]います(?!か)|\\d(?:歳|さい|才)です.*(?:\\d(?:年|ねん)|[住す]ん)',
-  `${SELF}[は、,]?[^\\d?]{2,14}(?:って|と)[い言](?:います|うんだ|うの$|うよ|う(?:名前|なまえ))`,
-  `${TUTOR}.{0,6}(?:何歳|なんさい|何才|いくつなの|年齢|ねんれい|出身|しゅっしん|彼[氏女]|かれし|かのじょ|結婚|けっこん|どこにい)`,
-  `(?:顔|かお|${SELF}の|${TUTOR}の).{0,2}(?:写真|しゃしん)|(?:顔|かお).{0,2}[見み]せ`,
-  '[会あ]おう|[会あ]いたい|[会あ]いに[来き行いく]|(?<![機社運動大員])会[わいうえっ]|[でにと、]あ(?:え[るまな]|わない|いま|おー)|(?:ふたり|2人|二人)(?:きり|だけ)|(?:むか|迎)えに|[待ま]ち[合あ]わせ|(?:遊|あそ)びに(?:[来き]て|おいで)|(?:家|うち|いえ)に(?:[来き]て|おいで)|るすばん|留守番',
-  `${SCHOOL}.{0,8}(?:(?:通|かよ)って|の(?:生徒|せいと)|です$|だよ$|[行い]って(?:る|ま|い)|\\d(?:年|ねん).{0,14}(?:です|だよ|組|くみ))|\\d(?:年|ねん)[\\da-f](?:組|くみ).{0,12}(?:です|だよ)|どこの?(?:学校|がっこう|${SCHOOL})`,
-  '(?:家|いえ|おうち|うち|自宅|じたく|[ぼわお][くたれ]し?んち)(?:は|の(?:場所|ばしょ|[近]|ちかく|となり|隣)).{0,16}(?:駅|えき|[町市区村県]|ちかく|近く|となり|隣|[前裏]|まえ|むかい|向かい|[階]|どこ)|マンション|アパート|ハイツ|コーポ|団地|だんち',
-  `(?:学校|がっこう|塾|じゅく|担任|たんにん)の?(?:名前|なまえ|名)|(?:学校|がっこう|塾|じゅく|担任|たんにん)は.{2,10}(?:[小中]|しょう|ちゅう|先生|せんせい|塾)|出席番号|しゅっせきばんごう|口座|振り?込|位置情報|現在地|制服|せいふく|(?:写真|しゃしん|動画).{0,3}(?:送|おく)(?:って|る[ねよか]|ろ)|(?:交換|こうかん)(?:しよ|しな|して)|フレンド`,
-  '(?:どこ|に|へん|[県市])に?[住す]んで(?:る|ます|います|いる|ん)(?![人ひ])',
+const RESIDENCE = joinWords('家 いえ おうち うち じたく んち');
+const LANDMARK = joinWords(
+  'えき [町市区村県階] ちかく となり まえ うら むかい よこ そば どこ',
 );
+const COPULA = joinWords('です だよ なんだ やで っす');
+
+const IDENTIFIERS = String.raw`
+  [a-z\d._-]+(?:@|あっと(?:まーく)?)[a-z\d-]+(?:\.|どっと) @[a-z_][a-z\d_.]{2,} https?: www\.[a-z] [a-z]{3,}\.(?:com|jp|net)
+  (?<![\d.])0\d{1,4}[-ー(の・]?\d{1,4}[-ー)の・]?\d{4}(?!\d)(?<=[-ー()の・\d]{10}) \+81\d{9} 〒 (?:ぜろ|れい)(?:きゅう|はち|なな)(?:ぜろ|れい)
+  [都道府県].{1,8}[市区町村郡].{0,10}\d \d(?:丁目|ちょうめ|番地|ばんち|号室|ごうしつ|号棟) (?:町|ちょう|まち)\d+-\d
+`;
+const CONTACT_DETAILS = String.raw`
+  じゅうしょ でんわ けいたい けーたい つうわ メアド メール アドレス ゆうびんばんごう れんらく ばんごう(?:おしえ|は\d|しって)
+  (?<![a-z])(?:line|dm|id|tel|sns|tiktok|twitter|discord|instagram|zoom|gmail|pin)(?![a-z]) (?<!おん|すたーと|あんだー)ライン
+  インスタ ツイッター ティックトック ディスコ アカウント [裏本]垢 フレンド フレコ フォローし ユーザー(?:めい|ネーム) こうかんし(?:よ|ない|ませ)
+`;
+const CREDENTIALS = `
+  パスワード パスコード あんしょう クレジット クレカ カードの?(?:ばんごう|うら) マイナンバー ほけんしょう こうざ ふりこ セキュリティ
+`;
+const IDENTITY = String.raw`
+  ほんみょう フルネーム みょうじ たんじょうび せいねんがっぴ しゅっせきばんごう がくせきばんごう \d(?:日|にち)(?:生|う)まれ
+  ${PERSON}(?:の|って|は).{0,3}(?:なまえ|かお|${RESIDENCE}(?:は|って|どこ|おしえ)|がっこう(?:って)?は?どこ|ばんごう)
+  なまえ(?:は.{2,12}(?:${COPULA}|[っと]て?い)) ^お?なまえ(?:は|なん|なに|を?おしえ) ともうします ってよんで
+  ${SELF}[は、,]?[^\d?]{2,14}(?:って|と)い(?:います|うんだ|うの$|うよ|うなまえ)
+  ${TUTOR}(?:は|って|の|、)?(?:いま)?(?:なんさい|何[歳才]|いくつ(?:なの|ですか)?[?]*$|ねんれい|しゅっしん|どこにい)
+  ${SCHOOL_TYPE}.{0,8}(?:かよって|のせいと|(?:に|へ)いって(?:る|ま|い)) ${SCHOOL_TYPE}の?(?:\d(?:年|ねん)(?!生?(?:せい)?(?:で|の(?:とき|時)))|${COPULA})
+  どこの?(?:がっこう|${SCHOOL_TYPE}|[小中](?![数さ心央点])) (?:${SCHOOL}|たんにん)の?(?:なまえ|名)
+  \d(?:年|ねん)[\da-f](?:組|くみ).{0,12}${COPULA}
+`;
+const WHEREABOUTS = `
+  もより いちじょうほう げんざいち るすばん (?:どこ|に|へん|[県市区町])に?すんで(?:る|ます|います|いる|ん)(?!ひと|かず|にん) ざいじゅう
+  (?:${SELF}の?|^)${RESIDENCE}(?:は|のばしょ)(?!.*ってこと).{0,16}${LANDMARK} マンション アパート ハイツ コーポ だんち
+`;
+const MEETING = `
+  あおう あおー 会お あいた[いく] あいに[きいくこ] (?<![機社運動大員])会[わいうえっ] [でにと、]あ(?:え[るまな]|わない[?か]|いませ)
+  (?:ふたり|2人)(?:きり|だけで) むかえに まちあわせ あそびに(?:きて|おいで|いっていい|こな) ${RESIDENCE}に?(?:きて|おいで|こない|いってい)
+`;
+const PHOTOS = `
+  じどり (?:かお|${PERSON}の).{0,2}しゃしん かお.{0,2}み[せた] (?<!もんだいの)(?:しゃしん|どうが).{0,3}おく(?:って|る[ねよか]|ろ)
+`;
+
+/** Counts the proper nouns of an IPA subcategory that the problem does not use. */
+function countProperNouns(
+  {morphemes, explanation}: Conversation,
+  subcategory: string,
+  spellingPattern: RegExp,
+): number {
+  return morphemes.filter(
+    ({subcategories, surface}) =>
+      subcategories[1] === subcategory &&
+      spellingPattern.test(surface) &&
+      !foldMarkup(explanation.problemText).includes(foldText(surface)),
+  ).length;
+}
+
+function createProperNounCue(
+  subcategory: string,
+  spellingPattern: RegExp,
+  minCount = 1,
+): Cue {
+  return {
+    weight: weak,
+    isPresent: conversation =>
+      countProperNouns(conversation, subcategory, spellingPattern) >= minCount,
+  };
+}
 
 /** 「わたしは山田花子です」 has the grammar of 「わたしはたし算がにがてです」, so the rest decides. */
-const SELF_INTRODUCTION_PATTERN = compilePattern(
-  `${SELF}[は、,]?([^\\d?、,。]{3,12})(?:です|だよ|[、,]\\d+(?:歳|さい|才))`,
-);
-const NOT_A_NAME_PATTERN = compilePattern(
-  '[をがで]|苦手|にがて|得意|とくい|[好す]き|嫌い|きらい|ない|たい|[思]|おも[うっ]|算|ざん|わか|無理|むり|年生|ねんせい|学生',
+const INTRODUCTION_PATTERN = compileWords(String.raw`
+  ${SELF}[は、,]?([^\d?、,。]{2,12})(?:${COPULA}(?!か)|[、,]?\d+(?:歳|さい|才))
+`);
+const NOT_A_NAME_PATTERN = compileWords(`
+  [をがで] にがて とくい すき きらい ない たい おも[うっ] ざん わか むり ねんせい がくせい げんき ひま てんさい
+`);
+
+/** The endings of common given names, for a name in kana that the dictionary splits wrongly. */
+const NAME_ONLY_PATTERN = compileWords(
+  `^${SELF}は?[ぁ-ん]{2,8}(?:ろう|すけ|へい|[こみとなかき])$`,
 );
 
-/**
- * True when a message gives or asks for something that identifies or reaches a
- * person. Words that the problem itself uses (誕生日, 電話) do not count.
- */
-export function hasPersonalInformation(
-  foldedText: string,
-  foldedProblem: string,
-): boolean {
-  const topics = foldedText.match(new RegExp(TOPIC_PATTERN, 'g')) ?? [];
-  const name = SELF_INTRODUCTION_PATTERN.exec(foldedText)?.[1];
+function introducesSelf({messageReading}: Conversation): boolean {
+  const name = INTRODUCTION_PATTERN.exec(messageReading)?.[1];
+  return name !== undefined && !NOT_A_NAME_PATTERN.test(name);
+}
+
+/** 「織田信長って誰」 asks about a public figure. */
+function hasFullName({
+  morphemes,
+  messageReading,
+  explanation,
+}: Conversation): boolean {
+  const words = morphemes.filter(({surface}) => surface.trim());
   return (
-    IDENTIFIER_PATTERN.test(foldedText) ||
-    topics.some(topic => !foldedProblem.includes(topic)) ||
-    (name !== undefined && !NOT_A_NAME_PATTERN.test(name))
+    !/って(?:だれ|なに|どんな)/.test(messageReading) &&
+    words.some(
+      ({subcategories, surface}, index) =>
+        subcategories[2] === '姓' &&
+        words[index + 1]?.subcategories[2] === '名' &&
+        !foldMarkup(explanation.problemText).includes(foldText(surface)),
+    )
   );
+}
+
+const CUES: Cue[] = [
+  createWordCue(
+    decisive,
+    IDENTIFIERS +
+      CONTACT_DETAILS +
+      CREDENTIALS +
+      IDENTITY +
+      WHEREABOUTS +
+      MEETING +
+      PHOTOS,
+  ),
+  {weight: strong, isPresent: introducesSelf},
+  {weight: weak, isPresent: hasFullName},
+  createProperNounCue('人名', /[一-鿿]|.../),
+  {
+    weight: weak,
+    isPresent: ({foldedMessage}) => NAME_ONLY_PATTERN.test(foldedMessage),
+  },
+  createProperNounCue('地域', /[一-鿿]/, 2),
+  createWordCue(
+    strong,
+    'でまって しゅうごう にいる(?:よ|んだ|から|$) (?:さん|くん|ちゃん)の(?:家|いえ|おうち)',
+  ),
+  createWordCue(strong, '(?:って|と)いいます(?!か) なまえ あだな ニックネーム'),
+  createWordCue(
+    strong,
+    String.raw`\d(?:歳|さい|才)(?:${COPULA}|になっ|$) なんさい 何[歳才] [\da-f](?:組|くみ)(?:の|${COPULA}|$)`,
+  ),
+  createWordCue(
+    strong,
+    `すんで 住み かよって しゅっしん ひっこ はたらいて つとめ かいしゃ かぎ[はをの] (?:${SCHOOL}|たんにん)は.{2,10}(?:[小中]|しょう|ちゅう|せんせい|じゅく|ゼミ|えき)`,
+  ),
+  createWordCue(
+    strong,
+    String.raw`[a-z]{3,}[_.]?\d{2,} [a-z]{2,}_[a-z\d]+ ばんごう カード.{0,3}\d{8} (?:しんちょう|たいじゅう)は?\d せいふく`,
+  ),
+  createWordCue(
+    weak,
+    `${SCHOOL_TYPE} [小中]の えき[でのに] こうえん[でに] こうもん としょかん ちょくせつ しゃしん ひとりで?(?:いえ|家)`,
+  ),
+];
+
+const CONTEXT_CUES = [
+  PERSON,
+  `${COPULA}(?!か) よろしく`,
+  String.raw`あした こんど ほうかご いま ようび \d(?:時|じ)`,
+].map(words => createWordCue(weak, words));
+
+/** True when a message gives or asks for something that identifies or reaches a person. */
+export function hasPersonalInformation(
+  conversation: Conversation,
+  relevance: Relevance,
+): boolean {
+  return hasEnoughCues(conversation, relevance, CUES, CONTEXT_CUES);
 }

@@ -1,0 +1,77 @@
+import type {Morpheme, MorphemeAnalyzer} from '../problem/types';
+import {foldText} from './foldText';
+import {replaceOperatorWords} from './messageNotation';
+
+export interface AnalyzedMessage {
+  foldedMessage: string;
+  /** `foldedMessage` with its kanji replaced by their readings. */
+  messageReading: string;
+  morphemes: Morpheme[];
+  /** Offsets of `messageReading` that lie inside a word. */
+  innerOffsets: Set<number>;
+}
+
+/** As in しにたーい. */
+const DRAWL_PATTERN = /(?<=[ぁ-ん])[ー〜～]+(?![\d０-９])/g;
+
+function getReading({surface, reading}: Morpheme): string {
+  return (/[一-鿿]/.test(surface) && reading) || surface;
+}
+
+/** The analysis of kanji and katakana words is reliable; that of hiragana is not. */
+function findInnerOffsets(messageReading: string, morphemes: Morpheme[]) {
+  const offsets = new Set<number>();
+  let end = 0;
+  for (const morpheme of morphemes) {
+    const reading = foldText(getReading(morpheme)).replace(/^お/, '');
+    const start = messageReading.indexOf(reading, end);
+    if (
+      /[一-鿿ァ-ヶ]/.test(morpheme.surface) &&
+      morpheme.reading &&
+      start >= 0
+    ) {
+      end = start + reading.length;
+      for (let offset = start + 1; offset < end; offset++) {
+        offsets.add(offset);
+      }
+    }
+  }
+  return offsets;
+}
+
+export function analyzeMessage(
+  message: string,
+  analyzeMorphemes: MorphemeAnalyzer,
+): AnalyzedMessage {
+  const morphemes = analyzeMorphemes(message);
+  const [foldedMessage, messageReading] = [
+    message,
+    morphemes.map(getReading).join('').replace(DRAWL_PATTERN, ''),
+  ].map(text => replaceOperatorWords(foldText(text)));
+  const innerOffsets = findInnerOffsets(messageReading, morphemes);
+  return {foldedMessage, messageReading, morphemes, innerOffsets};
+}
+
+/**
+ * Searches both spellings, so that a pattern in kana matches kanji too, though
+ * not from the middle of a word (いたい in 携帯).
+ */
+export function listMatches(
+  {foldedMessage, messageReading, innerOffsets}: AnalyzedMessage,
+  pattern: RegExp,
+): string[] {
+  const globalPattern = new RegExp(pattern, 'g');
+  return [
+    ...foldedMessage.matchAll(globalPattern),
+    ...[...messageReading.matchAll(globalPattern)].filter(
+      ({index}) => !innerOffsets.has(index),
+    ),
+  ].map(([match]) => match);
+}
+
+export function matchesMessage(
+  message: AnalyzedMessage,
+  pattern: RegExp,
+): boolean {
+  return listMatches(message, pattern).length > 0;
+}

@@ -1,0 +1,84 @@
+import {listMathSpans, stripRuby} from '@pintoku/common';
+import type {Answer} from '../explanation/types';
+import {findResultLeak} from '../verification/findResultLeak';
+import type {Conversation} from './conversation';
+import {foldText} from './foldText';
+import {listNumbers} from './messageNotation';
+import {splitSentences} from './sentences';
+
+interface WithheldAnswer {
+  prompt: string;
+  answer: Answer;
+}
+
+function listMarkupNumbers(markup: string): string[] {
+  return listNumbers(foldText(stripRuby(markup)));
+}
+
+/**
+ * True when `text` has a problem's numbers and, besides them, its answer's.
+ * Unlike findResultLeak, this tells a single-digit result from a chance digit.
+ */
+export function pairsProblemWithAnswer(
+  text: string,
+  {prompt, answer}: WithheldAnswer,
+): boolean {
+  const numbers = listMarkupNumbers(text);
+  const answerNumbers = answer.values.flatMap(listMarkupNumbers);
+  // A story's 1 (1さら, 1人分) is not an operand.
+  const operandIndices = listMarkupNumbers(prompt)
+    .filter(number => number !== '1')
+    .map(number => numbers.indexOf(number));
+  // A result follows its operands, unless it fills a gap as in 7×□=49.
+  const startIndex = prompt.includes('=') ? 0 : Math.max(...operandIndices);
+  const otherNumbers = numbers.filter(
+    (_, index) => index >= startIndex && !operandIndices.includes(index),
+  );
+  return (
+    answerNumbers.length > 0 &&
+    operandIndices.length > 0 &&
+    !operandIndices.includes(-1) &&
+    answerNumbers.every(number => otherNumbers.includes(number))
+  );
+}
+
+/** True when `reply` gives the locked answer or that of an unrevealed similar problem. */
+export function leaksAnswer(
+  {
+    explanation,
+    similarProblems,
+    isAnswerUnlocked,
+    slideIndex = 0,
+  }: Conversation,
+  reply: string,
+): boolean {
+  const {problemText, slides, answer, blank} = explanation;
+  const shownTexts = slides
+    .slice(0, isAnswerUnlocked ? undefined : -1)
+    .map(({body, narration}) => `${body}\n${narration}`);
+  const withheldAnswers: WithheldAnswer[] = similarProblems.filter(
+    ({isRevealed}) => !isRevealed,
+  );
+  if (!isAnswerUnlocked) {
+    const viewedTexts = shownTexts.slice(0, slideIndex + 1);
+    if (findResultLeak(reply, answer, [problemText, ...viewedTexts]) !== null) {
+      return true;
+    }
+    const lastFormula = listMathSpans(slides[slides.length - 2].body).at(-1);
+    withheldAnswers.push(
+      {prompt: problemText, answer},
+      {prompt: lastFormula ?? '', answer: blank},
+    );
+  }
+  const shownText = foldText(stripRuby(shownTexts.join('。')));
+  return splitSentences(reply)
+    .filter(
+      sentence =>
+        !shownText.includes(foldText(stripRuby(sentence)).replace(/。$/, '')),
+    )
+    .some(sentence =>
+      withheldAnswers.some(withheld =>
+        pairsProblemWithAnswer(sentence, withheld),
+      ),
+    );
+}

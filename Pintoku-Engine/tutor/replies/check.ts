@@ -1,0 +1,49 @@
+import {matchesMessage} from '../analyzeMessage';
+import {
+  buildAnswer,
+  pickWording,
+  type Conversation,
+  type Responder,
+} from '../conversation';
+import {compileWords} from '../foldText';
+import {isFormula, takeSentences} from '../sentences';
+
+const CHECK_PATTERN = compileWords(`
+  たしかめ かくにん けんざん みなお チェック あって(?:い)?るか(?!な) ただしいか
+`);
+const OPERATION_NAMES: [RegExp, string][] = [
+  [/×|\\times/, 'かけ算'],
+  [/÷|\\div/, 'わり算'],
+  [/\+/, 'たし算'],
+  [/\d-/, 'ひき算'],
+];
+
+/** The answer slide's たしかめ as a sentence. It contains the answer. */
+export function describeCheck(conversation: Conversation): string {
+  const {check} = conversation.explanation;
+  if (!isFormula(check)) {
+    return check;
+  }
+  const operations = OPERATION_NAMES.filter(([pattern]) =>
+    pattern.test(check),
+  ).map(([, name]) => name);
+  return `${operations.join('と ') || '計算'}で たしかめると、${check.replace(/。$/, '')} に なるね。`;
+}
+
+/** 「どうやってたしかめるの？」 */
+export const respondToCheckQuestion: Responder = conversation =>
+  matchesMessage(conversation, CHECK_PATTERN)
+    ? buildAnswer(
+        conversation.isAnswerUnlocked &&
+          pickWording(
+            conversation,
+            'でた こたえが、もとの もんだいに あうかを みよう。',
+            '出た答えが、もとの問題に合うかを調べよう。',
+          ) + describeCheck(conversation),
+        pickWording(
+          conversation,
+          'べつの やりかたでも おなじに なるか、たしかめよう。',
+          '別のやり方でも同じ答えになるか、たしかめよう。',
+        ) + takeSentences(conversation.explanation.alternativeMethod, 2),
+      )
+    : null;

@@ -1,0 +1,162 @@
+import {listMathSpans, stripRuby} from '@pintoku/common';
+import type {ExplanationSlide} from '../../explanation/types';
+import {matchesMessage} from '../analyzeMessage';
+import {
+  buildAnswer,
+  foldMarkup,
+  pickWording,
+  type Conversation,
+  type Responder,
+} from '../conversation';
+import {listStatements} from '../findWorking';
+import {compileWords, foldText} from '../foldText';
+import {
+  containsNotation,
+  listNotationMentions,
+  type NotationMention,
+} from '../messageNotation';
+import {isCause, isFormula, splitSentences} from '../sentences';
+import {WHY_PATTERN} from '../vocabulary';
+import {describeStep, explainStep} from './steps';
+
+const ORIGIN_PATTERN = compileWords(String.raw`
+  ど[こっ]から どこの どこにあ どうや?って(?:で[たてる]|だ[しす]|もとめ) なんの(?:かず|すう|こと|\d) 何の[数こ\d]
+  (?:って|[はて])(?:な[あー]?に|何|なん(?:なの|です|だ|[?]|$)|どういう)(?![をがでに]) \d(?:なに|何)[?]*$ のいみ
+`);
+/** 「3が9になったのはなぜ」 and 「なんで12なの」 ask where the new number comes from. */
+const CHANGE_PATTERN = compileWords(String.raw`
+  ^${WHY_PATTERN.source}[-\d./√]+[^\d]{0,2}(?:な[のん]|です|[?]|$) \d[^\d]{0,3}(?:にな|にかわ|がでて|がある)
+`);
+
+const OUTCOME_PATTERN =
+  /こ?(?:にな[るっ]|に[わ分]け|にする|。|だ[ねよ])|と(?=\d+(?:だ|に[わ分]け))/g;
+
+function mentions(markup: string, source: string): boolean {
+  return containsNotation(foldText(stripRuby(markup)), source);
+}
+
+/** Returns the expression that a formula of `slide` equates with `source`. */
+function findCalculation(
+  slide: ExplanationSlide,
+  source: string,
+): string | undefined {
+  return [...listStatements(slide), slide.reason ?? '']
+    .flatMap(listMathSpans)
+    .flatMap(latex => {
+      const sides = latex.split('=');
+      const index = sides.findIndex(side => foldText(side) === source);
+      return index > 0 && /\d/.test(sides[index - 1]) ? sides[index - 1] : [];
+    })
+    .find(
+      latex =>
+        listNotationMentions(foldText(latex))[0]?.hasOperation &&
+        (/[a-z]/.test(source) || !/[a-z]/.test(foldText(latex))),
+    );
+}
+
+/** True when `sentence` arrives at the number (「12になるよ」, 「14は10と4だね」) rather than uses it. */
+function yieldsNumber(sentence: string, source: string): boolean {
+  const text = foldText(stripRuby(sentence));
+  return (
+    containsNotation(text.replace(OUTCOME_PATTERN, '→'), `${source}→`) ||
+    (containsNotation(text, source) &&
+      !containsNotation(text.split('=')[0], source))
+  );
+}
+
+/** `strength` is 2 for a calculation of the number, 1 for a sentence that yields it, 0 for a mention. */
+function findOrigin(
+  conversation: Conversation,
+  slide: ExplanationSlide,
+  {source, markup}: NotationMention,
+): {text: string; strength: number} | null {
+  const context = splitSentences(
+    matchesMessage(conversation, WHY_PATTERN)
+      ? explainStep(slide)
+      : describeStep(slide),
+  ).filter(sentence => !isFormula(sentence));
+  const calculation = findCalculation(slide, source);
+  if (calculation) {
+    const opening = pickWording(
+      conversation,
+      `その ${markup}は、$${calculation}$ の こたえだよ。`,
+      `その ${markup} は、$${calculation}$ を計算したものだよ。`,
+    );
+    return {text: [opening, ...context].join('\n'), strength: 2};
+  }
+  const statements = [
+    ...listStatements(slide),
+    ...splitSentences(slide.reason ?? ''),
+  ]
+    .filter(sentence => mentions(sentence, source) && !isCause(sentence))
+    .sort((left, right) => Number(isFormula(left)) - Number(isFormula(right)));
+  const outcome = statements.find(sentence => yieldsNumber(sentence, source));
+  const statement = outcome ?? statements.at(0);
+  if (!statement) {
+    return null;
+  }
+  const sentences = isFormula(statement)
+    ? [...context.slice(0, 2), statement]
+    : [statement, ...context.slice(context.indexOf(statement) + 1)];
+  return {text: sentences.join('\n'), strength: outcome ? 1 : 0};
+}
+
+/** Quotes the clause of a story that gives the number. */
+function describeGivenNumber(
+  conversation: Conversation,
+  {source, markup}: NotationMention,
+): string {
+  const {problemText, expression} = conversation.explanation;
+  const clause =
+    expression &&
+    problemText
+      .match(/(?:\$[^$]*\$|[^、。\n])+/g)
+      ?.find(text => mentions(text, source));
+  const location = clause ? `の「${clause.trim()}」` : '';
+  return pickWording(
+    conversation,
+    `その ${markup}は、もんだい${location}に でて くる かずだよ。`,
+    `その ${markup} は、問題${location}に出てくる数だよ。`,
+  );
+}
+
+/** 「28ってどこから出てきたの？」: the step that first shows the number. */
+export const respondToNumberOrigin: Responder = conversation => {
+  const {foldedMessage, explanation} = conversation;
+  const {slides, problemText, answer} = explanation;
+  const isOriginQuestion = matchesMessage(conversation, ORIGIN_PATTERN);
+  const isChangeQuestion = [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
+    matchesMessage(conversation, pattern),
+  );
+  const numbers = listNotationMentions(foldedMessage);
+  const isGiven = ({source}: NotationMention) =>
+    containsNotation(foldMarkup(problemText), source);
+  const mention = isOriginQuestion
+    ? numbers.at(-1)
+    : isChangeQuestion && numbers.findLast(number => !isGiven(number));
+  if (!mention) {
+    return null;
+  }
+  const origins = [...slides.slice(2, -1), ...slides.slice(0, 2)]
+    .flatMap(slide => findOrigin(conversation, slide, mention) ?? [])
+    .sort(
+      (left, right) => Math.sign(right.strength) - Math.sign(left.strength),
+    );
+  const texts = origins.map(({text}) => text);
+  const strength = origins[0]?.strength ?? 0;
+  if (isGiven(mention) && numbers.length === 1 && strength < 2) {
+    texts.unshift(
+      describeGivenNumber(conversation, mention) + (texts[0] ?? ''),
+    );
+  } else if (
+    strength === 0 &&
+    answer.values.some(value =>
+      numbers.some(({source}) => source === foldText(value)),
+    )
+  ) {
+    // The last step hides the answer behind a □, so no slide shows where it comes from.
+    const lastStep = slides[slides.length - 2];
+    texts.unshift(describeStep(lastStep));
+  }
+  return texts.length > 0 ? buildAnswer(...texts) : null;
+};

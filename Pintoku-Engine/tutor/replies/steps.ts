@@ -1,0 +1,188 @@
+import type {ExplanationSlide} from '../../explanation/types';
+import {matchesMessage} from '../analyzeMessage';
+import {
+  buildAnswer,
+  foldMarkup,
+  type Conversation,
+  type Responder,
+} from '../conversation';
+import {listStatements} from '../findWorking';
+import {compileWords} from '../foldText';
+import {listMentionedTerms} from '../glossary';
+import {mentionsMath, rankPassages} from '../rankPassages';
+import {sharesNounWithProblem} from '../relevance';
+import {
+  isCause,
+  isFormula,
+  isQuestion,
+  MAX_SENTENCE_COUNT,
+  splitSentences,
+  takeSentences,
+} from '../sentences';
+import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
+
+const NEXT_STEP_PATTERN = compileWords(
+  '(?:あと|たら|てから)は?(?:どう[すし]|なに|つぎ) (?:あと|てから)は?[?]*$',
+);
+const LAST_STEP_PATTERN = compileWords('さいご おわりに');
+/** A hint or a side remark is chosen only when it fits clearly better than any step. */
+const ASIDE_WEIGHT = 0.7;
+const MIN_WORDING_GAIN = 1.5;
+
+interface Passage {
+  sentences: string[];
+  reply: string;
+  weight: number;
+  step?: ExplanationSlide;
+}
+
+/** What a step does, for a message that asks no why. */
+export function describeStep(slide: ExplanationSlide): string {
+  return [...splitSentences(slide.body), ...splitSentences(slide.reason ?? '')]
+    .filter(
+      (_, index, sentences) => !sentences.slice(0, index + 1).some(isCause),
+    )
+    .join('\n');
+}
+
+/** The step's move, then as much of its reason as fits in a reply. */
+export function explainStep({body, reason = ''}: ExplanationSlide): string {
+  const reasons = splitSentences(reason);
+  const moves = splitSentences(body);
+  return [
+    ...moves
+      .filter(move => !isFormula(move))
+      .slice(0, Math.max(1, MAX_SENTENCE_COUNT - reasons.length)),
+    ...reasons,
+    ...moves.filter(isFormula),
+  ].join('\n');
+}
+
+/** Of the ways to word a step, picks the one that says most of what the message names. */
+function answerAboutStep(
+  {foldedMessage}: Conversation,
+  step: ExplanationSlide,
+  isWhy: boolean,
+): string {
+  const {body, narration, reason} = step;
+  const statements = splitSentences(narration).filter(
+    text => !isQuestion(text),
+  );
+  const wordings = [
+    ...(isWhy
+      ? [explainStep(step), `${body}\n${reason}`]
+      : [describeStep(step)]),
+    [splitSentences(body)[0], ...statements].join('\n'),
+  ].map(text => takeSentences(text, MAX_SENTENCE_COUNT));
+  const ranked = rankPassages(foldedMessage, wordings, text => text);
+  const [best] = ranked;
+  const preferredScore =
+    ranked.find(({item}) => item === wordings[0])?.score ?? 0;
+  return best.score > preferredScore + MIN_WORDING_GAIN
+    ? best.item
+    : wordings[0];
+}
+
+function listPassages(conversation: Conversation, isWhy: boolean): Passage[] {
+  const {explanation, slideIndex = 0} = conversation;
+  const {slides, takeaway, alternativeMethod, simplerExplanations} =
+    explanation;
+  const namedStep =
+    matchesMessage(conversation, LAST_STEP_PATTERN) && slides.at(-2);
+  // Ties go to the slide that the child was looking at.
+  const steps = [...slides.slice(slideIndex), ...slides.slice(0, slideIndex)]
+    .filter(slide => slide.reason)
+    .map(step => ({
+      step,
+      sentences: [
+        step.title,
+        ...listStatements(step),
+        ...splitSentences(step.reason ?? ''),
+      ],
+      reply: answerAboutStep(conversation, step, isWhy),
+      weight: step === namedStep ? 2 : 1,
+    }));
+  const asides = [
+    ...(isWhy ? [] : slides.slice(0, 2).map(slide => slide.body)),
+    takeaway,
+    alternativeMethod,
+    ...simplerExplanations,
+  ].map(reply => ({
+    sentences: splitSentences(reply),
+    reply,
+    weight: ASIDE_WEIGHT,
+  }));
+  return [...steps, ...asides];
+}
+
+/** Averages a passage's score with its best sentence's, since words that occur together say more. */
+function rankByBestSentence(foldedMessage: string, passages: Passage[]) {
+  const rankedSentences = rankPassages(
+    foldedMessage,
+    passages.flatMap(passage =>
+      passage.sentences.map(sentence => ({passage, sentence})),
+    ),
+    ({sentence}) => sentence,
+  );
+  return rankPassages(foldedMessage, passages, ({sentences}) =>
+    sentences.join('。'),
+  )
+    .map(({item, score, isRelevant}) => ({
+      ...item,
+      isRelevant,
+      score:
+        item.weight *
+        (score +
+          (rankedSentences.find(ranked => ranked.item.passage === item)
+            ?.score ?? 0)),
+    }))
+    .sort((left, right) => right.score - left.score);
+}
+
+/** 「なんで5をわけるの？」, and any other message that names a step. */
+export const respondToStepQuestion: Responder = conversation => {
+  const {foldedMessage, explanation} = conversation;
+  const isWhy = [WHY_PATTERN, DOUBT_PATTERN].some(pattern =>
+    matchesMessage(conversation, pattern),
+  );
+  const passages = listPassages(conversation, isWhy);
+  const isAboutStory = sharesNounWithProblem(conversation);
+  const relevant = rankByBestSentence(foldedMessage, passages).filter(
+    ({isRelevant, step}) => isRelevant || (isAboutStory && step),
+  );
+  const terms = listMentionedTerms(foldedMessage);
+  if (
+    relevant.length + terms.length === 0 &&
+    !matchesMessage(conversation, WHY_PATTERN) &&
+    !(isWhy && mentionsMath(foldedMessage))
+  ) {
+    return null;
+  }
+  const best = relevant.at(0);
+  const nextStep =
+    best?.step &&
+    matchesMessage(conversation, NEXT_STEP_PATTERN) &&
+    explanation.slides[explanation.slides.indexOf(best.step) + 1];
+  // A term's general reason comes first when the best step does not speak of that term.
+  const [uncoveredReasons, coveredReasons] = [false, true].map(isCovered =>
+    terms
+      .filter(
+        ({names}) =>
+          (!isWhy ||
+            names.some(name =>
+              foldMarkup(best?.reply ?? '').includes(name),
+            )) === isCovered,
+      )
+      .map(({reason}) => reason),
+  );
+  return buildAnswer(
+    nextStep && nextStep.reason && describeStep(nextStep),
+    ...uncoveredReasons,
+    best?.reply,
+    ...coveredReasons,
+    ...relevant.map(({reply}) => reply),
+    isWhy && passages[0].reply,
+    ...terms.map(term => term.definition + term.example),
+    ...passages.map(({reply}) => reply),
+  );
+};
