@@ -40,6 +40,11 @@ const api = {
     if (!isOnline) {
       throw new ApiError('UNREACHABLE', name);
     }
+    if (name === 'deleteProfile') {
+      // The connection drops after the response, so that no synchronization can help.
+      isOnline = false;
+      return {};
+    }
     if (id && !findExplanation(id)) {
       throw new ApiError('NOT_FOUND', name);
     }
@@ -99,6 +104,15 @@ it('drops an explanation that was deleted elsewhere, with its files', async () =
   expect(listCachedIds(store)).toEqual(['e3', 'e2']);
   expect(await store.openCachedExplanation('e1')).toBeNull();
   expect(files.fileNames.size).toBe(6);
+});
+
+it("removes a deleted child's explanations and files, and keeps a sibling's", async () => {
+  findExplanation('e2').profileId = 'p2';
+  const store = await openSynchronizedStore();
+  await store.deleteProfile('p1', 'parentToken');
+  expect(listCachedIds((await openCache()).store)).toEqual(['e2']);
+  expect(await store.openCachedExplanation('e1')).toBeNull();
+  expect(files.fileNames.size).toBe(3);
 });
 
 it('sends progress made offline after a restart, and never lowers it', async () => {

@@ -6,14 +6,23 @@ import RubyText from './RubyText';
 interface CardProps extends ViewProps {
   /** Markup of a section heading. */
   title?: string;
+  /** Markup of a caption under `title`. */
+  description?: string;
 }
 
-const Card = ({title, style, children, ...props}: CardProps) => (
+const Card = ({title, description, style, children, ...props}: CardProps) => (
   <View style={[useStyles().card, style]} {...props}>
     {title !== undefined && (
-      <RubyText role="heading" size="label" isBold>
-        {title}
-      </RubyText>
+      <View>
+        <RubyText role="heading" size="label" isBold>
+          {title}
+        </RubyText>
+        {description !== undefined && (
+          <RubyText size="caption" color="textMuted">
+            {description}
+          </RubyText>
+        )}
+      </View>
     )}
     {children}
   </View>

@@ -30,12 +30,12 @@ export default {
     startReview: '復習を始める',
     practice: '「{{topic}}」を練習する',
     practiceReason: '1回で正解できない問題が多めです。',
-    prerequisite: '「{{topic}}」に戻る',
+    prerequisite: '{{grade}}の「{{topic}}」に戻る',
     prerequisiteReason:
       '「{{topic}}」でつまずきが続いています。その土台になる単元です。',
-    startPractice: 'アプリで',
+    startPractice: '練習する',
     print: 'プリント',
-    none: '今日の復習と、特に練習が必要な単元はありません。',
+    none: '今のところ、おすすめする復習や練習はありません。',
   },
   units: {
     title: '単元ごとの正解率',
@@ -46,6 +46,7 @@ export default {
   },
   mistakes: {
     title: 'くり返しているまちがい',
+    description: '過去{{dayCount}}日に、2問以上で見られたものです。',
     none: '同じまちがいのくり返しは、記録されていません。',
   },
 };

@@ -1,6 +1,8 @@
 export default {
   title: 'せってい',
   title_junior: '｜設定《せってい》',
+  activeChild: '{{nickname}}さんの せってい',
+  activeChild_junior: '{{nickname}}さんの｜設定《せってい》',
   parentSection: 'おうちの｜方《かた》へ',
   parentSection_junior: '｜保護者《ほごしゃ》の｜方《かた》へ',
   progress: '｜学習《がくしゅう》のようす',

@@ -42,7 +42,7 @@ const ChildrenScreen = ({navigation, route}: RouteProps<'Children'>) => {
 
   return (
     <Screen tone="parent" title={t('title')} footer={footer}>
-      <RubyText size={15} color="textSecondary" isProse>
+      <RubyText size={15} color="textSecondary">
         {t('introduction', LIMIT)}
       </RubyText>
       {profiles.map(profile => {

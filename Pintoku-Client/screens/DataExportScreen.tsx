@@ -37,17 +37,8 @@ const DataExportScreen = ({route}: RouteProps<'DataExport'>) => {
     onError: useParentGateRenewal({name: 'DataExport'}),
   });
 
-  return (
-    <Screen tone="parent" title={t('title')}>
-      <FormCard icon="folder-zip" introduction={t('introduction')}>
-        {CONTENTS.map(({name, icon}) => (
-          <View key={name} style={layout.row}>
-            <Icon name={icon} color="parentText" />
-            <RubyText size={15}>{t(`contents.${name}`)}</RubyText>
-          </View>
-        ))}
-        <Notice tone="warning" message={t('caution')} />
-      </FormCard>
+  const footer = (
+    <>
       {dataExport.isSuccess && <Notice tone="success" message={t('done')} />}
       <SubmitButton
         error={dataExport.error}
@@ -57,6 +48,20 @@ const DataExportScreen = ({route}: RouteProps<'DataExport'>) => {
         isLoading={dataExport.isPending}
         onPress={dataExport.mutate}
       />
+    </>
+  );
+
+  return (
+    <Screen tone="parent" title={t('title')} footer={footer}>
+      <FormCard icon="folder-zip" introduction={t('introduction')}>
+        {CONTENTS.map(({name, icon}) => (
+          <View key={name} style={layout.row}>
+            <Icon name={icon} color="parentText" />
+            <RubyText size={15}>{t(`contents.${name}`)}</RubyText>
+          </View>
+        ))}
+        <Notice tone="warning" message={t('caution')} />
+      </FormCard>
     </Screen>
   );
 };

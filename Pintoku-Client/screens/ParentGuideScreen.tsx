@@ -8,7 +8,7 @@ import IconBadge from '../components/IconBadge';
 import InfoBox from '../components/InfoBox';
 import {layout} from '../components/layout';
 import QueryScreen from '../components/QueryScreen';
-import RubyText from '../components/RubyText';
+import RubyText, {type RubyTextProps} from '../components/RubyText';
 import Screen from '../components/Screen';
 import {radii, spacing} from '../config/theme';
 import {useExplanation} from '../hooks/useExplanation';
@@ -47,6 +47,11 @@ const Section = ({name, children}: SectionProps) => (
     </View>
     {children}
   </Card>
+);
+
+/** Fills each line, unless it has a formula to typeset. */
+const Paragraph = (props: RubyTextProps) => (
+  <RubyText isProse={!props.children.includes('$')} {...props} />
 );
 
 const PrintButton = (worksheet: ApiBody<'createWorksheet'>) => {
@@ -107,15 +112,15 @@ const ParentGuideScreen = ({navigation, route}: RouteProps<'ParentGuide'>) => {
         <RubyText>{problemText}</RubyText>
       </InfoBox>
       <Section name="method">
-        <RubyText>{parentGuide.method}</RubyText>
+        <Paragraph>{parentGuide.method}</Paragraph>
       </Section>
       <Section name="commonMistake">
-        <RubyText>{parentGuide.commonMistake}</RubyText>
+        <Paragraph>{parentGuide.commonMistake}</Paragraph>
       </Section>
       <Section name="questions">
         {parentGuide.questions.map(question => (
           <View key={question} style={styles.question}>
-            <RubyText isBold>{question}</RubyText>
+            <Paragraph isBold>{question}</Paragraph>
           </View>
         ))}
       </Section>

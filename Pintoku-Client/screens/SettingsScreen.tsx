@@ -1,11 +1,15 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import Card from '../components/Card';
 import ErrorNotice from '../components/ErrorNotice';
+import ChildAvatar from '../components/family/ChildAvatar';
 import ReadingLevelFields from '../components/form/ReadingLevelFields';
+import {layout} from '../components/layout';
 import MenuRow from '../components/MenuRow';
 import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
 import SignOutDialog from '../components/SignOutDialog';
+import {escapeMarkup} from '../components/text/plainText';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useText} from '../hooks/useText';
 import type {ParentDestination, RouteProps} from '../navigation/routes';
@@ -23,6 +27,7 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
   const {
     account,
     activeProfile,
+    profiles,
     entitlement,
     changeReadingLevel,
     readingLevelError,
@@ -35,6 +40,14 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
   return (
     <Screen title={t('title')}>
       {isOnline && <ErrorNotice error={readingLevelError} />}
+      {profiles.length > 1 && (
+        <View style={layout.row}>
+          <ChildAvatar profile={activeProfile} size={36} />
+          <RubyText size="label" isBold>
+            {t('activeChild', {nickname: escapeMarkup(activeProfile.nickname)})}
+          </RubyText>
+        </View>
+      )}
       <ReadingLevelFields
         grade={activeProfile.grade}
         furiganaMode={activeProfile.furiganaMode}

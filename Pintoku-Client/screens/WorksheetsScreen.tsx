@@ -20,7 +20,7 @@ const UnitPicker = ({profile}: {profile: ChildProfile}) => {
   return (
     <>
       <Card>
-        <RubyText size={15} color="textSecondary" isProse>
+        <RubyText size={15} color="textSecondary">
           {t('introduction')}
         </RubyText>
         <SegmentedControl<Grade>

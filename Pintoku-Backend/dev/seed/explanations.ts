@@ -128,7 +128,7 @@ export interface ProfileTarget {
   profileId?: string;
 }
 
-interface ExplanationSeed extends ProfileTarget {
+export interface ExplanationSeed extends ProfileTarget {
   problemText?: string;
   daysAgo?: number;
   chatMessageCount?: number;

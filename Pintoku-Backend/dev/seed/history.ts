@@ -5,6 +5,7 @@ import {chunk, range, sortBy} from 'es-toolkit';
 import type {Row} from '../../db/schema';
 import {getProfile} from '../../services/accounts/profiles';
 import {runTransaction, type Context} from '../../services/context';
+import {getExplanationRow} from '../../services/explanations/records';
 import {recordAttempt} from '../../services/family/attempts';
 import {
   parseProblemContent,
@@ -16,6 +17,8 @@ import {
   backdateContext,
   insertExplanation,
   prepareExplanation,
+  seedExplanation,
+  type ExplanationSeed,
   type ProfileTarget,
 } from './explanations';
 
@@ -32,7 +35,7 @@ export function listSampleProblemTexts(grade: Grade): string[] {
 }
 
 /** Answers the explanation's similar problems, the last `missCount` with a typical mistake. */
-export async function seedAnswers(
+async function seedAnswers(
   context: Context,
   explanation: Row<'explanations'>,
   missCount: number,
@@ -60,6 +63,18 @@ export async function seedAnswers(
       .where('id', '=', problem.id)
       .execute();
   }
+}
+
+export async function seedAnsweredExplanation(
+  context: Context,
+  seed: ExplanationSeed & {missCount: number},
+): Promise<void> {
+  const {explanationId} = await seedExplanation(context, seed);
+  await seedAnswers(
+    backdateContext(context, seed.daysAgo ?? 0),
+    await getExplanationRow(context, seed.accountId, explanationId),
+    seed.missCount,
+  );
 }
 
 /** Adds `count` silent explanations, spread over the last `dayCount` days. They use no quota. */

@@ -4,7 +4,11 @@ import type {Context} from '../../services/context';
 import {parseProblemContent} from '../../services/similarProblems/records';
 import {seedAccount, seedInviteCode, setUsage} from './accounts';
 import {seedExplanation} from './explanations';
-import {seedHistory, seedYearOfActivity} from './history';
+import {
+  seedAnsweredExplanation,
+  seedHistory,
+  seedYearOfActivity,
+} from './history';
 
 /** Returns the answer of a similar, practice or review problem, as accepted in `childAnswer`. */
 async function getProblemAnswer(
@@ -24,6 +28,7 @@ export function createSeeders(context: Context) {
     seedAccount: partial(seedAccount, context),
     seedInviteCode: partial(seedInviteCode, context),
     seedExplanation: partial(seedExplanation, context),
+    seedAnsweredExplanation: partial(seedAnsweredExplanation, context),
     seedHistory: partial(seedHistory, context),
     seedYearOfActivity: partial(seedYearOfActivity, context),
     setUsage: partial(setUsage, context),

@@ -1,9 +1,8 @@
 import {findAccountByEmail} from '../../services/accounts/accounts';
 import type {Context} from '../../services/context';
-import {getExplanationRow} from '../../services/explanations/records';
 import {seedAccount, seedInviteCode, TEST_PASSWORD} from './accounts';
-import {backdateContext, seedExplanation} from './explanations';
-import {listSampleProblemTexts, seedAnswers} from './history';
+import {seedExplanation} from './explanations';
+import {listSampleProblemTexts, seedAnsweredExplanation} from './history';
 
 const FREE_EMAIL = 'free@example.com';
 const PREMIUM_EMAIL = 'premium@example.com';
@@ -44,18 +43,9 @@ export async function seedTestLogins(context: Context): Promise<void> {
     used: problemTexts.length,
   });
   for (const [daysAgo, problemText] of problemTexts.entries()) {
-    const {explanationId} = await seedExplanation(context, {
-      accountId,
-      problemText,
-      daysAgo,
-      isNarrated: true,
-    });
-    if (daysAgo > 0) {
-      await seedAnswers(
-        backdateContext(context, daysAgo),
-        await getExplanationRow(context, accountId, explanationId),
-        daysAgo % 3,
-      );
-    }
+    const seed = {accountId, problemText, daysAgo, isNarrated: true};
+    await (daysAgo === 0
+      ? seedExplanation(context, seed)
+      : seedAnsweredExplanation(context, {...seed, missCount: daysAgo % 3}));
   }
 }

@@ -1,12 +1,11 @@
 import type {ChildProfile} from '@pintoku/common';
 import {Fragment, useState, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {radii, sizes, spacing} from '../../config/theme';
+import {Text, View} from 'react-native';
+import {fonts, fontSizes, radii, spacing} from '../../config/theme';
 import {useText} from '../../hooks/useText';
 import {createStyles} from '../../hooks/useTheme';
 import {useAccount} from '../../screens/Contexts/AccountContext';
 import {layout} from '../layout';
-import RubyText from '../RubyText';
 import {escapeMarkup} from '../text/plainText';
 import Touchable from '../Touchable';
 import ChildAvatar from './ChildAvatar';
@@ -31,23 +30,22 @@ const ChildTabs = ({initialProfileId, renderContent}: ChildTabsProps) => {
         <View role="radiogroup" aria-label={t('title')} style={styles.tabs}>
           {profiles.map(profile => {
             const isSelected = profile.id === selected.id;
-            const nickname = escapeMarkup(profile.nickname);
             return (
               <Touchable
                 key={profile.id}
                 role="radio"
-                label={nickname}
+                label={escapeMarkup(profile.nickname)}
                 aria-checked={isSelected}
                 onPress={() => setSelectedId(profile.id)}
-                style={[styles.tab, isSelected && styles.selectedTab]}>
+                style={[
+                  styles.tab,
+                  profiles.length === 2 && layout.row,
+                  isSelected && styles.selectedTab,
+                ]}>
                 <ChildAvatar profile={profile} size={33} />
-                <RubyText
-                  size={15}
-                  color={isSelected ? 'parentText' : 'textSecondary'}
-                  isBold
-                  isProse>
-                  {nickname}
-                </RubyText>
+                <Text numberOfLines={1} style={styles.nickname}>
+                  {profile.nickname}
+                </Text>
               </Touchable>
             );
           })}
@@ -61,14 +59,20 @@ const ChildTabs = ({initialProfileId, renderContent}: ChildTabsProps) => {
 export default ChildTabs;
 
 const useStyles = createStyles(colors => ({
-  tabs: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tabs: {flexDirection: 'row', gap: 6},
+  nickname: {
+    flexShrink: 1,
+    color: colors.text,
+    fontFamily: fonts.bold,
+    fontSize: fontSizes.caption,
+  },
   tab: {
-    ...layout.row,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    padding: spacing.xs,
-    paddingRight: spacing.lg,
-    borderRadius: radii.form,
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 6,
+    borderRadius: radii.button,
     borderWidth: 2,
     borderColor: colors.border,
     backgroundColor: colors.surface,

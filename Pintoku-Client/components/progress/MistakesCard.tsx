@@ -1,4 +1,4 @@
-import type {LearningProgress} from '@pintoku/common';
+import {PROGRESS_PERIOD_DAYS, type LearningProgress} from '@pintoku/common';
 import {View} from 'react-native';
 import {useText} from '../../hooks/useText';
 import Card from '../Card';
@@ -11,12 +11,13 @@ const MistakesCard = ({
 }: Pick<LearningProgress, 'recurringMistakes'>) => {
   const t = useText('progress');
   return (
-    <Card title={t('mistakes.title')}>
-      {recurringMistakes.length === 0 && (
-        <RubyText size="caption" color="textMuted">
-          {t('mistakes.none')}
-        </RubyText>
-      )}
+    <Card
+      title={t('mistakes.title')}
+      description={
+        recurringMistakes.length > 0
+          ? t('mistakes.description', {dayCount: PROGRESS_PERIOD_DAYS})
+          : t('mistakes.none')
+      }>
       {recurringMistakes.map(({name, unit, problemCount}) => (
         <InfoBox
           key={unit.id + name}

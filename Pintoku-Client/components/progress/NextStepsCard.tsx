@@ -65,13 +65,17 @@ type UnitStepProps = LearningProgress['nextSteps'][number] & {
 
 const UnitStep = ({kind, unit, weakUnit, profileId}: UnitStepProps) => {
   const t = useText('progress');
+  const tCommon = useText('common');
   const openChildScreen = useOpenChildScreen(profileId);
   const printing = usePrintWorksheet({profileId, unitId: unit.id});
   return (
     <>
       <Step
         icon={STEP_ICONS[kind]}
-        title={t(`nextSteps.${kind}`, {topic: unit.topic})}
+        title={t(`nextSteps.${kind}`, {
+          topic: unit.topic,
+          grade: tCommon(`grades.${unit.grade}`),
+        })}
         reason={t(`nextSteps.${kind}Reason`, {topic: weakUnit.topic})}>
         <Button
           variant="parentLink"
@@ -106,8 +110,11 @@ const NextStepsCard = ({
 }: NextStepsCardProps) => {
   const t = useText('progress');
   const openChildScreen = useOpenChildScreen(profileId);
+  const isEmpty = dueReviewCount === 0 && nextSteps.length === 0;
   return (
-    <Card title={t('nextSteps.title')}>
+    <Card
+      title={t('nextSteps.title')}
+      description={isEmpty ? t('nextSteps.none') : undefined}>
       {dueReviewCount > 0 && (
         <Step
           icon="calendar-check"
@@ -124,11 +131,6 @@ const NextStepsCard = ({
       {nextSteps.map(step => (
         <UnitStep key={step.weakUnit.id} {...step} profileId={profileId} />
       ))}
-      {dueReviewCount === 0 && nextSteps.length === 0 && (
-        <RubyText size="caption" color="textMuted">
-          {t('nextSteps.none')}
-        </RubyText>
-      )}
     </Card>
   );
 };

@@ -21,12 +21,13 @@ const UnitAccuracyCard = ({units}: Pick<LearningProgress, 'units'>) => {
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_UNIT_COUNT);
   const answeredUnits = units.filter(({problemCount}) => problemCount > 0);
   return (
-    <Card title={t('units.title')}>
-      <RubyText size="caption" color="textMuted" style={styles.description}>
-        {answeredUnits.length > 0
+    <Card
+      title={t('units.title')}
+      description={
+        answeredUnits.length > 0
           ? t('units.description', {dayCount: PROGRESS_PERIOD_DAYS})
-          : t('units.none')}
-      </RubyText>
+          : t('units.none')
+      }>
       {answeredUnits.slice(0, visibleCount).map(({unit, ...activity}) => {
         const percent = getAccuracyPercent(activity);
         const isWeak = percent / 100 < WEAK_ACCURACY;
@@ -74,7 +75,6 @@ const UnitAccuracyCard = ({units}: Pick<LearningProgress, 'units'>) => {
 export default UnitAccuracyCard;
 
 const styles = StyleSheet.create({
-  description: {marginTop: -spacing.sm},
   unit: {gap: spacing.xs},
   labels: {...layout.row, alignItems: 'flex-end'},
 });
