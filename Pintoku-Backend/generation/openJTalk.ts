@@ -47,6 +47,13 @@ export interface OpenJTalk {
   synthesizeWaveform(text: string, speed: number): Waveform;
 }
 
+interface Wrapper extends Pick<OpenJTalk, 'runFrontend'> {
+  synthesize(
+    text: string,
+    optionsJson: string,
+  ): {pcm: number[]; sampleRate: number};
+}
+
 interface EmscriptenModule {
   FS: {
     writeFile(file: string, data: Uint8Array, options: {canOwn: true}): void;
@@ -111,7 +118,7 @@ async function configureEngine(
 }
 
 /** `voiceFile` is an HTS voice; the default is Mei (Nagoya Institute of Technology, CC BY 3.0). */
-export async function loadOpenJTalk(voiceFile?: string): Promise<OpenJTalk> {
+export async function loadEngine(voiceFile?: string) {
   const {createOpenJTalkModule} = requireNatively(
     path.join(PACKAGE_DIRECTORY, WRAPPER_FILE),
   );
@@ -120,11 +127,15 @@ export async function loadOpenJTalk(voiceFile?: string): Promise<OpenJTalk> {
     // The engine's warnings quote the input, which may be a child's message.
     printErr: () => {},
   };
-  const wrapper: Pick<OpenJTalk, 'runFrontend'> =
-    await createOpenJTalkModule(moduleOptions);
+  const wrapper: Wrapper = await createOpenJTalkModule(moduleOptions);
   // Emscripten adds its runtime to the options object.
   const engine = moduleOptions as unknown as EmscriptenModule;
   await configureEngine(engine, resolveVoiceFile(voiceFile));
+  return {wrapper, engine};
+}
+
+export async function loadOpenJTalk(voiceFile?: string): Promise<OpenJTalk> {
+  const {wrapper, engine} = await loadEngine(voiceFile);
   const samplesPointer = engine._malloc(MAX_SAMPLE_COUNT * 4);
   const sampleRatePointer = engine._malloc(4);
 

@@ -23,6 +23,10 @@ export class ServerProcess {
     }
   }
 
+  get pid(): number {
+    return this.child.pid!;
+  }
+
   /** Resolves with the server's URL; the first group of `portPattern` finds its port in the output. */
   waitForUrl(portPattern: RegExp): Promise<string> {
     return new Promise((resolve, reject) => {

@@ -3,7 +3,7 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import {drawWorkbookPhoto} from '../../dev/workbookPhoto';
 import type {AccountSeed} from '../../Pintoku-Backend/dev/seed/accounts';
 import type {DevControls} from '../../Pintoku-Backend/dev/startDevBackend';
-import {TOKEN_STORAGE_KEY} from '../../Pintoku-Client/dev/browser/browserTokenStore';
+import {TOKEN_STORAGE_KEY} from '../../Pintoku-Client/dev/browser/tokenStorageKey';
 
 export type Account = Awaited<ReturnType<DevControls['seedAccount']>>;
 

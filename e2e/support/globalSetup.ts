@@ -11,7 +11,7 @@ const EXPORT_DIRECTORY = path.join(
 );
 
 /** Returns the URL of a fresh production build of the browser entry point. */
-async function serveExportedApp(): Promise<string> {
+export async function serveExportedApp(): Promise<string> {
   const exporter = spawnExpo([
     'export',
     '--platform',

@@ -6,11 +6,23 @@ import type {Sentence} from '../speech/sentences';
 import {selectTemplateSentences} from '../speech/templateSentences';
 import type {TaskRunner} from './tasks';
 
+/** Returns the sentences that a full cache holds, the most frequent first. */
+export async function listTemplateSentences(
+  runTask: TaskRunner,
+  unitIds = CURRICULUM_UNITS.map(unit => unit.id),
+): Promise<Sentence[]> {
+  const sentences: Sentence[] = [];
+  for (const unitId of unitIds) {
+    sentences.push(...(await runTask('listExampleSentences', unitId)));
+  }
+  return selectTemplateSentences(sentences);
+}
+
 /** Stores each unit's fixed sentences, one task at a time, and removes the clips of older wording. */
 export async function warmSpeechCache(
   cacheDirectory: string,
   runTask: TaskRunner,
-  unitIds = CURRICULUM_UNITS.map(unit => unit.id),
+  unitIds?: string[],
 ): Promise<void> {
   await mkdir(cacheDirectory, {recursive: true});
   const unusedFiles = new Set(
@@ -18,11 +30,7 @@ export async function warmSpeechCache(
       CLIP_FILE_PATTERN.test(file),
     ),
   );
-  const sentences: Sentence[] = [];
-  for (const unitId of unitIds) {
-    sentences.push(...(await runTask('listExampleSentences', unitId)));
-  }
-  for (const sentence of selectTemplateSentences(sentences)) {
+  for (const sentence of await listTemplateSentences(runTask, unitIds)) {
     unusedFiles.delete(await runTask('storeSentence', sentence));
   }
   for (const file of unusedFiles) {

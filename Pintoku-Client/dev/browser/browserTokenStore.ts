@@ -1,6 +1,5 @@
 import type {SecureTokenStore} from '../../services/tokenStore/SecureTokenStore';
-
-export const TOKEN_STORAGE_KEY = 'pintoku-dev-token';
+import {TOKEN_STORAGE_KEY} from './tokenStorageKey';
 
 /** A browser has no keychain, which is one reason that it is for development only. */
 export const browserTokenStore: SecureTokenStore = {
