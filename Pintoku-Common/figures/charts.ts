@@ -13,6 +13,8 @@ export const coordinatePlaneSchema = z.object({
   yRange: rangeSchema,
   xLabel: labelSchema.optional(),
   yLabel: labelSchema.optional(),
+  /** Omits the grid and the axis numbers, so that no value can be read off. */
+  isSketch: z.boolean().optional(),
   /** line: y = ax + b; parabola: y = ax²; hyperbola: y = a / x. */
   curves: z
     .array(

@@ -37,13 +37,18 @@ function typesetRun(run: string): string {
     );
 }
 
+/** Width normalization turns ， into a comma that may start a line. */
+const CLAUSE_COMMA_PATTERN = /(?<=[ぁ-んァ-ー一-鿿]), ?/g;
+
 /** Wraps the notation that `text` has outside `$…$`, so that it is displayed typeset. */
 export function typesetNotation(text: string): string {
   return parseMarkup(text)
     .map(token => {
       switch (token.type) {
         case 'text':
-          return token.text.replace(NOTATION_RUN_PATTERN, typesetRun);
+          return token.text
+            .replace(NOTATION_RUN_PATTERN, typesetRun)
+            .replace(CLAUSE_COMMA_PATTERN, '、');
         case 'math':
           return `$${token.latex}$`;
         case 'ruby':

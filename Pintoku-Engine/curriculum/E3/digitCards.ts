@@ -63,6 +63,7 @@ export const digitCards = defineUnit({
     ].map(order => order.join(''));
     const text = isLargest ? largest : smallest;
     const value = new Fraction(text);
+    const swapped = text.replace(/(\d)(\d)$/, '$2$1');
     const word = isLargest ? '大きい' : '小さい';
     const topExponent = digits.length - 1;
     const chart = buildPlaceChart([{hidden: value}], [topExponent]);
@@ -110,7 +111,10 @@ export const digitCards = defineUnit({
       ],
       answer: buildAnswer(value),
       conclusion: {
-        check: `カードを ${digits.length}まい ぜんぶ 使った`,
+        check:
+          swapped === text || swapped.startsWith('0')
+            ? `カードを ${digits.length}まい ぜんぶ 使った`
+            : `右の 2まいを 入れかえた ${swapped}より ${word}`,
         takeaway: '上の 位から 順に きめよう。',
         narration: `答えは${value}。どの2枚を入れかえても、これより${word}数は作れないよ。`,
         figure: buildPlaceChart([value]),

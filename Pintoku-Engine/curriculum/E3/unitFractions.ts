@@ -110,7 +110,10 @@ export const unitFractions = defineUnit({
       ],
       answer,
       conclusion: {
-        check: `$${fraction}$の 下は ${denominator}、上は ${count}`,
+        check:
+          count < denominator
+            ? `あと ${denominator - count}こ分で 1${unit}に なる`
+            : `${denominator}こ分で ちょうど 1${unit}に なる`,
         takeaway: '分数は、1を 分けた 1こ分の いくつ分かを 表すよ。',
         narration: `答えは${answer.text}。${piece}が${count}個で、$${fraction}$${unit}だね。`,
         figure: buildBar(count),

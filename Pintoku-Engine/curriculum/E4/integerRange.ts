@@ -93,7 +93,7 @@ export const integerRange = defineUnit({
       ],
       answer,
       conclusion: {
-        check: `はじめは${members[0]}、終わりは${members.at(-1)}`,
+        check: `${members[0] - 1}は${lowPhrase}に、${members.at(-1)! + 1}は${highPhrase}に入らない`,
         takeaway: '「以上」「以下」はその数が入り、「未満」は入らないよ。',
         narration: `${members[0]}から${members.at(-1)}までの、${members.length}個だね。`,
       },

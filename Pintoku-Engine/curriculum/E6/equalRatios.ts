@@ -115,7 +115,7 @@ export const equalRatios = defineUnit({
         },
         {
           title: `${askedSide}の数も同じように`,
-          body: `両方の数に同じことをすると等しい比になるから、${askedSide}の数も${action}よ。\n$${formatOperation(operation)}=□$`,
+          body: `両方の数に同じことをすると等しい比になるから、${askedSide}の数${action.includes('かけ') ? 'に' : ''}も${action}よ。\n$${formatOperation(operation)}=□$`,
           narration: '上の矢印と同じ計算を、下の矢印でもしてみよう。',
           reason: `片方だけ変えると割合が変わってしまうよ。${formatValue(operation.left.latex)}も同じだけ倍にすると、割合が同じままなんだ。`,
           figure: buildScalingTable(scaling, layout, true),

@@ -171,7 +171,7 @@ export const simplestRatio = defineUnit({
       hintValues: [latex],
       conclusion: {
         result: `$${latex}=${result}$`,
-        check: `$${numerals[0].latex}÷${numerals[1].latex}=${simplest[0]}÷${simplest[1]}$`,
+        check: `${simplest.length > 2 ? '前の2つの' : ''}比の値は、どちらも${formatValue(formatFraction(numerals[0].value.div(numerals[1].value)))}`,
         takeaway: '整数の比にしてから、最大公約数でわろう。',
         narration: `答えは$${result}$。比の値が同じだから、等しい比だと確かめられるね。`,
         figure: buildRatioTapes(ratio, true),

@@ -11,6 +11,7 @@ interface Statistic {
   /** Null when the data has no single one. */
   value: Fraction | null;
   meaning: string;
+  check: string;
   explanation: string;
   /** LaTeX that computes the value, where it is not simply read off. */
   expression?: string;
@@ -39,6 +40,7 @@ function describeStatistic(name: string, sorted: Fraction[]): Statistic {
       expression:
         low === high ? undefined : `(${sorted[low]}+${sorted[high]})÷2`,
       indexes: [low, high],
+      check: `中央値の前にも後ろにも${high}個ずつある`,
     },
     最頻値: {
       value:
@@ -48,6 +50,7 @@ function describeStatistic(name: string, sorted: Fraction[]): Statistic {
       meaning: 'いちばん多く出てくる値',
       explanation: `同じ値がいちばん長く続く所をさがそう。答えるのは、回数の${modeIndexes.length}ではなく値だよ。`,
       indexes: modeIndexes,
+      check: `${modeIndexes.length}回出てくる値は、ほかにない`,
     },
     平均値: {
       value: total.div(count),
@@ -55,6 +58,7 @@ function describeStatistic(name: string, sorted: Fraction[]): Statistic {
       explanation: `合計の${total}を、個数の${count}で等分するよ。`,
       expression: `${total}÷${count}`,
       indexes: [],
+      check: `$${createNumeral(total.div(count)).latex}×${count}=${total}$`,
     },
     範囲: {
       value: sorted[count - 1].sub(sorted[0]),
@@ -63,6 +67,7 @@ function describeStatistic(name: string, sorted: Fraction[]): Statistic {
         'はしからはしまでのはばだから、最大の値から最小の値をひくよ。',
       expression: `${sorted[count - 1]}-${sorted[0]}`,
       indexes: [0, count - 1],
+      check: `$${sorted[0]}+${sorted[count - 1].sub(sorted[0])}=${sorted[count - 1]}$`,
     },
   };
   return statistics[name];
@@ -159,7 +164,7 @@ export const representativeValues = defineUnit({
         result: names
           .map((name, index) => `${name}${formatValue(results[index])}${unit}`)
           .join('、'),
-        check: '大きいほうから調べても同じ',
+        check: statistics[0].check,
         takeaway: 'データは、まず小さい順にならべよう。',
         narration: `答えは${text}。並べかえると、データの様子がよく分かるね。`,
       },

@@ -18,6 +18,11 @@ interface Transformation {
   transform(first: Point, second: Point): Point;
   hint: string;
   rule: string;
+  describeCheck(first: Point, result: Point): string;
+}
+
+function getMidpoint(first: Point, second: Point): Point {
+  return {x: first.x.add(second.x).div(2), y: first.y.add(second.y).div(2)};
 }
 
 function readTransformation(reader: QuestionReader): Transformation | null {
@@ -39,17 +44,18 @@ function readTransformation(reader: QuestionReader): Transformation | null {
       }),
       hint: `${name}をはさんで反対側の、同じ距離にある点だよ。変わるのは、左右と上下のどちらかな。`,
       rule: `対称な点は、${name}からの距離が等しい。${changed}の符号を変えればいい。`,
+      describeCheck: (first, result) =>
+        `2点の真ん中${formatPoint(getMidpoint(first, result))}は、${name}${mirror === '原点' ? 'と重なる' : '上にある'}。`,
     };
   }
   if (reader.takeMatch(/(?:を結ぶ)?(?:線分(?:AB)?)?の中点[A-Z]?/)) {
     return {
       pointCount: 2,
-      transform: (first, second) => ({
-        x: first.x.add(second.x).div(2),
-        y: first.y.add(second.y).div(2),
-      }),
+      transform: getMidpoint,
       hint: '中点は、横も縦もちょうど真ん中にあるね。2つの数の真ん中は、どう計算するのかな。',
       rule: '2つの数の真ん中は、その平均。$x$座標どうし、$y$座標どうしをたして2でわればいい。',
+      describeCheck: (first, result) =>
+        `どちらの点からも、横に$${result.x.sub(first.x).abs()}$、縦に$${result.y.sub(first.y).abs()}$はなれている。`,
     };
   }
   const [right, left, up, down] = [...'右左上下'].map(
@@ -63,6 +69,8 @@ function readTransformation(reader: QuestionReader): Transformation | null {
       transform: ({x, y}) => ({x: x.add(run), y: y.add(rise)}),
       hint: '左右に動くと変わるのは、$x$座標と$y$座標のどちらかな。',
       rule: `右と上が正の向き。だから$x$座標には$${run}$、$y$座標には$${rise}$をたせばいい。`,
+      describeCheck: first =>
+        `逆向きに動かすと、${formatPoint(first)}にもどる。`,
     }
   );
 }
@@ -82,12 +90,12 @@ const transformationQuestion = defineQuestion<
       }
     );
   },
-  buildExplanation({points, transform, hint, rule}) {
+  buildExplanation({points, transform, hint, rule, describeCheck}) {
     const [first, second] = points;
     const result = transform(first, second);
     const answer = buildPointAnswer(result);
-    const buildFigure = (label?: string) => ({
-      ...buildGraph([], [...points, {...result, label}]),
+    const figure = {
+      ...buildGraph([], [...points, {...result, label: '?'}]),
       segments: [
         {
           from: getPosition(first),
@@ -95,7 +103,7 @@ const transformationQuestion = defineQuestion<
           isDashed: true,
         },
       ],
-    });
+    };
     return {
       hints: [
         {
@@ -117,15 +125,14 @@ const transformationQuestion = defineQuestion<
           body: `${rule}\n$(\\square ,\\ \\square )$`,
           narration: '求めた座標が、図の点の位置と合っているかも見てみよう。',
           reason: `座標の$${first.x}$と$${first.y}$は、符号が向きを、絶対値が軸からの距離を表しているからだよ。`,
-          figure: buildFigure('?'),
+          figure,
         },
       ],
       answer,
       conclusion: {
-        check: `${formatPoint(first)}から、横へ$${result.x.sub(first.x)}$、縦へ$${result.y.sub(first.y)}$の位置`,
+        check: describeCheck(first, result),
         takeaway: '座標は、横と縦を別々に考えよう。',
         narration: `答えは${answer.text}。図にかくと、符号のまちがいにすぐ気づけるよ。`,
-        figure: buildFigure(),
       },
       mistakes: [
         {

@@ -29,7 +29,8 @@ const SIGNS =
 
 interface Convention {
   hints: [string, string];
-  rule: string;
+  /** Each is stated only when its pattern matches `SOURCE=RESULT` in LaTeX. */
+  rules: [RegExp, string][];
   reason: string;
   takeaway: string;
   example: string;
@@ -38,9 +39,18 @@ interface Convention {
 const OMITTING: Convention = {
   hints: [
     '×や÷でつながった部分が1つの項だよ。省ける記号と、省けない記号はどれかな。',
-    '数と文字では、どちらを前に書くのかな。わる数は、どこに書くのかな。',
+    '記号を省くとき、数と文字は、それぞれどこに書くのかな。',
   ],
-  rule: '×は省いて数を前に書き、1は書かない。同じ文字の積は指数で、÷は分数で表す。＋と−は項の区切りだから省けないよ。',
+  rules: [
+    [
+      /\\times/,
+      '積は1つのまとまりだから、×を省き、数、アルファベット順の文字の順に書く。',
+    ],
+    [/(?<![\d.])1(?![\d.]).*=/, '文字にかける1は書かない。'],
+    [/=.*\^/, '同じ文字の積は指数で表す。'],
+    [/\\div/, '÷は、わる数を分母にして分数で表す。'],
+    [/=.*[\da-z})][-+]/, '＋と−は、省くと積に見えるから残すよ。'],
+  ],
   reason:
     '書き方をそろえると式が短くなり、どこまでが1つの項かがひと目でわかるからだよ。',
   takeaway: '×は省いて数を前に、÷は分数に。',
@@ -51,7 +61,12 @@ const RESTORING: Convention = {
     '数や文字がとなり合っているところには、どんな記号がかくれているかな。',
     '分数の横線や指数は、どんな計算を表しているかな。',
   ],
-  rule: 'となり合う数や文字の間には×が、分数には÷がかくれている。分子や分母の和はひとまとまりだから、かっこをつけるよ。',
+  rules: [
+    [/×|\\times/, 'となり合う数や文字の間には、×がかくれている。'],
+    [/\^/, '指数は、同じ文字をかける個数を表す。'],
+    [/\\frac/, '分数は、分子÷分母のこと。'],
+    [/=.*\([^)]+[-+]/, '和や差はひとまとまりだから、かっこをつけるよ。'],
+  ],
   reason:
     '分数の横線には、かっこのはたらきもある。かっこがないと、後ろの項だけをわる式に変わってしまうんだ。',
   takeaway: 'となり合えば×、分数は÷、分子の和にはかっこ。',
@@ -62,7 +77,10 @@ const POWERS: Convention = {
     'くり返しかけられているのは、どの数かな。',
     'その数は何個あるかな。符号や分数ごと指数をつけるには、どう書けばいいかな。',
   ],
-  rule: '同じ数の積は、かけた個数を右上に書いて表す。負の数や分数は、全体に指数がつくように、かっこで囲むよ。',
+  rules: [
+    [/\^/, '同じ数の積は、かけた個数を右上に書いて表す。'],
+    [/=.*\(/, '負の数や分数は、全体に指数がつくように、かっこで囲むよ。'],
+  ],
   reason:
     '指数は、すぐ左の数にだけつく約束だから、かっこがないと符号や分母がくり返されないんだ。',
   takeaway: '指数は、同じ数をかけ合わせた個数。',
@@ -80,6 +98,9 @@ function buildNotationDraft(
     (_, index) => (index % 2 ? 'B' : 'A'),
   );
   const {check, bindings} = buildValueCheck(expression);
+  const rules = convention.rules.flatMap(([pattern, rule]) =>
+    pattern.test(`${source}=${result}`) ? rule : [],
+  );
   return {
     hints: [
       {
@@ -98,7 +119,7 @@ function buildNotationDraft(
     steps: [
       {
         title: 'きまりに合わせて書く',
-        body: `${convention.rule}\n$${source}=\\square$`,
+        body: `${rules.join('')}\n$${source}=\\square$`,
         narration:
           '見た目は変わっても、式の表す数は変わらないよ。左から順になおしていこう。',
         reason: convention.reason,

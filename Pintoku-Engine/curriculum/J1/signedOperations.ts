@@ -1,5 +1,7 @@
+import {formatLatex} from '@pintoku/common';
 import {defineUnitFromForms} from '../../rules/questions/problemForms';
 import {defineExpressionForm} from '../../rules/rewriting/expressionForm';
+import {NUMBER_WORDING} from '../../rules/rewriting/wording/numberWording';
 
 export const signedOperations = defineUnitFromForms({
   id: 'J1/signedOperations',
@@ -31,6 +33,31 @@ export const signedOperations = defineUnitFromForms({
         'いろいろな計算がまじっているね。左から順とは限らないよ。先に計算するところを探そう。',
         '色をつけた部分から始めるよ。ほかの部分は、そのまま書き写しておこう。',
       ],
+      reviseDraft(draft, {rewrites: [{ruleName, source}]}) {
+        // A shortcut departs from the order of operations on purpose.
+        if (!(ruleName in NUMBER_WORDING)) {
+          return draft;
+        }
+        const [observation, suggestion] = draft.hints;
+        return {
+          ...draft,
+          hints: [
+            {
+              ...observation,
+              title: 'どこから計算する？',
+              body: '加減と乗除がまじった式には、計算の順序があったね。最初に計算するのは、どの部分かな。',
+            },
+            {
+              ...suggestion,
+              body: `先に計算するのは$${formatLatex(source)}$だね。${suggestion.body}`,
+            },
+          ],
+          conclusion: {
+            ...draft.conclusion,
+            takeaway: '累乗・かっこの中 → 乗除 → 加減の順に計算する。',
+          },
+        };
+      },
       listPractice(random) {
         const [a, b, c, d] = [9, 6, 5, 9].map(max =>
           random.pickInteger(2, max),

@@ -58,7 +58,7 @@ function describeRequest({
   ].filter(Boolean);
   return {
     hint: `たし算だけの式になおしてみよう。$${terms.at(-1)!.abs()}$の前の符号は、どの部分の仲間かな。`,
-    rule: `＋で結ばれた1つ1つが項で、文字にかけられている数が係数。どちらも、符号までふくめて答えるよ。\n${names.join('、')}は □`,
+    rule: `＋で結ばれた1つ1つが項${coefficientTerms.length > 0 ? 'で、文字にかけられている数が係数' : ''}。ひき算は負の数のたし算だから、符号までふくめて答えるよ。\n${names.join('、')}は □`,
     answer: buildListAnswer(values),
     mistake: {
       name: '項の符号の見落とし',
@@ -108,6 +108,8 @@ const termQuestion = defineQuestion<TermQuestion>({
     const {expression, terms} = question;
     const {hint, rule, answer, mistake, takeaway} = describeRequest(question);
     const source = formatLatex(expression);
+    const isTermListOnly =
+      question.asksTerms && question.coefficientTerms.length === 0;
     const asSum = terms.map(term => term.toOperand()).join('+');
     const marked = markTerms(terms, (_, index) => (index % 2 ? 'B' : 'A'));
     return {
@@ -128,22 +130,25 @@ const termQuestion = defineQuestion<TermQuestion>({
       ],
       steps: [
         {
-          title: '項を積の形で見る',
+          title: isTermListOnly ? 'たし算の式になおす' : '項を積の形で見る',
           body: rule,
-          narration:
-            'かけ算の記号をもどすと、数の部分と、文字の個数がはっきり見えるね。',
+          narration: isTermListOnly
+            ? 'たし算の記号のところで、式を区切ってみよう。'
+            : 'かけ算の記号をもどすと、数の部分と、文字の個数がはっきり見えるね。',
           reason: `ひき算は負の数のたし算だから、この式は$${asSum}$と同じなんだ。`,
-          figure: {
-            type: 'table',
-            hasHeaderRow: true,
-            rows: [
-              ['項', '積の形'],
-              ...terms.map(term => [
-                `$${term}$`,
-                `$${formatProduct(listTermFactors(term))}$`,
-              ]),
-            ],
-          },
+          figure: isTermListOnly
+            ? buildWorkingFigure(source, asSum)
+            : {
+                type: 'table',
+                hasHeaderRow: true,
+                rows: [
+                  ['項', '積の形'],
+                  ...terms.map(term => [
+                    `$${term}$`,
+                    `$${formatProduct(listTermFactors(term))}$`,
+                  ]),
+                ],
+              },
         },
       ],
       answer,

@@ -100,7 +100,7 @@ function buildClaimDraft(claim: NumberClaim): ExplanationDraft {
     answer: {text: choices[0], values: [], choices: choices.toSorted()},
     conclusion: {
       result: `$${result}$と表せて、${justification}だから、${property}になる。`,
-      check: `${formatList(sampleNumbers)}なら $${value.substituteValues(sample)}$`,
+      check: `${formatList(sampleNumbers)}でためすと$${value.substituteValues(sample)}$で、${property}になる。`,
       takeaway: '文字で表す → 計算する → ゴールの形にする。',
       narration: `${justification}だから、${property}になる。この理由まで書いて、説明の完成だよ。`,
       figure: buildWorkingFigure(...new Set([calculation, `${value}`, result])),

@@ -138,7 +138,7 @@ function buildQuartileDraft({
       result: askedIndexes
         .map(index => `${NAMES[index]}は${formatValue(statistics[index])}`)
         .join('、'),
-      check: `$${[data[0], ...statistics.slice(0, 3), data.at(-1)].join('≦')}$の順にならぶ。`,
+      check: `$${statistics[0]}$以下は${data.filter(value => value.compare(statistics[0]) <= 0).length}個、$${statistics[2]}$以上は${data.filter(value => value.compare(statistics[2]) >= 0).length}個ある。`,
       takeaway: '四分位数は、前半・全体・後半の中央値。',
       narration:
         '箱ひげ図にすると、4つの区間に、ほぼ同じ個数ずつデータが入っているよ。',
@@ -185,7 +185,7 @@ const quartileQuestion = defineQuestion<QuartileQuestion>({
       .takeValues('((?:-?[\\d.]+[, ]+){3,}-?[\\d.]+)')
       .sort((left, right) => left.compare(right));
     reader.takeMatches(
-      `(?<!\\d)${data.length}[人個回日試]|1(?:か月|週間|日)|\\d年(?:\\d組)?`,
+      `(?<!\\d)${data.length}(?:[人個回日]|試合)|1(?:か月|週間|日)|\\d年(?:\\d組)?`,
     );
     reader.skipDataDescription(/四分位(?:数|範囲)|中央値|箱ひげ図/);
     return (

@@ -22,6 +22,7 @@ const blankSquareQuestion = defineQuestion<{sign: string; half: Polynomial}>({
     const coefficient = half.mul(2);
     const base = getValue(`x${sign}${half}`);
     const terms = base.splitTerms();
+    const letterTerms = ['x', `${sign}a`].map(getValue);
     return {
       hints: [
         {
@@ -33,6 +34,7 @@ const blankSquareQuestion = defineQuestion<{sign: string; half: Polynomial}>({
           title: '$x$の係数に注目',
           body: `$${coefficient}$は、かっこの中の数の何倍にあたるかな。`,
           narration: '2つある空らんのうち、かっこの中のほうが先に決まるよ。',
+          figure: buildAreaFigure(letterTerms, letterTerms, 'cells'),
         },
       ],
       steps: [
@@ -42,7 +44,7 @@ const blankSquareQuestion = defineQuestion<{sign: string; half: Polynomial}>({
           narration:
             '$x$の項を半分ずつ縦と横に置くと、すみに入る数が決まるね。',
           reason: `同じ式どうしの積では、$x$の項が2つできる。合わせて$${coefficient}$になるから、1つ分はその半分なんだ。`,
-          figure: buildAreaFigure(terms, terms, 'cells'),
+          figure: buildAreaFigure(letterTerms, letterTerms),
         },
       ],
       answer: buildListAnswer([half.pow(2), half]),

@@ -1,3 +1,4 @@
+import type {GeometryElement} from '@pintoku/common';
 import {Polynomial} from '../../math/Polynomial';
 import {defineFormulaQuestion} from '../../rules/formulas/formulaQuestion';
 import {
@@ -41,8 +42,8 @@ const INSCRIBED_ANGLE: FormulaModel = {
     {
       target: 'p',
       formula: 'c÷2',
-      hint: '頂点を中心から円周まで遠ざけると、角は<c>°より大きくなるかな、小さくなるかな。',
-      body: '同じ弧に対する円周角は、頂点が円周上のどこにあっても、中心角の半分になる。',
+      hint: '半径で、二等辺三角形が2つできるね。外角を合わせた<c>°は、円周角の何倍になるかな。',
+      body: 'どちらの二等辺三角形でも、外角は底角の2倍。だから円周角は、同じ弧に対する中心角の半分になる。',
       narration:
         '色のついた同じ弧を、中心から見た角と、円周から見た角をくらべているんだね。',
       reason: THEOREM_REASON,
@@ -55,8 +56,8 @@ const INSCRIBED_ANGLE: FormulaModel = {
     {
       target: 'c',
       formula: 'p×2',
-      hint: '頂点を円周から中心まで近づけると、角は<p>°より大きくなるかな、小さくなるかな。',
-      body: '同じ弧に対する円周角は、中心角の半分。だから中心角は、円周角の2倍になる。',
+      hint: '半径で、二等辺三角形が2つできるね。外角を合わせた中心角は、<p>°の何倍になるかな。',
+      body: 'どちらの二等辺三角形でも、外角は底角の2倍。だから中心角は、同じ弧に対する円周角の2倍になる。',
       narration:
         '色のついた同じ弧を、中心から見た角と、円周から見た角をくらべているんだね。',
       reason: THEOREM_REASON,
@@ -75,11 +76,16 @@ const INSCRIBED_ANGLE: FormulaModel = {
       reason: '円周全体に対する中心角が、1回転の360°だからだよ。',
     },
   ],
-  buildFigure({sizes: {c}, getLabel}) {
+  buildFigure({sizes: {c}, showsIdea, getLabel}) {
     const [startDegrees, endDegrees] = [270 - c / 2, 270 + c / 2];
     const [from, to, top] = [startDegrees, endDegrees, 90].map(degrees =>
       getPolarPosition(1, degrees),
     );
+    const isoscelesTriangles: GeometryElement[] = [
+      {kind: 'polygon', points: [top, from, ORIGIN], tone: 'accent'},
+      {kind: 'polygon', points: [top, ORIGIN, to], tone: 'accent'},
+      {...buildSegment(ORIGIN, [0, -1]), isDashed: true},
+    ];
     return {
       type: 'geometry',
       elements: [
@@ -93,6 +99,8 @@ const INSCRIBED_ANGLE: FormulaModel = {
           tone: 'accent',
           isHighlighted: true,
         },
+        ...(showsIdea ? isoscelesTriangles : []),
+        ...buildVertexLabels([from, to], 'AB'),
         ...[from, to].flatMap(end => [
           buildSegment(ORIGIN, end),
           buildSegment(top, end),

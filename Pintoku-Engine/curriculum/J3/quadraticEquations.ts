@@ -140,9 +140,13 @@ export const quadraticEquations = defineUnit<QuadraticEquation>({
   buildExplanation(equation) {
     const {relation, letter, roots, resultLatex} = equation;
     const {takeaway, simpler, alternativeMethod} = describePlan(equation);
-    const checkedValue = evaluateSide(relation.operands[1], {
-      [letter]: roots[0],
-    });
+    // The conjugate of an irrational root holds for the same reason.
+    const checks = roots
+      .slice(0, roots[0].hasRoot ? 1 : 2)
+      .map(
+        root =>
+          `$${root.toSingleFraction()}$を代入すると両辺とも$${evaluateSide(relation.operands[1], {[letter]: root})}$`,
+      );
     return {
       hints: buildHints(equation),
       hintValues:
@@ -155,9 +159,9 @@ export const quadraticEquations = defineUnit<QuadraticEquation>({
         ),
       },
       conclusion: {
-        check: `$${roots[0].toSingleFraction()}$を代入すると、両辺とも $${checkedValue}$`,
+        check: checks.join('、'),
         takeaway,
-        narration: `解は$${resultLatex}$。${takeaway}`,
+        narration: `解は$${resultLatex}$。${roots.length > 1 ? '片方だけで終わらず、2つとも答えよう。' : '2つの解が重なって、1つになったんだね。'}`,
       },
       bindings: listRootBindings(equation),
       mistakes: [

@@ -78,6 +78,11 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     counted.length === 1 &&
     asked.length === 1 &&
     counted[0] !== asked[0];
+  // 「犬が好きな生徒」 cannot be cut down to its last noun.
+  const hitName =
+    hits.subject && hits.text.startsWith(`${hits.subject}が${hits.count}`)
+      ? hits.subject
+      : 'あてはまる数';
   return isInOrder &&
     !sample.subject &&
     !(population.subject && isSameAttribute(hits.text, population.text)) &&
@@ -87,7 +92,7 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     ? {
         ...SHARED,
         story,
-        columnNames: [isOtherColour ? asked[0] : 'あてはまる数', '全部'],
+        columnNames: [isOtherColour ? asked[0] : hitName, '全部'],
         ...(isOtherColour && {
           basis: `標本の${asked[0]}は$${sample.count}-${hits.count}=${sample.count - hits.count}$。${SHARED.basis}`,
         }),

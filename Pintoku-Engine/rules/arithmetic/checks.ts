@@ -1,4 +1,4 @@
-import {formatOperation, type Operation} from '../../math/numeral';
+import type {Operation} from '../../math/numeral';
 import type {ArithmeticOperator} from '../../math/rational';
 import type {Printable} from '../wording/answers';
 
@@ -17,14 +17,13 @@ export const INVERSE_OPERATORS: Record<ArithmeticOperator, ArithmeticOperator> =
     '÷': '×',
   };
 
-/** Markup for たしかめ by the inverse operation; E2 has no division, so its products are reversed. */
+/** Markup for たしかめ by the inverse operation; without `knowsDivision`, a product is reversed. */
 export function formatInverseCheck(
   {operator, left, right}: Operation,
   result: Printable,
+  knowsDivision = true,
 ): string {
-  return operator === '×' &&
-    (right.value.equals(0) ||
-      /^[1-9]\d?×\d$/.test(formatOperation({operator, left, right})))
+  return operator === '×' && (right.value.equals(0) || !knowsDivision)
     ? `$${right.latex}×${left.latex}=${result}$`
     : `$${result}${INVERSE_OPERATORS[operator]}${right.latex}=${left.latex}$`;
 }

@@ -7,7 +7,7 @@ import {buildWorkingFigure} from './figures';
 import {buildOperationFigure, isBasicFact} from './operationFigure';
 import {isWholeOperation} from './recognize';
 
-/** Narration on how to carry out `operation`. */
+/** Narration on how to carry out `operation`; empty for a basic fact. */
 export function describeWorking(operation: Operation): string {
   const {operator, left, right} = operation;
   const isSum = '+-'.includes(operator);
@@ -23,9 +23,7 @@ export function describeWorking(operation: Operation): string {
       ? '小数点をそろえて計算するよ。'
       : '整数と同じように計算して、小数点の位置に気をつけよう。';
   }
-  return !isBasicFact(operation)
-    ? '難しければ、筆算で位ごとに計算しよう。'
-    : '暗算でできるね。';
+  return isBasicFact(operation) ? '' : '位ごとに、順に計算しよう。';
 }
 
 function describeRule(

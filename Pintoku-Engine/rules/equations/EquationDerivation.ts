@@ -26,6 +26,7 @@ export type EquationMoveKind =
   | 'clearFractions'
   | 'clearDecimals'
   | 'removeBrackets'
+  | 'evaluateTerms'
   | 'transpose'
   | 'combine'
   | 'reduce'
@@ -170,9 +171,10 @@ export class EquationDerivation {
     );
   }
 
+  /** Also works out a written product, such as the 3×(−5) that a substitution leaves. */
   removeBrackets(): void {
     const hasBrackets = (summand: Expression) =>
-      hasSum(summand) || hasNodeType(summand, 'group');
+      hasSum(summand) || hasNodeType(summand, 'group', 'binary');
     const summandsBySide = this.sides.map(listSummands);
     const bracketed = summandsBySide.flat().filter(hasBrackets);
     if (bracketed.length === 0) {
@@ -186,7 +188,7 @@ export class EquationDerivation {
         }),
       );
     this.recordMove(
-      'removeBrackets',
+      bracketed.some(hasSum) ? 'removeBrackets' : 'evaluateTerms',
       formatSides(summand => joinTerms(listExpandedTerms(summand))),
       {
         before: formatSides(formatLatex).join('='),

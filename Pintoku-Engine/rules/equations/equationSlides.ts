@@ -95,7 +95,9 @@ export function buildEquationHints({letter, moves: [move]}: Derivation): {
         title: title.includes('$') ? '係数を1にする' : title,
         body: suggestion,
         narration:
-          '等式は、つり合ったてんびんと同じだよ。つり合いをくずさずに、もっと簡単な式に変えられないかな。',
+          move.kind === 'crossMultiply'
+            ? '同じ色の項に注目しよう。式の外側と内側に分かれているね。'
+            : '等式は、つり合ったてんびんと同じだよ。つり合いをくずさずに、もっと簡単な式に変えられないかな。',
         figure: stackFigures(
           buildBalanceFigure([move.before]),
           buildEquationFigure(move.before),

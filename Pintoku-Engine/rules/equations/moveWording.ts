@@ -81,6 +81,18 @@ const WORDING_BY_KIND: Record<
       `まず分配法則を使おう。${first}のかっこをはずすと、どんな式になるかな。`,
     ],
   }),
+  evaluateTerms: ([first]) => ({
+    title: '項ごとに計算する',
+    body: `${first}は、全体で1つの項。先に計算して簡単な形にしておくと、符号をまちがえにくい。`,
+    narration: '1つの項ごとに、まず符号を決めて、それから数を計算しよう。',
+    reason: `${first}を同じ値のまま書きなおすだけだから、等式はそのまま成り立つんだ。`,
+    note: '計算する',
+    focus: '先に計算できるのは？',
+    hints: [
+      '移項する前に、式をよく見よう。先に簡単にできる項はないかな。',
+      `${first}を簡単にすると、どうなるかな。`,
+    ],
+  }),
   transpose: (operands, unknown) => {
     const [first] = operands;
     const terms = operands.slice(0, 3).join('と');
@@ -103,7 +115,7 @@ const WORDING_BY_KIND: Record<
   },
   combine: ([first]) => ({
     title: '項をまとめる',
-    body: `${first}のように、文字の部分が同じ項どうし、数の項どうしは、計算してまとめても値が変わらない。`,
+    body: `${first}は、${/[a-zA-Zℓ]/.test(first.replace(/\\[a-z]+/g, '')) ? '文字の部分が同じ項どうしを' : '数だけの式だから、計算して'}まとめられる。値は変わらないから、等式も成り立ったままだよ。`,
     narration:
       '同じ仲間の項を、符号に気をつけて計算しよう。式がぐっと短くなるよ。',
     reason: `${first}は、同じ種類のものがいくつあるかを数えなおすだけ。値は変わらないから、等式もそのまま成り立つよ。`,

@@ -4,9 +4,14 @@ import type {
   ExplanationDraft,
   StepDraft,
 } from '../../explanation/types';
+import {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
 import type {Problem} from '../../problem/types';
-import {formatEvaluation, formatSubstitution} from '../algebra/display';
+import {
+  buildEquationFigure,
+  formatEvaluation,
+  formatSubstitution,
+} from '../algebra/display';
 import {isAsSimple} from '../algebra/practice';
 import type {ProblemForm} from '../questions/problemForms';
 import {buildValueCheck} from '../rewriting/rewriteSlides';
@@ -69,7 +74,7 @@ class ModelWriter {
   }
 
   /** The figure after `stepCount` rules, with `targets` still open. */
-  private buildFigure(stepCount: number, targets: string[]) {
+  private buildFigure(stepCount: number, targets: string[], showsIdea = true) {
     const {givens, plan, values, names} = this.solution;
     const known = [
       ...Object.keys(givens),
@@ -83,6 +88,7 @@ class ModelWriter {
     };
     return this.model.buildFigure({
       target: targets[0],
+      showsIdea,
       names,
       sizes: getSizes(values),
       getLabel,
@@ -105,10 +111,47 @@ class ModelWriter {
     };
   }
 
+  private buildEquationSteps({
+    target,
+    narration,
+    reason,
+    equation,
+  }: FormulaRule): StepDraft[] {
+    const {plan, values, names} = this.solution;
+    const {relation, basis, reducedSide, solving} = equation!;
+    const withUnknown = {...values, [target]: Polynomial.fromLetter('x')};
+    const latex = relation.replace(/[^=:]+/g, formula =>
+      formatSubstitution(formula, withUnknown),
+    );
+    const reduced = [withUnknown, values]
+      .map(each => evaluateFormula(reducedSide, each))
+      .join('=');
+    return [
+      {
+        title: '式をつくる',
+        body: `${this.fillText(basis)}求める値を$x$とすると、\n$${latex}$`,
+        narration: '図のどの長さが、式のどこに入るのかを、1つずつ確かめよう。',
+        reason: this.fillText(reason),
+        figure: this.buildFigure(plan.length - 1, [target]),
+      },
+      {
+        title: `${names[target]}を求める`,
+        body: `${solving}\n$x=\\square$`,
+        narration: this.fillText(narration),
+        reason: `$${stripDecorations(latex)}$を整理すると$${reduced}$になって、$x$だけの簡単な方程式として解けるからだよ。`,
+        figure: buildEquationFigure(latex, reduced),
+      },
+    ];
+  }
+
   private buildSteps(): StepDraft[] {
     const {plan, values, names} = this.solution;
-    return plan.map(({target, formula, body, narration, reason}, index) => {
+    return plan.flatMap((rule, index) => {
+      const {target, formula, body, narration, reason} = rule;
       const isLast = index === plan.length - 1;
+      if (isLast && rule.equation) {
+        return this.buildEquationSteps(rule);
+      }
       const result = hasOperation(formula)
         ? `$${formatSubstitution(formula, values)}=${isLast ? '\\square' : values[target]}$`
         : `${names[target]}は ${isLast ? `□${this.getUnit(target)}` : this.formatQuantity(target)}`;
@@ -177,10 +220,11 @@ class ModelWriter {
       simplerExplanation,
       alternativeMethod,
     } = this.model;
-    const {plan, givens, asked, names} = this.solution;
+    const {plan, givens, values, asked, names} = this.solution;
+    const last = plan.at(-1)!;
     const answer = this.buildAnswer(asked);
-    const givenNames = Object.keys(givens)
-      .map(letter => names[letter])
+    const clues = listInputs(plan[0].formula)
+      .map(letter => this.formatQuantity(letter))
       .join('と');
     const askedNames = asked.map(letter => names[letter]).join('と');
     const route = plan.map(rule => names[rule.target]);
@@ -190,24 +234,25 @@ class ModelWriter {
         {
           title: `求めるのは${names[asked[0]]}`,
           body: this.fillText(observation),
-          narration: `わかっているのは${givenNames}、求めるのは${askedNames}だね。図の中で確かめよう。`,
-          figure: this.buildFigure(0, asked),
+          narration: `求めるのは${askedNames}だね。問題に書いてあることが、図のどこにあたるかを確かめよう。`,
+          figure: this.buildFigure(0, asked, false),
         },
         {
           title: plan.length > 1 ? `まず${route[0]}から` : '使える関係は？',
           body: this.fillText(plan[0].hint),
-          narration: `${route[0]}と、わかっている数とのつながりを考えよう。式を暗記していなくても、意味から作れるよ。`,
+          narration: `${clues && `手がかりは${clues}。`}図を見て、${route[0]}の求め方を考えてみよう。`,
           figure: this.buildFigure(0, [plan[0].target]),
         },
       ],
       steps: this.buildSteps(),
-      blank: this.buildAnswer([plan.at(-1)!.target]),
+      blank: this.buildAnswer([last.target]),
       answer,
       conclusion: {
         check: this.describeCheck(),
         takeaway,
-        narration: `答えは、${answer.text}。${takeaway}`,
+        narration: `答えは、${answer.text}。図とくらべて、おかしな大きさになっていないかも見ておこう。`,
       },
+      bindings: last.equation && [{x: `${values[last.target]}`}],
       mistakes: this.listMistakes(),
       simplerExplanations: [
         `まず自分で図をかいて、${Object.keys(givens)

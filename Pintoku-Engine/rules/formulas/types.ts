@@ -31,6 +31,17 @@ export interface FormulaRule {
   narration: string;
   reason: string;
   mistake?: {formula: string; name: string; hint: string};
+  /** Replaces the formula in the last step, where the textbook solves an equation for the target. */
+  equation?: {
+    /** Formulas joined by = and :. */
+    relation: string;
+    /** Why `relation` holds. */
+    basis: string;
+    /** The formula in the target alone that `relation` reduces to. */
+    reducedSide: string;
+    /** How the target follows from `reducedSide`. */
+    solving: string;
+  };
 }
 
 export interface Reading {
@@ -47,6 +58,8 @@ export interface Reading {
 export interface FigureContext {
   /** The quantity that the slide is about. */
   target: string;
+  /** False on the first hint, which shows only what the problem states. */
+  showsIdea: boolean;
   names: Record<string, string>;
   /** For drawing to scale; a quantity that the problem does not fix is absent. */
   sizes: Record<string, number>;

@@ -65,6 +65,11 @@ export function buildGraph(
   };
 }
 
+/** For a hint, whose grid would let the answer be read off. */
+export function buildSketch(graph: Graph): Graph {
+  return {...graph, isSketch: true};
+}
+
 /** The horizontal and the vertical move from `start` to `end`. */
 export function listStepSegments(
   start: Point,

@@ -10,7 +10,7 @@ import {
 } from '../equations';
 import {defineQuestion} from '../questions/problemForms';
 import {buildListAnswer} from '../wording/answers';
-import {buildGraph} from './graphFigure';
+import {buildGraph, buildSketch} from './graphFigure';
 import {buildSolvingForYSteps} from './graphQuestion';
 import {
   buildPointAnswer,
@@ -50,9 +50,11 @@ function buildIntersectionDraft(intersection: Intersection): ExplanationDraft {
   const answer = askedAxis
     ? buildListAnswer(points.map(point => point[askedAxis]))
     : blank;
-  const hiddenGraph = buildGraph(
-    functions,
-    points.map(point => ({...point, label: '?'})),
+  const hiddenGraph = buildSketch(
+    buildGraph(
+      functions,
+      points.map(point => ({...point, label: '?'})),
+    ),
   );
   const zeroAxis = axis === 'x' ? 'y' : 'x';
   const fact = axis
@@ -103,7 +105,7 @@ function buildIntersectionDraft(intersection: Intersection): ExplanationDraft {
     blank,
     answer,
     conclusion: {
-      check: `$${formatEvaluation(functions.at(-1)!.formula, {x: roots[0]}, points[0].y)}$`,
+      check: `$x=${roots[0]}$のとき $${formatEvaluation(functions.at(-1)!.formula, {x: roots[0]}, points[0].y)}$`,
       takeaway: axis ? fact : '交点の座標は、2つの式の連立方程式の解。',
       narration: `答えは${answer.text}。グラフで交わっている位置と合っているね。`,
       figure: buildGraph(functions, points),

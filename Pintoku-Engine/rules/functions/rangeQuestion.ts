@@ -4,7 +4,12 @@ import {parsePolynomial} from '../../math/evaluatePolynomial';
 import {ZERO, type Polynomial} from '../../math/Polynomial';
 import {defineQuestion} from '../questions/problemForms';
 import type {QuestionReader} from '../questions/QuestionReader';
-import {buildGraph, buildValueTable, getPosition} from './graphFigure';
+import {
+  buildGraph,
+  buildSketch,
+  buildValueTable,
+  getPosition,
+} from './graphFigure';
 import {
   getPoint,
   listFunctionBindings,
@@ -132,7 +137,7 @@ function buildRangeDraft({
         title: '高いところ、低いところ',
         body: '色をつけた$x$の範囲で、グラフがいちばん高い点と、いちばん低い点はどこかな。',
         narration: 'グラフを左はしから右はしまで、指でなぞってみよう。',
-        figure: buildDomainGraph(schoolFunction, domain, false),
+        figure: buildSketch(buildDomainGraph(schoolFunction, domain, false)),
       },
     ],
     steps: [

@@ -3,7 +3,12 @@ import {ONE, ZERO, type Polynomial} from '../../math/Polynomial';
 import {defineQuestion} from '../questions/problemForms';
 import type {QuestionReader} from '../questions/QuestionReader';
 import {buildAnswer, formatValue} from '../wording/answers';
-import {buildGraph, buildValueTable, listStepSegments} from './graphFigure';
+import {
+  buildGraph,
+  buildSketch,
+  buildValueTable,
+  listStepSegments,
+} from './graphFigure';
 import {
   getPoint,
   listFunctionBindings,
@@ -70,7 +75,7 @@ function buildRateDraft({
         title: 'グラフで見る',
         body: `$y=${formula}$のグラフで右へ$${run}$進むと、上下どちらへどれだけ進むかな。`,
         narration: '下がるときは、増加量を負の数で表すよ。',
-        figure: buildFigure('?'),
+        figure: buildSketch(buildFigure('?')),
       },
     ],
     hintValues: [`${run}`, `${formula}`],
@@ -94,11 +99,11 @@ function buildRateDraft({
     ],
     answer: buildAnswer(asksRate ? rate : rise),
     conclusion: {
-      check: `$${start.y}+${rate.toOperand()}×${run.toOperand()}=${end.y}$`,
+      check: `変化の割合×$x$の増加量は $${rate}×${run.toOperand()}=${rise}$`,
       takeaway: isStraight
         ? '直線では、変化の割合は一定で、$x$の係数に等しい。'
         : '曲線では、変化の割合は区間ごとにちがう。',
-      narration: `答えは$${asksRate ? rate : rise}$。グラフが${rate.hasMinusSign ? '下がる' : '下がらない'}ことと、符号が合っているね。`,
+      narration: `答えは$${asksRate ? rate : rise}$。グラフが${rate.hasMinusSign ? '下がる' : rate.isZero ? '同じ高さにもどる' : '上がる'}ことと、符号が合っているね。`,
     },
     bindings: listFunctionBindings(schoolFunction),
     mistakes: [

@@ -17,7 +17,7 @@ import {formatRoots} from '../equations/solveQuadratic';
 import {defineQuestion} from '../questions/problemForms';
 import type {QuestionReader} from '../questions/QuestionReader';
 import {buildAnswer} from '../wording/answers';
-import {buildGraph, buildValueTable} from './graphFigure';
+import {buildGraph, buildSketch, buildValueTable} from './graphFigure';
 import {
   buildFormulaAnswer,
   createFunction,
@@ -171,7 +171,12 @@ export function defineValueQuestion(kind: FunctionKind) {
             title: '式に入れてみよう',
             body: `$y=${formula}$の$${givenAxis}$を$${given}$におきかえると、どんな式になるかな。`,
             narration: 'グラフの上の点を見て、答えの符号を予想してみよう。',
-            figure: step.figure,
+            figure: buildSketch(
+              buildGraph(
+                [schoolFunction],
+                points.map(point => ({...point, label: '?'})),
+              ),
+            ),
           },
         ],
         steps: [step],
@@ -320,7 +325,7 @@ export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
             title: '1組の値を使う',
             body: `$y=${template}$の$x$に$${point.x}$、$y$に$${point.y}$を入れると、何が求められるかな。`,
             narration: 'グラフが通る点の座標は、必ずその式を成り立たせるよ。',
-            figure: graph,
+            figure: buildSketch(graph),
           },
         ],
         steps: [
@@ -346,10 +351,6 @@ export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
           check: `$x=${point.x}$のとき $${formatEvaluation(formula, {x: point.x}, point.y)}$`,
           takeaway: '式の形を決めてから、1組の値を代入しよう。',
           narration: `答えは${text}。最初の組を式に入れると、ちゃんと成り立つね。`,
-          figure: buildGraph(
-            [schoolFunction],
-            [point, ...(requested?.points ?? [])],
-          ),
         },
         bindings: [
           ...(requested?.bindings ?? []),

@@ -40,7 +40,7 @@ function evaluateLatex(latex: string): Numeral {
 }
 
 function solveForward(
-  {words}: Formula,
+  {words, grade}: Formula,
   expression: string,
   unit: string,
   figure: Figure,
@@ -52,12 +52,12 @@ function solveForward(
     figure,
     title: words.length > 10 ? '式に あてはめる' : words,
     body: `「${words}」に、わかって いる 数を 入れよう。`,
-    narration: '言葉の式の順番どおりに、数を入れていくよ。',
+    narration: `言葉を数に置きかえると、$${expression}$になるね。`,
     reason: `「${words}」は 大きさが かわっても 使える 式だから、この 形では $${expression}$に なるんだ。`,
   };
   return {
     result,
-    check: formatInverseCheck(operation, result.latex),
+    check: formatInverseCheck(operation, result.latex, !isEarlyGrade(grade)),
     steps: !previous
       ? [buildOperationStep(operation, wording, unit)]
       : [
@@ -214,7 +214,7 @@ function buildFormulaDraft({
       {
         title: '式の わけ',
         body: wording.explanation,
-        narration: '式を丸暗記しなくても、この図を思い出せば、自分で作れるよ。',
+        narration: `${labels.filter(label => !label.includes('□')).join('と') || '長さ'}が図のどこにあたるか、指でなぞってみよう。式を忘れても、この図から作れるよ。`,
         reason: wording.reason,
         figure: ideaFigure,
       },

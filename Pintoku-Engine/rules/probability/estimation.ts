@@ -172,7 +172,7 @@ export function buildEstimationDraft(estimation: Estimation): ExplanationDraft {
     hints: [
       {
         title: '調べた結果を見よう',
-        body: `${sample[1]}${counter}に対して${sample[0]}${counter}だったね。その割合は、どれだけかな。`,
+        body: `${columnNames[1].replace('全部', '調べた')}${sample[1]}${counter}に対して、${columnNames[0]}は${sample[0]}${counter}だったね。その割合は、どれだけかな。`,
         narration: '全部を調べなくても、一部の結果から全体の様子がわかるんだ。',
       },
       {

@@ -170,11 +170,16 @@ export function defineExpressionForm({
   kind,
   narrations,
   listPractice,
+  reviseDraft,
 }: {
   kind: ExpressionKind;
   narrations: [string, string];
   /** LaTeX: a standard expression, one in another form, and a harder one. */
   listPractice(random: Random): [string, string, string];
+  reviseDraft?(
+    draft: ExplanationDraft,
+    parsed: SimplifiedExpression,
+  ): ExplanationDraft;
 }): ProblemForm<SimplifiedExpression> {
   return {
     recognizeProblem(problem) {
@@ -208,7 +213,10 @@ export function defineExpressionForm({
         : null;
     },
 
-    buildExplanation: parsed => buildRewriteDraft(parsed, narrations),
+    buildExplanation(parsed) {
+      const draft = buildRewriteDraft(parsed, narrations);
+      return reviseDraft?.(draft, parsed) ?? draft;
+    },
 
     generateSimilarProblems({expression}, random, {calculation}) {
       const [standard, ...others] = listPractice(random);

@@ -50,7 +50,9 @@ export function buildMovesFigure(
         from: (stops[index - 1] ?? ZERO).toNumber(),
         to: stops[index].toNumber(),
         label: `$${term.toSigned()}$`,
-        tone: term.hasMinusSign ? ('secondary' as const) : ('primary' as const),
+        tone: (terms.length === 2 ? index === 1 : term.hasMinusSign)
+          ? ('secondary' as const)
+          : ('primary' as const),
       }))
       .filter(({from, to}) => from !== to),
     points: [
@@ -73,6 +75,7 @@ export function buildDistanceFigure(
   const figure = buildNumberLine(values);
   return {
     ...figure,
+    ...(formatPoint(values[0]) === '?' && {tickStep: undefined}),
     ticks: [
       ...figure.ticks,
       ...values.map(value => ({

@@ -159,8 +159,7 @@ export function solveRateQuestion(
         figure,
         title: asked === 'compared' ? 'なぜ かけ算？' : 'なぜ わり算？',
         body,
-        narration:
-          'もとにする大きさに倍の数をかけると、比べる大きさになるんだったね。',
+        narration: `「${base}${unit}の${rate}倍が${compared}${unit}」と、声に出して言ってみよう。`,
         reason: `図で、下の 1を ${rate}倍すると、上の ${base}も ${rate}倍に なって ${compared}に なるからだよ。`,
       },
       asked === 'rate' ? '' : unit,

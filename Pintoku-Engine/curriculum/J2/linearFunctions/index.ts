@@ -1,6 +1,7 @@
 import {listFunctionForms} from '../../../rules/functions/functionForms';
 import {
   buildGraph,
+  buildSketch,
   buildValueTable,
   listStepSegments,
 } from '../../../rules/functions/graphFigure';
@@ -55,7 +56,7 @@ const slopeAndInterceptQuestion = defineQuestion<{
           title: 'グラフのどこのこと？',
           body: `$${line.source}$のグラフで、${names.join('と')}は何を表していたかな。`,
           narration: '直線のかたむき方と、$y$軸を横切る場所に注目しよう。',
-          figure,
+          figure: buildSketch(figure),
         },
         {
           title: '値を入れてみよう',

@@ -149,13 +149,15 @@ function buildSlopeStep(
   };
 }
 
+function sortByAxisDistance(points: Point[]): Point[] {
+  return points.toSorted((left, right) => left.x.abs().compare(right.x.abs()));
+}
+
 function buildInterceptStep(
   {line, points}: LineConditions,
   isBlank: boolean,
 ): StepDraft {
-  const [point] = points.toSorted((left, right) =>
-    left.x.abs().compare(right.x.abs()),
-  );
+  const [point] = sortByAxisDistance(points);
   const template = `${line.formula.sub(line.b)}+b`;
   const equation = `${formatSubstitution(template, {x: point.x})}=${point.y}`;
   const basis = point.x.isZero
@@ -195,8 +197,8 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
         );
   const answer = requested?.answer ?? buildLineAnswer({a, b});
   const lastLetter = askedLetters.at(-1);
-  const checkedPoint = points.at(-1)!;
-  const graph = buildGraph([line], points);
+  // The point that gave the intercept would fit a wrong slope too.
+  const checkedPoint = sortByAxisDistance(points).at(-1)!;
   const steps = [
     buildSlopeStep(conditions, lastLetter === 'a'),
     buildInterceptStep(conditions, lastLetter === 'b'),
@@ -205,7 +207,7 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
       body: `傾きと切片が決まれば、直線は1本に決まる。$y=ax+b$の$a$に$${a}$、$b$に$${b}$を入れよう。\n$y=${request ? formula : '\\square'}$`,
       narration: '$x$と$y$は文字のまま残すよ。符号に気をつけて書こう。',
       reason: `$y$軸上の高さ$${b}$から出発して、$x$が1ふえるごとに$${a}$ずつ変わる、という意味の式になるんだ。`,
-      figure: graph,
+      figure: buildGraph([line], points),
     },
   ].slice(0, lastLetter ? 'ab'.indexOf(lastLetter) + 1 : undefined);
   return {
@@ -227,7 +229,7 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
           ...buildGraph([], points),
           segments: slope
             ? []
-            : listStepSegments(points[0], checkedPoint, ['?', '?']),
+            : listStepSegments(points[0], points[1], ['?', '?']),
         },
       },
     ],
@@ -239,7 +241,6 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
       check: `$x=${checkedPoint.x}$のとき $${formatEvaluation(formula, {x: checkedPoint.x}, checkedPoint.y)}$`,
       takeaway: '直線の式は、傾き → 切片の順に決めよう。',
       narration: `答えは${answer.text}。通る点を代入すれば、自分で確かめられるね。`,
-      figure: graph,
     },
     bindings: [
       ...(requested?.bindings ?? []),

@@ -48,6 +48,21 @@ export function buildRightTriangle(
   };
 }
 
+/** The square on each side of the triangle of buildRightTriangle. */
+function listSideSquares(a: number, b: number): GeometryElement[] {
+  // prettier-ignore
+  const squares: Position[][] = [
+    [ORIGIN, [-a, 0], [-a, -a], [0, -a]],
+    [ORIGIN, [b, 0], [b, b], [0, b]],
+    [[-a, 0], [0, b], [-b, a + b], [-a - b, a]],
+  ];
+  return squares.map((points, index) => ({
+    kind: 'polygon',
+    points,
+    tone: index < 2 ? 'secondary' : 'accent',
+  }));
+}
+
 /** The three ways to use the theorem on sides a, b and c. */
 export function listTheoremRules(setting: string): FormulaRule[] {
   return [
@@ -150,14 +165,18 @@ export const RIGHT_TRIANGLE: FormulaModel = {
       : {givens: {...(a && {a}), ...(b && {b})}};
   },
   rules: listTheoremRules(''),
-  buildFigure: buildRightTriangle,
+  buildFigure: context =>
+    buildRightTriangle(
+      context,
+      context.showsIdea ? listSideSquares : undefined,
+    ),
   observation:
     '直角に向かい合う、いちばん長い辺が斜辺だね。求める辺は、斜辺かな、それ以外の辺かな。',
   takeaway: '直角三角形を見つけて、どれが斜辺かを先に確かめよう。',
   simplerExplanation:
     '辺が3、4、5の直角三角形でためそう。$3^2+4^2=5^2$で、短い2辺の2乗の和が、斜辺の2乗になるね。',
   alternativeMethod:
-    '求める長さを$x$として三平方の定理の等式を作り、二次方程式として解いてもいいよ。長さだから、正の解を選ぼう。',
+    'わかっている2辺を同じ数でわり、小さい相似な直角三角形で計算してから、もとの大きさにもどしてもいいよ。',
   listPractice(random) {
     const [a, b] = [random.pickInteger(2, 5), random.pickInteger(6, 9)];
     return [
@@ -199,6 +218,7 @@ function createRatioRules(
 
 const SET_SQUARE = {
   ...RIGHT_TRIANGLE,
+  buildFigure: buildRightTriangle,
   topic: '特別な直角三角形',
   observation: '角の大きさに注目しよう。どちらの三角定規と同じ形かな。',
   takeaway: '三角定規の辺の比は、$1:1:\\sqrt{2}$と$1:2:\\sqrt{3}$。',

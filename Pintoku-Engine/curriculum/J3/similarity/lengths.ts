@@ -48,6 +48,13 @@ function createProportionRules(
     body: `${basis}[${partner}]：[${target}]は<${lower}>：<${upper}>と等しいから、[${target}]は[${partner}]の<${upper}÷${lower}>倍。`,
     narration: '比を作るときは、対応する順番をそろえよう。',
     reason,
+    equation: {
+      relation: `${lower}:${upper}=${partner}:${target}`,
+      basis,
+      reducedSide: `${lower}×${target}`,
+      solving:
+        '比例式では、外側の項の積と内側の項の積が等しい。できた方程式を解こう。',
+    },
     mistake: {
       formula: `${partner}×${lower}÷${upper}`,
       name: '比の対応のまちがい',

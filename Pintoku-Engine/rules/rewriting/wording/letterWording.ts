@@ -103,7 +103,7 @@ export const LETTER_WORDING: Record<
   distribute: ([multiplier, ...terms], source) => {
     const signRule = multiplier.hasMinusSign
       ? `${source}は、かっこの中全体をひくという意味。だから、すべての項の符号を変えてはずす。`
-      : `前が＋のかっこは、中の項をそのままたせばいい。前が−のかっこは、中全体をひくから、すべての項の符号を変えてはずす。`;
+      : `${source}をたすことは、${formatList(terms)}を順にたすのと同じだから、そのままはずせる。符号が変わるのは、前が−のかっこだけだよ。`;
     const isSignOnly = multiplier.abs().equals(1);
     return {
       title: isSignOnly ? 'かっこをはずす' : '分配法則を使う',

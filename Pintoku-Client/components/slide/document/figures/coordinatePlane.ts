@@ -109,12 +109,14 @@ export function drawCoordinatePlane(drawing: Drawing, plane: Plane): void {
   const project = ([x, y]: Point): Point => [scaleX(x), scaleY(y)];
   const origin = project([clamp(0, ...xRange), clamp(0, ...yRange)]);
 
-  listAxisTicks(xRange, width, MIN_GRID_SPACING).forEach(x =>
-    drawing.addVerticalLine(scaleX(x), 0, -height, GRID_PAINT),
-  );
-  listAxisTicks(yRange, height, MIN_GRID_SPACING).forEach(y =>
-    drawing.addHorizontalLine(scaleY(y), 0, width, GRID_PAINT),
-  );
+  if (!plane.isSketch) {
+    listAxisTicks(xRange, width, MIN_GRID_SPACING).forEach(x =>
+      drawing.addVerticalLine(scaleX(x), 0, -height, GRID_PAINT),
+    );
+    listAxisTicks(yRange, height, MIN_GRID_SPACING).forEach(y =>
+      drawing.addHorizontalLine(scaleY(y), 0, width, GRID_PAINT),
+    );
+  }
   const xAxisEnd: Point = [width + 10, origin[1]];
   const yAxisEnd: Point = [origin[0], -height - 10];
   drawArrow(drawing, [[0, origin[1]], xAxisEnd], AXIS_PAINT);
@@ -184,6 +186,9 @@ export function drawCoordinatePlane(drawing: Drawing, plane: Plane): void {
     );
   }
 
+  if (plane.isSketch) {
+    return;
+  }
   const xTickWidth = drawing.measureLabels(
     xRange.map(x => formatTick(Math.round(x))),
     TICK_STYLE,
