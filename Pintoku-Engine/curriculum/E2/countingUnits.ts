@@ -49,7 +49,7 @@ export const countingUnits = defineUnit({
     if (
       exponent === null ||
       problem.calculation ||
-      /位|くらい/.test(problem.sentence)
+      /位|くらい|分数で/.test(problem.sentence)
     ) {
       return null;
     }

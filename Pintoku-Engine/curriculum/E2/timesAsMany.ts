@@ -81,10 +81,7 @@ export const timesAsMany = defineUnit({
   buildExplanation({question, rate}, problem) {
     const {asked, unit, conversion} = question;
     const solution = solveRateQuestion(question, rate);
-    const {operation, mistake} = solution;
-    const result = problem.sentence.includes('分数で')
-      ? createNumeral(solution.result.value, 'fraction')
-      : solution.result;
+    const {operation, result, mistake} = solution;
     const [base, compared] = [question.base, question.compared].map(
       amount => formatValue(amount?.latex ?? '□') + unit,
     );

@@ -69,7 +69,9 @@ export const estimates = defineUnit({
     // 和を四捨五入する rounds the result instead, as does がい数で求める for a product or quotient.
     const roundsFirst =
       /見[積つ]も|[が概]い?算|がい数にして/.test(problem.sentence) ||
-      !/[×÷]|(?:[和差]|答え)を,?四捨五入/.test(problem.sentence);
+      !/[×÷]|(?:[和差]|答え)を,?(?:四捨五入|[^。]*がい数にし)/.test(
+        problem.sentence,
+      );
     if (
       !target ||
       !expression ||

@@ -109,7 +109,12 @@ export const representativeValues = defineUnit({
         /(中央値|最(?:頻|ひん)値|平均値|はんい)(?:\((?:メジアン|モード|レンジ)\))?/,
       )
       .map(([, name]) => name.replace('ひん', '頻').replace('はんい', '範囲'));
-    const data = names.length > 0 ? takeDataList(reader) : null;
+    // Unless the data is in that unit, 「最頻値は何回」 asks how often the value occurs.
+    const counter = /何([回個こ人])/.exec(problem.sentence)?.[1];
+    const asksFrequency =
+      counter && problem.sentence.split(counter).length === 2;
+    const data =
+      names.length > 0 && !asksFrequency ? takeDataList(reader) : null;
     const sorted =
       data?.values.toSorted((left, right) => left.compare(right)) ?? [];
     return data && names.every(name => describeStatistic(name, sorted).value)

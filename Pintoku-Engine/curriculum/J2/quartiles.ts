@@ -170,7 +170,7 @@ function buildQuartileDraft({
 
 const quartileQuestion = defineQuestion<QuartileQuestion>({
   trigger: /四分位|箱ひげ図/,
-  readQuestion(reader) {
+  readQuestion(reader, {sentence}) {
     const requests = reader.takeMatches(
       /第([1-3一二三])四分位数(?:\(中央値\))?|(中央値)|(四分位範囲)|四分位数|箱ひげ図(?=を書き|に表)/,
     );
@@ -190,6 +190,7 @@ const quartileQuestion = defineQuestion<QuartileQuestion>({
     reader.skipDataDescription(/四分位(?:数|範囲)|中央値|箱ひげ図/);
     return (
       askedIndexes.length > 0 &&
+      !/四分位(?:数|範囲)(?:で|を[表示]し[たて])/.test(sentence) &&
       data.length > 0 &&
       data.length <= MAX_DATA_COUNT && {
         data,

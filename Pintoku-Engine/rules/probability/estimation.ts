@@ -11,7 +11,7 @@ const QUESTION_PATTERN = /([^。]*(?:およそ|約)[^。]*)/;
 const ROUNDING_PATTERN = /([一十百])の位を四捨五入|([十百千])の位まで/;
 /** Such wording relates the counts in a way that one proportion does not express. */
 const COMPLICATION_PATTERN =
-  /より|倍|[%割]|ずつ|残り|以外|平均|半分|[れり][か替]え|[代か]わりに|さらに|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
+  /より|倍|[%割]|ずつ|残り|以外|平均|半分|[れり][か替]え|[代か]わりに|さらに|など|した[^,。]*の(?:中|うち)の[^,。]*何|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
 const NEGATION_PATTERN = /ない|なかっ|ません/;
 const GENERIC_NOUN_PATTERN =
   /^(?:中|出|入|含|答|調|見|回答|回数|個数|人数|結果|生徒|人|数|混|[一-鿿]*調査|検査)$/;
@@ -101,7 +101,9 @@ export function isSameAttribute(clause: string, other: string): boolean {
   const attributes = listAttributes(clause);
   return (
     attributes.length > 0 &&
-    attributes.every(noun => other.includes(noun)) &&
+    attributes.every(noun =>
+      new RegExp(`(?<![不無非未])${noun}`).test(other),
+    ) &&
     NEGATION_PATTERN.test(clause) === NEGATION_PATTERN.test(other)
   );
 }

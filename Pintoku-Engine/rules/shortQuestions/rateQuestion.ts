@@ -5,6 +5,7 @@ import {
   createNumeral,
   createOperation,
   type Numeral,
+  type NumeralForm,
   type Operation,
 } from '../../math/numeral';
 import type {Problem} from '../../problem/types';
@@ -31,11 +32,17 @@ export interface RateQuestion {
   unit: string;
   /** Markup such as 2kg＝2000g, when a given amount had another unit. */
   conversion: string;
+  /** The form that the question asks the answer to have. */
+  form?: NumeralForm;
 }
 
 const [BASE, COMPARED] = ['base', 'compared'].map(
   name => `(?<${name}>${NUMBER_OR_BLANK}|ある数)(?<${name}Unit>${ANY_UNIT})?`,
 );
+const FORM_BY_NAME: Record<string, NumeralForm> = {
+  小数: 'decimal',
+  分数: 'fraction',
+};
 const AMOUNT_NOUN =
   '(?:(?:の|にあたる)(?:長さ|重さ|かさ|大きさ|人数|金額|ねだん|値段|量|数))?';
 
@@ -84,6 +91,7 @@ export function readRateQuestion(
     rateText: groups.rate,
     unit: formatUnit({symbol}),
     conversion: '',
+    form: FORM_BY_NAME[/[小分]数(?=で)/.exec(problem.sentence)?.[0] ?? ''],
   };
   for (const name of (['base', 'compared'] as const).filter(
     each => each !== asked,
@@ -129,7 +137,13 @@ export function solveRateQuestion(
     asked === 'compared'
       ? createOperation(question.base!, '×', knownRate!)
       : createOperation(question.compared!, '÷', (knownRate ?? question.base)!);
-  const result = computeOperation(operation);
+  const computed = computeOperation(operation);
+  const result = question.form
+    ? createNumeral(computed.value, question.form)
+    : computed;
+  if (question.form === 'decimal' && result.parts) {
+    throw new RangeError(`result ${result.latex} has no terminating decimal`);
+  }
   const [base, rate, compared] = [
     question.base,
     knownRate,

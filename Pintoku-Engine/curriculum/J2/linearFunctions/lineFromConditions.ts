@@ -298,6 +298,7 @@ export const lineFromConditionsQuestion = defineQuestion<LineConditions>({
       slopes.length + points.length !== 2 ||
       second?.x.equals(first.x) ||
       requestCount > 1 ||
+      /(?:グラフ|直線)を書き/.test(sentence) ||
       !'ab'.includes(askedLetters.join(''))
     ) {
       return null;
