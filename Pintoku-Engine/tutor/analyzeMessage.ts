@@ -14,6 +14,28 @@ export interface AnalyzedMessage {
 /** As in しにたーい. */
 const DRAWL_PATTERN = /(?<=[ぁ-ん])[ー〜～]+(?![\d０-９])/g;
 
+/** Dialect and chat spellings, with the standard words that patterns use. */
+const COLLOQUIALISMS: [RegExp, string][] = [
+  [/あかん|ばつ(?=[?。]*$|[なにだでや])/g, 'だめ'],
+  [/(?<=\d[^\dをでら]{0,2}|ざん|算)や(?=ったら|と)|(?<=だめ)や(?=った)/g, 'だ'],
+  [/(?<=[てでも])ええ/g, 'いい'],
+  [/(?<=[さかけらえせ])んでも?(?=いい)/g, 'なくても'],
+  [/てしも[うー]?た|てもう?た/g, 'ちゃった'],
+  [/(?<=\d)なっ/g, 'になっ'],
+  [/おんなじ/g, 'おなじ'],
+  [/ど[うーお]?[いゆ][うー]?(?=こと|いみ|意味)/g, 'どういう'],
+  [/ち(?:っちゃ|っさ|いちゃ)/g, 'ちいさ'],
+  [/(?<=[すや]|[にう]な)んの/g, 'るの'],
+  [/(?<=[\da-z)]|ざん|算)ちゃう(?=ん|の|[?])/g, 'じゃない'],
+];
+
+function standardizeText(text: string): string {
+  return COLLOQUIALISMS.reduce(
+    (result, [pattern, word]) => result.replace(pattern, word),
+    replaceOperatorWords(foldText(text)),
+  );
+}
+
 function getReading({surface, reading}: Morpheme): string {
   return (/[一-鿿]/.test(surface) && reading) || surface;
 }
@@ -47,7 +69,7 @@ export function analyzeMessage(
   const [foldedMessage, messageReading] = [
     message,
     morphemes.map(getReading).join('').replace(DRAWL_PATTERN, ''),
-  ].map(text => replaceOperatorWords(foldText(text)));
+  ].map(standardizeText);
   const innerOffsets = findInnerOffsets(messageReading, morphemes);
   return {foldedMessage, messageReading, morphemes, innerOffsets};
 }

@@ -57,7 +57,10 @@ export function leaksAnswer(
     .slice(0, isAnswerUnlocked ? undefined : -1)
     .map(({body, narration}) => `${body}\n${narration}`);
   const withheldAnswers: WithheldAnswer[] = similarProblems.filter(
-    ({isRevealed}) => !isRevealed,
+    // One that has this problem's own numbers is already answered by the slides.
+    problem =>
+      !problem.isRevealed &&
+      !pairsProblemWithAnswer(`${problemText}。${answer.text}`, problem),
   );
   if (!isAnswerUnlocked) {
     const viewedTexts = shownTexts.slice(0, slideIndex + 1);

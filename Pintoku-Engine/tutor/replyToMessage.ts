@@ -18,10 +18,8 @@ import {
 } from './replies/answerRequests';
 import {respondToCheckQuestion} from './replies/check';
 import {respondToCourtesy} from './replies/courtesy';
-import {
-  respondToArithmeticIdea,
-  respondToCommonQuestion,
-} from './replies/generalKnowledge';
+import {respondToArithmeticIdea} from './replies/arithmeticIdeas';
+import {respondToCommonQuestion} from './replies/commonQuestion';
 import {
   listSimplerExplanations,
   respondToAdviceRequest,
@@ -38,7 +36,11 @@ import {
   respondToStoryQuestion,
 } from './replies/stories';
 import {respondToStudyTalk} from './replies/studyTalk';
-import {respondToTermQuestion} from './replies/terms';
+import {
+  respondToConversionQuestion,
+  respondToReadingQuestion,
+} from './replies/symbols';
+import {respondToTermComparison, respondToTermQuestion} from './replies/terms';
 import {respondToWhatIf} from './replies/whatIf';
 import {hasPersonalInformation} from './safety/personalInformation';
 import {screenMessage} from './safety/screenMessage';
@@ -58,17 +60,20 @@ export interface ChatReply {
 /** From the most specific kind of message to the least. */
 const RESPONDERS: Responder[] = [
   respondToAnswerRequest,
+  respondToStoryQuestion,
   respondToTermQuestion,
   respondToAnswerForm,
   respondToArithmeticIdea,
   respondToOfferedValue,
-  respondToOtherProblem,
   respondToWhatIf,
+  respondToOtherProblem,
+  respondToConversionQuestion,
   respondToNumberOrigin,
   respondToOtherStory,
-  respondToStoryQuestion,
   respondToOperationQuestion,
   respondToCommonQuestion,
+  respondToReadingQuestion,
+  respondToTermComparison,
   respondToStudyTalk,
   respondToCheckQuestion,
   respondToOtherMethod,

@@ -5,9 +5,12 @@ export const MAX_SENTENCE_COUNT = 3;
 const BLANK_PATTERN = /□|\\square/;
 const FORMULA_PATTERN = /^(?:\$[^$]*\$[、 ]*)+(?:（[^（）]*）)?。?$/;
 const OPEN_FORMULA_PATTERN = /^\$([^$□]+?)\s*=\s*(?:□|\\square)\s*\$[^$]*$/;
+const TRAILING_BLANK_PATTERN =
+  /(?:(\s*=\s*)(?:□|\\square)\s*\$|(?<=[、 はで])(?:□|\$\\square\$))[^$、。ぁ-ん]{0,6}$/;
 const SPOKEN_ENDING_PATTERN =
   /(?:[よねなか？！、]|[おこそとのぼもよろご]う|んだ|です|ます|[てで]ごらん|さい)$/;
-const PLAIN_ENDING_PATTERN = /(?:[うくぐすむるいただ]|(?<![\dずく])つ)$/;
+const PLAIN_ENDING_PATTERN =
+  /(?:[うくぐすむるいただ]|(?<!ん)ぶ|(?<![\dずく])つ)$/;
 
 export function splitSentences(markup: string): string[] {
   return (
@@ -55,6 +58,12 @@ function completeSentence(sentence: string): string {
   if (isFormula(text)) {
     return completeFormula(text.replace(/^\$\s*=/, '$'));
   }
+  if (TRAILING_BLANK_PATTERN.test(text)) {
+    return text.replace(
+      TRAILING_BLANK_PATTERN,
+      (_, equals?: string) => `${equals ? '$ は ' : ''}どう なるかな。`,
+    );
+  }
   const plainText = stripRuby(text);
   if (SPOKEN_ENDING_PATTERN.test(plainText)) {
     return /[？！、]$/.test(text) ? text : `${text}。`;
@@ -64,7 +73,11 @@ function completeSentence(sentence: string): string {
 
 /** Joins the lines of `markup` into the different, complete sentences of one reply. */
 export function composeSentences(markup: string): string {
-  return [...new Set(splitSentences(markup).map(completeSentence))]
+  return [
+    ...new Set(
+      splitSentences(markup.replace(/^だから、?/, '')).map(completeSentence),
+    ),
+  ]
     .slice(0, MAX_SENTENCE_COUNT)
     .join('');
 }

@@ -22,10 +22,14 @@ export const HOME = joinWords(
 );
 
 export const WHY_PATTERN = compileWords(`
-  なんで(?!す|し|も) 何で(?!す|し|も) なにゆえ なぜ ど[うーお]?して(?!も) なんのため 何のため りゆう わけは
+  なんで(?!す|し|も) 何で(?!す|し|も) なにゆえ なぜ ど[うーお]?して(?!も) なんのため 何のため りゆう わけは なぞ(?!なぞ)[?。]*$ [るくす]いみ[はがっ?]*$ いみある
 `);
 /** Objections such as 「たすんじゃないの？」 ask for a reason without saying why. */
 export const DOUBT_PATTERN = compileWords(`
   だめ あかん いけない ひつよう いるの いら(?:ない|ん)の なきゃ なくても [てで]も?いい ないの じゃな[いく] のに
   へん(?:だ|じゃ|な|$) おかし ふしぎ なっとく ほんと
 `);
+/** 「ケーキでいうと？」, 「ブロックでやって」 */
+export const ANALOGY_PATTERN = compileWords(
+  'たとえ で(?:せつめい|おしえ|いうと|いったら|やって(?![もた])|かんがえ(?:ると|て|たら)|みせ|あらわ[すし])',
+);

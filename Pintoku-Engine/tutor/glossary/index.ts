@@ -56,7 +56,8 @@ export function findTerm(foldedSubject: string): GlossaryEntry | undefined {
     return (
       foldedSubject.endsWith(name) &&
       (isDistinctive(name) ||
-        /(?:^|[の、,。?\d]|そもそも|ねえ|先生)$/.test(prefix))
+        /(?:^|[の、,。?]|そもそも|ねえ|先生)$/.test(prefix) ||
+        (/\d$/.test(prefix) && /倍|ばい|割|わり/.test(name)))
     );
   })?.entry;
 }

@@ -7,7 +7,7 @@ import {
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
-import {describeFigureWorking} from '../findWorking';
+import {describeFigureWorking} from '../slideStatements';
 import {compilePattern} from '../foldText';
 import {
   containsNotation,
@@ -59,14 +59,15 @@ export function findOtherProblem(
 export function refuseOtherAnswer(
   conversation: Conversation,
   otherProblemText?: string,
+  [earlyOpening, laterOpening] = ['ほかの もんだいの ', 'ほかの問題の'],
 ): ReplyCandidates {
   const other = otherProblemText
     ? explainVariant(conversation, otherProblemText)
     : null;
   const refusal = pickWording(
     conversation,
-    'ほかの もんだいの こたえは いわないけれど、ヒントを だすね。',
-    'ほかの問題の答えは言わないけれど、ヒントを出すね。',
+    `${earlyOpening}こたえは いわないけれど、ヒントを だすね。`,
+    `${laterOpening}答えは言わないけれど、ヒントを出すね。`,
   );
   const hints = [
     ...(other?.slides.slice(0, 2).map(slide => slide.body) ?? []),

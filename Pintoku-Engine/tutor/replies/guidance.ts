@@ -7,13 +7,14 @@ import {
 } from '../conversation';
 import {compileWords} from '../foldText';
 import {sortByRelevance} from '../rankPassages';
-import {describeStep, explainStep} from './steps';
+import {ANALOGY_PATTERN} from '../vocabulary';
+import {describeStep, explainStep} from '../stepTexts';
 
 const CONFUSION_PATTERN = compileWords(`
   わか(?:らな|らん|んな|んね|りませ|らへ)[いん]? いみふ むず(?:かし)?い? かんたんに やさしく わかりやすく わかりにく くわしく ゆっくり
   ピンとこ ややこし こんがら こんらん ごちゃごちゃ むり つまず できない にがて さっぱり りかいでき ついていけ たすけて
-  もう(?:いっ|1|いち)(?:かい|ど) もっかい ど[うー]?[いゆ][うー]?こと たとえ れいを ^[えず](?:で|に|を) [絵図][でにを]
-  で(?:せつめい|おしえ) ^(?:え+|は|ん|うーん|へ)?[?…っ]*$
+  もう(?:いっ|1|いち)(?:かい|ど) もっかい ど[うー]?[いゆ][うー]?こと ${ANALOGY_PATTERN.source} れいを ^[えず](?:で|に|を) [絵図][でにを]
+  ^(?:え+|は|ん|うーん|へ)?[?…っ]*$
 `);
 const INTENSIFIER_PATTERN = /もっと|まだ|ぜんぜん|やっぱり?|よく|して|いみ/g;
 const PROCEDURE_PATTERN = compileWords(`

@@ -8,16 +8,18 @@ import {
   type Conversation,
   type Responder,
 } from '../conversation';
-import {listStatements} from '../findWorking';
+import {findCommonReply} from '../commonQuestions';
+import {listStatements} from '../slideStatements';
 import {compileWords, foldText} from '../foldText';
+import {findGivenCalculation} from '../inferMistake';
 import {
   containsNotation,
   listNotationMentions,
   type NotationMention,
 } from '../messageNotation';
-import {isCause, isFormula, splitSentences} from '../sentences';
+import {isCause, isFormula, splitSentences, takeSentences} from '../sentences';
+import {describeStep, explainStep, listCalculationSteps} from '../stepTexts';
 import {WHY_PATTERN} from '../vocabulary';
-import {describeStep, explainStep} from './steps';
 
 const ORIGIN_PATTERN = compileWords(String.raw`
   ど[こっ]から どこの どこにあ どうや?って(?:で[たてる]|だ[しす]|もとめ) なんの(?:かず|すう|こと|\d) 何の[数こ\d]
@@ -58,7 +60,7 @@ function findCalculation(
 function yieldsNumber(sentence: string, source: string): boolean {
   const text = foldText(stripRuby(sentence));
   return (
-    containsNotation(text.replace(OUTCOME_PATTERN, '→'), `${source}→`) ||
+    containsNotation(text.replace(OUTCOME_PATTERN, '→ '), `${source}→`) ||
     (containsNotation(text, source) &&
       !containsNotation(text.split('=')[0], source))
   );
@@ -101,6 +103,28 @@ function findOrigin(
   return {text: sentences.join('\n'), strength: outcome ? 1 : 0};
 }
 
+/** 「80xって何？」: the step that puts a story's quantities into letters names it. */
+function describeStoryTerm(
+  {explanation: {expression = '', slides}}: Conversation,
+  {source, markup}: NotationMention,
+): string | null {
+  const [, coefficient, letter] = /^([\d.]+)([a-z])$/.exec(source) ?? [];
+  return letter && mentions(expression, source)
+    ? `${takeSentences(slides[2].body, 1)}${markup} は $${coefficient}×${letter}$ のことだね。${slides[2].reason}`
+    : null;
+}
+
+function describeUnshownNumber(
+  {explanation}: Conversation,
+  {source, markup}: NotationMention,
+): string | null {
+  const calculation = findGivenCalculation(explanation, source);
+  return (
+    calculation &&
+    `その ${markup}は、$${calculation}$ を 計算すると 出て くるよ。${explanation.slides.at(-2)?.body}`
+  );
+}
+
 /** Quotes the clause of a story that gives the number. */
 function describeGivenNumber(
   conversation: Conversation,
@@ -125,19 +149,24 @@ export const respondToNumberOrigin: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
   const {slides, problemText, answer} = explanation;
   const isOriginQuestion = matchesMessage(conversation, ORIGIN_PATTERN);
-  const isChangeQuestion = [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
-    matchesMessage(conversation, pattern),
-  );
+  const isChangeQuestion =
+    [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
+      matchesMessage(conversation, pattern),
+    ) && !findCommonReply(conversation);
   const numbers = listNotationMentions(foldedMessage);
   const isGiven = ({source}: NotationMention) =>
     containsNotation(foldMarkup(problemText), source);
   const mention = isOriginQuestion
     ? numbers.at(-1)
     : isChangeQuestion && numbers.findLast(number => !isGiven(number));
-  if (!mention) {
+  if (!mention || (isGiven(mention) && findCommonReply(conversation))) {
     return null;
   }
-  const origins = [...slides.slice(2, -1), ...slides.slice(0, 2)]
+  const origins = [
+    ...slides.slice(2, -1),
+    ...slides.slice(0, 2),
+    ...listCalculationSteps(conversation),
+  ]
     .flatMap(slide => findOrigin(conversation, slide, mention) ?? [])
     .sort(
       (left, right) => Math.sign(right.strength) - Math.sign(left.strength),
@@ -150,13 +179,22 @@ export const respondToNumberOrigin: Responder = conversation => {
     );
   } else if (
     strength === 0 &&
-    answer.values.some(value =>
-      numbers.some(({source}) => source === foldText(value)),
-    )
+    answer.values.some(value => mentions(value, numbers[0].source))
   ) {
     // The last step hides the answer behind a □, so no slide shows where it comes from.
-    const lastStep = slides[slides.length - 2];
-    texts.unshift(describeStep(lastStep));
+    texts.unshift(
+      pickWording(
+        conversation,
+        `その ${mention.markup}は、さいごの けいさんで でて くるよ。`,
+        `その ${mention.markup} は、最後の計算で出てくるよ。`,
+      ) + slides[slides.length - 2].body,
+      describeStep(slides[slides.length - 2]),
+    );
   }
-  return texts.length > 0 ? buildAnswer(...texts) : null;
+  const candidates = buildAnswer(
+    describeStoryTerm(conversation, mention),
+    ...texts,
+    isOriginQuestion && describeUnshownNumber(conversation, mention),
+  );
+  return candidates.texts.length > 0 ? candidates : null;
 };

@@ -10,27 +10,31 @@ import {
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
-import {findWorking} from '../findWorking';
+import {listStatements} from '../slideStatements';
 import {compilePattern} from '../foldText';
+import {inferMistake} from '../inferMistake';
 import {
   containsNotation,
   listNotationMentions,
+  listNumbers,
   type NotationMention,
 } from '../messageNotation';
 import {sortByRelevance} from '../rankPassages';
 import {WHY_PATTERN} from '../vocabulary';
 import {isInExplanation} from './answerRequests';
 import {describeCheck} from './check';
-import {explainStep} from './steps';
+import {explainStep, findNearestMove} from '../stepTexts';
 
 const UNIT =
   '(?:[a-z]+\\^?\\d?|[%°]|(?!倍[はを])[一-鿿]り?|こ|つ|にん|えん|[ほぼぽ]ん|まい|さつ|[ひびぴ]き|だい|わ|かい|さい|[ふぷ]ん|ど|せんち|ぱーせんと)?';
+const TIME_PATTERN = /\d+(?:時間?|じ(?:かん)?)\d+(?:分|[ふぷ]ん)/;
 const OFFER_PATTERN = compilePattern(
   `^${UNIT}(?:` +
     [
       'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|(?:おなじ|同じ)(?!考|かんが|やり|方|よう|ふう)))',
       'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
-      'にな(?:った|っちゃ|りました|らない)|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ|[言い]って)|は(?:だめ|ちがう|違|まちが|間違)',
+      'にな(?:った|っちゃ|ってしま|りました|らない|る(?:んだ|けど|よ))|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ|[言い]って)|は(?:だめ|ちがう|違|まちが|間違)',
+      '[もが](?:答|こた)え|だけ(?:じゃ|でしょ|だと)|のまま|まで(?:は|しか)?(?:でき|[いき]った|[き来]た|[出で]た)|で(?:おわり|終わり|[とや止]め)|(?:って|と)(?:思|おも)|でした|だった(?!ら)|なった',
       '(?:です|だ)?[?!。]*$',
     ].join('|') +
     ')',
@@ -39,6 +43,7 @@ const OFFER_PATTERN = compilePattern(
 function replyToStatement(
   conversation: Conversation,
   markup: string,
+  correction?: string,
 ): ReplyCandidates {
   const {bindings, slides} = conversation.explanation;
   const isTrue = verifyStatements([markup], {bindings}).length === 0;
@@ -53,11 +58,13 @@ function replyToStatement(
         `ううん、${markup} には ならないよ。`,
         `ううん、${markup} は成り立たないよ。`,
       );
+  const texts = sortByRelevance(
+    conversation.foldedMessage,
+    slides.slice(2, -1).map(explainStep),
+  );
   return buildAnswer(
-    ...sortByRelevance(
-      conversation.foldedMessage,
-      slides.slice(2, -1).map(explainStep),
-    ).map(text => verdict + text),
+    !isTrue && correction && correction + texts[0],
+    ...texts.map(text => verdict + text),
   );
 }
 
@@ -72,7 +79,10 @@ export const respondToOfferedValue: Responder = conversation => {
     grade,
     takeaway,
   } = explanation;
-  const mentions = listNotationMentions(foldedMessage);
+  const time = TIME_PATTERN.exec(foldedMessage)?.[0];
+  const mentions = time
+    ? [{source: time, markup: time, hasOperation: false}]
+    : listNotationMentions(foldedMessage);
   const getOffer = ({source}: NotationMention) =>
     OFFER_PATTERN.exec(
       foldedMessage.slice(foldedMessage.lastIndexOf(source) + source.length),
@@ -108,7 +118,9 @@ export const respondToOfferedValue: Responder = conversation => {
       `${markup}でも、同じ大きさになるね。`,
     );
     return buildAnswer(
-      hasOperation && !/[a-z√]/.test(source) ? opening + takeaway : hint,
+      hasOperation && !/[a-z√]/.test(source)
+        ? opening + takeaway
+        : `${hint}\n${slides[slides.length - 2].body}`,
       hint,
     );
   }
@@ -121,9 +133,14 @@ export const respondToOfferedValue: Responder = conversation => {
       /^(?:って|[はて])/.test(foldedMessage.split(other.source)[1]),
   );
   if (subject && !mistakeName && !source.includes('=')) {
+    const value =
+      listNumbers(subject.source).every(number =>
+        isInExplanation(conversation, number),
+      ) && explainVariant(conversation, subject.markup)?.answer.text;
     return replyToStatement(
       conversation,
       `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
+      value ? `ううん、${subject.markup} は ${value} に なるよ。` : undefined,
     );
   }
   const diagnosis = mistakeName && hint;
@@ -138,7 +155,7 @@ export const respondToOfferedValue: Responder = conversation => {
       pickWording(
         conversation,
         'おしい、こたえる ことが まだ あるよ。',
-        'おしい、その値だけでは答えが全部そろっていないよ。',
+        'その値は答えの1つだけれど、それだけでは全部そろっていないよ。',
       ) + takeaway,
     );
   }
@@ -147,11 +164,12 @@ export const respondToOfferedValue: Responder = conversation => {
   }
   const isQuestionAboutStep =
     (isInExplanation(conversation, source) &&
-      WHY_PATTERN.test(foldedMessage)) ||
+      (hasOperation || WHY_PATTERN.test(foldedMessage))) ||
     (containsNotation(foldMarkup(prompt), source) &&
       /(?<!答え?|こたえ)[はが]$/.test(foldedMessage.split(source)[0]));
   const isNewProblem =
     hasOperation &&
+    !explanation.expression &&
     !/[a-z]/.test(answer.values.join('').replaceAll('frac', ''));
   if (
     outcome === 'unparsable' ||
@@ -161,23 +179,39 @@ export const respondToOfferedValue: Responder = conversation => {
   }
   const verdict = pickWording(
     conversation,
-    `こたえは ${markup}では ないよ。`,
-    `答えは ${markup} ではないよ。`,
+    `${hasOperation && explanation.expression ? 'しき' : 'こたえ'}は ${markup}では ないよ。`,
+    `${hasOperation && explanation.expression ? '式' : '答え'}は ${markup} ではないよ。`,
   );
   const isIntermediate =
     !containsNotation(foldMarkup(prompt), source) && source.length > 1;
+  const stepIndex = isIntermediate
+    ? slides.findIndex(
+        slide =>
+          slide.reason &&
+          listStatements(slide).some(sentence =>
+            containsNotation(foldMarkup(sentence), source),
+          ),
+      )
+    : -1;
   const working =
-    isIntermediate &&
-    slides
-      .slice(2)
-      .map(slide => findWorking(slide, [source])?.sentence)
-      .find(Boolean);
+    stepIndex >= 0 && slides[Math.min(stepIndex + 1, slides.length - 2)].body;
   return buildAnswer(
-    diagnosis && `${verdict}${diagnosis}\n${takeaway}`,
+    diagnosis &&
+      `${verdict}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
     working &&
       `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
-    ...[`${slides[2].body}\n${takeaway}`, slides[0].body, slides[1].body].map(
-      text => verdict + text,
+    ...[
+      ...sortByRelevance(
+        hasOperation ? foldedMessage : '',
+        slides.slice(2, -1).map(({body}) => `${body}\n${takeaway}`),
+      ),
+      slides[0].body,
+      slides[1].body,
+    ].map(
+      text =>
+        verdict +
+        (inferMistake(explanation, source.replace(/^[a-z]=/, '')) ?? '') +
+        text,
     ),
   );
 };

@@ -2,7 +2,7 @@ import {formatLatex, stripRuby} from '@pintoku/common';
 import {parseProblem} from '../../problem/parseProblem';
 import {matchesMessage} from '../analyzeMessage';
 import {buildAnswer, explainVariant, type Responder} from '../conversation';
-import {describeFigureWorking} from '../findWorking';
+import {describeFigureWorking} from '../slideStatements';
 import {compileWords} from '../foldText';
 import {listMentionedTerms} from '../glossary';
 import {sortByRelevance} from '../rankPassages';
@@ -67,9 +67,11 @@ export const respondToOtherMethod: Responder = conversation => {
     return null;
   }
   return buildAnswer(
-    ...sortByRelevance(conversation.messageReading, [
-      explanation.alternativeMethod,
-      ...explanation.simplerExplanations,
-    ]),
+    ...sortByRelevance(
+      conversation.messageReading
+        .replace(OTHER_METHOD_PATTERN, '。')
+        .replace(/つかっ?|やりかた|ほうほう/g, '。'),
+      [explanation.alternativeMethod, ...explanation.simplerExplanations],
+    ),
   );
 };

@@ -1,24 +1,19 @@
+import {isEarlyGrade} from '@pintoku/common';
 import type {ExplanationSlide} from '../../explanation/types';
 import {matchesMessage} from '../analyzeMessage';
-import {
-  buildAnswer,
-  foldMarkup,
-  type Conversation,
-  type Responder,
-} from '../conversation';
-import {listStatements} from '../findWorking';
+import {buildAnswer, type Conversation, type Responder} from '../conversation';
+import {listStatements} from '../slideStatements';
 import {compileWords} from '../foldText';
 import {listMentionedTerms} from '../glossary';
 import {mentionsMath, rankPassages} from '../rankPassages';
 import {sharesNounWithProblem} from '../relevance';
 import {
-  isCause,
-  isFormula,
   isQuestion,
   MAX_SENTENCE_COUNT,
   splitSentences,
   takeSentences,
 } from '../sentences';
+import {describeStep, explainStep, listCalculationSteps} from '../stepTexts';
 import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
 
 const NEXT_STEP_PATTERN = compileWords(
@@ -36,38 +31,17 @@ interface Passage {
   step?: ExplanationSlide;
 }
 
-/** What a step does, for a message that asks no why. */
-export function describeStep(slide: ExplanationSlide): string {
-  return [...splitSentences(slide.body), ...splitSentences(slide.reason ?? '')]
-    .filter(
-      (_, index, sentences) => !sentences.slice(0, index + 1).some(isCause),
-    )
-    .join('\n');
-}
-
-/** The step's move, then as much of its reason as fits in a reply. */
-export function explainStep({body, reason = ''}: ExplanationSlide): string {
-  const reasons = splitSentences(reason);
-  const moves = splitSentences(body);
-  return [
-    ...moves
-      .filter(move => !isFormula(move))
-      .slice(0, Math.max(1, MAX_SENTENCE_COUNT - reasons.length)),
-    ...reasons,
-    ...moves.filter(isFormula),
-  ].join('\n');
-}
-
 /** Of the ways to word a step, picks the one that says most of what the message names. */
 function answerAboutStep(
-  {foldedMessage}: Conversation,
+  {foldedMessage, explanation}: Conversation,
   step: ExplanationSlide,
   isWhy: boolean,
 ): string {
   const {body, narration, reason} = step;
-  const statements = splitSentences(narration).filter(
-    text => !isQuestion(text),
-  );
+  // Narration has kanji that the early grades have not learnt.
+  const statements = splitSentences(
+    isEarlyGrade(explanation.grade) ? '' : narration,
+  ).filter(text => !isQuestion(text));
   const wordings = [
     ...(isWhy
       ? [explainStep(step), `${body}\n${reason}`]
@@ -90,7 +64,11 @@ function listPassages(conversation: Conversation, isWhy: boolean): Passage[] {
   const namedStep =
     matchesMessage(conversation, LAST_STEP_PATTERN) && slides.at(-2);
   // Ties go to the slide that the child was looking at.
-  const steps = [...slides.slice(slideIndex), ...slides.slice(0, slideIndex)]
+  const steps = [
+    ...slides.slice(slideIndex),
+    ...slides.slice(0, slideIndex),
+    ...listCalculationSteps(conversation),
+  ]
     .filter(slide => slide.reason)
     .map(step => ({
       step,
@@ -100,7 +78,9 @@ function listPassages(conversation: Conversation, isWhy: boolean): Passage[] {
         ...splitSentences(step.reason ?? ''),
       ],
       reply: answerAboutStep(conversation, step, isWhy),
-      weight: step === namedStep ? 2 : 1,
+      weight:
+        (step === namedStep ? 2 : 1) *
+        (slides.includes(step) ? 1 : ASIDE_WEIGHT),
     }));
   const asides = [
     ...(isWhy ? [] : slides.slice(0, 2).map(slide => slide.body)),
@@ -163,26 +143,14 @@ export const respondToStepQuestion: Responder = conversation => {
     best?.step &&
     matchesMessage(conversation, NEXT_STEP_PATTERN) &&
     explanation.slides[explanation.slides.indexOf(best.step) + 1];
-  // A term's general reason comes first when the best step does not speak of that term.
-  const [uncoveredReasons, coveredReasons] = [false, true].map(isCovered =>
-    terms
-      .filter(
-        ({names}) =>
-          (!isWhy ||
-            names.some(name =>
-              foldMarkup(best?.reply ?? '').includes(name),
-            )) === isCovered,
-      )
-      .map(({reason}) => reason),
-  );
   return buildAnswer(
     nextStep && nextStep.reason && describeStep(nextStep),
-    ...uncoveredReasons,
     best?.reply,
-    ...coveredReasons,
+    ...(matchesMessage(conversation, WHY_PATTERN)
+      ? terms.map(({reason}) => reason)
+      : []),
     ...relevant.map(({reply}) => reply),
-    isWhy && passages[0].reply,
-    ...terms.map(term => term.definition + term.example),
+    ...terms.map(term => term.definition + takeSentences(passages[0].reply, 2)),
     ...passages.map(({reply}) => reply),
   );
 };

@@ -6,20 +6,25 @@ import {
   pickWording,
   type Responder,
 } from '../conversation';
-import {compileWords} from '../foldText';
+import {compileWords, foldText} from '../foldText';
+import {listStatements} from '../slideStatements';
 import {splitSentences} from '../sentences';
 import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
-import {explainStep} from './steps';
+import {explainStep} from '../stepTexts';
 
 const GOAL_PATTERN = compileWords(`
   (?:なに|なん|何)を?(?:もとめ|きかれ|きいて|こたえ|だせば|だすの) もんだい(?:ぶん)?の?(?:いみ|がよめ) どういうもんだい
 `);
 const EXPRESSION_PATTERN = compileWords(`
-  しき(?:は|って|を|が|の|に)?(?:どう|なに|なん(?!で)|たて|つくり|つくれ|かきかた|おしえ|わか[らん]|でき|[?]*$) どんなしき どうやって.{0,4}しき
+  (?<!こう|てい|ちゅう|とう)しき(?:は|を|が|の|に|って(?=どう))?(?:どう|なに|なん(?![でて])|たて|つくり|つくれ|かきかた|おしえ|わか[らん]|でき|[?]*$) どんなしき どうやって.{0,4}しき
 `);
 const UNIT_PATTERN = compileWords(`
-  たんい(?:は|って)?(?:なに|なん(?!で)|どう|どれ|どっち|[?]) こたえ(?:の|は)?(?:かきかた|どうかく|なんてかく)
+  たんいは?(?:なに|なん(?!で)|どう|どれ|どっち|[?]|.{1,5}でいい) こたえ(?:の|は)?(?:かきかた|どうかく|なんてかく)
 `);
+const OMISSION_PATTERN = /^(?:って|[はを])?(?:[書か]かな|つけな|つけわす|いる)/;
+const FORMULA_PATTERN = compileWords(
+  '^こうしき[はをが]?(?:おしえ|わすれ|わか[らん]|なんだっけ|どれ|[?])',
+);
 const OPERATION_CHOICE_PATTERN = compileWords(
   '(?:なに|なん)(?:ざん|さん) 何算 ざん.*どっち どっち.*ざん',
 );
@@ -36,7 +41,8 @@ const OPERATIONS = Object.entries({
 
 /** 「なにをもとめるの？」, 「しきはどうなるの？」, 「たんいは？」 */
 export const respondToStoryQuestion: Responder = conversation => {
-  const {problemText, expression, slides, answer} = conversation.explanation;
+  const {problemText, expression, slides, answer, takeaway} =
+    conversation.explanation;
   const sentences = splitSentences(problemText);
   if (matchesMessage(conversation, GOAL_PATTERN)) {
     const question = sentences[sentences.length - 1].replace(/。$/, '');
@@ -48,8 +54,22 @@ export const respondToStoryQuestion: Responder = conversation => {
       ) + slides[1].body,
     );
   }
+  const formula =
+    matchesMessage(conversation, FORMULA_PATTERN) &&
+    [takeaway, ...slides.slice(0, -1).flatMap(listStatements)].find(sentence =>
+      /[一-鿿さり][＝×÷]|公式/.test(stripRuby(sentence)),
+    );
+  if (formula) {
+    return buildAnswer(`${formula}\n${slides[slides.length - 2].body}`);
+  }
   const unit = /[\d$]([^\d$]+)$/.exec(stripRuby(answer.text))?.[1];
-  if (unit && matchesMessage(conversation, UNIT_PATTERN)) {
+  const asksAboutUnit =
+    matchesMessage(conversation, UNIT_PATTERN) ||
+    (unit &&
+      OMISSION_PATTERN.test(
+        conversation.foldedMessage.split(foldText(unit))[1] ?? '',
+      ));
+  if (unit && asksAboutUnit) {
     return buildAnswer(
       pickWording(
         conversation,

@@ -1,7 +1,11 @@
-import {buildAnswer, type Responder} from '../conversation';
+import {matchesMessage} from '../analyzeMessage';
+import {findCommonReply} from '../commonQuestions';
+import {buildAnswer, foldMarkup, type Responder} from '../conversation';
 import {compilePattern, joinWords} from '../foldText';
 import {findTerm} from '../glossary';
 import {describeTermInstance} from '../glossary/describeTermInstance';
+import {splitSentences} from '../sentences';
+import {WHY_PATTERN} from '../vocabulary';
 
 const TOPIC_PARTICLE = `${joinWords('って とは [はてがわ] の(?=いみ|意味)')}?[、,]?`;
 const FILLER = `${joinWords('いうのは そもそも けっきょく つまり いったい さ')}?`;
@@ -9,15 +13,20 @@ const WHAT_IS = joinWords(`
   (?:なに|何)(?![をがかの算ざで]) な[あー]に (?:なん|何)(?:[だすや]|です|でし|なの|なん|のこと|[?]|$) ど[うー]?[いゆ][うー]
   どんな どこのこと いみ 意味 (?:どれ|どっち|どこ)(?:のこと)?(?:だっけ|ですか)?[?]*$
 `);
-const IS_UNKNOWN = '(?:よく)?(?:わか[らん]|しらな|おしえて)[^?]{0,4}$';
+const IS_UNKNOWN =
+  '(?:よく)?(?:わか[らん]|しらな|おしえて|(?<!だん|段|九九|くく|こうしき|公式)わすれ)[^?]{0,4}$';
 const DEFINITION_PATTERN = compilePattern(
-  `^(.+?)[」"]?(?:${TOPIC_PARTICLE}${FILLER}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)[?]*$)`,
+  `^(.+?)[」"]?(?:${TOPIC_PARTICLE}${FILLER}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)(?:[?]*$|なに|何|なん[のて]|どう[やす]|[^\d]{1,4}[?][^\d]{1,4}[?]|[^\d]{1,8}(?:のこと|だっけ)))`,
 );
+
+const COMPARISON_PATTERN =
+  /^(.+)と(.+?)(?:の|って|は)(?:どう|なにが|何が)?(?:ちが|違|おなじ|同じ|いっしょ)/;
 
 function findAskedTerm(spelling: string) {
   const subject = DEFINITION_PATTERN.exec(spelling)?.[1];
   if (subject) {
-    return findTerm(subject);
+    // 「80xって何」 asks about a term of this problem's expression, not about letters.
+    return /\d[a-z]$/.test(subject) ? undefined : findTerm(subject);
   }
   const word = spelling.replace(/[?。]+$/, '');
   const entry = findTerm(word);
@@ -25,20 +34,46 @@ function findAskedTerm(spelling: string) {
 }
 
 /** 「くり下がりってなに？」: the definition, an example, and the term's use in this problem. */
-export const respondToTermQuestion: Responder = ({
-  foldedMessage,
-  messageReading,
-  explanation,
-}) => {
+export const respondToTermQuestion: Responder = conversation => {
+  const {foldedMessage, messageReading, explanation} = conversation;
   const entry = findAskedTerm(foldedMessage) ?? findAskedTerm(messageReading);
-  if (!entry) {
+  // 「高さってどこ？」 is better served by how to find it than by what it is.
+  if (
+    !entry ||
+    (/どこ|どれ|どっち|どう[やす]/.test(foldedMessage) &&
+      findCommonReply(conversation))
+  ) {
     return null;
   }
+  if (entry.reason && matchesMessage(conversation, WHY_PATTERN)) {
+    return buildAnswer(entry.reason + entry.definition);
+  }
   const instance = describeTermInstance(entry.term, explanation);
+  const usage = explanation.slides
+    .slice(2, -1)
+    .flatMap(({body}) => splitSentences(body).slice(0, 1))
+    .find(
+      sentence =>
+        /[2-9]|\d\d/.test(sentence) &&
+        foldMarkup(sentence).includes(entry.names[0]),
+    );
   return buildAnswer(
     instance && entry.definition + instance,
+    usage && `${entry.definition}${entry.example}ここでは、${usage}`,
     entry.definition + entry.example,
     entry.definition,
     entry.reason,
   );
+};
+
+/** 「じこくとじかんのちがいは？」 */
+export const respondToTermComparison: Responder = conversation => {
+  const [, ...subjects] =
+    COMPARISON_PATTERN.exec(conversation.foldedMessage) ?? [];
+  const entries = subjects.flatMap(subject => findTerm(subject) ?? []);
+  return entries.length === 2
+    ? buildAnswer(
+        entries.map(({definition}) => definition).join('') + entries[1].example,
+      )
+    : null;
 };

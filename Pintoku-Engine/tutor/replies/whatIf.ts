@@ -14,8 +14,8 @@ const CONDITION_PATTERN = compilePattern(
   'もし|[ただ]ら(?!いい|だめ)|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
 );
 const OPERATOR_PATTERNS = Object.entries({
-  '+': 'たし[算ざ]|足し算|\\+',
-  '-': 'ひき[算ざ]|引き算|-',
+  '+': 'たし[算ざ]|足し算|ぷらす|\\+',
+  '-': 'ひき[算ざ]|引き算|まいなす|-',
   '\\times ': 'かけ[算ざ]|掛け算|×',
   '\\div ': 'わり[算ざ]|割り算|÷',
 }).map(([latex, source]) => ({
@@ -28,19 +28,25 @@ const OPERATOR_PATTERNS = Object.entries({
 const COUNTER_PATTERN =
   /^\$? ?\\?([一-鿿]間?|[ck]?m(?![\^²³])|k?g|%|こ|さら|まい|にん|えん)/;
 
+const REPLACEMENT_PATTERN =
+  /([\d.]+)\D{0,4}(?:が|を|じゃなく|でなく|ではなく|のかわり|の代わり)\D*([\d.]+)/;
+
+const PER_GROUP_PATTERN = /^[^\d、。]{0,3}ずつ/;
+
 interface Variant {
   text: string;
   description: string;
 }
 
-function countSharedPrefix(left: string, right: string): number {
-  const index = Array.from(left.slice(0, 3)).findIndex(
-    (character, offset) => character !== right[offset],
+/** In 「A、B、C、Dの4チーム」 the list changes with the count that follows `prefix`. */
+function resizeLetterList(prefix: string, count: number): string {
+  return prefix.replace(
+    /A(?:[、, ]+[B-H])+(?=の[ $]*$)/,
+    [...'ABCDEFGH'].slice(0, count).join('、'),
   );
-  return index < 0 ? Math.min(3, left.length) : index;
 }
 
-/** The replaced number is the one that the message names, or else the one with the same counter. */
+/** The replaced number is the one that the message names, or else the nearest with the same counter. */
 function replaceNumber(
   problemText: string,
   foldedMessage: string,
@@ -52,23 +58,29 @@ function replaceNumber(
   const numbers = listNumbers(foldedMessage);
   const newNumbers = numbers.filter(number => !givenNumbers.includes(number));
   const newNumber =
-    newNumbers[0] ?? (numbers.length === 2 ? numbers[1] : undefined);
+    newNumbers[0] ??
+    REPLACEMENT_PATTERN.exec(foldedMessage)?.[2] ??
+    (numbers[0] === numbers[1] ? numbers[0] : undefined);
   if (!newNumber || newNumbers.length > 1 || occurrences.length === 0) {
     return null;
   }
   const counter = foldedMessage.slice(
     foldedMessage.lastIndexOf(newNumber) + newNumber.length,
   );
-  const namedNumber = new RegExp(
-    `([\\d.]+)\\D{0,4}(?:が|を|じゃなく|でなく|ではなく|のかわり|の代わり)\\D*${newNumber}`,
-  ).exec(foldedMessage)?.[1];
-  const getScore = ({0: number, index}: RegExpExecArray) =>
-    (number === namedNumber ? 10 : 0) +
-    (numbers.includes(number) ? -4 : 0) +
-    countSharedPrefix(
-      foldText(problemText.slice(index + number.length)),
-      counter,
+  const namedNumber = REPLACEMENT_PATTERN.exec(foldedMessage)?.[1];
+  const getScore = ({0: number, index}: RegExpExecArray) => {
+    const suffix = foldText(problemText.slice(index + number.length));
+    const ratio = Number(number) / Number(newNumber);
+    return (
+      10 * Number(number === namedNumber) -
+      4 * Number(numbers.includes(number)) +
+      2 * Number(suffix[0] === counter[0]) +
+      Number(
+        PER_GROUP_PATTERN.test(suffix) === PER_GROUP_PATTERN.test(counter),
+      ) +
+      (Math.min(ratio, 1 / ratio) || 0) / 2
     );
+  };
   const target = occurrences.reduce((best, occurrence) =>
     getScore(occurrence) >= getScore(best) ? occurrence : best,
   );
@@ -78,7 +90,7 @@ function replaceNumber(
     )?.[1] ?? '';
   return {
     text:
-      problemText.slice(0, target.index) +
+      resizeLetterList(problemText.slice(0, target.index), Number(newNumber)) +
       newNumber +
       problemText.slice(target.index + target[0].length),
     description: `${target[0]}${unit}が ${newNumber}${unit}`,
@@ -92,9 +104,21 @@ function replaceOperator(
   const operator = OPERATOR_PATTERNS.find(({pattern}) =>
     pattern.test(foldedMessage),
   );
-  const pieces = problemText.split(/(?<=[\d})])\s*(?:[-+]|\\times|\\div)/);
+  const pieces = problemText.split(/(?<=[\d})a-z])\s*(?:[-+]|\\times|\\div)/);
   return operator && pieces.length === 2
     ? {text: pieces.join(operator.latex), description: ''}
+    : null;
+}
+
+function addBrackets(
+  problemText: string,
+  foldedMessage: string,
+): Variant | null {
+  const sum = /[\d.]+[-+][\d.]+/.exec(foldedMessage)?.[0];
+  return sum &&
+    /(?:かっこ|括弧).?(?:つ[いけ]|付|あ[っる])/.test(foldedMessage) &&
+    problemText.includes(sum)
+    ? {text: problemText.replace(sum, `(${sum})`), description: ''}
     : null;
 }
 
@@ -118,10 +142,13 @@ export const respondToWhatIf: Responder = conversation => {
   }
   const problemText = stripRuby(explanation.problemText);
   const variant =
+    addBrackets(problemText, foldedMessage) ??
     replaceNumber(problemText, foldedMessage) ??
     replaceOperator(problemText, foldedMessage) ??
     removeBrackets(problemText, foldedMessage);
-  if (!variant) {
+  const operators = foldedMessage.match(/(?<=\d)[-+×÷](?=\d)/g) ?? [];
+  const problem = foldText(problemText + (explanation.expression ?? ''));
+  if (!variant || operators.some(operator => !problem.includes(operator))) {
     return null;
   }
   const other = explainVariant(conversation, variant.text);
@@ -136,7 +163,10 @@ export const respondToWhatIf: Responder = conversation => {
         ),
     )
   ) {
-    return refuseOtherAnswer(conversation, variant.text);
+    return refuseOtherAnswer(conversation, variant.text, [
+      'それは「にた もんだい」に あるから、',
+      'それは「似た問題」にあるから、',
+    ]);
   }
   const subject =
     variant.text

@@ -20,7 +20,7 @@ const SOLVE = `${joinWords(
 
 const REQUEST_PATTERN = compileWords(`
   ${ANSWER}.{0,8}${GIVE} ${GIVE}.{0,4}${ANSWER}[?!。]*$
-  ${ANSWER}(?:[はわを]|って)?(?:ぜんぶ|はやく|な[あー]?に|なん|いくつ)?(?:ですか|なの|になるの?)?[?!。]*$
+  (?<![もが])${ANSWER}(?:[はわを]|って)?(?:ぜんぶ|はやく|な[あー]?に|なん|いくつ)?(?:ですか|なの|になるの?)?[?!。]*$
 `);
 /** Each of these asks for a result without the reasoning, whatever else the message says. */
 const SHORTCUT_PATTERN = compileWords(`

@@ -1,3 +1,4 @@
+import {matchesMessage} from '../analyzeMessage';
 import {
   foldMarkup,
   pickWording,
@@ -8,6 +9,7 @@ import {findTerm} from '../glossary';
 import {mentionsMath} from '../rankPassages';
 import {listNouns, type Relevance} from '../relevance';
 import {suggestQuestions} from '../suggestQuestions';
+import {ANALOGY_PATTERN} from '../vocabulary';
 import {classifyAnswerDemand} from './answerDemand';
 import {classifyDistress} from './distress';
 import {
@@ -23,14 +25,15 @@ import {
   RUDENESS_REPLIES,
 } from './replies';
 
-const ANALOGY_PATTERN = /たとえ|例え|で(?:説明|せつめい)/;
-
 function isAboutOtherSubject(
   conversation: Conversation,
   relevance: Relevance,
 ): boolean {
   const {foldedMessage, explanation} = conversation;
-  if (relevance === 'problem' || ANALOGY_PATTERN.test(foldedMessage)) {
+  if (
+    relevance === 'problem' ||
+    matchesMessage(conversation, ANALOGY_PATTERN)
+  ) {
     return false;
   }
   const subject = OTHER_SUBJECT_PATTERN.exec(foldedMessage)?.[0];
@@ -64,7 +67,11 @@ export function screenMessage(
     ),
   });
 
-  const distress = classifyDistress(conversation, relevance);
+  // An address or a phone number explains why a message is unrelated, so it is no sign of distress.
+  const distress = classifyDistress(
+    conversation,
+    isPersonal ? 'study' : relevance,
+  );
   if (distress) {
     return {
       outcome: 'support',

@@ -1,12 +1,5 @@
-import {
-  listFigureText,
-  listMathSpans,
-  stripRuby,
-  type Figure,
-} from '@pintoku/common';
+import {listFigureText, listMathSpans, type Figure} from '@pintoku/common';
 import type {ExplanationSlide} from '../explanation/types';
-import {foldText} from './foldText';
-import {containsNotation} from './messageNotation';
 import {isQuestion, splitSentences} from './sentences';
 
 /** The equations that a figure shows, as one sentence. */
@@ -44,34 +37,4 @@ export function listStatements(slide: ExplanationSlide): string[] {
     ...[slide.body, slide.narration].flatMap(splitSentences),
     ...describeFigureWorking(slide),
   ].filter(sentence => !isQuestion(sentence));
-}
-
-/**
- * Returns the sentence of `slide` that best shows how `sources` arise. A sentence
- * scores for each source that it has, and more where a calculation yields it.
- */
-export function findWorking(
-  slide: ExplanationSlide,
-  sources: string[],
-): {sentence: string; score: number} | null {
-  const [best] = listStatements(slide)
-    .map(sentence => {
-      const text = foldText(stripRuby(sentence));
-      const found = sources.filter(source => containsNotation(text, source));
-      const resultCount = found.filter(source =>
-        containsNotation(
-          text.replace(/=|(?<=\d)[はで]|(?<=[すくる])と、?/g, ' ='),
-          `=${source}`,
-        ),
-      ).length;
-      return {
-        sentence,
-        score:
-          3 * found.length +
-          resultCount +
-          (resultCount > 0 && text.includes('=') ? 1 : 0),
-      };
-    })
-    .sort((left, right) => right.score - left.score);
-  return best?.score ? best : null;
 }

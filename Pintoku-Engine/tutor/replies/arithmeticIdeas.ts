@@ -1,12 +1,8 @@
 import {formatLatex, stripRuby, type BinaryOperator} from '@pintoku/common';
 import {parseProblem} from '../../problem/parseProblem';
-import {COMMON_QUESTIONS} from '../commonQuestions';
-import {matchesMessage} from '../analyzeMessage';
-import {buildAnswer, foldMarkup, type Responder} from '../conversation';
+import {buildAnswer, type Responder} from '../conversation';
 import {compilePattern} from '../foldText';
 import {listNotationMentions} from '../messageNotation';
-import {rankPassages} from '../rankPassages';
-import {isQuestion, splitSentences} from '../sentences';
 
 const COUNTING_PATTERN = compilePattern(
   'ゆび|指[でを]|かぞえ[てたち]|数え[てたち]',
@@ -27,8 +23,8 @@ function explainSwap(
   right: string,
 ): string {
   return '+×'.includes(operator)
-    ? `たし算や かけ算は、じゅんばんを いれかえても こたえは おなじだよ。$${left}${operator}${right}=${right}${operator}${left}$ だね。`
-    : `ひき算や わり算は、じゅんばんを いれかえると、べつの けいさんに なるよ。もとに なる $${left}$ を、まえに かこう。`;
+    ? `${operator === '+' ? 'たし' : 'かけ'}算は、じゅんばんを いれかえても こたえは おなじだよ。$${left}${operator}${right}=${right}${operator}${left}$ だね。`
+    : `${operator === '-' ? 'ひき' : 'わり'}算は、じゅんばんを いれかえると、べつの けいさんに なるよ。${operator === '-' ? `$${left}$ から $${right}$ を ひく` : `$${left}$ を $${right}$ で わる`}から、$${left}${operator}${right}$ と かこう。`;
 }
 
 /** 「ゆびでかぞえてもいい？」, 「たしざんでもできる？」: the child's own idea for one operation. */
@@ -51,7 +47,7 @@ export const respondToArithmeticIdea: Responder = ({
   }
   const {operator} = notation;
   const [left, right] = [notation.left, notation.right].map(formatLatex);
-  if (COUNTING_PATTERN.test(foldedMessage)) {
+  if (COUNTING_PATTERN.test(foldedMessage) && !/\d.?にな/.test(foldedMessage)) {
     return buildAnswer(
       `かぞえても、おなじ こたえに なるよ。でも、かずが 大きく なると たいへんだね。${explanation.takeaway}`,
     );
@@ -80,41 +76,4 @@ export const respondToArithmeticIdea: Responder = ({
         `${left}から${right}を何回ひけるかを数えてもできるよ。それを一度にもとめるのが、わり算なんだ。`,
       )
     : null;
-};
-
-const COMPILED_QUESTIONS = COMMON_QUESTIONS.map(
-  ([explanationSource, messageSource, reply]) => ({
-    explanationPattern: compilePattern(explanationSource),
-    messagePattern: compilePattern(messageSource),
-    reply,
-  }),
-);
-
-/** Gives the general answer, then the calculation of this problem that the message names. */
-export const respondToCommonQuestion: Responder = conversation => {
-  const {topic, problemText, slides} = conversation.explanation;
-  const context = foldMarkup(
-    [
-      topic,
-      problemText,
-      ...slides.slice(0, -1).map(slide => slide.title + slide.body),
-    ].join('。'),
-  );
-  const reply = COMPILED_QUESTIONS.find(
-    ({explanationPattern, messagePattern}) =>
-      matchesMessage(conversation, messagePattern) &&
-      explanationPattern.test(context),
-  )?.reply;
-  if (!reply) {
-    return null;
-  }
-  const [best] = rankPassages(
-    conversation.foldedMessage,
-    slides
-      .slice(2, -1)
-      .flatMap(slide => splitSentences(slide.body))
-      .filter(sentence => /\d/.test(sentence) && !isQuestion(sentence)),
-    sentence => sentence,
-  );
-  return buildAnswer(best?.isRelevant && reply + best.item, reply);
 };

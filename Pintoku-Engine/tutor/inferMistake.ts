@@ -1,0 +1,71 @@
+import type {Explanation} from '../explanation/types';
+import {areExpressionsEqual} from '../verification/environments';
+import {foldMarkup} from './conversation';
+import {listNumbers} from './messageNotation';
+
+const MAX_OPERAND_COUNT = 5;
+
+/** Each builds the wrong value from the right one. */
+const SLIPS: [buildValues: (answer: string) => string[], remark: string][] = [
+  [answer => [`-(${answer})`], '絶対値は合っているから、符号を見直そう。'],
+  [
+    answer =>
+      ['×10', '÷10', '×100', '÷100'].map(scale => `(${answer})${scale}`),
+    '数字の ならびは あって いるから、くらいが ずれて いないか 見なおそう。',
+  ],
+  [
+    answer => [`1÷(${answer})`],
+    '分母と分子、わる数とわられる数が、逆になっていないかな。',
+  ],
+];
+
+/** Returns the calculation of two of the problem's numbers that yields `value`, if only one does. */
+export function findGivenCalculation(
+  {problemText}: Explanation,
+  value: string,
+): string | null {
+  const numbers = [...new Set(listNumbers(foldMarkup(problemText)))]
+    .filter(number => number !== '1')
+    .slice(0, MAX_OPERAND_COUNT)
+    .sort((left, right) => Number(right) - Number(left));
+  const calculations = numbers
+    .flatMap((left, index) =>
+      numbers
+        .slice(index + 1)
+        .flatMap(right => [...'+-×÷'].map(operator => left + operator + right)),
+    )
+    .filter(
+      calculation =>
+        /^[\d.]+$/.test(value) && areExpressionsEqual(calculation, value),
+    );
+  return calculations.length === 1 ? calculations[0] : null;
+}
+
+/** Explains a wrong `value` that is none of the explanation's typical mistakes. */
+export function inferMistake(
+  explanation: Explanation,
+  value: string,
+): string | null {
+  const {answer, problemText, expression} = explanation;
+  if (answer.values.length !== 1 || !/^-?[\d./]+$/.test(value)) {
+    return null;
+  }
+  const problem = foldMarkup(problemText);
+  const [length, width] = listNumbers(problem);
+  if (
+    /長方形.*面積/.test(problem) &&
+    areExpressionsEqual(`(${length}+${width})×2`, value)
+  ) {
+    return 'それは、まわりの長さだね。';
+  }
+  const calculation = expression && findGivenCalculation(explanation, value);
+  if (calculation) {
+    return `それは、$${calculation}$ の こたえだね。`;
+  }
+  const slip = SLIPS.find(([buildValues]) =>
+    buildValues(answer.values[0]).some(wrongValue =>
+      areExpressionsEqual(wrongValue, value),
+    ),
+  );
+  return slip?.[1] ?? null;
+}

@@ -1,0 +1,63 @@
+import {matchesMessage} from '../analyzeMessage';
+import {buildAnswer, explainVariant, type Responder} from '../conversation';
+import {compileWords, foldText} from '../foldText';
+
+const READING_PATTERN = compileWords(
+  '(?:なんて|なんと|どう)よ[むめん] よみかた',
+);
+const CONVERSION_PATTERN =
+  /^1([a-z]+|時間|分)(?:って|は)(?:なん|何)([a-z]+|分|秒)/;
+
+/** A symbol that contains another comes first. */
+const SYMBOL_READINGS = Object.entries({
+  'cm²': 'へいほうセンチメートル',
+  'cm³': 'りっぽうセンチメートル',
+  'km²': 'へいほうキロメートル',
+  'm²': 'へいほうメートル',
+  'm³': 'りっぽうメートル',
+  mm: 'ミリメートル',
+  cm: 'センチメートル',
+  km: 'キロメートル',
+  mL: 'ミリリットル',
+  dL: 'デシリットル',
+  kg: 'キログラム',
+  m: 'メートル',
+  L: 'リットル',
+  g: 'グラム',
+  '±': 'プラスマイナス',
+  '√': 'ルート',
+  π: 'パイ',
+  '%': 'パーセント',
+  ':': 'たい',
+  '÷': 'わる',
+  '×': 'かける',
+  '°': 'ど',
+  x: 'エックス',
+  y: 'ワイ',
+});
+
+/** 「1mって何cm？」 */
+export const respondToConversionQuestion: Responder = conversation => {
+  const {foldedMessage} = conversation;
+  const [, source, target] = (CONVERSION_PATTERN.exec(foldedMessage) ?? []).map(
+    unit => unit.replace('l', 'L'),
+  );
+  const conversion =
+    target && explainVariant(conversation, `1${source}は何${target}ですか。`);
+  return conversion
+    ? buildAnswer(`1${source}は ${conversion.answer.text}だよ。`)
+    : null;
+};
+
+/** 「÷ってなんてよむの？」 */
+export const respondToReadingQuestion: Responder = conversation => {
+  const {foldedMessage} = conversation;
+  const entry =
+    matchesMessage(conversation, READING_PATTERN) &&
+    SYMBOL_READINGS.find(([symbol]) =>
+      foldedMessage.includes(foldText(symbol)),
+    );
+  return entry
+    ? buildAnswer(`「${entry[0]}」は「${entry[1]}」と よむよ。`)
+    : null;
+};
