@@ -16,7 +16,7 @@ export {markProblem, type MarkingResult} from './marking/markProblem';
 export {listAngleSolutions} from './rules/angleFigures/solveAngleFigure';
 export {canonicalizeSentence} from './problem/canonicalizeSentence';
 export {typesetNotation} from './problem/notationRuns';
-export {hasMathContent} from './problem/scope';
+export {findScopeRejection, hasMathContent} from './problem/scope';
 export type {ChatRequest} from './tutor/conversation';
 export {replyToMessage, type ChatReply} from './tutor/replyToMessage';
 export {suggestQuestions} from './tutor/suggestQuestions';

@@ -49,8 +49,10 @@ function findAdjacentRow(
       item => getVerticalGap(item, seed) < -0.3 * getHeight(item),
     ),
   );
+  // A radical's overline may lie detached between the bar and the row.
   return candidates.filter(
-    item => getVerticalGap(item, band) < -0.2 * getHeight(item),
+    item =>
+      getVerticalGap(item, mergeBoxes([band, base])) < -0.2 * getHeight(item),
   );
 }
 

@@ -225,32 +225,12 @@ function checkDigitGaps(
   );
 }
 
-/** True for a minus sign that was read from one arm of a wide + or ÷. */
-function isOperatorArm(
-  token: Token,
-  characters: Token[],
-  boxes: Box[],
-): boolean {
-  const ownBoxes = findBoxesAt(boxes, token, 0.2);
-  return (
-    getBestText(token) === '−' &&
-    ownBoxes.length > 0 &&
-    characters.some(
-      other =>
-        /[+÷]/.test(getBestText(other)) &&
-        findBoxesAt(ownBoxes, other, 0).length === ownBoxes.length,
-    )
-  );
-}
-
 /** Reconciles the recognizer's tokens with the ink. `boxes` are at the strip's scale. */
 export function checkAgainstInk(tokens: Token[], boxes: Box[]): Token[] {
   const characters = tokens.filter(token => getBestText(token).trim());
   return sortBy(
     [
-      ...checkDigitGaps(tokens, characters, boxes).filter(
-        token => !isOperatorArm(token, characters, boxes),
-      ),
+      ...checkDigitGaps(tokens, characters, boxes),
       ...findUnreadInk(boxes, characters),
       ...findMergedDigits(boxes, characters),
       ...findStackedDigits(boxes, characters),

@@ -70,15 +70,19 @@ function joinLines(lines: TextLine[]): string {
       ? ''
       : '\n';
   };
-  return lines
-    .map(
-      (line, index) =>
-        (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
-    )
-    .join('')
-    .replace(POINT_VALUE_PATTERN, '')
-    .replace(/\n+/g, '\n')
-    .trim();
+  return (
+    lines
+      .map(
+        (line, index) =>
+          (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
+      )
+      .join('')
+      .replace(POINT_VALUE_PATTERN, '')
+      // Alone on the last line, う loses its top stroke.
+      .replace('しょつ。', 'しょう。')
+      .replace(/\n+/g, '\n')
+      .trim()
+  );
 }
 
 /** Returns the first line of each problem: the numbered lines, or else the separate formulas. */

@@ -1,6 +1,7 @@
 import {parseNotation} from '@pintoku/common';
 import {
   canonicalizeSentence,
+  findScopeRejection,
   hasMathContent,
   typesetNotation,
 } from '@pintoku/engine';
@@ -215,12 +216,17 @@ export function resolveReading(
   const text = delimitLatex(
     fullText.replace(new RegExp(UNPAIRED_MARK_PATTERN, 'g'), ''),
   );
+  const sentence = canonicalizeSentence(text);
+  // No doubt matters in a problem that the Engine will turn down, with a more helpful reason.
+  if (findScopeRejection(sentence)) {
+    return {status: 'read', text, writtenAnswer: null, hasFigure};
+  }
   const hasMath =
     lines.some(
       line =>
         line.legibility >= MIN_LEGIBILITY &&
         isFormula(parseLine(line.tokens).text),
-    ) || hasMathContent(canonicalizeSentence(text));
+    ) || hasMathContent(sentence);
   const rejection: Reading = {
     status: 'rejected',
     reason: hasMath ? 'unreadable' : 'no_math',

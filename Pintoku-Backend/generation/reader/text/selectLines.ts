@@ -50,6 +50,14 @@ const isSentence = (line: PageLine) =>
 const isStatement = (line: PageLine) =>
   isSentence(line) || (isLegible(line) && isFormula(line.text));
 
+/** A printed number that touches a fraction belongs to it, however small or faint it is. */
+const isLoosePart = (line: PageLine, formula: PageLine) =>
+  formula.text.includes('\\frac') &&
+  isLegible(line) &&
+  NUMBER_PATTERN.test(line.text) &&
+  !isHandwritten(line.tokens) &&
+  getGap(line, formula) < 0.6 * formula.glyphHeight;
+
 /** Returns what the crop cut through: slivers of the problems above, below and beside. */
 function findSlivers(lines: PageLine[], page: Page): PageLine[] {
   const edgeDistances = new Map(
@@ -143,6 +151,7 @@ function findAnswerLines(lines: PageLine[]): PageLine[] {
     if (
       !problem ||
       line === problem ||
+      isLoosePart(line, problem) ||
       (areOnSameRow(problem, line) && /^[+×÷]/.test(line.text))
     ) {
       return false;
@@ -197,7 +206,8 @@ export function selectLines(
       statement =>
         getGap(statement, line) <
           (isLegible(line) ? 1.6 : 1.2) * statement.glyphHeight &&
-        line.glyphHeight > 0.6 * statement.glyphHeight &&
+        (line.glyphHeight > 0.6 * statement.glyphHeight ||
+          isLoosePart(line, statement)) &&
         (isLegible(line) || line.characterCount > 1 || !isSentence(statement)),
     );
   const problemLines = remainingLines.filter(line => !isClutter(line));

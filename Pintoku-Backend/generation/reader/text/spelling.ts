@@ -21,7 +21,7 @@ const createPattern = (source: string) => new RegExp(source, 'g');
 const LOOK_ALIKE_RULES: Replacement[] = [
   [
     createPattern(
-      `(?<=[${KATAKANA}])(?:−(?![${OPERAND_START}a-z])|一(?=[${KATAKANA}玉]))`,
+      `(?<=[${KATAKANA}])(?:−(?![${OPERAND_START}a-z])|一(?=[${KATAKANA}玉]))|^−(?=[${KATAKANA}${HIRAGANA}])`,
     ),
     () => 'ー',
   ],
@@ -61,10 +61,14 @@ const LOOK_ALIKE_RULES: Replacement[] = [
     /(?<=[△∠A-KM-Z])0(?![\d.])|(?<![\d.])0(?=[A-KM-Z])|(?<=の円|原点|中心|^円|点を)[0○](?![\d.])/g,
     () => 'O',
   ],
-  [/(?<=\d\.?)[Oo○](?![a-zA-Z])|(?<![a-zA-Z])[Oo](?=\.?\d)/g, () => '0'],
+  [
+    /(?<=\d\.?)[Oo○](?=[^a-zA-Z]|$|[ckm]?[mgL](?![a-z]))|(?<![a-zA-Z])[Oo](?=\.?\d)/g,
+    () => '0',
+  ],
   [/(?<=^(?:\(\d+\))?[^(√]*\d ?)\)(?=[\d. ]+(?:⌉|$))/g, () => '⟌'],
   [/(?<!\d ?)⟌/g, () => ')'],
   [createPattern(`(?<=[${KATAKANA}])[0O□](?=[${KATAKANA}ー])`), () => 'ロ'],
+  [/(?<=高さ[がはを]?)ん/g, () => 'h'],
   [/\/\//g, () => '∥'],
   [/(?<=直線|軸)[lI]|[lI](?= ?∥)/g, () => 'ℓ'],
   [
