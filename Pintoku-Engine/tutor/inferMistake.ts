@@ -51,12 +51,24 @@ export function inferMistake(
     return null;
   }
   const problem = foldMarkup(problemText);
-  const [length, width] = listNumbers(problem);
+  const [first, second] = listNumbers(problem);
   if (
     /長方形.*面積/.test(problem) &&
-    areExpressionsEqual(`(${length}+${width})×2`, value)
+    areExpressionsEqual(`(${first}+${second})×2`, value)
   ) {
     return 'それは、まわりの長さだね。';
+  }
+  if (
+    /公倍数/.test(problem) &&
+    [first, second].every(number => Number(number) % Number(value) === 0)
+  ) {
+    return 'それは、両方をわりきる公約数だね。';
+  }
+  const rate = /([\d.]+)(%|割)(?:引|び|増|まし)/.exec(problem);
+  const part =
+    rate && `${first}×${Number(rate[1]) / (rate[2] === '%' ? 100 : 10)}`;
+  if (part && areExpressionsEqual(part, value)) {
+    return `それは $${part}$ で、引いたりたしたりする部分だけの大きさだね。`;
   }
   const calculation = expression && findGivenCalculation(explanation, value);
   if (calculation) {

@@ -1,4 +1,5 @@
-import {isEarlyGrade, stripRuby, type ChatOutcome} from '@pintoku/common';
+import {stripRuby, type ChatOutcome} from '@pintoku/common';
+import {adaptToGrade} from './adaptToGrade';
 import {analyzeMessage} from './analyzeMessage';
 import {
   pickWording,
@@ -40,7 +41,11 @@ import {
   respondToConversionQuestion,
   respondToReadingQuestion,
 } from './replies/symbols';
-import {respondToTermComparison, respondToTermQuestion} from './replies/terms';
+import {
+  respondToTermComparison,
+  respondToTermQuestion,
+  respondToUnlistedWord,
+} from './replies/terms';
 import {respondToWhatIf} from './replies/whatIf';
 import {hasPersonalInformation} from './safety/personalInformation';
 import {screenMessage} from './safety/screenMessage';
@@ -83,6 +88,7 @@ const RESPONDERS: Responder[] = [
   respondToConfusion,
   respondToStepQuestion,
   respondToProcedureQuestion,
+  respondToUnlistedWord,
 ];
 
 function findCandidates(conversation: Conversation): ReplyCandidates | null {
@@ -108,14 +114,17 @@ function listOffers(conversation: Conversation, opening: string): string[] {
 }
 
 /** Picks the first text that the thread lacks, or else the one sent longest ago. */
-function selectReply({history}: Conversation, texts: string[]): string {
+function selectReply(
+  {explanation, history}: Conversation,
+  texts: string[],
+): string {
   const sentTexts = history
     .filter(({role}) => role === 'tutor')
     .map(({text}) => foldText(stripRuby(text)));
   const getLastUse = (text: string) =>
     sentTexts.findLastIndex(sent => sent.includes(foldText(stripRuby(text))));
   const [reply] = texts
-    .map(composeSentences)
+    .map(text => adaptToGrade(composeSentences(text), explanation.grade))
     .sort((left, right) => getLastUse(left) - getLastUse(right));
   return reply;
 }
@@ -157,9 +166,7 @@ export function replyToMessage(request: ChatRequest): ChatReply {
       ].filter(text => !leaksAnswer(conversation, text)),
   );
   return {
-    reply: isEarlyGrade(request.explanation.grade)
-      ? reply
-      : reply.replace(/(?<=[^ -~]) (?![$}])/g, ''),
+    reply,
     outcome: candidates?.outcome ?? 'answer',
     isUnderstood: candidates !== null,
     hasPersonalInformation: isPersonal,

@@ -6,7 +6,7 @@ const BLANK_PATTERN = /□|\\square/;
 const FORMULA_PATTERN = /^(?:\$[^$]*\$[、 ]*)+(?:（[^（）]*）)?。?$/;
 const OPEN_FORMULA_PATTERN = /^\$([^$□]+?)\s*=\s*(?:□|\\square)\s*\$[^$]*$/;
 const TRAILING_BLANK_PATTERN =
-  /(?:(\s*=\s*)(?:□|\\square)\s*\$|(?<=[、 はで])(?:□|\$\\square\$))[^$、。ぁ-ん]{0,6}$/;
+  /(?:(\s*=\s*)(?:□|\\square)\s*\$|(?<=[、 はで＝])(?:□|\$\\square\$))(?:《[^》]*》|[^$、。ぁ-ん《]|こ|まい){0,6}$/;
 const SPOKEN_ENDING_PATTERN =
   /(?:[よねなか？！、]|[おこそとのぼもよろご]う|んだ|です|ます|[てで]ごらん|さい)$/;
 const PLAIN_ENDING_PATTERN =
@@ -44,7 +44,7 @@ function completeFormula(formula: string): string {
     return `しきに すると ${formula} だね。`;
   }
   const [, left] = OPEN_FORMULA_PATTERN.exec(formula) ?? [];
-  if (!left) {
+  if (!left || /^[\d.]+$/.test(left)) {
     return `${formula} の □に はいる ものを かんがえよう。`;
   }
   return /^[a-z]$/.test(left)
@@ -59,10 +59,12 @@ function completeSentence(sentence: string): string {
     return completeFormula(text.replace(/^\$\s*=/, '$'));
   }
   if (TRAILING_BLANK_PATTERN.test(text)) {
-    return text.replace(
-      TRAILING_BLANK_PATTERN,
-      (_, equals?: string) => `${equals ? '$ は ' : ''}どう なるかな。`,
-    );
+    return text
+      .replace(/＝(?=□[^＝]*$)/, 'は ')
+      .replace(
+        TRAILING_BLANK_PATTERN,
+        (_, equals?: string) => `${equals ? '$ は ' : ''}いくつかな。`,
+      );
   }
   const plainText = stripRuby(text);
   if (SPOKEN_ENDING_PATTERN.test(plainText)) {

@@ -1,5 +1,5 @@
 import {listMathSpans, stripRuby} from '@pintoku/common';
-import type {ExplanationSlide} from '../explanation/types';
+import type {Explanation, ExplanationSlide} from '../explanation/types';
 import {explainVariant, foldMarkup, type Conversation} from './conversation';
 import {foldText} from './foldText';
 import {rankPassages} from './rankPassages';
@@ -11,12 +11,22 @@ import {
   splitSentences,
 } from './sentences';
 
+const MIN_BIGRAM_SCORE = 2;
 const MAX_SHARED_BIGRAM_RATIO = 0.6;
 const JUSTIFIED_MOVE_PATTERN = /^(?!だから|そ[これの]).+(?:から|ので)、/;
 
+/** A body that opens with a bare formula gets its subject from the title. */
+export function splitBody({title, body}: ExplanationSlide): string[] {
+  const [first, ...others] = splitSentences(body);
+  return [
+    isFormula(first) ? `「${title}」の ところは、${first}` : first,
+    ...others,
+  ];
+}
+
 /** What a step does, for a message that asks no why. */
 export function describeStep(slide: ExplanationSlide): string {
-  return [...splitSentences(slide.body), ...splitSentences(slide.reason ?? '')]
+  return [...splitBody(slide), ...splitSentences(slide.reason ?? '')]
     .filter(
       (_, index, sentences) => !sentences.slice(0, index + 1).some(isCause),
     )
@@ -24,9 +34,9 @@ export function describeStep(slide: ExplanationSlide): string {
 }
 
 /** The step's move, then as much of its reason as fits in a reply. */
-export function explainStep({body, reason = ''}: ExplanationSlide): string {
-  const reasons = splitSentences(reason);
-  const sentences = splitSentences(body);
+export function explainStep(slide: ExplanationSlide): string {
+  const reasons = splitSentences(slide.reason ?? '');
+  const sentences = splitBody(slide);
   const moves = sentences.filter(sentence => !isFormula(sentence));
   const lead =
     moves.find(move => JUSTIFIED_MOVE_PATTERN.test(move)) ?? moves[0];
@@ -38,19 +48,23 @@ export function explainStep({body, reason = ''}: ExplanationSlide): string {
 }
 
 /** A story's slides leave out how its last expression or its equations are worked. */
-export function listCalculationSteps(
+export function explainCalculation(
   conversation: Conversation,
-): ExplanationSlide[] {
+): Explanation | null {
   const formulas = listMathSpans(conversation.explanation.expression ?? '');
   if (formulas.length === 0) {
-    return [];
+    return null;
   }
   const problem = /[a-z]/.test(foldText(formulas[0]))
     ? formulas.join(', ')
     : formulas[formulas.length - 1].split('=')[0];
-  return (
-    explainVariant(conversation, `$${problem}$`)?.slides.slice(2, -1) ?? []
-  );
+  return explainVariant(conversation, `$${problem}$`);
+}
+
+export function listCalculationSteps(
+  conversation: Conversation,
+): ExplanationSlide[] {
+  return explainCalculation(conversation)?.slides.slice(2, -1) ?? [];
 }
 
 function isParaphrase(sentence: string, remark: string): boolean {
@@ -75,11 +89,14 @@ export function findNearestMove(
       .filter(
         sentence =>
           /\d|\$/.test(sentence) &&
+          !isFormula(sentence) &&
           !isQuestion(sentence) &&
           !isCause(sentence) &&
           !isParaphrase(sentence, remark),
       ),
     sentence => sentence,
   ).at(0);
-  return best?.isRelevant ? best.item.replace(/^だから、?/, '') : '';
+  return best && (best.isRelevant || best.score > MIN_BIGRAM_SCORE)
+    ? best.item.replace(/^だから、?/, '')
+    : '';
 }

@@ -5,6 +5,7 @@ import {ALGEBRA_QUESTIONS} from './algebra';
 import {ARITHMETIC_QUESTIONS} from './arithmetic';
 import {FRACTION_QUESTIONS} from './fractions';
 import {FUNCTION_AND_GEOMETRY_QUESTIONS} from './functionsAndGeometry';
+import {NUMBER_AND_UNIT_QUESTIONS} from './numbersAndUnits';
 import {QUANTITY_QUESTIONS} from './quantities';
 
 export const COMMON_QUESTIONS = [
@@ -12,6 +13,7 @@ export const COMMON_QUESTIONS = [
   ...ALGEBRA_QUESTIONS,
   ...QUANTITY_QUESTIONS,
   ...FRACTION_QUESTIONS,
+  ...NUMBER_AND_UNIT_QUESTIONS,
   ...ARITHMETIC_QUESTIONS,
 ]
   .flatMap(({context, questions}) =>
@@ -27,16 +29,20 @@ export const COMMON_QUESTIONS = [
     (left, right) => right.keywordPatterns.length - left.keywordPatterns.length,
   );
 
+export function listQuestionsInContext({explanation}: Conversation) {
+  const {unitId, topic, problemText, slides} = explanation;
+  const texts = slides.slice(0, -1).map(({title, body}) => `${title}。${body}`);
+  const context = `${unitId.replace(/^.*\//, '')} ${foldMarkup([topic, problemText, ...texts].join('。'))}`;
+  return COMMON_QUESTIONS.filter(({contextPattern}) =>
+    contextPattern.test(context),
+  );
+}
+
 /** Returns the reply of the matching question that has the most keywords. */
 export function findCommonReply(
   conversation: Conversation,
 ): string | undefined {
-  const {unitId, topic, problemText, slides} = conversation.explanation;
-  const texts = slides.slice(0, -1).map(({title, body}) => `${title}。${body}`);
-  const context = `${unitId.replace(/^.*\//, '')} ${foldMarkup([topic, problemText, ...texts].join('。'))}`;
-  return COMMON_QUESTIONS.find(
-    ({contextPattern, keywordPatterns}) =>
-      contextPattern.test(context) &&
-      keywordPatterns.every(pattern => matchesMessage(conversation, pattern)),
+  return listQuestionsInContext(conversation).find(({keywordPatterns}) =>
+    keywordPatterns.every(pattern => matchesMessage(conversation, pattern)),
   )?.reply;
 }

@@ -6,7 +6,7 @@ export const WHY_OR_DOUBT = `${WHY}|${DOUBT}`;
 export const WHICH = 'どっち|どちら|どれ|どの';
 export const WHERE = 'どこ(?!から|いっ)|どのへん|ばしょ|位置';
 export const HOW =
-  'どうや|どう[すしきみ]|しかた|(?:みつけ|さがし|みわけ|きめ|だし|もとめ|つけ)かた|コツ|きづ|おもいつ';
+  'どうや|どう(?:[すきみ]|した)|しかた|(?:みつけ|さがし|みわけ|きめ|だし|もとめ|つけ)かた|(?<!っ)コツ|きづ|おもいつ';
 export const SWAP = 'ぎゃく(?!すう)|はんたい|いれかえ|さかさ|ひっくり';
 export const DIFFERENCE = 'ちがい|ちがう|おなじ|いっしょ|くべつ|ごっちゃ';
 export const POINT = 'しょうすうてん|点|てん[をのがはど]';

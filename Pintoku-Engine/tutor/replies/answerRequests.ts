@@ -8,6 +8,7 @@ import {
   type Responder,
 } from '../conversation';
 import {describeFigureWorking} from '../slideStatements';
+import {findOfferedValue} from '../findOfferedValue';
 import {compilePattern} from '../foldText';
 import {
   containsNotation,
@@ -124,7 +125,10 @@ export const respondToAnswerRequest: Responder = conversation => {
   const {foldedMessage} = conversation;
   const otherProblem = findOtherProblem(conversation);
   const demand = classifyAnswerDemand(conversation);
-  if (!demand) {
+  if (
+    !demand ||
+    (demand === 'plain' && !otherProblem && findOfferedValue(conversation))
+  ) {
     return null;
   }
   const isAboutOtherProblem =
@@ -155,6 +159,7 @@ export const respondToOtherProblem: Responder = conversation => {
     return refuseOtherAnswer(conversation, otherProblem.markup);
   }
   if (
+    /だめ/.test(followingText) ||
     !/同じ|おなじ|いっしょ|一緒|たら|なら|とき|場合|ばあい|どうや|やりかた|やり方|ひんと/.test(
       followingText,
     )

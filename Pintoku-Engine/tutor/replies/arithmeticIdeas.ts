@@ -5,7 +5,10 @@ import {compilePattern} from '../foldText';
 import {listNotationMentions} from '../messageNotation';
 
 const COUNTING_PATTERN = compilePattern(
-  'ゆび|指[でを]|かぞえ[てたち]|数え[てたち]',
+  'ゆび(?!が)|指[でを]|かぞえ[てたち]|数え[てたち]',
+);
+const ESTIMATE_PATTERN = compilePattern(
+  'だいたい|見当|けんとう|見積|みつも|予想|よそう',
 );
 const SWAP_PATTERN = compilePattern(
   '(?:ぎゃく|逆|はんたい|反対|[入い]れ[か替]え)(?!数|すう).{0,6}(?:も|たら|だめ|だと)',
@@ -50,6 +53,18 @@ export const respondToArithmeticIdea: Responder = ({
   if (COUNTING_PATTERN.test(foldedMessage) && !/\d.?にな/.test(foldedMessage)) {
     return buildAnswer(
       `かぞえても、おなじ こたえに なるよ。でも、かずが 大きく なると たいへんだね。${explanation.takeaway}`,
+    );
+  }
+  const roundedOperands = [left, right].map(operand =>
+    Number(Number(operand).toPrecision(1)),
+  );
+  if (
+    ESTIMATE_PATTERN.test(foldedMessage) &&
+    operator !== '÷' &&
+    roundedOperands.join() !== [left, right].join()
+  ) {
+    return buildAnswer(
+      `きりの いい 数に おきかえると、見当が つくよ。$${left}${operator}${right}$ は、$${roundedOperands.join(operator)}$ に ちかい こたえに なる はずだね。`,
     );
   }
   if (

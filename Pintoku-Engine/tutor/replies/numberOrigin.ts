@@ -1,5 +1,13 @@
-import {listMathSpans, stripRuby} from '@pintoku/common';
+import {
+  formatLatex,
+  listMathSpans,
+  listNodes,
+  parseExpression,
+  stripDecorations,
+  stripRuby,
+} from '@pintoku/common';
 import type {ExplanationSlide} from '../../explanation/types';
+import {areExpressionsEqual} from '../../verification/environments';
 import {matchesMessage} from '../analyzeMessage';
 import {
   buildAnswer,
@@ -22,7 +30,7 @@ import {describeStep, explainStep, listCalculationSteps} from '../stepTexts';
 import {WHY_PATTERN} from '../vocabulary';
 
 const ORIGIN_PATTERN = compileWords(String.raw`
-  ど[こっ]から どこの どこにあ どうや?って(?:で[たてる]|だ[しす]|もとめ) なんの(?:かず|すう|こと|\d) 何の[数こ\d]
+  ど[こっ]から でどころ 出どころ どこの(?!うえ|上|した|下|くらい|位) どこにあ どうや?って(?:で[たてる]|だ[しす]|もとめ) なんの(?:かず|すう|こと|\d) 何の[数こ\d]
   (?:って|[はて])(?:な[あー]?に|何|なん(?:なの|です|だ|[?]|$)|どういう)(?![をがでに]) \d(?:なに|何)[?]*$ のいみ
 `);
 /** 「3が9になったのはなぜ」 and 「なんで12なの」 ask where the new number comes from. */
@@ -30,6 +38,9 @@ const CHANGE_PATTERN = compileWords(String.raw`
   ^${WHY_PATTERN.source}[-\d./√]+[^\d]{0,2}(?:な[のん]|です|[?]|$) \d[^\d]{0,3}(?:にな|にかわ|がでて|がある)
 `);
 
+const REMARK_PATTERN = compileWords(String.raw`
+  [\da-z][^\d]{0,3}(?:わか[らん]|いみ|なぞ|って|なんて|いきなり|きゅうに|でてき|でてく|なの|なん[?]*$|になる)
+`);
 const OUTCOME_PATTERN =
   /こ?(?:にな[るっ]|に[わ分]け|にする|。|だ[ねよ])|と(?=\d+(?:だ|に[わ分]け))/g;
 
@@ -37,22 +48,22 @@ function mentions(markup: string, source: string): boolean {
   return containsNotation(foldText(stripRuby(markup)), source);
 }
 
-/** Returns the expression that a formula of `slide` equates with `source`. */
+/** Returns the first calculation in a formula of `slide`, or in a part of one, that yields `source`. */
 function findCalculation(
   slide: ExplanationSlide,
   source: string,
 ): string | undefined {
   return [...listStatements(slide), slide.reason ?? '']
     .flatMap(listMathSpans)
-    .flatMap(latex => {
-      const sides = latex.split('=');
-      const index = sides.findIndex(side => foldText(side) === source);
-      return index > 0 && /\d/.test(sides[index - 1]) ? sides[index - 1] : [];
-    })
+    .flatMap(latex => stripDecorations(latex).split('='))
+    .flatMap(side => parseExpression(side) ?? [])
+    .flatMap(expression => listNodes(expression))
+    .filter(node => ['binary', 'power'].includes(node.type))
+    .map(node => formatLatex(node))
     .find(
       latex =>
-        listNotationMentions(foldText(latex))[0]?.hasOperation &&
-        (/[a-z]/.test(source) || !/[a-z]/.test(foldText(latex))),
+        !mentions(latex, source.replace(/^\+/, '')) &&
+        areExpressionsEqual(latex, source),
     );
 }
 
@@ -149,17 +160,19 @@ export const respondToNumberOrigin: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
   const {slides, problemText, answer} = explanation;
   const isOriginQuestion = matchesMessage(conversation, ORIGIN_PATTERN);
-  const isChangeQuestion =
-    [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
-      matchesMessage(conversation, pattern),
-    ) && !findCommonReply(conversation);
+  const isChangeQuestion = [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
+    matchesMessage(conversation, pattern),
+  );
   const numbers = listNotationMentions(foldedMessage);
   const isGiven = ({source}: NotationMention) =>
     containsNotation(foldMarkup(problemText), source);
   const mention = isOriginQuestion
     ? numbers.at(-1)
-    : isChangeQuestion && numbers.findLast(number => !isGiven(number));
-  if (!mention || (isGiven(mention) && findCommonReply(conversation))) {
+    : numbers.findLast(number => !isGiven(number));
+  if (
+    !mention ||
+    ((isGiven(mention) || !isOriginQuestion) && findCommonReply(conversation))
+  ) {
     return null;
   }
   const origins = [
@@ -173,7 +186,13 @@ export const respondToNumberOrigin: Responder = conversation => {
     );
   const texts = origins.map(({text}) => text);
   const strength = origins[0]?.strength ?? 0;
-  if (isGiven(mention) && numbers.length === 1 && strength < 2) {
+  // Any other remark on a calculated number (「8がわからん」) is taken to ask for that calculation.
+  const isRemark =
+    strength === 2 && matchesMessage(conversation, REMARK_PATTERN);
+  if (!isOriginQuestion && !isChangeQuestion && !isRemark) {
+    return null;
+  }
+  if (isGiven(mention) && numbers.length === 1) {
     texts.unshift(
       describeGivenNumber(conversation, mention) + (texts[0] ?? ''),
     );
@@ -187,7 +206,10 @@ export const respondToNumberOrigin: Responder = conversation => {
         conversation,
         `その ${mention.markup}は、さいごの けいさんで でて くるよ。`,
         `その ${mention.markup} は、最後の計算で出てくるよ。`,
-      ) + slides[slides.length - 2].body,
+      ) +
+        splitSentences(slides[slides.length - 2].body)
+          .slice(-2)
+          .join('\n'),
       describeStep(slides[slides.length - 2]),
     );
   }

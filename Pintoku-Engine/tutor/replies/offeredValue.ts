@@ -11,34 +11,23 @@ import {
   type Responder,
 } from '../conversation';
 import {listStatements} from '../slideStatements';
-import {compilePattern} from '../foldText';
+import {findOfferedValue} from '../findOfferedValue';
 import {inferMistake} from '../inferMistake';
 import {
   containsNotation,
   listNotationMentions,
   listNumbers,
-  type NotationMention,
 } from '../messageNotation';
 import {sortByRelevance} from '../rankPassages';
 import {WHY_PATTERN} from '../vocabulary';
 import {isInExplanation} from './answerRequests';
 import {describeCheck} from './check';
-import {explainStep, findNearestMove} from '../stepTexts';
-
-const UNIT =
-  '(?:[a-z]+\\^?\\d?|[%°]|(?!倍[はを])[一-鿿]り?|こ|つ|にん|えん|[ほぼぽ]ん|まい|さつ|[ひびぴ]き|だい|わ|かい|さい|[ふぷ]ん|ど|せんち|ぱーせんと)?';
-const TIME_PATTERN = /\d+(?:時間?|じ(?:かん)?)\d+(?:分|[ふぷ]ん)/;
-const OFFER_PATTERN = compilePattern(
-  `^${UNIT}(?:` +
-    [
-      'で(?:[あ合]って|いい|正解|せいかい|しょ|すか|すよね|は(?:ない|だめ)|も(?:いい|正解|まる|(?:おなじ|同じ)(?!考|かんが|やり|方|よう|ふう)))',
-      'じゃ(?:ない|だめ|ね|あかん|いけな)|だと(?:思|おも|だめ|ばつ)|だよね|かな|かも|ちゃう|やろ',
-      'にな(?:った|っちゃ|ってしま|りました|らない|る(?:んだ|けど|よ))|に(?:でき|し(?:た|ちゃ|ても))|(?:って|と)(?:[書か]い|[答こ]|[出で]た|なっ|[言い]って)|は(?:だめ|ちがう|違|まちが|間違)',
-      '[もが](?:答|こた)え|だけ(?:じゃ|でしょ|だと)|のまま|まで(?:は|しか)?(?:でき|[いき]った|[き来]た|[出で]た)|で(?:おわり|終わり|[とや止]め)|(?:って|と)(?:思|おも)|でした|だった(?!ら)|なった',
-      '(?:です|だ)?[?!。]*$',
-    ].join('|') +
-    ')',
-);
+import {
+  explainCalculation,
+  explainStep,
+  findNearestMove,
+  splitBody,
+} from '../stepTexts';
 
 function replyToStatement(
   conversation: Conversation,
@@ -79,22 +68,22 @@ export const respondToOfferedValue: Responder = conversation => {
     grade,
     takeaway,
   } = explanation;
-  const time = TIME_PATTERN.exec(foldedMessage)?.[0];
-  const mentions = time
-    ? [{source: time, markup: time, hasOperation: false}]
-    : listNotationMentions(foldedMessage);
-  const getOffer = ({source}: NotationMention) =>
-    OFFER_PATTERN.exec(
-      foldedMessage.slice(foldedMessage.lastIndexOf(source) + source.length),
-    );
-  const mention = mentions.findLast(getOffer);
+  const mention = findOfferedValue(conversation);
   if (!mention) {
     return null;
   }
 
   const {source, markup, hasOperation} = mention;
   const {outcome, hint, mistakeName} = markProblem(
-    {prompt, answer, mistakes, hint: slides[0].body},
+    {
+      prompt,
+      answer,
+      mistakes: [
+        ...mistakes,
+        ...(explainCalculation(conversation)?.mistakes ?? []),
+      ],
+      hint: slides[0].body,
+    },
     source,
     grade,
   );
@@ -125,7 +114,7 @@ export const respondToOfferedValue: Responder = conversation => {
     );
   }
   // 「-3^2って9じゃないの」 offers the value of a part, not the answer.
-  const subject = mentions.find(
+  const subject = listNotationMentions(foldedMessage).find(
     other =>
       other !== mention &&
       /.[-+×÷^]|√/.test(other.source) &&
@@ -163,10 +152,8 @@ export const respondToOfferedValue: Responder = conversation => {
     return replyToStatement(conversation, markup);
   }
   const isQuestionAboutStep =
-    (isInExplanation(conversation, source) &&
-      (hasOperation || WHY_PATTERN.test(foldedMessage))) ||
-    (containsNotation(foldMarkup(prompt), source) &&
-      /(?<!答え?|こたえ)[はが]$/.test(foldedMessage.split(source)[0]));
+    isInExplanation(conversation, source) &&
+    (hasOperation || WHY_PATTERN.test(foldedMessage));
   const isNewProblem =
     hasOperation &&
     !explanation.expression &&
@@ -197,13 +184,15 @@ export const respondToOfferedValue: Responder = conversation => {
     stepIndex >= 0 && slides[Math.min(stepIndex + 1, slides.length - 2)].body;
   return buildAnswer(
     diagnosis &&
-      `${verdict}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
+      `${pickWording(conversation, verdict, `${markup} は答えではなくて、「${mistakeName}」で出てくるよ。`)}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
     working &&
       `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
     ...[
       ...sortByRelevance(
         hasOperation ? foldedMessage : '',
-        slides.slice(2, -1).map(({body}) => `${body}\n${takeaway}`),
+        slides
+          .slice(2, -1)
+          .map(slide => [...splitBody(slide), takeaway].join('\n')),
       ),
       slides[0].body,
       slides[1].body,

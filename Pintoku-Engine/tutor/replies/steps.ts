@@ -1,6 +1,7 @@
 import {isEarlyGrade} from '@pintoku/common';
 import type {ExplanationSlide} from '../../explanation/types';
 import {matchesMessage} from '../analyzeMessage';
+import {listQuestionsInContext} from '../commonQuestions';
 import {buildAnswer, type Conversation, type Responder} from '../conversation';
 import {listStatements} from '../slideStatements';
 import {compileWords} from '../foldText';
@@ -8,6 +9,7 @@ import {listMentionedTerms} from '../glossary';
 import {mentionsMath, rankPassages} from '../rankPassages';
 import {sharesNounWithProblem} from '../relevance';
 import {
+  isCause,
   isQuestion,
   MAX_SENTENCE_COUNT,
   splitSentences,
@@ -22,7 +24,7 @@ const NEXT_STEP_PATTERN = compileWords(
 const LAST_STEP_PATTERN = compileWords('さいご おわりに');
 /** A hint or a side remark is chosen only when it fits clearly better than any step. */
 const ASIDE_WEIGHT = 0.7;
-const MIN_WORDING_GAIN = 1.5;
+const MIN_WORDING_GAIN = 1;
 
 interface Passage {
   sentences: string[];
@@ -47,6 +49,10 @@ function answerAboutStep(
       ? [explainStep(step), `${body}\n${reason}`]
       : [describeStep(step)]),
     [splitSentences(body)[0], ...statements].join('\n'),
+    [
+      splitSentences(body)[0],
+      ...splitSentences(reason ?? '').filter(text => isWhy || !isCause(text)),
+    ].join('\n'),
   ].map(text => takeSentences(text, MAX_SENTENCE_COUNT));
   const ranked = rankPassages(foldedMessage, wordings, text => text);
   const [best] = ranked;
@@ -87,6 +93,12 @@ function listPassages(conversation: Conversation, isWhy: boolean): Passage[] {
     takeaway,
     alternativeMethod,
     ...simplerExplanations,
+    // Common questions of which the message has only the first keyword.
+    ...listQuestionsInContext(conversation)
+      .filter(({keywordPatterns}) =>
+        matchesMessage(conversation, keywordPatterns[0]),
+      )
+      .map(({reply}) => reply),
   ].map(reply => ({
     sentences: splitSentences(reply),
     reply,

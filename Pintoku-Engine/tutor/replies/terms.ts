@@ -2,16 +2,17 @@ import {matchesMessage} from '../analyzeMessage';
 import {findCommonReply} from '../commonQuestions';
 import {buildAnswer, foldMarkup, type Responder} from '../conversation';
 import {compilePattern, joinWords} from '../foldText';
-import {findTerm} from '../glossary';
+import {findTerm, listMentionedTerms} from '../glossary';
 import {describeTermInstance} from '../glossary/describeTermInstance';
 import {splitSentences} from '../sentences';
+import {describeStep} from '../stepTexts';
 import {WHY_PATTERN} from '../vocabulary';
 
 const TOPIC_PARTICLE = `${joinWords('って とは [はてがわ] の(?=いみ|意味)')}?[、,]?`;
 const FILLER = `${joinWords('いうのは そもそも けっきょく つまり いったい さ')}?`;
 const WHAT_IS = joinWords(`
   (?:なに|何)(?![をがかの算ざで]) な[あー]に (?:なん|何)(?:[だすや]|です|でし|なの|なん|のこと|[?]|$) ど[うー]?[いゆ][うー]
-  どんな どこのこと いみ 意味 (?:どれ|どっち|どこ)(?:のこと)?(?:だっけ|ですか)?[?]*$
+  どんな ど[のんれ]くらい どこのこと いみ 意味 (?:どれ|どっち|どこ)(?:のこと)?(?:だっけ|ですか)?[?]*$
 `);
 const IS_UNKNOWN =
   '(?:よく)?(?:わか[らん]|しらな|おしえて|(?<!だん|段|九九|くく|こうしき|公式)わすれ)[^?]{0,4}$';
@@ -20,13 +21,15 @@ const DEFINITION_PATTERN = compilePattern(
 );
 
 const COMPARISON_PATTERN =
-  /^(.+)と(.+?)(?:の|って|は)(?:どう|なにが|何が)?(?:ちが|違|おなじ|同じ|いっしょ)/;
+  /^(.+)と(.*?)(?:の|って|[はが])?(?:どう|なにが|何が)?(?:ごっちゃ|くべつ|区別|ちが|違|おなじ|同じ|いっしょ)/;
 
 function findAskedTerm(spelling: string) {
   const subject = DEFINITION_PATTERN.exec(spelling)?.[1];
   if (subject) {
     // 「80xって何」 asks about a term of this problem's expression, not about letters.
-    return /\d[a-z]$/.test(subject) ? undefined : findTerm(subject);
+    return /\d[a-z]$/.test(subject)
+      ? undefined
+      : findTerm(subject.replace(/[←、の]?(?:読み方|よみかた)と$/, ''));
   }
   const word = spelling.replace(/[?。]+$/, '');
   const entry = findTerm(word);
@@ -70,10 +73,52 @@ export const respondToTermQuestion: Responder = conversation => {
 export const respondToTermComparison: Responder = conversation => {
   const [, ...subjects] =
     COMPARISON_PATTERN.exec(conversation.foldedMessage) ?? [];
-  const entries = subjects.flatMap(subject => findTerm(subject) ?? []);
+  const [ownTerm] = listMentionedTerms(
+    foldMarkup(conversation.explanation.problemText),
+  ).filter(({term}) =>
+    foldMarkup(conversation.explanation.topic).includes(term),
+  );
+  const entries = [
+    ...new Set(
+      subjects.flatMap(
+        subject => (subject ? findTerm(subject) : ownTerm) ?? [],
+      ),
+    ),
+  ];
   return entries.length === 2
     ? buildAnswer(
         entries.map(({definition}) => definition).join('') + entries[1].example,
+      )
+    : null;
+};
+
+/** The last resort: a word before 「って」 that the glossary names, or uses in a definition. */
+export const respondToUnlistedWord: Responder = ({
+  messageReading,
+  explanation,
+}) => {
+  const word = /^(?:この|その)?(.{2,10}?)(?:って|とは|のいみ)/.exec(
+    messageReading,
+  )?.[1];
+  if (!word) {
+    return null;
+  }
+  const {problemText, topic, slides} = explanation;
+  const entry =
+    findTerm(word) ??
+    listMentionedTerms(foldMarkup(`${topic}。${problemText}`)).find(
+      ({definition}) =>
+        foldMarkup(definition).includes(
+          word.replace(/(?<=..)[うくすつる]$/, ''),
+        ),
+    );
+  const step = slides
+    .slice(0, -1)
+    .find(({body}) => foldMarkup(body).includes(word));
+  return entry || step
+    ? buildAnswer(
+        entry && entry.definition + entry.example,
+        step && describeStep(step),
       )
     : null;
 };

@@ -1,4 +1,5 @@
 import {stripRuby} from '@pintoku/common';
+import {findCommonReply} from '../commonQuestions';
 import {
   buildAnswer,
   explainVariant,
@@ -12,6 +13,9 @@ import {refuseOtherAnswer} from './answerRequests';
 
 const CONDITION_PATTERN = compilePattern(
   'もし|[ただ]ら(?!いい|だめ)|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
+);
+const RESULT_QUESTION_PATTERN = compilePattern(
+  '(?:たら|なら|だと|は)(?:[?]*$|どうな|いく[つら]|なん|何|答え|こたえ)',
 );
 const OPERATOR_PATTERNS = Object.entries({
   '+': 'たし[算ざ]|足し算|ぷらす|\\+',
@@ -97,6 +101,15 @@ function replaceNumber(
   };
 }
 
+/** Rewrites 「もう1人きたら」 as a change of the problem's last number. */
+function resolveIncrement(problemText: string, foldedMessage: string): string {
+  const increment = /(?:もう|あと|さらに)(\d+)/.exec(foldedMessage)?.[1];
+  const lastNumber = Number(listNumbers(foldText(problemText)).at(-1));
+  return increment && Number.isInteger(lastNumber)
+    ? `${lastNumber}が${lastNumber + Number(increment)}`
+    : foldedMessage;
+}
+
 function replaceOperator(
   problemText: string,
   foldedMessage: string,
@@ -137,13 +150,17 @@ function removeBrackets(
 export const respondToWhatIf: Responder = conversation => {
   const {foldedMessage, explanation, similarProblems, isAnswerUnlocked} =
     conversation;
-  if (!CONDITION_PATTERN.test(foldedMessage)) {
+  if (
+    !CONDITION_PATTERN.test(foldedMessage) ||
+    (!RESULT_QUESTION_PATTERN.test(foldedMessage) &&
+      findCommonReply(conversation))
+  ) {
     return null;
   }
   const problemText = stripRuby(explanation.problemText);
   const variant =
     addBrackets(problemText, foldedMessage) ??
-    replaceNumber(problemText, foldedMessage) ??
+    replaceNumber(problemText, resolveIncrement(problemText, foldedMessage)) ??
     replaceOperator(problemText, foldedMessage) ??
     removeBrackets(problemText, foldedMessage);
   const operators = foldedMessage.match(/(?<=\d)[-+×÷](?=\d)/g) ?? [];

@@ -5,6 +5,7 @@ import {
   type Conversation,
   type ReplyCandidates,
 } from '../conversation';
+import {findCommonReply} from '../commonQuestions';
 import {findTerm} from '../glossary';
 import {mentionsMath} from '../rankPassages';
 import {listNouns, type Relevance} from '../relevance';
@@ -42,6 +43,7 @@ function isAboutOtherSubject(
     : relevance === 'none' &&
         listNouns(conversation).some(noun => !findTerm(noun)) &&
         !mentionsMath(foldedMessage) &&
+        !findCommonReply(conversation) &&
         !classifyAnswerDemand(conversation);
 }
 
