@@ -115,7 +115,9 @@ function isPartMatch(input: AnswerPart, expected: AnswerPart): boolean {
     !input.unit ||
     areUnitsEqual(input.unit, expected.unit) ||
     // A counter may follow a bare number, and 「7人」 is enough for 「7人に分けられる」.
-    (!findMeasurementUnit(input.unit) && !expected.unit) ||
+    (!findMeasurementUnit(input.unit) &&
+      !/^[万億兆]/.test(input.unit) &&
+      !expected.unit) ||
     (!findMeasurementUnit(expected.unit) &&
       expected.unit.startsWith(input.unit)) ||
     (input.unit === 'キロ' && expected.unit.startsWith('k'));
@@ -178,7 +180,14 @@ export function markAnswer(request: MarkingRequest): MarkingOutcome {
   const [inputText, expectedText] = [request.input, request.expected].map(
     normalizeAnswer,
   );
-  if (inputText === expectedText) {
+  // Under 「□万」 or 「何万」 the count alone is the answer.
+  const askedMultiplier =
+    /(?:[□何]|\\square\s*\$?)([万億兆])/.exec(prompt)?.[1] ?? '';
+  if (
+    [inputText, normalizeAnswer(request.input + askedMultiplier)].includes(
+      expectedText,
+    )
+  ) {
     return 'correct';
   }
   const variableNames = listVariableNames(prompt + request.expected);
