@@ -1,9 +1,11 @@
 import {
+  GRADES,
   isJuniorHigh,
   parseMarkup,
   shouldShowRuby,
   stripRuby,
   type ChildProfile,
+  type Grade,
   type MarkupToken,
 } from '@pintoku/common';
 import type {SimilarProblem, UnitSummary} from '@pintoku/engine';
@@ -18,7 +20,8 @@ interface RubySettings extends Pick<ChildProfile, 'grade' | 'furiganaMode'> {
 }
 
 export interface SheetProblem extends SimilarProblem {
-  /** Easier problems are printed first. */
+  methodGrade: Grade;
+  /** Within a grade, easier problems are printed first. */
   difficulty: number;
 }
 
@@ -33,11 +36,14 @@ export interface RenderedWorksheet {
   sheetsHtml: string;
 }
 
-/** From the densest. `lineLength` is in full-width characters; the rest of a cell is for working. */
+/**
+ * From the densest. `lineLength` is in full-width characters. A cell holds at least
+ * one line more than `maxLineCount`, since ruby and phrase wrapping can add one.
+ */
 const LAYOUTS = [
-  {columnCount: 2, problemCount: 10, lineLength: 15, maxLineCount: 3},
+  {columnCount: 2, problemCount: 10, lineLength: 15, maxLineCount: 2.5},
   {columnCount: 2, problemCount: 6, lineLength: 15, maxLineCount: 4},
-  {columnCount: 1, problemCount: 5, lineLength: 35, maxLineCount: 3},
+  {columnCount: 1, problemCount: 4, lineLength: 35, maxLineCount: 3},
   {columnCount: 1, problemCount: 3, lineLength: 35, maxLineCount: Infinity},
 ];
 
@@ -68,7 +74,7 @@ function renderToken(token: MarkupToken, ruby: RubySettings): string {
 
 function getQuestionMarkup({prompt, answer}: SimilarProblem): string {
   return answer.choices
-    ? `${prompt}\n〔 ${answer.choices.join(' ・ ')} 〕`
+    ? `${prompt}\n〔 ${answer.choices.join('、　')} 〕`
     : prompt;
 }
 
@@ -79,8 +85,7 @@ function estimateLineCount(markup: string, lineLength: number): number {
       [...characters.replace(/\\[a-z]+/g, '＋')],
       character => (/[\w .,()]/.test(character) ? 0.6 : 1),
     );
-    const lineHeight = line.includes('\\frac') ? 1.5 : 1;
-    return Math.ceil(width / lineLength) * lineHeight;
+    return Math.ceil(width / lineLength) + (line.includes('\\frac') ? 0.5 : 0);
   });
 }
 
@@ -104,9 +109,11 @@ export function renderWorksheet({
       ),
   );
   const printedProblems = sortBy(problems.slice(0, problemCount), [
+    problem => GRADES.indexOf(problem.methodGrade),
     'difficulty',
   ]);
-  const gradeLabel = `${isJuniorHigh(unit.grade) ? '中学' : '小学'}${unit.grade[1]}年`;
+  const grade = printedProblems.at(-1)?.methodGrade ?? unit.grade;
+  const gradeLabel = `${isJuniorHigh(grade) ? '中学' : '小学'}${grade[1]}年`;
   const renderSheet = (
     label: string,
     fieldsHtml: string,
@@ -147,7 +154,7 @@ export function renderWorksheetPage({
 }: RenderedWorksheet): string {
   return renderDocument(
     title,
-    `<nav class="toolbar"><p>A4で2枚です。2枚目は答えです。</p><button id="print">印刷する</button></nav>
+    `<nav class="toolbar"><p>A4で2枚です。<br>2枚目は答えです。</p><button id="print">印刷する</button></nav>
     <main>${sheetsHtml}</main>`,
     HEAD_HTML,
   );

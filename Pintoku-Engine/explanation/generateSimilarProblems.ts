@@ -11,6 +11,7 @@ const MAX_ATTEMPT_COUNT = 12;
 
 function convertToSimilarProblem({
   problemText,
+  methodGrade,
   answer,
   slides,
   blank,
@@ -18,6 +19,7 @@ function convertToSimilarProblem({
 }: Explanation): SimilarProblem {
   return {
     prompt: problemText,
+    methodGrade,
     answer,
     hint: slides[0].body,
     solution: [

@@ -115,6 +115,8 @@ export interface Explanation extends Pick<
 
 export interface SimilarProblem {
   prompt: string;
+  /** The grade that teaches its method; absent when a model wrote it. */
+  methodGrade?: Grade;
   answer: Answer;
   hint: string;
   /** The worked solution, one line a step. */

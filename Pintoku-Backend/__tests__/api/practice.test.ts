@@ -260,6 +260,18 @@ describe('for parents', () => {
     });
   });
 
+  it("keeps a sheet within the child's grade when its unit spans grades", async () => {
+    const {url} = await user.call('createWorksheet', {
+      profileId: user.profileId,
+      unitId: 'E1/sequences',
+    });
+    const html = await (await backend.anonymous.fetchPath(url)).text();
+    const problems = html.match(/<li>.*?<\/li>/g);
+
+    expect(problems).toHaveLength(20);
+    expect(problems.join()).not.toMatch(/\d{4}|\d\.\d/);
+  });
+
   it('prints a sheet with furigana, an answer page and no outside resource', async () => {
     const {units} = await user.call('listUnits', {grade: 'E1'});
     const {url} = await user.call('createWorksheet', {

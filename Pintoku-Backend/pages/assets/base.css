@@ -22,6 +22,7 @@ body {
   font:
     500 16px/1.8 'Zen Maru Gothic',
     sans-serif;
+  line-break: strict;
 }
 
 .brand {

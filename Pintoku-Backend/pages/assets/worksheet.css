@@ -85,7 +85,6 @@ li {
   padding: 0.5em 0 0.5em 2.2em;
   border-bottom: 1px dashed #a0aec0;
   line-height: 2;
-  word-break: auto-phrase;
   counter-increment: problem;
 }
 
@@ -115,6 +114,7 @@ li::before {
 }
 
 .answer {
+  padding-bottom: 0.2em;
   color: #cf2e66;
   font-size: 1.15em;
   font-weight: 700;

@@ -1,5 +1,11 @@
-import type {ENDPOINTS, RequestOf} from '@pintoku/common';
+import {
+  isGradeAtLeast,
+  type ENDPOINTS,
+  type Grade,
+  type RequestOf,
+} from '@pintoku/common';
 import type {UnitSummary} from '@pintoku/engine';
+import {shuffle} from 'es-toolkit';
 import {
   MAX_SHEET_PROBLEM_COUNT,
   renderWorksheet,
@@ -11,30 +17,34 @@ import type {Context} from '../context';
 import {generateProblemSet} from '../similarProblems/practice';
 import {getUnit} from '../units';
 
-const MAX_SET_COUNT = 8;
+const MAX_ROUND_COUNT = 6;
 
-/** Draws on each of the unit's examples in turn. */
+/** Draws on all of the unit's examples. A unit can span grades, so problems above `grade` are dropped. */
 async function generateSheetProblems(
   context: Context,
-  {id, grade, examples}: UnitSummary,
+  unit: UnitSummary,
+  grade: Grade,
 ): Promise<SheetProblem[]> {
   const problems = new Map<string, SheetProblem>();
   for (
-    let setIndex = 0;
-    setIndex < MAX_SET_COUNT && problems.size < MAX_SHEET_PROBLEM_COUNT;
-    setIndex++
+    let roundCount = 0;
+    roundCount < MAX_ROUND_COUNT && problems.size < MAX_SHEET_PROBLEM_COUNT;
+    roundCount++
   ) {
-    const problemText = examples[setIndex % examples.length];
-    const set = await generateProblemSet(context, {
-      unitId: id,
-      grade,
-      problemText,
-    });
-    set.forEach((problem, difficulty) =>
-      problems.set(problem.prompt, {...problem, difficulty}),
-    );
+    for (const problemText of unit.examples) {
+      const set = await generateProblemSet(context, {
+        unitId: unit.id,
+        grade,
+        problemText,
+      });
+      set.forEach(({methodGrade = unit.grade, ...problem}, difficulty) => {
+        if (isGradeAtLeast(grade, methodGrade)) {
+          problems.set(problem.prompt, {...problem, methodGrade, difficulty});
+        }
+      });
+    }
   }
-  return [...problems.values()];
+  return shuffle([...problems.values()]);
 }
 
 /** Renders a sheet and returns the token of its URL. The sheet holds nothing personal. */
@@ -49,7 +59,11 @@ export async function createWorksheet(
   await context.rateLimiter.consumePoints('practiceRequests', accountId);
   const page = renderWorksheet({
     unit,
-    problems: await generateSheetProblems(context, unit),
+    problems: await generateSheetProblems(
+      context,
+      unit,
+      isGradeAtLeast(grade, unit.grade) ? grade : unit.grade,
+    ),
     ruby: {grade, furiganaMode, textAnalyzer},
   });
   const token = generateToken();
