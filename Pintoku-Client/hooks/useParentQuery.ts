@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
 import type {ApiRequest, EndpointName} from '../api/ApiClient';
@@ -20,6 +21,8 @@ export function useParentQuery<Name extends EndpointName>(
     queryKey: [name, request],
     queryFn: () => api.request(name, request),
     placeholderData: keepPreviousData,
+    // The gate replaces the top screen, so a covered one must not refetch.
+    subscribed: useIsFocused(),
   });
   useEffect(() => handleError(query.error), [query.error]);
   return query;

@@ -5,7 +5,7 @@ export default {
   add: 'お子さまを追加',
   limitReached: '登録できるのは{{maxCount}}人までです。',
   edit: '{{nickname}}さんのプロフィールを編集',
-  editTitle: 'プロフィールの編集',
+  editTitle: 'プロフィール',
   submitNew: '追加する',
   submitChanges: '保存する',
   removal: {
