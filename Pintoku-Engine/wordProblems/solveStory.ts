@@ -8,6 +8,7 @@ import {
 } from './model/ReadingFailure';
 import {solveModel} from './model/solveModel';
 import type {Solution} from './model/types';
+import {hasTag} from './parsing/tokens';
 import type {Story} from './parsing/types';
 import {listApplicableReaders} from './readers';
 import {listsSeveralAmounts} from './readers/askedPhrases';
@@ -31,6 +32,13 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
     builder.model.targets.length > 1 ||
       !story.mentions.filter(isAsked).some(listsSeveralAmounts),
     'the question asks for more than the reading answers',
+  );
+  requireThat(
+    builder.model.choice ||
+      !story.mentions.some(
+        ({token, after}) => token.surface === '' && hasTag(after[0], 'which'),
+      ),
+    'the question asks for a name, not an amount',
   );
   const quantities = builder.listQuantities();
   requireThat(

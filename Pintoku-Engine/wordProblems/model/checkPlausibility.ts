@@ -3,7 +3,8 @@ import {isTerminating} from '../../math/decimals';
 import {containsTag} from '../parsing/tokens';
 import {writeArithmetic} from './evaluateFormula';
 import {requireThat} from './ReadingFailure';
-import type {Quantity, StoryModel, Written} from './types';
+import type {Quantity, Solution, StoryModel} from './types';
+import {getConversionFactor} from './workingUnits';
 import {getNumberForm} from './writeValues';
 
 /** A school answer is not a fraction with a larger denominator unless the story has fractions. */
@@ -38,10 +39,11 @@ function mustBeWhole(
 }
 
 /** Ends the reading on a negative amount, 2.5 people or a value that no workbook would ask for. */
-export function checkPlausibility(
-  model: StoryModel,
-  values: Map<Quantity, Written>,
-): void {
+export function checkPlausibility({
+  model,
+  values,
+  workingUnits,
+}: Solution): void {
   const {story} = model;
   for (const [quantity, {value}] of values) {
     if (value.letters.length > 0) {
@@ -57,8 +59,12 @@ export function checkPlausibility(
       `${description}, which is not whole`,
     );
   }
-  for (const {quantity} of model.targets) {
-    const {coefficient, isRational, isZero} = values.get(quantity)!.value;
+  for (const {quantity, units} of model.targets) {
+    const {coefficient, isRational, isZero} = values
+      .get(quantity)!
+      .value.div(
+        getConversionFactor({...quantity, unit: units.at(-1)!}, workingUnits),
+      );
     requireThat(
       !isZero ||
         model.allowsNegatives ||

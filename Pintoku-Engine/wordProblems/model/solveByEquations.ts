@@ -135,8 +135,9 @@ function solveForUnknowns(start: Solution, unknowns: Quantity[]): Solution {
       (model.allowsNegatives ||
         unknowns.every(quantity => !candidate.get(quantity)!.value.isZero)) &&
       !(
-        catchFailure(() => checkPlausibility(model, candidate)) instanceof
-        ReadingFailure
+        catchFailure(() =>
+          checkPlausibility({...start, values: candidate}),
+        ) instanceof ReadingFailure
       ),
   );
   requireThat(

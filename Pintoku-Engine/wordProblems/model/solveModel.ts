@@ -100,7 +100,7 @@ function solveByArithmetic(start: Solution): Solution | null {
       `the ${relation.meaning} relation of "${relation.result.label}" contradicts the others`,
     );
   }
-  checkPlausibility(model, values);
+  checkPlausibility({...start, values});
   return {...start, values, steps: listNeededSteps(steps, model)};
 }
 

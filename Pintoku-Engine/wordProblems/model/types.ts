@@ -98,6 +98,8 @@ export interface StoryModel {
   requiresIntegers: boolean;
   /** Joins targets that make up one answer, such as the terms of a ratio. */
   answerSeparator?: string;
+  /** The answer is the name of the target with this value. */
+  choice?: 'larger' | 'smaller';
 }
 
 /** A value with the way that the working writes it. */

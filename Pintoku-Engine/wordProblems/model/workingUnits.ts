@@ -65,7 +65,9 @@ function scoreUnits(
       workingUnits,
     ).equals(1)
       ? 0
-      : 1,
+      : quantity.perUnit
+        ? 2.5
+        : 1,
   );
   return getSum([...givenScores, ...targetScores, dozenPenalty]);
 }

@@ -250,10 +250,16 @@ function joinCompounds(tokens: Token[]): Token[] {
       token.surface.length === 1 ||
       /^[A-Z]$/.test(previous?.surface) ||
       /^[ぁ-ん]+$/.test(token.surface);
-    return isUnknownNoun(token) &&
-      isUnknownNoun(previous) &&
-      isSuffix &&
-      !/^[ぁ-ん]+$/.test(previous.surface)
+    const isGivenName =
+      /^[一-鿿]{2}$/.test(previous?.surface + token.surface) &&
+      token.kind === 'noun' &&
+      (hasTag(previous, 'name') ||
+        (isUnknownNoun(previous) && hasTag(token, 'flower')));
+    return isGivenName ||
+      (isUnknownNoun(token) &&
+        isUnknownNoun(previous) &&
+        isSuffix &&
+        !/^[ぁ-ん]+$/.test(previous.surface))
       ? joined.with(-1, {
           ...previous,
           surface: previous.surface + token.surface,

@@ -40,6 +40,13 @@ function insertQuestionWord(sentence: Token[]): Token[] {
     inflections: [],
     amount: {status: 'asked', unit: NO_UNIT, printedUnits: [NO_UNIT]},
   };
+  const whichIndex = sentence.findIndex(token => hasTag(token, 'which'));
+  if (whichIndex >= 0) {
+    return sentence.toSpliced(whichIndex, 0, {
+      ...questionWord,
+      offset: sentence[whichIndex].offset,
+    });
+  }
   return index < 0
     ? sentence
     : sentence.toSpliced(

@@ -184,14 +184,19 @@ function listAnalyzerEdges(
   if (
     !['名詞', '副詞', '接頭詞', '接続詞', '連体詞'].includes(partOfSpeech) ||
     !/^[ぁ-ヴー一-鿿々]+$/.test(surface) ||
-    /^[ぁ-ん]$/.test(surface)
+    /^[ぁ-ん]$|^各(?![位辺])/.test(surface)
   ) {
     return [];
   }
   const tags: Tag[] = [];
   if (subcategories.includes('人名')) {
     tags.push('name', 'person');
-  } else if (subcategories.includes('数')) {
+  } else if (
+    subcategories.includes('数') &&
+    !/^(?![何数])[一-鿿][一二三]$/.test(
+      text.slice(offset - 1, offset + surface.length),
+    )
+  ) {
     tags.push('unmodelled');
   } else if (['副詞', '接続詞'].includes(partOfSpeech)) {
     tags.push('sequence');

@@ -13,6 +13,7 @@ import {
   ratioReader,
   scaleReader,
 } from './arithmetic/ratioReader';
+import {rateComparisonReader} from './arithmetic/rateComparisonReader';
 import {workReader} from './arithmetic/workReader';
 import {ageReader} from './equations/ageReader';
 import {equalAreaReader} from './equations/equalAreaReader';
@@ -65,6 +66,7 @@ const OTHER_READERS: StoryReader[] = [
   twoKindsReader,
   basketReader,
   proportionReader,
+  rateComparisonReader,
   largeUnitReader,
   generalReader,
   singleCountReader,

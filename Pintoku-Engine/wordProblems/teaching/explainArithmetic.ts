@@ -14,7 +14,7 @@ import {containsTag} from '../parsing/tokens';
 import {findComparative} from '../readers/mentions';
 import {buildMoveSlides, listFinishingMoves} from './finishingMoves';
 import {listMistakes} from './listMistakes';
-import {formatWordFormula, getLabel, type Presenter} from './Presenter';
+import {getLabel, type Presenter} from './Presenter';
 import {
   buildFactsHint,
   buildPreparationSteps,
@@ -29,6 +29,7 @@ import {
   listStepMoves,
 } from './stepMoves';
 import {buildStoryAnswer} from './storyAnswer';
+import {describeAlternative} from './wording/describeAlternative';
 import {describeStep} from './wording/describeStep';
 
 /** たしかめ: the answer goes back into the story, or the last operation is undone. */
@@ -230,12 +231,9 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       ...new Set([
         firstWording.smallExample,
         lastWording.smallExample,
-        'お話を 1文ずつ 読んで、出て きた ものを 絵に かいて みよう。かけたら、聞かれて いる ところに しるしを つけてね。',
+        `${firstWording.elaboration}\n${firstWording.takeaway}`,
       ]),
     ],
-    alternativeMethod:
-      last.quantity === last.relation.result
-        ? `答えの 見当を 先に つける やり方も あるよ。「${last.quantity.label}」が どのくらいに なりそうか、図の 大きさから よそうして みよう。`
-        : `わからない 数を □に して、お話の とおりに「${formatWordFormula(last.relation.formula)}」の 式を つくる やり方も あるよ。□に 数を あてはめて さがそう。`,
+    alternativeMethod: describeAlternative(presenter),
   };
 }

@@ -6,6 +6,7 @@ import {getConversionFactor} from '../model/workingUnits';
 import {formatAmount} from './formatAmount';
 import type {Presenter} from './Presenter';
 import {
+  buildStoryAnswer,
   buildTargetAnswer,
   getTargetValue,
   listAnswerUnits,
@@ -56,10 +57,7 @@ function listConversionMoves(presenter: Presenter, target: Target): Move[] {
 }
 
 /** The quotient to one digit past the one that is kept: 1.37…. */
-export function formatUnroundedValue(
-  {solution}: Presenter,
-  target: Target,
-): string {
+function formatUnroundedValue({solution}: Presenter, target: Target): string {
   const {exponent, significantDigits = 1} =
     solution.model.story.directions.rounding!;
   const {coefficient} = getTargetValue(solution, target);
@@ -95,8 +93,34 @@ function listRoundingMoves(presenter: Presenter, target: Target): Move[] {
   return [{result, buildSlides}];
 }
 
+function createChoiceMove(presenter: Presenter): Move {
+  const {targets, choice} = presenter.solution.model;
+  const slide: StepDraft = {
+    title: 'くらべる',
+    body: `同じ 量あたりに そろえたから、くらべられるね。\n数が ${choice === 'larger' ? '大きい' : '小さい'} ほうは どちらかな。`,
+    narration:
+      '2つの 量が 両方 ちがうと くらべられないけれど、一方を 1に そろえれば、もう一方の 数だけで くらべられるんだ。',
+    reason: `${targets.map(({quantity}) => presenter.formatValue(quantity)).join('と ')}は、どちらも 同じ 量あたりの 数だからだよ。`,
+    figure: {
+      type: 'table',
+      hasHeaderColumn: true,
+      rows: targets.map(({quantity}) => [
+        quantity.label,
+        presenter.formatValue(quantity),
+      ]),
+    },
+  };
+  return {
+    result: buildStoryAnswer(presenter.solution),
+    buildSlides: () => [slide],
+  };
+}
+
 /** Puts each computed value into the unit and precision that the question asks for. */
 export function listFinishingMoves(presenter: Presenter): Move[] {
+  if (presenter.solution.model.choice) {
+    return [createChoiceMove(presenter)];
+  }
   return presenter.solution.model.targets.flatMap(target => [
     ...listConversionMoves(presenter, target),
     ...listRoundingMoves(presenter, target),

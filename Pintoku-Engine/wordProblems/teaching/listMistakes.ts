@@ -46,7 +46,38 @@ function listArithmeticSlips(presenter: Presenter): Slip[] {
     return [];
   }
   const {operator, left, right} = formula;
+  const [leftValue, rightValue] = [left, right].map(
+    operand => presenter.write(operand).value,
+  );
+  const isPercentChange =
+    operator === '×' &&
+    presenter.solution.steps.some(
+      step =>
+        step.quantity === right && step.relation.meaning === 'percentChange',
+    );
+  const [leftDigit, rightDigit] = [leftValue, rightValue].map(operand =>
+    operand.isInteger && relation.meaning !== 'clock'
+      ? operand.toNumber() % 10
+      : NaN,
+  );
   return [
+    [
+      '変わった分を答えにした',
+      'それは かわった ぶんだけだね。聞かれて いるのは、かわった あとの 量だよ。',
+      isPercentChange ? value.sub(leftValue).abs() : undefined,
+    ],
+    [
+      'くり上がりのたし忘れ',
+      '一の位の 計算で、10の まとまりが できて いないかな。',
+      operator === '+' && leftDigit + rightDigit >= 10
+        ? value.sub(10)
+        : undefined,
+    ],
+    [
+      'くり下がりのひき忘れ',
+      '十の位から 1 くり下げた ことを、わすれて いないかな。',
+      operator === '-' && leftDigit < rightDigit ? value.add(10) : undefined,
+    ],
     [
       '演算の選びまちがい',
       `「${quantity.label}」は、${presenter.formatValue(left)}より 大きく なるかな、小さく なるかな。図で たしかめよう。`,

@@ -12,6 +12,7 @@ import {
   buildSum,
   isOperation,
   isQuantity,
+  listQuantities,
   listRelatedQuantities,
 } from '../model/formula';
 import type {Formula, Step} from '../model/types';
@@ -252,7 +253,12 @@ function buildStepSlides(
         calculation,
       ),
       narration: `図で 考えた ことを、数に あてはめたよ。${isLast ? `「${quantity.label}」は どう なるかな。` : `これで「${quantity.label}」が わかるね。`}`,
-      reason: why,
+      reason: `${listQuantities(formula)
+        .slice(0, 3)
+        .map(
+          operand => `${presenter.formatValue(operand)}は「${operand.label}」`,
+        )
+        .join('、')}だね。これで「${quantity.label}」が きまるよ。`,
       figure:
         (hasExpression(step)
           ? buildCalculationFigure(presenter, step, !isLast)

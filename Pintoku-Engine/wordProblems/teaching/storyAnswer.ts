@@ -1,6 +1,7 @@
 import {isJuniorHigh} from '@pintoku/common';
 import type {Answer} from '../../explanation/types';
 import {Polynomial} from '../../math/Polynomial';
+import {buildChoiceAnswer} from '../../rules/wording/answers';
 import {NO_UNIT, type Unit} from '../lexicon/counters';
 import type {Quantity, Solution, Target, Written} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
@@ -108,7 +109,21 @@ export function buildTargetAnswer(
 }
 
 export function buildStoryAnswer(solution: Solution): Answer {
-  const {targets} = solution.model;
+  const {targets, choice} = solution.model;
+  if (choice) {
+    const [first, second] = targets.map(
+      ({quantity}) => solution.values.get(quantity)!.value,
+    );
+    const choices = [...targets.map(({name}) => name!), 'どちらも同じ'];
+    return buildChoiceAnswer(
+      choices[
+        first.equals(second)
+          ? 2
+          : Number(first.compare(second) > 0 !== (choice === 'larger'))
+      ],
+      choices,
+    );
+  }
   const answers = [solution.values, solution.alternativeValues]
     .filter(values => values !== undefined)
     .flatMap(values =>

@@ -1,9 +1,10 @@
 import {listIntegers} from '../../../math/integers';
+import {listSelections, type DrawMode} from '../../../math/selections';
 import type {Problem} from '../../../problem/types';
 import {ShortQuestionReader} from '../../../rules/shortQuestions/ShortQuestionReader';
 
 export interface Counting {
-  kind: 'order' | 'combination' | 'repetition';
+  kind: DrawMode;
   items: string[];
   pickCount: number;
   /** The items are digit cards, so 0 cannot lead. */
@@ -16,17 +17,23 @@ const MAX_ITEM_COUNT = 10;
 const MAX_OUTCOME_COUNT = 20_000;
 const COUNTER = '(?:人|(?:つの)?チーム|種類|まい|枚|色|つ|こ|本|冊)';
 const NAME = '(?:[A-J]|[赤青黄緑白黒])';
+const WORD = '(?:[A-J](?:さん|くん)|[ぁ-んァ-ー一-鿿]{1,7})';
+/** 「バニラ,チョコ,いちごの3種類」, at the start of a sentence. */
+const NAMED_LIST = `(?<=^|。)${WORD}(?:,${WORD}){2,}(?=の[3-9]${COUNTER})`;
+const COUNTED_NOUN =
+  '(?:の[ァ-ー一-鿿]{1,8}(?=の中から|から|があります|がいます))?';
 const NEUTRAL_WORDS =
   /全部で|中から|うち|から|ちがう|異なる|カード|数字|1(?:まい|枚|回)ずつ|(?:すべて|全部)?使って|使い|[つ作]く?(?:ります|る|れる|れますか)|できる|ができますか|します|する|選(?:んで|びます|ぶ|び方|び)|アイスクリーム|ケーキ|くだもの|色紙/;
 
 function takeItems(reader: ShortQuestionReader): string[] | null {
   const listed = reader
     .takeMatch(
-      String.raw`${NAME}(?:,${NAME}){2,}|\d(?:,\d){2,}(?![\d人チ種ま枚])`,
+      String.raw`${NAMED_LIST}|${NAME}(?:,${NAME}){2,}|\d(?:,\d){2,}(?![\d人チ種ま枚])`,
     )?.[0]
+    .replace(/さん|くん/g, '')
     .split(',');
   const stated = reader.takeMatch(
-    listed ? `(${listed.length})${COUNTER}` : `([3-9]|10)${COUNTER}`,
+    `(${listed?.length ?? '[3-9]|10'})${COUNTER}${COUNTED_NOUN}`,
   );
   const items =
     listed ??
@@ -73,18 +80,16 @@ function takeSelection(reader: ShortQuestionReader): Counting | null {
     return /^\d+$/.test(items.join('')) && parities.size < 2
       ? {
           ...base,
-          kind: 'order',
+          kind: 'ordered',
           parity: parities.size > 0 ? Number(parities.has('奇数')) : undefined,
         }
       : null;
   }
   if (isLine || roles) {
     reader.takeMatches(/[決き]め方/);
-    return isLeague ? null : {...base, kind: 'order'};
+    return isLeague ? null : {...base, kind: 'ordered'};
   }
-  return isLeague || (isChoice && picked)
-    ? {...base, kind: 'combination'}
-    : null;
+  return isLeague || (isChoice && picked) ? {...base, kind: 'unordered'} : null;
 }
 
 function takeCoinTosses(reader: ShortQuestionReader): Counting | null {
@@ -94,7 +99,7 @@ function takeCoinTosses(reader: ShortQuestionReader): Counting | null {
   return (
     tosses &&
     reader.takeMatch(/表[とや](?:裏|うら)の出方/) && {
-      kind: 'repetition',
+      kind: 'repeated',
       items: ['｜表《おもて》', '裏'],
       pickCount: Number(tosses[1]),
       isNumber: false,
@@ -107,11 +112,11 @@ export function readCounting(problem: Problem): Counting | null {
   const counting =
     reader.takeMatch(/□(?:通り|とおり|試合|(?<=けた.*)こ)/) &&
     (takeCoinTosses(reader) ?? takeSelection(reader));
-  if (counting?.kind === 'combination') {
+  if (counting?.kind === 'unordered') {
     reader.takeMatches(/(?:[ァ-ー]+の|野球の)?試合/);
   }
   return counting &&
-    (counting.kind === 'repetition' ||
+    (counting.kind === 'repeated' ||
       counting.pickCount <= counting.items.length) &&
     counting.items.length ** Math.min(counting.pickCount, 5) <=
       MAX_OUTCOME_COUNT &&
@@ -128,21 +133,9 @@ export function listOutcomes({
   isNumber,
   parity,
 }: Counting): string[][] {
-  const listNextItems = (path: string[]) =>
-    ({
-      repetition: items,
-      order: items.filter(item => !path.includes(item)),
-      combination: items.slice(items.indexOf(path.at(-1)!) + 1),
-    })[kind];
-  return listIntegers(1, pickCount)
-    .reduce<string[][]>(
-      paths =>
-        paths.flatMap(path => listNextItems(path).map(item => [...path, item])),
-      [[]],
-    )
-    .filter(
-      path =>
-        !(isNumber && path[0] === '0') &&
-        (parity === undefined || Number(path.at(-1)) % 2 === parity),
-    );
+  return listSelections(items, pickCount, kind).filter(
+    path =>
+      !(isNumber && path[0] === '0') &&
+      (parity === undefined || Number(path.at(-1)) % 2 === parity),
+  );
 }

@@ -36,6 +36,7 @@ type GetPart = (name: string) => Quantity;
 type Formulas = Record<string, (getPart: GetPart) => Formula>;
 
 const PERIMETER = 'まわりの 長さ';
+const EDGE_SUM = '辺の 長さの 合計';
 const buildRegularFormulas = (sideCount: number): Formulas => ({
   [PERIMETER]: getPart => buildProduct(getPart('1辺'), sideCount),
 });
@@ -98,10 +99,16 @@ const FORMULAS_BY_SHAPE: Record<string, Formulas> = {
   },
   円: CIRCLE,
   直方体: {
+    [EDGE_SUM]: getPart =>
+      buildProduct(
+        buildSum(getPart('たて'), getPart('横'), getPart('高さ')),
+        4,
+      ),
     体積: getPart =>
       buildProduct(getPart('たて'), getPart('横'), getPart('高さ')),
   },
   立方体: {
+    [EDGE_SUM]: getPart => buildProduct(getPart('1辺'), 12),
     体積: getPart =>
       buildProduct(getPart('1辺'), getPart('1辺'), getPart('1辺')),
   },
@@ -207,6 +214,15 @@ function findPartName(
       : /底面/.test(joinSurfaces(listLeadingTokens(mention)))
         ? '底面積'
         : '面積';
+  }
+  const {sentence} = mention.clause;
+  if (
+    shape.endsWith('方体') &&
+    isAsked(mention) &&
+    (containsTag(sentence, 'total') || containsLemma(sentence, '和')) &&
+    containsLemma(sentence, '辺', 'ひご', '針金')
+  ) {
+    return EDGE_SUM;
   }
   if (hasCount && !['半径', '直径', PERIMETER].includes(name ?? '')) {
     return '全体の 長さ';

@@ -202,6 +202,7 @@ function buildModel(builder: ModelBuilder): void {
         !containsLemma(
           story.tokens,
           'さらに',
+          'もう',
           '合わせて',
           '合わせる',
           'より',

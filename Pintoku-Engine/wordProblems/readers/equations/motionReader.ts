@@ -199,11 +199,12 @@ function relateChase(scene: Scene): void {
 function relateSameRoute({
   builder,
   movers,
+  distances,
   times,
   createDistance,
   createTime,
 }: Scene): void {
-  const time = requireOne(times, 'time');
+  const [time = getQuestion(builder.story)] = times;
   const isDifference =
     findComparative(time) !== undefined ||
     hasMarker(time, 'difference') ||
@@ -212,7 +213,18 @@ function relateSameRoute({
     isDifference || containsTag(builder.story.tokens, 'roundTrip'),
     'the time is neither a sum nor a difference',
   );
-  const distance = createDistance('片道の 道のり');
+  requireThat(
+    distances.length + times.length === 1 &&
+      !distances.some(mention => hasMarker(mention, 'roundTrip')),
+    'the route is not one distance or one time',
+  );
+  const distance =
+    distances.length > 0
+      ? createQuantity(distances[0], '片道の 道のり')
+      : createDistance('片道の 道のり');
+  const label = isDifference ? '時間の 差' : '全体の 時間';
+  const total =
+    times.length > 0 ? createQuantity(time, label) : createTime(label);
   const legTimes = (isDifference ? sortBySpeed(movers) : movers).map(
     mover =>
       builder.addRelation(
@@ -223,14 +235,18 @@ function relateSameRoute({
   );
   builder.addRelation(
     isDifference ? 'compare' : 'combine',
-    createQuantity(time, isDifference ? '時間の 差' : '全体の 時間'),
+    total,
     (isDifference ? buildDifference : buildSum)(...legTimes),
   );
   requireThat(
-    !containsTag(getQuestion(builder.story).before, 'roundTrip'),
+    distances.length > 0 ||
+      !containsTag(getQuestion(builder.story).before, 'roundTrip'),
     'the question is about both ways',
   );
-  addNamedTargets(builder, [{quantity: distance, lemmas: []}]);
+  addNamedTargets(
+    builder,
+    [distance, total].map(quantity => ({quantity, lemmas: []})),
+  );
 }
 
 /** A journey in two legs, with its whole distance and its whole time. */
@@ -328,7 +344,7 @@ function buildModel(builder: ModelBuilder): void {
       'the travellers do not simply set out together',
     );
     relateGap(scene, isOpposite);
-  } else if (distances.length === 0) {
+  } else if (distances.length === 0 || times.length === 0) {
     relateSameRoute(scene);
   } else {
     requireThat(

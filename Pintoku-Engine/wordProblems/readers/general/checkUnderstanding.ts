@@ -17,6 +17,7 @@ import {
   isGiven,
 } from '../mentions';
 import {countListedParties, type Rate} from './findRates';
+import {isGivenEverything} from './getSign';
 import type {RateTerm} from './relateRates';
 import {isMoney, type Term} from './terms';
 
@@ -72,9 +73,18 @@ function isAboutSomethingElse(term: Term, used: Term[]): boolean {
 
 /** 「カードは10枚入りの箱に入っています」 in a story that never counts boxes. */
 function isIdlePackSize(
-  {term, denominatorKind}: RateTerm,
+  {term, denominatorKind, denominator}: RateTerm,
   used: Term[],
 ): boolean {
+  if (
+    denominatorKind === 'unlinked' &&
+    term.role === 'stock' &&
+    hasTag(denominator.noun, 'container')
+  ) {
+    return !used.some(other =>
+      containsLemma(other.descriptors, denominator.noun!.lemma),
+    );
+  }
   return (
     denominatorKind === 'unlinked' &&
     term.role === 'stock' &&
@@ -213,6 +223,9 @@ export function checkClauses(
     requireThat(
       hasAmount ||
         !isEvent ||
+        mentions.some(
+          mention => isAsked(mention) && isGivenEverything(mention),
+        ) ||
         rates.length > 0 ||
         clause.tokens[0].offset < mentions[0].token.offset ||
         !containsLemma(clause.tokens, '全部', '全員'),

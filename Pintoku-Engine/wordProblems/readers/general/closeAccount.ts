@@ -99,6 +99,7 @@ function checkTimeOrder(closer: Term, terms: Term[]): void {
       term.clause.sentence !== closer.clause.sentence &&
       term.token.offset > closer.token.offset;
     const isRecalled =
+      (term.isDerived && !term.isProduct) ||
       hasInflection(term.verb, 'past') ||
       hasMarker(term, 'initial', 'total') ||
       (isQuestion(term) && (index === 0 || hasRole(term, 'cost'))) ||
@@ -185,15 +186,13 @@ function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
 /** After 「月曜に12ページ、火曜に23ページ読んだ」, 「何ページ読みましたか」 is not a third day. */
 function isSumOfOthers(question: Term, terms: Term[]): boolean {
   const others = terms.filter(
-    term =>
-      term !== question &&
-      isChange(term) &&
-      term.verb?.lemma === question.verb?.lemma,
+    term => term !== question && term.verb?.lemma === question.verb?.lemma,
   );
   const knownLemmas = listLemmas(others.flatMap(term => term.descriptors));
   return (
     others.length > 0 &&
     question.token === question.sources[0].token &&
+    !hasTag(question.verb, 'exist', 'copula', 'hold') &&
     !hasMarker(question, 'other') &&
     listNamedLemmas(question).every(lemma => knownLemmas.includes(lemma))
   );

@@ -319,7 +319,7 @@ function findDenominator(
     const isGroup =
       mentions.findIndex(other => other.item?.lemma === noun?.lemma) ===
         mentions.indexOf(mention) &&
-      mentions.indexOf(mention) > 0 &&
+      (mentions.indexOf(mention) > 0 || hasTag(noun, 'container')) &&
       mentions.some(
         other =>
           other !== mention &&

@@ -116,6 +116,7 @@ function sortAmounts(
         hasTag(mention.verb, 'buy', 'acquire')
       );
     const isSingle =
+      !mention.amount.perUnit &&
       !hasMarker(mention, 'each', 'daily') &&
       !hasTag(mention.after[0], 'distributive') &&
       (isFirstOfKind ||

@@ -1,6 +1,7 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {
   containsLemma,
+  containsTag,
   hasInflection,
   hasLemma,
   hasTag,
@@ -9,7 +10,7 @@ import {
   listLemmas,
   listMarkedPhrases,
 } from '../../parsing/tokens';
-import type {Token} from '../../parsing/types';
+import type {Mention, Token} from '../../parsing/types';
 import {hasRole, type Term} from './terms';
 
 /** The terms that `closer` is the balance of. */
@@ -20,6 +21,17 @@ export interface Timeline {
 
 function listMarkedWords({clause}: Term, ...particles: string[]): Token[] {
   return listDescriptors(listMarkedPhrases(clause.tokens, ...particles).flat());
+}
+
+/** 「BがAに全部あげると、Aは…」 pools what both have. */
+export function isGivenEverything({lead, owner}: Mention): boolean {
+  return (
+    containsLemma(lead, '全部') &&
+    containsTag(lead, 'give') &&
+    listMarkedPhrases(lead, 'に').some(phrase =>
+      containsLemma(phrase, owner?.lemma ?? ''),
+    )
+  );
 }
 
 /** The person whose amount the closer is; absent when the amounts are pooled or nobody's. */
@@ -34,7 +46,11 @@ function findHolder({closer, terms}: Timeline): Token | undefined {
         closer.owner?.lemma ?? '',
       ),
   );
-  if (hasTag(closer.owner, 'everyone') || holders.length === 0) {
+  if (
+    isGivenEverything(closer) ||
+    hasTag(closer.owner, 'everyone') ||
+    holders.length === 0
+  ) {
     return undefined;
   }
   if (closer.owner && isInvolved && !closer.isDerived) {

@@ -273,15 +273,27 @@ export function assignKinds(
       hasTag(rate.mention.after[0], 'distributive') &&
       hasLemma(question?.verb, 'あまる') &&
       kinds.get(question) === kind;
+    // The 1つ of 「1つの棚に」 does not count eggs just because they are counted in 個 too.
+    const countsOtherThings = (named: string) =>
+      named === GENERIC_COUNTER &&
+      hasTag(rate.denominator.noun, 'container') &&
+      amounts.every(
+        mention =>
+          kinds.get(mention) !== named ||
+          (mention.item && !mention.isItemElided),
+      );
     const isShared = (named: string) =>
       rates.some(
         other =>
+          named !== GENERIC_COUNTER &&
           kinds.get(other.mention) !== kind &&
           listNamedKinds(other).includes(named),
       );
     const denominatorKind =
       (isDailyDuration(rate) ? DAYS_KIND : undefined) ??
-      listNamedKinds(rate).find(named => available.includes(named)) ??
+      listNamedKinds(rate).find(
+        named => available.includes(named) && !countsOtherThings(named),
+      ) ??
       listNamedKinds(rate).find(isShared) ??
       (isMeasured ? 'unlinked' : undefined) ??
       kindedRates.find(

@@ -236,11 +236,20 @@ function multiplyRate(
       ? `1${perUnit.spelling}`
       : '1つ';
   term.quantity.perUnit = perUnit;
-  if (isQuestion(count) && count.quantity.unit.isCounter) {
+  if (
+    (isQuestion(count) || (!count.isDerived && !isChange(count))) &&
+    count.quantity.unit.isCounter
+  ) {
     count.quantity.label = qualifyNoun(
       count.quantity.unit.symbol === '人'
         ? ''
-        : (rate.denominator.noun ?? count.item)?.surface,
+        : ((
+            rate.denominator.noun ??
+            (count.isItemElided ? undefined : count.item)
+          )?.surface ??
+            (/^[箱袋皿束列組班]$/.test(count.quantity.unit.symbol)
+              ? count.quantity.unit.spelling
+              : '')),
       getUnitNoun(count.quantity.unit),
     );
   }

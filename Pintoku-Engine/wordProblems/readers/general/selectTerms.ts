@@ -84,7 +84,9 @@ export function listNamedLemmas(term: Term): string[] {
     ...term.descriptors.filter(word => !inherited.includes(word)),
     ...(term.descriptors.length === 0 && term.isItemElided
       ? []
-      : listDescriptors([...term.lead, ...term.before])),
+      : listDescriptors([...term.lead, ...term.before]).filter(
+          word => !hasTag(word, 'pronoun'),
+        )),
   ]);
 }
 

@@ -66,6 +66,8 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       factors[1].mention
     ) {
       requalify(first.quantity, formatPrintedAmount(factors[1].mention));
+    } else if (hasRole(first, 'final')) {
+      requalify(first.quantity, '全部');
     }
     return [];
   }
@@ -129,7 +131,12 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       ...product,
       role: isRest ? 'remainder' : 'total',
       verb: undefined,
-      descriptors: question.descriptors.filter(word => word !== question.item),
+      descriptors: [
+        ...question.descriptors.filter(word => word !== question.item),
+        ...product.sources.flatMap(source =>
+          source.isItemElided ? [] : (source.item ?? []),
+        ),
+      ],
       lead: [],
       isItemElided: true,
     },

@@ -42,7 +42,7 @@ const describeCommonMeasure: DescribeStep = (
           'どちらも 同じ 大きさずつ ふえて いくから 倍数に なるね。どちらの 列にも ある 数を さがそう。',
         takeaway: 'くりかえして そろう ときは 公倍数。',
         smallExample:
-          '2日ごとと 3日ごとの 当番が 同じ 日に なるのは、何日後かな。',
+          '2日ごとと 3日ごとの 当番が 同じ 日に なるのは 6日後。6は 2の 倍数でも 3の 倍数でも あるね。',
       }
     : {
         notice: 'あまりが 出ないのは、どんな 数で 分ける ときかな。',
@@ -52,7 +52,7 @@ const describeCommonMeasure: DescribeStep = (
           'あまりなく 分けられる 数が 約数だね。どちらも わりきれる 数を さがそう。',
         takeaway: 'あまりなく 分ける ときは 公約数。',
         smallExample:
-          'あめ 4こと ガム 6こは、何人なら あまりなく 分けられるかな。',
+          'あめ 4こと ガム 6こは、2人なら あまりなく 分けられるね。2は 4の 約数でも 6の 約数でも あるからだよ。',
       };
 };
 
@@ -70,7 +70,7 @@ const describeGeometry: DescribeStep = ({relation, quantity}) => {
   const lengthReason =
     shape === '円'
       ? '直径は 半径の 2倍で、円周は どんな 円でも 直径の 3倍と 少しなんだ。'
-      : 'ふちを ゆびで なぞって、同じ 長さの 辺が いくつ あるか たしかめよう。';
+      : '辺を ゆびで なぞって、同じ 長さの 辺が いくつ あるか たしかめよう。';
   const reasonByDimension: Record<string, string> = {
     area:
       AREA_REASONS[shape] ??
@@ -100,7 +100,7 @@ const describeConstantProduct: DescribeStep = ({relation, quantity}) => ({
     '2つを かけた 数は、全体の 量を 表して いるね。やり方を かえても、全体の 量は 同じなんだ。',
   takeaway: '反比例では、積が いつも 同じ。',
   smallExample:
-    'あめ 6こを 2人で 分けると 3こずつ、3人なら 2こずつ。かわらない 数は 何かな。',
+    'あめ 6こを 2人で 分けると 3こずつ、3人なら 2こずつ。かけると、どちらも 6だね。',
 });
 
 const describeWork: DescribeStep = ({relation, quantity}) => ({
@@ -113,7 +113,8 @@ const describeWork: DescribeStep = ({relation, quantity}) => ({
   elaboration:
     'かかる 時間どうしは たせないけれど、同じ 時間に できる 量なら たせるんだ。',
   takeaway: '全体を 1と みて 考えよう。',
-  smallExample: '2日で おわる 仕事は、1日で 全体の どれだけ すすむかな。',
+  smallExample:
+    '2日で おわる 仕事は、1日で 全体の 半分 すすむね。式は $1÷2$だよ。',
 });
 
 const describePhrase: DescribeStep = ({relation, quantity}) => ({
@@ -130,7 +131,7 @@ const describePhrase: DescribeStep = ({relation, quantity}) => ({
       : 'たした ものは ひく、かけた ものは わると、計算する 前の 数に もどるんだ。',
   takeaway: 'まず 文の とおりに 式に しよう。',
   smallExample:
-    'ある数に 1を たしたら 3に なったよ。もとの 数は どう やって 見つけるかな。',
+    'ある数に 1を たしたら 3に なったよ。もとの 数は、ぎゃくに ひいて $3-1$だね。',
 });
 
 const DESCRIBERS: Record<Meaning, DescribeStep> = {

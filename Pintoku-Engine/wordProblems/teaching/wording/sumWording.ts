@@ -21,7 +21,7 @@ export const describeCombine: DescribeStep = (
         elaboration: `べつべつの ものを いっしょに すると、「${quantity.label}」に なるね。いっしょに する ときは たすんだよ。`,
         takeaway: '全体を 求める ときは たし算。',
         smallExample:
-          '右手に あめが 2こ、左手に 1こ あったら、あわせて いくつかな。それと 同じ 考え方だよ。',
+          '右手に あめが 2こ、左手に 1こ あったら、あわせた 数は $2+1$だね。それと 同じ 考え方だよ。',
       }
     : {
         notice: '全体に あたるのは どれかな。',
@@ -30,7 +30,7 @@ export const describeCombine: DescribeStep = (
         elaboration: `${first}の 中に、${rest.join('と ')}も 入って いるね。そこを 手で かくすと、「${quantity.label}」が 見えるよ。`,
         takeaway: '部分を 求める ときは ひき算。',
         smallExample:
-          '赤と 白の 玉が 全部で 3こ あって、赤が 1こなら、白は いくつかな。それと 同じ 考え方だよ。',
+          '赤と 白の 玉が 全部で 3こ あって、赤が 1こなら、白の 数は $3-1$だね。それと 同じ 考え方だよ。',
       };
 };
 
@@ -61,7 +61,7 @@ export const describeChange: DescribeStep = (
       takeaway: isMixed
         ? 'お話の 順に 式に しよう。'
         : `${pastVerb} あとは ${operation}。`,
-      smallExample: `あめが 3こ あって、1こ ${changes[0].sign > 0 ? 'もらったら' : 'たべたら'} いくつに なるかな。それと 同じ 考え方だよ。`,
+      smallExample: `あめが 3こ あって、1こ ${changes[0].sign > 0 ? 'もらったら $3+1$' : 'たべたら $3-1$'}だね。それと 同じ 考え方だよ。`,
     };
   }
   const end = presenter.formatValue(relation.result);
@@ -75,7 +75,7 @@ export const describeChange: DescribeStep = (
         : `${pastVerb} ${changed}を もとに もどすと はじめに なるから、${operation}だよ。`,
       elaboration: `お話を まきもどして みよう。おわりの ${end}から、かわる 前に もどれば いいんだね。`,
       takeaway: 'ことばだけで きめず、図に しよう。',
-      smallExample: `あめを 1こ ${changes[0].sign > 0 ? 'もらったら' : 'たべたら'} 3こに なったよ。はじめは いくつかな。それと 同じ 考え方だよ。`,
+      smallExample: `あめを 1こ ${changes[0].sign > 0 ? 'もらったら' : 'たべたら'} 3こに なったよ。はじめの 数は $3${changes[0].sign > 0 ? '-' : '+'}1$だね。それと 同じ 考え方だよ。`,
     };
   }
   return {
@@ -86,7 +86,7 @@ export const describeChange: DescribeStep = (
     elaboration: `${startText}が ${end}に なったんだね。図の 全体から、わかって いる 部分を のぞくと、かわった ぶんが 見えるよ。`,
     takeaway: 'かわった ぶんは、前と あとの ちがい。',
     smallExample:
-      '3こ あった あめが 2こに なって いたら、いくつ たべたのかな。それと 同じ 考え方だよ。',
+      '3こ あった あめが 2こに なって いたら、たべた 数は $3-2$だね。それと 同じ 考え方だよ。',
   };
 };
 
@@ -136,7 +136,7 @@ export const describeShortage: DescribeStep = ({
     'たりない ぶんを つぎたすと、ちょうど いる ぶんに とどくんだね。',
   takeaway: 'たりない ぶんは、ちがいの こと。',
   smallExample:
-    'あめが 3こ いるのに 2こしか ないよ。あと いくつかな。それと 同じ 考え方だよ。',
+    'あめが 3こ いるのに 2こしか ないよ。たりない 数は $3-2$だね。それと 同じ 考え方だよ。',
 });
 
 export const describeMatching: DescribeStep = ({formula}, presenter) => {
@@ -175,7 +175,7 @@ export const describeOrdinal: DescribeStep = ({relation, formula}) => {
       '「何ばんめ」には その 人も 入るけれど、「前に 何人」「うしろに 何人」には 入らないんだ。',
     takeaway: 'ならぶ お話は、○の 図に しよう。',
     smallExample:
-      '前から 3ばんめの 人の 前には、何人 いるかな。ゆびを 3本 立てて みよう。',
+      '前から 3ばんめの 人の 前には、2人 いるね。ゆびを 3本 立てて たしかめよう。',
   };
 };
 
@@ -210,8 +210,7 @@ export const describeInterval: DescribeStep = ({formula}) => ({
       : 'わに すると はしが つながるから、あいだの 数は ものの 数と 同じだよ。',
   elaboration: '長さを きめるのは、ものの 数ではなくて、あいだの 数なんだ。',
   takeaway: 'あいだの 数を 図で たしかめよう。',
-  smallExample:
-    '手を ひらいて みよう。ゆびは 5本、ゆびの あいだは いくつかな。',
+  smallExample: '手を ひらいて みよう。ゆびは 5本、ゆびの あいだは 4つだね。',
 });
 
 export const describeOverlap: DescribeStep = ({formula}) => ({
@@ -222,7 +221,8 @@ export const describeOverlap: DescribeStep = ({formula}) => ({
   elaboration:
     'かさなった ところは、2まいで 1まいぶんの 長さにしか ならないんだ。',
   takeaway: 'かさなりは 2かい 数えない。',
-  smallExample: 'えんぴつを 2本、先を 少し かさねて ならべて みよう。',
+  smallExample:
+    'えんぴつを 2本、先を 少し かさねて ならべると、かさねた ぶんだけ みじかく なるね。',
 });
 
 export const describeEqualize: DescribeStep = ({quantity}) => ({
@@ -236,5 +236,5 @@ export const describeEqualize: DescribeStep = ({quantity}) => ({
     'わからない 数が 2つ あると こまるね。一方に そろえれば、わからない 数が 1つに なるんだ。',
   takeaway: '一方に そろえて 考えよう。',
   smallExample:
-    'あめ 5こを、姉が 1こ 多く なるように 分けるよ。先に 1こ よけたら どう なるかな。',
+    'あめ 5こを、姉が 1こ 多く なるように 分けるよ。先に 1こ よけると、のこりを 2こずつに 分けられるね。',
 });
