@@ -31,7 +31,7 @@ async function readImage(image: Buffer, models: Models): Promise<Reading> {
   const checkedScan = {...scan, problemLines: lines, answerLines};
   return (
     (await readFigureProblem(checkedScan, models)) ??
-    resolveReading(checkedScan, false)
+    resolveReading(checkedScan)
   );
 }
 

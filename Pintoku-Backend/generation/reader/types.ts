@@ -5,7 +5,6 @@ export type Reading =
       text: string;
       /** The child's own answer in plain notation or bare LaTeX, if it was read with confidence. */
       writtenAnswer: string | null;
-      hasFigure: boolean;
     }
   | {
       status: 'ambiguous';

@@ -2,6 +2,7 @@ import type {CurriculumUnit} from '../unit';
 import {addition} from './addition';
 import {additionWithCarry} from './additionWithCarry';
 import {clockReading} from './clockReading';
+import {countingCoins} from './countingCoins';
 import {countingSymbols} from './countingSymbols';
 import {moreAndLess} from './moreAndLess';
 import {numberBonds} from './numberBonds';
@@ -33,4 +34,5 @@ export const E1_UNITS: CurriculumUnit[] = [
   additionWithCarry,
   subtractionWithBorrowing,
   countingSymbols,
+  countingCoins,
 ];

@@ -10,10 +10,10 @@ import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
 
 const SUBJECT = '「[^「」]+」|いちばん(?:多い|少ない)もの';
-const ITEM = '「([^「」]+)」は(●+|\\d+(?:\\.\\d+)?)(めもり)?';
+const ITEM = '「([^「」]+)」は([●■]+|\\d+(?:\\.\\d+)?)(めもり)?';
 const PATTERN = new RegExp(
   [
-    `^(?:(?<tickCount>\\d+)めもりが(?<markValue>[\\d.]+)を表す)?(?<source>グラフ|表)で(?<items>(?:,${ITEM}){2,13})です。`,
+    `^(?:(?<tickCount>\\d+)めもりが(?<markValue>[\\d.]+)を表す)?(?<source>グラフ|表|ますのず)で(?<items>(?:,${ITEM}){2,13})です。`,
     `(?:ぜんぶで|(?<first>${SUBJECT})(?:は|と(?<second>${SUBJECT})(?:(?<difference>のちがいは)|をあわせると)))`,
     '(?:いくつ|何(?<unit>[^倍%割]{1,3}))ですか$',
   ].join(''),
@@ -50,7 +50,7 @@ export const chartReading = defineUnit({
     const items = Array.from(
       groups.items.matchAll(new RegExp(ITEM, 'g')),
       ([, name, shown]) => {
-        const count = shown.startsWith('●') ? shown.length : Number(shown);
+        const count = /[●■]/.test(shown) ? shown.length : Number(shown);
         return {name, count, value: roundDecimal(count * step)};
       },
     );
@@ -75,7 +75,7 @@ export const chartReading = defineUnit({
           step,
           tickCount,
           markValue,
-          isPictograph: groups.items.includes('●'),
+          isPictograph: /[●■]/.test(groups.items),
           isDifference: Boolean(groups.difference),
         };
   },

@@ -10,6 +10,7 @@ import {largeNumberArithmetic} from './largeNumberArithmetic';
 import {missingDividend} from './missingDividend';
 import {missingNumber} from './missingNumber';
 import {multiplyingTens} from './multiplyingTens';
+import {packedBalls} from './packedBalls';
 import {radiusAndDiameter} from './radiusAndDiameter';
 import {splitDivision} from './splitDivision';
 import {timesTen} from './timesTen';
@@ -36,4 +37,5 @@ export const E3_UNITS: CurriculumUnit[] = [
   digitCards,
   chartReading,
   circleRow,
+  packedBalls,
 ];

@@ -145,7 +145,12 @@ function solveRequest(
   request: string,
   unit: string,
 ): Solution | null {
-  const reader = new SentenceReader(request);
+  const reader = new SentenceReader(
+    request.replace(
+      /度数[がの](?:もっとも|最も|いちばん)(?:多い|大きい)階級の階級値/,
+      '最頻値',
+    ),
+  );
   const maxCount = Math.max(...classes.map(({count}) => count));
   const modalClasses = classes.filter(({count}) => count === maxCount);
   const [low, high] = ['以上', '未満'].map(bound =>

@@ -141,7 +141,8 @@ export function solveAngleFigure(
   const measureTarget = (layout: Layout) =>
     measureNamedAngle(layout, formatAngle(figure.target));
   const layouts = listIntegers(1, SEED_COUNT)
-    .flatMap(seed => layOutFigure(figure, seed) ?? [])
+    .map(seed => layOutFigure(figure, seed))
+    .filter(layout => layout !== null)
     .filter(
       layout =>
         measureTarget(layout) > figure.targetRange[0] &&

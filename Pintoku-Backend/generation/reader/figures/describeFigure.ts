@@ -4,21 +4,30 @@ import type {Drawing} from './drawing/traceDrawing';
 import {describeAngles} from './kinds/angles';
 import {describeBeakers} from './kinds/beakers';
 import {describeBoxPlot, describeChart} from './kinds/charts';
-import {describeCircle, describeCircleRow} from './kinds/circles';
+import {describeCircle} from './kinds/circles';
 import {describeCompositeShape} from './kinds/compositeShapes';
 import {describeCoordinateGraph} from './kinds/coordinateGraph';
 import {
+  describeCoins,
   describeDotPlot,
   describePictograph,
   describeSymbols,
 } from './kinds/counters';
 import {describeClock, describeWeighingScale} from './kinds/dials';
 import {describeNumberLine, describeRuler} from './kinds/numberLine';
-import {describePolygon} from './kinds/polygons';
+import {describeMissingSide, describePolygon} from './kinds/polygons';
 import {describeSolid} from './kinds/solids';
 import {describeTable} from './kinds/tables';
 import {describeUnknownLength} from './kinds/unknownLengths';
 import type {FigureDescriber, Question} from './question';
+import {describePercentChart} from './kinds/percentChart';
+import {describeEnlargement} from './kinds/enlargement';
+import {
+  describeFractionTape,
+  describeTapeDiagram,
+  describeSquaredLengths,
+} from './kinds/tapes';
+import {describeCircleRow, describePackedBalls} from './kinds/packedCircles';
 
 const DESCRIBERS: FigureDescriber[] = [
   describeTable,
@@ -36,6 +45,14 @@ const DESCRIBERS: FigureDescriber[] = [
   describeCompositeShape,
   describeCircle,
   describeCircleRow,
+  describeMissingSide,
+  describeEnlargement,
+  describeFractionTape,
+  describeTapeDiagram,
+  describeSquaredLengths,
+  describeCoins,
+  describePackedBalls,
+  describePercentChart,
   describeUnknownLength,
   describeAngles,
   describeSymbols,
@@ -61,7 +78,14 @@ function listDescriptions(drawing: Drawing, question: Question): string[] {
  * Returns the problem as one text that needs no figure, as several to choose from, or as none.
  * Each doubtful label is also tried with its other readings, which the drawing may rule out.
  */
-export function describeFigure(drawing: Drawing, question: Question): string[] {
+export function describeFigure(traced: Drawing, question: Question): string[] {
+  // The meeting of dashed lines passes for a letter.
+  const drawing = {
+    ...traced,
+    labels: traced.labels.filter(
+      ({text}) => !/^[xy]$/.test(text) || question.text.includes(text),
+    ),
+  };
   const getNumbers = (text: string) =>
     text.match(/-?[\d.]+|(?<=\d)[cmk]?m/g)?.join();
   const alternatives = drawing.labels

@@ -18,6 +18,8 @@ export type FigureDescriber = (
 const REQUEST_END_PATTERN = /(?:か|ましょう|なさい|でしょう|よう?)[。?]?$/;
 const REFERENCE =
   '(?:(?:[下右左上次]|した|みぎ|つぎ|こ)の)?(?:図(?:のような|のように|の|で|は|において))?(?:ような)?、?';
+const CHART_REFERENCE_PATTERN =
+  /^(?:[下右左上次こ]の)?[^、\d]{0,5}(?:表|グラフ|ヒストグラム|プロット|図)(?:で|から|について|において|を見て)、/;
 const SHADING =
   '(?:色|かげ|影|斜線)(?:をぬった|のついた|をつけた|がついた|のぬられた|の)?';
 /** Numbers that say who was surveyed and when. */
@@ -25,7 +27,12 @@ const SETTING_NUMBER_PATTERN =
   /\d+(?:年生?|組|[かヶ]?月間?|週間|学期|[班]|[はぱ]ん|m走|点満点)|1(?:日|人|回|個|こ|試合)/g;
 
 export function parseQuestion(printedText: string): Question {
-  const text = printedText.replace(/[\s$]/g, '').replace(/,/g, '、');
+  const text = printedText
+    .replace(/[\s$]/g, '')
+    .replace(/,/g, '、')
+    .replace(/まし[よょ][うり]/g, 'ましょう')
+    .replace(/(?<=求め|答え)よ。/, 'なさい。')
+    .replace(/表せ。/, '表しなさい。');
   const sentences = text.split(/(?<=[。?])/);
   const index = Math.max(
     0,
@@ -37,13 +44,16 @@ export function parseQuestion(printedText: string): Question {
   return {
     text,
     context: sentences.slice(0, index).join(''),
-    request: sentences.slice(index).join(''),
+    request: sentences
+      .slice(index)
+      .join('')
+      .replace(CHART_REFERENCE_PATTERN, ''),
   };
 }
 
 /** Drops a leading 「下の図で、」. */
 export const dropReference = (text: string) =>
-  text.replace(new RegExp(`^${REFERENCE}`), '');
+  text.replace(/[下右左上次]の図(?:のような|のように|で|において)[、,]?/, '');
 
 /**
  * Returns what is asked about a shape, such as 「面積を求めましょう。」, when the words before
@@ -74,7 +84,7 @@ export function isPlainSurvey(text: string, counts: number[]): boolean {
 /** The unit in 「何人」 or 「なんこ」, or '' when `request` names none. */
 export function findAskedUnit(request: string): string {
   return (
-    /(?:何|なん)([a-zA-Z]+|℃|さつ|まい|[ひびぴ]き|[ほぼぽ]ん|にん|だい|こ|[人個本枚冊台点回度円分秒件頭羽日])/.exec(
+    /(?:何|なん)([a-zA-Z]+|℃|さつ|まい|[ひびぴ]き|[ほぼぽ]ん|にん|だい|こ|[人個本枚冊台点回度円分秒件頭羽日])(?!目|め)/.exec(
       request,
     )?.[1] ?? ''
   );

@@ -1,18 +1,21 @@
+import {difference} from 'es-toolkit';
 import {typesetNotation} from '@pintoku/engine';
 import type {Models} from '../recognition/models';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import type {Scan} from '../scanPhoto';
-import {parseLine} from '../text/parseLine';
+import {isFormula, parseLine} from '../text/parseLine';
 import {resolveReading} from '../text/resolveReading';
 import type {Reading} from '../types';
 import {describeFigure} from './describeFigure';
 import {traceDrawing} from './drawing/traceDrawing';
-import {parseQuestion} from './question';
+import {dropReference, parseQuestion} from './question';
 
 const FIGURE_REFERENCE_PATTERN =
   /[下右左上次]の(?:図|表(?!面)|ひょう|グラフ|数直線)|(?<![地合縮大開取])図[のでは]|[めの目]もり/;
-const TABLE_PATTERN = /(?<![代発])表(?![しすさせわ面])|ひょう/;
-const COUNTING_PATTERN = /^\D*(?:いくつ|なんこ|かず|なんばんめ)\D*$/;
+const TABLE_PATTERN =
+  /(?<![代発])表(?![しすさせわ面])|ひょう|^(?!.*(?:グラ[フム]|図|プロット)).*(?:調べ|しらべ|平均|比例|記録)/;
+const FIGURE_NOUN_PATTERN =
+  /時計|とけい|グラ[フム]|プロット|ひげ図|ます(?=[にでの])|色を/;
 /** A lone digit may be a stroke of an illustration. */
 const MEASUREMENT_PATTERN = /\d\d|\d(?:[cmk]?m|°|k?g|d?L|円)/;
 
@@ -37,17 +40,42 @@ function selectQuestionLines(lines: RecognizedLine[]): RecognizedLine[] {
     );
 }
 
+/** Spares a story with an illustration the cost of tracing. */
+function mayUseFigure(
+  {figureLines, problemLines}: Scan,
+  questionLines: RecognizedLine[],
+): boolean {
+  const text = questionLines.map(getText).join('');
+  return (
+    FIGURE_REFERENCE_PATTERN.test(text) ||
+    FIGURE_NOUN_PATTERN.test(text) ||
+    figureLines.some(line => /\d/.test(getText(line))) ||
+    (!/\d/.test(text) && !problemLines.some(line => isFormula(getText(line))))
+  );
+}
+
 /** True when the figure holds data that the text lacks, so that the text alone is another problem. */
-function needsFigure({problemLines, figureLines}: Scan): boolean {
-  const text = problemLines.map(getText).join('');
-  const labels = figureLines
+function needsFigure(
+  {problemLines, figureLines}: Scan,
+  questionLines: RecognizedLine[],
+): boolean {
+  const isReferenced = FIGURE_REFERENCE_PATTERN.test(
+    questionLines.map(getText).join(''),
+  );
+  const text = (isReferenced ? questionLines : problemLines)
+    .map(getText)
+    .join('');
+  const labels = [
+    ...figureLines,
+    ...(isReferenced ? difference(problemLines, questionLines) : []),
+  ]
     .filter(line => line.legibility > 0.9)
     .map(line => parseLine(line.tokens).text)
     .filter(label => /\d/.test(label));
   const newLabels = labels.filter(label =>
     listNumbers(label).some(number => !listNumbers(text).includes(number)),
   );
-  return FIGURE_REFERENCE_PATTERN.test(text)
+  return isReferenced
     ? newLabels.length > 0 || !/\d|証明|作図/.test(text)
     : /か[。?]|求め/.test(text) &&
         newLabels.some(label => MEASUREMENT_PATTERN.test(label));
@@ -59,13 +87,10 @@ export async function readFigureProblem(
   models: Models,
 ): Promise<Reading | null> {
   const questionLines = selectQuestionLines(scan.problemLines);
-  const hasFigure =
-    scan.graphics.length + scan.figureLines.length > 0 ||
-    COUNTING_PATTERN.test(questionLines.map(getText).join(''));
-  if (!hasFigure || questionLines.length === 0) {
+  if (questionLines.length === 0 || !mayUseFigure(scan, questionLines)) {
     return null;
   }
-  const reading = resolveReading({...scan, problemLines: questionLines}, true);
+  const reading = resolveReading({...scan, problemLines: questionLines});
   const printedTexts =
     reading.status === 'ambiguous' ? reading.choices : [reading.text];
   const questions = printedTexts.map(parseQuestion);
@@ -83,8 +108,16 @@ export async function readFigureProblem(
   );
   const texts = [...new Set(descriptions.flat())];
   if (texts.length === 0) {
-    return needsFigure(scan)
-      ? {status: 'rejected', reason: 'unsupported', text: printedTexts[0]}
+    if (needsFigure(scan, questionLines)) {
+      return {
+        status: 'rejected',
+        reason: reading.status === 'rejected' ? 'unreadable' : 'unsupported',
+        text: printedTexts[0],
+      };
+    }
+    return reading.status === 'read' &&
+      questionLines.length === scan.problemLines.length
+      ? {...reading, text: dropReference(reading.text)}
       : null;
   }
   return texts.length === 1 && descriptions.every(({length}) => length === 1)
@@ -92,7 +125,6 @@ export async function readFigureProblem(
         status: 'read',
         text: texts[0],
         writtenAnswer: reading.status === 'read' ? reading.writtenAnswer : null,
-        hasFigure: true,
       }
     : {status: 'ambiguous', choices: texts.map(text => typesetNotation(text))};
 }

@@ -12,7 +12,8 @@ import type {Drawing} from './traceDrawing';
 
 /** How far a printed angle may be from the drawn one, in degrees. */
 const MAX_DEVIATION = 13;
-const DEGREES_PATTERN = /^[1-9]\d*(?:\.5)?°$/;
+/** The degree sign is lost where it touches a side. */
+const DEGREES_PATTERN = /^[1-9](?:\d*(?:\.5)?°|\d{1,2})$/;
 
 /** The region swept clockwise around `vertex`, from neighbour `from` to neighbour `to`. */
 export interface Sector {
@@ -91,9 +92,7 @@ export function assignAngles(
     );
   const angles: MarkedAngle[] = [];
   for (const label of labels) {
-    const isUnknown =
-      label.text.replace(/[∠°]/g, '').normalize('NFKC') ===
-      unknownName?.normalize('NFKC');
+    const isUnknown = label.text.replace(/[∠°]/g, '') === unknownName;
     if (!isUnknown && !DEGREES_PATTERN.test(label.text)) {
       if (/\d\d|°/.test(label.text) && !/\d[cm]?m$/.test(label.text)) {
         return null;

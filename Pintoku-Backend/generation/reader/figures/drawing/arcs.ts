@@ -1,4 +1,4 @@
-import {maxBy, range, uniq} from 'es-toolkit';
+import {groupBy, maxBy, range, uniq} from 'es-toolkit';
 import {
   getDirection,
   getDistance,
@@ -29,7 +29,7 @@ export interface Arc {
   getPoint(degrees: number, share?: number): Point;
 }
 
-type Circle = Omit<Arc, 'startDegrees' | 'sweepDegrees'>;
+export type Circle = Omit<Arc, 'startDegrees' | 'sweepDegrees'>;
 
 function fitCircle(points: Point[], origin: Point, isElliptic = false): Circle {
   const offsets = points.map(({x, y}) => [x - origin.x, y - origin.y]);
@@ -94,6 +94,15 @@ function measureArc(circle: Circle, points: Point[]): Arc {
     startDegrees: run[0],
     sweepDegrees: Math.min(run.at(-1)! - run[0], 360),
   };
+}
+
+/** Returns the circle through the outermost of `points`, or null when their outline is not round. */
+export function fitOuterCircle(points: Point[], center: Point): Circle | null {
+  const outline = Object.values(
+    groupBy(points, to => Math.floor(getDirection({from: center, to}) / 4)),
+  ).map(ray => maxBy(ray, point => getDistance(center, point))!);
+  const circle = fitCircle(outline, center, true);
+  return listInliers(circle, outline, 3).length > 80 ? circle : null;
 }
 
 export function isOnArc(arc: Arc, point: Point, tolerance: number): boolean {

@@ -35,7 +35,7 @@ export const getLineSpan = (line: Vertex[]): Span => ({
 
 /** `markedPoints`, such as a circle's centre, become vertices even where no two edges meet. */
 export function buildGraph(
-  {edges: allEdges, glyphHeight}: Drawing,
+  {edges: allEdges, arcs, glyphHeight}: Drawing,
   markedPoints: Point[] = [],
 ): Graph {
   const tolerance = 0.45 * glyphHeight;
@@ -61,10 +61,15 @@ export function buildGraph(
         : [];
     }),
   );
+  // A tangent seems to run on along its circle.
+  const getOvershoot = (end: Point) =>
+    (arcs.some(arc => arc.getResidual(end) < 5) ? 4 : 2) * tolerance;
   const freeEnds = edges
     .flatMap(({from, to}) => [from, to])
     .filter(end =>
-      crossings.every(crossing => getDistance(end, crossing) > 2 * tolerance),
+      crossings.every(
+        crossing => getDistance(end, crossing) > getOvershoot(end),
+      ),
     );
   const vertices = findClusters(
     [...crossings, ...freeEnds, ...markedPoints],

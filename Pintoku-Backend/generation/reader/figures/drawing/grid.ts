@@ -1,6 +1,8 @@
-import {maxBy, sortBy} from 'es-toolkit';
+import {groupBy, maxBy, sortBy, sumBy} from 'es-toolkit';
+
 import {
   getLength,
+  getLineDistance,
   getMidpoint,
   getOffsets,
   isHorizontal,
@@ -17,7 +19,25 @@ export interface Grid {
   columnLines: Segment[];
 }
 
-function listRules(segments: Segment[], coordinate: keyof Point): Segment[] {
+/** Joins the pieces of a rule that a label or a bar interrupts; `pieces` come longest first. */
+function joinPieces(pieces: Segment[]): Segment[] {
+  const groups = groupBy(pieces, piece =>
+    pieces.findIndex(longer => getLineDistance(longer, getMidpoint(piece)) < 3),
+  );
+  return Object.values(groups).map(group => {
+    const [from, ...ends] = sortBy(
+      group.flatMap(piece => [piece.from, piece.to]),
+      [end => getOffsets(group[0], end).along],
+    );
+    const joined = {...group[0], from, to: ends.at(-1)!};
+    return sumBy(group, getLength) > 0.7 * getLength(joined)
+      ? joined
+      : group[0];
+  });
+}
+
+function listRules(pieces: Segment[], coordinate: keyof Point): Segment[] {
+  const segments = joinPieces(pieces);
   const maxLength = Math.max(...segments.map(getLength));
   const getPosition = (segment: Segment) => getMidpoint(segment)[coordinate];
   const rules = sortBy(

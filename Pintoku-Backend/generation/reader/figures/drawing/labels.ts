@@ -1,4 +1,4 @@
-import {minBy, partition} from 'es-toolkit';
+import {minBy, partition, uniqBy} from 'es-toolkit';
 import {
   containsCenter,
   getGap,
@@ -141,4 +141,25 @@ export async function recognizeLabels(
       };
     })
     .filter(label => label.text.replaceAll(NOT_TEXT, '') !== '');
+}
+
+/** Adds the measurements among `rereadLabels`. Where one covers a label, both readings are kept for the drawing to decide. */
+export function mergeLabels(labels: Label[], rereadLabels: Label[]): Label[] {
+  return rereadLabels
+    .filter(({text}) => /^[1-9][\d.]*(?:°|c?m)$/.test(text))
+    .reduce((merged, reread) => {
+      const [covered, others] = partition(merged, label =>
+        containsCenter(reread, label),
+      );
+      return [
+        ...others,
+        {
+          ...reread,
+          readings: uniqBy(
+            [reread, ...covered].flatMap(label => label.readings),
+            ({text}) => text,
+          ),
+        },
+      ];
+    }, labels);
 }

@@ -1,6 +1,6 @@
 import {sortBy, sumBy, uniqBy} from 'es-toolkit';
 import {getHeight, getWidth} from '../../image/box';
-import {getLength, getOffsets, type Span} from './geometry';
+import {getLength, getOffsets, type Point, type Span} from './geometry';
 import type {Label} from './labels';
 import type {Drawing} from './traceDrawing';
 
@@ -18,6 +18,8 @@ export interface Dimension extends Span {
   role: string;
   /** A receding edge of a solid, which is drawn shorter than it is. */
   isForeshortened?: boolean;
+  /** For an outline, a point on the side where labels are rarely put. */
+  interior?: Point;
 }
 
 export interface Length {
@@ -37,7 +39,7 @@ interface Pairing extends Length {
 const MILLIMETERS: Record<string, number> = {mm: 1, cm: 10, m: 1000, km: 1e6};
 
 /** A label stands beside the middle of its span. */
-function measureCost(label: Label, span: Span): number {
+function measureCost(label: Label, span: Dimension): number {
   const {along, across} = getOffsets(span, label);
   const length = getLength(span);
   const halfExtent =
@@ -45,7 +47,11 @@ function measureCost(label: Label, span: Span): number {
       getHeight(label) * Math.abs(span.to.x - span.from.x)) /
     (2 * length);
   return (
-    Math.max(0, Math.abs(across) - halfExtent) + Math.abs(along - length / 2)
+    Math.max(0, Math.abs(across) - halfExtent) +
+    0.8 * Math.abs(along - length / 2) +
+    (span.interior && getOffsets(span, span.interior).across * across > 0
+      ? 1.5 * getHeight(label)
+      : 0)
   );
 }
 
@@ -82,9 +88,17 @@ export function assignLengths(
   {labels, glyphHeight}: Drawing,
   dimensions: Dimension[],
 ): Lengths | null {
-  const lengthLabels = labels.filter(({text}) =>
-    LENGTH_PATTERN.test(text) ? text !== '0' : /\d|.m$/.test(text),
-  );
+  // Dashes, their crossings and the centre's O must not count as lengths.
+  const unitLabel = labels.find(({text}) => /\d.?m$/.test(text));
+  const isStray = (label: Label) =>
+    unitLabel
+      ? /^[^\dxy□]*[01]+[^\dm°]*$/.test(label.text) ||
+        (/^\d$/.test(label.text) &&
+          getHeight(label) < 0.75 * getHeight(unitLabel))
+      : label.text === '0';
+  const lengthLabels = labels
+    .filter(label => !isStray(label))
+    .filter(({text}) => LENGTH_PATTERN.test(text) || /\d|.m$/.test(text));
   if (lengthLabels.length === 0 || lengthLabels.length > MAX_LABEL_COUNT) {
     return null;
   }

@@ -13,6 +13,7 @@ import {
 } from './geometry';
 import {sampleInk} from './segments';
 import type {Drawing} from './traceDrawing';
+import {type Component} from '../../image/components';
 
 const strokeInkByPage = new WeakMap<Drawing['page'], number>();
 
@@ -139,6 +140,15 @@ export function hasDot(drawing: Drawing, point: Point): boolean {
   );
 }
 
+export const listPixels = (
+  {page: {ink}}: Drawing,
+  {pixelIndexes}: Component,
+): Point[] =>
+  Array.from(pixelIndexes, index => ({
+    x: index % ink.width,
+    y: Math.floor(index / ink.width),
+  }));
+
 const greyByPage = new WeakMap<Drawing['page'], Plane>();
 
 /** True when `point` is darker than `reference`, which must be near it because of shadows. */
@@ -165,15 +175,27 @@ export function hasBrace(drawing: Drawing, span: Span): boolean {
   const shares = [...range(15, 36, 3), ...range(65, 86, 3)].map(
     percent => percent / 100,
   );
+  const isOnBow = (bow: number, share: number) => {
+    const sample = (shift: number, offset = 0) =>
+      sampleInk(
+        drawing.page.ink,
+        getPointAt(
+          span,
+          share * length + shift,
+          4 * bow * share * (1 - share) + offset,
+        ),
+      );
+    return (
+      Math.max(sample(-2), sample(0), sample(2)) -
+        sample(0, 4 * Math.sign(bow)) >
+      0.2 * getStrokeInk(drawing)
+    );
+  };
   return range(7, Math.round(1.2 * drawing.glyphHeight)).some(depth =>
     [depth, -depth].some(
       bow =>
-        measureCoverage(
-          drawing,
-          shares.map(share =>
-            getPointAt(span, share * length, 4 * bow * share * (1 - share)),
-          ),
-        ) > 0.7,
+        shares.filter(share => isOnBow(bow, share)).length >
+        0.8 * shares.length,
     ),
   );
 }

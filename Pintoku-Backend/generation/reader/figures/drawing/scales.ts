@@ -12,6 +12,7 @@ import {isEvenlySpaced} from './grid';
 import {parseValue, type Label} from './labels';
 import {sampleInk} from './segments';
 import type {Drawing} from './traceDrawing';
+import {getHeight} from '../../image/box';
 
 const MIN_TICK_CONTRAST = 0.045;
 /** In tick intervals. */
@@ -125,12 +126,22 @@ export function readScale(
   labels = drawing.labels,
 ): Scale | null {
   const ticks = findTicks(drawing, axis);
+  const getAcross = (label: Label) => getOffsets(axis, label).across;
+  const nearLabels = labels.filter(
+    label =>
+      Math.abs(getAcross(label)) < 2.2 * drawing.glyphHeight &&
+      getHeight(label) > 0.42 * drawing.glyphHeight,
+  );
+  // Loose pieces of grid lines on the other side pass for the digit 1.
+  const side = Math.sign(
+    sumBy(
+      nearLabels.filter(({text}) => /[02-9]/.test(text)),
+      label => Math.sign(getAcross(label)),
+    ),
+  );
   const marks = sortBy(
-    labels
-      .filter(
-        label =>
-          Math.abs(getOffsets(axis, label).across) < 2 * drawing.glyphHeight,
-      )
+    nearLabels
+      .filter(label => getAcross(label) * side > 0.5 * drawing.glyphHeight)
       .map(label => ({
         label,
         value: parseScaleValue(label.text),

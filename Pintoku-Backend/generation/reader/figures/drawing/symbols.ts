@@ -2,7 +2,7 @@ import {meanBy, range} from 'es-toolkit';
 import {getHeight, getWidth} from '../../image/box';
 import type {Component} from '../../image/components';
 import {getCentroid, getDirection, getDistance, movePoint} from './geometry';
-import {isTinted} from './marks';
+import {isTinted, listPixels} from './marks';
 import type {Drawing} from './traceDrawing';
 
 const BIN_COUNT = 30;
@@ -18,11 +18,7 @@ export function classifySymbol(
   drawing: Drawing,
   component: Component,
 ): string | null {
-  const {width} = drawing.page.ink;
-  const points = Array.from(component.pixelIndexes, index => ({
-    x: index % width,
-    y: Math.floor(index / width),
-  }));
+  const points = listPixels(drawing, component);
   const center = getCentroid(points);
   const radii = range(BIN_COUNT).map(() => 0);
   for (const to of points) {

@@ -24,19 +24,23 @@ import {
   getMidpoint,
   getSpanDistance,
   type Point,
+  type Span,
 } from './geometry';
 import {findGrid, getCellIndexes, isInsideGrid, type Grid} from './grid';
-import {groupWords, recognizeLabels, type Label} from './labels';
+import {groupWords, mergeLabels, recognizeLabels, type Label} from './labels';
 import {
   findRidgePoints,
   findSegments,
   sampleInk,
   type Segment,
 } from './segments';
+import {eraseLines} from './eraseLines';
 
 /** These bound the time spent on a texture or a detailed illustration. */
 const MAX_RIDGE_POINT_COUNT = 40_000;
 const MAX_WORD_COUNT = 90;
+/** On squared paper, labels touch the lines. */
+const MIN_SQUARED_LINE_COUNT = 7;
 
 /** A figure as strokes and labels. */
 export interface Drawing {
@@ -51,7 +55,9 @@ export interface Drawing {
   /** The `segments` that are drawn as heavily as an outline. */
   edges: Segment[];
   arcs: Arc[];
-  /** Centre-line points of dark, unbroken strokes that are neither straight nor circular. */
+  /** Centre-line points of dark, unbroken strokes. */
+  darkPoints: Point[];
+  /** The `darkPoints` that are neither straight nor circular. */
   curvePoints: Point[];
   grid: Grid;
   /** Whether the question calls the figure a table. */
@@ -95,6 +101,17 @@ function findFigureComponents(
     maxBy(clusters, cluster =>
       sumBy(cluster, component => getWidth(component) * getHeight(component)),
     ) ?? []
+  );
+}
+
+/** Touching characters are wide but dense, unlike a short stroke or an arc. */
+function isGlyphSized(component: Component, glyphHeight: number): boolean {
+  const [width, height] = [getWidth(component), getHeight(component)];
+  return (
+    height < 1.35 * glyphHeight &&
+    width < Math.min(3.5 * glyphHeight, glyphHeight + 4 * height) &&
+    (width < 1.3 * glyphHeight ||
+      component.pixelIndexes.length > 0.25 * width * height)
   );
 }
 
@@ -154,6 +171,7 @@ function traceStrokes(
         getLength(segment) > 1.4 * glyphHeight,
     ),
     arcs,
+    darkPoints,
     curvePoints: excludeSegments(segments).filter(
       point => !arcs.some(arc => isOnArc(arc, point, 3)),
     ),
@@ -170,15 +188,8 @@ export async function traceDrawing(
   const {page} = scan;
   const {glyphHeight} = maxBy(questionLines, getWidth)!;
   const components = findFigureComponents(scan, questionLines, glyphHeight);
-  const [glyphs, graphics] = partition(
-    components,
-    component =>
-      getHeight(component) < 1.35 * glyphHeight &&
-      getWidth(component) <
-        Math.min(3.5 * glyphHeight, glyphHeight + 4 * getHeight(component)) &&
-      (getWidth(component) < 1.3 * glyphHeight ||
-        component.pixelIndexes.length >
-          0.25 * getWidth(component) * getHeight(component)),
+  const [glyphs, graphics] = partition(components, component =>
+    isGlyphSized(component, glyphHeight),
   );
   const box = mergeBoxes(graphics.length > 0 ? graphics : components);
   const strokes =
@@ -187,14 +198,47 @@ export async function traceDrawing(
     return null;
   }
   const grid = findGrid(strokes.segments);
+
   // Thresholding breaks a faint rule into pieces of a character's size.
+  const textInk = getQuantile(
+    components.map(component => component.peakInk),
+    0.9,
+  );
   const characters = glyphs.filter(
     glyph =>
-      Math.min(getWidth(glyph), getHeight(glyph)) > 5 ||
-      strokes.segments.every(
-        segment => getSpanDistance(segment, getCenter(glyph)) > 2.5,
-      ),
+      glyph.peakInk > 0.4 * textInk &&
+      (Math.min(getWidth(glyph), getHeight(glyph)) > 5 ||
+        strokes.segments.every(
+          segment => getSpanDistance(segment, getCenter(glyph)) > 2.5,
+        )),
   );
+  const isSquared =
+    !isTable &&
+    Math.min(grid.rowLines.length, grid.columnLines.length) >=
+      MIN_SQUARED_LINE_COUNT;
+  const graphicLabels = new Set(graphics.map(graphic => graphic.label));
+  const wasTouching = (piece: Component) =>
+    getHeight(piece) > 0.45 * glyphHeight &&
+    piece.pixelIndexes.some(index => graphicLabels.has(page.labels[index]));
+  const recognizeWithout = (lines: Span[]) => {
+    const erasedPage = eraseLines(page, lines);
+    const region = mergeBoxes(components);
+    const pieces = erasedPage.components.filter(
+      piece =>
+        containsCenter(region, piece) &&
+        isGlyphSized(piece, glyphHeight) &&
+        piece.peakInk > 0.4 * textInk &&
+        piece.pixelIndexes.length > 6,
+    );
+    const freedWords = groupWords(pieces, glyphHeight).filter(
+      word => isSquared || (word.length > 1 && word.some(wasTouching)),
+    );
+    return recognizeLabels(
+      freedWords.slice(0, MAX_WORD_COUNT),
+      erasedPage,
+      models,
+    );
+  };
   const [inCells, outside] = partition(
     characters,
     glyph => isTable && isInsideGrid(grid, getCenter(glyph)),
@@ -207,16 +251,29 @@ export async function traceDrawing(
     ),
     ...groupWords(outside, glyphHeight),
   ].filter(word => getHeight(mergeBoxes(word)) > 0.3 * glyphHeight);
-  return words.length > MAX_WORD_COUNT
-    ? null
-    : {
-        ...strokes,
-        page,
-        glyphHeight,
-        components,
-        box,
-        grid,
-        isTable,
-        labels: await recognizeLabels(words, page, models),
-      };
+  if (words.length > MAX_WORD_COUNT) {
+    return null;
+  }
+  let labels = await (isSquared
+    ? recognizeWithout([...grid.rowLines, ...grid.columnLines])
+    : recognizeLabels(words, page, models));
+  // A digit that touches a side is part of that stroke's component, and would be missing from its label.
+  const nearEdges = strokes.edges.filter(edge =>
+    characters.some(
+      glyph => getSpanDistance(edge, getCenter(glyph)) < glyphHeight,
+    ),
+  );
+  if (!isSquared && !isTable && nearEdges.length > 0) {
+    labels = mergeLabels(labels, await recognizeWithout(nearEdges));
+  }
+  return {
+    ...strokes,
+    page,
+    glyphHeight,
+    components,
+    box,
+    grid,
+    isTable,
+    labels,
+  };
 }

@@ -44,12 +44,10 @@ function findStatedSides(
     ) ?? []
   )
     .map(chain =>
-      chain
-        .match(/[A-Z]{2}/g)!
-        .map(([from, to]) => ({
-          from: printedPoints[from]!,
-          to: printedPoints[to]!,
-        })),
+      chain.match(/[A-Z]{2}/g)!.map(([from, to]) => ({
+        from: printedPoints[from]!,
+        to: printedPoints[to]!,
+      })),
     )
     .filter(sides => sides.every(({from, to}) => from && to));
 }
@@ -149,16 +147,16 @@ function listRightAngles({
   text,
 }: AngleFigure): Phrase[] {
   return graph.vertices.flatMap(vertex => {
-    const isTangent = ({from, to}: Side) =>
+    const tangentEnd =
+      center &&
       /接[線点し]/.test(text) &&
-      [from, to].includes(center!) &&
-      isRightAngle(from, vertex, to) &&
-      drawing.arcs[0].getResidual(vertex) < 8;
-    const arms = listSides(vertex.neighbors).find(
-      pair =>
-        hasRightAngleMark(drawing, pair.from, vertex, pair.to) ||
-        isTangent(pair),
-    );
+      drawing.arcs[0].getResidual(vertex) < 8 &&
+      vertex.neighbors.find(end => isRightAngle(center, vertex, end));
+    const arms = tangentEnd
+      ? {from: center, to: tangentEnd}
+      : listSides(vertex.neighbors).find(pair =>
+          hasRightAngleMark(drawing, pair.from, vertex, pair.to),
+        );
     return arms ? [['∠', arms.from, vertex, arms.to, '=90°']] : [];
   });
 }

@@ -1,13 +1,12 @@
 import {maxBy, meanBy, minBy, range, sortBy, sumBy} from 'es-toolkit';
 import {
-  areParallel,
   getCentroid,
+  getDistance,
   getLength,
   getLineDistance,
   getMidpoint,
   getOffsets,
   getPointAt,
-  getSpanDistance,
   intersectLines,
   isHorizontal,
   isOblique,
@@ -18,9 +17,10 @@ import {
 } from '../drawing/geometry';
 import {isEvenlySpaced} from '../drawing/grid';
 import {parseValue, type Label} from '../drawing/labels';
-import {hasDot, measureCoverage} from '../drawing/marks';
+import {hasDot, isDrawn, isTinted, measureCoverage} from '../drawing/marks';
 import {
   findCrossings,
+  findPeaks,
   getTickPosition,
   getTickValue,
   readScale,
@@ -141,7 +141,7 @@ function measureTicks({scale, baseline, farLine}: Chart, point: Point): number {
   );
 }
 
-/** The end of a bar is the darkest stroke across its column. */
+/** The end of a bar is the dark stroke across its column where the tint stops. */
 function measureBar(drawing: Drawing, chart: Chart, anchor: Point): number {
   const listCrossPoints = (point: Point) =>
     range(-8, 9, 2).map(along =>
@@ -153,41 +153,53 @@ function measureBar(drawing: Drawing, chart: Chart, anchor: Point): number {
       sampleInk(drawing.page.ink, sample),
     ),
   );
-  const end =
-    column[
-      maxBy(
-        range(1, column.length - 1),
-        index => inks[index - 1] + inks[index] + inks[index + 1],
-      )!
-    ];
-  const hasSide = drawing.segments.some(
-    segment =>
-      areParallel(segment, chart.scale.axis) &&
-      [segment.from, segment.to].some(
-        corner =>
-          getLineDistance(shiftLine(chart.baseline, end), corner) < 5 ||
-          getSpanDistance(segment, end) < 2.5 * drawing.glyphHeight,
-      ),
-  );
-  return hasSide && measureCoverage(drawing, listCrossPoints(end)) === 1
-    ? measureTicks(chart, end)
-    : NaN;
+  const strokes = findPeaks(inks)
+    .map(index => column[Math.round(index)])
+    .filter(point => measureCoverage(drawing, listCrossPoints(point)) === 1);
+  const tintSteps = strokes.filter(point => {
+    const [before, after] = [-7, 7].map(along =>
+      getPointAt(shiftLine(chart.scale.axis, point), along),
+    );
+    return isTinted(drawing, before, after) || isTinted(drawing, after, before);
+  });
+  // A stacked bar has a second step.
+  const ends =
+    tintSteps.length > 0
+      ? tintSteps
+      : strokes.filter(point => getLineDistance(chart.farLine, point) > 4);
+  return ends.length === 1 ? measureTicks(chart, ends[0]) : NaN;
 }
 
-function measureDot(drawing: Drawing, chart: Chart, anchor: Point): number {
+function measureDots(drawing: Drawing, chart: Chart): number[] {
   const measureInk = (point: Point) =>
     sumBy(range(0, 360, 45), degrees =>
       sumBy([2, 4], radius =>
         sampleInk(drawing.page.ink, movePoint(point, degrees, radius)),
       ),
     );
-  const dot = maxBy(
-    listColumnPoints(chart, anchor).flatMap(point =>
-      range(-6, 7, 2).map(offset => movePoint(point, 0, offset)),
-    ),
-    measureInk,
-  )!;
-  return hasDot(drawing, dot) ? measureTicks(chart, dot) : NaN;
+  const columns = chart.names.map(name =>
+    listColumnPoints(chart, name)
+      .flatMap(point =>
+        range(-6, 7, 2).map(offset => movePoint(point, 0, offset)),
+      )
+      .map(point => ({...point, ink: measureInk(point)})),
+  );
+  const dots = columns.map(column => maxBy(column, ({ink}) => ink)!);
+  const hasSecondSeries =
+    columns.filter((column, index) =>
+      column.some(
+        point =>
+          point.ink > 0.85 * dots[index].ink &&
+          getDistance(point, dots[index]) > 12,
+      ),
+    ).length > 1;
+  return dots.map((dot, index) =>
+    !hasSecondSeries &&
+    hasDot(drawing, dot) &&
+    (index === 0 || isDrawn(drawing, {from: dots[index - 1], to: dot}))
+      ? measureTicks(chart, dot)
+      : NaN,
+  );
 }
 
 /** Bar charts either way up, histograms and line graphs. */
@@ -212,7 +224,7 @@ export const describeChart: FigureDescriber = (drawing, question) => {
     ) ??
     readChart(drawing, rowLines[0], columnLines) ??
     readChart(drawing, rowLines.at(-1)!, columnLines);
-  if (!chart) {
+  if (!chart || labels.some(({text}) => /^\([十百千万億]/.test(text))) {
     return null;
   }
   const {scale, names, baseline} = chart;
@@ -244,9 +256,10 @@ export const describeChart: FigureDescriber = (drawing, question) => {
   ) {
     return null;
   }
-  const tickCounts = names.map(name =>
-    (slopes.length > 0 ? measureDot : measureBar)(drawing, chart, name),
-  );
+  const tickCounts =
+    slopes.length > 0
+      ? measureDots(drawing, chart)
+      : names.map(name => measureBar(drawing, chart, name));
   const startsAtZero = getTickValue(scale, 0) === 0;
   const categories = tickCounts.map((tickCount, index) => ({
     name:
@@ -344,6 +357,6 @@ export const describeBoxPlot: FigureDescriber = (
     value => value + unit,
   );
   return values.length === 5 && !values.some(Number.isNaN)
-    ? `箱ひげ図で、ひげの両端は${minimum}と${maximum}、箱の両端は${lower}と${upper}、箱の中の線は${median}です。${request.replace(/^.*箱ひげ図(?:で|から|について|の)、?/, '')}`
+    ? `箱ひげ図で、ひげの両端は${minimum}と${maximum}、箱の両端は${lower}と${upper}、箱の中の線は${median}です。${request}`
     : null;
 };

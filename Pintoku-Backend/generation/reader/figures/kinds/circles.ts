@@ -19,7 +19,7 @@ import {hasBrace, isDrawn, isTinted} from '../drawing/marks';
 import type {Drawing} from '../drawing/traceDrawing';
 import {findShapeRequest, type FigureDescriber} from '../question';
 
-const isCircle = (arc: Arc) => arc.sweepDegrees > 340;
+export const isCircle = (arc: Arc) => arc.sweepDegrees > 340;
 const listLongEdges = ({edges, glyphHeight}: Drawing) =>
   edges.filter(edge => getLength(edge) > 2.4 * glyphHeight);
 const scaleLength = ({text, value}: Length, factor: number) =>
@@ -197,7 +197,10 @@ function describeRoundShape(drawing: Drawing, text: string): string[] {
   const [arc] = arcs;
   const edges = listLongEdges(drawing);
   // More curved ink than an angle mark has is a boundary that was not recognized.
-  if (drawing.curvePoints.length > 11 * drawing.glyphHeight) {
+  if (
+    drawing.curvePoints.length >
+    (/部分/.test(text) ? 5 : 9) * drawing.glyphHeight
+  ) {
     return [];
   }
   if (arcs.length !== 1) {
@@ -212,7 +215,24 @@ function describeRoundShape(drawing: Drawing, text: string): string[] {
       : [];
   }
   if (!isCircle(arc)) {
-    return describeSector(drawing, arc);
+    const isWhollyTinted = [0.15, 0.4, 0.6, 0.85]
+      .map(share => arc.startDegrees + share * arc.sweepDegrees)
+      .every(
+        degrees =>
+          isTinted(
+            drawing,
+            arc.getPoint(degrees, 0.93),
+            arc.getPoint(degrees, 1.07),
+          ) &&
+          !isTinted(
+            drawing,
+            arc.getPoint(degrees, 0.93),
+            arc.getPoint(degrees, 0.5),
+          ),
+      );
+    return isWhollyTinted || !/部分/.test(text)
+      ? describeSector(drawing, arc)
+      : [];
   }
   return /部分|おうぎ|扇|半円/.test(text) ||
     edges.some(edge => getLineDistance(edge, arc.center) > 0.1 * arc.radius)
@@ -227,54 +247,6 @@ export const describeCircle: FigureDescriber = (drawing, question) => {
   return request && !/^(?:体積|表面積)/.test(request)
     ? describeRoundShape(drawing, question.text).map(
         shape => `${shape}の${request}`,
-      )
-    : null;
-};
-
-/** Equal circles that touch in a row, with a line through all of them from end to end. */
-export const describeCircleRow: FigureDescriber = (
-  drawing,
-  {text, request},
-) => {
-  const circles = sortBy(drawing.arcs, [({center}) => center.x]);
-  const [line] = drawing.edges;
-  const names = /^直線(.)(.)の長さは何c?mですか。$/.exec(request)?.slice(1);
-  if (
-    !names ||
-    !line ||
-    circles.length < 2 ||
-    !circles.every(isCircle) ||
-    /\d/.test(text.replace(new RegExp(`${circles.length}[つこ個]`), ''))
-  ) {
-    return null;
-  }
-  const diameter = getLength(line) / circles.length;
-  const isRow = circles.every(
-    ({center, radius}, index) =>
-      Math.abs((2 * radius) / diameter - 1) < 0.1 &&
-      Math.abs(getDistance(line.from, center) / diameter - index - 0.5) < 0.12,
-  );
-  const isEndToEnd = names.every(name =>
-    drawing.labels.some(
-      label =>
-        label.text === name &&
-        [line.from, line.to].some(
-          end => getDistance(end, label) < 1.5 * drawing.glyphHeight,
-        ),
-    ),
-  );
-  const dimensions = circles.flatMap(({center, getPoint}): Dimension[] => [
-    ...[0, 180].map(degrees => ({
-      from: center,
-      to: getPoint(degrees),
-      role: '半径',
-    })),
-    {from: getPoint(0), to: getPoint(180), role: '直径'},
-  ]);
-  return isRow && isEndToEnd
-    ? describeCircleSize(drawing, dimensions).map(
-        size =>
-          `${size}の円が${circles.length}こ、一列にぴったりならんでいます。はしからはしまで${request.slice(4)}`,
       )
     : null;
 };

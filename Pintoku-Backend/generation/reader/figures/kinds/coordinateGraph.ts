@@ -1,13 +1,15 @@
-import {maxBy, minBy, sortBy} from 'es-toolkit';
+import {maxBy, minBy, range, sortBy} from 'es-toolkit';
 import {
   getDistance,
   getLength,
   getLineDistance,
-  getMidpoint,
   getOffsets,
   getSpanDistance,
   intersectLines,
+  isHorizontal,
   isOblique,
+  isVertical,
+  projectPoint,
   type Point,
 } from '../drawing/geometry';
 import {isEvenlySpaced} from '../drawing/grid';
@@ -16,6 +18,12 @@ import {hasDot} from '../drawing/marks';
 import type {Segment} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
+import {
+  readScale,
+  getTickValue,
+  snapToTick,
+  getTickPosition,
+} from '../drawing/scales';
 
 /** A crossing of the grid; `column` and `row` are its coordinates. */
 interface LatticePoint extends Point {
@@ -98,13 +106,15 @@ function findCurvePoint(
   lattice: LatticePoint[],
   power: number,
 ): LatticePoint | null {
-  const {curvePoints, segments, grid} = drawing;
-  const strokes = [
-    ...curvePoints.filter((_, index) => index % 8 === 0),
-    ...segments
-      .filter(isOblique)
-      .flatMap(segment => [segment.from, getMidpoint(segment), segment.to]),
-  ]
+  const {darkPoints, grid, labels} = drawing;
+  const strokes = darkPoints
+    .filter(
+      (point, index) =>
+        index % 4 === 0 &&
+        labels.every(
+          label => getDistance(label, point) > 0.6 * drawing.glyphHeight,
+        ),
+    )
     .filter(point =>
       [...grid.rowLines, ...grid.columnLines].every(
         line => getLineDistance(line, point) > 2,
@@ -178,6 +188,99 @@ function findLinePoints(
   return fitsEnds ? sortBy([first, second], ['column']) : [];
 }
 
+/** Without a grid, a point is given by printed coordinates, or by one number on each axis with the curve passing above both. */
+function findLabelledPoints(drawing: Drawing): LatticePoint[] {
+  const {labels, segments, glyphHeight} = drawing;
+  const [xAxis, yAxis] = [isHorizontal, isVertical].map(hasDirection =>
+    segments.find(hasDirection),
+  );
+  const numbers = labels.filter(({text}) => /[1-9]/.test(text));
+  const printed = numbers.flatMap(label => {
+    const [column, row] = /^[A-Z]?\(([^,]+),([^,]+)\)$/
+      .exec(label.text.replaceAll('−', '-'))
+      ?.slice(1)
+      .map(parseValue) ?? [NaN];
+    return Number.isNaN(column + row)
+      ? []
+      : {x: label.x, y: label.y, column, row};
+  });
+  if (!xAxis || !yAxis || printed.length > 0 || numbers.length !== 2) {
+    return printed.length === numbers.length ? printed : [];
+  }
+  const [xLabel, yLabel] = sortBy(numbers, [
+    label => getLineDistance(xAxis, label),
+  ]);
+  const origin = intersectLines(xAxis, yAxis);
+  const [xFoot, yFoot] = [
+    projectPoint(xAxis, xLabel),
+    projectPoint(yAxis, yLabel),
+  ];
+  const [column, row] = [xLabel, yLabel].map(({text}) => parseValue(text));
+  const dot = range(-8, 9, 4)
+    .flatMap(xShift =>
+      range(-4, 5, 4).map(yShift => ({
+        x: xFoot.x + yFoot.x - origin.x + xShift,
+        y: xFoot.y + yFoot.y - origin.y + yShift,
+      })),
+    )
+    .find(point => hasDot(drawing, point));
+  return dot &&
+    column * (xFoot.x - origin.x) > 0 &&
+    row * (origin.y - yFoot.y) > 0 &&
+    Math.max(getDistance(xFoot, xLabel), getDistance(yFoot, yLabel)) <
+      1.5 * glyphHeight
+    ? [{...dot, column, row}]
+    : [];
+}
+
+/** A graph of two quantities has a scale of its own on each axis; returns a grid crossing on its line from the origin. */
+function findScaledPoints(drawing: Drawing): LatticePoint[] {
+  const {
+    grid: {rowLines, columnLines},
+    edges,
+  } = drawing;
+  const [line, otherLine] = edges.filter(isOblique);
+  const [xScale, yScale] =
+    line && !otherLine && Math.min(rowLines.length, columnLines.length) > 3
+      ? [
+          rowLines.at(-1)!,
+          {from: columnLines[0].to, to: columnLines[0].from},
+        ].map(axis =>
+          readScale(
+            drawing,
+            axis,
+            drawing.labels.filter(
+              label =>
+                getOffsets(axis, label).along > 0.5 * drawing.glyphHeight,
+            ),
+          ),
+        )
+      : [];
+  if (!xScale || !yScale) {
+    return [];
+  }
+  const [origin, ...points] = columnLines
+    .flatMap(columnLine =>
+      rowLines.map(rowLine => intersectLines(rowLine, columnLine)),
+    )
+    .filter(point => getLineDistance(line, point) < 1.5)
+    .map(point => {
+      const [column, row] = [xScale, yScale].map(scale =>
+        getTickValue(scale, snapToTick(getTickPosition(scale, point))),
+      );
+      return {...point, column, row};
+    });
+  return origin?.column === 0 &&
+    origin.row === 0 &&
+    points.length > 1 &&
+    points.every(
+      ({column, row}) =>
+        Math.abs(row * points[0].column - column * points[0].row) < 1e-6,
+    )
+    ? [points[0]]
+    : [];
+}
+
 function describePoint(
   drawing: Drawing,
   lattice: LatticePoint[],
@@ -201,17 +304,18 @@ export const describeCoordinateGraph: FigureDescriber = (
   drawing,
   {text, request},
 ) => {
-  const lattice = /グラフ|直線|放物線|双曲線|座標/.test(text)
-    ? readLattice(drawing)
-    : null;
-  if (!lattice || /平行|垂直|対称|移動|交[点わ]|変域|面積|中点/.test(text)) {
+  if (
+    !/グラフ|直線|放物線|双曲線|座標/.test(text) ||
+    /平行|垂直|対称|移動|交[点わ]|変域|面積|中点|[①-④㋐-㋓]/.test(text)
+  ) {
     return null;
   }
+  const lattice = readLattice(drawing);
   const pointName = /^(?:[^\dA-Z]*)点([A-Z])の座標を[^、。]*。$/.exec(
     text,
   )?.[1];
   if (pointName) {
-    return describePoint(drawing, lattice, pointName);
+    return lattice && describePoint(drawing, lattice, pointName);
   }
   const isParabola = /放物線|2乗|ax(?:²|\^)/.test(text);
   const valueRequest = VALUE_REQUEST_PATTERN.exec(request)?.[0];
@@ -223,7 +327,9 @@ export const describeCoordinateGraph: FigureDescriber = (
   const restated =
     valueRequest ??
     constantRequest ??
-    (FORMULA_REQUEST_PATTERN.test(request) ? 'yをxの式で表しなさい。' : null);
+    (FORMULA_REQUEST_PATTERN.test(request)
+      ? `yをxの式で表し${/ましょう/.test(request) ? 'ましょう' : 'なさい'}。`
+      : null);
   if (
     !restated ||
     /\d/.test(
@@ -233,18 +339,28 @@ export const describeCoordinateGraph: FigureDescriber = (
     return null;
   }
   if (isParabola || /反比例|双曲線/.test(text)) {
-    const point = findCurvePoint(drawing, lattice, isParabola ? 2 : -1);
+    const [point, ...others] = lattice
+      ? [findCurvePoint(drawing, lattice, isParabola ? 2 : -1)]
+      : findLabelledPoints(drawing);
+    if (others.length > 0 || /直線|(?<!反|乗に)比例の/.test(text)) {
+      return null;
+    }
     return (
       point &&
       `yはx${isParabola ? 'の2乗に比例' : 'に反比例'}し、x=${point.column}のときy=${point.row}です。${restated}`
     );
   }
-  const points = findLinePoints(drawing, lattice);
-  if (points.length === 0) {
+  const scaledPoints = lattice ? [] : findScaledPoints(drawing);
+  const isProportion = /比例/.test(text) || scaledPoints.length > 0;
+  const origin = isProportion ? [{column: 0, row: 0}] : [];
+  const points = lattice
+    ? findLinePoints(drawing, lattice)
+    : [...origin, ...findLabelledPoints(drawing), ...scaledPoints];
+  if (points.length !== 2) {
     return null;
   }
   const pairs = points.map(({column, row}) => `x=${column}のときy=${row}`);
-  if (/比例/.test(text)) {
+  if (isProportion) {
     return points[0].column * points[1].row === points[1].column * points[0].row
       ? `yはxに比例し、${pairs[points[1].column === 0 ? 0 : 1]}です。${restated}`
       : null;

@@ -1,5 +1,11 @@
-import {groupBy, maxBy, minBy, sortBy, uniq} from 'es-toolkit';
-import {getCenterX, getCenterY, getHeight, getWidth} from '../../image/box';
+import {difference, groupBy, maxBy, minBy, sortBy, uniq} from 'es-toolkit';
+import {
+  containsCenter,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getWidth,
+} from '../../image/box';
 import {findClusters} from '../../image/clusters';
 import type {Component} from '../../image/components';
 import {
@@ -30,19 +36,33 @@ const SHAPE_WORDS: [RegExp, string][] = [
 const COUNT_REQUEST_PATTERN =
   /^(?<subject>[^、。\d]{1,10}?)(?:は、?(?:ぜんぶで)?(?:いくつ|なんこ)(?:あります|です)か。|の(?:かず|数)を(?:かぞえて、?)?(?:すうじで|数字で)?(?:かき|かぞえ)ましょう。)(?:(?:かずを)?すうじでかきましょう。)?$/;
 const ORDER_REQUEST_PATTERN =
-  /^(?<subject>[^、。\d]{1,10}?)は、?(?<side>ひだり|みぎ|左|右)から(?:なん|何)(?:ばんめ|ばん目|番目)(?:です|にあります)か。$/;
+  /^(?<subject>[^、。\d]{1,10}?)は、?(?<side>ひだり|みぎ|左|右|まえ|うしろ)から(?:なん|何)(?:ばんめ|ばん目|番目)(?:です|にあります)か。$/;
+
+/** A tint inside an outline is a component of its own. */
+const dropFills = (marks: Component[]) =>
+  marks.filter(
+    mark =>
+      !marks.some(
+        outline =>
+          getWidth(outline) > getWidth(mark) &&
+          containsCenter(outline, mark) &&
+          mark.peakInk < 0.7 * outline.peakInk,
+      ),
+  );
 
 /** Returns the stacks of equal circles above the line `getHeightAbove` measures from, each from its bottom; null if other ink is among them. */
 function findStacks(
   drawing: Drawing,
   getHeightAbove: (component: Component) => number,
 ): Component[][] | null {
-  const marks = drawing.components.filter(
-    component =>
-      getHeightAbove(component) > 0 &&
-      getHeight(component) < 6 * drawing.glyphHeight &&
-      getWidth(component) < 2 * drawing.glyphHeight &&
-      getWidth(component) > 0.3 * drawing.glyphHeight,
+  const marks = dropFills(
+    drawing.components.filter(
+      component =>
+        getHeightAbove(component) > 0 &&
+        getHeight(component) < 6 * drawing.glyphHeight &&
+        getWidth(component) < 2 * drawing.glyphHeight &&
+        getWidth(component) > 0.3 * drawing.glyphHeight,
+    ),
   );
   if (
     marks.length < 3 ||
@@ -151,10 +171,21 @@ export const describeSymbols: FigureDescriber = (
   if (!groups || /\d/.test(context) || /と|より|ない/.test(groups.subject)) {
     return null;
   }
-  const marks = drawing.components.filter(
-    component =>
-      Math.max(getWidth(component), getHeight(component)) >
-      0.3 * drawing.glyphHeight,
+  const sideLabels = drawing.labels.filter(({text}) =>
+    /^(?:ひだり|みぎ|左|右|まえ|うしろ)$/.test(text),
+  );
+  const shapes = dropFills(
+    difference(
+      drawing.components,
+      sideLabels.flatMap(label => label.components),
+    ).filter(
+      component =>
+        Math.max(getWidth(component), getHeight(component)) >
+        0.3 * drawing.glyphHeight,
+    ),
+  );
+  const marks = shapes.filter(
+    frame => shapes.filter(shape => containsCenter(frame, shape)).length < 3,
   );
   const size = getHeight(minBy(marks, getHeight) ?? drawing.box);
   const rows = splitRuns(
@@ -173,9 +204,10 @@ export const describeSymbols: FigureDescriber = (
     .replace(/の|かたち|形/g, '');
   const targets = symbols.filter(
     symbol =>
-      symbols.length === 1 ||
-      (filters.every(([, members]) => members.includes(symbol!)) &&
-        (otherWords === '' || otherWords === symbol)),
+      filters.every(([, members]) => members.includes(symbol!)) &&
+      (otherWords === '' ||
+        otherWords === symbol ||
+        (symbols.length === 1 && !/へん|かど|てん|点|ぼう/.test(otherWords))),
   );
   const hasOneSize = Object.values(
     groupBy(marks, mark => classifySymbol(drawing, mark) ?? ''),
@@ -193,6 +225,60 @@ export const describeSymbols: FigureDescriber = (
   ) {
     return null;
   }
-  const side = /ひだり|左/.test(groups.side ?? '') ? 'ひだり' : 'みぎ';
+  const start = sideLabels.find(({text}) => text === groups.side);
+  const end = sideLabels.find(label => label !== start);
+  if (/まえ|うしろ/.test(request) && !start && !end) {
+    return null;
+  }
+  const startsLeft = start
+    ? start.x < marks[0].left
+    : end
+      ? end.x > marks[0].left
+      : /ひだり|左/.test(request);
+  const side = startsLeft ? 'ひだり' : 'みぎ';
   return `${targets[0]}は ${groups.side ? `${side}から なんばんめですか。` : 'いくつ ありますか。'}\n${rows.map(row => row.join('')).join('\n')}`;
+};
+
+/** Coins or place-value cards: outlines that each hold one number. */
+export const describeCoins: FigureDescriber = (
+  {components, labels, glyphHeight},
+  {text},
+) => {
+  const isMoney =
+    /^(?:したの)?(?:(?:おかね|お金)は、?)?(?:ぜんぶで|あわせて)?(?:なん円|何円|なんえん|いくら)(?:あります|です)か。$/.test(
+      text,
+    );
+  if (
+    !isMoney &&
+    !/^[^\d。]*(?:カード|図)[がでの](?:あらわ|表)(?:す|した|している|された)(?:数|かず)(?:を(?:数字で|すうじで)?[書か]きましょう|はいくつですか)。$/.test(
+      text,
+    )
+  ) {
+    return null;
+  }
+  const outlines = dropFills(
+    components.filter(
+      component =>
+        Math.max(getWidth(component), getHeight(component)) >
+          1.3 * glyphHeight &&
+        !labels.some(label => label.components.includes(component)),
+    ),
+  );
+  const values = outlines.map(outline =>
+    labels
+      .filter(label => containsCenter(outline, label))
+      .map(label => label.text)
+      .join(),
+  );
+  const groups = Object.entries(groupBy(values, Number)).toReversed();
+  if (
+    groups.length < 2 ||
+    values.length !== labels.length ||
+    !values.every(value => /^[15]0{0,3}$/.test(value))
+  ) {
+    return null;
+  }
+  return isMoney
+    ? `${groups.map(([value, {length}]) => `${value}円が ${length}こ`).join('、')} あります。ぜんぶで なん円ですか。`
+    : `${groups.map(([value, {length}]) => `${value}を ${length}こ`).join('、')} あわせた 数は いくつですか。`;
 };

@@ -98,7 +98,7 @@ function restateComparison(request: string, names: string[]): string | null {
     /ちがい|差|より/.test(request) ||
     /から.*まで.*(?:上が|下が|ふえ|増え|へり|減り)/.test(request);
   if (
-    /倍|ばい|番目|ばんめ|番め|以[上下外]|未満|平均|割合|のこり|残り|あと|ほか|次に|つぎに|[上下]がり方|変わり方|ない[人も]/.test(
+    /同じ|おなじ|倍|ばい|番目|ばんめ|番め|以[上下外]|未満|平均|割合|のこり|残り|あと|ほか|次に|つぎに|[上下]がり方|変わり方|ない[人も]/.test(
       request.replace(/少ない|すくない/g, ''),
     ) ||
     extremes.length !== (request.match(new RegExp(MOST, 'g')) ?? []).length
@@ -161,6 +161,20 @@ export function describeCategories(
     }
   }
   const total = sumBy(categories, ({value}) => value);
+  const population = /(\d+)(人|個)(?:の中)?から.*無作為/.exec(context);
+  if (population && /およそ何/.test(request)) {
+    const [sample, ...others] = categories.filter(({name}) =>
+      names.includes(name),
+    );
+    const [, size, counter] = population;
+    return sample &&
+      others.length === 0 &&
+      !/ない|以[上下]/.test(maskedRequest) &&
+      isPlainSurvey(context + maskedRequest, [Number(size), total]) &&
+      total < Number(size)
+      ? `${size}${counter}から${total}${counter}を無作為に抽出したところ、「${sample.name}」が${sample.value}${counter}でした。全体で「${sample.name}」はおよそ何${counter}と推定できますか。`
+      : null;
+  }
   const comparison = restateComparison(maskedRequest, names);
   const isAmbiguous = names.some(
     name => categories.filter(category => category.name === name).length > 1,
@@ -179,5 +193,20 @@ export function describeCategories(
     return null;
   }
   const unit = findAskedUnit(request);
+  // 「何色」 and 「何日」 ask for a category's name rather than for an amount.
+  const asksForName =
+    unit === ''
+      ? !/いくつ|どれだけ/.test(request)
+      : categories.some(
+          ({name}) =>
+            new RegExp(`\\d${unit}$`).test(name) ||
+            (/\d$/.test(name) && !/[度℃人]/.test(unit)),
+        );
+  if (
+    asksForName ||
+    /(?:何|なん).*(?:何|なん)|どれ(?!だけ)|どの/.test(request)
+  ) {
+    return null;
+  }
   return `${preface}、${categories.map(({name, shownText}) => `「${name}」は${shownText}`).join('、')}です。${comparison}${unit ? `何${unit}` : 'いくつ'}ですか。`;
 }

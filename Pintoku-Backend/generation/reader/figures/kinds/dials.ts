@@ -1,30 +1,42 @@
 import {maxBy, mean, median, minBy, range, sortBy, sumBy} from 'es-toolkit';
-import type {Arc} from '../drawing/arcs';
+import {fitOuterCircle, type Circle} from '../drawing/arcs';
 import {
+  getCenter,
   getDirection,
+  getDistance,
   movePoint,
   normalizeDegrees,
   splitRuns,
   type Point,
 } from '../drawing/geometry';
 import {isEvenlySpaced} from '../drawing/grid';
-import {parseValue} from '../drawing/labels';
-import {hasInk} from '../drawing/marks';
+import {parseValue, type Label} from '../drawing/labels';
+import {hasInk, listPixels} from '../drawing/marks';
 import {findPeaks, snapToTick} from '../drawing/scales';
 import {sampleInk} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
 import {describeTick, formatScaleRequest} from './scaleText';
+import {containsCenter, getHeight} from '../../image/box';
 
-const CLOCK = '(?:(?:[下右左上]|した|つぎ|次)の)?(?:時計|とけい)';
 const TIME = '(?:時こく|時刻|じこく)';
-const TIME_REQUEST_PATTERN = new RegExp(
-  `^(?:${CLOCK}を(?:見て|みて)、?(?:答え|こたえ)ましょう。|${CLOCK}(?:の${TIME})?を[よ読]みましょう。|(?:${CLOCK}[はの]?)?(?:${TIME}は)?、?(?:いま|今)?、?(?:何時|なんじ)(?:何分|なん[ぷぶふ]ん|はん|半)?(?:ですか|でしょう)[。?]?|${CLOCK}の${TIME}を(?:答え|こたえ|書き|かき)ましょう。)+$`,
-);
+/** A question made only of these words asks for the time shown. */
+const READING_WORDS = [
+  '(?:[下右左上こ次]|した|つぎ)の',
+  '時計|とけい|はり|いま|今',
+  TIME,
+  '(?:さ|指|あらわ|表|しめ)(?:している|しています|す)',
+  '何時|なんじ|何分|なん[ぷぶふ]ん|はん|半',
+  '(?:見|み)て',
+  '(?:[よ読]み|答え|こたえ|[書か]き)ましょう',
+  'です|でしょう|[はがのをか、。?]',
+];
+const TIME_REQUEST_PATTERN = new RegExp(`^(?:${READING_WORDS.join('|')})+$`);
 const SHIFT_PATTERN =
   /(?<duration>(?:\d+時間)?(?:\d+分間?)?)(?<=[間分])(?<direction>後|前|たつと|たった)/;
 
 interface Dial {
+  labels: Label[];
   tickCount: number;
   /** The fractional tick index of `point` as seen from the hub, clockwise from an arbitrary tick. */
   getPosition(point: Point): number;
@@ -32,7 +44,7 @@ interface Dial {
   hands: Point[];
 }
 
-function findHub({page}: Drawing, {center, radius}: Arc): Point {
+function findHub({page}: Drawing, {center, radius}: Circle): Point {
   const offsets = range(
     -Math.round(0.08 * radius),
     Math.round(0.08 * radius) + 1,
@@ -82,14 +94,7 @@ function findHands(drawing: Drawing, hub: Point, radius: number): Point[] {
     : hands.map(({degrees, reach}) => movePoint(hub, degrees, reach));
 }
 
-function readDial(drawing: Drawing): Dial | null {
-  const rim = maxBy(
-    drawing.arcs.filter(arc => arc.sweepDegrees > 300),
-    arc => arc.radius,
-  );
-  if (!rim) {
-    return null;
-  }
+function readDial(drawing: Drawing, rim: Circle): Dial | null {
   const hub = findHub(drawing, rim);
   const rings = range(76, 99).map(percent => {
     const sampleCount = Math.round((2 * Math.PI * rim.radius * percent) / 100);
@@ -114,6 +119,9 @@ function readDial(drawing: Drawing): Dial | null {
   );
   return ticks
     ? {
+        labels: drawing.labels.filter(
+          label => getDistance(label, hub) < rim.radius,
+        ),
         tickCount: ticks.length - 1,
         hands: findHands(drawing, hub, rim.radius),
         getPosition(point) {
@@ -127,6 +135,27 @@ function readDial(drawing: Drawing): Dial | null {
         },
       }
     : null;
+}
+
+/** From the left. */
+function readDials(drawing: Drawing): (Dial | null)[] {
+  const rims = drawing.components
+    .filter(component => getHeight(component) > 5 * drawing.glyphHeight)
+    .flatMap(component => {
+      const circle = fitOuterCircle(
+        listPixels(drawing, component),
+        getCenter(component),
+      );
+      return circle ? [{component, circle}] : [];
+    });
+  return sortBy(rims, [({component}) => component.left])
+    .filter(
+      ({component}, index, sorted) =>
+        !sorted
+          .slice(0, index)
+          .some(outer => containsCenter(outer.component, component)),
+    )
+    .map(({circle}) => readDial(drawing, circle));
 }
 
 /** Returns the hands' distances from zero in ticks, or none unless most `numerals` agree on where zero is. */
@@ -167,23 +196,11 @@ function describeHands(hour: number, minute: number): string {
   return `みじかい はりが ${shortHand}、ながい はりが ${longHand}を さして います。なんじ${minute === 0 ? '' : 'なんぷん'}ですか。`;
 }
 
-export const describeClock: FigureDescriber = (drawing, {text}) => {
-  const dial = /時計|とけい|何時|なんじ|時こく|時刻/.test(text)
-    ? readDial(drawing)
-    : null;
-  const [firstRim, ...otherRims] = drawing.arcs.filter(
-    arc => arc.sweepDegrees > 300,
-  );
-  if (
-    !dial ||
-    ![12, 60].includes(dial.tickCount) ||
-    otherRims.some(
-      ({center}) => Math.abs(center.x - firstRim.center.x) > firstRim.radius,
-    )
-  ) {
+function readTime(dial: Dial | null) {
+  if (!dial || ![12, 60].includes(dial.tickCount)) {
     return null;
   }
-  const numerals = drawing.labels
+  const numerals = dial.labels
     .filter(label => parseValue(label.text) <= 12)
     .map(label => ({
       ...label,
@@ -197,8 +214,30 @@ export const describeClock: FigureDescriber = (drawing, {text}) => {
     return null;
   }
   const hour = ((Math.round(hours) + 11) % 12) + 1;
+  return {hour, minute, text: `${hour}時${minute === 0 ? '' : `${minute}分`}`};
+}
+
+export const describeClock: FigureDescriber = (drawing, {text, request}) => {
+  const times = /時計|とけい|何時|なんじ|時こく|時刻|時間/.test(text)
+    ? readDials(drawing).map(readTime)
+    : [];
+  const [time, endTime] = times;
+  if (time && endTime && times.length === 2) {
+    const duration =
+      /何時間(?:何分間?)?(?=ですか)|何分間?(?=(?:です|かかりました)か)/.exec(
+        request,
+      )?.[0];
+    return duration &&
+      !/\d|午[前後]|何時何分/.test(text) &&
+      60 * endTime.hour + endTime.minute > 60 * time.hour + time.minute
+      ? `${time.text}から${endTime.text}までの時間は${duration}ですか。`
+      : null;
+  }
+  if (!time || times.length > 1) {
+    return null;
+  }
   if (TIME_REQUEST_PATTERN.test(text)) {
-    return describeHands(hour, minute);
+    return describeHands(time.hour, time.minute);
   }
   const shift = SHIFT_PATTERN.exec(text);
   const isShiftAsked =
@@ -208,17 +247,22 @@ export const describeClock: FigureDescriber = (drawing, {text}) => {
     );
   return isShiftAsked &&
     !/\d|おくれ|すすん|進ん/.test(text.replace(SHIFT_PATTERN, ''))
-    ? `${hour}時${minute === 0 ? '' : `${minute}分`}の${shift.groups!.duration}${shift.groups!.direction === '前' ? '前' : '後'}の時こくは何時何分ですか。`
+    ? `${time.text}の${shift.groups!.duration}${shift.groups!.direction === '前' ? '前' : '後'}の時こくは何時何分ですか。`
     : null;
 };
 
 export const describeWeighingScale: FigureDescriber = (drawing, {text}) => {
-  const dial =
+  const isAsked =
     /はかり|重さ|おもさ/.test(text) &&
-    !/\d|まで|あと|いちばん|ちがい/.test(text)
-      ? readDial(drawing)
-      : null;
-  if (dial?.hands.length !== 1) {
+    !/\d|まで|あと|いちばん|ちがい/.test(text);
+  // The rim of a scale may touch its housing.
+  const rim = maxBy(
+    drawing.arcs.filter(arc => arc.sweepDegrees > 300),
+    arc => arc.radius,
+  );
+  const dials = isAsked ? readDials(drawing) : [];
+  const dial = dials[0] ?? (isAsked && rim ? readDial(drawing, rim) : null);
+  if (dial?.hands.length !== 1 || dials.length > 1) {
     return null;
   }
   const weights = drawing.labels.flatMap(label => {

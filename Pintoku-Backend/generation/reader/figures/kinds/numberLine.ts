@@ -25,7 +25,7 @@ import {describeTick, formatScaleRequest} from './scaleText';
 const READING_PATTERN =
   /[めの目]もり|目盛|やじるし|矢印|矢じるし|[↓↑]|数直線|(?:かず|数)の(?:せん|線)/;
 const FURTHER_STEP_PATTERN =
-  /\d|より|あわせ|合わせ|ちがい|差|和|きょり|距離|絶対値|間|あいだ|倍|中点|まん中|あと|がい数|四捨五入|反対|逆数|[たひ]すと|ひくと|分数.*小数|小数.*分数/;
+  /\d|いちばん|一|ひと|より|あわせ|合わせ|ちがい|差|和|きょり|距離|絶対値|間|あいだ|倍|中点|まん中|あと|がい数|四捨五入|反対|逆数|[たひ]すと|ひくと|分数.*小数|小数.*分数/;
 const NAME_PATTERN = /[㋐-㋔A-EP-R]|(?<![ァ-ー])[アイウエオ](?![ァ-ー])/g;
 
 /** Returns the tips of the arrows, or else the dots on the line. */
@@ -75,6 +75,7 @@ export const describeNumberLine: FigureDescriber = (drawing, {text}) => {
     readScale(drawing, axis);
   if (
     !scale ||
+    drawing.labels.some(label => /^\(?[百千万億兆]/.test(label.text)) ||
     drawing.segments.some(
       segment =>
         segment !== axis && getLength(segment) > 4 * drawing.glyphHeight,
@@ -162,9 +163,9 @@ export const describeRuler: FigureDescriber = (drawing, {text}) => {
       )
     : [];
   if (outline) {
-    // The ends overshoot by half a stroke, and shear moves both alike.
-    const [start, end] = [0.5, getLength(outline) - 0.5].map(along =>
-      getTickPosition(scale, getPointAt(outline, along)),
+    // Shear moves both ends alike.
+    const [start, end] = [outline.from, outline.to].map(point =>
+      getTickPosition(scale, point),
     );
     const isPlainTape =
       outlines.length <= 2 &&

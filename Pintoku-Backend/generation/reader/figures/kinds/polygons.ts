@@ -1,12 +1,14 @@
 import {range} from 'es-toolkit';
 import {
   areParallel,
+  getCentroid,
   getDistance,
   getLength,
   getOffsets,
   getPointAt,
   getSpanDistance,
   intersectLines,
+  isVertical,
   listSides,
   projectPoint,
   splitRuns,
@@ -24,6 +26,7 @@ import {isDrawn, isRightAngle} from '../drawing/marks';
 import type {Drawing} from '../drawing/traceDrawing';
 import {findShapeRequest, type FigureDescriber} from '../question';
 
+const AREA_PATTERN = /[\d.]+[ck]?m²/;
 const POLYGON_NOUNS =
   '(?:直角|二等辺)?三角形|長方形|正方形|平行四辺形|台形|ひし形|四角形';
 
@@ -69,7 +72,7 @@ export function listPolygonDimensions(
       ).map(run => run[Math.floor(run.length / 2)]);
     }
     return [
-      {...side, role: `side${index}`},
+      {...side, role: `side${index}`, interior: getCentroid(corners)},
       ...heights
         .filter(
           height =>
@@ -111,6 +114,23 @@ export function describeTriangle(
     pairs.every(({area}) => Math.abs(area - pairs[0].area) < 1e-9)
     ? `底辺${pairs[0].base.text}、高さ${pairs[0].height.text}の三角形`
     : null;
+}
+
+/** A triangle whose height follows from its sides. */
+function describeIsoscelesTriangle(
+  lengths: Lengths,
+  text: string,
+): string | null {
+  const sides = range(3).flatMap(index => lengths[`side${index}`]?.text ?? []);
+  const leg = sides.find((side, index) => sides.indexOf(side) < index);
+  const base = sides.find(side => side !== leg);
+  if (
+    new Set(sides).size === 1 &&
+    (sides.length === 3 || /正三角形/.test(text))
+  ) {
+    return `1辺が${sides[0]}の正三角形`;
+  }
+  return leg && base ? `AB=AC=${leg}、BC=${base}の二等辺三角形ABC` : null;
 }
 
 function describeQuadrilateral(
@@ -278,5 +298,49 @@ export const describePolygon: FigureDescriber = (drawing, question) => {
             isRightAngle(...getCornerPoints(corners, index)),
         )
       : describeQuadrilateral(corners, lengths, question.text);
-  return shape && `${shape}の${request}`;
+  const subject =
+    shape ??
+    (corners.length === 3
+      ? describeIsoscelesTriangle(lengths, question.text)
+      : null);
+  return (
+    subject && `${subject}の${request.replace(/^(高さ|対角線)[A-Z]{2}/, '$1')}`
+  );
+};
+
+/** The side of a rectangle whose area is in the question or inside the figure. */
+export const describeMissingSide: FigureDescriber = (
+  drawing,
+  {text, request},
+) => {
+  const areaLabel = drawing.labels.find(label => AREA_PATTERN.test(label.text));
+  const area =
+    AREA_PATTERN.exec(text)?.[0] ??
+    AREA_PATTERN.exec(areaLabel?.text ?? '')?.[0];
+  if (
+    !area ||
+    !/長方形/.test(text) ||
+    !/□|(?:たて|縦|横)の長さ/.test(request) ||
+    /\d|まわり|周|正方形|部分/.test(text.replace(area, ''))
+  ) {
+    return null;
+  }
+  const graph = buildGraph(drawing);
+  const sides = listSides(findOutline(graph));
+  const labels = drawing.labels.filter(
+    label => label !== areaLabel && /^[1-9]/.test(label.text),
+  );
+  const lengths =
+    sides.length === 4 &&
+    graph.lines.length === 4 &&
+    assignLengths(
+      {...drawing, labels},
+      sides.map(side => ({...side, role: isVertical(side) ? 'たて' : '横'})),
+    );
+  const [known, ...others] = Object.entries(lengths || {});
+  return known &&
+    others.length === 0 &&
+    (areaLabel?.text.includes(area) ?? true)
+    ? `面積が${area}で、${known[0]}の長さが${known[1]!.text}の長方形の${known[0] === '横' ? 'たて' : '横'}の長さは何${known[1]!.text.replace(/[\d.]/g, '')}ですか。`
+    : null;
 };

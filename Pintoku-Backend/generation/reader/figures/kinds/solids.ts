@@ -1,4 +1,4 @@
-import {maxBy, minBy, sortBy} from 'es-toolkit';
+import {maxBy, minBy, range, sortBy} from 'es-toolkit';
 import {
   areParallel,
   getCentroid,
@@ -6,10 +6,13 @@ import {
   getLength,
   getMidpoint,
   getOffsets,
+  getPointAt,
+  getSpanDistance,
   isHorizontal,
   isOblique,
   isVertical,
   listSides,
+  movePoint,
   type Point,
   type Span,
 } from '../drawing/geometry';
@@ -21,7 +24,12 @@ import {
   type Graph,
 } from '../drawing/graph';
 import {assignLengths, type Dimension, type Lengths} from '../drawing/lengths';
-import {hasCornerMark, isDrawn, isRightAngle} from '../drawing/marks';
+import {
+  hasCornerMark,
+  isDrawn,
+  isRightAngle,
+  measureCoverage,
+} from '../drawing/marks';
 import type {Drawing} from '../drawing/traceDrawing';
 import {findShapeRequest, type FigureDescriber} from '../question';
 import {describeCircleSize, listCircleDimensions} from './circles';
@@ -89,10 +97,20 @@ const describeSteppedBlock: SolidDescriber = (drawing, graph) => {
       edges: drawing.edges.filter(edge => !isOblique(edge)),
     }),
   );
+  const [near, far] = sortBy(depthEdges[0], [({y}) => -y]);
+  const back = front.map(({x, y}) => ({
+    x: x + far.x - near.x,
+    y: y + far.y - near.y,
+  }));
   const lengths =
     front.length > 4 &&
     assignLengths(drawing, [
       ...listSideDimensions(front),
+      ...listSideDimensions(back).filter(side =>
+        drawing.edges.some(
+          edge => getSpanDistance(edge, getMidpoint(side)) < 6,
+        ),
+      ),
       ...depthEdges.map(line => ({
         ...getLineSpan(line),
         role: 'depth',
@@ -141,10 +159,34 @@ function describeRoundSolid(
   return parts.length >= 2 ? `${parts.join('、')}の${noun}` : null;
 }
 
-const hasEllipse = ({curvePoints, arcs, segments, glyphHeight}: Drawing) =>
-  curvePoints.length > 2 * glyphHeight ||
-  arcs.length > 0 ||
-  segments.length > 8;
+/** True when half an ellipse joins `from` and `to`, below them for `sign` 1 and above them for -1. */
+function hasRim(
+  drawing: Drawing,
+  from: Point,
+  to: Point,
+  sign: number,
+): boolean {
+  const chord = from.x < to.x ? {from, to} : {from: to, to: from};
+  const radius = getLength(chord) / 2;
+  const directions = range(25, 160, 10).map(degrees =>
+    movePoint({x: 0, y: 0}, degrees, 1),
+  );
+  // A rounder arc is a hemisphere joined to the solid.
+  return (
+    drawing.arcs.every(arc => arc.sweepDegrees < 130) &&
+    range(Math.round(0.12 * radius), Math.round(0.55 * radius), 2).some(depth =>
+      range(-14, 15, 2).some(
+        offset =>
+          measureCoverage(
+            drawing,
+            directions.map(({x, y}) =>
+              getPointAt(chord, radius * (1 + x), offset + sign * depth * y),
+            ),
+          ) > 0.9,
+      ),
+    )
+  );
+}
 
 const describeCylinder: SolidDescriber = drawing => {
   const walls = sortBy(
@@ -155,7 +197,8 @@ const describeCylinder: SolidDescriber = drawing => {
   );
   if (
     walls.length !== 2 ||
-    !hasEllipse(drawing) ||
+    !hasRim(drawing, walls[0].from, walls[1].from, -1) ||
+    !hasRim(drawing, walls[0].to, walls[1].to, 1) ||
     Math.abs(getLength(walls[0]) / getLength(walls[1]) - 1) > 0.15
   ) {
     return null;
@@ -187,7 +230,13 @@ const describeCone: SolidDescriber = drawing => {
     );
   if (
     slants.length < 2 ||
-    !hasEllipse(drawing) ||
+    !hasRim(drawing, slants[0].to, slants[1].to, 1) ||
+    drawing.edges.some(
+      edge =>
+        edge.to.y > slants[0].to.y &&
+        Math.abs(edge.to.y - edge.from.y) > 2 * drawing.glyphHeight &&
+        getMidpoint(edge).y > slants[0].to.y,
+    ) ||
     getDistance(slants[0].from, slants[1].from) > 0.6 * drawing.glyphHeight ||
     !isHorizontal({from: slants[0].to, to: slants[1].to})
   ) {
@@ -200,7 +249,7 @@ const describeCone: SolidDescriber = drawing => {
   return describeRoundSolid(
     '円錐',
     assignLengths(drawing, [
-      ...slants.map(span => ({...span, role: 'slant'})),
+      ...slants.map(span => ({...span, role: 'slant', interior: axis.to})),
       ...(isDrawn(drawing, axis, 6) ? [{...axis, role: 'height'}] : []),
       ...listBaseDimensions(drawing, slants[0].to, slants[1].to),
     ]),
@@ -237,7 +286,12 @@ const describeSquarePyramid: SolidDescriber = (drawing, graph, text) => {
       role: '底面の1辺',
       isForeshortened: isOblique(edge),
     })),
-    ...base.map(to => ({from: apex, to, role: '他の辺'})),
+    ...base.map(to => ({
+      from: apex,
+      to,
+      role: '他の辺',
+      interior: getCentroid([base[0], base[2]]),
+    })),
     ...[
       {from: apex, to: getCentroid([base[0], base[2]]), role: '高さ'},
       ...baseEdges.map(edge => ({
@@ -330,9 +384,15 @@ const describeTriangularPrism: SolidDescriber = (drawing, graph, text) => {
         ? hasCornerMark(drawing, ...corner)
         : isRightAngle(...corner);
   };
-  const base = /表面積|側面積/.test(text)
-    ? null
-    : describeTriangle(triangle, lengths, isRightAt);
+  const sides = [0, 1, 2].flatMap(index => lengths[`side${index}`] ?? []);
+  const base =
+    /表面積|側面積/.test(text) &&
+    sides.length === 3 &&
+    [0, 1, 2].some(isRightAt)
+      ? `3辺${sortBy(sides, ['value'])
+          .map(side => side.text)
+          .join('、')}の直角三角形`
+      : describeTriangle(triangle, lengths, isRightAt);
   return base && `底面が${base}で、高さが${lengths.rail.text}の三角柱`;
 };
 
@@ -344,12 +404,6 @@ const DESCRIBERS: [string, SolidDescriber][] = [
   ['円錐|円すい', describeCone],
   ['正四角錐|正四角すい', describeSquarePyramid],
   ['半?球', describeSphere],
-];
-/** The outlines that are checked stroke by stroke, and so need no name in the question. */
-const UNNAMED_DESCRIBERS = [
-  describeCuboid,
-  describeSteppedBlock,
-  describeTriangularPrism,
 ];
 
 export const describeSolid: FigureDescriber = (drawing, question) => {
@@ -376,7 +430,7 @@ export const describeSolid: FigureDescriber = (drawing, question) => {
       ? [describeCuboid]
       : named.length > 0
         ? named
-        : UNNAMED_DESCRIBERS
+        : DESCRIBERS.map(([, describe]) => describe)
   ).flatMap(describe => describe(drawing, graph, text) ?? []);
   return /部分/.test(text)
     ? null

@@ -11,6 +11,7 @@ import {
 
 type Cells = string[][];
 
+const MAX_TALLY_COUNT = 40;
 const TOTAL_PATTERN = /^(?:合?計|ごうけい)/;
 const BLANK_NAME_PATTERN = /^[㋐-㋔アイウエオ□]$/;
 const BLANK_REQUEST_PATTERN =
@@ -194,6 +195,27 @@ function describeValueTable(cells: Cells, question: Question): string | null {
     )
   ) {
     return null;
+  }
+  const [[nameHeading], [valueHeading]] = cells;
+  // Numbers in the first row are data, unless they only number the columns.
+  if (
+    categories.some(({name}) => /\d$|未満|点$/.test(name)) &&
+    !/^\(?(?:回|回目|番号?|[月日週]|試合|[班組])\)?$|回目/.test(nameHeading)
+  ) {
+    const isTally =
+      /^(?:人数|度数)/.test(valueHeading) &&
+      values.every(Number.isInteger) &&
+      Math.min(...values) >= 0 &&
+      sum(values) <= MAX_TALLY_COUNT;
+    return isTally
+      ? describeStatistic(
+          categories.flatMap(({name, value}) =>
+            Array(value).fill(parseCell(name)),
+          ),
+          question,
+          findUnit(nameHeading),
+        )
+      : null;
   }
   const namesCategory = categories.some(({name}) =>
     new RegExp(

@@ -80,7 +80,7 @@ function describeCutTriangle({
     corners.length !== 3 ||
     graph.lines.length !== 4 ||
     !base ||
-    !/\/\/|∥|平行/.test(text)
+    !/\/\/|∥|平行|中点/.test(text)
   ) {
     return null;
   }
@@ -91,6 +91,18 @@ function describeCutTriangle({
   const ends = feet.map(foot =>
     cut.find(vertex => foot.neighbors.includes(vertex)),
   );
+  if (/中点/.test(text)) {
+    const isHalved = ends.every(
+      (end, index) =>
+        end &&
+        Math.abs(
+          getDistance(apex, end) / getDistance(apex, feet[index]) - 0.5,
+        ) < 0.04,
+    );
+    return isHalved
+      ? `△${formatNames(apex, ...feet)}の辺${feet.map(foot => formatNames(apex, foot)).join('、')}の中点をそれぞれ${ends.map(end => formatNames(end!)).join('、')}とします。`
+      : null;
+  }
   return ends[0] && ends[1]
     ? `△${formatNames(apex, ...feet)}の辺${feet.map(foot => formatNames(apex, foot)).join('、')}上にそれぞれ点${formatNames(ends[0])}、${formatNames(ends[1])}があり、${formatNames(ends[0], ends[1])}//${formatNames(...feet)}です。`
     : null;
@@ -168,13 +180,11 @@ export const describeUnknownLength: FigureDescriber = (
     .map(line => line.filter(vertex => names.has(vertex)))
     .flatMap(line =>
       line.flatMap((from, index) =>
-        line
-          .slice(index + 1)
-          .map(to => ({
-            from,
-            to,
-            role: [...formatNames(from, to)].sort().join(''),
-          })),
+        line.slice(index + 1).map(to => ({
+          from,
+          to,
+          role: [...formatNames(from, to)].sort().join(''),
+        })),
       ),
     );
   const lengths = Object.entries(

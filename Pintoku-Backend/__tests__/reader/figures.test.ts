@@ -1,0 +1,79 @@
+/** @jest-environment ./Pintoku-Backend/__tests__/reader/support/onnxEnvironment.js */
+import {explainProblem} from '@pintoku/engine';
+import sharp from 'sharp';
+import {createReader} from '../../generation/reader';
+import {FIGURE_CASES} from './support/figureCases';
+import {
+  drawCircle,
+  drawDot,
+  drawPath,
+  drawText,
+  wrapDrawing,
+} from './support/svg';
+import {createWorksheetRenderer} from './support/worksheet';
+
+let reader;
+let renderer;
+
+beforeAll(async () => {
+  [reader, renderer] = await Promise.all([
+    createReader(),
+    createWorksheetRenderer(),
+  ]);
+});
+afterAll(() => renderer.close());
+
+async function readFigure(question, parts) {
+  const worksheet = await renderer.renderWorksheet(
+    `${question}<br><svg width="640" height="420">${wrapDrawing(parts)}</svg>`,
+    'font-size: 28px',
+  );
+  return reader.readImage(
+    await sharp(worksheet)
+      .removeAlpha()
+      .rotate(2, {background: 'white'})
+      .blur(0.6)
+      .jpeg()
+      .toBuffer(),
+  );
+}
+
+it.each(FIGURE_CASES.filter(([, , , expectedValues]) => expectedValues))(
+  'explains %s',
+  async (_name, grade, question, expectedValues, parts) => {
+    const reading = await readFigure(question, parts);
+    expect(reading.status).toBe('read');
+    expect(explainProblem({text: reading.text, grade})).toMatchObject({
+      explanation: {answer: {values: expectedValues}},
+    });
+  },
+);
+
+it.each(FIGURE_CASES.filter(([, , , expectedValues]) => !expectedValues))(
+  'refuses %s',
+  async (_name, _grade, question, _values, parts) => {
+    expect(await readFigure(question, parts)).toMatchObject({
+      status: 'rejected',
+      reason: 'unsupported',
+    });
+  },
+);
+
+it('asks whether a label beside half of a diameter is the radius', async () => {
+  const reading = await readFigure('下の円の面積を求めましょう。', [
+    drawCircle([320, 210], 160),
+    drawDot([320, 210]),
+    drawPath([
+      [160, 210],
+      [480, 210],
+    ]),
+    drawText([400, 188], '6cm'),
+  ]);
+  expect(reading).toEqual({
+    status: 'ambiguous',
+    choices: [
+      '半径6cmの円の面積を求めましょう。',
+      '直径6cmの円の面積を求めましょう。',
+    ],
+  });
+});
