@@ -4,7 +4,8 @@ import {
   type LearningProgress,
 } from '@pintoku/common';
 import {findUnit} from '@pintoku/engine';
-import {groupBy, orderBy, range, sortBy, sumBy, union} from 'es-toolkit';
+import {range, sortBy, sumBy, union} from 'es-toolkit';
+import {sql} from 'kysely';
 import {getJapanDate, getJapanMidnight} from '../../utils/time';
 import type {Context} from '../context';
 import {serializeUnit} from '../units';
@@ -16,75 +17,70 @@ const MAX_NEXT_STEP_COUNT = 3;
 /** With fewer problems, a low accuracy suggests nothing. */
 const MIN_JUDGED_PROBLEM_COUNT = 3;
 
-interface ActivityEvent {
+interface ActivityRow {
   unitId: string | null;
-  createdAt: string;
-  /** Absent for an explanation. */
-  isCorrect?: number;
+  explanationCount: number;
+  problemCount: number;
+  firstTryCorrectCount: number;
 }
 
-/** Returns the explanations and first tries of `dayCount` days that end `daysAgo`, newest first. */
-async function listActivity(
+/** Counts the explanations and first tries of `dayCount` days that end `daysAgo`; the latest unit is first. */
+async function countActivityByUnit(
   context: Context,
   profileId: string,
   dayCount: number,
   daysAgo: number,
-): Promise<ActivityEvent[]> {
+): Promise<ActivityRow[]> {
   const [start, end] = [1 - daysAgo - dayCount, 1 - daysAgo].map(dayOffset =>
     getJapanMidnight(context.getCurrentTime(), dayOffset),
   );
-  const explanations = await context.database
-    .selectFrom('explanations')
-    .select(['unitId', 'createdAt'])
-    .where('profileId', '=', profileId)
-    .where('createdAt', '>=', start)
-    .where('createdAt', '<', end)
-    .where('status', '=', 'ready')
-    .execute();
-  const firstTries = await context.database
-    .selectFrom('attempts')
-    .select(['unitId', 'createdAt', 'isCorrect'])
-    .where('profileId', '=', profileId)
-    .where('createdAt', '>=', start)
-    .where('createdAt', '<', end)
-    .where('isFirstTry', '=', 1)
-    .execute();
-  return orderBy([...explanations, ...firstTries], ['createdAt'], ['desc']);
+  const isInPeriod = sql`profileId = ${profileId} AND createdAt >= ${start} AND createdAt < ${end}`;
+  const {rows} = await sql<ActivityRow>`
+    SELECT unitId,
+      count(*) - count(isCorrect) AS explanationCount,
+      count(isCorrect) AS problemCount,
+      total(isCorrect) AS firstTryCorrectCount
+    FROM (
+      SELECT unitId, createdAt, NULL AS isCorrect FROM explanations
+      WHERE ${isInPeriod} AND status = 'ready'
+      UNION ALL
+      SELECT unitId, createdAt, isCorrect FROM attempts
+      WHERE ${isInPeriod} AND isFirstTry = 1
+    )
+    GROUP BY unitId
+    ORDER BY max(createdAt) DESC`.execute(context.database);
+  return rows;
 }
 
-function countActivity(events: ActivityEvent[] = []) {
-  const problemCount = events.filter(event => 'isCorrect' in event).length;
-  return {
-    explanationCount: events.length - problemCount,
-    problemCount,
-    firstTryCorrectCount: sumBy(events, event => event.isCorrect ?? 0),
-  };
-}
-
-async function listWeekDays(
+function listWeekDays(
   context: Context,
   profileId: string,
   weeksAgo: number,
 ): Promise<LearningProgress['days']> {
-  const daysAgo = 7 * weeksAgo;
-  const eventsByDate = groupBy(
-    await listActivity(context, profileId, 7, daysAgo),
-    event => getJapanDate(new Date(event.createdAt)),
+  return Promise.all(
+    range(-6, 1).map(async dayOffset => {
+      const daysAgo = 7 * weeksAgo - dayOffset;
+      const rows = await countActivityByUnit(context, profileId, 1, daysAgo);
+      return {
+        date: getJapanDate(context.getCurrentTime(), -daysAgo),
+        explanationCount: sumBy(rows, row => row.explanationCount),
+        problemCount: sumBy(rows, row => row.problemCount),
+        firstTryCorrectCount: sumBy(rows, row => row.firstTryCorrectCount),
+      };
+    }),
   );
-  return range(-6, 1).map(dayOffset => {
-    const date = getJapanDate(context.getCurrentTime(), dayOffset - daysAgo);
-    return {date, ...countActivity(eventsByDate[date])};
-  });
 }
 
 async function listUnitActivity(context: Context, profileId: string) {
-  const eventsByUnit = groupBy(
-    await listActivity(context, profileId, PROGRESS_PERIOD_DAYS, 0),
-    event => event.unitId ?? '',
+  const rows = await countActivityByUnit(
+    context,
+    profileId,
+    PROGRESS_PERIOD_DAYS,
+    0,
   );
-  return Object.entries(eventsByUnit).flatMap(([unitId, events]) => {
-    const unit = findUnit(unitId);
-    return unit ? [{unit, ...countActivity(events)}] : [];
+  return rows.flatMap(({unitId, ...counts}) => {
+    const unit = unitId && findUnit(unitId);
+    return unit ? [{unit, ...counts}] : [];
   });
 }
 
