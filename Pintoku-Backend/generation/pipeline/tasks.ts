@@ -24,6 +24,12 @@ import type {GeneratedExplanation, SimilarProblemSource} from '../types';
 /** The other workers wait while a lone photo is read, so the reader borrows one more core. */
 const MAX_READER_THREAD_COUNT = 2;
 
+/** A story, so that most units try their patterns on it. */
+const WARM_UP_PROBLEM = {
+  text: 'あめが24こあります。6人で同じ数ずつ分けると、1人分は何こになりますか。',
+  grade: 'E3',
+} as const;
+
 /** Loads the models and returns the CPU-bound steps. Arguments and results cross a process boundary. */
 async function createTasks(settings: WorkerSettings) {
   const openJTalk = await loadOpenJTalk(settings.VOICE_FILE);
@@ -73,8 +79,9 @@ async function createTasks(settings: WorkerSettings) {
     );
 
   return {
-    /** WebAssembly is optimized only after it has run, which would double the first photo's time. */
+    /** Code and patterns are compiled only once they run, which would double the first photo's time. */
     async warmUp() {
+      explainProblem({...WARM_UP_PROBLEM, analyzeMorphemes});
       encodeClip(openJTalk.synthesizeWaveform('準備ができたよ。', 1), 0);
       await loadReader();
     },
