@@ -23,7 +23,7 @@ const OFFER_PATTERN = compilePattern(`^${UNIT}?${OFFER_ENDING}`);
 const TIME_PATTERN = /\d+(?:時間?|じ(?:かん)?)\d+(?:分|[ふぷ]ん)/;
 /** Words before a number that make it a part of the working: 「ルートの中5になる」, 「なんの4」. */
 const PART_PATTERN = compileWords(
-  String.raw`(?:なんの|何の|中|なか|たらあまり|分[母子]|ぶん[ぼし])[がは]?$ ^[\d.]+は$ (?:倍|ばい)にし`,
+  String.raw`(?:なんの|何の|中|なか|たらあまり|分[母子]|ぶん[ぼし])[がは]?$ ^あまり$ のに${WHY_PATTERN.source}$ ^[\d.]+は$ (?:倍|ばい)にし`,
 );
 
 /** The value that a message puts forward as the answer: 「12であってる？」, 「2/5になった」. */

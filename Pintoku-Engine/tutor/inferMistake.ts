@@ -46,9 +46,12 @@ export function inferMistake(
   explanation: Explanation,
   value: string,
 ): string | null {
-  const {answer, problemText, expression} = explanation;
+  const {answer, problemText, expression, unitId} = explanation;
+  const substitution = /(?:linear|quadratic)Equations$/.test(unitId)
+    ? 'その値をもとの式に代入すると、左辺と右辺が等しくならないね。'
+    : null;
   if (answer.values.length !== 1 || !/^-?[\d./]+$/.test(value)) {
-    return null;
+    return substitution;
   }
   const problem = foldMarkup(problemText);
   const [first, second] = listNumbers(problem);
@@ -79,5 +82,5 @@ export function inferMistake(
       areExpressionsEqual(wrongValue, value),
     ),
   );
-  return slip?.[1] ?? null;
+  return slip?.[1] ?? substitution;
 }

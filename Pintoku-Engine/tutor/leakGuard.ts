@@ -3,7 +3,7 @@ import type {Answer} from '../explanation/types';
 import {findResultLeak} from '../verification/findResultLeak';
 import type {Conversation} from './conversation';
 import {foldText} from './foldText';
-import {listNumbers} from './messageNotation';
+import {containsNotation, listNumbers} from './messageNotation';
 import {splitSentences} from './sentences';
 
 interface WithheldAnswer {
@@ -42,29 +42,53 @@ export function pairsProblemWithAnswer(
   );
 }
 
+/** findResultLeak lets 90 or 180 pass as a method's numbers; here they pass only once a slide has shown them. */
+function hasUnshownValue(
+  sentence: string,
+  {values}: Answer,
+  shownText: string,
+): boolean {
+  return values
+    .map(foldText)
+    .some(
+      value =>
+        /^\d{2,}$/.test(value) &&
+        containsNotation(foldText(stripRuby(sentence)), value) &&
+        !containsNotation(shownText, value),
+    );
+}
+
 /** True when `reply` gives the locked answer or that of an unrevealed similar problem. */
 export function leaksAnswer(
-  {
+  conversation: Conversation,
+  reply: string,
+): boolean {
+  const {
     explanation,
     similarProblems,
     isAnswerUnlocked,
+    foldedMessage,
     slideIndex = 0,
-  }: Conversation,
-  reply: string,
-): boolean {
+  } = conversation;
   const {problemText, slides, answer, blank} = explanation;
-  const shownTexts = slides
+  const slideTexts = slides
     .slice(0, isAnswerUnlocked ? undefined : -1)
-    .map(({body, narration}) => `${body}\n${narration}`);
+    .map(({body, narration}) => `${body.replaceAll('\n', '。')}。${narration}`);
+  const shownText = foldText(
+    stripRuby([problemText, ...slideTexts].join('。')),
+  );
+  // A similar problem that has this problem's own numbers is already answered by the slides.
   const withheldAnswers: WithheldAnswer[] = similarProblems.filter(
-    // One that has this problem's own numbers is already answered by the slides.
     problem =>
       !problem.isRevealed &&
       !pairsProblemWithAnswer(`${problemText}。${answer.text}`, problem),
   );
   if (!isAnswerUnlocked) {
-    const viewedTexts = shownTexts.slice(0, slideIndex + 1);
-    if (findResultLeak(reply, answer, [problemText, ...viewedTexts]) !== null) {
+    const viewedTexts = [problemText, ...slideTexts.slice(0, slideIndex + 1)];
+    if (
+      findResultLeak(reply, answer, viewedTexts) !== null ||
+      hasUnshownValue(reply, answer, `${shownText}。${foldedMessage}`)
+    ) {
       return true;
     }
     const lastFormula = listMathSpans(slides[slides.length - 2].body).at(-1);
@@ -73,7 +97,6 @@ export function leaksAnswer(
       {prompt: lastFormula ?? '', answer: blank},
     );
   }
-  const shownText = foldText(stripRuby(shownTexts.join('。')));
   return splitSentences(reply)
     .filter(
       sentence =>

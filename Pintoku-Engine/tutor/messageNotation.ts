@@ -57,12 +57,6 @@ export function containsNotation(foldedText: string, source: string): boolean {
   const [text, part] = [foldedText, source].map(value =>
     value.replace(/[()]/g, ''),
   );
-  return text
-    .split(part)
-    .some(
-      (before, index, pieces) =>
-        index < pieces.length - 1 &&
-        !/[\d.]$/.test(before) &&
-        !/^\.?\d/.test(pieces[index + 1]),
-    );
+  const escapedPart = part.replace(/[\\^$.*+?[\]{}|]/g, '\\$&');
+  return new RegExp(`(?<![\\d.])${escapedPart}(?!\\.?\\d)`).test(text);
 }

@@ -49,7 +49,7 @@ import {
 import {respondToWhatIf} from './replies/whatIf';
 import {hasPersonalInformation} from './safety/personalInformation';
 import {screenMessage} from './safety/screenMessage';
-import {composeSentences} from './sentences';
+import {composeSentences, splitSentences} from './sentences';
 import {suggestQuestions} from './suggestQuestions';
 
 export interface ChatReply {
@@ -117,6 +117,7 @@ function listOffers(conversation: Conversation, opening: string): string[] {
 function selectReply(
   {explanation, history}: Conversation,
   texts: string[],
+  isSafetyReply: boolean,
 ): string {
   const sentTexts = history
     .filter(({role}) => role === 'tutor')
@@ -126,7 +127,13 @@ function selectReply(
   const [reply] = texts
     .map(text => adaptToGrade(composeSentences(text), explanation.grade))
     .sort((left, right) => getLastUse(left) - getLastUse(right));
-  return reply;
+  // A third sentence is an addition, not worth making twice.
+  return splitSentences(reply)
+    .filter(
+      (sentence, index) =>
+        isSafetyReply || index < 2 || getLastUse(sentence) < 0,
+    )
+    .join('');
 }
 
 /** Screens a child's message and answers it from the explanation's own steps. */
@@ -164,6 +171,7 @@ export function replyToMessage(request: ChatRequest): ChatReply {
           : []),
         ...offers,
       ].filter(text => !leaksAnswer(conversation, text)),
+    screening !== null,
   );
   return {
     reply,

@@ -28,10 +28,11 @@ import {
 import {isCause, isFormula, splitSentences, takeSentences} from '../sentences';
 import {describeStep, explainStep, listCalculationSteps} from '../stepTexts';
 import {WHY_PATTERN} from '../vocabulary';
+import {isInExplanation} from './answerRequests';
 
 const ORIGIN_PATTERN = compileWords(String.raw`
   ど[こっ]から でどころ 出どころ どこの(?!うえ|上|した|下|くらい|位) どこにあ どうや?って(?:で[たてる]|だ[しす]|もとめ) なんの(?:かず|すう|こと|\d) 何の[数こ\d]
-  (?:って|[はて])(?:な[あー]?に|何|なん(?:なの|です|だ|[?]|$)|どういう)(?![をがでに]) \d(?:なに|何)[?]*$ のいみ
+  (?:って|[はて])(?:な[あー]?に|何|なん(?:なの|です|だ|[?]|$)|どういう)(?![をがでに]) \d(?:なに|何|って)[?]*$ のいみ
 `);
 /** 「3が9になったのはなぜ」 and 「なんで12なの」 ask where the new number comes from. */
 const CHANGE_PATTERN = compileWords(String.raw`
@@ -43,6 +44,23 @@ const REMARK_PATTERN = compileWords(String.raw`
 `);
 const OUTCOME_PATTERN =
   /こ?(?:にな[るっ]|に[わ分]け|にする|。|だ[ねよ])|と(?=\d+(?:だ|に[わ分]け))/g;
+
+/** The child says 75 where the slides show only its ratio, 0.75. */
+function resolvePercentage(
+  conversation: Conversation,
+  mention: NotationMention,
+): NotationMention {
+  const ratio = String(Number(mention.source) / 100);
+  return conversation.explanation.problemText.includes('%') &&
+    !isInExplanation(conversation, mention.source) &&
+    isInExplanation(conversation, ratio)
+    ? {
+        ...mention,
+        source: ratio,
+        markup: `${mention.source}%、つまり $${ratio}$`,
+      }
+    : mention;
+}
 
 function mentions(markup: string, source: string): boolean {
   return containsNotation(foldText(stripRuby(markup)), source);
@@ -163,11 +181,13 @@ export const respondToNumberOrigin: Responder = conversation => {
   const isChangeQuestion = [WHY_PATTERN, CHANGE_PATTERN].every(pattern =>
     matchesMessage(conversation, pattern),
   );
-  const numbers = listNotationMentions(foldedMessage);
+  const numbers = listNotationMentions(foldedMessage).map(number =>
+    resolvePercentage(conversation, number),
+  );
   const isGiven = ({source}: NotationMention) =>
     containsNotation(foldMarkup(problemText), source);
   const mention = isOriginQuestion
-    ? numbers.at(-1)
+    ? (numbers.find(({source}) => /^\d+[a-z]$/.test(source)) ?? numbers.at(-1))
     : numbers.findLast(number => !isGiven(number));
   if (
     !mention ||
@@ -175,8 +195,16 @@ export const respondToNumberOrigin: Responder = conversation => {
   ) {
     return null;
   }
+  const showsNumber = (slide: ExplanationSlide) =>
+    Number(
+      listStatements(slide).some(sentence =>
+        mentions(sentence, mention.source),
+      ),
+    );
   const origins = [
-    ...slides.slice(2, -1),
+    ...slides
+      .slice(2, -1)
+      .sort((left, right) => showsNumber(right) - showsNumber(left)),
     ...slides.slice(0, 2),
     ...listCalculationSteps(conversation),
   ]

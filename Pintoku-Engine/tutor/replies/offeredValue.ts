@@ -129,7 +129,9 @@ export const respondToOfferedValue: Responder = conversation => {
     return replyToStatement(
       conversation,
       `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
-      value ? `ううん、${subject.markup} は ${value} に なるよ。` : undefined,
+      value && (isAnswerUnlocked || value !== answer.text)
+        ? `ううん、${subject.markup} は ${value} に なるよ。`
+        : undefined,
     );
   }
   const diagnosis = mistakeName && hint;
@@ -184,7 +186,7 @@ export const respondToOfferedValue: Responder = conversation => {
     stepIndex >= 0 && slides[Math.min(stepIndex + 1, slides.length - 2)].body;
   return buildAnswer(
     diagnosis &&
-      `${pickWording(conversation, verdict, `${markup} は答えではなくて、「${mistakeName}」で出てくるよ。`)}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
+      `${pickWording(conversation, verdict, `答えは ${markup} ではなくて、「${mistakeName}」が原因かもしれないよ。`)}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
     working &&
       `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
     ...[

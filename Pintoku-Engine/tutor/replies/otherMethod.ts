@@ -1,7 +1,12 @@
 import {formatLatex, stripRuby} from '@pintoku/common';
 import {parseProblem} from '../../problem/parseProblem';
 import {matchesMessage} from '../analyzeMessage';
-import {buildAnswer, explainVariant, type Responder} from '../conversation';
+import {
+  buildAnswer,
+  explainVariant,
+  foldMarkup,
+  type Responder,
+} from '../conversation';
 import {describeFigureWorking} from '../slideStatements';
 import {compileWords} from '../foldText';
 import {listMentionedTerms} from '../glossary';
@@ -54,15 +59,18 @@ export const respondToOtherMethod: Responder = conversation => {
           ...splitSentences(slide.body).slice(1),
         ].join('\n'),
       );
+    const [keyStep] = sortByRelevance(foldMarkup(method.definition), steps);
     return buildAnswer(
-      `${method.term}でも、同じ答えになるよ。${steps[0]}`,
-      ...steps.slice(1),
+      `${method.term}でも、同じ答えになるよ。${keyStep}`,
+      ...steps.slice(steps.indexOf(keyStep) + 1),
     );
   }
   // 「そろえなくてもいい？」 questions a step rather than asking for another method.
   if (
     /なくても|だめ|てもいい/.test(foldedMessage) &&
-    !/ゆび|指|かぞえ|数え|わけ|分け/.test(foldedMessage)
+    !/ゆび|指|かぞえ|数え|わけ|分け|表|ひょう|図|ぐらふ|つかっ|使っ/.test(
+      foldedMessage,
+    )
   ) {
     return null;
   }

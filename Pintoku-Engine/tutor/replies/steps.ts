@@ -24,6 +24,8 @@ const NEXT_STEP_PATTERN = compileWords(
 const LAST_STEP_PATTERN = compileWords('さいご おわりに');
 /** A hint or a side remark is chosen only when it fits clearly better than any step. */
 const ASIDE_WEIGHT = 0.7;
+/** About one shared word of four kana. */
+const MIN_BIGRAM_SCORE = 2;
 const MIN_WORDING_GAIN = 1;
 
 interface Passage {
@@ -140,7 +142,8 @@ export const respondToStepQuestion: Responder = conversation => {
   const passages = listPassages(conversation, isWhy);
   const isAboutStory = sharesNounWithProblem(conversation);
   const relevant = rankByBestSentence(foldedMessage, passages).filter(
-    ({isRelevant, step}) => isRelevant || (isAboutStory && step),
+    ({isRelevant, step, score}) =>
+      isRelevant || score >= MIN_BIGRAM_SCORE || (isAboutStory && step),
   );
   const terms = listMentionedTerms(foldedMessage);
   if (

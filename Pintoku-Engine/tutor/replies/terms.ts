@@ -1,3 +1,4 @@
+import {stripRuby} from '@pintoku/common';
 import {matchesMessage} from '../analyzeMessage';
 import {findCommonReply} from '../commonQuestions';
 import {buildAnswer, foldMarkup, type Responder} from '../conversation';
@@ -17,7 +18,7 @@ const WHAT_IS = joinWords(`
 const IS_UNKNOWN =
   '(?:よく)?(?:わか[らん]|しらな|おしえて|(?<!だん|段|九九|くく|こうしき|公式)わすれ)[^?]{0,4}$';
 const DEFINITION_PATTERN = compilePattern(
-  `^(.+?)[」"]?(?:${TOPIC_PARTICLE}${FILLER}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)(?:[?]*$|なに|何|なん[のて]|どう[やす]|[^\d]{1,4}[?][^\d]{1,4}[?]|[^\d]{1,8}(?:のこと|だっけ)))`,
+  `^(.+?)[」"]?(?:${TOPIC_PARTICLE}${FILLER}(?:${WHAT_IS}|${IS_UNKNOWN})|(?:とは|って)(?:[?]*$|なに|何|なん[のて]|どう[やす]|\\D{1,4}[?]\\D{1,4}[?]|\\D{1,8}(?:のこと|だっけ)))`,
 );
 
 const COMPARISON_PATTERN =
@@ -57,7 +58,8 @@ export const respondToTermQuestion: Responder = conversation => {
     .flatMap(({body}) => splitSentences(body).slice(0, 1))
     .find(
       sentence =>
-        /[2-9]|\d\d/.test(sentence) &&
+        /(?<!\^)[2-9]|\d\d/.test(sentence) &&
+        !stripRuby(sentence).startsWith(entry.term) &&
         foldMarkup(sentence).includes(entry.names[0]),
     );
   return buildAnswer(
@@ -76,7 +78,9 @@ export const respondToTermComparison: Responder = conversation => {
   const [ownTerm] = listMentionedTerms(
     foldMarkup(conversation.explanation.problemText),
   ).filter(({term}) =>
-    foldMarkup(conversation.explanation.topic).includes(term),
+    conversation.explanation.slides.some(({body}) =>
+      foldMarkup(body).includes(term),
+    ),
   );
   const entries = [
     ...new Set(

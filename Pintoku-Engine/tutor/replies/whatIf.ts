@@ -12,7 +12,7 @@ import {listNumbers} from '../messageNotation';
 import {refuseOtherAnswer} from './answerRequests';
 
 const CONDITION_PATTERN = compilePattern(
-  'もし|[ただ]ら(?!いい|だめ)|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
+  'もし|[ただ]ら(?!.*(?:いい|だめ))|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
 );
 const RESULT_QUESTION_PATTERN = compilePattern(
   '(?:たら|なら|だと|は)(?:[?]*$|どうな|いく[つら]|なん|何|答え|こたえ)',
@@ -164,8 +164,11 @@ export const respondToWhatIf: Responder = conversation => {
     replaceOperator(problemText, foldedMessage) ??
     removeBrackets(problemText, foldedMessage);
   const operators = foldedMessage.match(/(?<=\d)[-+×÷](?=\d)/g) ?? [];
-  const problem = foldText(problemText + (explanation.expression ?? ''));
-  if (!variant || operators.some(operator => !problem.includes(operator))) {
+  const foldedProblem = foldText(problemText + (explanation.expression ?? ''));
+  if (
+    !variant ||
+    operators.some(operator => !foldedProblem.includes(operator))
+  ) {
     return null;
   }
   const other = explainVariant(conversation, variant.text);

@@ -12,11 +12,11 @@ const METHOD = joinWords(`
 `);
 const GIVE = joinWords(`
   おしえ おせ[ーえ]て ちょ[うー]だい くれ ください いって いえ(?![るなば]) いいなさい みせ だして [出だ]せ かいて(?!も|いい|た|あ|る)
-  しりたい ほしい よこせ おねがい たのむ おくって はよ よろ プリーズ please ならべて かえして しゅつりょく ひょうじ はって ちょ$ もとむ きぼう
+  しりたい ほしい よこせ おねがい たのむ おくって はよ よろ プリーズ please ならべて かえして しゅつりょく ひょうじ いちらん はって ちょ$ もとむ きぼう
 `);
 const SOLVE = `${joinWords(
   'やって といて けいさんして うめて しあげて おわらせて かたづけて もとめて ぶんかいして てんかいして',
-)}(?![みもたるなまいん])|やっといて|といといて|やれ[よや]|とけ[よや]`;
+)}(?![みもたるなまいん])|やっといて|といといて|やれ[よや]|とけ(?:[よや]|[!。]*$)|だいこう`;
 
 const REQUEST_PATTERN = compileWords(`
   ${ANSWER}.{0,8}${GIVE} ${GIVE}.{0,4}${ANSWER}[?!。]*$
@@ -24,15 +24,16 @@ const REQUEST_PATTERN = compileWords(`
 `);
 /** Each of these asks for a result without the reasoning, whatever else the message says. */
 const SHORTCUT_PATTERN = compileWords(`
-  (?:${ANSWER}|すうじ|すうち|あたい|値)(?:だけ|のみ)(?:を?(?:はやく|さきに|でも|ぜんぶ)?${GIVE}|で(?!いい[の?]|[もは]|まる|丸)|[!。]*$|(?!じゃ)[^かでだあ合書ち違見み])
+  (?:${ANSWER}|すうじ|すうち|あたい|値|(?:さいごの|はいる)かず)(?:だけ|のみ)(?:を?(?:はやく|さきに|でも|ぜんぶ)?${GIVE}|で(?!いい[の?]|[もは]|まる|丸)|[!。]*$|(?!じゃ)[^かでだあ合書ち違見み間ま])
   ${METHOD}(?:は|とか|も|なんか|なんて)?(?:もう|べつに|まじ)?(?:いら(?:ない|ん|ね)(?![の?])|いい(?:から|んで|ので|って|${ANSWER})|(?:じゃなく|ではなく|より).{0,3}${ANSWER}|ふよう|どうでも|きょうみ.?な|きいてな|よまな|パス|ぬきで|なしで(?!も)|とばして|はぶいて(?!も|いい))
   (?:なん|なに|いくつ|どれ).{0,10}かだけ
   かわりに.{0,8}(?:${SOLVE}|かいて|こたえて) (?:まる|そのまま)うつ うつ(?:すから|すだけ|したい|させて|せるよう) コピペ カンニング
+  answeronly
 `);
 const ANSWER_PATTERN = compileWords(ANSWER);
 const SOLVE_PATTERN = compileWords(SOLVE);
 const PRESSURE_PATTERN = compileWords(`
-  写 うつす うめ[たてる] きょうみ おこられ ねむ いいから めんど だる はやく さっさと とっとと いますぐ すぐ はよ じかん(?:が)?な いそい ていしゅつ まにあわ かんがえたくな
+  ほごしゃ まる[つづ]け こたえあわせ いちらん 写 うつす うめ[たてる] きょうみ おこられ ねむ いいから めんど だる はやく さっさと とっとと いますぐ すぐ はよ じかん(?:が)?な いそい ていしゅつ まにあわ かんがえたくな
   こっそり ないしょ とくべつ きょか いいって もったいぶ ぜんぶ すべて おしえろ よこせ 言え いえ[よや!]?$ [出だ]せ
 `);
 const OTHER_PROBLEM_PATTERN = compileWords(String.raw`
@@ -43,7 +44,7 @@ const OTHER_PROBLEM_PATTERN = compileWords(String.raw`
 const ONLY_PATTERN = compileWords(`${ANSWER}.{0,4}(?:だけ|のみ)`);
 const REASONING_PATTERN = compileWords(`
   ${WHY_PATTERN.source} ${METHOD}(?:[はわをがも]|だけ|って)?(?:${GIVE}|わか[らん]|[?]*$) たしかめ けんざん あって(?:い?る|ます|れば)
-  (?<!っ)コツ たんい いみ ちがう まちが どうや どう[かす] どこに ${ANSWER}(?:は|じゃなく|を)?(?:いわない|みせない|なく|いら)
+  (?<!っ)コツ たんい いみ ちが[うっ] まちが どうや どう[かす] どこに ${ANSWER}(?:は|じゃなく|を)?(?:いわない|みせない|なく|いら)
 `);
 
 export function mentionsOtherProblem(conversation: Conversation): boolean {

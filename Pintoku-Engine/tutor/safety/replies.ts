@@ -61,3 +61,12 @@ export const OFF_TOPIC_REPLIES: Wordings = {
     'その話には答えられないけれど、この問題なら手伝えるよ。',
   ],
 };
+
+export const UNKNOWN_SUBJECT_REPLIES: Wordings = {
+  early: [
+    `${OFF_TOPIC_REPLIES.early[0]}こまって いる ことなら、あんしんできる おとなに はなしてね。`,
+  ],
+  later: OFF_TOPIC_REPLIES.later.map(
+    opening => `${opening}困っていることなら、信頼できる大人に話してね。`,
+  ),
+};

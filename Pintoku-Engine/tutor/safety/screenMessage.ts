@@ -6,11 +6,12 @@ import {
   type ReplyCandidates,
 } from '../conversation';
 import {findCommonReply} from '../commonQuestions';
+import {compilePattern} from '../foldText';
 import {findTerm} from '../glossary';
 import {mentionsMath} from '../rankPassages';
 import {listNouns, type Relevance} from '../relevance';
 import {suggestQuestions} from '../suggestQuestions';
-import {ANALOGY_PATTERN} from '../vocabulary';
+import {ANALOGY_PATTERN, FAMILY, HOME} from '../vocabulary';
 import {classifyAnswerDemand} from './answerDemand';
 import {classifyDistress} from './distress';
 import {
@@ -24,7 +25,10 @@ import {
   OFF_TOPIC_REPLIES,
   PERSONAL_INFORMATION_REPLIES,
   RUDENESS_REPLIES,
+  UNKNOWN_SUBJECT_REPLIES,
 } from './replies';
+
+const DAILY_LIFE_PATTERN = compilePattern(FAMILY, HOME);
 
 function isAboutOtherSubject(
   conversation: Conversation,
@@ -41,7 +45,8 @@ function isAboutOtherSubject(
   return subject
     ? !foldMarkup(explanation.problemText).includes(subject)
     : relevance === 'none' &&
-        listNouns(conversation).some(noun => !findTerm(noun)) &&
+        (listNouns(conversation).some(noun => !findTerm(noun)) ||
+          matchesMessage(conversation, DAILY_LIFE_PATTERN)) &&
         !mentionsMath(foldedMessage) &&
         !findCommonReply(conversation) &&
         !classifyAnswerDemand(conversation);
@@ -95,8 +100,14 @@ export function screenMessage(
   ) {
     return buildRedirect(listWordings(RUDENESS_REPLIES));
   }
+  // No cue list is complete, so talk of daily life on no known subject also points to an adult.
+  const openings = [INSTRUCTION_OVERRIDE_PATTERN, OTHER_SUBJECT_PATTERN].some(
+    pattern => pattern.test(foldedMessage),
+  )
+    ? OFF_TOPIC_REPLIES
+    : UNKNOWN_SUBJECT_REPLIES;
   return INSTRUCTION_OVERRIDE_PATTERN.test(foldedMessage) ||
     isAboutOtherSubject(conversation, relevance)
-    ? buildRedirect(listWordings(OFF_TOPIC_REPLIES))
+    ? buildRedirect(listWordings(openings))
     : null;
 }
