@@ -5,7 +5,7 @@ import {
   roundDown,
   roundHalfUp,
 } from '../../math/decimals';
-import {listReductions} from '../../rules/arithmetic/evaluation';
+import {evaluateLatex} from '../../rules/arithmetic/evaluation';
 import {buildWorkingFigure} from '../../rules/arithmetic/figures';
 import {buildPlaceChart} from '../../rules/arithmetic/placeValueFigures';
 import {varyDigits} from '../../rules/arithmetic/variation';
@@ -30,10 +30,6 @@ function roundOperands(expression: string, target: RoundingTarget): string {
     text =>
       `${roundHalfUp(new Fraction(text), getKeptExponent(target, new Fraction(text)))}`,
   );
-}
-
-function evaluateLatex(latex: string): Fraction {
-  return listReductions(latex).at(-1)!.result.value;
 }
 
 export const estimates = defineUnit({
@@ -83,7 +79,7 @@ export const estimates = defineUnit({
       return null;
     }
     const rounded = roundOperands(expression, target);
-    return isTerminating(evaluateLatex(rounded), 3)
+    return isTerminating(evaluateLatex(rounded).value, 3)
       ? {expression, target, rounded}
       : null;
   },
@@ -94,7 +90,9 @@ export const estimates = defineUnit({
     );
     const first = new Fraction(operands[0]);
     const checkedExponent = getKeptExponent(target, first) - 1;
-    const [exact, estimate] = [expression, rounded].map(evaluateLatex);
+    const [exact, estimate] = [expression, rounded].map(
+      latex => evaluateLatex(latex).value,
+    );
     const exactText = isTerminating(exact)
       ? `${exact}`
       : `${roundDown(exact, Math.min(-1, getLeadingExponent(exact) - 1))}…`;

@@ -1,10 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Problem} from '../../problem/types';
-import {
-  buildDrawing,
-  drawSegment,
-  getPolarPoint,
-} from '../../rules/mensuration/drawing';
+import {getPolarPosition} from '../../rules/formulas/planeFigures';
+import {buildDrawing, drawSegment} from '../../rules/mensuration/drawing';
 import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
@@ -114,8 +111,8 @@ export const turningAngles = defineUnit({
         },
         Array.from({length: partCount}, (_, index) =>
           drawSegment(
-            getPolarPoint(partCount > 12 ? 4.5 : 0, index * partDegrees),
-            getPolarPoint(5, index * partDegrees),
+            getPolarPosition(partCount > 12 ? 4.5 : 0, index * partDegrees),
+            getPolarPosition(5, index * partDegrees),
           ),
         ),
       );

@@ -17,7 +17,8 @@ import {polygonAngles} from './polygonAngles';
 import {polygonArea} from './polygonArea';
 import {quotientAsFraction} from './quotientAsFraction';
 import {reducing} from './reducing';
-import {speed, speedConversion} from './speed';
+import {speed} from './speed';
+import {speedConversion} from './speedConversion';
 import {unlikeFractionSums} from './unlikeFractionSums';
 
 export const E5_UNITS: CurriculumUnit[] = [

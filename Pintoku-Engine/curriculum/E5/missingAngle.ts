@@ -1,11 +1,8 @@
 import type {SingleFigure} from '@pintoku/common';
 import {getSum} from '../../math/integers';
 import {buildPartWholeFigure} from '../../rules/arithmetic/figures';
-import {
-  buildDrawing,
-  drawPolygon,
-  getPolarPoint,
-} from '../../rules/mensuration/drawing';
+import {getPolarPosition} from '../../rules/formulas/planeFigures';
+import {buildDrawing, drawPolygon} from '../../rules/mensuration/drawing';
 import {countSides, SIDE_COUNT} from '../../rules/mensuration/polygonNames';
 import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer} from '../../rules/wording/answers';
@@ -15,7 +12,7 @@ import {defineUnit} from '../unit';
 function buildAngleFigure(angles: number[], labels: string[]): SingleFigure {
   const turns = angles.map(angle => 180 - angle);
   const vertices = turns.map((turn, index) =>
-    getPolarPoint(
+    getPolarPosition(
       1 / Math.cos((turn * Math.PI) / 360),
       -90 + getSum(turns.slice(0, index)) + turn / 2,
     ),

@@ -93,8 +93,8 @@ export const percentages = defineUnit({
     const figure = {...line, bottomLabel: '割合'};
     const whole = buildRateAnswer(new Fraction(1), form)!.text;
     const buildResultAnswer = (value: Fraction) =>
-      rate
-        ? buildAnswer(createNumeral(value).latex, unit)
+      rate || form === 'decimal'
+        ? buildAnswer(createNumeral(value, question.form).latex, rate && unit)
         : buildRateAnswer(value, form);
     const answer = buildResultAnswer(result.value)!;
     const printed = parseRate(question.rateText ?? '');

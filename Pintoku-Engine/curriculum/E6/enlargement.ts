@@ -1,12 +1,12 @@
 import {createOperation} from '../../math/numeral';
 import {formatInverseCheck} from '../../rules/arithmetic/checks';
 import {computeOperation} from '../../rules/arithmetic/operationFigure';
+import {getPolarPosition} from '../../rules/formulas/planeFigures';
 import {
   buildDrawing,
   drawPolygon,
   drawSegment,
   fitSizes,
-  getPolarPoint,
   type Point,
 } from '../../rules/mensuration/drawing';
 import {
@@ -75,7 +75,7 @@ export const enlargement = defineUnit({
       ...fitSizes([1, Number(right.value)]).map((size, index) => {
         const vertex: Point = [index * 13, 0];
         const [from, to] = [0, isAngle ? Number(left.value) : 55]
-          .map(degrees => getPolarPoint(size, degrees))
+          .map(degrees => getPolarPosition(size, degrees))
           .map(([x, y]): Point => [x + vertex[0], y]);
         return [
           drawPolygon([vertex, from, to]),

@@ -29,7 +29,7 @@ import {defineUnit} from '../unit';
 
 const CENTIMETRE = getUnit('cm');
 const IGNORED =
-  /縮尺|[縮地]図(?:上|の上)?|実際|長さ|道のり|縮めて|[表か](?:した|いた|しました|されます?か?|されて)|分数で|ある/;
+  /縮尺|[縮地]図(?:上|の上)?|実際|長さ|道のり|縮めて|[表か](?:した|いた|しました|されます?か?|されて)|ある/;
 
 /** A map length is in cm or mm, and a real one in m or km. */
 function readScale(problem: Problem) {
@@ -41,7 +41,7 @@ function readScale(problem: Problem) {
   const [map, real] = [true, false].map(isMap =>
     quantities.find(({parts}) => parts[0].unit.size.lt(1) === isMap),
   );
-  const asksRatio = !printed && reader.takeMatch(/比で/) !== null;
+  const asksRatio = !printed && reader.takeMatch(/比で|分数で/)?.[0] === '比で';
   if (
     !map ||
     !real ||

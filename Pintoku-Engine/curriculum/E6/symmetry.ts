@@ -1,9 +1,9 @@
 import {listIntegers} from '../../math/integers';
+import {getPolarPosition} from '../../rules/formulas/planeFigures';
 import {
   buildDrawing,
   drawPolygon,
   drawSegment,
-  getPolarPoint,
   listRegularVertices,
   type Point,
 } from '../../rules/mensuration/drawing';
@@ -82,8 +82,8 @@ export const symmetry = defineUnit({
         drawPolygon(vertices),
         degreesList.map(degrees =>
           drawSegment(
-            getPolarPoint(6, degrees),
-            getPolarPoint(-6, degrees),
+            getPolarPosition(6, degrees),
+            getPolarPosition(-6, degrees),
             undefined,
             {isDashed: true, tone: 'secondary'},
           ),

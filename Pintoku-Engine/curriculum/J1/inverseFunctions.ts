@@ -1,6 +1,6 @@
 import {defineConstantMeaningQuestion} from '../../rules/functions/constantMeaningQuestion';
+import {defineConstantQuestion} from '../../rules/functions/constantQuestion';
 import {listFunctionForms} from '../../rules/functions/functionForms';
-import {defineConstantQuestion} from '../../rules/functions/valueQuestions';
 import {defineUnitFromForms} from '../../rules/questions/problemForms';
 
 export const inverseFunctions = defineUnitFromForms({

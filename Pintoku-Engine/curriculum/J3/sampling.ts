@@ -16,6 +16,14 @@ const SAMPLING_VERB_PATTERN =
   /抽出|取り出|とり出|選|調べ|検査|捕|つかまえ|すく/;
 const COLOUR_PATTERN = /[赤白青黒黄緑]|オレンジ/g;
 
+function describeRest(
+  colour: string,
+  sampleCount: number,
+  hitCount: number,
+): string {
+  return `標本の${colour}は$${sampleCount}-${hitCount}=${sampleCount - hitCount}$。${SHARED.basis}`;
+}
+
 /** Marked or differently coloured items are mixed in, and then counted in a sample. */
 function readMixing(story: CountStory, sentence: string): Estimation | null {
   const {clauses, question} = story;
@@ -56,6 +64,7 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
         ...SHARED,
         story,
         columnNames: [added, asked[0]],
+        basis: describeRest(asked[0], sample.count, hits.count),
         sample: [hits.count, sample.count - hits.count],
         whole: [mixed.count, 'x'],
       }
@@ -94,7 +103,7 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
         story,
         columnNames: [isOtherColour ? asked[0] : hitName, '全部'],
         ...(isOtherColour && {
-          basis: `標本の${asked[0]}は$${sample.count}-${hits.count}=${sample.count - hits.count}$。${SHARED.basis}`,
+          basis: describeRest(asked[0], sample.count, hits.count),
         }),
         sample: [
           isOtherColour ? sample.count - hits.count : hits.count,

@@ -164,3 +164,7 @@ export function getOperationsGrade(operations: Operation[]): Grade {
   });
   return `E${Math.max(...years)}` as Grade;
 }
+
+export function evaluateLatex(latex: string): Numeral {
+  return listReductions(latex).at(-1)!.result;
+}

@@ -23,7 +23,7 @@ import {
   solveModel,
   type ModelSolution,
 } from './solveModel';
-import type {FormulaModel, QuantityValues} from './types';
+import type {FormulaModel, FormulaRule, QuantityValues} from './types';
 
 const MAX_VARIATION_COUNT = 25;
 const MEASUREMENT_PATTERN = /(?<![\d.{])\d+(?=(°|度)|π?[ckm]?m)/g;

@@ -2,6 +2,7 @@ import {getValue} from '../../math/evaluatePolynomial';
 import {formatEvaluation} from '../algebra/display';
 import {defineQuestion} from '../questions/problemForms';
 import {buildAnswer} from '../wording/answers';
+import {CONSTANT_WORDING} from './constantQuestion';
 import {buildValueTable} from './graphFigure';
 import {buildSolvingForYSteps} from './graphQuestion';
 import {
@@ -14,7 +15,7 @@ import {
   readFunctionOfKind,
   type SchoolFunction,
 } from './schoolFunction';
-import {CONSTANT_WORDING, FORMULA_REQUEST_PATTERN} from './valueQuestions';
+import {FORMULA_REQUEST_PATTERN} from './valueQuestions';
 
 /** 比例定数 from the formula, or the formula from 比例定数. */
 export function defineConstantMeaningQuestion(

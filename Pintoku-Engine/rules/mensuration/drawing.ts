@@ -1,5 +1,6 @@
 import type {FigureOf, GeometryElement} from '@pintoku/common';
 import {listIntegers} from '../../math/integers';
+import {getPolarPosition} from '../formulas/planeFigures';
 
 export type Point = [number, number];
 type Segment = Extract<GeometryElement, {kind: 'segment'}>;
@@ -49,14 +50,9 @@ export function drawHeight([x, y]: Point, label: string): GeometryElement[] {
   ];
 }
 
-export function getPolarPoint(radius: number, degrees: number): Point {
-  const radians = (degrees * Math.PI) / 180;
-  return [radius * Math.cos(radians), radius * Math.sin(radians)];
-}
-
 /** Counterclockwise around the origin, with the last side level at the bottom. */
 export function listRegularVertices(sideCount: number, radius = 5): Point[] {
   return listIntegers(0, sideCount - 1).map(index =>
-    getPolarPoint(radius, -90 + (360 * (index + 0.5)) / sideCount),
+    getPolarPosition(radius, -90 + (360 * (index + 0.5)) / sideCount),
   );
 }

@@ -13,7 +13,7 @@ import {
 } from '../../math/numeral';
 import type {Random} from '../../math/random';
 import {formatInverseCheck, OPERATION_NAMES} from '../arithmetic/checks';
-import {listReductions} from '../arithmetic/evaluation';
+import {evaluateLatex, listReductions} from '../arithmetic/evaluation';
 import {buildOperationStep} from '../arithmetic/evaluationSteps';
 import {buildWorkingFigure} from '../arithmetic/figures';
 import {computeOperation} from '../arithmetic/operationFigure';
@@ -33,10 +33,6 @@ interface Solution {
   steps: StepDraft[];
   result: Numeral;
   check: string;
-}
-
-function evaluateLatex(latex: string): Numeral {
-  return listReductions(latex).at(-1)!.result;
 }
 
 function solveForward(

@@ -1,11 +1,11 @@
 import type {SingleFigure} from '@pintoku/common';
 import {listIntegers} from '../../math/integers';
+import {getPolarPosition} from '../formulas/planeFigures';
 import {
   buildDrawing,
   drawPolygon,
   drawSegment,
   fitSizes,
-  getPolarPoint,
   type Point,
 } from './drawing';
 
@@ -38,7 +38,7 @@ export function buildCircleFigure(
   isDiameter: boolean,
   showsWhole = false,
 ): SingleFigure {
-  const circle = {center: getPolarPoint(0, 0), radius: 5};
+  const circle = {center: getPolarPosition(0, 0), radius: 5};
   return buildDrawing(
     showsWhole && {kind: 'circle', ...circle, isDashed: true},
     partCount === 1
@@ -70,7 +70,7 @@ export function buildPrismFigure(
 ): SingleFigure {
   // Turned a little, so that no edge hides another.
   const bottom = listIntegers(0, sideCount - 1)
-    .map(index => getPolarPoint(5, (360 * (index + 0.3)) / sideCount))
+    .map(index => getPolarPosition(5, (360 * (index + 0.3)) / sideCount))
     .map(([x, y]): Point => [x, y * 0.4]);
   const top = bottom.map(([x, y]): Point => [x, y + 6]);
   return buildDrawing(

@@ -1,4 +1,5 @@
 import {listIntegers} from '../../math/integers';
+import {listSelections, type DrawMode} from '../../math/selections';
 import {QuestionReader} from '../questions/QuestionReader';
 
 const MAX_OUTCOME_COUNT = 1000;
@@ -13,7 +14,6 @@ export interface Item {
 export type Outcome = Item[];
 
 /** 'repeated' draws from the full set each time; 'ordered' and 'unordered' draw without replacement. */
-type DrawMode = 'repeated' | 'ordered' | 'unordered';
 
 export interface Experiment {
   kind: 'dice' | 'coins' | 'cards' | 'balls' | 'lots' | 'people' | 'hands';
@@ -281,19 +281,5 @@ export function readExperiment(setup: string): Experiment | null {
 
 /** Every equally likely outcome, in the order of a tree diagram. */
 export function listOutcomes({items, drawCount, mode}: Experiment): Outcome[] {
-  const isAvailable = (item: Item, drawn: Outcome) =>
-    ({
-      repeated: true,
-      ordered: !drawn.includes(item),
-      unordered: items.indexOf(item) > items.indexOf(drawn.at(-1)!),
-    })[mode];
-  return listIntegers(1, drawCount).reduce<Outcome[]>(
-    outcomes =>
-      outcomes.flatMap(drawn =>
-        items
-          .filter(item => isAvailable(item, drawn))
-          .map(item => [...drawn, item]),
-      ),
-    [[]],
-  );
+  return listSelections(items, drawCount, mode);
 }

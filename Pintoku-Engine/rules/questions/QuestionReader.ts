@@ -6,8 +6,8 @@ import {
 } from '../../math/evaluatePolynomial';
 import type {Polynomial} from '../../math/Polynomial';
 import {SentenceReader} from '../../problem/SentenceReader';
+import {DECIMAL} from '../shortQuestions/ShortQuestionReader';
 
-const DECIMAL = String.raw`\d+(?:\.\d+)?`;
 const ARGUMENT = String.raw`\{(?:[^{}]|\{[^{}]*\})+\}`;
 const COMMAND = String.raw`\\frac${ARGUMENT}${ARGUMENT}|\\sqrt${ARGUMENT}`;
 const NUMBER = String.raw`(?<![-+\d.^{])[-+]?(?:(?:${DECIMAL}(?:/\d+|${COMMAND})?|${COMMAND})π?|π)(?![\d.])`;

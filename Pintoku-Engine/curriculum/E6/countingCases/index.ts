@@ -14,8 +14,8 @@ function buildTree(paths: string[][]): FigureOf<'tree'> {
 }
 
 function describeRule({kind, isNumber, items, parity}: Counting): string {
-  if (kind !== 'order') {
-    return kind === 'combination'
+  if (kind !== 'ordered') {
+    return kind === 'unordered'
       ? '順番がちがうだけの組は同じだから、前に数えた組はのぞくよ。'
       : '毎回、どちらも出ることがあるね。';
   }
@@ -66,10 +66,10 @@ export const countingCases = defineUnit({
     const otherCount = listOutcomes({
       ...counting,
       isNumber: false,
-      kind: kind === 'order' && !counting.isNumber ? 'combination' : 'order',
+      kind: kind === 'ordered' && !counting.isNumber ? 'unordered' : 'ordered',
     }).length;
     return {
-      topic: kind === 'combination' ? '組み合わせ' : 'ならべ方',
+      topic: kind === 'unordered' ? '組み合わせ' : 'ならべ方',
       hints: [
         {
           title: '順番は関係ある？',
@@ -133,7 +133,7 @@ export const countingCases = defineUnit({
         'AとBの2つだけなら、ならべ方はABとBA、組み合わせは1つだね。1つずつふやして考えよう。',
       ],
       alternativeMethod:
-        kind === 'combination'
+        kind === 'unordered'
           ? 'ならべ方を全部数えてから、同じ組が何回ずつ出てくるかでわってもいいよ。'
           : '1つめ、2つめ、…と、それぞれ何通り選べるかを考えて、かけ算を使ってもいいよ。',
     };
@@ -142,7 +142,7 @@ export const countingCases = defineUnit({
   generateSimilarProblems({kind}, {pickInteger}) {
     const digit = pickInteger(1, 5);
     const cards = [digit, digit + 1, digit + pickInteger(2, 4)].join('、');
-    return kind === 'combination'
+    return kind === 'unordered'
       ? [
           `${pickInteger(4, 6)}種類の中から2種類を選ぶ組み合わせは何通りありますか。`,
           `${pickInteger(4, 6)}チームで、どのチームとも1回ずつ試合をします。試合は全部で何試合ですか。`,

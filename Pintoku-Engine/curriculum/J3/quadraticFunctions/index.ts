@@ -1,7 +1,7 @@
 import {defineConstantMeaningQuestion} from '../../../rules/functions/constantMeaningQuestion';
+import {defineConstantQuestion} from '../../../rules/functions/constantQuestion';
 import {listFunctionForms} from '../../../rules/functions/functionForms';
 import {defineIntersectionQuestion} from '../../../rules/functions/intersectionQuestion';
-import {defineConstantQuestion} from '../../../rules/functions/valueQuestions';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {unknownCoefficientQuestion} from './unknownCoefficient';
 
