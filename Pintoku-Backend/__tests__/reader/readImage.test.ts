@@ -59,7 +59,7 @@ describe('notation', () => {
     await expectReading(
       image,
       '1個85円のボールを6個買います。代金は何円ですか。',
-      {hasFigure: false, writtenAnswer: null},
+      {writtenAnswer: null},
     );
   });
 
@@ -160,6 +160,7 @@ describe('screenshots', () => {
     ['12 * 7 = ?', 'background: white'],
     ['144 / 12 = ?', 'background: #1e1e1e; color: #ddd'],
     ['Solve for x: 3x - 4 = 11', 'background: transparent'],
+    ['9 - 4', 'border: 1px solid #444; padding: 20px'],
     ['25 + 17', 'background: transparent; color: white'],
   ])('reads "%s" with %s', async (text, style) => {
     await expectReading(

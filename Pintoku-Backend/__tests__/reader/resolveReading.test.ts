@@ -2,7 +2,7 @@ import {resolveReading} from '../../generation/reader/text/resolveReading';
 import {createLines} from './support/tokens';
 
 const resolveLines = (...texts) =>
-  resolveReading({problemLines: createLines(...texts), answerLines: []}, false);
+  resolveReading({problemLines: createLines(...texts), answerLines: []});
 
 describe('resolveReading', () => {
   it.each([
@@ -55,7 +55,7 @@ describe('resolveReading', () => {
       problemLines: createLines('3こと4こで何こですか。'),
       answerLines: createLines('式~3~+~4', '答え(~8)'),
     };
-    expect(resolveReading(selection, false)).toMatchObject({
+    expect(resolveReading(selection)).toMatchObject({
       writtenAnswer: '8',
     });
   });

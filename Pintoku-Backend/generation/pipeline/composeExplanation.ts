@@ -98,7 +98,6 @@ export async function composeExplanation(
           status: 'read',
           text: source.problemText,
           writtenAnswer: null,
-          hasFigure: false,
         };
 
   onProgress({stage: 'composing'});

@@ -16,6 +16,7 @@ const MAX_LINE_COUNT = 120;
 /** This many illegible lines suggest a desk or other texture around the paper. */
 const MAX_CLUTTER_COUNT = 4;
 const CLEAR_LEGIBILITY = 0.94;
+const LABEL_LEGIBILITY = 0.98;
 
 /** A photo's lines, recognized and sorted by role. */
 export interface Scan extends LineSelection {
@@ -95,8 +96,8 @@ export async function scanPhoto(
   let best = {degrees: 0, scan: uprightScan};
   for (const degrees of isSideways ? [90, 270, 0, 180] : [0, 180, 90, 270]) {
     const scan = await scanRegions(degrees);
-    // 6+9 is as legible upside down, so another orientation has to be clearly better.
-    // Almost any handwritten digit passes for another when inverted.
+    // 6+9 is as legible upside down, and most handwritten digits pass for others,
+    // so another orientation has to be clearly better.
     const rotationMargin =
       scan?.problemLines.every(line => isHandwritten(line.tokens)) &&
       best.degrees === 0
@@ -118,7 +119,11 @@ export async function scanPhoto(
   // The whole photo is preferred, since it also has the figures.
   const wholeScan =
     best.degrees === 0 ? uprightScan : await scanWholePhoto(best.degrees);
-  const margin = best.scan?.isClear && !wholeScan?.isClear ? 0.8 : 1.2;
+  const hasLabelledFigure = wholeScan?.figureLines.some(
+    line => line.characterCount > 0 && line.legibility > LABEL_LEGIBILITY,
+  );
+  const margin =
+    best.scan?.isClear && !wholeScan?.isClear && !hasLabelledFigure ? 0.8 : 1.2;
   return {
     scan: isBetter(best.scan, wholeScan, margin) ? best.scan : wholeScan,
     // The detector also fires on a lone eye or button, but text is elongated.

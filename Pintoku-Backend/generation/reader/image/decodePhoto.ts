@@ -24,13 +24,15 @@ export interface Photo {
   ink: Plane;
 }
 
-/** Puts light content on black and dark content on white. */
+/** Puts bare text on a contrasting ground, and extends an opaque sheet in its own shade. */
 function flattenAlpha(grey: Plane, alpha: Buffer): void {
   const lightness = grey.data.reduce(
     (total, value, index) => total + (value - 128) * alpha[index],
     0,
   );
-  const ground = lightness > 0 ? 0 : 255;
+  const isMostlyOpaque =
+    alpha.reduce((total, value) => total + value, 0) > 128 * alpha.length;
+  const ground = (isMostlyOpaque ? lightness : -lightness) >= 0 ? 255 : 0;
   grey.data = grey.data.map(
     (value, index) => ground + ((value - ground) * alpha[index]) / 255,
   );

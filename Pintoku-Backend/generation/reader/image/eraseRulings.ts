@@ -124,6 +124,20 @@ function eraseRuling(
   }
 }
 
+/** A screenshot often includes a pixel or two of the window's border. */
+function eraseBorders({data}: Plane, axis: Axis): void {
+  for (const across of range(Math.min(EDGE_INSET, axis.breadth)).flatMap(
+    inset => [inset, axis.breadth - 1 - inset],
+  )) {
+    const indexes = range(axis.length).map(along =>
+      axis.getIndex(along, across),
+    );
+    if (indexes.every(index => data[index] > MIN_RULING_INK)) {
+      indexes.forEach(index => (data[index] = 0));
+    }
+  }
+}
+
 /** Removes the straight lines that run from edge to edge on ruled and squared paper. */
 export function eraseRulings(ink: Plane): Plane {
   const {width, height} = ink;
@@ -133,6 +147,7 @@ export function eraseRulings(ink: Plane): Plane {
     {length: height, breadth: width, getIndex: (y, x) => y * width + x},
   ];
   for (const axis of axes) {
+    eraseBorders(result, axis);
     const crossings = findEdgeCrossings(ink, axis);
     if (crossings.length > MAX_CROSSING_COUNT) {
       continue;

@@ -200,13 +200,10 @@ const offerChoices = (texts: string[]): Reading => ({
 });
 
 /** Decides between one reading, a choice for the child, and a refusal. */
-export function resolveReading(
-  {
-    problemLines,
-    answerLines,
-  }: Pick<LineSelection, 'problemLines' | 'answerLines'>,
-  hasFigure: boolean,
-): Reading {
+export function resolveReading({
+  problemLines,
+  answerLines,
+}: Pick<LineSelection, 'problemLines' | 'answerLines'>): Reading {
   const lines = problemLines.map(line => ({
     ...line,
     tokens: applyHandwritingCues(line.tokens),
@@ -219,7 +216,7 @@ export function resolveReading(
   const sentence = canonicalizeSentence(text);
   // No doubt matters in a problem that the Engine will turn down, with a more helpful reason.
   if (findScopeRejection(sentence)) {
-    return {status: 'read', text, writtenAnswer: null, hasFigure};
+    return {status: 'read', text, writtenAnswer: null};
   }
   const hasMath =
     lines.some(
@@ -261,6 +258,5 @@ export function resolveReading(
     status: 'read',
     text: delimitLatex(readings[0].text),
     writtenAnswer: readWrittenAnswer(lines, answerLines),
-    hasFigure,
   };
 }
