@@ -35,6 +35,14 @@ const RATIO = `(?:${DECIMAL}:)+${DECIMAL}`;
 const INDEFINITE_SUFFIX =
   'か(?![。,]|$|を?(?:求|もと|答|こた|計算|考)|か[るりっ]|な。)';
 
+const AMOUNT_START_PATTERN = new RegExp(
+  String.raw`[-+\\\da-z□○△一二三四五六七八九十百千何ないど数午ご正時分秒毎${Object.keys(
+    NATIVE_NUMERALS,
+  )
+    .map(word => word[0])
+    .join('')}]`,
+);
+
 const PER_UNIT_SYMBOLS: Record<string, string> = {
   時: '時間',
   分: '分',
@@ -301,7 +309,7 @@ export function scanAmounts(text: string, offset: number): AmountMatch[] {
   const isInsideNumberOrWord =
     offset > 0 &&
     /^(?:[\d.]\d|[a-z]{2})/i.test(text.slice(offset - 1, offset + 1));
-  if (isInsideNumberOrWord) {
+  if (isInsideNumberOrWord || !AMOUNT_START_PATTERN.test(text[offset])) {
     return [];
   }
   const prefix = matchAt(

@@ -4,6 +4,7 @@ import {requireThat} from '../model/ReadingFailure';
 import type {Quantity} from '../model/types';
 import {
   containsTag,
+  hasTag,
   isAttribute,
   isParticle,
   listLemmas,
@@ -100,13 +101,17 @@ export function addNamedTargets(
 /** True for 「長さと速さを求めなさい」, which one value cannot answer. */
 export function listsSeveralAmounts(question: Mention): boolean {
   const tokens = listTokensBefore(question);
+  const isMeasure = (token: Token) =>
+    isAttribute(token) ||
+    hasTag(token, 'average', 'side') ||
+    /(?:値|範囲)$/.test(token.surface);
   const index = tokens.findIndex(
     (token, tokenIndex) =>
-      isAttribute(token) && isParticle(tokens[tokenIndex + 1], 'と'),
+      isMeasure(token) && isParticle(tokens[tokenIndex + 1], 'と'),
   );
   return (
     index >= 0 &&
-    tokens.slice(index + 1).some(isAttribute) &&
+    tokens.slice(index + 1).some(isMeasure) &&
     !containsTag(
       question.clause.tokens,
       'difference',

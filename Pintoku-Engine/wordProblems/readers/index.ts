@@ -14,6 +14,7 @@ import {
   scaleReader,
 } from './arithmetic/ratioReader';
 import {rateComparisonReader} from './arithmetic/rateComparisonReader';
+import {twoSetsReader} from './arithmetic/twoSetsReader';
 import {workReader} from './arithmetic/workReader';
 import {ageReader} from './equations/ageReader';
 import {equalAreaReader} from './equations/equalAreaReader';
@@ -47,6 +48,7 @@ const EXCLUSIVE_READERS: StoryReader[] = [
   equalAreaReader,
   trainReader,
   ladderReader,
+  twoSetsReader,
   deviationReader,
   functionReader,
 ];

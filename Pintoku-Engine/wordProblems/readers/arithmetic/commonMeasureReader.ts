@@ -142,6 +142,18 @@ function buildModel(builder: ModelBuilder): void {
   );
   const {unit} = mentions[0].amount;
   requireThat(
+    givens.every(
+      mention =>
+        mention.amount.value?.compare(0) === 1 &&
+        !(
+          hasTag(mention.after[0], 'remain', 'suffice', 'lack') ||
+          (hasTag(mention.after[1], 'remain') &&
+            hasTag(mention.after[0], 'distributive'))
+        ),
+    ),
+    'an amount is a remainder or is not positive',
+  );
+  requireThat(
     mentions.length >= 2 &&
       !mentions.some(
         mention =>

@@ -240,6 +240,13 @@ function findPartName(
         ? 'となりの 辺'
         : name;
   }
+  if (
+    shape === '円' &&
+    containsLemma(listLeadingTokens(mention), 'こんぱす') &&
+    !name
+  ) {
+    return '半径';
+  }
   const isOutline =
     hasLemma(mention.item, 'ひも', '針金', 'ろーぷ') ||
     (shape === '円' && hasTag(mention.verb, 'move'));

@@ -32,6 +32,7 @@ export const equalAreaReader: StoryReader = {
     const sides = listMentions(story, 'length')
       .filter(isGiven)
       .map(mention => createQuantity(mention, side));
+    requireThat(sides.length > 1, `a sum of areas has ${sides.length} terms`);
     // π is a factor of every circle's area, so it is left out of both sides.
     const area = builder.deriveQuantity(
       'combine',

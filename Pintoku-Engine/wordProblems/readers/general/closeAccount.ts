@@ -58,6 +58,11 @@ function relateDifference(
     terms.length === 2,
     `a difference needs 2 terms, not ${terms.length}`,
   );
+  requireThat(
+    !terms.some(term => hasRole(term, 'rebate')) &&
+      hasRole(terms[0], 'loss') === hasRole(terms[1], 'loss'),
+    'an amount is compared with a change',
+  );
   const [larger, smaller] =
     compareValues(terms[0], terms[1]) < 0 ? terms.toReversed() : terms;
   builder.addRelation(

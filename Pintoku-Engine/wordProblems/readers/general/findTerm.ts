@@ -10,7 +10,7 @@ import {
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
-import {getMeasureNoun, joinName, qualifyNoun} from '../labels';
+import {joinName, qualifyNoun} from '../labels';
 import {isQuality} from './selectTerms';
 import {hasRole, type Term} from './terms';
 

@@ -12,12 +12,7 @@ import {
   hasTag,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
-import {
-  getDistinctName,
-  getMeasureNoun,
-  getUnitNoun,
-  qualifyNoun,
-} from '../labels';
+import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
 import {findComparative, hasMarker, isAsked, isNegated} from '../mentions';
 import {getTermLabel} from './createTerm';
 import {countListedParties} from './findRates';

@@ -50,6 +50,13 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
   }
   const others = account.filter(term => term !== product && term !== leftover);
   const [first] = others;
+  if (
+    builder.listQuantities().filter(quantity => quantity === product.quantity)
+      .length > 1
+  ) {
+    // A comparison has already related the product.
+    return account;
+  }
   if (others.length === 1) {
     requireThat(
       !hasRole(first, 'difference', 'remainder', 'shortage') ||

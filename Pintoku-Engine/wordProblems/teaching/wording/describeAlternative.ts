@@ -24,7 +24,7 @@ function describeProductAlternative(presenter: Presenter, step: Step): string {
   const {coefficient, isInteger} = presenter.write(count).value;
   if (step.quantity === whole) {
     return isInteger
-      ? `${rateText}を ${coefficient}回 たす やり方も あるよ。1つ分、2つ分と、${rateText}ずつ ふやして いこう。`
+      ? `${rateText}を ${coefficient}回 たす やり方も あるよ。${rateText}ずつ ふやして いこう。`
       : `先に ${rateText}を ${coefficient.d}で わって 小さな 1つ分を 求め、それを ${coefficient.n}倍する やり方も あるよ。`;
   }
   if (step.quantity === count) {
@@ -89,6 +89,6 @@ export function describeAlternative(presenter: Presenter): string {
     return describeProductAlternative(presenter, last);
   }
   return quantity === relation.result
-    ? `ますの ある 紙に ${first}を 小さく した 図を かいて、数えて たしかめる やり方も あるよ。`
+    ? `ノートに ${first}を 小さく した 図を かいて、数えて たしかめる やり方も あるよ。`
     : `「${quantity.label}」に 数を あてはめて、${formatValue(relation.result)}に なるか ためす やり方も あるよ。大きすぎたら 小さく しよう。`;
 }

@@ -214,12 +214,12 @@ export const describeInterval: DescribeStep = ({formula}) => ({
 });
 
 export const describeOverlap: DescribeStep = ({formula}) => ({
-  notice: 'かさねて つなぐと、全体は 長く なるかな、みじかく なるかな。',
+  notice: 'そのまま たすと、全体より 大きく なるかな。',
   pictureQuestion:
-    'かさねる 前の 長さを 図に したよ。\n2かい 数えて いるのは どこかな。',
-  why: `かさなる ところは 2かい 数えて いるね。その ぶん 全体は みじかいから、${getOperationName(formula)}だよ。`,
+    'そのまま たした 大きさを 図に したよ。\n2かい 数えて いるのは どこかな。',
+  why: `かさなる ところは 2かい 数えて いるね。その ぶん 全体は 小さいから、${getOperationName(formula)}だよ。`,
   elaboration:
-    'かさなった ところは、2まいで 1まいぶんの 長さにしか ならないんだ。',
+    'かさなった ところは どちらにも 入って いるけれど、全体では 1かいだけ 数えるんだ。',
   takeaway: 'かさなりは 2かい 数えない。',
   smallExample:
     'えんぴつを 2本、先を 少し かさねて ならべると、かさねた ぶんだけ みじかく なるね。',

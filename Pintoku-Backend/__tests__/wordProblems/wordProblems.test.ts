@@ -1,0 +1,138 @@
+import {GRADES, listFigureText} from '@pintoku/common';
+import {explainProblem} from '@pintoku/engine';
+import fc from 'fast-check';
+import {
+  getExplanation,
+  testUnitProperties,
+} from '../../../Pintoku-Engine/__tests__/support/unitAssertions';
+import {ProblemRejection} from '../../../Pintoku-Engine/explanation/ProblemRejection';
+import {WORD_PROBLEM_UNITS} from '../../../Pintoku-Engine/wordProblems';
+import {MAX_STORY_LENGTH} from '../../../Pintoku-Engine/wordProblems/parsing/parseStory';
+import {solveStoryText} from '../../../Pintoku-Engine/wordProblems/solveStoryText';
+import {createTextAnalyzer} from '../../generation/furigana';
+import {REFUSED_STORIES, SOLVED_STORIES} from './storyCases';
+
+/** FUZZ_RUN_COUNT=20000 runs a deeper search than the default. */
+const FUZZ_RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 300);
+
+let analyzeMorphemes;
+
+beforeAll(async () => {
+  ({analyzeMorphemes} = await createTextAnalyzer());
+});
+
+describe('solving', () => {
+  it.each(SOLVED_STORIES)(
+    'solves %s',
+    (_relation, grade, text, expectedValues) => {
+      expect(
+        getExplanation(text, grade, analyzeMorphemes).answer.values,
+      ).toEqual(expectedValues);
+    },
+  );
+
+  it.each(REFUSED_STORIES)('refuses %s', (_cause, grade, text) => {
+    expect(explainProblem({text, grade, analyzeMorphemes})).toMatchObject({
+      status: 'rejected',
+      reason: 'unsupported',
+    });
+  });
+
+  it('refuses a story longer than MAX_STORY_LENGTH', () => {
+    const text = `${'よい天気です。'.repeat(MAX_STORY_LENGTH / 7)}あめが5こあります。2こ食べると、のこりは何こですか。`;
+    expect(solveStoryText(text, 'E3', analyzeMorphemes)).toBeNull();
+  });
+
+  it('reads or refuses stories spliced from the clauses of others, without crashing', () => {
+    const clauses = [
+      ...SOLVED_STORIES.map(row => row[2]),
+      ...WORD_PROBLEM_UNITS.flatMap(unit => unit.examples),
+    ].map(text => text.split(/(?<=[、。])/));
+    const storyArbitrary = fc
+      .tuple(
+        fc.constantFrom(...clauses),
+        fc.constantFrom(...clauses.flat()),
+        fc.nat(4),
+        fc.nat(1),
+        fc.constantFrom('$&', '0', '1', '何', 'x', '99999999999'),
+      )
+      .map(([base, inserted, index, removedCount, numeral]) =>
+        base
+          .toSpliced(index, removedCount, inserted)
+          .join('')
+          .replace(/\d+/, numeral),
+      );
+    fc.assert(
+      fc.property(storyArbitrary, fc.constantFrom(...GRADES), (text, grade) => {
+        try {
+          const solution = solveStoryText(text, grade, analyzeMorphemes);
+          return (
+            solution === null ||
+            solution.model.targets.every(({quantity}) =>
+              solution.values.has(quantity),
+            )
+          );
+        } catch (error) {
+          if (error instanceof ProblemRejection) {
+            return true;
+          }
+          throw error;
+        }
+      }),
+      {numRuns: FUZZ_RUN_COUNT, seed: 1, endOnFailure: true},
+    );
+  });
+});
+
+describe('teaching', () => {
+  it('draws the story with its own nouns and says why a subtraction story is added', () => {
+    const {slides} = getExplanation(
+      'くりが 何こか ありました。16こ 食べたので、のこりは 25こです。はじめに 何こ ありましたか。',
+      'E2',
+      analyzeMorphemes,
+    );
+    expect(slides[1].figure.type).toBe('tapeDiagram');
+    expect(listFigureText(slides[1].figure)).toContain('食べた 数');
+    expect(slides[2].body).toMatch(/16こを もとに もどす.*たし算/);
+    expect(slides.at(-1).body).toContain('$25+16=41$');
+  });
+
+  it('names an amount that the question does not depend on', () => {
+    const {slides, answer} = getExplanation(
+      'いぬが 6ぴき、ねこが 4ひき います。いぬが 2ひき きました。いぬは なんびきに なりましたか。',
+      'E1',
+      analyzeMorphemes,
+    );
+    expect(slides[2].body).toContain('ねこの 4ひき');
+    expect(answer.text).toBe('8ぴき');
+  });
+});
+
+describe('sub-questions', () => {
+  it.each([
+    [
+      'continues from the first',
+      'あめが20こあります。\n(1) 5こ食べると、のこりは何こですか。\n(2) さらに3こ食べると、のこりは何こですか。',
+      ['15', '12'],
+    ],
+    [
+      'starts again from the header',
+      'あめが20こあります。\n(1) 5こ食べると、のこりは何こですか。\n(2) 8こ食べると、のこりは何こですか。',
+      ['15', '12'],
+    ],
+    [
+      'uses the first result',
+      '1本80円のえんぴつがあります。\n(1) 3本買うと、代金は何円ですか。\n(2) 500円出すと、おつりは何円ですか。',
+      ['240', '260'],
+    ],
+  ])('offers both parts when the second %s', (_link, text, expectedValues) => {
+    const {choices} = explainProblem({text, grade: 'E3', analyzeMorphemes});
+    expect(
+      choices.flatMap(
+        choice => getExplanation(choice, 'E3', analyzeMorphemes).answer.values,
+      ),
+    ).toEqual(expectedValues);
+  });
+});
+
+testUnitProperties(WORD_PROBLEM_UNITS, () => analyzeMorphemes);
