@@ -78,7 +78,7 @@ export const timesAsMany = defineUnit({
     return factor.equals(0) || isPlaceShift ? null : {question, rate};
   },
 
-  buildExplanation({question, rate}, problem) {
+  buildExplanation({question, rate}) {
     const {asked, unit, conversion} = question;
     const solution = solveRateQuestion(question, rate);
     const {operation, result, mistake} = solution;
