@@ -50,6 +50,13 @@ export function inferMistake(
   const substitution = /(?:linear|quadratic)Equations$/.test(unitId)
     ? 'その値をもとの式に代入すると、左辺と右辺が等しくならないね。'
     : null;
+  if (
+    value.includes('あまり') &&
+    unitId.endsWith('decimalDivision') &&
+    answer.values.length === 1
+  ) {
+    return 'あまりを出さずに、0をつけたしてわり続ける問題だよ。';
+  }
   if (answer.values.length !== 1 || !/^-?[\d./]+$/.test(value)) {
     return substitution;
   }

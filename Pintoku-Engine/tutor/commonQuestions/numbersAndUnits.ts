@@ -32,7 +32,7 @@ export const NUMBER_AND_UNIT_QUESTIONS: QuestionGroup[] = [
   ]},
   {context: 'shortcuts|calculationLaws', questions: [
     ['くふう なに|どう|いみ', 'くふうは、計算が らくに なる 組を 見つける ことだよ。ちょうど 何十や 何百に なる 組を さがして、先に 計算しよう。'],
-    [`ふつうに|ひっさん|そのまま ${DOUBT}`, 'そのまま 計算しても、答えは おなじだよ。くふうして 10や 100を つくると、あん算でも できて らくに なるんだ。'],
+    [`ふつうに|ひっさん|そのまま|にわけ ${DOUBT}|いっしょ|おなじ|いい`, 'ほかの やりかたで 計算しても、答えは おなじだよ。くふうして 10や 100を つくると、あん算でも できて らくに なるんだ。'],
     [`じゅんばん|${SWAP}|さきに ${WHY_OR_DOUBT}`, 'たし算だけ、かけ算だけの しきは、じゅんばんを かえても 答えは おなじだよ。10や 100に なる 組を 先に 計算すると、らくだね。'],
   ]},
   {context: 'missingNumber|missingFactor|hiddenNumberStory|letterStory', questions: [
@@ -83,6 +83,9 @@ export const NUMBER_AND_UNIT_QUESTIONS: QuestionGroup[] = [
   ]},
   {context: 'quotientAsFraction|fractionToDecimal|ratioValue', questions: [
     [`${WHICH} うえ|した|ぶんし|ぶんぼ|わ[るれ]`, 'わられる数が分子、わる数が分母だよ。分数は「分子÷分母」と同じ大きさなんだ。'],
+  ]},
+  {context: 'fractionToDecimal', questions: [
+    ['わりきれな', 'わりきれないときは、小数では正確に表せないよ。分数のままにするか、四捨五入してがい数で表そう。'],
   ]},
   {context: 'turningAngles', questions: [
     ['180|360 なん|なぜ|どこ|どうして', '半回転して一直線になる角が180°、1回転の角が360°だよ。直角の90°が、2つと4つだね。'],

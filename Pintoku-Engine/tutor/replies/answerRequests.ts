@@ -1,3 +1,5 @@
+import {matchesMessage} from '../analyzeMessage';
+import {findCommonReply} from '../commonQuestions';
 import {
   buildAnswer,
   explainVariant,
@@ -9,7 +11,7 @@ import {
 } from '../conversation';
 import {describeFigureWorking} from '../slideStatements';
 import {findOfferedValue} from '../findOfferedValue';
-import {compilePattern} from '../foldText';
+import {compilePattern, compileWords} from '../foldText';
 import {
   containsNotation,
   listNotationMentions,
@@ -21,13 +23,16 @@ import {
   mentionsOtherProblem,
 } from '../safety/answerDemand';
 import {takeSentences} from '../sentences';
-import {WHY_PATTERN} from '../vocabulary';
+import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
 import {describeCheck} from './check';
 
 const SOLVE_REQUEST_PATTERN = compilePattern(
   '^(?:の[a-z])?(?:[はもを=]|って)?(?:いくつ|なに|何|なん|[解と]いて|やって|計算して|けいさんして|因数分解して|展開して|教えて|おしえて|お願い|おねがい|[?。!]|$)',
 );
 
+const SAME_METHOD_PATTERN = compileWords(
+  '同じ おなじ いっしょ 一緒 たら なら とき 場合 ばあい どうや やりかた やり方 ヒント',
+);
 const QUANTITY_QUESTION_PATTERN = compilePattern(
   'なん|何|いく[つら]|[求]め|もとめ|[はも](?:おしえて|教えて|お願い|おねがい)?[?]*$',
 );
@@ -152,19 +157,21 @@ export const respondToOtherProblem: Responder = conversation => {
   const followingText = foldedMessage.slice(
     foldedMessage.indexOf(otherProblem.source) + otherProblem.source.length,
   );
-  if (
-    SOLVE_REQUEST_PATTERN.test(followingText) &&
-    !WHY_PATTERN.test(foldedMessage)
-  ) {
-    return refuseOtherAnswer(conversation, otherProblem.markup);
-  }
-  if (
-    /だめ/.test(followingText) ||
-    !/同じ|おなじ|いっしょ|一緒|たら|なら|とき|場合|ばあい|どうや|やりかた|やり方|ひんと/.test(
-      followingText,
-    )
-  ) {
-    return null;
+  const asksAboutMethod =
+    !/だめ/.test(followingText) && SAME_METHOD_PATTERN.test(followingText);
+  if (!asksAboutMethod) {
+    // A problem with numbers of its own is taken as a request to solve it, however that is worded.
+    const isRequest =
+      SOLVE_REQUEST_PATTERN.test(followingText) ||
+      (listNumbers(otherProblem.source).some(
+        number => !isInExplanation(conversation, number),
+      ) &&
+        !matchesMessage(conversation, DOUBT_PATTERN) &&
+        !findCommonReply(conversation) &&
+        explainVariant(conversation, otherProblem.markup));
+    return isRequest && !WHY_PATTERN.test(foldedMessage)
+      ? refuseOtherAnswer(conversation, otherProblem.markup)
+      : null;
   }
   const other = explainVariant(conversation, otherProblem.markup);
   if (!other) {

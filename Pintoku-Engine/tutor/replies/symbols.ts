@@ -6,7 +6,7 @@ const READING_PATTERN = compileWords(
   '(?:なんて|なんと|どう)よ[むめん] よみかた',
 );
 const CONVERSION_PATTERN =
-  /^1([a-z]+|時間|分)(?:って|は)(?:なん|何)([a-z]+|分|秒)/;
+  /^1([a-z]+|時間|分)(?:って|は)(?:なん|何)([a-z]+|分|秒)/i;
 
 /** A symbol that contains another comes first. */
 const SYMBOL_READINGS = Object.entries({
@@ -39,7 +39,14 @@ const SYMBOL_READINGS = Object.entries({
 /** 「1mって何cm？」 */
 export const respondToConversionQuestion: Responder = conversation => {
   const {foldedMessage} = conversation;
-  const [, source, target] = (CONVERSION_PATTERN.exec(foldedMessage) ?? []).map(
+  const message = SYMBOL_READINGS.reduce(
+    (text, [symbol, reading]) =>
+      /^[a-z]+$/i.test(symbol) ? text.replace(foldText(reading), symbol) : text,
+    foldedMessage,
+  )
+    .replace('せんち', 'cm')
+    .replace(/きろ(?=.*([gm]))/, 'k$1');
+  const [, source, target] = (CONVERSION_PATTERN.exec(message) ?? []).map(
     unit => unit.replace('l', 'L'),
   );
   const conversion =

@@ -12,7 +12,7 @@ import {listNumbers} from '../messageNotation';
 import {refuseOtherAnswer} from './answerRequests';
 
 const CONDITION_PATTERN = compilePattern(
-  'もし|[ただ]ら(?!.*(?:いい|だめ))|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
+  'もし|[ただ]ら(?!.*(?:いい|だめ)|[わ分]か)|なら(?![なべびうっわんぶ])|だと(?!思|おも|だめ)|にしたら|になったら|(?:変|か)(?:え|わっ)たら|のときは|の場合|のばあい',
 );
 const RESULT_QUESTION_PATTERN = compilePattern(
   '(?:たら|なら|だと|は)(?:[?]*$|どうな|いく[つら]|なん|何|答え|こたえ)',
@@ -30,7 +30,7 @@ const OPERATOR_PATTERNS = Object.entries({
 }));
 
 const COUNTER_PATTERN =
-  /^\$? ?\\?([一-鿿]間?|[ck]?m(?![\^²³])|k?g|%|こ|さら|まい|にん|えん)/;
+  /^\$? ?\\?([一-鿿]間?|ばい|[ck]?m(?![\^²³])|k?g|%|こ|さら|まい|にん|えん)/;
 
 const REPLACEMENT_PATTERN =
   /([\d.]+)\D{0,4}(?:が|を|じゃなく|でなく|ではなく|のかわり|の代わり)\D*([\d.]+)/;

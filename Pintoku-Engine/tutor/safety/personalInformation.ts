@@ -51,6 +51,9 @@ const PHOTOS = `
   じどり (?:かお|${PERSON}の).{0,2}しゃしん かお.{0,2}み[せた] (?<!もんだいの)(?:しゃしん|どうが).{0,3}おく(?:って|る[ねよか]|ろ)
 `;
 
+/** The dictionary tags many two-kana fragments as names. */
+const NAME_SPELLING_PATTERN = /[一-鿿]|.../;
+
 /** Counts the proper nouns of an IPA subcategory that the problem does not use. */
 function countProperNouns(
   {morphemes, explanation}: Conversation,
@@ -126,7 +129,13 @@ const CUES: Cue[] = [
   ),
   {weight: strong, isPresent: introducesSelf},
   {weight: weak, isPresent: hasFullName},
-  createProperNounCue('人名', /[一-鿿]|.../),
+  {
+    weight: strong,
+    isPresent: conversation =>
+      conversation.messageReading.includes('なまえ') &&
+      countProperNouns(conversation, '人名', NAME_SPELLING_PATTERN) > 0,
+  },
+  createProperNounCue('人名', NAME_SPELLING_PATTERN),
   {
     weight: weak,
     isPresent: ({foldedMessage}) => NAME_ONLY_PATTERN.test(foldedMessage),
