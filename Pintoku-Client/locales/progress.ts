@@ -41,7 +41,7 @@ export default {
     title: '単元ごとの正解率',
     description: '過去{{dayCount}}日に、1回目で正解した割合です。',
     score: '{{problemCount}}問中{{firstTryCorrectCount}}問',
-    none: 'まだ解いた問題がありません。解説のあとの「にた問題」を解くと表示されます。',
+    none: 'まだ解いた問題がありません。解説のあとの「似た問題」を解くと表示されます。',
     showAll: 'すべて見る（{{unitCount}}単元）',
   },
   mistakes: {

@@ -266,10 +266,10 @@ describe('for parents', () => {
       unitId: 'E1/sequences',
     });
     const html = await (await backend.anonymous.fetchPath(url)).text();
-    const problems = html.match(/<li>.*?<\/li>/g);
+    const cells = html.match(/<li>.*?<\/li>/g);
 
-    expect(problems).toHaveLength(20);
-    expect(problems.join()).not.toMatch(/\d{4}|\d\.\d/);
+    expect(cells).toHaveLength(20);
+    expect(cells.join()).not.toMatch(/\d{4}|\d\.\d/);
   });
 
   it('prints a sheet with furigana, an answer page and no outside resource', async () => {

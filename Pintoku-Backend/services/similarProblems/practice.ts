@@ -14,7 +14,7 @@ import {
 } from './records';
 
 /** Some units have few distinct problems, so a repeat is accepted after this many sets. */
-const MAX_SET_COUNT = 4;
+const MAX_SET_COUNT = 12;
 const RECENT_PROBLEM_COUNT = 12;
 
 export function generateProblemSet(
