@@ -213,7 +213,7 @@ export const scaleReading = defineUnit({
         ...buildCalculationSteps([
           {
             title: 'めもりを 数える',
-            body: `${formatAmount(step)}の ${tickCount}こ分だけ、${formatMark(start)}より ${sign > 0 ? '大きい' : '小さい'}よ。`,
+            body: `${unit === printedUnit || start.equals(0) ? '' : `${formatMark(start)}は ${formatAmount(start)}。`}${formatAmount(step)}の ${tickCount}こ分だけ、${formatAmount(start)}より ${sign > 0 ? '大きい' : '小さい'}よ。`,
             expression:
               start.equals(0) &&
               grade !== 'E1' &&
@@ -221,7 +221,7 @@ export const scaleReading = defineUnit({
                 ? `${sign > 0 ? '' : '-'}${format(step)}×${tickCount}`
                 : `${format(start)}${operator}${format(distance)}`,
             result: format(value),
-            narration: `${formatMark(start)}から、${formatAmount(step)}ずつ${tickCount}回数えてみよう。`,
+            narration: `${formatMark(start)}から、${formatAmount(step)}ずつ${tickCount}めもり進んでみよう。`,
             reason: 'どの 1めもりも、同じ 大きさだからだよ。',
             figure: draw('?', [start, value, `${tickCount}めもり`]),
           },

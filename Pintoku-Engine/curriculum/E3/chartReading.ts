@@ -214,7 +214,6 @@ export const chartReading = defineUnit({
             ? 'グラフは、1めもりの 大きさから 読もう。'
             : 'ならべると、多い 少ないが よく わかるよ。',
           narration: `答えは${result}${unit}。見るところを決めてから読むのが、こつだよ。`,
-          figure: draw(true, true),
         },
         mistakes: [
           ...(step === 1

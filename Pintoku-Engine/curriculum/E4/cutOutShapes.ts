@@ -139,7 +139,9 @@ export const cutOutShapes = defineUnit({
     if (!groups) {
       return null;
     }
-    const [whole, part] = [groups.whole, groups.part].map(parseShape);
+    const [whole, part] = [groups.whole, groups.part].map(text =>
+      parseShape(text.replace(',', '、')),
+    );
     const units = new Set(
       Object.values(groups)
         .join()

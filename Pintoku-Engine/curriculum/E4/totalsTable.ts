@@ -167,7 +167,6 @@ export const totalsTable = defineUnit({
         check: `$${listParts(target.line!).join('+')}=${target.line!.at(-1)!.value}$`,
         takeaway: 'わからない数が1つだけの列から、うめていこう。',
         narration: `答えは${target.value}。たすと、ちゃんと合計になるね。`,
-        figure: draw(cells.length, [target]),
       },
       mistakes: cells.slice(0, -1).map(({value}) => ({
         name: 'とちゅうのらんを答える',

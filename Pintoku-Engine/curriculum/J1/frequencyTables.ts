@@ -174,7 +174,7 @@ function solveRequest(
     return null;
   }
   if (statistic) {
-    return hasBounds || form || isModal || request.includes('階級')
+    return hasBounds || form || isModal || /(?:最頻値|平均).*階級/.test(request)
       ? null
       : statistic === '最頻値'
         ? solveMode(modalClasses[0], unit)
@@ -276,7 +276,7 @@ export const frequencyTables = defineUnit({
       hints: [
         {
           title: '階級と度数',
-          body: '度数は、その階級に入る値の個数だよ。\nどの階級を見ればいいかな。',
+          body: `${request.includes('累積') ? '累積は、最初の階級からその階級までの合計だよ。' : '度数は、その階級に入る値の個数だよ。'}\nどの階級を見ればいいかな。`,
           narration: '聞かれている言葉に線をひいて、表と見くらべよう。',
           figure: draw([]),
         },
@@ -311,13 +311,16 @@ export const frequencyTables = defineUnit({
         takeaway: definition,
         narration: `答えは${answer.text}。使う階級に印をつけると、まちがえにくいよ。`,
       },
-      mistakes: [
-        {
-          name: '1つの階級の度数を答える',
-          answerText: `${selected.at(-1)!.count}`,
-          hint: `それは1つの階級の度数だね。${definition}`,
-        },
-      ],
+      mistakes:
+        answer.values[0] === `${selected.at(-1)!.count}`
+          ? []
+          : [
+              {
+                name: '1つの階級の度数を答える',
+                answerText: `${selected.at(-1)!.count}`,
+                hint: `それは1つの階級の度数だね。${definition}`,
+              },
+            ],
       simplerExplanations: [
         '階級は値を分けて入れる箱、度数は箱の中の個数だよ。',
         '使う階級だけを、えんぴつで囲んでみよう。',

@@ -37,6 +37,10 @@ function drawFigure(
       y * Math.cos(tilt) - x * Math.sin(tilt),
     ];
   };
+  const isOnDrawnLine = (arm: string) =>
+    listSegments(figure).some(segment =>
+      [...arm].every(point => segment.includes(point)),
+    );
   const usedAngles = step?.relation?.angles ?? [];
   const drawSegment = (
     [from, to]: string,
@@ -68,7 +72,9 @@ function drawFigure(
           ]
         : []),
       ...angles.flatMap(({angle}) =>
-        [angle, angle.slice(1)].map(arm => drawSegment(arm, true)),
+        [angle.slice(0, 2), angle.slice(1, 3)]
+          .filter(arm => !isOnDrawnLine(arm))
+          .map(arm => drawSegment(arm, true)),
       ),
       ...[...new Set(listSegments(figure))].map(segment =>
         drawSegment(segment, false),
@@ -221,11 +227,16 @@ export const angleFigures = defineUnit({
       steps: steps.map(step => {
         const {title, statement, reason} = getWording(step);
         const calculation = formatCalculation(step, chain);
+        const [first, apex, last] = step.relation!.angles[0];
+        const premise =
+          step.relation!.theorem === 'apex'
+            ? `${figure.kind === 'circle' && apex === figure.specialPoint ? '半径' : '辺'}${apex}${first}と${apex}${last}を見よう。`
+            : '';
         const result = step === target ? '□' : step.degrees;
         return {
           title,
           reason,
-          body: `${statement}\n${formatName(step)}は、${hasOperation(calculation) ? `$${calculation}=${result}°$` : `${result}°`}`,
+          body: `${premise}${statement}\n${formatName(step)}は、${hasOperation(calculation) ? `$${calculation}=${result}°$` : `${result}°`}`,
           narration: `色のついた角を見てね。${statement}${step === target ? '求める角は何度になるかな。' : `これで${step.degrees}°とわかったね。`}`,
           figure: draw(chain.indexOf(step) + Number(step !== target), step),
         };
@@ -237,7 +248,6 @@ export const angleFigures = defineUnit({
           : '図の角の開きぐあいと合っているね。',
         takeaway: lastWording.statement,
         narration: `答えは${target.degrees}°。わかる角から1つずつたどれば、求められるね。`,
-        figure: draw(chain.length),
       },
       mistakes: [
         {

@@ -1,5 +1,6 @@
 import {sumBy} from 'es-toolkit';
 import {normalizeCandidates} from '../recognition/tokens';
+import type {Label} from './drawing/labels';
 import type {Drawing} from './drawing/traceDrawing';
 import {describeAngles} from './kinds/angles';
 import {describeBeakers} from './kinds/beakers';
@@ -14,20 +15,20 @@ import {
   describeSymbols,
 } from './kinds/counters';
 import {describeClock, describeWeighingScale} from './kinds/dials';
+import {describeEnlargement} from './kinds/enlargement';
 import {describeNumberLine, describeRuler} from './kinds/numberLine';
+import {describeCircleRow, describePackedBalls} from './kinds/packedCircles';
+import {describePercentChart} from './kinds/percentChart';
 import {describeMissingSide, describePolygon} from './kinds/polygons';
 import {describeSolid} from './kinds/solids';
 import {describeTable} from './kinds/tables';
-import {describeUnknownLength} from './kinds/unknownLengths';
-import type {FigureDescriber, Question} from './question';
-import {describePercentChart} from './kinds/percentChart';
-import {describeEnlargement} from './kinds/enlargement';
 import {
   describeFractionTape,
   describeTapeDiagram,
   describeSquaredLengths,
 } from './kinds/tapes';
-import {describeCircleRow, describePackedBalls} from './kinds/packedCircles';
+import {describeUnknownLength} from './kinds/unknownLengths';
+import type {FigureDescriber, Question} from './question';
 
 const DESCRIBERS: FigureDescriber[] = [
   describeTable,
@@ -64,6 +65,16 @@ const MIN_TOTAL_PROBABILITY = 0.25;
 const MAX_ALTERNATIVE_COUNT = 8;
 const MAX_CHOICE_COUNT = 5;
 
+/** Among the readings of a letter, prefers one that the question uses. */
+function selectNamedReading(label: Label, question: Question): Label {
+  const reading = label.readings.find(
+    ({text}) => /^[xyA-Z㋐-㋔]$/.test(text) && question.text.includes(text),
+  );
+  return reading && /^\D$/.test(label.text)
+    ? {...label, text: reading.text, readings: [reading]}
+    : label;
+}
+
 function listDescriptions(drawing: Drawing, question: Question): string[] {
   for (const describe of DESCRIBERS) {
     const descriptions = [describe(drawing, question) ?? []].flat();
@@ -82,9 +93,9 @@ export function describeFigure(traced: Drawing, question: Question): string[] {
   // The meeting of dashed lines passes for a letter.
   const drawing = {
     ...traced,
-    labels: traced.labels.filter(
-      ({text}) => !/^[xy]$/.test(text) || question.text.includes(text),
-    ),
+    labels: traced.labels
+      .map(label => selectNamedReading(label, question))
+      .filter(({text}) => !/^[xy]$/.test(text) || question.text.includes(text)),
   };
   const getNumbers = (text: string) =>
     text.match(/-?[\d.]+|(?<=\d)[cmk]?m/g)?.join();

@@ -30,6 +30,7 @@ export function parseQuestion(printedText: string): Question {
   const text = printedText
     .replace(/[\s$]/g, '')
     .replace(/,/g, '、')
+    .replace(/⑦/g, '㋐')
     .replace(/まし[よょ][うり]/g, 'ましょう')
     .replace(/(?<=求め|答え)よ。/, 'なさい。')
     .replace(/表せ。/, '表しなさい。');

@@ -1,5 +1,5 @@
-import {difference} from 'es-toolkit';
 import {typesetNotation} from '@pintoku/engine';
+import {difference} from 'es-toolkit';
 import type {Models} from '../recognition/models';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import type {Scan} from '../scanPhoto';
@@ -16,6 +16,9 @@ const TABLE_PATTERN =
   /(?<![代発])表(?![しすさせわ面])|ひょう|^(?!.*(?:グラ[フム]|図|プロット)).*(?:調べ|しらべ|平均|比例|記録)/;
 const FIGURE_NOUN_PATTERN =
   /時計|とけい|グラ[フム]|プロット|ひげ図|ます(?=[にでの])|色を/;
+/** Questions that a figure's shape answers, even when it has no number of its own. */
+const UNLABELLED_DATA_PATTERN =
+  /^\D*$|の(?:表(?!面)|グラフ|数直線)|もり|部分|色|斜線|かげ|影/;
 /** A lone digit may be a stroke of an illustration. */
 const MEASUREMENT_PATTERN = /\d\d|\d(?:[cmk]?m|°|k?g|d?L|円)/;
 
@@ -56,7 +59,7 @@ function mayUseFigure(
 
 /** True when the figure holds data that the text lacks, so that the text alone is another problem. */
 function needsFigure(
-  {problemLines, figureLines}: Scan,
+  {problemLines, figureLines, graphics}: Scan,
   questionLines: RecognizedLine[],
 ): boolean {
   const isReferenced = FIGURE_REFERENCE_PATTERN.test(
@@ -76,7 +79,9 @@ function needsFigure(
     listNumbers(label).some(number => !listNumbers(text).includes(number)),
   );
   return isReferenced
-    ? newLabels.length > 0 || !/\d|証明|作図/.test(text)
+    ? newLabels.length > 0 ||
+        (!/証明|作図|かきな|かきま/.test(text) &&
+          (graphics.length === 0 || UNLABELLED_DATA_PATTERN.test(text)))
     : /か[。?]|求め/.test(text) &&
         newLabels.some(label => MEASUREMENT_PATTERN.test(label));
 }

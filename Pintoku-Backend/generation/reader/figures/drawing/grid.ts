@@ -1,5 +1,4 @@
 import {groupBy, maxBy, sortBy, sumBy} from 'es-toolkit';
-
 import {
   getLength,
   getLineDistance,

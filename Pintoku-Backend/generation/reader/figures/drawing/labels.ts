@@ -82,6 +82,7 @@ export function groupWords(
 function normalizeLabel(text: string): string {
   return text
     .replace(/ /g, '')
+    .replace('⑦', '㋐')
     .replace(/^[−ー一](?=\d)/, '-')
     .replace(/(?<=\d)[Oo](?=\d|[cmk]?m|°)|^[Oo](?=\.\d|以上|[〜~−])/g, '0')
     .replace(/(?<=\d)[。º]$/, '°')

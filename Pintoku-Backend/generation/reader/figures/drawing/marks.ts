@@ -1,4 +1,5 @@
 import {meanBy, range} from 'es-toolkit';
+import {type Component} from '../../image/components';
 import {getQuantile, type Plane} from '../../image/plane';
 import {
   getAngle,
@@ -13,7 +14,6 @@ import {
 } from './geometry';
 import {sampleInk} from './segments';
 import type {Drawing} from './traceDrawing';
-import {type Component} from '../../image/components';
 
 const strokeInkByPage = new WeakMap<Drawing['page'], number>();
 

@@ -1,9 +1,12 @@
 import {clamp, maxBy, meanBy, range, round, sortBy, sumBy} from 'es-toolkit';
+import {getHeight} from '../../image/box';
 import {getQuantile} from '../../image/plane';
 import {
   getLength,
   getOffsets,
   getPointAt,
+  intersectLines,
+  isHorizontal,
   splitRuns,
   type Point,
   type Span,
@@ -12,11 +15,12 @@ import {isEvenlySpaced} from './grid';
 import {parseValue, type Label} from './labels';
 import {sampleInk} from './segments';
 import type {Drawing} from './traceDrawing';
-import {getHeight} from '../../image/box';
 
 const MIN_TICK_CONTRAST = 0.045;
 /** In tick intervals. */
 const MAX_TICK_OFFSET = 0.28;
+/** Keeps a pointer from snapping to a major tick when the minor ones are too faint to find. */
+const MAX_PIXEL_OFFSET = 4.5;
 const MARGIN = 10;
 const MULTIPLIERS: Record<string, number> = {万: 1e4, 億: 1e8, 兆: 1e12};
 
@@ -75,7 +79,7 @@ export function findCrossings(
 
 /** Returns the evenly spaced ticks on either side of `axis`. An arrowhead or a frame may add one stroke at each end. */
 export function findTicks(drawing: Drawing, axis: Span): number[] {
-  const candidates = [-5, 5, -8, 8].flatMap(across => {
+  const candidates = [-5, 5, -8, 8, -12, 12].flatMap(across => {
     const crossings = findCrossings(drawing, axis, across);
     return [
       crossings,
@@ -84,6 +88,14 @@ export function findTicks(drawing: Drawing, axis: Span): number[] {
       crossings.slice(1, -1),
     ];
   });
+  const rules = isHorizontal(axis)
+    ? drawing.grid.columnLines
+    : drawing.grid.rowLines;
+  candidates.push(
+    rules
+      .map(rule => getOffsets(axis, intersectLines(axis, rule)).along)
+      .sort((first, second) => first - second),
+  );
   return maxBy(candidates.filter(isEvenlySpaced), ({length}) => length) ?? [];
 }
 
@@ -101,11 +113,17 @@ export function getTickPosition(
   return index + (along - ticks[index]) / (ticks[index + 1] - ticks[index]);
 }
 
-/** NaN when `position` lies between two ticks. */
-export const snapToTick = (position: number) =>
-  Math.abs(position - Math.round(position)) < MAX_TICK_OFFSET
+/** NaN when `position` lies between two ticks, which are `tickSpacing` pixels apart. */
+export function snapToTick(position: number, tickSpacing: number): number {
+  const offset = Math.abs(position - Math.round(position));
+  return offset < MAX_TICK_OFFSET && offset * tickSpacing < MAX_PIXEL_OFFSET
     ? Math.round(position)
     : NaN;
+}
+
+export const getTickSpacing = ({ticks}: Scale) => ticks[1] - ticks[0];
+export const findTickIndex = (scale: Scale, point: Point) =>
+  snapToTick(getTickPosition(scale, point), getTickSpacing(scale));
 
 export const getTickValue = (
   {marks: [first], valuePerTick}: Scale,

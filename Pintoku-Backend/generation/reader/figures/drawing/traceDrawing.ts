@@ -18,6 +18,7 @@ import type {Scan} from '../../scanPhoto';
 import {parseLine} from '../../text/parseLine';
 import {ANSWER_FIELD_PATTERN} from '../../text/selectLines';
 import {findArcs, isOnArc, type Arc} from './arcs';
+import {eraseLines} from './eraseLines';
 import {
   getCenter,
   getLength,
@@ -34,7 +35,6 @@ import {
   sampleInk,
   type Segment,
 } from './segments';
-import {eraseLines} from './eraseLines';
 
 /** These bound the time spent on a texture or a detailed illustration. */
 const MAX_RIDGE_POINT_COUNT = 40_000;

@@ -66,8 +66,10 @@ function listEqualSides(figure: AngleFigure): Side[][] {
         Math.hypot(x - (from.x + to.x) / 2, y - (from.y + to.y) / 2) >
         1.5 * drawing.glyphHeight,
     );
-  const {0: _unmarked, ...ticked} = groupBy(
-    spans.filter(isClearOfVertices),
+  const ticked = groupBy(
+    spans.filter(
+      span => isClearOfVertices(span) && countEqualityTicks(drawing, span) > 0,
+    ),
     span => countEqualityTicks(drawing, span),
   );
   const lengths = assignLengths(

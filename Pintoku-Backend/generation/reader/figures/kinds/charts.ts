@@ -22,6 +22,7 @@ import {
   findCrossings,
   findPeaks,
   getTickPosition,
+  getTickSpacing,
   getTickValue,
   readScale,
   snapToTick,
@@ -49,10 +50,12 @@ const shiftLine = ({from, to}: Span, point: Point): Span => ({
 });
 
 /** Whole and half ticks are read; anything between them is NaN. */
-function snapToHalfTick({ticks}: Scale, position: number): number {
-  return ticks[1] - ticks[0] > 18
-    ? snapToTick(2 * position) / 2
-    : snapToTick(position);
+function snapToHalfTick(scale: Scale, position: number): number {
+  const partCount = getTickSpacing(scale) > 18 ? 2 : 1;
+  return (
+    snapToTick(partCount * position, getTickSpacing(scale) / partCount) /
+    partCount
+  );
 }
 
 function readChart(

@@ -1,4 +1,5 @@
 import {range, round, sortBy, uniq} from 'es-toolkit';
+import {findClusters} from '../../image/clusters';
 import {
   getLength,
   getMidpoint,
@@ -16,7 +17,6 @@ import {assignLengths, type Lengths} from '../drawing/lengths';
 import {isTinted} from '../drawing/marks';
 import type {Drawing} from '../drawing/traceDrawing';
 import {findShapeRequest, type FigureDescriber} from '../question';
-import {findClusters} from '../../image/clusters';
 
 export const listSideDimensions = (corners: Point[], prefix = 'side') =>
   listSides(corners).map((side, index) => ({

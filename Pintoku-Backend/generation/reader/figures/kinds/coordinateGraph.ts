@@ -15,15 +15,10 @@ import {
 import {isEvenlySpaced} from '../drawing/grid';
 import {parseValue} from '../drawing/labels';
 import {hasDot} from '../drawing/marks';
+import {findTickIndex, getTickValue, readScale} from '../drawing/scales';
 import type {Segment} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
-import {
-  readScale,
-  getTickValue,
-  snapToTick,
-  getTickPosition,
-} from '../drawing/scales';
 
 /** A crossing of the grid; `column` and `row` are its coordinates. */
 interface LatticePoint extends Point {
@@ -266,7 +261,7 @@ function findScaledPoints(drawing: Drawing): LatticePoint[] {
     .filter(point => getLineDistance(line, point) < 1.5)
     .map(point => {
       const [column, row] = [xScale, yScale].map(scale =>
-        getTickValue(scale, snapToTick(getTickPosition(scale, point))),
+        getTickValue(scale, findTickIndex(scale, point)),
       );
       return {...point, column, row};
     });

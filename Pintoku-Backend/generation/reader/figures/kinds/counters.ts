@@ -14,14 +14,9 @@ import {
   isHorizontal,
   splitRuns,
 } from '../drawing/geometry';
-import {
-  getTickPosition,
-  getTickValue,
-  readScale,
-  snapToTick,
-} from '../drawing/scales';
-import type {Drawing} from '../drawing/traceDrawing';
+import {findTickIndex, getTickValue, readScale} from '../drawing/scales';
 import {classifySymbol} from '../drawing/symbols';
+import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
 import {describeCategories, describeStatistic} from './dataText';
 
@@ -109,10 +104,7 @@ export const describeDotPlot: FigureDescriber = (drawing, question) => {
   }
   const values = stacks.flatMap(stack =>
     stack.map(() =>
-      getTickValue(
-        scale,
-        snapToTick(getTickPosition(scale, getCenter(stack[0]))),
-      ),
+      getTickValue(scale, findTickIndex(scale, getCenter(stack[0]))),
     ),
   );
   return describeStatistic(

@@ -1,4 +1,5 @@
-import {maxBy, mean, median, minBy, range, sortBy, sumBy} from 'es-toolkit';
+import {maxBy, mean, minBy, range, sortBy, sumBy} from 'es-toolkit';
+import {containsCenter, getHeight} from '../../image/box';
 import {fitOuterCircle, type Circle} from '../drawing/arcs';
 import {
   getCenter,
@@ -17,7 +18,6 @@ import {sampleInk} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
 import {describeTick, formatScaleRequest} from './scaleText';
-import {containsCenter, getHeight} from '../../image/box';
 
 const TIME = '(?:時こく|時刻|じこく)';
 /** A question made only of these words asks for the time shown. */
@@ -38,6 +38,8 @@ const SHIFT_PATTERN =
 interface Dial {
   labels: Label[];
   tickCount: number;
+  /** In pixels, at the hands' tips. */
+  tickSpacing: number;
   /** The fractional tick index of `point` as seen from the hub, clockwise from an arbitrary tick. */
   getPosition(point: Point): number;
   /** The tips, longest hand first. */
@@ -123,6 +125,7 @@ function readDial(drawing: Drawing, rim: Circle): Dial | null {
           label => getDistance(label, hub) < rim.radius,
         ),
         tickCount: ticks.length - 1,
+        tickSpacing: (1.5 * Math.PI * rim.radius) / (ticks.length - 1),
         hands: findHands(drawing, hub, rim.radius),
         getPosition(point) {
           const degrees =
@@ -160,7 +163,7 @@ function readDials(drawing: Drawing): (Dial | null)[] {
 
 /** Returns the hands' distances from zero in ticks, or none unless most `numerals` agree on where zero is. */
 function measureHands(
-  {tickCount, hands, getPosition}: Dial,
+  {tickCount, tickSpacing, hands, getPosition}: Dial,
   numerals: (Point & {tickIndex: number})[],
 ): number[] {
   const wrapOffset = (ticks: number) =>
@@ -179,7 +182,7 @@ function measureHands(
     ) ?? [];
   const zero =
     agreeing.length >= Math.max(3, 0.6 * numerals.length)
-      ? snapToTick(mean(agreeing))
+      ? snapToTick(mean(agreeing), tickSpacing)
       : NaN;
   return Number.isNaN(zero)
     ? []
@@ -207,7 +210,8 @@ function readTime(dial: Dial | null) {
       tickIndex: (parseValue(label.text) * dial.tickCount) / 12,
     }));
   const positions = measureHands(dial, numerals);
-  const minute = ((snapToTick(positions[0]) * 60) / dial.tickCount) % 60;
+  const minute =
+    ((snapToTick(positions[0], dial.tickSpacing) * 60) / dial.tickCount) % 60;
   // The short hand must have advanced by the minutes that the long hand shows.
   const hours = (positions[1] * 12) / dial.tickCount - minute / 60;
   if (positions.length !== 2 || !(Math.abs(hours - Math.round(hours)) < 0.17)) {
@@ -278,7 +282,10 @@ export const describeWeighingScale: FigureDescriber = (drawing, {text}) => {
         ...weight,
         tickIndex: weight.value / gramsPerTick,
       }));
-      const tickIndex = snapToTick(measureHands(dial, marks)[0]);
+      const tickIndex = snapToTick(
+        measureHands(dial, marks)[0],
+        dial.tickSpacing,
+      );
       return tickIndex > 0 &&
         marks.every(
           mark =>

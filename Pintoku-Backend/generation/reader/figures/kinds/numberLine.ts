@@ -12,7 +12,9 @@ import {
 } from '../drawing/geometry';
 import {hasDot} from '../drawing/marks';
 import {
+  findTickIndex,
   getTickPosition,
+  getTickSpacing,
   getTickValue,
   readScale,
   snapToTick,
@@ -97,7 +99,7 @@ export const describeNumberLine: FigureDescriber = (drawing, {text}) => {
       )
     : pointers;
   const tickIndexes = uniq(
-    askedPointers.map(pointer => snapToTick(getTickPosition(scale, pointer))),
+    askedPointers.map(pointer => findTickIndex(scale, pointer)),
   ).sort((first, second) => first - second);
   const hasOtherNames =
     !nameLabel &&
@@ -159,7 +161,7 @@ export const describeRuler: FigureDescriber = (drawing, {text}) => {
     ? uniq(
         findPointers(drawing, scale)
           .filter(tip => getSide(tip) < -2)
-          .map(tip => snapToTick(getTickPosition(scale, tip))),
+          .map(tip => findTickIndex(scale, tip)),
       )
     : [];
   if (outline) {
@@ -181,7 +183,7 @@ export const describeRuler: FigureDescriber = (drawing, {text}) => {
       drawing.edges.every(edge => isHorizontal(edge) || isVertical(edge));
     tickIndexes =
       isPlainTape && Math.abs(start - zeroIndex) < 0.6
-        ? [zeroIndex + snapToTick(end - start)]
+        ? [zeroIndex + snapToTick(end - start, getTickSpacing(scale))]
         : [];
   }
   return tickIndexes.length === 1 && getTickValue(scale, tickIndexes[0]) > 0
