@@ -77,3 +77,14 @@ it('asks whether a label beside half of a diameter is the radius', async () => {
     ],
   });
 });
+
+it('reads a shape that is given in words as text', async () => {
+  const reading = await readFigure(
+    '次の図形の面積を求めましょう。<br>半径5cmの円',
+    [],
+  );
+  expect(reading).toMatchObject({
+    status: 'read',
+    text: expect.stringContaining('半径5cmの円'),
+  });
+});

@@ -11,14 +11,14 @@ import {traceDrawing} from './drawing/traceDrawing';
 import {dropReference, parseQuestion} from './question';
 
 const FIGURE_REFERENCE_PATTERN =
-  /[下右左上次]の(?:図|表(?!面)|ひょう|グラフ|数直線)|(?<![地合縮大開取])図[のでは]|[めの目]もり/;
+  /(?:[下右左]の[^。,、\dをはが]{0,5}|[上次]の)(?:図(?![形書])|表(?![面しすさせわ])|ひょう|グラ[フム]|プロット|数直線)|図のよう/;
 const TABLE_PATTERN =
   /(?<![代発])表(?![しすさせわ面])|ひょう|^(?!.*(?:グラ[フム]|図|プロット)).*(?:調べ|しらべ|平均|比例|記録)/;
 const FIGURE_NOUN_PATTERN =
-  /時計|とけい|グラ[フム]|プロット|ひげ図|ます(?=[にでの])|色を/;
+  /時計|とけい|グラ[フム]|プロット|図[のでは形]|[めの目]もり|ます(?=[にでの])|色を/;
 /** Questions that a figure's shape answers, even when it has no number of its own. */
 const UNLABELLED_DATA_PATTERN =
-  /^\D*$|の(?:表(?!面)|グラフ|数直線)|もり|部分|色|斜線|かげ|影/;
+  /^\D*$|表[^面しすさ]|グラ[フム]|プロット|数直線|もり|部分|色|斜線|かげ|影/;
 /** A lone digit may be a stroke of an illustration. */
 const MEASUREMENT_PATTERN = /\d\d|\d(?:[cmk]?m|°|k?g|d?L|円)/;
 

@@ -15,7 +15,12 @@ import {
 import {isEvenlySpaced} from '../drawing/grid';
 import {parseValue} from '../drawing/labels';
 import {hasDot} from '../drawing/marks';
-import {findTickIndex, getTickValue, readScale} from '../drawing/scales';
+import {
+  findTickIndex,
+  getTickValue,
+  readScale,
+  type Scale,
+} from '../drawing/scales';
 import type {Segment} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
 import type {FigureDescriber} from '../question';
@@ -254,17 +259,17 @@ function findScaledPoints(drawing: Drawing): LatticePoint[] {
   if (!xScale || !yScale) {
     return [];
   }
+  const getValue = (scale: Scale, rule: Segment) =>
+    getTickValue(scale, findTickIndex(scale, intersectLines(scale.axis, rule)));
   const [origin, ...points] = columnLines
     .flatMap(columnLine =>
-      rowLines.map(rowLine => intersectLines(rowLine, columnLine)),
+      rowLines.map(rowLine => ({
+        ...intersectLines(rowLine, columnLine),
+        column: getValue(xScale, columnLine),
+        row: getValue(yScale, rowLine),
+      })),
     )
-    .filter(point => getLineDistance(line, point) < 1.5)
-    .map(point => {
-      const [column, row] = [xScale, yScale].map(scale =>
-        getTickValue(scale, findTickIndex(scale, point)),
-      );
-      return {...point, column, row};
-    });
+    .filter(point => getLineDistance(line, point) < 1.5);
   return origin?.column === 0 &&
     origin.row === 0 &&
     points.length > 1 &&
