@@ -56,5 +56,7 @@ export const REFUSED_STORIES = [
   ['a range of pages', 'E4', '本を25ページから48ページまで読みました。何ページ読みましたか。'],
   ['work done at once', 'E4', 'たまご1こをゆでるのに8分かかります。たまご3こを同時にゆでると何分かかりますか。'],
   ['a headcount with two readings', 'E3', 'ゆうきさんと友だち3人で、24このあめを同じ数ずつ分けます。1人分は何こですか。'],
+  ['a technical term', 'J1', '男子12人と女子9人の記録を調べました。ある階級の相対度数を求めなさい。'],
+  ['an unknown asked noun', 'E4', '男子が12人、女子が9人います。得失点を求めましょう。'],
   ['division among nobody', 'E3', 'あめが12こあります。0人で同じ数ずつ分けると、1人分は何こですか。'],
 ] as const;

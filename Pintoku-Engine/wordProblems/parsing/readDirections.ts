@@ -19,7 +19,7 @@ const PLACE_EXPONENTS: [source: string, exponent: number][] = [
 const PLACE = `(${PLACE_EXPONENTS.map(([source]) => source).join('|')})`;
 const ROUNDING_SUBJECT =
   '(?:(?:答え|商|それぞれ(?:の[^。,を]{1,4})?)[はを]?,?)?';
-const ROUNDING_TAIL = `(?:の${ROUND_NUMBER})?(?:で|にしてから|にして|に|)?,?(?:答えを)?`;
+const ROUNDING_TAIL = `(?!(?:まで)?(?:の${ROUND_NUMBER})?[にで](?:する|した|表す|なる))(?:の${ROUND_NUMBER})?(?:で|にしてから|にして|に|)?,?(?:答えを)?`;
 
 function getExponent(place: string): number {
   return PLACE_EXPONENTS.find(([source]) =>

@@ -82,7 +82,7 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
     return {...unit, dimension, size: DOZEN_SIZE, isCounter: true};
   }
   if (
-    unit.symbol === '個' &&
+    ['個', ''].includes(unit.symbol) &&
     isParticle(tokens[index - 1], 'の') &&
     hasLemma(tokens[index + 1], '分') &&
     latex !== '1' &&

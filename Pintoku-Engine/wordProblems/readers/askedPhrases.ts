@@ -103,7 +103,7 @@ export function listsSeveralAmounts(question: Mention): boolean {
   const tokens = listTokensBefore(question);
   const isMeasure = (token: Token) =>
     isAttribute(token) ||
-    hasTag(token, 'average', 'side') ||
+    hasTag(token, 'average', 'side', 'perimeter', 'operation') ||
     /(?:値|範囲)$/.test(token.surface);
   const index = tokens.findIndex(
     (token, tokenIndex) =>

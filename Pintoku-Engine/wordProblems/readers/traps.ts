@@ -31,6 +31,16 @@ function isOpenHeadcount({amount, before}: Mention): boolean {
   );
 }
 
+/** Topics of the curriculum units. What those refuse is not a story about adding its numbers. */
+const TECHNICAL_TERM_PATTERN = new RegExp(
+  [
+    '度数|階級|最頻|最ひん|中央値|四分位|範囲|はんい|無作為|標本|抽出|印をつけ',
+    '座標|傾き|切片|グラフの|[xy]軸|絶対値|不等号|平方根|逆数|切り上げ|切り捨て|四捨五入|がい数|概数',
+    '錯角|同位角|対頂角|内角|外角|中心角|円周角|中点|交わ|相似|拡大図|半球|曲面|表面積|側面積',
+    '(?:色|かげ|影)[のを](?:ついた|つけた|ぬった)部分|斜線',
+  ].join('|'),
+);
+
 /** Settings in which the plain reading of the amounts is off by one, or not proportional at all. */
 const TRAPS: Record<string, (story: Story) => boolean> = {
   'cuts are one fewer than pieces': ({mentions}) =>
@@ -55,6 +65,17 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
     ) &&
     containsTag(story.tokens, 'simultaneous') &&
     !containsTag(story.tokens, 'apart', 'every', 'full'),
+  'the question uses a term that no reader models': ({text}) =>
+    TECHNICAL_TERM_PATTERN.test(text),
+  'a multiple is taken of a multiple': story =>
+    listMentions(story, 'proportion').some(
+      mention =>
+        mention.after.length === 1 &&
+        isParticle(mention.after[0], 'の') &&
+        getDimension(
+          story.mentions[story.mentions.indexOf(mention) + 1] ?? mention,
+        ) === 'proportion',
+    ) && !containsTag(story.tokens, 'number'),
   'a plan was changed': ({text}) =>
     /(?:つもり|予定|はず)(?:でしたが|だったが|が、|が,|のところ)|(?:代|か)わりに|個数を(?:逆|反対|とりちが)/.test(
       text,

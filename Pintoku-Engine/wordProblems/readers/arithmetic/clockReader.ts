@@ -63,6 +63,13 @@ function getDirection(
   const isFromGiven = durations.every(
     duration => duration.token.offset > given.token.offset,
   );
+  requireThat(
+    !stated.some(Boolean) ||
+      durations.every(
+        duration => duration.token.offset < question.token.offset,
+      ),
+    'the duration is measured from the asked time',
+  );
   if (stated.some(Boolean) && isFromGiven) {
     return requireOne(
       [...new Set(stated.filter(Boolean))],

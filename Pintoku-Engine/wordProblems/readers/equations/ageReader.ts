@@ -13,7 +13,7 @@ import {
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
-import {getDirection} from '../general/relateComparisons';
+import {getDirection} from '../general/comparisonPhrases';
 import {
   getDimension,
   isAsked,

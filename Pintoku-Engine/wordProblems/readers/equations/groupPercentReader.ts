@@ -11,7 +11,7 @@ import type {Quantity} from '../../model/types';
 import {containsLemma, hasTag, listDescriptors} from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {getDirection} from '../general/relateComparisons';
+import {getDirection} from '../general/comparisonPhrases';
 import {getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,

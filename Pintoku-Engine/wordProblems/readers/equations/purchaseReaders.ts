@@ -13,7 +13,7 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Story, Token} from '../../parsing/types';
 import {addNamedTargets, type Candidate} from '../askedPhrases';
-import {getDirection} from '../general/relateComparisons';
+import {getDirection} from '../general/comparisonPhrases';
 import {getRole} from '../general/terms';
 import {getUnitNoun, joinName, qualifyNoun} from '../labels';
 import {

@@ -10,7 +10,7 @@ import {
   relateSides,
 } from '../arithmetic/geometryReader';
 import {addNamedTargets} from '../askedPhrases';
-import {getDirection} from '../general/relateComparisons';
+import {getDirection} from '../general/comparisonPhrases';
 import {
   getDimension,
   hasValue,

@@ -8,7 +8,7 @@ import {
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {findRoute, hasMarker, isNegated} from '../mentions';
-import {getDirection} from './relateComparisons';
+import {getDirection} from './comparisonPhrases';
 import {
   areComplements,
   isHypernym,

@@ -1,3 +1,4 @@
+import {NO_UNIT} from '../../lexicon/counters';
 import {listQuantities, listRelatedQuantities} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
@@ -11,11 +12,14 @@ import {
 } from '../../parsing/tokens';
 import {
   findAttribute,
+  getDimension,
   getParticle,
   hasValue,
   isAsked,
   isGiven,
 } from '../mentions';
+import type {Relation} from '../../model/types';
+import type {Story} from '../../parsing/types';
 import {countListedParties, type Rate} from './findRates';
 import {isGivenEverything} from './getSign';
 import type {RateTerm} from './relateRates';
@@ -127,12 +131,58 @@ export function excuseUnusedTerms(
   }
 }
 
+/** A story measures things; a question about bare numbers or an unknown noun belongs to another unit. */
+function checkIsStory(
+  {mentions, directions}: Story,
+  relations: Relation[],
+  rates: Rate[],
+): void {
+  const used = relations
+    .flatMap(listRelatedQuantities)
+    .flatMap(({mention}) => mention ?? []);
+  const bare = used.filter(
+    mention =>
+      isGiven(mention) &&
+      mention.amount.unit === NO_UNIT &&
+      !rates.some(rate => rate.mention.token === mention.token),
+  );
+  requireThat(bare.length === 0, `"${bare[0]?.token.surface}" has no unit`);
+  requireThat(
+    !used.some(
+      mention =>
+        isGiven(mention) && containsLemma(mention.modified, '合計', '和'),
+    ),
+    'a total is named after its last part',
+  );
+  for (const {token, before} of mentions.filter(isAsked)) {
+    const head = before.at(-2);
+    requireThat(
+      token.surface !== '' ||
+        isAttribute(head) ||
+        hasTag(head, 'total', 'remainder', 'difference', 'average', 'density'),
+      `the asked noun "${head?.surface}" is not a measure`,
+    );
+    requireThat(
+      !containsTag(before, 'approximate') ||
+        directions.rounding ||
+        rates.length > 0 ||
+        mentions.some(
+          other =>
+            getDimension(other) === 'proportion' ||
+            (isGiven(other) && containsTag(other.before, 'approximate')),
+        ),
+      'an estimate names no rounding',
+    );
+  }
+}
+
 /** Ends the reading when words outside the amounts could change the result. */
 export function checkClauses(
   {story, model}: ModelBuilder,
   rates: Rate[],
 ): void {
   const {tokens, clauses, mentions} = story;
+  checkIsStory(story, model.relations, rates);
   requireThat(
     rates.length > 0 ||
       !containsTag(

@@ -19,7 +19,8 @@ import {createTerm} from './createTerm';
 import {asksEachParty, findRates, isDistributive, type Rate} from './findRates';
 import {assignKinds} from './kinds';
 import {listRedundantMentions} from './redundantMentions';
-import {isComparison, relateComparisons} from './relateComparisons';
+import {isComparison} from './comparisonPhrases';
+import {relateComparisons} from './relateComparisons';
 import {relateRates, type RateTerm} from './relateRates';
 import {settleProduct} from './settleProduct';
 import {
