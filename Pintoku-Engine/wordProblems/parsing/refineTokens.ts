@@ -255,7 +255,10 @@ function joinCompounds(tokens: Token[]): Token[] {
       token.kind === 'noun' &&
       (hasTag(previous, 'name') ||
         (isUnknownNoun(previous) && hasTag(token, 'flower')));
+    const isLettered =
+      /^[A-Z]$/.test(previous?.surface) && hasTag(token, 'location');
     return isGivenName ||
+      isLettered ||
       (isUnknownNoun(token) &&
         isUnknownNoun(previous) &&
         isSuffix &&

@@ -120,7 +120,8 @@ export const overlapReader: StoryReader = {
       ),
       'overlap',
     );
-    const wholeMention = lengths.findLast(mention => mention !== jointMention)!;
+    const wholeMention = lengths.findLast(mention => mention !== jointMention);
+    requireThat(wholeMention, 'the joined length is missing');
     const pieces = lengths
       .filter(mention => mention !== jointMention && mention !== wholeMention)
       .map((mention, index) =>

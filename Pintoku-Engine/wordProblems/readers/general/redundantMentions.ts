@@ -27,7 +27,7 @@ function isRestatement(mention: Mention, {mentions}: Story): boolean {
       .some(
         earlier =>
           earlier.clause !== clause &&
-          earlier.amount.unit.dimension === amount.unit.dimension &&
+          earlier.amount.unit.symbol === amount.unit.symbol &&
           earlier.amount.value?.equals(amount.value!),
       )
   );

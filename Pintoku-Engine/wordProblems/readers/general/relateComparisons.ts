@@ -320,6 +320,10 @@ function relateMultiple(
   base ??= insertImpliedTerm(terms, template, mention, phrase);
   subject ??= insertImpliedTerm(terms, template, mention, subjectPhrase);
   requireThat(
+    !containsTag(subjectPhrase, 'remainder') || hasRole(subject, 'remainder'),
+    'a remainder is compared but not stated',
+  );
+  requireThat(
     base.kind === subject.kind,
     `a multiple relates ${base.kind} to ${subject.kind}`,
   );
