@@ -105,7 +105,8 @@ export function describeFigure(traced: Drawing, question: Question): string[] {
         .slice(1)
         .filter(
           ({text}) =>
-            getNumbers(text) !== getNumbers(label.text) ||
+            (getNumbers(text) !== getNumbers(label.text) &&
+              !/^[ぁ-ー]{2,}$/.test(label.text)) ||
             /^(?:[a-zA-Z㋐-㋔]|\d+°)$/.test(text),
         )
         .map(({text, probability}) => ({

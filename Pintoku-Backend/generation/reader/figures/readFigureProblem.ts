@@ -82,7 +82,7 @@ function needsFigure(
     ? newLabels.length > 0 ||
         (!/証明|作図|かきな|かきま/.test(text) &&
           (graphics.length === 0 || UNLABELLED_DATA_PATTERN.test(text)))
-    : /か[。?]|求め/.test(text) &&
+    : /か[。?]|求め|もり/.test(text) &&
         newLabels.some(label => MEASUREMENT_PATTERN.test(label));
 }
 
