@@ -7,6 +7,7 @@ import {findTextRegions, keepRegions} from './image/textRegions';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Models} from './recognition/models';
 import {recognizeLines, type RecognizedLine} from './recognition/recognizeLine';
+import {getBestText} from './recognition/tokens';
 import {isHandwritten} from './text/handwriting';
 import {selectLines, type LineSelection} from './text/selectLines';
 
@@ -15,6 +16,7 @@ const MAX_COMPONENT_COUNT = 2500;
 const MAX_LINE_COUNT = 120;
 /** This many illegible lines suggest a desk or other texture around the paper. */
 const MAX_CLUTTER_COUNT = 4;
+const FIGURE_WORD_PATTERN = /[下右]の.{0,5}(?:図|表|グラフ)|色を ?ぬった/;
 const CLEAR_LEGIBILITY = 0.94;
 const LABEL_LEGIBILITY = 0.98;
 
@@ -124,8 +126,17 @@ export async function scanPhoto(
   );
   const margin =
     best.scan?.isClear && !wholeScan?.isClear && !hasLabelledFigure ? 0.8 : 1.2;
+  // Without its figure, a masked scan counts the labels as problem lines and so scores higher.
+  const refersToFigure = wholeScan?.problemLines.some(
+    line =>
+      line.legibility >= CLEAR_LEGIBILITY &&
+      FIGURE_WORD_PATTERN.test(line.tokens.map(getBestText).join('')),
+  );
   return {
-    scan: isBetter(best.scan, wholeScan, margin) ? best.scan : wholeScan,
+    scan:
+      !refersToFigure && isBetter(best.scan, wholeScan, margin)
+        ? best.scan
+        : wholeScan,
     // The detector also fires on a lone eye or button, but text is elongated.
     hasText: regions.some(
       region => Math.abs(Math.log2(getWidth(region) / getHeight(region))) > 1,
