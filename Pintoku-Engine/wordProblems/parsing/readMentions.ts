@@ -42,7 +42,7 @@ function findVerb(
   ownTokens: Token[],
 ): Token | undefined {
   const {predicate} = clause;
-  // In 「待ちくたびれて帰る」 the second verb is the event.
+  // In 「おどろいてにげる」 the second verb is the event.
   if (
     predicate?.tags.length === 0 &&
     nextClause?.sentence === clause.sentence &&

@@ -153,7 +153,7 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
     return token;
   }
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  // 「2番目のスイカ」 and 「1冊は…、もう1冊は…」 name a thing instead of counting.
+  // 「2番目の箱」 and 「1冊は…、もう1冊は…」 name a thing instead of counting.
   const isOrdinalName =
     token.amount.unit.dimension === 'ordinal' &&
     isParticle(next, 'の') &&

@@ -349,7 +349,7 @@ export function findRates(mentions: Mention[], story: Story): Rate[] {
     if (!isUnitAmount(unitMention) || isTaken(unitMention)) {
       return;
     }
-    // 4kg集めるごとに1点
+    // 200円買うごとに1点
     const previous = mentions[index - 1];
     const isReward =
       previous &&

@@ -102,7 +102,7 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
   if (!isGeneric(amount.unit)) {
     return dimension;
   }
-  // 「5個ずつ山にします。いくつの山ができますか」
+  // 「3個ずつ包みにします。いくつの包みができますか」
   const isNewGroup = rates.some(
     ({denominator, mention: numerator}) =>
       !ownRate &&
@@ -222,7 +222,7 @@ export function assignKinds(
     }
   }
 
-  // Without rates, 「6羽の鳥と3個の巣のちがい」 and 「4試合と9試合で何回」 count alike whatever their counters.
+  // Without rates, 「6羽の鳥と3個の巣のちがい」 and 「3頭と5頭で何匹」 count alike whatever their counters.
   const [question] = plain.filter(isAsked);
   const givens = plain.filter(mention => mention !== question);
   const isCountedAlike =

@@ -89,7 +89,7 @@ function isPeriodCount(mention: Mention, {mentions, tokens}: Story): boolean {
   );
 }
 
-/** 「3種類の箱」 introduces the boxes, and 「17枚を1つの箱に入れ、残りを…」 says "a box". */
+/** 「3種類の箱」 introduces the boxes, and 「30本を1つの箱に入れ、残りを…」 says "a box". */
 function isDescriptive(mention: Mention, {mentions, tokens}: Story): boolean {
   const {amount, clause, token} = mention;
   if (amount.unit.symbol === '種類') {

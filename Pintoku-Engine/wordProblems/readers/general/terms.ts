@@ -251,7 +251,7 @@ function getVerbRole(mention: Mention, story: Story): Role {
       amount.unit.dimension === mention.amount.unit.dimension &&
       !amount.value?.equals(1),
   );
-  // 「9人が子どもでした」 and 「8枚は破れていました」 describe some of an earlier amount.
+  // 「6本が当たりでした」 and 「2個はくさっていました」 describe some of an earlier amount.
   const isDescribed =
     whole !== undefined &&
     ['は', 'が'].includes(getParticle(mention) ?? '') &&
