@@ -58,5 +58,6 @@ export const REFUSED_STORIES = [
   ['a headcount with two readings', 'E3', 'ゆうきさんと友だち3人で、24このあめを同じ数ずつ分けます。1人分は何こですか。'],
   ['a technical term', 'J1', '男子12人と女子9人の記録を調べました。ある階級の相対度数を求めなさい。'],
   ['an unknown asked noun', 'E4', '男子が12人、女子が9人います。得失点を求めましょう。'],
+  ['a count of cases', 'J2', '男子4人、女子2人の中からそれぞれ1人を選ぶとき、選び方は何通りありますか。'],
   ['division among nobody', 'E3', 'あめが12こあります。0人で同じ数ずつ分けると、1人分は何こですか。'],
 ] as const;

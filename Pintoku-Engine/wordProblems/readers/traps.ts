@@ -6,7 +6,7 @@ import {
   isPerson,
 } from '../parsing/tokens';
 import type {Mention, Story} from '../parsing/types';
-import {getDimension, getParticle, listMentions} from './mentions';
+import {getDimension, getParticle, isGiven, listMentions} from './mentions';
 
 /** 「25ページから48ページまで」 are positions, and both ends count. */
 function isRangeStart(mention: Mention, {mentions}: Story): boolean {
@@ -76,6 +76,15 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
           story.mentions[story.mentions.indexOf(mention) + 1] ?? mention,
         ) === 'proportion',
     ) && !containsTag(story.tokens, 'number'),
+  'cases are counted': story => listMentions(story, '通り').length > 0,
+  'an amount is split between two units': ({mentions}) =>
+    mentions.some(
+      ({after}, index) =>
+        after.length === 1 &&
+        isParticle(after[0], 'と') &&
+        isGiven(mentions[index]) &&
+        mentions[index + 1]?.amount.status === 'asked',
+    ),
   'a plan was changed': ({text}) =>
     /(?:つもり|予定|はず)(?:でしたが|だったが|が、|が,|のところ)|(?:代|か)わりに|個数を(?:逆|反対|とりちが)/.test(
       text,

@@ -120,6 +120,7 @@ function buildModel(builder: ModelBuilder): void {
           (/午前/.test(end.mention!.token.surface) ? 2 : 1),
       );
     }
+    requireThat(!end.value!.equals(start.value!), 'the two times are the same');
     const minute = getUnit('分');
     const elapsed = builder.deriveQuantity(
       'clock',
