@@ -11,6 +11,8 @@ const REQUEST_PHRASES = [
 const REQUEST_PATTERN = new RegExp(REQUEST_PHRASES.join('|'), 'g');
 /** Asks for the number of answers rather than for the answers, so a unit that counts must take it. */
 const COUNT_REQUEST_PATTERN = /いくつ,?あ[りる]/;
+/** The □ of 「□の平方根は7」 is an operand rather than the answer field. */
+export const BLANK_OPERAND_PATTERN = /□の(?!中|,?数)/;
 
 /**
  * Reads a short standard question piece by piece, in any word order:
@@ -44,6 +46,7 @@ export class SentenceReader {
   isFullyRead(): boolean {
     return (
       !COUNT_REQUEST_PATTERN.test(this.remainingText) &&
+      !BLANK_OPERAND_PATTERN.test(this.remainingText) &&
       this.remainingText.replace(REQUEST_PATTERN, '') === ''
     );
   }

@@ -27,6 +27,23 @@ const SPELLING_PATTERNS = SPELLINGS.map(
 
 const EQUATION_LINE_BREAK = /(?<==[^\n]*[\da-z)}]) *\n *(?=[ -~×÷]*=)/g;
 
+/** A comma inside 3,600 has no space after it, and no neighbour that is a short list item. */
+const GROUPED_DIGITS_PATTERN =
+  /(?<![\d.,(])[1-9]\d{0,2}(?:,\d{3})+(?![\d]|, ?\d)/g;
+const LIST_TERM_PATTERN =
+  /平均|中央値|最頻値|四分位|公[倍約]数|平方根|絶対値|逆数|素因数/;
+const SINGLE_DIGIT_RUN_PATTERN =
+  /^(?:第\d|\D)*[\d,]+\s*(?:[のを(](?:第\d|\D)*)?$/;
+
+/** 「120,150,180の平均」 keeps its commas, since a question about a list has no other numbers. */
+function removeThousandsSeparators(text: string): string {
+  return LIST_TERM_PATTERN.test(text) && SINGLE_DIGIT_RUN_PATTERN.test(text)
+    ? text
+    : text.replace(GROUPED_DIGITS_PATTERN, digits =>
+        digits.replaceAll(',', ''),
+      );
+}
+
 /**
  * Returns the one spelling that units match against: notation as
  * normalizeNotation leaves it, without `$` or `\text`; "," for every comma and
@@ -34,13 +51,10 @@ const EQUATION_LINE_BREAK = /(?<==[^\n]*[\da-z)}]) *\n *(?=[ -~×÷]*=)/g;
  * common words in kanji; requests ending in なさい.
  */
 export function canonicalizeSentence(text: string): string {
-  const compact = normalizeNotation(text.replaceAll('$', ' '))
+  const normalized = normalizeNotation(text.replaceAll('$', ' '))
     .replace(/\\text\{([^{}]*)\}/g, '$1')
-    .replace(EQUATION_LINE_BREAK, ',')
-    // A comma inside 3,600 has no space after it, and no neighbour that is a short list item.
-    .replace(/(?<![\d.,(])[1-9]\d{0,2}(?:,\d{3})+(?![\d]|, ?\d)/g, digits =>
-      digits.replaceAll(',', ''),
-    )
+    .replace(EQUATION_LINE_BREAK, ',');
+  const compact = removeThousandsSeparators(normalized)
     .replace(/、/g, ',')
     .replace(/(?<!\d)\.|\.(?!\d)|(?<=[ぁ-ん一-鿿]\s*)[?!]/g, '。')
     .replace(/\s+/g, ' ')

@@ -37,7 +37,8 @@ const TRANSLATIONS: [RegExp, string][] = [
   [/\bfactor(?:i[sz]e)?\b[ .:]*/gi, '\n因数分解しなさい。\n'],
   // The long-vowel mark and the letter x, typed for − and ×.
   [/(?<=^|[\s\da-z)=(□×÷])ー(?=\s*[\da-z(□])/g, '-'],
-  [/(?<=\d)( ?)[xX]\1(?=\d)/g, '×'],
+  // Beside another x that is a variable, 3x2 is 3x² without its superscript.
+  [/(?<=\d)(?<![xX](?! ?\d).*)( ?)[xX]\1(?=\d)(?!.*[xX](?! ?\d))/g, '×'],
 ];
 
 interface Line {

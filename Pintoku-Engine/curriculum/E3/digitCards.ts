@@ -36,7 +36,11 @@ export const digitCards = defineUnit({
   recognizeProblem(problem) {
     const reader = new ShortQuestionReader(problem);
     const goal =
-      /カード|ずつ|けた/.test(problem.sentence) &&
+      // Without this wording, a digit may be used more than once.
+      /カード|ずつ|すべて|全部|どれも|ならべ|並べ|\d[つこ個]の数字/.test(
+        problem.sentence,
+      ) &&
+      !/それぞれ(?!,?1)/.test(problem.sentence) &&
       reader.takeMatch(/いちばん(?:(大きい)|小さい)/);
     const cards =
       goal && reader.takeMatch(/(\d)から(\d)まで|(\d)[〜~](\d)|\d(?:,\d){2,9}/);

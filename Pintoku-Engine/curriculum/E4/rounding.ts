@@ -49,7 +49,7 @@ export const rounding = defineUnit({
 
   recognizeProblem(problem) {
     const isResultGiven =
-      /(?:と|たら|とき),?約?\d[\d.万億]*(?:です|で[あし]|にな|。|$)|(?:[□何]|ある数)を/.test(
+      /(?:と|たら|とき),?約?\d[\d.万億]*(?:です|で[あし]|にな|。|$)|(?:[□何]|ある数)を|がい数が,?約?\d/.test(
         problem.sentence,
       );
     if (

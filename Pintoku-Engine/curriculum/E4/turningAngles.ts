@@ -58,6 +58,7 @@ function readTurn(problem: Problem) {
     turn.count > 0 &&
     turn.count <= turn.partCount &&
     isAngleAsked &&
+    (!units.includes('直角') || (turn.count * 4) % turn.partCount === 0) &&
     reader.isFullyRead(
       /時計|(?:回|まわ)(?:る|りますか)|動く|進む|つくる|小さいほう|間/,
     )

@@ -112,13 +112,11 @@ function buildTriangleSlides(): Slides {
 function buildSumSlides(shape: string, sideCount: number): Slides {
   const vertices = listRegularVertices(sideCount);
   const figure = buildDrawing(
-    vertices
-      .slice(2)
-      .map((vertex, index) =>
-        drawPolygon([vertices[0], vertices[index + 1], vertex], {
-          tone: index % 2 ? 'secondary' : 'primary',
-        }),
-      ),
+    vertices.slice(2).map((vertex, index) =>
+      drawPolygon([vertices[0], vertices[index + 1], vertex], {
+        tone: index % 2 ? 'secondary' : 'primary',
+      }),
+    ),
   );
   return {
     hints: [
@@ -186,7 +184,13 @@ export const polygonAngles = defineUnit({
       ? /円を使って|等分し(?:て|ます)|かきます|かく(?:とき|には)|ずつ|(?:分けれ|すれ|等分すれ)ば(?:よい|いい)|1つ分|□°|大きさ/
       : /□°|大きさ/;
     const kind = isCentral ? 'central' : isSum ? 'sum' : 'single';
-    return (isSum || ((isCentral || isSingle) && shape.startsWith('正'))) &&
+    // Undivided, 「中心のまわりの角」 is the full turn.
+    const isFullTurn =
+      /^[^1]*中心の(?:まわり|周り)の角(?:の大きさ)?(?:は何|を求)(?!.*(?:ずつ|等分))/.test(
+        problem.sentence,
+      );
+    return !isFullTurn &&
+      (isSum || ((isCentral || isSingle) && shape.startsWith('正'))) &&
       reader.isFullyRead(ignored)
       ? ({shape, sideCount, kind} as const)
       : null;

@@ -47,7 +47,9 @@ export const enlargement = defineUnit({
     );
     const factor =
       given &&
-      reader.takeMatch(`(?:(${FRACTION})倍?|(${DECIMAL})倍)の(?:拡大|縮)図`);
+      reader.takeMatch(
+        `(?:(${FRACTION})倍?|(${DECIMAL})倍)の(?:拡大|縮)図(?!の[^□。]*です。)`,
+      );
     return given &&
       factor &&
       reader.isFullyRead(

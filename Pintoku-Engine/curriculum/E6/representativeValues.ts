@@ -106,7 +106,7 @@ export const representativeValues = defineUnit({
     const reader = new ShortQuestionReader(problem);
     const names = reader
       .takeMatches(
-        /(中央値|最(?:頻|ひん)値|平均値|はんい)(?:\((?:メジアン|モード|レンジ)\))?/,
+        /(中央値|最(?:頻|ひん)値|平均値|はんい)(?!の[中最平])(?:\((?:メジアン|モード|レンジ)\))?/,
       )
       .map(([, name]) => name.replace('ひん', '頻').replace('はんい', '範囲'));
     // Unless the data is in that unit, 「最頻値は何回」 asks how often the value occurs.

@@ -80,6 +80,10 @@ const transformationQuestion = defineQuestion<
 >({
   trigger: /座標/,
   readQuestion(reader) {
+    // 「移動した点が(5,6)」 gives the result of the transformation, not its input.
+    if (reader.takeMatch(/[ただな中]点[A-Z]?(?:の座標)?[がは,点A-Z]*\(-?\d/)) {
+      return null;
+    }
     const transformation = readTransformation(reader);
     const points = readPoints(reader);
     reader.takeMatch(/座標/);

@@ -66,7 +66,9 @@ const RELATIVE_FREQUENCY: FormulaModel = {
       reader.takeValue(`(?<!(?:階級|未満).*)${count}|${count}(?=中|のうち)`);
     const f =
       frequency ??
-      reader.takeValue(`(?<=(?:階級|未満).*|(?:中|のうち),?)${count}`);
+      reader.takeValue(
+        `(?<=(?:階級|未満).*)${count}|(?<=(?:中|のうち),?)${count}(?![^。階未]*。[^こそ]*階級)`,
+      );
     reader.takeMatch(CLASS_PATTERN);
     const askPatterns = {
       r: /相対度数/,

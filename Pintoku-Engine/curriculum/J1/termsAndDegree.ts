@@ -81,6 +81,9 @@ const termQuestion = defineQuestion<TermQuestion>({
     );
     reader.takeMatches(/[単多]項式|一次式|式/);
     const asksTerms = reader.takeMatch(/項と?(?:を?すべて)?/) !== null;
+    if (asksTerms) {
+      reader.rejectCountRequest();
+    }
     const [expression] = reader.takeExpressions('<expression>');
     const summands = expression ? listSummands(expression) : [];
     const terms = summands.map(getValue);

@@ -44,6 +44,11 @@ const OBSERVATIONS: Record<Experiment['kind'], string> = {
   hands: '1人の手の出し方は3通りだね。全員の出し方は、どう数えればいいかな。',
 };
 
+/** With two cards of one number, a count of cases may or may not tell them apart. */
+function hasDistinctLabels({items}: Experiment): boolean {
+  return new Set(items.map(item => item.label)).size === items.length;
+}
+
 function describeTotal(
   {items, drawCount, mode}: Experiment,
   total: number | string,
@@ -287,16 +292,10 @@ export const probability = defineUnit<ProbabilityQuestion>({
       const setup = statement.slice(0, index + separator.length);
       const eventText = statement.slice(setup.length);
       const experiment = readExperiment(`${setup},${ending}`);
-      const event =
-        experiment &&
-        parseEvent(
-          eventText,
-          experiment,
-          setup.includes('けたの') ? '整数が' : '',
-        );
+      const event = experiment && parseEvent(eventText, experiment);
       if (
         event &&
-        !(event.isCertain && probabilityWord) &&
+        (probabilityWord ? !event.isCertain : hasDistinctLabels(experiment)) &&
         listOutcomes(experiment).length > 0
       ) {
         return {experiment, event, eventText, asksCount: !probabilityWord};

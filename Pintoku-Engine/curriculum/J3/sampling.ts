@@ -32,7 +32,7 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
     sample.subject ||
     hits.count >= sample.count ||
     hits.count > mixed.count ||
-    /ない|なかっ|なし|無印/.test(hits.text + question)
+    /ない|なかっ|なし|無印|ふくめ|含め|合わせ/.test(hits.text + question)
   ) {
     return null;
   }
@@ -41,7 +41,7 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
     // Marked items that were not taken from the population enlarge it.
     (/もど|戻|返/.test(sentence) ||
       SAMPLING_VERB_PATTERN.test(sentence.split('印')[0])) &&
-    hits.text.includes('印') &&
+    /印[のがを]?[つ付あ]/.test(hits.text) &&
     !question.includes('印')
   ) {
     return {
@@ -92,7 +92,15 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     hits.subject && hits.text.startsWith(`${hits.subject}が${hits.count}`)
       ? hits.subject
       : 'あてはまる数';
+  // In 「白玉500個と黒玉」 the count is of one colour, not of the population.
+  const [beforePopulation] = population.text.split(`${population.count}`);
+  const isWholePopulation =
+    allColours.length < 2 ||
+    !population.text.match(COLOUR_PATTERN) ||
+    /[合あ]わせて|全部で|合計/.test(beforePopulation) ||
+    allColours.every(colour => beforePopulation.includes(colour));
   return isInOrder &&
+    isWholePopulation &&
     !sample.subject &&
     !(population.subject && isSameAttribute(hits.text, population.text)) &&
     SAMPLING_VERB_PATTERN.test(sample.text) &&

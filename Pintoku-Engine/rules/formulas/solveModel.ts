@@ -69,6 +69,11 @@ function readModel(
     );
     Object.assign(givens, value && {[letter]: value});
   }
+  // 「錯角の対頂角」 asks for one quantity of another, not for both.
+  const anyLabel = `(?:${labelled.map(([, {label}]) => label).join('|')})`;
+  if (labelled.length > 1 && reader.takeMatch(`${anyLabel}の${anyLabel}`)) {
+    return null;
+  }
   const askedLetters = labelled
     .flatMap(([letter, {label}]) => {
       const match = reader.takeMatch(`(?:${label})(?:の(?:長さ|大きさ))?`);

@@ -33,6 +33,7 @@ export const CONSTANT_WORDING = {
   proportional: {
     pattern:
       /y[はが]xに比例(?:している|していて|しており|します|する|し)|y=ax(?![-+^])|原点を通る直線|(?<!反|乗に|2に)比例の(?=式|グラフ)/,
+    otherKindPattern: /反比例|双曲線|放物線/,
     name: '比例',
     property: '$x$が2倍、3倍になると、$y$も2倍、3倍になる',
     invariant: '$y$を$x$でわった商',
@@ -42,6 +43,7 @@ export const CONSTANT_WORDING = {
   inverse: {
     pattern:
       /y[はが]xに反比例(?:している|していて|しており|します|する|し)|y=(?:\\frac\{a\}\{x\}|a\/x)|双曲線|反比例の(?=式|グラフ)/,
+    otherKindPattern: /(?<!反)比例(?!定数)|直線|一次関数|放物線/,
     name: '反比例',
     property:
       '$x$が2倍、3倍になると、$y$は$\\frac{1}{2}$倍、$\\frac{1}{3}$倍になる',
@@ -52,6 +54,7 @@ export const CONSTANT_WORDING = {
   quadratic: {
     pattern:
       /y[はが]x(?:の2乗|\^2)に比例(?:している|していて|しており|します|する|し)|y=ax\^2(?![-+])|(?:原点を頂点と(?:する|し)|頂点が原点)/,
+    otherKindPattern: /比例の|直線|一次関数|双曲線/,
     name: '2乗に比例する関数',
     property: '$x$が2倍、3倍になると、$y$は4倍、9倍になる',
     invariant: '$y$を$x^2$でわった商',
@@ -70,7 +73,8 @@ interface ConstantQuestion {
 
 /** The constant, the formula or another value of y＝ax, a/x or ax², from one pair of values. */
 export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
-  const {pattern, name, property, invariant, example} = CONSTANT_WORDING[kind];
+  const {pattern, otherKindPattern, name, property, invariant, example} =
+    CONSTANT_WORDING[kind];
   const {template} = FUNCTION_KINDS[kind];
   const createFormula = (a: Polynomial) =>
     getValue(template).substituteValues({a});
@@ -78,6 +82,9 @@ export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
     trigger: pattern,
     readQuestion(reader) {
       reader.takeMatches(pattern);
+      if (reader.takeMatch(otherKindPattern)) {
+        return null;
+      }
       const request = readValueRequest(reader);
       const [point, ...others] = readPoints(reader);
       const asksConstant =

@@ -16,10 +16,13 @@ export type Selection = keyof typeof SELECTION_PATTERNS;
 export function readSelection(reader: QuestionReader): Selection {
   reader.takeMatches(/すべて|全て|全部(?!で)|のうち|の中で/);
   const selections = Object.keys(SELECTION_PATTERNS) as Selection[];
-  return (
-    selections.find(name => reader.takeMatch(SELECTION_PATTERNS[name])) ??
-    'ascending'
+  const selection = selections.find(name =>
+    reader.takeMatch(SELECTION_PATTERNS[name]),
   );
+  if (!selection) {
+    reader.rejectCountRequest();
+  }
+  return selection ?? 'ascending';
 }
 
 /** `integers` is in ascending order. `question` is the line with the □. */

@@ -12,11 +12,25 @@ const ROUNDING_PATTERN = /([一十百])の位を四捨五入|([十百千])の位
 /** Such wording relates the counts in a way that one proportion does not express. */
 const COMPLICATION_PATTERN =
   /より|倍|[%割]|ずつ|残り|以外|平均|半分|[れり][か替]え|[代か]わりに|さらに|など|した[^,。]*の(?:中|うち)の[^,。]*何|多[いく]|少な|それぞれ|四捨五入|がい数|分の\d|\\frac|\d[万億]/;
-const NEGATION_PATTERN = /ない|なかっ|ません/;
+/** Numbers that do not scale a count: a 1, a school year, a delay, and the bound of an attribute. */
+const NEUTRAL_NUMBER_PATTERN =
+  /(?<![\d.])1(?![\d.])|\d年(?!間)(?:\d組)?|[\d.]+[^\d,。]{0,2}(?:後|たっ|以[上下内]|未満|走)/g;
+const NEGATION_PATTERN = /ない|なかっ|ません|なし|ずに|ぬ(?=[一-鿿])/;
 const GENERIC_NOUN_PATTERN =
   /^(?:中|出|入|含|答|調|見|回答|回数|個数|人数|結果|生徒|人|数|混|[一-鿿]*調査|検査)$/;
 const QUESTION_WORD_PATTERN =
   /何.|推[定測]|予[想測]|全[部体校]|母集団|確率|相対度数|[個人回総]数|発生|生息|最初|結果|[一十百千]の位|[考求答約中数出入含混起思]/g;
+
+/** Hiragana that is grammar or request wording. Any other run of hiragana is a content word, such as ねこ. */
+const FUNCTION_WORD_PATTERN = new RegExp(
+  [
+    'お?およそ|ど[のれ][くぐ]らい|はじめ|すべて|ただし|がい(?=数)|ふくまれ|まじっ|はいっ|ふくろ',
+    '[こそ][のれ]|こと|から|まで|うち|なか|もと|もの|とき|ところ|よう|よい|よそ|ついて',
+    'ました|ます|でした|でしょう|です|なさい|でき|いえ(?=[るま])|[さらわま]れ|[あなだ]っ[たて]|[あいすな][るり]|い[た](?!い)|てい',
+    '(?<=[一-鿿])[ぁ-ん][たて]?|[のをはがでにともかるただなて]',
+  ].join('|'),
+  'g',
+);
 
 interface CountedClause {
   count: number;
@@ -68,6 +82,9 @@ export function readCountStory(sentence: string): CountStory | null {
     clauses.length === 3 &&
     !hasNewNoun(text.slice(requestIndex), text.slice(0, requestIndex)) &&
     counters.size === 1 &&
+    !/\d/.test(
+      text.replace(COUNT_PATTERN, ',').replace(NEUTRAL_NUMBER_PATTERN, ','),
+    ) &&
     !COMPLICATION_PATTERN.test(text) &&
     /何|数を/.test(question)
     ? {
@@ -85,14 +102,23 @@ function listAttributes(clause: string): string[] {
   const nouns =
     clause
       .replace(COUNT_PATTERN, ',')
-      .match(/[一-鿿ァ-ーA-Z\d.]+|うら|おもて/g) ?? [];
+      .match(/[一-鿿ァ-ーA-Z\d.]+|うら|おもて|(?<=「)[ぁ-ん]+(?=」)/g) ?? [];
   return nouns.filter(noun => !GENERIC_NOUN_PATTERN.test(noun));
+}
+
+function hasNewKanaWord(text: string, other: string): boolean {
+  const words =
+    text.replace(FUNCTION_WORD_PATTERN, ',').match(/[ぁ-ん]{2,}/g) ?? [];
+  return words.some(word => !other.includes(word));
 }
 
 /** True when `question` names something that `story` does not, such as another period. */
 export function hasNewNoun(question: string, story: string): boolean {
-  return listAttributes(question.replace(QUESTION_WORD_PATTERN, ',')).some(
-    noun => !story.includes(noun),
+  return (
+    hasNewKanaWord(question, story) ||
+    listAttributes(question.replace(QUESTION_WORD_PATTERN, ',')).some(
+      noun => !story.includes(noun),
+    )
   );
 }
 
@@ -101,6 +127,7 @@ export function isSameAttribute(clause: string, other: string): boolean {
   const attributes = listAttributes(clause);
   return (
     attributes.length > 0 &&
+    !hasNewKanaWord(clause.split(COUNT_PATTERN)[0], other) &&
     attributes.every(noun =>
       new RegExp(`(?<![不無非未])${noun}`).test(other),
     ) &&

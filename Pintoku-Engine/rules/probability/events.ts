@@ -1,5 +1,5 @@
 import {parsePolynomial} from '../../math/evaluatePolynomial';
-import {getProduct, getSum, isPrime} from '../../math/integers';
+import {getProduct, getSum, isPrime, listIntegers} from '../../math/integers';
 import type {Experiment, Item, Outcome} from './experiments';
 
 type Test<Subject> = (subject: Subject) => boolean;
@@ -34,7 +34,11 @@ const NUMBER_TESTS: [
   [/^(\d+)(?:未満|より小さ(?:い|くなる))$/, (value, limit) => value < limit],
   [/^(\d+)より大き(?:い|くなる)$/, (value, limit) => value > limit],
   [/^(\d+)(?:の倍数|でわりきれる)$/, (value, divisor) => value % divisor === 0],
-  [/^(\d+)の約数$/, (value, multiple) => multiple % value === 0],
+  [
+    /^(\d+)の約数$/,
+    (value, multiple) =>
+      Number.isInteger(value) && value > 0 && multiple % value === 0,
+  ],
   [/^偶数$/, value => value % 2 === 0],
   [/^奇数$/, value => Math.abs(value) % 2 === 1],
   [/^素数$/, value => Number.isInteger(value) && isPrime(value)],
@@ -77,7 +81,14 @@ function parseItemTest(text: string, {items}: Experiment): Test<Item> | null {
 
 function parseMeasure(
   text: string,
-  {items, drawCount, mode, coinValues = [], drawNames = []}: Experiment,
+  {
+    items,
+    drawCount,
+    mode,
+    coinValues = [],
+    drawNames = [],
+    formsNumber,
+  }: Experiment,
 ): ProbabilityEvent['measure'] {
   if (
     /^表(?:が出[たる]|の出た|になった)(?:硬貨)?の(?:金額の合計|合計金額|合計)$/.test(
@@ -89,13 +100,21 @@ function parseMeasure(
       getSum(coinValues.filter((_, index) => outcome[index].label === '表'));
   }
   const name = text.replace(
-    /^(?:出[たる]|取り出した|[引ひ]いた|でき[たる]|その|[23][つ個枚]の|2数の|さいころの|カードの|玉の|カードに書かれた|書かれた|目の|数字?の)+/,
+    new RegExp(
+      `^(?:出[たる]|取り出した|[引ひ]いた|でき[たる]|その|${drawCount}[つ個枚数]の|さいころの|カードの|玉の|カードに書かれた|書かれた|目の|数字?の)+`,
+    ),
     '',
   );
   const expression =
     drawNames.length === drawCount && /^[!-~]+$/.test(name.replace('の値', ''))
       ? parsePolynomial(name.replace('の値', ''))
       : null;
+  // With a 0 among the items, some outcomes have a leading zero and are not numbers of that length.
+  const isConcatenation =
+    mode !== 'unordered' &&
+    (formsNumber || /けた|でき/.test(text)) &&
+    !/[目枚個]|カード|玉/.test(text) &&
+    items.every(item => item.value !== 0);
   const measures: [boolean, (values: number[]) => number][] = [
     [name === '和' || name === '合計', getSum],
     [name === '積', getProduct],
@@ -105,8 +124,7 @@ function parseMeasure(
     ],
     [
       /^(?:[23]けたの)?(?:整数|自然数|数|目)$/.test(name) &&
-        (drawCount === 1 ||
-          (mode !== 'unordered' && name !== '目' && !text.includes('目'))),
+        (drawCount === 1 || isConcatenation),
       values => Number(values.join('')),
     ],
     [
@@ -174,11 +192,13 @@ function parseCountTest(
   // With several draws, a bare 「赤玉が出る」 could mean one of them or all; a named person is unique.
   const isAmbiguous =
     item === quantified && drawCount > 1 && !/^[A-F]$/.test(item);
+  // 「赤玉か白玉が2個」 may or may not allow one of each.
+  const hasAmbiguousChoice = /または|か/.test(item) && !count.startsWith('1');
   const [countTest, itemTest] = [
     parseNumberTest(count),
     parseItemTest(item, experiment),
   ];
-  return countTest && itemTest && !isAmbiguous
+  return countTest && itemTest && !isAmbiguous && !hasAmbiguousChoice
     ? outcome => countTest(outcome.filter(itemTest).length)
     : null;
 }
@@ -200,7 +220,7 @@ function parseSpecialTest(
 ): Test<Outcome> | null {
   const countKinds = (outcome: Outcome) =>
     new Set(outcome.map(item => item.value ?? item.categories[0])).size;
-  const subject = String.raw`(?:出[たる]|取り出した|[23][つ個枚](?:の|とも|が)|すべて|玉[のが]|(?:目の数|目|色|数)が)*`;
+  const subject = String.raw`(?:出[たる]|取り出した|${drawCount}[つ個枚](?:の|とも|が)|すべて|玉[のが]|(?:目の数|目|色|数)が)*`;
   const [first, second] = text.match(/[A-F]/g) ?? [];
   const findIndex = (outcome: Outcome, name?: string) =>
     outcome.findIndex(item => item.label === name);
@@ -264,6 +284,24 @@ function parseSpecialTest(
   );
 }
 
+/** In 「1つが偶数で,もう1つが3以上」 a 4 fits both clauses, so they cannot be counted separately. */
+function hasOverlappingCounts(
+  clauses: string[],
+  experiment: Experiment,
+): boolean {
+  const tests = clauses
+    .filter(clause =>
+      new RegExp(`^(?![A-C大小]|.${COUNTER}目).*\\d${COUNTER}`).test(clause),
+    )
+    .flatMap(clause => parseCountTest(clause, experiment) ?? []);
+  const counts = listIntegers(1, experiment.drawCount);
+  return experiment.items.some(
+    item =>
+      tests.filter(test => counts.some(count => test(Array(count).fill(item))))
+        .length > 1,
+  );
+}
+
 function parseAffirmativeEvent(
   text: string,
   experiment: Experiment,
@@ -298,16 +336,16 @@ function parseAffirmativeEvent(
   if (special) {
     return {occursIn: special};
   }
-  return tests.every(test => test !== null)
+  return tests.every(test => test !== null) &&
+    !hasOverlappingCounts(clauses, experiment)
     ? {occursIn: outcome => tests.every(test => test(outcome))}
     : null;
 }
 
-/** Parses the clause before 確率. `impliedSubject` stands in when the clause has none. */
+/** Parses the clause before 確率. */
 export function parseEvent(
   text: string,
   experiment: Experiment,
-  impliedSubject = '',
 ): ProbabilityEvent | null {
   const normalized = text
     .replace(/当たる$/, '当たりである')
@@ -326,9 +364,18 @@ export function parseEvent(
     return null;
   }
   const event = parseAffirmativeEvent(
-    core.includes('が') ? core : impliedSubject + core,
+    core.includes('が') || !experiment.formsNumber ? core : `整数が${core}`,
     experiment,
   );
+  // After several clauses or a count, the negation covers the last item only, so the event is no complement.
+  const isNegationPartial =
+    isNegated &&
+    !event?.measure &&
+    !parseSpecialTest(core, experiment) &&
+    new RegExp(`[,とで]|だけ|\\d${COUNTER}(?!目)`).test(core);
+  if (isNegationPartial) {
+    return null;
+  }
   return (
     event && {
       ...event,

@@ -24,6 +24,8 @@ export interface Experiment {
   coinValues?: number[];
   /** The letters or persons that the draws are named by, in order. */
   drawNames?: string[];
+  /** True when the setup makes the draws the digits of one number. */
+  formsNumber?: boolean;
 }
 
 /** Wording of a setup that does not change the outcomes. */
@@ -36,11 +38,34 @@ const SETUP_WORDS = [
   '選(?:びます|ぶ|んで)|(?:作|つく)(?:ります|る)|同時に|1回(?!目)|ある|あり(?:ます)?',
 ].join('|');
 
+/** Several containers, or a count that applies to each of several groups: neither is one pool of items. */
+const SEVERAL_POOLS_PATTERN = new RegExp(
+  [
+    '[A-C]の[袋箱]|[袋箱][A-Cと,]|[23]つの[袋箱]|袋.*箱|箱.*袋',
+    'から,?それぞれ|それぞれ,?(?:[2-9](?![,か])|から|の[袋箱])',
+    String.raw`(?:硬貨|円玉)と\d+円(?:硬貨|玉)[2-4]枚`,
+  ].join('|'),
+);
+
+/** Dice and coins that are picked rather than thrown have other outcomes. */
+const PICKED_DICE_OR_COINS_PATTERN =
+  /(?:さいころ|硬貨|円玉).*(?:選|[取と]り[出だ]|[引ひ][きくい]|作[りる]|つく[りる])/;
+
 function createItems(category: string, count: number): Item[] {
   return listIntegers(1, count).map(index => ({
     label: category[0] + (count > 1 ? index : ''),
     categories: [category],
   }));
+}
+
+/** Reads matches of `pattern`, which captures a category and its count. Empty when a category is counted twice. */
+function readCountedItems(reader: QuestionReader, pattern: RegExp): Item[] {
+  const matches = reader.takeMatches(pattern);
+  return new Set(matches.map(match => match[1])).size === matches.length
+    ? matches.flatMap(([, category, count]) =>
+        createItems(category, Number(count)),
+      )
+    : [];
 }
 
 function createNumberItems(values: number[]): Item[] {
@@ -67,7 +92,10 @@ function readDraws(
   const isReplaced = reader.takeMatch(
     `(?:(?:色|数字?)を(?:調べ|確かめ|確認し|記録し)て(?:から)?,?)?${drawn}(?:もど|戻)(?:してから|して|します|す|し)`,
   );
-  const digitCount = takeCount(reader, /([23])けたの(?:整数|自然数|数)/);
+  const digitCount = takeCount(
+    reader,
+    /([23])けたの(?:整数|自然数|数)(?!の|から|[がを][書か])/,
+  );
   const drawNames = [
     ...new Set(
       reader.takeMatches(/([A-C])(?:さん|君|くん)?/).map(match => match[1]),
@@ -76,10 +104,11 @@ function readDraws(
   const roundCount =
     takeCount(reader, /([23])(?:回|人)/) ?? (drawNames.length || undefined);
   const isAgain = reader.takeMatch(/もう[1一][度回]|再び|ふたたび/);
+  const isOneAtATime = reader.takeMatches(/1[個枚本]ずつ/).length > 0;
   const isSequential =
     reader.takeMatches(
-      /1[個枚本]ずつ|続けて|(?:取り出した|[引ひ]いた)?順に|先に|その後|次に|あとに|続いて|もう|左から|右に|(?:並|なら)べ[てる]?/,
-    ).length > 0;
+      /続けて|(?:取り出した|[引ひ]いた)?順に|先に|その後|次に|あとに|続いて|もう|左から|右に|(?:並|なら)べ[てる]?/,
+    ).length > 0 || isOneAtATime;
   const counts = reader
     .takeMatches(/(\d)[個枚本つ]/)
     .map(match => Number(match[1]));
@@ -93,10 +122,20 @@ function readDraws(
   // 「2回引く」 alone does not say whether the first draw goes back.
   const isAmbiguous =
     (roundCount || isAgain) && !isKept && !isReplaced && !isSequential;
+  const hasSeveralPerRound =
+    (roundCount || isAgain || isReplaced) &&
+    counts.length > 0 &&
+    !counts.includes(1) &&
+    !isOneAtATime;
+  const singleDrawCount = counts.filter(count => count === 1).length;
+  const hasUnevenRounds =
+    singleDrawCount > 0 && counts.some(count => count > singleDrawCount);
   const isOrdered = isKept || isSequential || digitCount || roundCount;
   return drawCount &&
     conflicts.length === 0 &&
     !isAmbiguous &&
+    !hasSeveralPerRound &&
+    !hasUnevenRounds &&
     counts.filter(count => count > 1).length < 2
     ? {
         drawCount,
@@ -106,17 +145,24 @@ function readDraws(
     : null;
 }
 
+/** How many dice or coins a list such as 大中小 or A,B names. */
+function takeNameCount(reader: QuestionReader): number {
+  const names = reader.takeMatch(/大,?中?,?小|A[,と]B(?:[,と]C)?/)?.[0] ?? '';
+  return names.replace(/[,と]/g, '').length;
+}
+
 function readDice(reader: QuestionReader): Experiment {
   const drawNames = reader
     .takeMatches(
       /(?:大きい|小さい|[12]回目に|[AB]の)(?:方の|ほうの)?(?:さいころの)?(?:出[たる])?目(?:の数)?を([abxy])/,
     )
     .map(match => match[1]);
-  const diceCount =
-    takeCount(reader, /([1-3])[つ個]の?/) ??
-    (reader.takeMatch(/大,?小/) ? 2 : 1);
+  const diceCount = Math.max(
+    takeCount(reader, /([1-3])[つ個]の?/) ?? 1,
+    takeNameCount(reader),
+  );
   const throwCount = takeCount(reader, /([23])回(?:続けて)?/) ?? 1;
-  reader.takeMatches(/さいころ|大,?中?,?小|A[,と]B|続けて/);
+  reader.takeMatches(/さいころ|A[,と]B|続けて/);
   return {
     kind: 'dice',
     items: createNumberItems(listIntegers(1, 6)),
@@ -127,14 +173,23 @@ function readDice(reader: QuestionReader): Experiment {
 }
 
 function readCoins(reader: QuestionReader): Experiment | null {
-  const yenValues = reader
-    .takeMatches(/(\d+)円(?:硬貨|玉)?/)
-    .map(match => Number(match[1]));
-  reader.takeMatches(
-    yenValues.length > 1 ? /1枚(?:ずつ)?|硬貨/ : /硬貨|A,B(?:,C)?|続けて/,
+  const countedCoin = String.raw`(\d+)円(?:硬貨|玉)?[がを]?([1-4])枚`;
+  const countedList =
+    reader.takeMatch(`${countedCoin}(?:[,と]+${countedCoin})+`)?.[0] ?? '';
+  const yenValues = [
+    ...countedList.matchAll(new RegExp(countedCoin, 'g')),
+    ...reader.takeMatches(/(\d+)円(?!(?:硬貨|玉)?[2-4]枚[,と]+\d)(?:硬貨|玉)?/),
+  ].flatMap(([, yen, count = 1]) =>
+    Array<number>(Number(count)).fill(Number(yen)),
   );
-  const coinCount =
-    takeCount(reader, /([1-4])枚/) ?? Math.max(yenValues.length, 1);
+  reader.takeMatches(
+    yenValues.length > 1 ? /1枚(?:ずつ)?|硬貨/ : /硬貨|続けて/,
+  );
+  const coinCount = Math.max(
+    takeCount(reader, /([1-4])枚/) ?? 1,
+    yenValues.length,
+    takeNameCount(reader),
+  );
   const drawCount = coinCount * (takeCount(reader, /([2-4])回/) ?? 1);
   const coinValues =
     yenValues.length === 1 ? Array(drawCount).fill(yenValues[0]) : yenValues;
@@ -159,9 +214,10 @@ function readNumberedItems(reader: QuestionReader): Item[] {
 }
 
 function readBalls(reader: QuestionReader): Item[] {
-  const items = reader
-    .takeMatches(/([赤白青黒黄緑])(?:い|色の?)?[玉球]が?(\d{1,2})[個つ]/)
-    .flatMap(([, colour, count]) => createItems(colour, Number(count)));
+  const items = readCountedItems(
+    reader,
+    /([赤白青黒黄緑])(?:い|色の?)?[玉球]が?(\d{1,2})[個つ]/,
+  );
   reader.takeMatch(`(?<!\\d)${items.length}個`);
   return items;
 }
@@ -209,12 +265,10 @@ function readPlayingCards(reader: QuestionReader): Item[] {
 
 function readPeople(reader: QuestionReader): Experiment | null {
   const names = reader.takeMatch(/[A-F](?:,[A-F])+/)?.[0].split(',') ?? [];
-  const items = [
-    ...names.flatMap(name => createItems(name, 1)),
-    ...reader
-      .takeMatches(/([男女]子)(\d)人/)
-      .flatMap(([, sex, count]) => createItems(sex, Number(count))),
-  ];
+  const items =
+    names.length > 0
+      ? names.flatMap(name => createItems(name, 1))
+      : readCountedItems(reader, /([男女]子)(\d)人/);
   reader.takeMatch(`${items.length}人`);
   const isLine = reader.takeMatch(/横?[1一]列に(?:並|なら)(?:ぶ|びます)/);
   const drawCount = isLine ? items.length : takeCount(reader, /(\d)人/);
@@ -270,12 +324,14 @@ export function readExperiment(setup: string): Experiment | null {
   reader.takeMatches(SETUP_WORDS);
   return experiment &&
     experiment.items.length > 1 &&
-    experiment.drawCount > 0 &&
+    experiment.drawCount > (setup.includes('同時に') ? 1 : 0) &&
+    !SEVERAL_POOLS_PATTERN.test(setup) &&
+    !PICKED_DICE_OR_COINS_PATTERN.test(setup) &&
     experiment.items.length ** Math.min(experiment.drawCount, 4) <=
       MAX_OUTCOME_COUNT &&
     experiment.drawCount <= 5 &&
     reader.isFullyRead()
-    ? experiment
+    ? {...experiment, formsNumber: setup.includes('けたの')}
     : null;
 }
 

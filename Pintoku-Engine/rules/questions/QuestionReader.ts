@@ -27,7 +27,7 @@ const PLACEHOLDER_PATTERN = new RegExp(
 
 const LENGTH_UNIT_PATTERN = /(?<=[\d}π何□])([ckm]?m)(?:\^[23])?/;
 const QUANTITATIVE_WORD_PATTERN =
-  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|ません|[前後]半|一部|別の|階級まで|組.*組|誤|まちが|四捨五入|[分偶奇素逆整]数|[正負]の|[上下]位|平方|合計|(?<![面体容])積|わっ[てた]|かけ[てたる]|[た足]し[てた]|[ひ引]い[てた]|[こ超]え|だけ|ほか|他の|男.*女|女.*男|[一二三四五六七八九十百千][人個回]/;
+  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|ません|[前後]半|一部|別の|階級まで|組.*組|誤|まちが|四捨五入|[分偶奇素逆整]数|[正負]の|[上下]位|平方|二乗|絶対値|両[は端]|合計|(?<![面体容])積|わ(?:っ[てた]|ると)|かけ[てたる]|[た足](?:し[てた]|すと)|[ひ引](?:い[てた]|くと)|[こ超]え|だけ|ほか|他の|男.*女|女.*男|[一二三四五六七八九十百千][人個回]/;
 const DESCRIPTION_PATTERN =
   /[ぁ-んァ-ー一-鿿々A-Z℃°:・]+|(?<![a-z])(?:[ckm]?m|[km]?g|[dm]L)(?![a-z])/;
 /** What may follow the asked term besides request wording: the data, its unit and the answer's usual form. */
@@ -36,6 +36,13 @@ const REQUEST_ENDING_SOURCE = [
   '(?:答えは)?小数で|不等号(?:を使って|で)|およそ|約|ど[のれ][くぐ]らい|どの程度',
   '(?:いくら|どれだけ)?(?:である|だ|になる)?と(?:考えられ|いえ|言え|推定でき|予想され)(?:ます|る)か',
 ].join('|');
+/** Captures the noun that the asked term belongs to: the 半径 of 「半径の真の値aの範囲」. */
+const OWNER_PATTERN =
+  /。.*?([一-鿿ァ-ーA-Z]+)さ?の(?:第.|相対|(?:真の)?値[a-z]?の)?$/;
+const GENERIC_OWNER_PATTERN =
+  /データ|資料|階級|記録|結果|得点|[点回]数|時間|全[体員]|クラス|生徒|値|真|誤差/;
+/** The second 数 of 「整数の数」, which means 個数. */
+const COUNT_NOUN_PATTERN = /(?<=(?:[整素然理約の]数|解)の)数(?=[をは])/g;
 const CONNECTIVE_PATTERN =
   /であり|であった|でした|ました|があり(?!ます)|があって|[とに]なる(?!か)|[とに]なった|とした|として|とすると(?!き)|ものと(?:します|する)|ような|ならば|また|場合|もの|こと|(?<!ただ)[しと](?=,)|(?<=,)と(?![きしす])/;
 
@@ -48,7 +55,7 @@ export class QuestionReader extends SentenceReader {
   private hasUnparsablePart = false;
 
   constructor(private readonly sentence: string) {
-    super(sentence.replaceAll('()', ''));
+    super(sentence.replaceAll('()', '').replace(COUNT_NOUN_PATTERN, '個数'));
   }
 
   override takeMatch(pattern: RegExp | string): RegExpExecArray | null {
@@ -118,17 +125,28 @@ export class QuestionReader extends SentenceReader {
    * the last match of `askedTerm`, which must have no capture group.
    */
   skipDataDescription(askedTerm: RegExp): void {
-    const ending = this.sentence.split(askedTerm).at(-1)!;
-    const endingReader = new SentenceReader(ending);
+    const parts = this.sentence.split(askedTerm);
+    const owner = OWNER_PATTERN.exec(parts.slice(0, -1).join())?.[1];
+    const isOwnerNew =
+      owner !== undefined &&
+      !GENERIC_OWNER_PATTERN.test(owner) &&
+      this.sentence.split(owner).length === 2;
+    const endingReader = new SentenceReader(parts.at(-1)!);
     const askedUnit = endingReader.takeMatch(/何([a-z]+|[一-鿿℃])/)?.[1];
     endingReader.takeMatches(REQUEST_ENDING_SOURCE);
     const isUnitNew =
       askedUnit !== undefined && this.sentence.split(askedUnit).length === 2;
     this.hasUnparsablePart ||=
       isUnitNew ||
+      isOwnerNew ||
       !endingReader.isFullyRead() ||
       this.takeMatch(QUANTITATIVE_WORD_PATTERN) !== null;
     this.takeMatches(DESCRIPTION_PATTERN);
+  }
+
+  /** Call when the answer is a list, where 「いくつですか」 may ask for its length instead. */
+  rejectCountRequest(): void {
+    this.hasUnparsablePart ||= this.takeMatch(/いくつ/) !== null;
   }
 
   override isFullyRead(): boolean {

@@ -1,6 +1,9 @@
 import {parseJapaneseNumeral} from '../../math/japaneseNumerals';
 import {createNumeral, parseNumeral, type Numeral} from '../../math/numeral';
-import {SentenceReader} from '../../problem/SentenceReader';
+import {
+  BLANK_OPERAND_PATTERN,
+  SentenceReader,
+} from '../../problem/SentenceReader';
 import type {Problem} from '../../problem/types';
 import {normalizeQuestion} from './normalizeQuestion';
 
@@ -54,6 +57,9 @@ export class ShortQuestionReader extends SentenceReader {
   override isFullyRead(ignored?: RegExp | string): boolean {
     if (ignored) {
       this.takeMatches(ignored);
+    }
+    if (this.takeMatch(BLANK_OPERAND_PATTERN)) {
+      return false;
     }
     const unreadBlankCount = this.takeMatches('□').length;
     // Elsewhere, "…になります" states a result, which must not be read as the input.

@@ -15,10 +15,13 @@ const DATA_WORDS =
 export function takeDataList(
   reader: ShortQuestionReader,
 ): {values: Fraction[]; unit: string} | null {
+  const hasBlankItem = reader.takeMatch(
+    `${ITEM}[,と ]□|□${ANY_UNIT}?[,と ]${ITEM}`,
+  );
   const list = reader.takeMatch(
     `${ITEM}(?:[,と ]${ITEM}){1,${MAX_VALUE_COUNT - 1}}`,
   )?.[0];
-  if (!list) {
+  if (!list || hasBlankItem) {
     return null;
   }
   const values = list

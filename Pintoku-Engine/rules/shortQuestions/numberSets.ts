@@ -13,7 +13,8 @@ export function takeBaseNumbers(
 ): {bases: number[]; noun: string} | null {
   const attached = reader.takeMatch(`\\(?(${BASES})\\)?の(${nounSource})`);
   const noun =
-    attached?.[2] ?? reader.takeMatch(`(?:${nounSource})(?![がは]\\d)`)?.[0];
+    attached?.[2] ??
+    reader.takeMatch(`(?:${nounSource})(?![がは]\\d|と[すし])`)?.[0];
   const list =
     attached?.[1] ?? (noun && reader.takeMatch(`${BASES}(?![\\dつこ番])`)?.[0]);
   const bases = list ? list.split(/[,と ]/).map(Number) : [];

@@ -22,6 +22,10 @@ const WORD = '(?:[A-J](?:さん|くん)|[ぁ-んァ-ー一-鿿]{1,7})';
 const NAMED_LIST = `(?<=^|。)${WORD}(?:,${WORD}){2,}(?=の[3-9]${COUNTER})`;
 const COUNTED_NOUN =
   '(?:の[ァ-ー一-鿿]{1,8}(?=の中から|から|があります|がいます))?';
+/** A count is the number picked only before a verb of picking; otherwise it counts a second group. */
+const PICKED_COUNT = `(?<!と)([2-9])${COUNTER}(?=(?:の[ァ-ー一-鿿]+)?[をで]?(?:選|使|なら|組|[つ作])|の(?:組|選び方))`;
+const DISTINCT_DIGITS_PATTERN =
+  /カード|まい|枚|ずつ|選|えら|ならべ|並べ|ちがう|異なる|すべて|全部使|(\d)つの数字.*\1けた/;
 const NEUTRAL_WORDS =
   /全部で|中から|うち|から|ちがう|異なる|カード|数字|1(?:まい|枚|回)ずつ|(?:すべて|全部)?使って|使い|[つ作]く?(?:ります|る|れる|れますか)|できる|ができますか|します|する|選(?:んで|びます|ぶ|び方|び)|アイスクリーム|ケーキ|くだもの|色紙/;
 
@@ -53,7 +57,7 @@ function takeSelection(reader: ShortQuestionReader): Counting | null {
     ).length > 0;
   const items = takeItems(reader);
   const digitCount = reader.takeMatch(/([2-5])けたの(整数|数|偶数|奇数)/);
-  const picked = reader.takeMatch(`([2-9])${COUNTER}`);
+  const picked = reader.takeMatch(PICKED_COUNT);
   const roles = reader.takeMatch(
     /(?:(?:班|委員|部|会)長)と副(?:班|委員|部|会)長を(?:1人ずつ)?(?:[決き]め(?:ます|る))?/,
   );
@@ -61,8 +65,9 @@ function takeSelection(reader: ShortQuestionReader): Counting | null {
     reader.takeMatches(
       /横?[1一]列に|(?:なら|並)(?:[びべ]方|[びべ]ます|ぶ|べる|べて|んで)|リレー|走る順番?|走ります|順番/,
     ).length > 0;
+  const asksCombinations = reader.takeMatches(/組み?合わせ|選び方/).length > 0;
   const isChoice =
-    reader.takeMatches(/組み?合わせ|選び方|選(?:びます|ぶ)/).length > 0;
+    reader.takeMatches(/選(?:びます|ぶ)/).length > 0 || asksCombinations;
   if (!items || (picked && digitCount && picked[1] !== digitCount[1])) {
     return null;
   }
@@ -87,9 +92,14 @@ function takeSelection(reader: ShortQuestionReader): Counting | null {
   }
   if (isLine || roles) {
     reader.takeMatches(/[決き]め方/);
-    return isLeague ? null : {...base, kind: 'ordered'};
+    // Without a digit count, it is unknown whether 0 may lead.
+    return isLeague || (isLine && asksCombinations) || items.includes('0')
+      ? null
+      : {...base, kind: 'ordered'};
   }
-  return isLeague || (isChoice && picked) ? {...base, kind: 'unordered'} : null;
+  return (picked ? isChoice && !isLeague : isLeague)
+    ? {...base, kind: 'unordered'}
+    : null;
 }
 
 function takeCoinTosses(reader: ShortQuestionReader): Counting | null {
@@ -115,7 +125,11 @@ export function readCounting(problem: Problem): Counting | null {
   if (counting?.kind === 'unordered') {
     reader.takeMatches(/(?:[ァ-ー]+の|野球の)?試合/);
   }
+  const mayRepeatDigits =
+    counting?.isNumber && !DISTINCT_DIGITS_PATTERN.test(problem.sentence);
   return counting &&
+    !mayRepeatDigits &&
+    !/それぞれ(?!,?1)/.test(problem.sentence) &&
     (counting.kind === 'repeated' ||
       counting.pickCount <= counting.items.length) &&
     counting.items.length ** Math.min(counting.pickCount, 5) <=

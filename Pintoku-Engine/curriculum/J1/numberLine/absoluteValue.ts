@@ -141,7 +141,11 @@ function listMatchingIntegers({
 /** The integers between two bounds, or whose absolute value is. */
 export const integerRangeQuestion = defineQuestion<IntegerRange>({
   trigger: /(?:絶対値|-).*(?:整|自然)数/,
-  readQuestion(reader) {
+  readQuestion(reader, {sentence}) {
+    // A bound that is negative or outside the 絶対値 clause applies to the integer itself.
+    if (/\d.*絶対値|絶対値.*(?:数.*\d|-)/.test(sentence)) {
+      return null;
+    }
     const isByMagnitude = reader.takeMatch(/絶対値が/) !== null;
     const between = reader
       .takeValues('<number>と<number>の間(?:にある|に|の)')

@@ -28,6 +28,7 @@ export const classifyingQuestion = defineQuestion<{
   readQuestion(reader) {
     const setName = reader.takeMatch(Object.keys(NUMBER_SETS).join('|'))![0];
     const items = reader.takeExpressions('<numbers>');
+    reader.rejectCountRequest();
     reader.takeMatches(
       /の?(?:うち|中から|中で)|数|すべて|選びなさい|選べ|どれ/,
     );

@@ -53,6 +53,13 @@ function readTriangleBase(reader: QuestionReader): QuantityValues {
   return v ? {u, v} : {};
 }
 
+/** True when `sentence` describes a rectangle in a solid whose base is not one. */
+function hasLateralRectangle(sentence: string): boolean {
+  return (
+    /[三五六八]角[柱錐す]/.test(sentence) && /縦|たて|[正長]方形/.test(sentence)
+  );
+}
+
 function createSideAreaRule(perimeter: string): FormulaRule {
   return {
     target: 'L',
@@ -75,7 +82,7 @@ export const PRISM: FormulaModel = {
     const edge = reader.takeValue('[1一]辺<is><number>,?の立方体');
     const hasOtherBase =
       /[1一]辺/.test(sentence) && !/正四角柱|正方形|立方体/.test(sentence);
-    return hasOtherBase
+    return hasOtherBase || hasLateralRectangle(sentence)
       ? null
       : {givens: edge ? {a: edge, h: edge} : readTriangleBase(reader)};
   },
@@ -138,7 +145,7 @@ export const PYRAMID: FormulaModel = {
     const edge = reader.takeValue('(?:すべて|全て)の辺<is><number>');
     const hasOtherBase =
       /[1一の]辺/.test(sentence) && !/正四角|正方形/.test(sentence);
-    return hasOtherBase
+    return hasOtherBase || hasLateralRectangle(sentence)
       ? null
       : {givens: edge ? {a: edge, e: edge} : readTriangleBase(reader)};
   },

@@ -204,7 +204,10 @@ export const CONE: FormulaModel = {
     if (h || legs.length > 0) {
       return h && axisIndex >= 0 ? {givens: {h, r: legs[1 - axisIndex]}} : null;
     }
-    return {givens: m && {m}};
+    // These labels would otherwise be read as measures of the whole cone.
+    return reader.takeMatch(/おうぎ形の[半直]径|側面の(?:表面積|高さ)/)
+      ? null
+      : {givens: m && {m}};
   },
   isPossible: ({r, h, m}) => !(m <= r || m <= h),
   rules: [

@@ -254,6 +254,7 @@ export const irrationalQuestion = defineQuestion<{
   readQuestion(reader) {
     const asksRational = reader.takeMatch(/[有無]理数/)?.[0] === '有理数';
     const items = reader.takeExpressions('<expressions>');
+    reader.rejectCountRequest();
     reader.takeMatches(
       /の?(?:うち|中から|中で)|数|すべて|選びなさい|選べ|どれ/,
     );
