@@ -13,8 +13,13 @@ const ExerciseView = ({prompt, readAloud, answerArea}: ExerciseContent) => (
       </div>
       <AnswerInput {...answerArea} />
     </section>
-    {answerArea.feedbacks.map(feedback => (
-      <FeedbackView key={feedback.kind} {...feedback} />
+    {answerArea.feedbacks.map((feedback, index) => (
+      <FeedbackView
+        key={feedback.kind}
+        {...feedback}
+        // Scrolling to a long solution would push the verdict above it out of view.
+        shouldScrollIntoView={index === 0}
+      />
     ))}
   </div>
 );

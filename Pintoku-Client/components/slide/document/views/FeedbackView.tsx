@@ -7,6 +7,10 @@ import ProminentText from './ProminentText';
 import TextLines from './TextLines';
 import {useScrollIntoView} from './useScrollIntoView';
 
+interface FeedbackViewProps extends Feedback {
+  shouldScrollIntoView?: boolean;
+}
+
 const FeedbackView = ({
   kind,
   title,
@@ -14,31 +18,35 @@ const FeedbackView = ({
   text,
   readAloud,
   actions = [],
-}: Feedback) => (
-  <section
-    ref={useScrollIntoView<HTMLElement>(title + text)}
-    className="feedback"
-    data-kind={kind}
-    role="status">
-    <h2>
-      {kind === 'correct' ? <Hanamaru /> : <Icon name={kind} />}
-      <Markup>{title}</Markup>
-    </h2>
-    {readAloud && <ActionButton variant="icon" action={readAloud} />}
-    {result && (
-      <div className="result">
-        <ProminentText maxScale={1.4}>{result}</ProminentText>
-      </div>
-    )}
-    {text && <TextLines>{text}</TextLines>}
-    {actions.length > 0 && (
-      <div className="actions">
-        {actions.map(action => (
-          <ActionButton key={action.label} variant="link" action={action} />
-        ))}
-      </div>
-    )}
-  </section>
-);
+  shouldScrollIntoView = true,
+}: FeedbackViewProps) => {
+  const ref = useScrollIntoView<HTMLElement>(title + text);
+  return (
+    <section
+      ref={shouldScrollIntoView ? ref : undefined}
+      className="feedback"
+      data-kind={kind}
+      role="status">
+      <h2>
+        {kind === 'correct' ? <Hanamaru /> : <Icon name={kind} />}
+        <Markup>{title}</Markup>
+      </h2>
+      {readAloud && <ActionButton variant="icon" action={readAloud} />}
+      {result && (
+        <div className="result">
+          <ProminentText maxScale={1.4}>{result}</ProminentText>
+        </div>
+      )}
+      {text && <TextLines>{text}</TextLines>}
+      {actions.length > 0 && (
+        <div className="actions">
+          {actions.map(action => (
+            <ActionButton key={action.label} variant="link" action={action} />
+          ))}
+        </div>
+      )}
+    </section>
+  );
+};
 
 export default FeedbackView;
