@@ -20,7 +20,7 @@ export default {
     },
   },
   privacy: {
-    title: 'プライバシーポリシー',
+    title: 'プライバシー\u200bポリシー',
     sections: {
       お預かりする情報:
         '保護者の方のメールアドレス、元に戻せない形に変換したパスワード、同意の記録、プランと購入の記録、通知の宛先をお預かりします。お子さまについては、ニックネーム、学年、ふりがなの設定、送られた写真、解説、チャット、練習の結果をお預かりします。',
@@ -48,17 +48,43 @@ export default {
       KaTeX:
         '数式の表示\nCopyright (c) 2013-2020 Khan Academy and other contributors\nMIT License',
       'Open JTalk':
-        '音声の合成と、ことばの読み\nCopyright (c) Nagoya Institute of Technology\n辞書は奈良先端科学技術大学院大学とUniDic Consortiumの著作物を含みます。\nBSD 3-Clause License',
+        '音声の合成と、ことばの読み\nCopyright (c) 2008-2016 Nagoya Institute of Technology\n辞書は奈良先端科学技術大学院大学とUniDic Consortiumの著作物を含みます。\nBSD 3-Clause License',
       'HTS Voice "Mei"':
         '読み上げの声\nCopyright (c) 2009-2013 Nagoya Institute of Technology, MMDAgent Project Team\nCC BY 3.0\ncreativecommons.org/licenses/by/3.0',
       'PP-OCR':
         '写真の文字の読み取り\nCopyright (c) PaddlePaddle Authors\nApache License 2.0\napache.org/licenses/LICENSE-2.0',
       KANJIDIC2:
         '学年別の漢字の一覧\nCopyright (c) Electronic Dictionary Research and Development Group\nCC BY-SA 4.0\nedrdg.org/edrdg/licence.html',
-      'Material Design Icons, BudouX, Notifee':
-        'アイコン、文の折り返し、通知\nCopyright (c) Pictogrammers, Google LLC, Invertase Limited\nApache License 2.0',
-      'React Nativeとそのほかのライブラリ':
-        'React, React Native (Meta Platforms, Inc.); Expo (650 Industries, Inc.); React Navigation; Gesture Handler, Reanimated, Screens, SVG (Software Mansion); VisionCamera (Marc Rousavy); TanStack Query (Tanner Linsley); React Hook Form; i18next; axios; Socket.IO; Zod; date-fns\nCopyright (c) their authors and contributors\nMIT License',
+      'Material Design Icons':
+        'アイコン（フォントと@mdi/js）\nCopyright (c) Pictogrammers\nApache License 2.0',
+      BudouX: '文の折り返し\nCopyright 2021 Google LLC\nApache License 2.0',
+      Notifee:
+        '通知\nCopyright (c) 2016-present Invertase Limited\nApache License 2.0',
+      そのほかのライブラリ: [
+        'いずれも、下記のMIT Licenseで提供されています。',
+        'React, React DOM, React Native\nCopyright (c) Meta Platforms, Inc. and affiliates',
+        'Async Storage, NetInfo, Image Picker, WebView\nCopyright (c) 2015-present Facebook, Inc.',
+        'Expo\nCopyright (c) 2015-present 650 Industries, Inc.',
+        'React Navigation\nCopyright (c) 2017 React Navigation Contributors',
+        'Gesture Handler, Reanimated, Screens, Worklets\nCopyright (c) 2016, 2018 Software Mansion',
+        'React Native SVG\nCopyright (c) 2015-2016 Horcrux',
+        'Safe Area Context\nCopyright (c) 2019 Th3rd Wave',
+        'VisionCamera, Nitro\nCopyright (c) 2024 Marc Rousavy',
+        'Vector Icons, Keychain\nCopyright (c) 2015 Joel Arvidsson',
+        'Image Resizer\nCopyright (c) 2022 Clément Taboulot',
+        'React Native FS\nCopyright (c) 2023-2026 Dr. Sergey Pogodin, 2015 Johannes Lumpe',
+        'React Native Permissions\nCopyright (c) 2019 Mathieu Acthernoene',
+        'React Native Video\nCopyright (c) 2016-2022 Project contributors, 2016 Brent Vatne, Baris Sencan',
+        'TanStack Query\nCopyright (c) 2021-present Tanner Linsley',
+        'React Hook Form\nCopyright (c) 2019-present Beier(Bill) Luo',
+        'i18next, react-i18next\nCopyright (c) 2011-present i18next',
+        'axios\nCopyright (c) 2014-present Matt Zabriskie & Collaborators',
+        'Socket.IO\nCopyright (c) 2014-present Guillermo Rauch and Socket.IO contributors',
+        'Zod\nCopyright (c) 2025 Colin McDonnell',
+        'date-fns\nCopyright (c) 2021 Sasha Koss and Lesha Koss',
+        'use-debounce\nCopyright (c) 2018 Nikita Mostovoy',
+        'WanaKana\nCopyright (c) 2013 WaniKani Community Github',
+      ].join('\n\n'),
       'MIT License':
         'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:\n\nThe above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.\n\nTHE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
     },
