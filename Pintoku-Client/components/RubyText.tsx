@@ -40,7 +40,7 @@ const MIN_WRAPPED_LENGTH = 8;
 function needsPhraseLayout(markup: string): boolean {
   return (
     /[｜$]/.test(markup) ||
-    (markup.length >= MIN_WRAPPED_LENGTH && /[ぁ-ん]/.test(markup))
+    (markup.length >= MIN_WRAPPED_LENGTH && /[ぁ-ん\u200b]/.test(markup))
   );
 }
 
@@ -126,7 +126,9 @@ const RubyText = ({
         <Text style={font}>{token.base}</Text>
       </View>
     ) : (
-      <Text key={index} style={[font, styles.block]}>
+      <Text
+        key={index}
+        style={[font, styles.block, isCentered && styles.centeredText]}>
         {token.text}
       </Text>
     );

@@ -26,7 +26,8 @@ export default {
   offline_junior:
     '｜接続《せつぞく》が｜戻《もど》ると｜質問《しつもん》できます。',
   characterCount: '{{length}} / {{maxLength}}',
-  tooLong: 'ながすぎるよ。みじかく してね。（{{length}} / {{maxLength}}）',
+  tooLong:
+    'ながすぎるよ。みじかく してね。（{{length}}\u00a0/\u00a0{{maxLength}}）',
   tooLong_junior:
-    '｜長《なが》すぎます。｜短《みじか》くしてください。（{{length}} / {{maxLength}}）',
+    '｜長《なが》すぎます。｜短《みじか》くしてください。（{{length}}\u00a0/\u00a0{{maxLength}}）',
 };

@@ -9,14 +9,14 @@ const JAPANESE = String.raw`[\u3041-\u30ff\u3400-\u9fff]`;
 /** Spaced kana, or zero-width spaces: the author has marked the phrases. */
 const MARKED_PHRASES_PATTERN = new RegExp(`${JAPANESE} ${JAPANESE}|\u200b`);
 const BREAK_PATTERN =
-  /[ \u3000\u200b]+|[、。，：！？・]|(?=[（「＝])|[×÷＋](?=[ぁ-龠])/g;
-const LINE_START_PROHIBITED = /[ \u3000\u200b、。，：！？!?）)」』ー…・]/;
+  /[ \u3000\u200b]+|[、。，：！？・]|(?=[（「＝])|[×÷＋](?=[ぁ-龠])|[ではて](?=なん|いく[つら])/g;
+const LINE_START_PROHIBITED = /[ \u3000\u200b、。，：！？!?）)」』ー…・を]/;
 const LINE_END_PROHIBITED = /[（(「『]/;
 // In these two patterns a newline marks the boundary in question.
 const PARTICLE_END_PATTERN =
   /(?:を|どんな|まま|から|ずつ|ると|[^ぁ-ん](?:[はがにとでものへ]|[にでと]は|より|まで|して))\n/;
 const COMPOUND_TERM_PATTERN =
-  /(?:くり|[一-龠][りきちみ])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算|は\nし/;
+  /(?:くり|[一-龠][りきちみい])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算|は\nし/;
 const ALPHANUMERIC_PAIR = /^[\w.]{2}$/;
 
 function getPlainText(token: MarkupToken): string {
