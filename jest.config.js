@@ -1,6 +1,8 @@
 const createNodeProject = (displayName, directory) => ({
   displayName,
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and the reader's pixel loops call Math.
+  sandboxInjectedGlobals: ['Math'],
   roots: [`<rootDir>/${directory}`],
   testMatch: ['**/__tests__/**/*.test.ts'],
   // jose ships only ES modules.
