@@ -40,6 +40,11 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
       ),
     'the question asks for a name, not an amount',
   );
+  requireThat(
+    new Set(builder.model.targets.map(({quantity}) => quantity)).size ===
+      builder.model.targets.length,
+    'two questions have the same target',
+  );
   const quantities = builder.listQuantities();
   requireThat(
     story.directions.asksExpression ||

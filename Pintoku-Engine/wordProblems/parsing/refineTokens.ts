@@ -15,6 +15,23 @@ const LEMMA_BY_DETERMINER: Record<string, string> = {
   小さな: '小さい',
 };
 
+/** おりました is 降りる when people are counted, and 折る otherwise. */
+function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
+  if (!hasLemma(token, '折る') || !token.surface.startsWith('おり')) {
+    return token;
+  }
+  const amountIndex = tokens
+    .slice(0, index)
+    .findLastIndex(({amount}) => amount);
+  const countsPassengers =
+    ['人', '匹', '頭'].includes(tokens[amountIndex]?.amount!.unit.symbol) &&
+    !isParticle(tokens[amountIndex + 1], 'で') &&
+    !tokens.some(({surface}) => /つる|づる|鶴|紙|がみ/.test(surface));
+  return countsPassengers
+    ? {...token, lemma: '降りる', tags: ['leave'], pastForm: 'おりた'}
+    : token;
+}
+
 /** Gives one lemma to 山田 and 山田さん, to 赤 and 赤い, and to 大きな and 大きい. */
 function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
   if (hasTag(token, 'name')) {
@@ -281,6 +298,7 @@ export function refineTokens(tokens: Token[], directions: Directions): Token[] {
           !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),
       )
       .map(unifyLemma)
+      .map(resolveHomograph)
       .map(token => substituteLetter(token, directions))
       .map(refineAmount),
     directions,

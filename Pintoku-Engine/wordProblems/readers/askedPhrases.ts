@@ -11,7 +11,12 @@ import {
   splitTokens,
 } from '../parsing/tokens';
 import type {Mention, Token} from '../parsing/types';
-import {getAttributeDimension, isAsked, listTokensBefore} from './mentions';
+import {
+  getAttributeDimension,
+  getDimension,
+  isAsked,
+  listTokensBefore,
+} from './mentions';
 
 export interface Candidate {
   quantity: Quantity;
@@ -36,7 +41,7 @@ function getAskedDimension(
     phrase.findLast(isAttribute) ??
     listTokensBefore(question).findLast(isAttribute);
   if (question.amount.unit !== NO_UNIT) {
-    return question.amount.unit.dimension;
+    return getDimension(question);
   }
   return question.token.surface === 'いくら'
     ? 'money'

@@ -1,12 +1,20 @@
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasLemma,
+  hasTag,
   isParticle,
   isPerson,
 } from '../parsing/tokens';
 import type {Mention, Story} from '../parsing/types';
-import {getDimension, getParticle, isGiven, listMentions} from './mentions';
+import {
+  getDimension,
+  getParticle,
+  isAsked,
+  isGiven,
+  listMentions,
+} from './mentions';
 
 /** 「25ページから48ページまで」 are positions, and both ends count. */
 function isRangeStart(mention: Mention, {mentions}: Story): boolean {
@@ -22,12 +30,27 @@ function isRangeStart(mention: Mention, {mentions}: Story): boolean {
 }
 
 /** 「ゆうきさんと友だち3人で」 may be three people or four. */
-function isOpenHeadcount({amount, before}: Mention): boolean {
+function isOpenHeadcount({amount, before, modified}: Mention): boolean {
+  const index = before.findLastIndex(token => isParticle(token, 'と'));
+  const [companion, group] = [before[index - 1], before.slice(index + 1)];
   return (
     amount.unit.symbol === '人' &&
-    isPerson(before.at(-1)) &&
-    isParticle(before.at(-2), 'と') &&
-    isPerson(before.at(-3))
+    amount.status === 'given' &&
+    (isPerson(companion) ||
+      (companion?.kind === 'noun' && companion.tags.length === 0)) &&
+    group.every(token => isPerson(token) || isParticle(token, 'の')) &&
+    isPerson(modified.at(-1) ?? group.at(-1))
+  );
+}
+
+/** In 「3人の友だちと分ける」 the subject may take a share too. */
+function isCompanionCount(mention: Mention): boolean {
+  return (
+    mention.amount.unit.symbol === '人' &&
+    getParticle(mention) === 'と' &&
+    hasTag(mention.verb, 'divide') &&
+    mention.clause.tokens.filter(({amount}) => amount?.unit.symbol === '人')
+      .length === 1
   );
 }
 
@@ -55,6 +78,7 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
     story.mentions.some(mention => isRangeStart(mention, story)),
   'a count may leave out the person named': ({mentions, tokens}) =>
     mentions.some(isOpenHeadcount) ||
+    mentions.some(isCompanionCount) ||
     (containsLemma(tokens, '自分') &&
       containsLemma(tokens, 'ふくめる', '含める', '入れる')),
   'things done at once take no longer': story =>
@@ -76,6 +100,14 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
           story.mentions[story.mentions.indexOf(mention) + 1] ?? mention,
         ) === 'proportion',
     ) && !containsTag(story.tokens, 'number'),
+  'a debt is not what either party holds': ({mentions, tokens}) =>
+    containsLemma(tokens, '返す', '返済する') &&
+    mentions.some(
+      mention =>
+        isAsked(mention) &&
+        hasLemma(mention.verb, '借りる', '貸す') &&
+        hasInflection(mention.verb, 'progressive'),
+    ),
   'cases are counted': story => listMentions(story, '通り').length > 0,
   'an amount is split between two units': ({mentions}) =>
     mentions.some(

@@ -119,6 +119,9 @@ function findUnmarkedTotal(terms: Term[], {tokens}: Story): Term {
         term =>
           !term.isDerived &&
           hasRole(term, 'cost', 'stock') &&
+          (isQuestion(term) ||
+            !hasTag(term.verb, 'hold', 'exist') ||
+            containsLemma(tokens, '全部', 'ちょうど')) &&
           (!term.item || term.isItemElided),
       )
     : undefined;
@@ -249,6 +252,7 @@ function moveInitialStock(terms: Term[]): Term[] {
     (hasBalance &&
     stocks.length === 1 &&
     isQuestion(stocks[0]) &&
+    !hasTag(stocks[0].verb, 'consume', 'give', 'sell', 'leave') &&
     !containsLemma(stocks[0].before, 'だけ')
       ? stocks[0]
       : undefined);

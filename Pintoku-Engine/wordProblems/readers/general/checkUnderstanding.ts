@@ -5,6 +5,7 @@ import {requireThat} from '../../model/ReadingFailure';
 import {
   containsLemma,
   containsTag,
+  hasLemma,
   hasTag,
   isAttribute,
   isParticle,
@@ -201,6 +202,14 @@ export function checkClauses(
       (!containsTag(tokens, 'shape') &&
         !containsLemma(tokens, '半径', '直径', '1辺', 'たて')),
     'the story measures a figure',
+  );
+  requireThat(
+    listLemmas(
+      tokens.filter(token =>
+        hasLemma(token, '長さ', '幅', '厚さ', '高さ', '深さ'),
+      ),
+    ).length < 3,
+    'the lengths are of different dimensions',
   );
   requireThat(
     mentions.filter(isAsked).length === 1 ||

@@ -120,6 +120,12 @@ function checkTimeOrder(closer: Term, terms: Term[]): void {
         terms[index - 1].clause === term.clause,
       `"${term.token.surface}" is part of a loss`,
     );
+    requireThat(
+      !hasRole(term, 'stock') ||
+        !hasRole(terms[index - 1], 'subset') ||
+        terms[index - 1].clause.sentence !== term.clause.sentence,
+      `"${term.token.surface}" may be another subset`,
+    );
   });
 }
 
@@ -146,6 +152,10 @@ function relateBalance(builder: ModelBuilder, closer: Term, all: Term[]): void {
   const goal = terms.find(term => hasRole(term, 'goal'));
   const hasRemoval = terms.some(
     term => signs.get(term)! < 0 && terms[0] === goal,
+  );
+  requireThat(
+    !hasRemoval || !terms.some(term => hasRole(term, 'gain')),
+    'a goal has both gains and removals',
   );
   // 「あと何ページ」 is what is left of a whole; 「あと何円」 is what a cost exceeds the stock by.
   const isShortage =
@@ -312,6 +322,11 @@ function relateTotal(builder: ModelBuilder, closer: Term, all: Term[]): void {
       : selectTerms(closer, pool, false),
   );
   requireThat(terms.length >= 2, 'a total needs 2 terms');
+  requireThat(
+    !hasTag(terms[0].verb, 'hold', 'exist') ||
+      !terms.some(term => hasRole(term, 'activity') && isGiven(term)),
+    'an activity does not add to a stock',
+  );
   requireThat(
     !terms.some(term => isQuestion(term) && isSumOfOthers(term, terms)),
     'the asked part is not told apart from the given ones',

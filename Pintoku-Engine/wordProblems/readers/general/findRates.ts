@@ -254,8 +254,16 @@ function findGenericHolder(
   const isState =
     hasTag(mention.verb, 'exist', 'hold', 'need') ||
     hasInflection(mention.verb, 'potential', 'progressive');
+  const isOneOfSeveral = mentions.some(
+    other =>
+      other !== mention &&
+      isGiven(other) &&
+      other.item?.lemma === mention.item?.lemma &&
+      containsLemma(other.before, count?.item?.lemma ?? ''),
+  );
   return count &&
     isState &&
+    !isOneOfSeveral &&
     !isAsked(mention) &&
     !containsTag(mention.before, 'total') &&
     !hasTag(count.verb, 'divide')

@@ -13,7 +13,10 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {checkEvents} from './checkEvents';
+import {checkQuestion} from './checkQuestion';
 import {checkClauses, excuseUnusedTerms} from './checkUnderstanding';
+import {checkVocabulary} from './checkVocabulary';
 import {closeAccount} from './closeAccount';
 import {createTerm} from './createTerm';
 import {asksEachParty, findRates, isDistributive, type Rate} from './findRates';
@@ -38,9 +41,13 @@ function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
   const question = terms.find(isQuestion);
   const isAlone = (term: Term) =>
     !terms.some(other => other.kind === term.kind && isGiven(other));
+  const hasAskedVerb = (term: Term) =>
+    isChange(term) && term.verb?.lemma === question?.verb?.lemma;
+  const isStated = terms.some(term => isGiven(term) && hasAskedVerb(term));
   const match = indefinites.find(
     term =>
       question?.kind === term.kind &&
+      (!isStated || !isChange(term) || hasAskedVerb(term)) &&
       (term.role === question.role ||
         isAlone(term) ||
         (isChange(term) && isChange(question)) ||
@@ -233,6 +240,9 @@ function buildModel(
   }
   excuseUnusedTerms(builder, statedTerms, statedRates);
   checkClauses(builder, candidates);
+  checkVocabulary(builder);
+  checkEvents(builder, terms);
+  checkQuestion(builder, [...terms, ...rateTerms.map(rate => rate.term)]);
 }
 
 /** Change, combine and compare stories, rates, multiples and percentages, and chains of them. */

@@ -11,7 +11,7 @@ import {
   listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
-import {hasRole, type Term} from './terms';
+import {hasRole, isMoney, type Term} from './terms';
 
 /** The terms that `closer` is the balance of. */
 export interface Timeline {
@@ -65,6 +65,18 @@ function findHolder({closer, terms}: Timeline): Token | undefined {
   return isPooled ? undefined : holders[0];
 }
 
+/** 「姉は15ドル使いました」 may be of her own money, which the story does not state. */
+function mayConsumeOwnStock(term: Term): boolean {
+  const {verb, kind, owner} = term;
+  return (
+    hasTag(verb, 'consume', 'pay', 'sell') &&
+    !hasLemma(verb, '盗む', '奪う', '持ち去る', '取り上げる', '取り去る') &&
+    (isMoney(kind) ||
+      hasLemma(verb, 'なくす', '失う', '紛失する') ||
+      containsLemma(listMarkedWords(term, 'は'), owner?.lemma ?? ''))
+  );
+}
+
 /** Returns 0 when what another person does leaves the amount of `holder` alone. */
 function getSignOfOtherParty(
   term: Term,
@@ -100,6 +112,10 @@ function getSignOfOtherParty(
     );
     return hasTag(term.verb, 'take') && !hasOwnStock ? undefined : 0;
   }
+  requireThat(
+    hasOwnStock || !mayConsumeOwnStock(term),
+    `the source of "${term.token.surface}" is unknown`,
+  );
   return hasOwnStock ? 0 : undefined;
 }
 
@@ -129,6 +145,10 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   ) {
     return namesPlace('から') ? -1 : 1;
   }
+  requireThat(
+    !namesPlace('に', 'へ') || !namesPlace('から'),
+    `"${term.token.surface}" moves between two places`,
+  );
   const hasOtherRemoval = terms.some(other =>
     hasRole(other, 'loss', 'cost', 'subset'),
   );
@@ -143,7 +163,9 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   );
   requireThat(
     hasTag(term.verb, 'put')
-      ? !hasDestination || hasRole(closer, 'total', 'remainder')
+      ? !hasDestination ||
+          hasRole(closer, 'remainder') ||
+          (hasRole(closer, 'total') && !hasLemma(term.verb, '移す'))
       : hasRole(closer, 'total', 'remainder'),
     `the direction of "${term.verb?.surface}" is unknown`,
   );

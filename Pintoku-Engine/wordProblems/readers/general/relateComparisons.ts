@@ -4,6 +4,7 @@ import {
   buildProduct,
   buildQuotient,
   buildSum,
+  listQuantities,
 } from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
@@ -56,6 +57,15 @@ function relateProportion(
     ...createQuantity(mention, isTimes ? '倍' : '割合'),
     ...(mention.amount.unit.dimension === 'none' && {unit: PROPORTION_UNIT}),
   };
+  requireThat(
+    !isAsked(mention) ||
+      !builder.model.relations.some(
+        relation =>
+          relation.result === result &&
+          listQuantities(relation.formula).includes(base),
+      ),
+    `"${mention.token.surface}" repeats another proportion`,
+  );
   const direction = isTimes ? 0 : getDirection(mention);
   if (isAsked(mention)) {
     builder.addTarget(share, mention);
@@ -330,6 +340,16 @@ function relateMultiple(
   relateProportion(builder, mention, base.quantity, subject.quantity);
 }
 
+/** In 「AはBより5cm低く、Cより3cm高い」 B is not the subject of the second comparison. */
+function isImpliedStandard(term: Term, {clause: {sentence}}: Mention): boolean {
+  const index = sentence.indexOf(term.before.at(-1)!);
+  return (
+    term.isDerived === true &&
+    index >= 0 &&
+    isParticle(sentence[index + 1], 'より')
+  );
+}
+
 /** `multiple` is the 2倍 of 「妹の2倍より3cm長い」. */
 function relateExcess(
   builder: ModelBuilder,
@@ -367,7 +387,10 @@ function relateExcess(
   );
   let subject =
     listKeywords(ownPhrase).length === 0 && !containsTag(ownPhrase, 'anaphor')
-      ? findPrecedingTerm(difference, others)
+      ? findPrecedingTerm(
+          difference,
+          others.filter(term => !isImpliedStandard(term, difference)),
+        )
       : findTerm(ownPhrase, standardPhrase, others);
   standard ??= findByElimination(standardPhrase, subject, terms, story);
   subject ??= findByElimination(subjectPhrase, standard, terms, story);

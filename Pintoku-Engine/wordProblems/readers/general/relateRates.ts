@@ -217,6 +217,25 @@ function multiplyRate(
   const {story} = builder;
   const {term, kind} = rate;
   const {unit} = term.quantity;
+  requireThat(
+    !hasTag(term.after[0], 'discount') &&
+      !(
+        hasRole(term, 'remainder') &&
+        rate.unitMention &&
+        rate.unitMention.clause !== term.clause
+      ),
+    `the rate "${term.token.surface}" is a discount or a remainder`,
+  );
+  requireThat(
+    !isMoney(count.kind) || rate.denominator.unit,
+    `the rate "${term.token.surface}" is not per unit of money`,
+  );
+  requireThat(
+    !hasTag(term.after[0], 'distributive') ||
+      count.quantity.unit.dimension !== 'time' ||
+      term.before.filter(token => hasTag(token, 'time')).length < 2,
+    `the rate "${term.token.surface}" applies at several times`,
+  );
   const meaning = getMeaning(rate, count.quantity);
   const perUnit = {
     ...(rate.denominator.unit ?? count.quantity.unit),
@@ -384,7 +403,17 @@ export function relateRates(
   const isCompared = terms.some(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
+  const {sentence} = builder.story.mentions.find(isAsked)!.clause;
+  const namesSomeOwners =
+    new Set(
+      rates.map(({term}) => containsLemma(sentence, term.owner?.lemma ?? '')),
+    ).size > 1;
   const canMerge =
+    !namesSomeOwners &&
+    !(
+      containsTag(sentence, 'time') &&
+      rates.every(({term}) => hasMarker(term, 'daily', 'time'))
+    ) &&
     rates.every(
       ({term}) =>
         hasRole(term, 'stock', 'cost', rates[0].term.role) &&
