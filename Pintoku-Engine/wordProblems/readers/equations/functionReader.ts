@@ -147,6 +147,18 @@ function buildModel(builder: ModelBuilder): void {
       inputs.length >= 2 && outputs.length >= 2,
       'a linear function needs two known cases',
     );
+    requireThat(
+      [0, 1].every(index => {
+        const [input, output] = [inputs, outputs].map(
+          values => values[index].mention!,
+        );
+        return (
+          input.clause.sentence === output.clause.sentence &&
+          input.token.offset < output.token.offset
+        );
+      }),
+      'an output does not follow its input',
+    );
     const [[firstInput, secondInput], [firstOutput, secondOutput]] = [
       inputs.splice(0, 2),
       outputs.splice(0, 2),
@@ -205,7 +217,7 @@ function buildModel(builder: ModelBuilder): void {
     requireThat(
       input !== output &&
         [input, output].includes(asked) &&
-        !containsLemma(question.clause.tokens, 'より'),
+        !containsLemma(question.clause.tokens, 'より', 'あと'),
       'the question is not one case of the function',
     );
     builder.addRelation('function', output, applyFunction(input));

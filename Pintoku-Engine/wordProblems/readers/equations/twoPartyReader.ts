@@ -139,6 +139,16 @@ function buildModel(builder: ModelBuilder): void {
           !hasTag(question.verb, 'become', 'hold', 'remain'),
     'the question is not about the change',
   );
+  requireThat(
+    !hasMarker(question, 'total') &&
+      (!containsLemma(story.tokens, '出し合う') ||
+        (hasLemma(question.verb, '出す', '出し合う') &&
+          (isDistributive(question) ||
+            question.clause.tokens.some(({amount}) =>
+              amount?.value?.equals(1),
+            )))),
+    'the question is about the sum of both changes',
+  );
   const changeLabel =
     paces.length > 0
       ? 'たつ 期間'

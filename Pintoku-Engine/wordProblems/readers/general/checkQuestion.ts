@@ -10,6 +10,7 @@ import {
   hasTag,
   isEntity,
   isParticle,
+  joinSurfaces,
   listLemmas,
   listMarkedPhrases,
 } from '../../parsing/tokens';
@@ -28,6 +29,7 @@ import {
 import {hasRole, isChange, isMoney, isQuestion, type Term} from './terms';
 
 const FUTURE_TIME_PATTERN = /^(?:あした|あす|明日|あさって|来[週月年])$/;
+const NEGATED_QUALITY_PATTERN = /(?:く|で|では|じゃ)ない/;
 const PLAN_PATTERN = /つもり|予定/;
 
 /** True for an event that is only planned, required or desired. */
@@ -289,6 +291,16 @@ export function checkQuestion({model}: ModelBuilder, terms: Term[]): void {
           containsLemma(before, '両方', 'どれも') && operands.length > 2,
       ),
       'two groups overlap',
+    );
+    requireThat(
+      relation.meaning !== 'combine' ||
+        new Set(operands.map(term => hasMarker(term, 'superlative'))).size < 2,
+      'an extreme member is added to its own group',
+    );
+    requireThat(
+      operands.filter(term => hasRole(term, 'subset')).length < 2 ||
+        !NEGATED_QUALITY_PATTERN.test(joinSurfaces(question.clause.sentence)),
+      'the question excludes only one of several subsets',
     );
     checkAskedEvent(question, operands, model.story);
     checkAskedTense(question, operands);
