@@ -57,7 +57,7 @@ export function useSaveProgress(id: string) {
 }
 
 /** Returns the `onSuccess` of a request that starts an explanation: Generating opens, above Home. */
-export function useShowGeneration() {
+function useShowGeneration() {
   const navigation = useNavigation();
   const {queryClient} = useSession();
   return ({explanation}: {explanation: ExplanationDetail}) => {

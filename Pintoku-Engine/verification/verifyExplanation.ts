@@ -17,7 +17,7 @@ import {verifyAnswer} from './verifyAnswer';
 import {verifyStatements} from './verifyStatements';
 
 /** Eight slides is the norm; a long procedure may take up to this many. */
-export const MAX_SLIDE_COUNT = 20;
+const MAX_SLIDE_COUNT = 20;
 const SLIDE_ORDER_PATTERN = /^hint hint (solution )+answer$/;
 const QUESTION_END_PATTERN = /(?:[?？]|(?:かな|だろう|でしょう|か|っけ)。)$/;
 const BLANK_PATTERN = /□|\\square/;

@@ -52,7 +52,7 @@ export function isInExplanation(
   return containsNotation(foldMarkup(texts.join('。')), source);
 }
 
-export function findOtherProblem(
+function findOtherProblem(
   conversation: Conversation,
 ): NotationMention | undefined {
   return listNotationMentions(conversation.foldedMessage).find(

@@ -8,10 +8,10 @@ import {tokenize} from './tokenize';
 import type {Story} from './types';
 
 export const MAX_STORY_LENGTH = 400;
-export const MAX_AMOUNT_COUNT = 16;
+const MAX_AMOUNT_COUNT = 16;
 
 /** One spelling for notation and punctuation. A line break may fall inside a word, so it is not a space. */
-export function normalizeStoryText(markup: string): string {
+function normalizeStoryText(markup: string): string {
   return `${normalizeNotation(markup.replaceAll('$', ''))}。`
     .replace(/\\text\{([^{}]*)\}/g, '$1')
     .replace(/(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})+(?!\d|,\d)/g, digits =>

@@ -32,7 +32,7 @@ function getStyle(text: string, index: number) {
 }
 
 /** Rewrites a sum so that both sides only add: result + removed = added. */
-export function balanceSides({
+function balanceSides({
   result,
   formula,
 }: Relation): [added: Formula[], removed: Formula[]] {

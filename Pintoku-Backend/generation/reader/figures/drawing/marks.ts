@@ -18,7 +18,7 @@ import type {Drawing} from './traceDrawing';
 const strokeInkByPage = new WeakMap<Drawing['page'], number>();
 
 /** The ink at the core of a dark stroke. */
-export function getStrokeInk({page, components}: Drawing): number {
+function getStrokeInk({page, components}: Drawing): number {
   const strokeInk =
     strokeInkByPage.get(page) ??
     getQuantile(
