@@ -38,12 +38,10 @@ function buildTriangle(
     elements: [
       {kind: 'polygon', points},
       ...(isIsosceles
-        ? points
-            .slice(1)
-            .map(point => ({
-              ...buildSegment(apex, point),
-              mark: 'tick' as const,
-            }))
+        ? points.slice(1).map(point => ({
+            ...buildSegment(apex, point),
+            mark: 'tick' as const,
+          }))
         : []),
       ...points.flatMap((point, index) =>
         buildAngleMarks(
