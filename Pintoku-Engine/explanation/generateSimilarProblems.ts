@@ -66,11 +66,12 @@ export function generateSimilarProblems(
         const result = problems[index]
           ? null
           : explainProblem({text, grade, analyzeMorphemes});
-        if (
-          result?.status === 'ready' &&
-          !seenIdentities.has(getIdentity(text))
-        ) {
-          seenIdentities.add(getIdentity(text));
+        if (result?.status !== 'ready') {
+          return;
+        }
+        const identity = getIdentity(text);
+        if (!seenIdentities.has(identity)) {
+          seenIdentities.add(identity);
           problems[index] = convertToSimilarProblem(result.explanation);
         }
       });
