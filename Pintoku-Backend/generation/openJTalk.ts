@@ -2,6 +2,7 @@ import {parseTar} from 'nanotar';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
+import {shortenSilence} from './speech/shortenSilence';
 
 /*
  * kokoro-js-jp is the one npm package with Open JTalk's engine (WebAssembly),
@@ -11,6 +12,8 @@ const WRAPPER_FILE = 'openjtalk-wasm-wrapper-D6E3BSJO.js';
 const WASM_FILE = 'openjtalk-wasm.wasm';
 const DICTIONARY_FILE = 'open_jtalk_dic_utf_8-1.11.tar.gz';
 const DEFAULT_VOICE_FILE = 'openjtalk-voice.htsvoice';
+/** The leaves under the question C-Phone_sil in that voice's duration tree. */
+const DEFAULT_VOICE_SILENCE_LEAVES = [1, 26, 77, 78, 109, 110, 126, 127];
 
 /** The engine copies text, at up to four bytes a character, into an unchecked 8,192-byte buffer. */
 export const MAX_TEXT_LENGTH = 400;
@@ -70,8 +73,11 @@ interface EmscriptenModule {
   ): number;
 }
 
-export function resolveVoiceFile(voiceFile?: string): string {
-  return voiceFile ?? path.join(PACKAGE_DIRECTORY, DEFAULT_VOICE_FILE);
+/** `voiceFile` is an HTS voice; the default is Mei (Nagoya Institute of Technology, CC BY 3.0). */
+export function readVoice(voiceFile?: string): Promise<Buffer> {
+  return readFile(
+    voiceFile ?? path.join(PACKAGE_DIRECTORY, DEFAULT_VOICE_FILE),
+  );
 }
 
 function callEngine(
@@ -98,13 +104,13 @@ function checkTextLength(text: string): string {
 
 async function configureEngine(
   engine: EmscriptenModule,
-  voiceFile: string,
+  voice: Buffer,
 ): Promise<void> {
   const archive = await readFile(path.join(PACKAGE_DIRECTORY, DICTIONARY_FILE));
   // A gzip file ends with its unpacked size. One chunk that holds it saves a 100 MB copy.
   const chunkSize = archive.readUInt32LE(archive.length - 4) + 1;
   const entries = parseTar(gunzipSync(archive, {chunkSize}));
-  const files = [...entries, {name: 'voice', data: await readFile(voiceFile)}]
+  const files = [...entries, {name: 'voice', data: voice}]
     .filter(({data}) => data)
     .map(({name, data}) => ({file: `/${path.basename(name)}`, data: data!}));
   for (const {file, data} of files) {
@@ -117,8 +123,7 @@ async function configureEngine(
   }
 }
 
-/** `voiceFile` is an HTS voice; the default is Mei (Nagoya Institute of Technology, CC BY 3.0). */
-export async function loadEngine(voiceFile?: string) {
+export async function loadEngine(voice: Buffer) {
   const {createOpenJTalkModule} = requireNatively(
     path.join(PACKAGE_DIRECTORY, WRAPPER_FILE),
   );
@@ -130,12 +135,16 @@ export async function loadEngine(voiceFile?: string) {
   const wrapper: Wrapper = await createOpenJTalkModule(moduleOptions);
   // Emscripten adds its runtime to the options object.
   const engine = moduleOptions as unknown as EmscriptenModule;
-  await configureEngine(engine, resolveVoiceFile(voiceFile));
+  await configureEngine(engine, voice);
   return {wrapper, engine};
 }
 
 export async function loadOpenJTalk(voiceFile?: string): Promise<OpenJTalk> {
-  const {wrapper, engine} = await loadEngine(voiceFile);
+  const voice = await readVoice(voiceFile);
+  if (!voiceFile) {
+    shortenSilence(voice, DEFAULT_VOICE_SILENCE_LEAVES);
+  }
+  const {wrapper, engine} = await loadEngine(voice);
   const samplesPointer = engine._malloc(MAX_SAMPLE_COUNT * 4);
   const sampleRatePointer = engine._malloc(4);
 

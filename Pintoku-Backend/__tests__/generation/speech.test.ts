@@ -1,7 +1,8 @@
+import {range, sumBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {WaveFile} from 'wavefile';
 import {annotateRuby} from '../../generation/furigana';
-import {loadOpenJTalk} from '../../generation/openJTalk';
+import {loadEngine, loadOpenJTalk, readVoice} from '../../generation/openJTalk';
 import {
   createClipEncoder,
   getDurationSeconds,
@@ -125,15 +126,41 @@ describe('audio', () => {
     const waveform = openJTalk.synthesizeWaveform('答えは13。', 1);
     const [quietPeak, loudPeak] = [0.001, 4].map(gain =>
       getPeak(
-        masterWaveform(
-          {...waveform, samples: waveform.samples.map(sample => sample * gain)},
-          0,
-        ),
+        masterWaveform({
+          ...waveform,
+          samples: waveform.samples.map(sample => sample * gain),
+        }),
       ),
     );
     expect(quietPeak).toBeCloseTo(loudPeak);
     expect(loudPeak).toBeGreaterThan(0.3);
     expect(loudPeak).toBeLessThan(0.9);
+  });
+
+  it('speaks as the unchanged voice does, with less silence to trim', async () => {
+    const text = 'ブロックを見て、考えよう。';
+    const {wrapper} = await loadEngine(await readVoice());
+    const {pcm, sampleRate} = wrapper.synthesize(text, '{}');
+    const waveform = openJTalk.synthesizeWaveform(text, 1);
+    const [expected, actual] = [
+      {samples: Float32Array.from(pcm), sampleRate},
+      waveform,
+    ].map(masterWaveform);
+    // The noise of unvoiced sounds differs, so levels are compared and not samples.
+    const windowLength = sampleRate / 10;
+    const offsets = range(0, expected.length, windowLength);
+    const getLevel = (samples, offset) =>
+      Math.hypot(...samples.subarray(offset, offset + windowLength));
+
+    expect((pcm.length - waveform.samples.length) / sampleRate).toBeGreaterThan(
+      0.3,
+    );
+    expect(actual.length / expected.length).toBeCloseTo(1, 2);
+    expect(
+      sumBy(offsets, offset =>
+        Math.abs(getLevel(actual, offset) - getLevel(expected, offset)),
+      ),
+    ).toBeLessThan(0.05 * sumBy(offsets, offset => getLevel(expected, offset)));
   });
 
   it('speaks through VOICEVOX with its two documented calls', async () => {

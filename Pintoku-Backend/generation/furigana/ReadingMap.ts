@@ -33,12 +33,12 @@ export class ReadingMap {
    * gives each other part its share: 見取 and 図 of 見取り図.
    */
   assignReading(word: Reading): void {
-    const parts = this.splitWord(word);
+    const parts = KANJI_PATTERN.test(word.text) ? this.splitWord(word) : [];
     const source = parts
       .map(({kana}) => `(${escapeRegExp(kana) || '.+?'})`)
       .join('');
-    const match = new RegExp(`^${source}$`).exec(word.kana);
-    if (match && KANJI_PATTERN.test(word.text)) {
+    const match = parts.length > 1 && new RegExp(`^${source}$`).exec(word.kana);
+    if (match) {
       parts.forEach((part, index) =>
         this.assignWholeReading({...part, kana: match[index + 1]}),
       );

@@ -21,6 +21,8 @@ const TERMS = new Map(Object.entries(lexicon.terms));
 const MAX_TERM_LENGTH = Math.max(...[...TERMS.keys()].map(term => term.length));
 /** Such a term is recognized even where the analyzer divides the text differently. */
 const DISTINCTIVE_TERM_PATTERN = new RegExp(`^${KANJI}{3}|々|[ぁ-ん].`);
+const EVERY_KANJI_PATTERN = new RegExp(KANJI, 'g');
+const KANJI_WORD_PATTERN = new RegExp(`${KANJI}+[ぁ-ん]*`, 'g');
 const MAX_ENDING_LENGTH = 40;
 const MATH_ENDINGS: [RegExp, string][] = [
   [/\\text\{[a-zL]+\}(?:\^\d)?$/, '1m'],
@@ -71,7 +73,9 @@ function assignContextReadings(
       .map(({offset, surface}) => offset + surface.length - 1),
   );
   for (const {pattern, kana, topic} of CONTEXT_RULES) {
-    if (topic && !topic.test(text) && !topic.test(topicText)) {
+    const isOffTopic = topic && !topic.test(text) && !topic.test(topicText);
+    // matchAll copies the pattern, and V8 compiles the copy again after each full collection.
+    if (isOffTopic || text.search(pattern) < 0) {
       continue;
     }
     for (const {0: word, index: offset} of text.matchAll(pattern)) {
@@ -89,12 +93,10 @@ function assignRemainingReadings(
   text: string,
 ): void {
   const remainingText = text.replace(
-    new RegExp(KANJI, 'g'),
+    EVERY_KANJI_PATTERN,
     (kanji, offset: number) => (readings.getReading(offset) ? ' ' : kanji),
   );
-  for (const match of remainingText.matchAll(
-    new RegExp(`${KANJI}+[ぁ-ん]*`, 'g'),
-  )) {
+  for (const match of remainingText.matchAll(KANJI_WORD_PATTERN)) {
     const parts = match[0] === text ? text.split('') : [match[0]];
     if (text.length > 1) {
       parts.forEach((part, index) => {

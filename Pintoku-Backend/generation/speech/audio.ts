@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit';
 import {createMp3Encoder} from 'wasm-media-encoders';
 import type {Waveform} from '../openJTalk';
 
@@ -7,6 +8,8 @@ import type {Waveform} from '../openJTalk';
  */
 const BITRATE_KBPS = 96;
 const OUTPUT_SAMPLE_RATE = 48_000;
+/** The silence that the encoder adds around its input. */
+const ENCODER_PADDING_SECONDS = 0.04;
 
 /** Amplitudes, as shares of full scale. */
 const TARGET_RMS = 0.13;
@@ -35,56 +38,69 @@ function limitPeak(sample: number): number {
         (LIMITER_THRESHOLD + headroom * Math.tanh(excess / headroom));
 }
 
-/** Trims the silence at both ends, sets the loudness and appends the pause. */
-export function masterWaveform(
-  {samples, sampleRate}: Waveform,
-  pauseSeconds: number,
-): Float32Array {
+function measurePeak(samples: Float32Array): number {
   let peak = 0;
   for (let index = 0; index < samples.length; index++) {
     peak = Math.max(peak, Math.abs(samples[index]));
   }
+  return peak;
+}
+
+/** Returns the root mean square of the samples whose amplitude exceeds `minAmplitude`. */
+function measureRms(samples: Float32Array, minAmplitude: number): number {
+  let squareSum = 0;
+  let sampleCount = 0;
+  for (let index = 0; index < samples.length; index++) {
+    if (Math.abs(samples[index]) > minAmplitude) {
+      squareSum += samples[index] * samples[index];
+      sampleCount++;
+    }
+  }
+  return Math.sqrt(squareSum / sampleCount);
+}
+
+/** Trims the silence at both ends and sets the loudness. */
+export function masterWaveform({samples, sampleRate}: Waveform): Float32Array {
+  const peak = measurePeak(samples);
   if (!(peak > 0)) {
     throw new Error(`waveform of ${samples.length} samples has peak ${peak}`);
   }
-  let squareSum = 0;
-  let voicedCount = 0;
-  for (let index = 0; index < samples.length; index++) {
-    if (Math.abs(samples[index]) > peak * VOICE_LEVEL) {
-      squareSum += samples[index] ** 2;
-      voicedCount++;
-    }
-  }
-  const gain = TARGET_RMS / Math.sqrt(squareSum / voicedCount);
-
+  const gain = TARGET_RMS / measureRms(samples, peak * VOICE_LEVEL);
   const isAudible = (sample: number) => Math.abs(sample) > peak * SILENCE_LEVEL;
   const margin = Math.round(EDGE_MARGIN_SECONDS * sampleRate);
-  const speech = samples.subarray(
+  const speech = samples.slice(
     Math.max(0, samples.findIndex(isAudible) - margin),
     samples.findLastIndex(isAudible) + margin,
   );
-  const output = new Float32Array(
-    speech.length + Math.round(pauseSeconds * sampleRate),
-  );
   for (let index = 0; index < speech.length; index++) {
-    output[index] = limitPeak(speech[index] * gain);
+    speech[index] = limitPeak(speech[index] * gain);
   }
-  return output;
+  return speech;
 }
 
 export async function createClipEncoder(): Promise<ClipEncoder> {
   const encoder = await createMp3Encoder();
-  return (waveform, pauseSeconds) => {
+  const encodeSamples = (samples: Float32Array, sampleRate: number) => {
     encoder.configure({
       channels: 1,
-      sampleRate: waveform.sampleRate,
+      sampleRate,
       bitrate: BITRATE_KBPS,
       outputSampleRate: OUTPUT_SAMPLE_RATE,
     });
     // The encoder reuses its output buffer.
-    const body = encoder
-      .encode([masterWaveform(waveform, pauseSeconds)])
-      .slice();
+    const body = encoder.encode([samples]).slice();
     return Buffer.concat([body, encoder.finalize()]);
   };
+  const encodePause = memoize((pauseSeconds: number) => {
+    const seconds = Math.max(0, pauseSeconds - ENCODER_PADDING_SECONDS);
+    return encodeSamples(
+      new Float32Array(Math.round(seconds * OUTPUT_SAMPLE_RATE)),
+      OUTPUT_SAMPLE_RATE,
+    );
+  });
+  return (waveform, pauseSeconds) =>
+    Buffer.concat([
+      encodeSamples(masterWaveform(waveform), waveform.sampleRate),
+      encodePause(pauseSeconds),
+    ]);
 }

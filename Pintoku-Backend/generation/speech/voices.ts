@@ -1,7 +1,6 @@
 import {createHash} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 import {WaveFile} from 'wavefile';
-import {resolveVoiceFile, type OpenJTalk, type Waveform} from '../openJTalk';
+import {readVoice, type OpenJTalk, type Waveform} from '../openJTalk';
 import {postJson} from '../postJson';
 
 const VOICEVOX_TIMEOUT_MS = 25_000;
@@ -17,7 +16,7 @@ export async function createOpenJTalkVoice(
   {synthesizeWaveform}: OpenJTalk,
   voiceFile?: string,
 ): Promise<Voice> {
-  const voiceData = await readFile(resolveVoiceFile(voiceFile));
+  const voiceData = await readVoice(voiceFile);
   const id = createHash('sha256').update(voiceData).digest('hex');
   return {id, synthesizeWaveform};
 }
