@@ -12,6 +12,7 @@ import {
 import {createApp} from './routes';
 import {authenticateSockets} from './routes/sockets';
 import type {Context, Dependencies} from './services/context';
+import {SheetProblemCache} from './services/family/SheetProblemCache';
 import {MAX_BODY_BYTES} from './services/limits';
 import {startMaintenance} from './services/maintenance';
 import {MediaStore} from './services/MediaStore';
@@ -25,6 +26,8 @@ const SHUTDOWN_TIMEOUT_MS = 2000;
 export interface RunningServer {
   port: number;
   context: Context;
+  /** Prepares the sheets' problems and then the speech cache, whenever the workers are idle. Never rejects. */
+  warmCaches(): Promise<void>;
   /** Also closes the generator and the push sender. Unfinished jobs resume at the next start. */
   close(): Promise<void>;
 }
@@ -45,11 +48,28 @@ function createContext(dependencies: Dependencies): Context {
       serveClient: false,
     }),
     exampleResults: new LRUCache({max: 100}),
+    prefetchedProblems: new LRUCache({
+      max: 1000,
+      ttl: HOUR_MS,
+      ttlAutopurge: true,
+    }),
+    sheetProblems: new SheetProblemCache(dependencies.generator),
     worksheetPages: new LRUCache({max: 500, ttl: HOUR_MS}),
     exportAccountIds: new LRUCache({max: 10_000, ttl: 5 * MINUTE_MS}),
     pendingSpeech: new Map(),
   };
   return context;
+}
+
+async function warmCaches({sheetProblems, generator, logger}: Context) {
+  try {
+    await sheetProblems.fillWhenIdle();
+    await generator.warmSpeechCache?.();
+  } catch (err) {
+    if ((err as Error).name !== 'AbortError') {
+      logger.warn({err}, 'caches were not filled');
+    }
+  }
 }
 
 /** Opens the data directory and listens; `port` 0 picks a free one. */
@@ -73,6 +93,7 @@ export async function createServer(
   return {
     port: (httpServer.address() as AddressInfo).port,
     context,
+    warmCaches: () => warmCaches(context),
     async close() {
       const timer = setTimeout(
         () => httpServer.closeAllConnections(),

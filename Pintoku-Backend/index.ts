@@ -1,10 +1,10 @@
-import path from 'node:path';
 import {createIntegrations} from './createIntegrations';
 import {createServer} from './createServer';
 import {
   createExplanationGenerator,
   createTextAnalyzer,
   generationSettingsSchema,
+  getSpeechCacheDirectory,
   getVoiceCredit,
 } from './generation';
 import {createRemoteGenerator} from './generation/remote/createRemoteGenerator';
@@ -29,7 +29,7 @@ async function startBackend(): Promise<void> {
   const [generator, textAnalyzer] = await Promise.all([
     createGenerator({
       ...settings,
-      cacheDirectory: path.join(storage.dataDirectory, 'speech-cache'),
+      cacheDirectory: getSpeechCacheDirectory(storage.dataDirectory),
       onError: err => logger.warn({err}, 'generation error'),
     }),
     createTextAnalyzer(),
@@ -51,7 +51,7 @@ async function startBackend(): Promise<void> {
   );
   stopOnSignal(server.close);
   logger.info({port: server.port}, 'listening');
-  generator.warmSpeechCache?.();
+  server.warmCaches();
 }
 
 startBackend().catch(error => {

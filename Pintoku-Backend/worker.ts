@@ -1,7 +1,7 @@
-import path from 'node:path';
 import {
   createExplanationGenerator,
   generationSettingsSchema,
+  getSpeechCacheDirectory,
 } from './generation';
 import {startRemoteWorker} from './generation/remote/startRemoteWorker';
 import {loadSettings, storageSettingsSchema} from './settings';
@@ -18,7 +18,7 @@ async function startWorker(): Promise<void> {
   const onError = (err: unknown) => logger.warn({err}, 'generation error');
   const generator = await createExplanationGenerator({
     ...settings,
-    cacheDirectory: path.join(dataDirectory, 'speech-cache'),
+    cacheDirectory: getSpeechCacheDirectory(dataDirectory),
     onError,
   });
   const worker = startRemoteWorker(settings.REDIS_URL, generator).on(

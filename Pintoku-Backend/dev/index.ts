@@ -24,7 +24,7 @@ async function runDevBackend({
   await seedTestLogins(backend.context).catch(error =>
     console.error('Seeding stopped:', error.message),
   );
-  backend.context.generator.warmSpeechCache?.();
+  backend.warmCaches();
 }
 
 new Command()

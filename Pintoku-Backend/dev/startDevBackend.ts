@@ -1,10 +1,10 @@
-import path from 'node:path';
 import {noop} from 'es-toolkit';
 import {createServer} from '../createServer';
 import {
   createExplanationGenerator,
   createTextAnalyzer,
   generationSettingsSchema,
+  getSpeechCacheDirectory,
   type ExplanationGenerator,
 } from '../generation';
 import {loadSettings} from '../settings';
@@ -50,7 +50,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     }
     realGenerator ??= createExplanationGenerator({
       ...loadSettings(generationSettingsSchema),
-      cacheDirectory: path.join(dataDirectory, 'speech-cache'),
+      cacheDirectory: getSpeechCacheDirectory(dataDirectory),
       onError: err => dependencies.logger.warn({err}, 'generation error'),
     });
     return realGenerator;
@@ -106,6 +106,7 @@ export async function startDevBackend(options: DevBackendOptions) {
       /** The clock is the whole backend's, and keeps running. */
       setTime: async (timestamp: string) => clock.setTime(timestamp),
       advanceDays: async (dayCount: number) => clock.advanceDays(dayCount),
+      fillSheetProblems: () => server.context.sheetProblems.fillWhenIdle(),
       getResetCode: async (email: string) => resetCodes.get(email),
     },
   };

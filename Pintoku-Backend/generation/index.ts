@@ -2,6 +2,7 @@ export {createTextAnalyzer} from './furigana';
 export {createExplanationGenerator} from './pipeline/createExplanationGenerator';
 export {
   generationSettingsSchema,
+  getSpeechCacheDirectory,
   getVoiceCredit,
   type GenerationSettings,
 } from './settings';

@@ -1,4 +1,5 @@
 import {availableParallelism} from 'node:os';
+import path from 'node:path';
 import {z} from 'zod';
 
 /** Two workers and the API process stay within 1.5 GB. */
@@ -40,6 +41,10 @@ export type GenerationSettings = z.infer<typeof generationSettingsSchema> & {
   /** Holds the speech cache and nothing else; without it nothing is cached. */
   cacheDirectory?: string;
 };
+
+export function getSpeechCacheDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, 'speech-cache');
+}
 
 /** What the app's licence screen shows for the operator's voice; null for the built-in one. */
 export function getVoiceCredit(settings: GenerationSettings): string | null {

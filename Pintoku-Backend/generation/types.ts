@@ -63,6 +63,11 @@ export type SimilarProblemSource = Pick<
   'unitId' | 'problemText' | 'grade'
 >;
 
+export type ProblemGenerator = (
+  source: SimilarProblemSource,
+  seed: number,
+) => Promise<SimilarProblem[]>;
+
 /** The work that runs outside the API process. */
 export interface ExplanationGenerator {
   /** How many attempts the queue should run at once. */
@@ -75,10 +80,9 @@ export interface ExplanationGenerator {
   /** Reads stored markup aloud: a chat reply, a similar problem or a rejection message. */
   synthesizeSpeech(markup: string, grade: Grade): Promise<Speech>;
   /** More practice, with ruby. It runs ahead of the attempts' waiting tasks. */
-  generateSimilarProblems(
-    source: SimilarProblemSource,
-    seed: number,
-  ): Promise<SimilarProblem[]>;
+  generateSimilarProblems: ProblemGenerator;
+  /** The same, for work that no request waits for. Present with local workers. */
+  generateSimilarProblemsWhenIdle?: ProblemGenerator;
   /**
    * Present with a model server. Answers a screened message that the tutor did
    * not understand, as markup without ruby. Resolves to null when the model

@@ -19,7 +19,10 @@ interface RubySettings extends Pick<ChildProfile, 'grade' | 'furiganaMode'> {
   textAnalyzer: TextAnalyzer;
 }
 
-export interface SheetProblem extends SimilarProblem {
+export interface SheetProblem extends Pick<
+  SimilarProblem,
+  'prompt' | 'answer'
+> {
   methodGrade: Grade;
   /** Within a grade, easier problems are printed first. */
   difficulty: number;
@@ -72,7 +75,7 @@ function renderToken(token: MarkupToken, ruby: RubySettings): string {
   }
 }
 
-function getQuestionMarkup({prompt, answer}: SimilarProblem): string {
+function getQuestionMarkup({prompt, answer}: SheetProblem): string {
   return answer.choices
     ? `${prompt}\n〔 ${answer.choices.join('、　')} 〕`
     : prompt;
@@ -117,7 +120,7 @@ export function renderWorksheet({
   const renderSheet = (
     label: string,
     fieldsHtml: string,
-    renderCell: (problem: SimilarProblem) => string,
+    renderCell: (problem: SheetProblem) => string,
   ) => `<section class="sheet">
     <header>
       <div><p class="grade">${render(`${gradeLabel}　${label}`)}</p><h1>${render(unit.topic)}</h1></div>

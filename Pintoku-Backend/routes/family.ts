@@ -20,7 +20,7 @@ export function createFamilyRouter(context: Context): Router {
     .addRoute(ENDPOINTS.listReviews, async ({accountId, id}) => {
       await getProfile(context, accountId, id);
       return {
-        reviews: await listDueReviews(context, id),
+        reviews: await listDueReviews(context, accountId, id),
         prerequisiteUnits: await listPrerequisiteUnits(context, id),
       };
     })

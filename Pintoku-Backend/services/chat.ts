@@ -20,8 +20,11 @@ import {
   requireSlideIndex,
   type ReadyExplanation,
 } from './explanations/records';
-import {listRecentProblems} from './similarProblems/practice';
-import {parseProblemContent, selectProblems} from './similarProblems/records';
+import {
+  listRecentProblems,
+  parseProblemContent,
+  selectProblems,
+} from './similarProblems/records';
 
 type MessageRow = Row<'chatMessages'>;
 type MessageRequest = RequestOf<typeof ENDPOINTS.sendChatMessage>;

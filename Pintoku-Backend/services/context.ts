@@ -1,4 +1,5 @@
 import type {ServerEvents, Store} from '@pintoku/common';
+import type {SimilarProblem} from '@pintoku/engine';
 import type {LRUCache} from 'lru-cache';
 import type {Logger} from 'pino';
 import type {Server as SocketServer} from 'socket.io';
@@ -12,6 +13,7 @@ import type {
 import type {RenderedWorksheet} from '../pages/worksheetPage';
 import {addMilliseconds} from '../utils/time';
 import type {StoreClient} from './billing/storeClient';
+import type {SheetProblemCache} from './family/SheetProblemCache';
 import type {MediaStore} from './MediaStore';
 import type {PushSender} from './push/apns';
 import type {RateLimiter} from './RateLimiter';
@@ -53,6 +55,9 @@ export interface Context extends Dependencies {
   sockets: SocketServer<Record<string, never>, ServerEvents>;
   /** Narrated worked examples by unit and grade. They hold nothing of any account. */
   exampleResults: LRUCache<string, GenerationResult>;
+  /** By review id, or by explanation id for more practice. Null after a failure. */
+  prefetchedProblems: LRUCache<string, Promise<SimilarProblem[] | null>>;
+  sheetProblems: SheetProblemCache;
   /** Rendered sheets by the token in their URL. */
   worksheetPages: LRUCache<string, RenderedWorksheet>;
   /** Account ids by the token in their export URL. */

@@ -36,6 +36,8 @@ export const RATE_LIMITS = {
   answers: {points: 600, duration: MINUTE_SEC},
   /** Practice sets, review problems and printable sheets. */
   practiceRequests: {points: 300, duration: DAY_SEC},
+  /** Past this, problems are generated only when they are asked for. */
+  problemPrefetches: {points: 600, duration: DAY_SEC},
   /** Syntheses on demand; a replay of a stored one is not counted. */
   speechRequests: {points: 300, duration: HOUR_SEC},
   purchases: {points: 60, duration: HOUR_SEC},

@@ -9,6 +9,7 @@ import type {
   GenerationOptions,
   GenerationRequest,
   GenerationResult,
+  ProblemGenerator,
   TextAnalyzer,
 } from '../generation/types';
 
@@ -61,11 +62,8 @@ export class ScriptedGenerator implements ExplanationGenerator {
     };
   }
 
-  async generateSimilarProblems(
-    ...request: Parameters<ExplanationGenerator['generateSimilarProblems']>
-  ) {
-    return composeSimilarProblems(this.textAnalyzer, ...request);
-  }
+  readonly generateSimilarProblems: ProblemGenerator = async (source, seed) =>
+    composeSimilarProblems(this.textAnalyzer, source, seed);
 
   async synthesizeSpeech(markup: string) {
     this.spokenTexts.push(markup);

@@ -3,10 +3,13 @@ import {once} from 'node:events';
 import {WorkerPool} from '../../generation/pipeline/WorkerPool';
 import {waitUntil} from '../../test/waitUntil';
 
-const OPTIONS = {
+const WORKER_GROUP = {
   workerFile: require.resolve('./support/faultyWorker'),
-  workerArguments: [],
   workerCount: 1,
+};
+const OPTIONS = {
+  workerGroups: [WORKER_GROUP],
+  workerArguments: [],
   taskTimeoutMs: 50_000,
 };
 
@@ -83,6 +86,23 @@ describe('WorkerPool', () => {
     await waitUntil(() => !isProcessAlive(pid));
     await expect(runTask('getPid')).rejects.toThrow('aborted');
   });
+});
+
+it('runs a task once, in the first free group that lists it', async () => {
+  const pool = new WorkerPool({
+    ...OPTIONS,
+    workerGroups: [{...WORKER_GROUP, taskNames: ['getPid']}, WORKER_GROUP],
+  });
+  const runTask = pool.createTaskRunner();
+  try {
+    const pids = await Promise.all([runTask('getPid'), runTask('getPid')]);
+    await expect(runTask('crash')).rejects.toThrow('task crash failed');
+
+    expect(pids.map(isProcessAlive)).toEqual([true, false]);
+    expect(await runTask('getPid')).toBe(pids[0]);
+  } finally {
+    await pool.close();
+  }
 });
 
 it('leaves no blocked worker behind when the server is killed', async () => {

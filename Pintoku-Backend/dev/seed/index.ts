@@ -1,6 +1,7 @@
 import {stripRuby} from '@pintoku/common';
 import {partial} from 'es-toolkit';
 import type {Context} from '../../services/context';
+import {saveFailure} from '../../services/explanations/results';
 import {parseProblemContent} from '../../services/similarProblems/records';
 import {seedAccount, seedInviteCode, setUsage} from './accounts';
 import {seedExplanation} from './explanations';
@@ -23,6 +24,11 @@ async function getProblemAnswer(
   return stripRuby(parseProblemContent(row).answer.text);
 }
 
+async function failExplanation(context: Context, id: string): Promise<void> {
+  context.queue.cancelJob(id);
+  await saveFailure(context, id);
+}
+
 export function createSeeders(context: Context) {
   return {
     seedAccount: partial(seedAccount, context),
@@ -32,6 +38,7 @@ export function createSeeders(context: Context) {
     seedHistory: partial(seedHistory, context),
     seedYearOfActivity: partial(seedYearOfActivity, context),
     setUsage: partial(setUsage, context),
+    failExplanation: partial(failExplanation, context),
     getProblemAnswer: partial(getProblemAnswer, context),
   };
 }

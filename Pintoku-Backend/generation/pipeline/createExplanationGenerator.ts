@@ -1,4 +1,4 @@
-import {omit, pick, range} from 'es-toolkit';
+import {omit, pick} from 'es-toolkit';
 import path from 'node:path';
 import {createModelClient} from '../model/ModelClient';
 import {replyWithModel} from '../model/replyWithModel';
@@ -19,6 +19,8 @@ import {WorkerPool} from './WorkerPool';
 const MODEL_ATTEMPT_COUNT = 4;
 /** Above the longest chat reply or worked solution with its ruby. */
 const MAX_SPOKEN_MARKUP_LENGTH = 8000;
+/** Composing precedes speech, so that the speech workers never run out of sentences. */
+const PRIORITIES = {speech: 0, composing: 1, practice: 2};
 
 interface GeneratorOptions extends GenerationSettings {
   /** Receives the errors that fail no attempt: a lost sentence, a failed chat request. */
@@ -35,21 +37,33 @@ export async function createExplanationGenerator({
     settings.GENERATION_STAGE_TIMEOUT_SECONDS * 1000,
   );
   const model = createModelClient(settings);
+  // Speech is most of the work, and a worker that does nothing else needs half the memory.
+  const speechWorkerCount = Math.floor(workerCount / 2);
   const pool = new WorkerPool({
-    workerFile: path.join(__dirname, 'worker.ts'),
+    workerGroups: [
+      {
+        workerFile: path.join(__dirname, 'speechWorker.ts'),
+        workerCount: speechWorkerCount,
+        taskNames: ['synthesizeSentence', 'storeSentence'],
+      },
+      {
+        workerFile: path.join(__dirname, 'worker.ts'),
+        workerCount: workerCount - speechWorkerCount,
+      },
+    ],
     // Arguments are visible in process listings, so secrets stay out.
     workerArguments: [JSON.stringify(pick(settings, WORKER_SETTING_NAMES))],
-    workerCount,
     taskTimeoutMs: stageTimeoutMs,
   });
   const reportError = (error: unknown) => {
-    if (!pool.closeSignal.aborted && (error as Error).name !== 'AbortError') {
+    if ((error as Error).name !== 'AbortError') {
       onError(error);
     }
     return null;
   };
   const createVoicingRunner = (...signals: AbortSignal[]) =>
     pool.createTaskRunner({
+      priority: PRIORITIES.speech,
       signals: [...signals, AbortSignal.timeout(stageTimeoutMs)],
     });
 
@@ -57,7 +71,10 @@ export async function createExplanationGenerator({
     request: GenerationRequest,
     {onProgress, signal}: GenerationOptions,
   ): Promise<GenerationResult> {
-    const runTask = pool.createTaskRunner({signals: [signal]});
+    const runTask = pool.createTaskRunner({
+      signals: [signal],
+      priority: PRIORITIES.composing,
+    });
     const composed = await composeExplanation(request, {
       runTask,
       model,
@@ -89,9 +106,7 @@ export async function createExplanationGenerator({
   }
 
   try {
-    await Promise.all(
-      range(workerCount).map(() => pool.createTaskRunner()('warmUp')),
-    );
+    await pool.warmUpWorkers();
   } catch (error) {
     await pool.close();
     throw error;
@@ -116,11 +131,13 @@ export async function createExplanationGenerator({
       return speech;
     },
     generateSimilarProblems: (source, seed) =>
-      pool.createTaskRunner({priority: 1})(
+      pool.createTaskRunner({priority: PRIORITIES.practice})(
         'generateSimilarProblems',
         source,
         seed,
       ),
+    generateSimilarProblemsWhenIdle: (source, seed) =>
+      pool.runTaskWhenIdle('generateSimilarProblems', source, seed),
     replyWithModel: model
       ? request => replyWithModel(model, request).catch(reportError)
       : undefined,

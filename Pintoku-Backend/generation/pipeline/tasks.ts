@@ -8,6 +8,8 @@ import {
   type SimilarProblem,
 } from '@pintoku/engine';
 import {memoize, once} from 'es-toolkit';
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
 import {annotateRuby, buildTextAnalyzer} from '../furigana';
 import {annotateContent} from '../furigana/annotateContent';
 import {checkLesson} from '../model/checkLesson';
@@ -15,23 +17,19 @@ import type {Lesson} from '../model/schemas';
 import {loadOpenJTalk} from '../openJTalk';
 import {createReader} from '../reader';
 import type {WorkerSettings} from '../settings';
-import {createClipEncoder} from '../speech/audio';
-import {SentenceSynthesizer} from '../speech/SentenceSynthesizer';
-import {prepareSentences, type Sentence} from '../speech/sentences';
-import {createOpenJTalkVoice, createVoicevoxVoice} from '../speech/voices';
+import {prepareSentences} from '../speech/sentences';
 import type {GeneratedExplanation, SimilarProblemSource} from '../types';
+import {createLocalRunner, type RunnerOf} from './createLocalRunner';
+import {createSpeechTasks} from './speechTasks';
 
 /** The other workers wait while a lone photo is read, so the reader borrows one more core. */
 const MAX_READER_THREAD_COUNT = 2;
 
-/** A story, so that most units try their patterns on it. */
-const WARM_UP_PROBLEM = {
-  text: 'あめが24こあります。6人で同じ数ずつ分けると、1人分は何こになりますか。',
-  grade: 'E3',
-} as const;
+/** It shows a story, so that most units try their patterns on it. */
+const WARM_UP_PHOTO_FILE = path.join(__dirname, 'warmUpPhoto.jpg');
 
 /** Loads the models and returns the CPU-bound steps. Arguments and results cross a process boundary. */
-async function createTasks(settings: WorkerSettings) {
+export async function createTasks(settings: WorkerSettings) {
   const openJTalk = await loadOpenJTalk(settings.VOICE_FILE);
   const {analyzeMorphemes} = buildTextAnalyzer(openJTalk);
   // On demand, because evaluating text needs no OCR models.
@@ -44,15 +42,7 @@ async function createTasks(settings: WorkerSettings) {
       ),
     }),
   );
-  const encodeClip = await createClipEncoder();
-  const synthesizer = new SentenceSynthesizer(
-    openJTalk,
-    settings.VOICEVOX_URL
-      ? createVoicevoxVoice(settings.VOICEVOX_URL, settings.VOICEVOX_STYLE_ID)
-      : await createOpenJTalkVoice(openJTalk, settings.VOICE_FILE),
-    encodeClip,
-    settings.cacheDirectory,
-  );
+  const speechTasks = await createSpeechTasks(openJTalk, settings);
 
   const annotateForProblem = <Content>(
     content: Content,
@@ -78,13 +68,8 @@ async function createTasks(settings: WorkerSettings) {
       ),
     );
 
-  return {
-    /** Code and patterns are compiled only once they run, which would double the first photo's time. */
-    async warmUp() {
-      explainProblem({...WARM_UP_PROBLEM, analyzeMorphemes});
-      encodeClip(openJTalk.synthesizeWaveform('準備ができたよ。', 1), 0);
-      await loadReader();
-    },
+  const tasks = {
+    ...speechTasks,
     readImage: async (image: Uint8Array) =>
       (await loadReader()).readImage(Buffer.from(image)),
     explainText: (request: Omit<ExplanationRequest, 'analyzeMorphemes'>) =>
@@ -110,8 +95,6 @@ async function createTasks(settings: WorkerSettings) {
     prepareNarration,
     prepareText: (markup: string, grade: Grade) =>
       prepareSentences(annotateRuby(openJTalk, markup), grade),
-    synthesizeSentence: (sentence: Sentence) =>
-      synthesizer.synthesizeSentence(sentence),
     listExampleSentences(unitId: string) {
       const {examples, grade} = findUnit(unitId)!;
       return examples.flatMap(text => {
@@ -124,21 +107,29 @@ async function createTasks(settings: WorkerSettings) {
           : [];
       });
     },
-    storeSentence: (sentence: Sentence) => synthesizer.storeSentence(sentence),
   };
+
+  /** Code and patterns are compiled only once they run, which would double the first photo's time. */
+  async function warmUp(): Promise<void> {
+    speechTasks.warmUp();
+    const reading = await tasks.readImage(await readFile(WARM_UP_PHOTO_FILE));
+    const result =
+      reading.status === 'read'
+        ? tasks.explainText({text: reading.text, grade: 'E3'})
+        : null;
+    if (result?.status === 'ready') {
+      prepareNarration(result.explanation);
+      tasks.completeExplanation(result.explanation, 0);
+    }
+  }
+
+  return {...tasks, warmUp};
 }
 
 type Tasks = Awaited<ReturnType<typeof createTasks>>;
+export type TaskName = keyof Tasks;
+export type TaskRunner = RunnerOf<Tasks>;
 
-export type TaskRunner = <Name extends keyof Tasks>(
-  name: Name,
-  ...args: Parameters<Tasks[Name]>
-) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
-
-/** Runs the tasks in this process. An error in loading the models rejects every call. */
 export function createTaskRunner(settings: WorkerSettings): TaskRunner {
-  const tasksPromise = createTasks(settings);
-  tasksPromise.catch(() => {});
-  return async (name, ...args) =>
-    Reflect.apply((await tasksPromise)[name], undefined, args);
+  return createLocalRunner(createTasks(settings));
 }

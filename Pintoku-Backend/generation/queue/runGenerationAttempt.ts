@@ -2,6 +2,7 @@ import {UNFINISHED_STATUSES} from '@pintoku/common';
 import type {Row} from '../../db/schema';
 import type {Context} from '../../services/context';
 import {
+  saveFailure,
   saveReadyResult,
   saveRejection,
   saveStatus,
@@ -116,10 +117,7 @@ async function attemptGeneration(
   if (attemptCount < MAX_ATTEMPT_COUNT) {
     return true;
   }
-  await saveStatus(context, id, {
-    status: 'failed',
-    failureReason: 'generation_failed',
-  });
+  await saveFailure(context, id);
   return false;
 }
 

@@ -41,6 +41,13 @@ export async function saveStatus(
   }
 }
 
+export function saveFailure(context: Context, id: string): Promise<void> {
+  return saveStatus(context, id, {
+    status: 'failed',
+    failureReason: 'generation_failed',
+  });
+}
+
 export async function saveRejection(
   context: Context,
   {id, imageId, grade}: ExplanationRow,

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {REVIEW_DAYS, type Review} from '@pintoku/common';
+import {omit} from 'es-toolkit';
 import {getJapanDate} from '../../utils/time';
 import {runTransaction, type Context} from '../context';
-import {getReadyExplanation} from '../explanations/records';
-import {generateUnseenProblems} from '../similarProblems/practice';
+import {getExplanationRow} from '../explanations/records';
 import {
   getOwnedProblem,
   insertProblems,
@@ -12,6 +12,10 @@ import {
   serializeProblem,
   type ProblemRow,
 } from '../similarProblems/records';
+import {
+  prefetchUnseenProblems,
+  takeUnseenProblems,
+} from '../similarProblems/unseenProblems';
 
 const MAX_LISTED_REVIEW_COUNT = 20;
 
@@ -67,19 +71,33 @@ export function selectDueReviews(context: Context) {
     .where('dueDate', '<=', getJapanDate(context.getCurrentTime()));
 }
 
-export function listDueReviews(
+export async function listDueReviews(
   context: Context,
+  accountId: string,
   profileId: string,
 ): Promise<Review[]> {
-  return selectDueReviews(context)
+  const rows = await selectDueReviews(context)
     .innerJoin('explanations', 'explanations.id', 'explanationId')
-    .select(['reviews.id', 'explanationId', 'topic', 'stageIndex', 'dueDate'])
+    .select([
+      'reviews.id',
+      'explanationId',
+      'topic',
+      'stageIndex',
+      'dueDate',
+      'problemId',
+    ])
     .where('reviews.profileId', '=', profileId)
     .orderBy('dueDate')
     .orderBy('explanations.sequence')
     .orderBy('problemIndex')
     .limit(MAX_LISTED_REVIEW_COUNT)
     .execute();
+  for (const {id: reviewId, explanationId, problemId} of rows) {
+    if (!problemId) {
+      prefetchUnseenProblems(context, {accountId, explanationId, reviewId});
+    }
+  }
+  return rows.map(row => omit(row, ['problemId']));
 }
 
 function getDueReview(context: Context, reviewId: string) {
@@ -102,12 +120,12 @@ async function prepareReviewProblem(
   if (problemId) {
     return problemId;
   }
-  const explanation = await getReadyExplanation(
-    context,
+  await getExplanationRow(context, accountId, explanationId);
+  const generated = await takeUnseenProblems(context, {
     accountId,
     explanationId,
-  );
-  const generated = await generateUnseenProblems(context, explanation);
+    reviewId,
+  });
   // An explanation written by a model has no unit to generate new numbers.
   const problem =
     generated.at(problemIndex) ??

@@ -7,6 +7,8 @@ import type {Context} from '../context';
 import {getReadyExplanation} from '../explanations/records';
 import {buildAnnotatedKeypad} from '../marking';
 
+const RECENT_PROBLEM_COUNT = 12;
+
 export type ProblemRow = Row<'similarProblems'>;
 
 export function parseProblemContent(
@@ -48,6 +50,13 @@ export function selectProblems(context: Context, explanationId: string) {
     .selectFrom('similarProblems')
     .selectAll()
     .where('explanationId', '=', explanationId);
+}
+
+export function listRecentProblems(context: Context, explanationId: string) {
+  return selectProblems(context, explanationId)
+    .orderBy('sequence', 'desc')
+    .limit(RECENT_PROBLEM_COUNT)
+    .execute();
 }
 
 export async function getOwnedProblem(

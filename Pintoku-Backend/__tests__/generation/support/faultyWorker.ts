@@ -13,4 +13,4 @@ const TASKS = {
   },
 };
 
-serveTasks(async (name, argument) => TASKS[name](argument));
+serveTasks(async () => TASKS);
