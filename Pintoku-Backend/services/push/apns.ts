@@ -1,5 +1,4 @@
 import type {KeyObject} from 'node:crypto';
-import {once} from 'node:events';
 import http2 from 'node:http2';
 import {text} from 'node:stream/consumers';
 import type {ExplanationReadyEvent} from '@pintoku/common';
@@ -55,7 +54,6 @@ export function createApnsSender(options: ApnsOptions): PushSender {
     const authorization = `bearer ${await getProviderToken()}`;
     const usedSession = getSession();
     try {
-      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
       const request = usedSession.request(
         {
           ':method': 'POST',
@@ -66,11 +64,16 @@ export function createApnsSender(options: ApnsOptions): PushSender {
           // A retry, or a local notification with the same id, shows once.
           'apns-collapse-id': ids.explanationId,
         },
-        {signal},
+        {signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)},
       );
+      let status: number | undefined;
+      request.on('response', headers => (status = headers[':status']));
       request.end(JSON.stringify(payload));
-      const [headers] = await once(request, 'response', {signal});
-      return {status: Number(headers[':status']), body: await text(request)};
+      const responseBody = await text(request);
+      if (!status) {
+        throw new Error('the APNs stream closed without a response');
+      }
+      return {status, body: responseBody};
     } catch (error) {
       usedSession.destroy();
       throw error;
