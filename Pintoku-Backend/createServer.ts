@@ -17,6 +17,7 @@ import {MAX_BODY_BYTES} from './services/limits';
 import {startMaintenance} from './services/maintenance';
 import {MediaStore} from './services/MediaStore';
 import {RateLimiter} from './services/RateLimiter';
+import {isAbortError} from './utils/isAbortError';
 import {HOUR_MS, MINUTE_MS} from './utils/time';
 
 /** Longer than a proxy keeps an idle connection, so that the server never closes one in use. */
@@ -66,7 +67,7 @@ async function warmCaches({sheetProblems, generator, logger}: Context) {
     await sheetProblems.fillWhenIdle();
     await generator.warmSpeechCache?.();
   } catch (err) {
-    if ((err as Error).name !== 'AbortError') {
+    if (!isAbortError(err)) {
       logger.warn({err}, 'caches were not filled');
     }
   }

@@ -1,7 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {writeFileAtomically} from '../utils/writeFileAtomically';
 
 /** Holds speech for fixed sentences, which belongs to no account. */
 export const SHARED_MEDIA_DIRECTORY = 'templates';
@@ -37,18 +37,8 @@ export class MediaStore {
     return fs.readFile(this.getPath(key));
   }
 
-  /** The file appears whole or not at all. */
-  async writeFile(key: string, bytes: Uint8Array): Promise<void> {
-    const filePath = this.getPath(key);
-    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-    await fs.mkdir(path.dirname(filePath), {recursive: true});
-    try {
-      await fs.writeFile(temporaryPath, bytes, {flush: true});
-      await fs.rename(temporaryPath, filePath);
-    } catch (error) {
-      await fs.rm(temporaryPath, {force: true});
-      throw error;
-    }
+  writeFile(key: string, bytes: Uint8Array): Promise<void> {
+    return writeFileAtomically(this.getPath(key), bytes);
   }
 
   async listDirectory(key = ''): Promise<string[]> {

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {range} from 'es-toolkit';
 import {strFromU8, unzipSync} from 'fflate';
+import {sql} from 'kysely';
+import {RATE_LIMITS} from '../../services/limits';
 import {runMaintenance} from '../../services/maintenance';
 import {waitUntil} from '../../test/waitUntil';
 import {backend, user} from './setUpBackend';
@@ -207,6 +209,41 @@ describe('an account', () => {
     expect(
       Object.keys(files).filter(name => name.startsWith('photos/')),
     ).toEqual([`photos/${history[0].imageId}.jpeg`]);
+  });
+});
+
+describe('a database too large to rewrite at once', () => {
+  /** Deletion frees pages, and only VACUUM returns them. */
+  async function isRewritten() {
+    const {rows} = await sql`PRAGMA freelist_count`.execute(
+      backend.context.database,
+    );
+    return rows[0].freelist_count === 0;
+  }
+
+  // prettier-ignore
+  it.each([
+    ['at 04:00 in Japan', '06-10T12:00', ['06-10T13:00', '06-11T03:55', '06-11T04:05']],
+    ['at the next 04:00 when the deletion is under an hour old', '06-11T03:45', ['06-11T04:15', '06-11T05:00', '06-12T04:55']],
+    ['after a week of missed nights', '06-10T12:00', ['06-17T11:00', '06-17T13:00']],
+  ])('is rewritten %s', async (_name, deletionTime, maintenanceTimes) => {
+    const setTime = time => backend.clock.setTime(`2027-${time}:00+09:00`);
+    setTime(deletionTime);
+    const {explanationTexts, accountTexts} = await createActivity(user);
+    await backend.context.rateLimiter.consumePoints(
+      'vacuumedMegabytes',
+      'server',
+      RATE_LIMITS.vacuumedMegabytes.points,
+    );
+    await user.call('deleteAccount');
+    for (const time of maintenanceTimes) {
+      expect(await isRewritten()).toBe(false);
+      setTime(time);
+      await runMaintenance(backend.context);
+    }
+
+    expect(await isRewritten()).toBe(true);
+    expect(backend.findStoredTexts([...explanationTexts, ...accountTexts])).toEqual([]);
   });
 });
 

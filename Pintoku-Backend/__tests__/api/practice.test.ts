@@ -1,6 +1,7 @@
 import {findKanjiWithoutRuby, stripRuby} from '@pintoku/common';
 import {findUnit} from '@pintoku/engine';
-import {intersection} from 'es-toolkit';
+import {difference, intersection, noop} from 'es-toolkit';
+import {waitUntil} from '../../test/waitUntil';
 import {backend, user} from './setUpBackend';
 
 let explanation;
@@ -182,6 +183,57 @@ describe('review', () => {
   });
 });
 
+describe('while the workers are busy', () => {
+  /** Lets the prefetches finish; no later generation ever does. */
+  async function blockGenerator() {
+    await Promise.all(backend.context.prefetchedProblems.values());
+    backend.generator.generateSimilarProblems = () => new Promise(noop);
+  }
+
+  it('serves the practice and the review that follow their listings', async () => {
+    await answerProblem(problems[0], 1);
+    backend.clock.advanceDays(1);
+    const [review] = (await listReviews()).reviews;
+    await user.call('createPracticeProblems', {id: explanation.id});
+    await blockGenerator();
+
+    expect(
+      (await user.call('createPracticeProblems', {id: explanation.id}))
+        .problems,
+    ).toHaveLength(3);
+    expect(await user.getCode('openReview', {id: review.id})).toBe('OK');
+  });
+
+  it('serves the first sheet of a unit from the problems prepared at start-up', async () => {
+    const {generateSimilarProblems} = backend.generator;
+    const {unitId} = explanation;
+    backend.generator.generateSimilarProblemsWhenIdle = async (source, seed) =>
+      source.unitId === unitId ? generateSimilarProblems(source, seed) : [];
+    await backend.context.sheetProblems.fillWhenIdle();
+    await blockGenerator();
+
+    expect(
+      await user.getCode('createWorksheet', {
+        profileId: user.profileId,
+        unitId,
+      }),
+    ).toBe('OK');
+  });
+});
+
+it('generates practice on request after its prefetch failed', async () => {
+  const {id} = await user.explainProblem();
+  const generateProblems = jest
+    .spyOn(backend.generator, 'generateSimilarProblems')
+    .mockRejectedValueOnce(new Error('worker crashed'));
+  await user.call('listSimilarProblems', {id});
+  await waitUntil(() => generateProblems.mock.calls.length > 0);
+
+  expect(
+    (await user.call('createPracticeProblems', {id})).problems,
+  ).toHaveLength(3);
+});
+
 describe('for parents', () => {
   it('reports first tries by Japan-time day and by unit, and recurring mistakes', async () => {
     await answerProblem(problems[0], -1);
@@ -260,13 +312,26 @@ describe('for parents', () => {
     });
   });
 
-  it("keeps a sheet within the child's grade when its unit spans grades", async () => {
+  async function fetchSheet(unitId) {
     const {url} = await user.call('createWorksheet', {
       profileId: user.profileId,
-      unitId: 'E1/sequences',
+      unitId,
     });
-    const html = await (await backend.anonymous.fetchPath(url)).text();
-    const cells = html.match(/<li>.*?<\/li>/g);
+    return (await backend.anonymous.fetchPath(url)).text();
+  }
+
+  const listCells = html => html.match(/<li>.*?<\/li>/g);
+
+  it('prints new problems on a second sheet', async () => {
+    const {unitId} = await user.explainProblem({problemText: '3472+2859'});
+    const firstCells = listCells(await fetchSheet(unitId));
+    const secondCells = listCells(await fetchSheet(unitId));
+
+    expect(difference(secondCells, firstCells).length).toBeGreaterThan(16);
+  });
+
+  it("keeps a sheet within the child's grade when its unit spans grades", async () => {
+    const cells = listCells(await fetchSheet('E1/sequences'));
 
     expect(cells).toHaveLength(20);
     expect(cells.join()).not.toMatch(/\d{4}|\d\.\d/);
@@ -274,11 +339,7 @@ describe('for parents', () => {
 
   it('prints a sheet with furigana, an answer page and no outside resource', async () => {
     const {units} = await user.call('listUnits', {grade: 'E1'});
-    const {url} = await user.call('createWorksheet', {
-      profileId: user.profileId,
-      unitId: explanation.unitId,
-    });
-    const html = await (await backend.anonymous.fetchPath(url)).text();
+    const html = await fetchSheet(explanation.unitId);
     const [, problemPage, answerPage] = html.split('<section class="sheet">');
 
     expect(units.flatMap(unit => findKanjiWithoutRuby(unit.topic))).toEqual([]);

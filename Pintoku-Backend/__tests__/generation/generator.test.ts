@@ -161,7 +161,10 @@ it('caches the fixed sentences of units and nothing else', async () => {
   const staleFile = `${'0'.repeat(64)}.mp3`;
   await writeFile(path.join(cacheDirectory, staleFile), '');
   const runTask = createTaskRunner({...getSettings(), cacheDirectory});
-  await warmSpeechCache(cacheDirectory, runTask, ['E1/additionWithCarry']);
+  await warmSpeechCache(cacheDirectory, runTask, {
+    onError: console.error,
+    unitIds: ['E1/additionWithCarry'],
+  });
   const files = await readdir(cacheDirectory);
   expect(files).not.toContain(staleFile);
   await Promise.all(

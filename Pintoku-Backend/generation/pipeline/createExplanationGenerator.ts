@@ -1,5 +1,6 @@
 import {omit, pick} from 'es-toolkit';
 import path from 'node:path';
+import {isAbortError} from '../../utils/isAbortError';
 import {createModelClient} from '../model/ModelClient';
 import {replyWithModel} from '../model/replyWithModel';
 import {WORKER_SETTING_NAMES, type GenerationSettings} from '../settings';
@@ -56,7 +57,7 @@ export async function createExplanationGenerator({
     taskTimeoutMs: stageTimeoutMs,
   });
   const reportError = (error: unknown) => {
-    if ((error as Error).name !== 'AbortError') {
+    if (!isAbortError(error)) {
       onError(error);
     }
     return null;
@@ -143,10 +144,9 @@ export async function createExplanationGenerator({
       : undefined,
     async warmSpeechCache() {
       if (settings.cacheDirectory) {
-        await warmSpeechCache(
-          settings.cacheDirectory,
-          pool.runTaskWhenIdle,
-        ).catch(reportError);
+        await warmSpeechCache(settings.cacheDirectory, pool.runTaskWhenIdle, {
+          onError,
+        }).catch(reportError);
       }
     },
     close: () => pool.close(),

@@ -1,7 +1,8 @@
 import {createHash} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {readFile, rename, writeFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {writeFileAtomically} from '../../utils/writeFileAtomically';
 import type {OpenJTalk} from '../openJTalk';
 import type {ClipEncoder} from './audio';
 import {spellForSynthesizer} from './pronunciation';
@@ -35,10 +36,10 @@ export class SentenceSynthesizer {
     const texts = spellForSynthesizer(this.openJTalk, sentence.spokenMarkup);
     const file = this.getCacheFile(texts, sentence);
     if (!existsSync(file)) {
-      const clip = await this.synthesizeTexts(texts, sentence);
-      const temporaryFile = `${file}.${process.pid}`;
-      await writeFile(temporaryFile, clip, {flush: true});
-      await rename(temporaryFile, file);
+      await writeFileAtomically(
+        file,
+        await this.synthesizeTexts(texts, sentence),
+      );
     }
     return path.basename(file);
   }

@@ -1,0 +1,3 @@
+export function isAbortError(error: unknown): boolean {
+  return (error as Error).name === 'AbortError';
+}
