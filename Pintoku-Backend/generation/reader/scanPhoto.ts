@@ -7,9 +7,10 @@ import {findTextRegions, keepRegions} from './image/textRegions';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Models} from './recognition/models';
 import {recognizeLines, type RecognizedLine} from './recognition/recognizeLine';
-import {getBestText} from './recognition/tokens';
+import {joinBestTexts} from './recognition/tokens';
 import {isHandwritten} from './text/handwriting';
 import {selectLines, type LineSelection} from './text/selectLines';
+import {trimMargins} from './text/trimMargins';
 
 /** More ink than any single problem has; the limits bound the time spent on a page or on noise. */
 const MAX_COMPONENT_COUNT = 2500;
@@ -36,7 +37,11 @@ async function scanPage(page: Page, models: Models): Promise<Scan | null> {
   if (lines.length > MAX_LINE_COUNT) {
     return null;
   }
-  const recognizedLines = await recognizeLines(page, lines, models);
+  const recognizedLines = await trimMargins(
+    await recognizeLines(page, lines, models),
+    page,
+    models,
+  );
   const selection = selectLines(recognizedLines, graphics, page);
   const countCharacters = (group: RecognizedLine[]) =>
     sumBy(group, line => line.characterCount);
@@ -130,7 +135,7 @@ export async function scanPhoto(
   const refersToFigure = wholeScan?.problemLines.some(
     line =>
       line.legibility >= CLEAR_LEGIBILITY &&
-      FIGURE_WORD_PATTERN.test(line.tokens.map(getBestText).join('')),
+      FIGURE_WORD_PATTERN.test(joinBestTexts(line.tokens)),
   );
   return {
     scan:

@@ -36,3 +36,9 @@ export function containsCenter(outer: Box, inner: Box): boolean {
   const y = getCenterY(inner);
   return x > outer.left && x < outer.right && y > outer.top && y < outer.bottom;
 }
+
+export const containsBox = (outer: Box, inner: Box) =>
+  outer.left <= inner.left &&
+  outer.top <= inner.top &&
+  outer.right >= inner.right &&
+  outer.bottom >= inner.bottom;

@@ -20,3 +20,22 @@ export function findClusters<Member>(
   }
   return clusters;
 }
+
+/** Splits `items`, which are sorted by `getPosition`, wherever two neighbours are more than `maxGap` apart. */
+export function splitRuns<Item>(
+  items: Item[],
+  maxGap: number,
+  getPosition: (item: Item) => number = Number,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    if (
+      index === 0 ||
+      getPosition(item) - getPosition(items[index - 1]) > maxGap
+    ) {
+      runs.push([]);
+    }
+    runs.at(-1)!.push(item);
+  });
+  return runs;
+}

@@ -1,6 +1,7 @@
 import {partition} from 'es-toolkit';
-import {getHeight, getWidth, type Box} from './box';
-import {dilatePlane, getQuantile, poolPlane, type Plane} from './plane';
+import {getHeight, getWidth, mergeBoxes, type Box} from './box';
+import {dilatePlane, findCellMaxima, listCellBounds} from './filters';
+import type {Plane} from './plane';
 
 const CELL_SIZE = 5;
 const MIN_INK = 0.05;
@@ -26,7 +27,7 @@ const DISCARDED = -2;
 /** Marks ink relative to the darkest stroke nearby, so that pencil beside print survives. */
 function markInk(ink: Plane): {labels: Int32Array; floor: number} {
   const {width, height, data} = ink;
-  const {maxima} = poolPlane(ink, CELL_SIZE);
+  const maxima = findCellMaxima(ink, CELL_SIZE);
   const sortedPeaks = maxima.data.toSorted();
   const printInk = Math.min(
     sortedPeaks.at(-Math.min(20, Math.ceil(0.03 * sortedPeaks.length)))!,
@@ -40,32 +41,43 @@ function markInk(ink: Plane): {labels: Int32Array; floor: number} {
   const ridgeFloor = Math.max(MIN_INK, noiseInk, printInk * 0.13);
   const nearbyPeaks = dilatePlane(maxima, 1);
   const labels = new Int32Array(ink.data.length);
-  for (let index = 0; index < data.length; index++) {
-    const value = data[index];
-    if (value <= ridgeFloor) {
+  const lefts = listCellBounds(width, maxima.width);
+  const tops = listCellBounds(height, maxima.height);
+  for (let cellIndex = 0; cellIndex < maxima.data.length; cellIndex++) {
+    if (maxima.data[cellIndex] <= ridgeFloor) {
       continue;
     }
-    const x = index % width;
-    const y = (index - x) / width;
-    const above = y >= 2 ? data[index - 2 * width] : 0;
-    const below = y < height - 2 ? data[index + 2 * width] : 0;
-    // Blur fades a thin fraction bar and fills the gap between it and the digits.
-    const isRidge = above + below < 1.3 * value;
-    const isValley = value < 0.85 * Math.min(above, below);
-    const nearbyPeak =
-      nearbyPeaks.data[
-        Math.floor((y * maxima.height) / height) * maxima.width +
-          Math.floor((x * maxima.width) / width)
-      ];
-    if (
-      isRidge
-        ? value > 0.15 * nearbyPeak
-        : !isValley && value > Math.max(floor, 0.4 * nearbyPeak)
-    ) {
-      labels[index] = UNVISITED;
+    const column = cellIndex % maxima.width;
+    const row = (cellIndex - column) / maxima.width;
+    const nearbyPeak = nearbyPeaks.data[cellIndex];
+    const minRidgeInk = Math.max(ridgeFloor, 0.15 * nearbyPeak);
+    const minInk = Math.max(floor, 0.4 * nearbyPeak);
+    for (let y = tops[row]; y < tops[row + 1]; y++) {
+      for (let x = lefts[column]; x < lefts[column + 1]; x++) {
+        const index = y * width + x;
+        const value = data[index];
+        if (value <= minRidgeInk) {
+          continue;
+        }
+        const above = y >= 2 ? data[index - 2 * width] : 0;
+        const below = y < height - 2 ? data[index + 2 * width] : 0;
+        // Blur fades a thin fraction bar and fills the gap between it and the digits.
+        const isRidge = above + below < 1.3 * value;
+        const isValley = value < 0.85 * Math.min(above, below);
+        if (isRidge || (!isValley && value > minInk)) {
+          labels[index] = UNVISITED;
+        }
+      }
     }
   }
   return {labels, floor};
+}
+
+function includePixel(box: Box, x: number, y: number): void {
+  box.left = Math.min(box.left, x);
+  box.top = Math.min(box.top, y);
+  box.right = Math.max(box.right, x + 1);
+  box.bottom = Math.max(box.bottom, y + 1);
 }
 
 export function findComponents(ink: Plane): Segmentation {
@@ -87,10 +99,7 @@ export function findComponents(ink: Plane): Segmentation {
     for (let head = 0; head < pixelCount; head++) {
       const x = queue[head] % width;
       const y = (queue[head] - x) / width;
-      box.left = Math.min(box.left, x);
-      box.top = Math.min(box.top, y);
-      box.right = Math.max(box.right, x + 1);
-      box.bottom = Math.max(box.bottom, y + 1);
+      includePixel(box, x, y);
       peakInk = Math.max(peakInk, data[queue[head]]);
       for (
         let row = Math.max(y - 1, 0);
@@ -120,18 +129,29 @@ export function findComponents(ink: Plane): Segmentation {
   return {components, labels};
 }
 
+/** Returns the pixels of `component` at `indexes` as a component with the same label. */
+export function createComponentPart<Whole extends Component>(
+  component: Whole,
+  indexes: number[],
+  width: number,
+): Whole {
+  const part = {
+    ...component,
+    ...mergeBoxes([]),
+    pixelIndexes: Int32Array.from(indexes),
+  };
+  indexes.forEach(index =>
+    includePixel(part, index % width, Math.floor(index / width)),
+  );
+  return part;
+}
+
 /** Returns faint specks to the paper. Their grey ink stays visible to the recognizer, in case one is a decimal point. */
 export function removeSpecks(
   {components, labels}: Segmentation,
   glyphHeight: number,
+  glyphInk: number,
 ): Segmentation {
-  const glyphs = components.filter(
-    component => getHeight(component) > 0.5 * glyphHeight,
-  );
-  const glyphInk = getQuantile(
-    glyphs.map(glyph => glyph.peakInk),
-    0.5,
-  );
   const [specks, others] = partition(components, component => {
     const size =
       Math.max(getWidth(component), getHeight(component)) / glyphHeight;

@@ -1,21 +1,13 @@
 import {clamp} from 'es-toolkit';
 import sharp from 'sharp';
-import {
-  createPlane,
-  dilatePlane,
-  erodePlane,
-  poolPlane,
-  resizePlane,
-  type Plane,
-} from './plane';
+import {extractInk} from './extractInk';
+import {createPlane, type Plane} from './plane';
 
 const MAX_SIDE = 1600;
 const MAX_PIXEL_COUNT = 1_000_000;
 /** Smaller crops are enlarged, so that a stroke is several pixels wide. */
 const MIN_SHORT_SIDE = 96;
 const MAX_ENLARGEMENT = 3;
-/** In cells: wider than any stroke. */
-const PAPER_RADIUS = 3;
 
 export interface Photo {
   /** Luminance from 0 to 255, with dark text on a light ground. */
@@ -38,44 +30,6 @@ function flattenAlpha(grey: Plane, alpha: Buffer): void {
   );
 }
 
-function measureVariation({width, data}: Plane): number {
-  let variation = 0;
-  for (let index = width + 1; index < data.length; index++) {
-    if (index % width > 0) {
-      variation +=
-        (data[index] - data[index - 1]) ** 2 +
-        (data[index] - data[index - width]) ** 2;
-    }
-  }
-  return variation;
-}
-
-/** A maximum filter removes dark text but spreads light text. Shadows affect both filters alike. */
-function hasLightText(cells: Plane): boolean {
-  return (
-    measureVariation(dilatePlane(cells, PAPER_RADIUS)) >
-    2 * measureVariation(erodePlane(cells, PAPER_RADIUS))
-  );
-}
-
-/** Estimates the paper by a morphological closing, which removes strokes and keeps shadows. */
-function extractInk(grey: Plane, cells: Plane): Plane {
-  const paperCells = erodePlane(
-    dilatePlane(cells, PAPER_RADIUS),
-    PAPER_RADIUS + 1,
-  );
-  const ink = resizePlane(paperCells, grey.width, grey.height);
-  for (let index = 0; index < ink.data.length; index++) {
-    const paper = ink.data[index];
-    // The lower bound keeps sensor noise in near-black areas from becoming ink.
-    ink.data[index] = Math.max(
-      0,
-      (paper - grey.data[index]) / Math.max(paper, 60),
-    );
-  }
-  return ink;
-}
-
 /** Rejects when `image` is not in a format that sharp decodes. */
 export async function decodePhoto(image: Buffer): Promise<Photo> {
   const source = sharp(image, {autoOrient: true, failOn: 'error'});
@@ -94,14 +48,10 @@ export async function decodePhoto(image: Buffer): Promise<Photo> {
   if (hasAlpha) {
     flattenAlpha(grey, await source.extractChannel('alpha').raw().toBuffer());
   }
-  const cells = poolPlane(
-    grey,
-    Math.max(5, 3 * scale, Math.max(grey.width, grey.height) / 100),
-  ).means;
-  if (hasLightText(cells)) {
-    for (const plane of [grey, cells]) {
-      plane.data = plane.data.map(value => 255 - value);
-    }
-  }
-  return {grey, ink: extractInk(grey, cells)};
+  const cellSize = Math.max(
+    5,
+    3 * scale,
+    Math.max(grey.width, grey.height) / 100,
+  );
+  return {grey, ink: extractInk(grey, cellSize)};
 }

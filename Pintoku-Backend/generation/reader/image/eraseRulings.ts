@@ -3,6 +3,7 @@ import {getQuantile, type Plane} from './plane';
 
 const MIN_RULING_INK = 0.06;
 const PROBE_COUNT = 40;
+const PROBE_LENGTH = 4;
 const MAX_MISSED_PROBE_COUNT = 3;
 const MAX_CROSSING_COUNT = 240;
 const HALF_WIDTH = 5;
@@ -65,6 +66,7 @@ function measureRuling(
   start: Point,
   end: Point,
 ): number | null {
+  const peaks: number[] = [];
   const thinPeaks: number[] = [];
   let missCount = 0;
   for (let probeIndex = 0; probeIndex < PROBE_COUNT; probeIndex++) {
@@ -72,9 +74,18 @@ function measureRuling(
       start[0] + ((end[0] - start[0]) * (probeIndex + 0.5)) / PROBE_COUNT,
     );
     const across = interpolateAcross(start, end, along);
+    const nextAlong = Math.min(along + PROBE_LENGTH, end[0]);
+    const nextAcross = interpolateAcross(start, end, nextAlong);
     let peak = 0;
     for (let offset = -2; offset <= 2; offset++) {
-      peak = Math.max(peak, readInk(ink, axis, along, across + offset));
+      // Unlike a speck of noise, a ruling is as dark a few pixels further on.
+      peak = Math.max(
+        peak,
+        Math.min(
+          readInk(ink, axis, along, across + offset),
+          readInk(ink, axis, nextAlong, nextAcross + offset),
+        ),
+      );
     }
     if (peak < MIN_RULING_INK * 0.7 && ++missCount > MAX_MISSED_PROBE_COUNT) {
       return null;
@@ -84,13 +95,15 @@ function measureRuling(
         readInk(ink, axis, along, across + offset),
       ),
     );
+    peaks.push(peak);
     if (flankInk < 0.4 * peak) {
       thinPeaks.push(peak);
     }
   }
   // Tightly cropped, blurred text also spans the photo, but not as a thin line.
   return thinPeaks.length >= PROBE_COUNT / 5
-    ? getQuantile(thinPeaks, 0.5)
+    ? // A line through noise and text has no level of its own, and must not erase the text.
+      Math.min(getQuantile(thinPeaks, 0.5), 1.6 * getQuantile(peaks, 0.15))
     : null;
 }
 

@@ -8,7 +8,7 @@ import {
 } from './components';
 import {mergeDashes} from './dashes';
 import type {Photo} from './decodePhoto';
-import {createRotation, rotatePlane, type Plane} from './plane';
+import {createRotation, getQuantile, rotatePlane, type Plane} from './plane';
 import {splitTouchingBars} from './touchingBars';
 
 const MAX_SKEW_DEGREES = 24;
@@ -20,6 +20,8 @@ export interface Page extends Segmentation {
   ink: Plane;
   /** The height of a typical full-size character, in pixels. */
   glyphHeight: number;
+  /** The ink at the core of such a character's strokes. */
+  glyphInk: number;
   /** Returns the luminance in page coordinates, 0 outside the photo. Unlike `ink`, it keeps filled areas. */
   createGreyPlane(): Plane;
   /** The distance in pixels from `component` to the nearest edge of the photo. */
@@ -111,13 +113,21 @@ export function createPage(
   const ink = rotatePlane(source, rotation);
   const segmentation = mergeDashes(findComponents(ink), width);
   const glyphHeight = estimateGlyphSize(segmentation.components.map(getHeight));
+  const glyphInk = getQuantile(
+    segmentation.components
+      .filter(component => getHeight(component) > 0.5 * glyphHeight)
+      .map(glyph => glyph.peakInk),
+    0.5,
+  );
   return {
     ...removeSpecks(
       splitTouchingBars(segmentation, width, glyphHeight),
       glyphHeight,
+      glyphInk,
     ),
     ink,
     glyphHeight,
+    glyphInk,
     createGreyPlane: () => rotatePlane(photo.grey, rotation),
     getEdgeDistance: ({pixelIndexes}) =>
       pixelIndexes.reduce(

@@ -9,6 +9,17 @@ export function createPlane(width: number, height: number): Plane {
   return {width, height, data: new Float32Array(width * height)};
 }
 
+export function mapPlane(
+  {width, height, data}: Plane,
+  getValue: (value: number, index: number) => number,
+): Plane {
+  const result = createPlane(width, height);
+  for (let index = 0; index < data.length; index++) {
+    result.data[index] = getValue(data[index], index);
+  }
+  return result;
+}
+
 /** Interpolates bilinearly; everything outside the plane is 0. */
 export function samplePlane(
   {width, height, data}: Plane,
@@ -130,62 +141,6 @@ export function resampleColumns(
   }
   return result;
 }
-
-/** Returns the mean and the maximum of each cell of about `cellSize` pixels square. */
-export function poolPlane(
-  {width, height, data}: Plane,
-  cellSize: number,
-): {means: Plane; maxima: Plane} {
-  const columnCount = Math.ceil(width / cellSize);
-  const rowCount = Math.ceil(height / cellSize);
-  const means = createPlane(columnCount, rowCount);
-  const maxima = createPlane(columnCount, rowCount);
-  const pixelCounts = new Int32Array(columnCount * rowCount);
-  const columns = Int32Array.from(
-    {length: width},
-    (_, x) => (x * columnCount) / width,
-  );
-  for (let y = 0; y < height; y++) {
-    const rowOffset = Math.floor((y * rowCount) / height) * columnCount;
-    for (let x = 0; x < width; x++) {
-      const value = data[y * width + x];
-      const cellIndex = rowOffset + columns[x];
-      means.data[cellIndex] += value;
-      pixelCounts[cellIndex]++;
-      if (value > maxima.data[cellIndex]) {
-        maxima.data[cellIndex] = value;
-      }
-    }
-  }
-  pixelCounts.forEach((pixelCount, index) => (means.data[index] /= pixelCount));
-  return {means, maxima};
-}
-
-/** Filters each row with its maximum (`sign` 1) or minimum (-1), and transposes the result. */
-function filterRows(
-  {width, height, data}: Plane,
-  radius: number,
-  sign: number,
-): Plane {
-  const result = createPlane(height, width);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      let extreme = -Infinity;
-      const lastX = Math.min(x + radius, width - 1);
-      for (let windowX = Math.max(x - radius, 0); windowX <= lastX; windowX++) {
-        extreme = Math.max(extreme, sign * data[y * width + windowX]);
-      }
-      result.data[x * height + y] = sign * extreme;
-    }
-  }
-  return result;
-}
-
-export const dilatePlane = (plane: Plane, radius: number) =>
-  filterRows(filterRows(plane, radius, 1), radius, 1);
-
-export const erodePlane = (plane: Plane, radius: number) =>
-  filterRows(filterRows(plane, radius, -1), radius, -1);
 
 /** Joins column ranges of equally high planes from left to right, with `gap` empty columns around each. */
 export function joinColumns(

@@ -1,20 +1,23 @@
-import {difference, inRange, partition, sortBy} from 'es-toolkit';
+import {difference, inRange, minBy, partition, sortBy, union} from 'es-toolkit';
 import {
+  containsBox,
   containsCenter,
   getCenterX,
   getCenterY,
   getGap,
   getHeight,
   getHorizontalGap,
-  getVerticalGap,
   getWidth,
+  mergeBoxes,
 } from '../image/box';
 import type {Component} from '../image/components';
 import type {Page} from '../image/page';
+import {findCrossedGlyphs} from './crossedGlyphs';
 import {createAnswerBox, groupEnclosures} from './enclosures';
 import {createLine, groupLines, isGlyph} from './lines';
 import {
   isBar,
+  isFramePiece,
   isHollowRectangle,
   isOverlineWithHook,
   MAX_BAR_WIDTH,
@@ -77,8 +80,10 @@ function isGraphic(glyph: Glyph, page: Page): boolean {
   );
 }
 
-function isRuby(line: Line, base: Line): boolean {
+function isRuby(line: Line, base: Line, page: Page): boolean {
   if (
+    // The top stroke of う.
+    getHeight(mergeBoxes([line, base])) < 1.15 * page.glyphHeight ||
     line.glyphHeight > 0.68 * base.glyphHeight ||
     getHorizontalGap(line, base) > 0.3 * base.glyphHeight
   ) {
@@ -105,25 +110,95 @@ function trimLeadingSliver(line: Line, page: Page): Line {
     : line;
 }
 
-/** The last characters of a wrapped sentence, such as う。, are too few to show their own size. */
-function inheritGlyphHeight(line: Line, index: number, lines: Line[]): Line {
-  const previous = lines[index - 1];
-  const isEndOfSentence =
-    previous &&
-    getWidth(line) < 3 * previous.glyphHeight &&
-    getWidth(previous) > 10 * previous.glyphHeight &&
-    Math.abs(line.left - previous.left) < 2 * previous.glyphHeight &&
-    getVerticalGap(line, previous) < 1.6 * previous.glyphHeight;
-  return isEndOfSentence
-    ? {...line, glyphHeight: Math.max(line.glyphHeight, previous.glyphHeight)}
-    : line;
+/** The last characters of a wrapped sentence, such as う。, are too few to show their own size, and so fall apart. */
+function joinLastCharacters(lines: Line[], previous: Line): Line[] {
+  const {glyphHeight} = previous;
+  const fragments = lines.filter(
+    line =>
+      getWidth(line) < 3 * glyphHeight &&
+      inRange((line.left - previous.left) / glyphHeight, -2, 4.5) &&
+      inRange(
+        (getCenterY(line) - previous.getAxisY(line.left)) / glyphHeight,
+        0.8,
+        3,
+      ),
+  );
+  const first = minBy(
+    fragments.filter(
+      line => Math.max(getWidth(line), getHeight(line)) > 0.5 * glyphHeight,
+    ),
+    line => line.top,
+  );
+  if (!first) {
+    return lines;
+  }
+  const parts = fragments.filter(
+    line =>
+      line === first ||
+      (getGap(line, first) < glyphHeight &&
+        getHeight(mergeBoxes([line, first])) < 1.2 * glyphHeight),
+  );
+  const joined = createLine(parts.flatMap(part => part.items));
+  joined.glyphHeight = Math.max(joined.glyphHeight, glyphHeight);
+  return difference(lines.with(lines.indexOf(first), joined), parts);
+}
+
+/** Furigana, a kanji's top stroke and the rest of it pass for a fraction, but one that sits above its line. */
+function findRaisedFractions(line: Line): Item[] {
+  const [glyphs, structures] = partition(line.items, isGlyph);
+  if (glyphs.length < 8 || structures.length === 0) {
+    return [];
+  }
+  const {getAxisY, glyphHeight} = createLine(glyphs);
+  return structures.filter(
+    structure =>
+      structure.kind === 'fraction' &&
+      structure.bottom < getAxisY(getCenterX(structure)) + 0.65 * glyphHeight,
+  );
+}
+
+function groupTextLines(
+  items: Item[],
+  glyphs: Glyph[],
+  strokes: Glyph[],
+  page: Page,
+): Line[] {
+  const draftLines = groupLines(items);
+  const falseFractions = draftLines.flatMap(findRaisedFractions);
+  const freedGlyphs = [
+    ...findCrossedGlyphs(strokes, draftLines, page),
+    ...glyphs.filter(glyph =>
+      falseFractions.some(fraction => containsBox(fraction, glyph)),
+    ),
+  ];
+  const lines =
+    freedGlyphs.length > 0
+      ? groupLines(union(difference(items, falseFractions), freedGlyphs))
+      : draftLines;
+  const isTextSized = (line: Line) =>
+    line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight);
+  const bases = lines.filter(isTextSized);
+  const baseLines = lines.filter(
+    line => !bases.some(base => isRuby(line, base, page)),
+  );
+  return baseLines
+    .filter(
+      line =>
+        line.glyphHeight > 0.8 * page.glyphHeight &&
+        getWidth(line) > 8 * line.glyphHeight,
+    )
+    .reduce(joinLastCharacters, baseLines)
+    .filter(isTextSized)
+    .map(line => trimLeadingSliver(line, page));
 }
 
 export function analyzeLayout(page: Page): Layout {
-  const glyphs = page.components.map((component): Glyph => ({
-    ...component,
-    kind: 'glyph',
-  }));
+  const glyphs = page.components
+    .filter(component => !isFramePiece(component, page))
+    .map((component): Glyph => ({
+      ...component,
+      kind: 'glyph',
+    }));
   // The grid behind 筆算 must not be taken for one of its rows.
   const [wideGraphics, textItems] = partition(
     groupRectangles(glyphs, page),
@@ -154,14 +229,9 @@ export function analyzeLayout(page: Page): Layout {
   const graphics = others.filter(
     glyph => isGraphic(glyph, page) && !hugsFraction(glyph),
   );
-  const lines = groupLines(
-    difference(items, [...underlines, ...graphics]),
-  ).filter(line => line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight));
+  const strokes = [...underlines, ...graphics];
   return {
-    lines: lines
-      .filter(line => !lines.some(base => isRuby(line, base)))
-      .map(line => trimLeadingSliver(line, page))
-      .map(inheritGlyphHeight),
+    lines: groupTextLines(difference(items, strokes), glyphs, strokes, page),
     graphics,
   };
 }

@@ -1,4 +1,4 @@
-import {clamp, sortBy, sumBy} from 'es-toolkit';
+import {clamp, maxBy, sortBy, sumBy} from 'es-toolkit';
 import {
   containsCenter,
   getCenterX,
@@ -101,7 +101,14 @@ export function createLine(items: Item[]): Line {
       .map(getHeight),
   );
   const glyphHeight = Math.max(
-    Math.min(getQuantile(stacks.map(getHeight), 0.75), 1.15 * leadingHeight),
+    Math.min(
+      getQuantile(stacks.map(getHeight), 0.75),
+      1.15 * leadingHeight,
+      // Furigana and the dots of a frame make stacks taller than any character.
+      bands.length < 20
+        ? Infinity
+        : 1.15 * getQuantile(bands.map(getHeight), 0.94),
+    ),
     0.64 * Math.max(leadingHeight, ...bands.filter(isEnclosure).map(getHeight)),
     0.4 * Math.max(...bands.map(getHeight)),
   );
@@ -137,7 +144,12 @@ function continuesLine(line: Line, fragment: Line): boolean {
   if (getVerticalGap(line, fragment) > line.glyphHeight) {
     return false;
   }
-  const glyphHeight = Math.max(getReach(line), getReach(fragment));
+  // An illustration beside a paragraph must not gather its lines into one.
+  const wider = maxBy([line, fragment], getWidth);
+  const glyphHeight = Math.min(
+    Math.max(getReach(line), getReach(fragment)),
+    wider.items.length < 12 ? Infinity : 1.5 * getReach(wider),
+  );
   const isSpeck =
     Math.max(getWidth(fragment), getHeight(fragment)) < 0.2 * glyphHeight;
   if (

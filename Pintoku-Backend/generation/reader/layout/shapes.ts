@@ -1,7 +1,8 @@
-import {getHeight, getWidth} from '../image/box';
+import {maxBy} from 'es-toolkit';
+import {getCenterX, getHeight, getWidth} from '../image/box';
 import type {Component} from '../image/components';
 import type {Page} from '../image/page';
-import {getQuantile} from '../image/plane';
+import {getQuantile, samplePlane} from '../image/plane';
 
 /** In glyph heights; a longer horizontal line is an axis or a number line. */
 export const MAX_BAR_WIDTH = 14;
@@ -65,6 +66,42 @@ export function isHollowRectangle(component: Component, page: Page): boolean {
     Object.values(traceOutline(component, page)).every(
       distances => getQuantile(distances, 0.85) <= tolerance,
     )
+  );
+}
+
+/** A faint, thin, upright stroke whose grey ink runs on above or below: thresholding has broken the side of a frame. */
+export function isFramePiece(component: Component, page: Page): boolean {
+  const {ink, glyphHeight, glyphInk} = page;
+  if (
+    component.peakInk > 0.7 * glyphInk ||
+    getWidth(component) > 3 + 0.12 * glyphHeight + 0.1 * getHeight(component) ||
+    getHeight(component) < 1.3 * getWidth(component)
+  ) {
+    return false;
+  }
+  const flankDistance = Math.max(3, 0.18 * glyphHeight);
+  const measureExtension = (startY: number, direction: number) => {
+    let x = getCenterX(component);
+    let missCount = 0;
+    let length = 0;
+    for (; length < 2 * glyphHeight && missCount < 2; length++) {
+      const getInk = (offset: number) =>
+        samplePlane(ink, x + offset, startY + direction * length);
+      x += maxBy([0, -1, 1], getInk)!;
+      const contrast =
+        getInk(0) - (getInk(-flankDistance) + getInk(flankDistance)) / 2;
+      const isFaintLine =
+        contrast > 0.2 * component.peakInk && getInk(0) < 0.8 * glyphInk;
+      missCount = isFaintLine ? 0 : missCount + 1;
+    }
+    return length - missCount;
+  };
+  const extension =
+    measureExtension(component.top - 1, -1) +
+    measureExtension(component.bottom, 1);
+  return (
+    extension > 0.7 * glyphHeight &&
+    extension + getHeight(component) > 2.1 * glyphHeight
   );
 }
 

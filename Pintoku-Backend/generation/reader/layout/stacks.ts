@@ -81,7 +81,12 @@ function isFractionTerm(
     item =>
       isGlyph(item) &&
       getHorizontalGap(item, box) < 0.55 * page.glyphHeight &&
-      getHeight(item) > 0.3 * page.glyphHeight &&
+      // Furigana are smaller than a term.
+      getHeight(item) >
+        Math.max(
+          0.3 * page.glyphHeight,
+          0.65 * Math.min(getHeight(box), page.glyphHeight),
+        ) &&
       -getVerticalGap(item, box) >
         0.6 * Math.min(getHeight(item), getHeight(box)) &&
       getVerticalGap(item, bar) > -0.15 * getHeight(item) &&

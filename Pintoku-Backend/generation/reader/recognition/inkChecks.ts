@@ -15,6 +15,7 @@ import {STRIP_GLYPH_HEIGHT} from './strip';
 import {
   createToken,
   getBestText,
+  joinBestTexts,
   normalizeCandidates,
   NOT_TEXT,
   type Token,
@@ -88,10 +89,9 @@ function findMergedDigits(boxes: Box[], characters: Token[]): Token[] {
 function findStackedDigits(boxes: Box[], characters: Token[]): Token[] {
   return mergeStackedBoxes(boxes)
     .filter(stack => {
-      const text = characters
-        .filter(token => findBoxesAt([stack], token, 0).length > 0)
-        .map(getBestText)
-        .join('');
+      const text = joinBestTexts(
+        characters.filter(token => findBoxesAt([stack], token, 0).length > 0),
+      );
       const parts = boxes.filter(
         box =>
           containsCenter(stack, box) && getHeight(box) > 0.3 * getHeight(stack),
@@ -124,11 +124,13 @@ interface Gap {
   followsDot: boolean;
   isHandwritten: boolean;
   stacks: Box[];
+  /** The distance between the two digits, relative to that from the second to the next character. */
+  relativePitch: number;
 }
 
 /** Returns the probability of a space in "5. 6" or "2 3/4", from the recognizer's and from the spacing. */
 function estimateSpaceProbability(
-  {followsDot, isHandwritten, stacks}: Gap,
+  {followsDot, isHandwritten, stacks, relativePitch}: Gap,
   readProbability: number,
 ): number {
   const digitHeight = Math.max(...stacks.map(getHeight));
@@ -140,7 +142,16 @@ function estimateSpaceProbability(
   }
   // Full-width digits have a pitch of 1.4, and a full-width point looks like a point and a space.
   if (!followsDot) {
-    return pitch > 1.65 ? 1 : pitch > 1.05 ? readProbability : 0;
+    if (pitch > 1.65 || (width > 0.6 && relativePitch > 1.4)) {
+      return 1;
+    }
+    // A problem number is often larger than the digits after it.
+    const differsInSize =
+      width > 0.35 && getHeight(stacks[0]) > 1.15 * getHeight(stacks.at(-1)!);
+    return Math.max(
+      pitch > 1.05 || differsInSize ? readProbability : 0,
+      differsInSize ? 0.5 : 0,
+    );
   }
   if (width > 0.75) {
     return pitch > 0.76 && leadingWidth > 0.3 && width < 1.4 ? 0.5 : 1;
@@ -171,12 +182,15 @@ function checkDigitGaps(
   characters: Token[],
   boxes: Box[],
 ): Token[] {
-  const text = characters.map(getBestText).join('');
+  const text = joinBestTexts(characters);
   return [...text.matchAll(/\d\.?(?=\d)/g)].reduce(
     (checked, {index, 0: {length}}) => {
-      const [digit, left, right] = [0, length - 1, length].map(
-        offset => characters[index + offset],
-      );
+      const [digit, left, right, next] = [
+        0,
+        length - 1,
+        length,
+        length + 1,
+      ].map(offset => characters[index + offset]);
       const stacks = mergeStackedBoxes(
         boxes.filter(
           box => box.right > digit.column - 4 && box.left < right.column + 4,
@@ -195,6 +209,10 @@ function checkDigitGaps(
           Math.min(digit.handwritingProbability, right.handwritingProbability) >
           0.5,
         stacks,
+        relativePitch:
+          next && !/[.,、。)°²³]/.test(getBestText(next))
+            ? (right.column - digit.column) / (next.column - right.column)
+            : 1,
       };
       const column = (left.column + right.column) / 2;
       const getSpace = (token: Token) =>

@@ -25,6 +25,8 @@ const MARKUP: Record<Structure['kind'], [string, string, string]> = {
 export interface RecognizedLine extends Line {
   /** The line's runs of ink, side by side on one baseline. */
   strip: Plane;
+  /** Maps a column of `strip` to the page. */
+  getPageX(column: number): number;
   tokens: Token[];
   characterCount: number;
   /** The mean probability of its characters; ink that is not text counts as 0. */
@@ -87,7 +89,7 @@ function measureLegibility(characters: Token[]): number {
   return probabilities.length === 0 ? 1 : mean(probabilities);
 }
 
-async function recognizeLine(
+export async function recognizeLine(
   page: Page,
   line: Line,
   models: Models,
@@ -122,6 +124,12 @@ async function recognizeLine(
   return {
     ...line,
     strip,
+    getPageX(column) {
+      const index = offsets.findLastIndex(
+        offset => column >= offset - RUN_GAP / 2,
+      );
+      return strips[index]?.getPageX(column - offsets[index]) ?? NaN;
+    },
     tokens: parts.flatMap(part =>
       typeof part === 'string'
         ? createToken(part, NaN)

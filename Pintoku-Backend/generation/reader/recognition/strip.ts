@@ -24,6 +24,7 @@ export interface Strip {
   plane: Plane;
   /** The run's components at the scale of `plane`, and in its columns. */
   boxes: Box[];
+  getPageX(column: number): number;
 }
 
 /** Copies the grey ink in `box`, without components other than `components` and their halo. */
@@ -123,5 +124,5 @@ export function renderStrip(
     right: (right - box.left) / step,
     bottom: bottom / step,
   }));
-  return {plane, boxes};
+  return {plane, boxes, getPageX: column => box.left + column * step};
 }

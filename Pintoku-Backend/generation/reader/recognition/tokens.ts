@@ -25,6 +25,9 @@ export interface Token {
 export const getBestText = (token: Pick<Token, 'candidates'>) =>
   token.candidates[0].text;
 
+export const joinBestTexts = (tokens: Token[]) =>
+  tokens.map(getBestText).join('');
+
 export function createToken(text: string, column: number): Token {
   return {
     candidates: [{text, probability: 1}],

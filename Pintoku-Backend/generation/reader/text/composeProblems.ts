@@ -4,12 +4,8 @@ import {areOnSameRow} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import {createToken} from '../recognition/tokens';
 import {JAPANESE_PATTERN} from './characters';
-import {
-  isFormula,
-  parseLine,
-  POINT_VALUE_PATTERN,
-  type ParsedLine,
-} from './parseLine';
+import {removeAnnotations} from './fields';
+import {isFormula, parseLine, type ParsedLine} from './parseLine';
 
 type TextLine = Box & ParsedLine;
 
@@ -70,19 +66,13 @@ function joinLines(lines: TextLine[]): string {
       ? ''
       : '\n';
   };
-  return (
-    lines
-      .map(
-        (line, index) =>
-          (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
-      )
-      .join('')
-      .replace(POINT_VALUE_PATTERN, '')
-      // Alone on the last line, う loses its top stroke.
-      .replace('しょつ。', 'しょう。')
-      .replace(/\n+/g, '\n')
-      .trim()
-  );
+  const text = lines
+    .map(
+      (line, index) =>
+        (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
+    )
+    .join('');
+  return removeAnnotations(text).replace(/\n+/g, '\n').trim();
 }
 
 /** Returns the first line of each problem: the numbered lines, or else the separate formulas. */

@@ -1,6 +1,7 @@
 import {meanBy} from 'es-toolkit';
 import {
   getBestText,
+  joinBestTexts,
   normalizeCandidates,
   type Token,
 } from '../recognition/tokens';
@@ -35,7 +36,7 @@ function restoreEqualsSign(tokens: Token[]): Token[] {
   );
   const print = characters.slice(0, Math.max(penIndex, 0));
   if (
-    !/^[^=]*[+−×÷][\d.)]+[^\d=]?$/.test(print.map(getBestText).join('')) ||
+    !/^[^=]*[+−×÷][\d.)]+[^\d=]?$/.test(joinBestTexts(print)) ||
     getPenShare(print) > 0.3 ||
     characters.some(token => getBestText(token) === '=')
   ) {
@@ -90,7 +91,7 @@ function weighPenBoundaries(tokens: Token[]): Token[] {
 
 /** A handwritten 1 is often as curved as a bracket, but a bracket would have a partner. */
 function straightenLoneBrackets(tokens: Token[]): Token[] {
-  const text = tokens.map(getBestText).join('');
+  const text = joinBestTexts(tokens);
   if (!isHandwritten(tokens) || /\(.*\)|^\d\) ?\d/.test(text)) {
     return tokens;
   }

@@ -1,8 +1,18 @@
-import {getBestText, type Token} from '../recognition/tokens';
+import {getBestText, joinBestTexts, type Token} from '../recognition/tokens';
 import {JAPANESE, JAPANESE_PATTERN} from './characters';
+import {removeBracketedPoints} from './fields';
 import {arePenTokens, isHandwritten} from './handwriting';
 import {convertToLatex, correctLookAlikes} from './spelling';
 
+/** Words that follow a number and cannot begin a problem. */
+const NUMBER_CONTINUATION = [
+  String.raw`[とはが] ?[\d□⟦]|を|より|の(?![こりぼ])|[%°×÷=:]`,
+  '(?:[ckm]?m|[km]?g|[dm]?L)(?![a-z=])',
+  '(?:つ|こ|個|枚|まい|にん|えん|さつ|けた)(?:[ でずがを]|\\d)|[つ個枚]の',
+].join('|');
+export const NUMBER_CONTINUATION_PATTERN = new RegExp(
+  `^(?:${NUMBER_CONTINUATION})`,
+);
 const PROBLEM_NUMBER_PATTERN = new RegExp(
   `^(?:${[
     '[①-⑳]+',
@@ -11,11 +21,9 @@ const PROBLEM_NUMBER_PATTERN = new RegExp(
     String.raw`\d{1,2}(?:\.(?!\d)|\) ?(?![\d. ]+$|[+−×÷=]))`,
     // A bare number; "2 3/4" is a mixed number.
     String.raw`\d{1,2}(?=\\begin)`,
-    String.raw`\d{1,2} (?!\d+/\d)(?=.*[+−×÷=${JAPANESE}])`,
+    String.raw`\d{1,2} (?!\d+/\d|${NUMBER_CONTINUATION})(?=.*[+−×÷=${JAPANESE}])`,
   ].join('|')}) *`,
 );
-export const POINT_VALUE_PATTERN =
-  /[([【〈](?:各|1つ|1問)? ?\d+(?:点|てん)(?:×\d+)?[)\]】〉]/g;
 const EQUATION_LABEL_PATTERN =
   /(?:…|[…・.。]{2,})(?:[①-③]|\([1-3]\))|[①-③](?=\\\\|\\end)/g;
 /** Handwriting in a printed line is written ‹thus› while the line is parsed. */
@@ -34,7 +42,7 @@ export interface ParsedLine {
 
 /** Returns the line's text with each handwritten number marked. */
 function markHandwrittenNumbers(tokens: Token[]): string {
-  const text = correctLookAlikes(tokens.map(getBestText).join(''));
+  const text = correctLookAlikes(joinBestTexts(tokens));
   const digits = tokens.filter(token => /^\d$/.test(getBestText(token)));
   // A corrected look-alike shifts the digits; such a line is taken as printed.
   if (digits.length !== text.replace(/\D/g, '').length) {
@@ -80,10 +88,9 @@ export function parseLine(tokens: Token[]): ParsedLine {
     return '□';
   };
 
-  let text = markHandwrittenNumbers(tokens)
-    .replace(/^([([]?)‹(\d{1,2})›(?=[).\] ])/, '$1$2')
+  let text = removeBracketedPoints(markHandwrittenNumbers(tokens))
+    .replace(/^([([]?)‹(\d{1,2})›(?=[).\] ].)/, '$1$2')
     .replace(/^⟦(\d{1,2})⟧(?![+−×÷=⟦,、]|$)/, '($1)')
-    .replace(POINT_VALUE_PATTERN, '')
     .replace(EQUATION_LABEL_PATTERN, '');
   const hasProblemNumber = PROBLEM_NUMBER_PATTERN.test(text);
   text = text.replace(PROBLEM_NUMBER_PATTERN, '');

@@ -16,13 +16,10 @@ import {
 import type {Reading} from '../types';
 import {JAPANESE_PATTERN} from './characters';
 import {composeProblems} from './composeProblems';
+import {ANSWER_FIELD_PATTERN} from './fields';
 import {applyHandwritingCues, isHandwritten} from './handwriting';
 import {isFormula, parseLine} from './parseLine';
-import {
-  ANSWER_FIELD_PATTERN,
-  MIN_LEGIBILITY,
-  type LineSelection,
-} from './selectLines';
+import {MIN_LEGIBILITY, type LineSelection} from './selectLines';
 import {delimitLatex} from './spelling';
 
 /** A reading is accepted without a question when it holds this share of the probability. */
@@ -151,8 +148,9 @@ function findWrittenAnswer(
     ...parseLine(line.tokens),
     isPen: isHandwritten(line.tokens),
   }));
-  const fieldIndex = parsedLines.findIndex(line =>
-    ANSWER_FIELD_PATTERN.test(line.text),
+  const fieldIndex = parsedLines.findIndex(
+    line =>
+      ANSWER_FIELD_PATTERN.test(line.text) || /^\([^=式]*$/.test(line.text),
   );
   const separateAnswers = (
     fieldIndex < 0

@@ -1,10 +1,12 @@
-import {difference, sumBy} from 'es-toolkit';
+import {difference, maxBy, sumBy} from 'es-toolkit';
 import {
+  containsBox,
   containsCenter,
   getCenterY,
   getGap,
   getHeight,
   getHorizontalGap,
+  getWidth,
   mergeBoxes,
   type Box,
 } from '../image/box';
@@ -12,19 +14,18 @@ import type {Page} from '../image/page';
 import {getQuantile} from '../image/plane';
 import {areOnSameRow, listGlyphs} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
-import {JAPANESE} from './characters';
+import {joinBestTexts} from '../recognition/tokens';
+import {
+  ANSWER_FIELD_PATTERN,
+  isAnnotation,
+  isBareScore,
+  isField,
+} from './fields';
 import {isHandwritten} from './handwriting';
+import {findParagraphs} from './paragraphs';
 import {isFormula, parseLine, type ParsedLine} from './parseLine';
 
 export const MIN_LEGIBILITY = 0.75;
-export const ANSWER_FIELD_PATTERN =
-  /^[([【]?(?:答え?|こたえ|Answer)(?![ぁ-ん]{2}|[はをがもの])[)\]】]?[: ]*/;
-const WORKING_FIELD_PATTERN = new RegExp(
-  `^[([【]?(?:式|しき)(?![${JAPANESE},])`,
-);
-const SENTENCE_PATTERN = new RegExp(
-  `[ぁ-ん][。?]|^(?=.*[をはがにの]).*(?:[${JAPANESE}].*){7}|[a-z]{3} [a-z]`,
-);
 const PICTOGRAM_ROW_PATTERN = /^[○●◎★☆▲△■↓↑→←][○●◎★☆▲△■�・ ]*$/;
 
 const NUMBER_PATTERN = /^[\d. ]*(?:\d|\\frac\{\d+\}\{\d+\})$/;
@@ -42,13 +43,16 @@ export interface LineSelection {
   clutterCount: number;
 }
 
-type PageLine = RecognizedLine & ParsedLine;
+type PageLine = RecognizedLine &
+  ParsedLine & {
+    /** The text of the line and of those that its sentences wrap over; empty unless it is prose. */
+    prose: string;
+  };
 
 const isLegible = (line: PageLine) => line.legibility >= MIN_LEGIBILITY;
-const isSentence = (line: PageLine) =>
-  isLegible(line) && SENTENCE_PATTERN.test(line.text);
+const isProse = (line: PageLine) => line.prose !== '';
 const isStatement = (line: PageLine) =>
-  isSentence(line) || (isLegible(line) && isFormula(line.text));
+  isProse(line) || (isLegible(line) && isFormula(line.text));
 
 /** A printed number that touches a fraction belongs to it, however small or faint it is. */
 const isLoosePart = (line: PageLine, formula: PageLine) =>
@@ -96,26 +100,47 @@ function findSlivers(lines: PageLine[], page: Page): PageLine[] {
   });
 }
 
+/** Returns point values, and furigana whose line is outside the crop. */
+function findAnnotations(lines: PageLine[]): PageLine[] {
+  const statements = lines.filter(isStatement);
+  const statementHeight = Math.min(...statements.map(line => line.glyphHeight));
+  return lines.filter(({text, glyphHeight, prose}) => {
+    if (prose || statements.length === 0) {
+      return false;
+    }
+    // A bare score may be data, unless the problem is a formula.
+    return isBareScore(text)
+      ? statements.some(
+          line => isFormula(line.text) && !isHandwritten(line.tokens),
+        )
+      : isAnnotation(text) ||
+          (/^[ぁ-ん ]+$/.test(text) && glyphHeight < 0.6 * statementHeight);
+  });
+}
+
 function findFigureLines(
   lines: PageLine[],
   graphics: Box[],
   page: Page,
 ): PageLine[] {
-  const sentences = lines.filter(isSentence);
+  const sentences = lines.filter(isProse);
+  const longestSentence = maxBy(sentences, getWidth);
+  const figures = graphics.filter(
+    graphic => !longestSentence || !containsBox(graphic, longestSentence),
+  );
   const isLabelOf = (line: PageLine, graphic: Box) =>
     containsCenter(graphic, line)
       ? !isStatement(line) ||
-        (!/[。?]/.test(line.text) &&
+        (!/[。?]/.test(line.prose || line.text) &&
           !WRITTEN_METHOD_PATTERN.test(line.text) &&
           sentences.some(sentence => !containsCenter(graphic, sentence)))
       : !isStatement(line) &&
         !line.hasProblemNumber &&
-        !ANSWER_FIELD_PATTERN.test(line.text) &&
         getGap(graphic, line) < 1.8 * page.glyphHeight;
   const labels = lines.filter(
     line =>
       PICTOGRAM_ROW_PATTERN.test(line.text) ||
-      graphics.some(graphic => isLabelOf(line, graphic)),
+      figures.some(figure => isLabelOf(line, figure)),
   );
   // Dashed lines and axis numbers lie between a figure and its outer labels.
   const figureLines = new Set(labels);
@@ -133,14 +158,18 @@ const getInk = (line: PageLine) =>
     0.7,
   );
 
+/** True for a 式 or 答え field, and for what stands beside or below one. */
+const isInFields = (line: PageLine, lines: PageLine[]) =>
+  lines
+    .slice(1)
+    .some(
+      field =>
+        isField(field.text) &&
+        getCenterY(line) > field.top - 0.3 * getHeight(field),
+    );
+
 /** Returns the 式 and 答え fields with what follows them, and what the child wrote around the problem. */
 function findAnswerLines(lines: PageLine[]): PageLine[] {
-  const fields = lines
-    .slice(1)
-    .filter(
-      ({text}) =>
-        ANSWER_FIELD_PATTERN.test(text) || WORKING_FIELD_PATTERN.test(text),
-    );
   const problem =
     lines.find(line => isStatement(line) && /\d|か[。?]/.test(line.text)) ??
     lines.find(
@@ -174,11 +203,8 @@ function findAnswerLines(lines: PageLine[]): PageLine[] {
   return lines.filter(
     line =>
       !line.hasProblemNumber &&
-      !isSentence(line) &&
-      (isChildsWriting(line) ||
-        fields.some(
-          field => getCenterY(line) > field.top - 0.3 * getHeight(field),
-        )),
+      !isProse(line) &&
+      (isChildsWriting(line) || isInFields(line, lines)),
   );
 }
 
@@ -188,12 +214,37 @@ export function selectLines(
   graphics: Box[],
   page: Page,
 ): LineSelection {
-  const allLines = recognizedLines.map(line => ({
+  const allLines: PageLine[] = recognizedLines.map(line => ({
     ...line,
     ...parseLine(line.tokens),
+    prose: '',
   }));
-  const wholeLines = difference(allLines, findSlivers(allLines, page));
-  const figureLines = findFigureLines(wholeLines, graphics, page);
+  for (const paragraph of findParagraphs(allLines.filter(isLegible))) {
+    const prose = paragraph.map(line => line.text).join('');
+    paragraph.forEach(line => (line.prose = prose));
+  }
+  const wholeLines = difference(allLines, [
+    ...findSlivers(allLines, page),
+    ...findAnnotations(allLines),
+  ]);
+  // A teacher's circle is a graphic, but the answer in it is not its label.
+  const isWorking = (line: PageLine) =>
+    isField(line.text) ||
+    wholeLines.some(
+      field =>
+        ANSWER_FIELD_PATTERN.test(field.text) &&
+        field.left < line.left &&
+        areOnSameRow(field, line) &&
+        getGap(field, line) < 5 * field.glyphHeight,
+    ) ||
+    (isHandwritten(line.tokens) &&
+      (/^\(|=./.test(joinBestTexts(line.tokens)) ||
+        isInFields(line, wholeLines)));
+  const figureLines = findFigureLines(
+    wholeLines.filter(line => !isWorking(line)),
+    graphics,
+    page,
+  );
   const textLines = difference(wholeLines, figureLines);
   const answerLines = findAnswerLines(textLines);
   const remainingLines = difference(textLines, answerLines);
@@ -208,7 +259,7 @@ export function selectLines(
           (isLegible(line) ? 1.6 : 1.2) * statement.glyphHeight &&
         (line.glyphHeight > 0.6 * statement.glyphHeight ||
           isLoosePart(line, statement)) &&
-        (isLegible(line) || line.characterCount > 1 || !isSentence(statement)),
+        (isLegible(line) || line.characterCount > 1 || !isProse(statement)),
     );
   const problemLines = remainingLines.filter(line => !isClutter(line));
   const illegibleLines = difference(allLines, [

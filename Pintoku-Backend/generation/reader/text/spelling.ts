@@ -68,6 +68,10 @@ const LOOK_ALIKE_RULES: Replacement[] = [
   [/(?<=^(?:\(\d+\))?[^(√]*\d ?)\)(?=[\d. ]+(?:⌉|$))/g, () => '⟌'],
   [/(?<!\d ?)⟌/g, () => ')'],
   [createPattern(`(?<=[${KATAKANA}])[0O□](?=[${KATAKANA}ー])`), () => 'ロ'],
+  [
+    /(?<=人)[O0□ロ](?=密度|[はがのを])|(?<=[入出]り?)[O0ロ](?=[はがのをかま])/g,
+    () => '口',
+  ],
   [/(?<=高さ[がはを]?)ん/g, () => 'h'],
   [/\/\//g, () => '∥'],
   [/(?<=直線|軸)[lI]|[lI](?= ?∥)/g, () => 'ℓ'],
@@ -80,7 +84,9 @@ const LOOK_ALIKE_RULES: Replacement[] = [
     match => match.toLowerCase(),
   ],
   [
-    createPattern(`(?<=[${OPERAND_END}a-z=(])[ー一](?=[${OPERAND_START}a-z])`),
+    createPattern(
+      `(?<=[${OPERAND_END}a-z=(])[ー一](?=[${OPERAND_START}a-z])|(?<=^|[はがをとら、,])[ー一](?=\\d)`,
+    ),
     () => '−',
   ],
   [createPattern(`(?<=[${HIRAGANA}])[.°o](?![a-z\\d])`), () => '。'],

@@ -1,11 +1,11 @@
 import {groupBy, maxBy, range, uniq} from 'es-toolkit';
+import {splitRuns} from '../../image/clusters';
 import {
   getDirection,
   getDistance,
   movePoint,
   normalizeDegrees,
   solveLeastSquares,
-  splitRuns,
   type Point,
 } from './geometry';
 

@@ -1,4 +1,5 @@
 import {groupBy, maxBy, sortBy, sumBy} from 'es-toolkit';
+import {splitRuns} from '../../image/clusters';
 import {
   getLength,
   getLineDistance,
@@ -6,7 +7,6 @@ import {
   getOffsets,
   isHorizontal,
   isVertical,
-  splitRuns,
   type Point,
   type Span,
 } from './geometry';

@@ -1,4 +1,5 @@
 import {meanBy, range} from 'es-toolkit';
+import {splitRuns} from '../../image/clusters';
 import {type Component} from '../../image/components';
 import {getQuantile, type Plane} from '../../image/plane';
 import {
@@ -8,7 +9,6 @@ import {
   getPointAt,
   movePoint,
   SHEAR_TOLERANCE,
-  splitRuns,
   type Point,
   type Span,
 } from './geometry';

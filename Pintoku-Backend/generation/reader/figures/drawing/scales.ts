@@ -1,5 +1,6 @@
 import {clamp, maxBy, meanBy, range, round, sortBy, sumBy} from 'es-toolkit';
 import {getHeight} from '../../image/box';
+import {splitRuns} from '../../image/clusters';
 import {getQuantile} from '../../image/plane';
 import {
   getLength,
@@ -7,7 +8,6 @@ import {
   getPointAt,
   intersectLines,
   isHorizontal,
-  splitRuns,
   type Point,
   type Span,
 } from './geometry';

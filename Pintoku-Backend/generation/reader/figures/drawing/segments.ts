@@ -1,5 +1,6 @@
 import {maxBy, range, sortBy, sumBy} from 'es-toolkit';
 import type {Box} from '../../image/box';
+import {splitRuns} from '../../image/clusters';
 import {getQuantile, samplePlane, type Plane} from '../../image/plane';
 import {
   getCentroid,
@@ -9,7 +10,6 @@ import {
   getPointAt,
   getSpanDistance,
   movePoint,
-  splitRuns,
   type Point,
   type Span,
 } from './geometry';

@@ -15,8 +15,8 @@ import {getQuantile} from '../../image/plane';
 import type {Line} from '../../layout/types';
 import type {Models} from '../../recognition/models';
 import type {Scan} from '../../scanPhoto';
+import {ANSWER_FIELD_PATTERN} from '../../text/fields';
 import {parseLine} from '../../text/parseLine';
-import {ANSWER_FIELD_PATTERN} from '../../text/selectLines';
 import {findArcs, isOnArc, type Arc} from './arcs';
 import {eraseLines} from './eraseLines';
 import {

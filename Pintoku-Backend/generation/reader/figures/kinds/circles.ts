@@ -1,4 +1,5 @@
 import {minBy, range, round, sortBy} from 'es-toolkit';
+import {splitRuns} from '../../image/clusters';
 import type {Arc} from '../drawing/arcs';
 import {
   getCentroid,
@@ -10,7 +11,6 @@ import {
   isOblique,
   listSides,
   normalizeDegrees,
-  splitRuns,
   type Point,
 } from '../drawing/geometry';
 import {buildGraph, findOutline} from '../drawing/graph';

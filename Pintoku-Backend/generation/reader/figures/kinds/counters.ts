@@ -6,14 +6,10 @@ import {
   getHeight,
   getWidth,
 } from '../../image/box';
+import {splitRuns} from '../../image/clusters';
 import {findClusters} from '../../image/clusters';
 import type {Component} from '../../image/components';
-import {
-  getCenter,
-  getOffsets,
-  isHorizontal,
-  splitRuns,
-} from '../drawing/geometry';
+import {getCenter, getOffsets, isHorizontal} from '../drawing/geometry';
 import {findTickIndex, getTickValue, readScale} from '../drawing/scales';
 import {classifySymbol} from '../drawing/symbols';
 import type {Drawing} from '../drawing/traceDrawing';

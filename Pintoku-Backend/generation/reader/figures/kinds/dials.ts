@@ -1,5 +1,6 @@
 import {maxBy, mean, minBy, range, sortBy, sumBy} from 'es-toolkit';
 import {containsCenter, getHeight} from '../../image/box';
+import {splitRuns} from '../../image/clusters';
 import {fitOuterCircle, type Circle} from '../drawing/arcs';
 import {
   getCenter,
@@ -7,7 +8,6 @@ import {
   getDistance,
   movePoint,
   normalizeDegrees,
-  splitRuns,
   type Point,
 } from '../drawing/geometry';
 import {isEvenlySpaced} from '../drawing/grid';

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit';
+import {splitRuns} from '../../image/clusters';
 import {
   areParallel,
   getCentroid,
@@ -11,7 +12,6 @@ import {
   isVertical,
   listSides,
   projectPoint,
-  splitRuns,
   type Point,
   type Span,
 } from '../drawing/geometry';
