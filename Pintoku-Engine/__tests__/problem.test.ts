@@ -108,3 +108,25 @@ describe('explainProblem', () => {
     });
   });
 });
+
+// prettier-ignore
+it.each([
+  ['3x2-2x2', ['$3x^{2}-2x^{2}$', '$3\\times 2-2\\times 2$']],
+  ['x2-5x+6=0', ['$x^{2}-5x+6=0$']],
+  ['(x+3)2を展開しなさい', ['$(x+3)^{2}$を展開しなさい']],
+])('asks whether a digit of %s is an exponent in junior high', (text, expectedChoices) => {
+  expect(explainProblem({text, grade: 'J3'})).toMatchObject({reason: 'needs_confirmation', choices: expectedChoices});
+  for (const choice of expectedChoices) {
+    expect(explainProblem({text: choice, grade: 'J3'}).status).toBe('ready');
+  }
+});
+
+it.each([
+  ['3x2-2x2', '2'],
+  ['1m2=□cm2', '10000'],
+  ['1m2cm=□cm', '102'],
+])('reads the typed %s in elementary school', (text, expectedValue) => {
+  expect(explainProblem({text, grade: 'E4'})).toMatchObject({
+    explanation: {answer: {values: [expectedValue]}},
+  });
+});

@@ -1,4 +1,5 @@
 import {
+  isJuniorHigh,
   MAX_PROBLEM_TEXT_LENGTH,
   type Grade,
   type RejectionReason,
@@ -6,7 +7,7 @@ import {
 import {CURRICULUM_UNITS} from '../curriculum/registry';
 import type {CurriculumUnit} from '../curriculum/unit';
 import {canonicalizeSentence} from '../problem/canonicalizeSentence';
-import {splitProblemTexts} from '../problem/cleanText';
+import {restoreExponents, splitProblemTexts} from '../problem/cleanText';
 import {typesetNotation} from '../problem/notationRuns';
 import {parseProblem} from '../problem/parseProblem';
 import {findScopeRejection, hasMathContent} from '../problem/scope';
@@ -63,8 +64,7 @@ function explainWithUnit(
   }
 }
 
-/** Returns the first verified explanation in registry order, or the reason why there is none. */
-export function explainProblem({
+function explainAsWritten({
   text,
   grade,
   analyzeMorphemes,
@@ -127,4 +127,28 @@ export function explainProblem({
     return buildRejection(error.reason, error.choices);
   }
   return buildRejection(hasMathContent(sentence) ? 'unsupported' : 'no_math');
+}
+
+/** Returns the first verified explanation in registry order, or the reason why there is none. */
+export function explainProblem(request: ExplanationRequest): ExplanationResult {
+  const result = explainAsWritten(request);
+  const powerText =
+    isJuniorHigh(request.grade) &&
+    request.text.length <= MAX_PROBLEM_TEXT_LENGTH &&
+    restoreExponents(request.text);
+  const powerResult =
+    powerText && explainAsWritten({...request, text: powerText});
+  if (!powerResult || powerResult.status !== 'ready') {
+    return result;
+  }
+  // A typed 3x2 may be 3x² or 3×2, so the child confirms the reading.
+  return {
+    status: 'rejected',
+    reason: 'needs_confirmation',
+    problemText: request.text,
+    choices: [powerResult, result].flatMap(reading =>
+      reading.status === 'ready' ? reading.explanation.problemText : [],
+    ),
+    diagnostics: ['a digit after a letter or bracket may be an exponent'],
+  };
 }

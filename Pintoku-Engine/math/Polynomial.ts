@@ -3,8 +3,8 @@ import {ProblemRejection} from '../explanation/ProblemRejection';
 import {
   divideRationals,
   isNegative,
-  MAX_DIGIT_COUNT,
   MAX_EXPONENT,
+  MAX_MAGNITUDE,
 } from './rational';
 import {
   compareTerms,
@@ -21,7 +21,6 @@ import {
 
 const MAX_TERM_COUNT = 40;
 const SIGNED_TERM_PATTERN = /^(?:\\mark[ABC]\{)?[-+]/;
-const MAX_MAGNITUDE = 10n ** BigInt(MAX_DIGIT_COUNT);
 
 export type PolynomialLike = Polynomial | Fraction | number;
 

@@ -1,6 +1,7 @@
 import {parseExpression, type Expression} from '@pintoku/common';
 import Fraction from 'fraction.js';
 import {ProblemRejection} from '../explanation/ProblemRejection';
+import {evaluateCompound, type Operations} from './evaluateCompound';
 import {PI, Polynomial} from './Polynomial';
 import {MAX_EXPONENT} from './rational';
 
@@ -37,20 +38,15 @@ const raisePolynomial: Operation = (base, exponent) => {
   return base.pow(exponent.toNumber());
 };
 
-const OPERATIONS: Record<string, Operation> = {
+const OPERATIONS: Operations<Polynomial> = {
   '+': (left, right) => left.add(right),
   '-': (left, right) => left.sub(right),
-  '±': () => null,
   '×': (left, right) => left.mul(right),
   '÷': dividePolynomials,
+  '^': raisePolynomial,
 };
 
 function computeValue(node: Expression): Polynomial | null {
-  const reduceOperands = (operands: Expression[], operation: Operation) =>
-    operands
-      .map(evaluatePolynomial)
-      .reduce((left, right) => left && right && operation(left, right));
-
   switch (node.type) {
     case 'number':
       return Polynomial.from(new Fraction(node.value)).withDecimals(
@@ -62,13 +58,6 @@ function computeValue(node: Expression): Polynomial | null {
         : null;
     case 'pi':
       return PI;
-    case 'group':
-      return evaluatePolynomial(node.inner);
-    case 'sign':
-      return reduceOperands(
-        [{type: 'number', value: '0'}, node.operand],
-        OPERATIONS[node.sign],
-      );
     case 'absolute': {
       const value = evaluatePolynomial(node.operand);
       return value?.letters.length === 0 ? value.mul(value.compare(0)) : null;
@@ -77,24 +66,8 @@ function computeValue(node: Expression): Polynomial | null {
       const radicand = evaluatePolynomial(node.radicand);
       return radicand?.isRational ? radicand.sqrt() : null;
     }
-    case 'fraction':
-      return reduceOperands(
-        [node.numerator, node.denominator],
-        dividePolynomials,
-      );
-    case 'mixed':
-      return reduceOperands(
-        [node.whole, {...node, type: 'fraction'}],
-        OPERATIONS['+'],
-      );
-    case 'product':
-      return reduceOperands(node.factors, OPERATIONS['×']);
-    case 'power':
-      return reduceOperands([node.base, node.exponent], raisePolynomial);
-    case 'binary':
-      return reduceOperands([node.left, node.right], OPERATIONS[node.operator]);
     default:
-      return null;
+      return evaluateCompound(node, evaluatePolynomial, OPERATIONS);
   }
 }
 

@@ -1,10 +1,11 @@
 import type {Expression} from '@pintoku/common';
 import Fraction from 'fraction.js';
 import {ProblemRejection} from '../explanation/ProblemRejection';
+import {evaluateCompound} from './evaluateCompound';
 
 export const MAX_EXPONENT = 100;
 export const MAX_DIGIT_COUNT = 30;
-const MAX_MAGNITUDE = 10n ** BigInt(MAX_DIGIT_COUNT);
+export const MAX_MAGNITUDE = 10n ** BigInt(MAX_DIGIT_COUNT);
 
 export function isInteger(value: Fraction): boolean {
   return value.d === 1n;
@@ -49,8 +50,9 @@ const OPERATIONS = {
   '-': (left: Fraction, right: Fraction) => left.sub(right),
   '×': (left: Fraction, right: Fraction) => left.mul(right),
   '÷': divideRationals,
+  '^': raiseRational,
 };
-export type ArithmeticOperator = keyof typeof OPERATIONS;
+export type ArithmeticOperator = Exclude<keyof typeof OPERATIONS, '^'>;
 
 export function applyOperator(
   operator: ArithmeticOperator,
@@ -62,55 +64,16 @@ export function applyOperator(
 
 /**
  * Returns the exact value, or null when `node` has a root, π, ±, □, a unit or a
- * letter missing from `variables`. Division by zero rejects the problem.
+ * letter. Division by zero rejects the problem.
  */
-export function evaluateRational(
-  node: Expression,
-  variables: Record<string, Fraction> = {},
-): Fraction | null {
-  const reduceOperands = (
-    operands: Expression[],
-    operation: (left: Fraction, right: Fraction) => Fraction,
-  ) =>
-    operands
-      .map(operand => evaluateRational(operand, variables))
-      .reduce((left, right) => left && right && operation(left, right));
-
+export function evaluateRational(node: Expression): Fraction | null {
   switch (node.type) {
     case 'number':
       return new Fraction(node.value);
-    case 'variable':
-      return variables[node.name] ?? null;
-    case 'group':
-      return evaluateRational(node.inner, variables);
     case 'absolute':
-      return evaluateRational(node.operand, variables)?.abs() ?? null;
-    case 'sign':
-      return node.sign === '±'
-        ? null
-        : (evaluateRational(node.operand, variables)?.mul(
-            node.sign === '-' ? -1 : 1,
-          ) ?? null);
-    case 'fraction':
-      return reduceOperands(
-        [node.numerator, node.denominator],
-        divideRationals,
-      );
-    case 'mixed':
-      return reduceOperands(
-        [node.whole, {...node, type: 'fraction'}],
-        OPERATIONS['+'],
-      );
-    case 'product':
-      return reduceOperands(node.factors, OPERATIONS['×']);
-    case 'power':
-      return reduceOperands([node.base, node.exponent], raiseRational);
-    case 'binary':
-      return node.operator === '±'
-        ? null
-        : reduceOperands([node.left, node.right], OPERATIONS[node.operator]);
+      return evaluateRational(node.operand)?.abs() ?? null;
     default:
-      return null;
+      return evaluateCompound(node, evaluateRational, OPERATIONS);
   }
 }
 

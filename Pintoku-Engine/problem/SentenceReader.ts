@@ -14,6 +14,25 @@ const COUNT_REQUEST_PATTERN = /いくつ,?あ[りる]/;
 /** The □ of 「□の平方根は7」 is an operand rather than the answer field. */
 export const BLANK_OPERAND_PATTERN = /□の(?!中|,?数)/;
 
+/** Some patterns contain a problem's numbers, so the cache needs a bound. */
+const MAX_CACHED_PATTERN_COUNT = 4000;
+const patternBySource = new Map<string, RegExp>();
+
+/** V8 empties its own cache of compiled patterns at each major garbage collection. */
+function getGlobalPattern(pattern: RegExp | string): RegExp {
+  const source = typeof pattern === 'string' ? pattern : pattern.source;
+  let globalPattern = patternBySource.get(source);
+  if (!globalPattern) {
+    if (patternBySource.size >= MAX_CACHED_PATTERN_COUNT) {
+      patternBySource.clear();
+    }
+    globalPattern = new RegExp(source, 'g');
+    patternBySource.set(source, globalPattern);
+  }
+  globalPattern.lastIndex = 0;
+  return globalPattern;
+}
+
 /**
  * Reads a short standard question piece by piece, in any word order:
  *
@@ -26,7 +45,7 @@ export class SentenceReader {
 
   /** Removes and returns the first match of `pattern`. */
   takeMatch(pattern: RegExp | string): RegExpExecArray | null {
-    const match = new RegExp(pattern, '').exec(this.remainingText);
+    const match = getGlobalPattern(pattern).exec(this.remainingText);
     if (match) {
       // The comma keeps the neighbours from joining into a new number or word.
       this.remainingText = `${this.remainingText.slice(0, match.index)},${this.remainingText.slice(match.index + match[0].length)}`;
@@ -36,7 +55,7 @@ export class SentenceReader {
 
   /** Removes and returns every match of `pattern`. */
   takeMatches(pattern: RegExp | string): RegExpExecArray[] {
-    const globalPattern = new RegExp(pattern, 'g');
+    const globalPattern = getGlobalPattern(pattern);
     const matches = [...this.remainingText.matchAll(globalPattern)];
     this.remainingText = this.remainingText.replace(globalPattern, ',');
     return matches;

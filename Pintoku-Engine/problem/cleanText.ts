@@ -39,7 +39,25 @@ const TRANSLATIONS: [RegExp, string][] = [
   [/(?<=^|[\s\da-z)=(□×÷])ー(?=\s*[\da-z(□])/g, '-'],
   // Beside another x that is a variable, 3x2 is 3x² without its superscript.
   [/(?<=\d)(?<![xX](?! ?\d).*)( ?)[xX]\1(?=\d)(?!.*[xX](?! ?\d))/g, '×'],
+  // An area or volume unit typed without its superscript; 1m2cm and 5m2本 are not.
+  [
+    /(?<=[\d何□] ?[ckm]?m)([23])(?= ?(?:[-+=)のではをにと、,。]|あたり|か?$))/gm,
+    '^{$1}',
+  ],
 ];
+
+const POWER_BASE = String.raw`(?<!\\[a-z]*)[abcxyz]|\([^()]*[-−+a-z][^()]*\)`;
+const FLAT_EXPONENT_PATTERN = new RegExp(
+  String.raw`(?<=${POWER_BASE})[23](?![\d.])`,
+  'g',
+);
+
+/** Reads the 2 of a typed 3x2 or (x+1)2 as an exponent. Returns null when `text` has no such digit. */
+export function restoreExponents(text: string): string | null {
+  const normalized = normalizeWidth(text);
+  const restored = normalized.replace(FLAT_EXPONENT_PATTERN, '^{$&}');
+  return restored === normalized ? null : restored;
+}
 
 interface Line {
   /** Which alternative of LABEL_PATTERN numbered the line; null without a number. */

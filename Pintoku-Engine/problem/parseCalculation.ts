@@ -19,6 +19,30 @@ const TRAILING_FIELD_PATTERN = new RegExp(
 const ASKED_LETTER_PATTERN =
   /[a-z](?=(?:,[a-z])?(?:の値|にあてはまる|に入る|[のが]表す|を求め))/g;
 const TARGET_VARIABLE_PATTERN = /\[[a-zA-Zℓ]\]$/;
+const RESULT_NAME_PATTERN = /[和差積商]/g;
+const RESULT_NAMES: Record<string, string> = {
+  '+': '和',
+  '-': '差',
+  '×': '積',
+  '÷': '商',
+  product: '積',
+  fraction: '商',
+};
+
+/** False for 「48÷6の和」, which names the result of another operation. */
+function isResultNameConsistent(
+  notation: Notation,
+  instructionText: string,
+): boolean {
+  const names: string[] = instructionText.match(RESULT_NAME_PATTERN) ?? [];
+  const root = notation.type === 'column' ? notation.expression : notation;
+  return (
+    names.length === 0 ||
+    names.includes(
+      RESULT_NAMES[root.type === 'binary' ? root.operator : root.type],
+    )
+  );
+}
 
 /**
  * On a keyboard "144/12" is a division and "1/2+1/3" has fractions. A slash is
@@ -78,7 +102,10 @@ function parseRun(run: string, surroundingText: string): Calculation | null {
   }
   const asFractions = parseNotation(source);
   const notation = parseSlashAsDivision(source, asFractions) ?? asFractions;
-  if (notation?.type === 'column') {
+  if (!notation || !isResultNameConsistent(notation, surroundingText)) {
+    return null;
+  }
+  if (notation.type === 'column') {
     return {
       notation: notation.expression,
       instruction: {...instruction, method: 'column'},
@@ -88,8 +115,7 @@ function parseRun(run: string, surroundingText: string): Calculation | null {
   const askedLetters = [...new Set(surroundingText.match(ASKED_LETTER_PATTERN))]
     .sort()
     .join('');
-  return notation &&
-    listNodes(notation).length > 1 &&
+  return listNodes(notation).length > 1 &&
     [listVariables(notation).join(''), ''].includes(askedLetters)
     ? {notation, instruction}
     : null;

@@ -5,6 +5,8 @@ import {
   type Figure,
 } from '@pintoku/common';
 import type {Explanation, ExplanationSlide} from '../explanation/types';
+import {canonicalizeSentence} from '../problem/canonicalizeSentence';
+import {splitLinkedText} from '../problem/linkParts';
 import type {Calculation} from '../problem/types';
 import {findResultLeak} from './findResultLeak';
 import {
@@ -14,6 +16,7 @@ import {
   measureBodyLength,
 } from './textLength';
 import {verifyAnswer} from './verifyAnswer';
+import {verifyAnswerForm} from './verifyAnswerForm';
 import {verifyStatements} from './verifyStatements';
 
 /** Eight slides is the norm; a long procedure may take up to this many. */
@@ -153,7 +156,14 @@ export function verifyExplanation(
     hintValues = [],
   }: {calculation: Calculation | null; hintValues?: string[]},
 ): string[] {
-  const {slides, answer, bindings} = explanation;
+  const {slides, answer, bindings, problemText} = explanation;
+  const answerFaults = [
+    ...(calculation ? verifyAnswer(calculation, answer) : []),
+    ...verifyAnswerForm(
+      canonicalizeSentence(splitLinkedText(problemText)?.part ?? problemText),
+      answer,
+    ),
+  ];
   const tutorTexts = [
     ...explanation.simplerExplanations,
     explanation.alternativeMethod,
@@ -161,9 +171,7 @@ export function verifyExplanation(
   ];
   return [
     ...verifyStructure(explanation),
-    ...(calculation
-      ? verifyAnswer(calculation, answer).map(fault => `answer: ${fault}`)
-      : []),
+    ...answerFaults.map(fault => `answer: ${fault}`),
     ...slides.flatMap((slide, slideIndex) =>
       [
         ...verifyPresentation(slide, explanation),

@@ -51,7 +51,7 @@ export const perUnit = defineUnit({
       !base ||
       !total ||
       !reader.isFullyRead(
-        `□${total[2].replace('^', '\\^')}|面積|人口|[町市村県]|ねだん|値段|重さ|道のり|ガソリン|自動車|走(?:る|りますか)`,
+        `□${total[2].replace('^', '\\^')}|(?<!と)(?:面積|人口|ねだん|値段|重さ|道のり)(?![との])|[町市村県]|ガソリン|自動車|走(?:る|りますか)`,
       )
     ) {
       return null;

@@ -102,15 +102,16 @@ function readWithFormula(
   const hasShape =
     reader.takeMatches(formula.shapeLabel ?? formula.shape).length > 0 ||
     formula.measure === '円周';
+  if (!hasShape || found.includes(null)) {
+    return null;
+  }
   const templateText = reader.takeMatch(QUANTITY)?.[0];
   const template = templateText ? parseQuantity(templateText) : undefined;
   const askedIndex = found.findIndex(slot => !slot?.quantity);
   const needsPiLetter =
     formula.words.includes('3.14') && !piMatch && isJuniorHigh(problem.grade);
   if (
-    !hasShape ||
     needsPiLetter ||
-    found.includes(null) ||
     found.filter(slot => !slot?.quantity).length !== 1 ||
     !reader.isFullyRead(IGNORED)
   ) {

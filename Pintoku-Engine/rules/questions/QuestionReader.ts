@@ -7,6 +7,10 @@ import {
 import type {Polynomial} from '../../math/Polynomial';
 import {SentenceReader} from '../../problem/SentenceReader';
 import {DECIMAL} from '../shortQuestions/ShortQuestionReader';
+import {
+  DATA_VOCABULARY_PATTERN,
+  MEASURED_OBJECT_PATTERN,
+} from './dataVocabulary';
 
 const ARGUMENT = String.raw`\{(?:[^{}]|\{[^{}]*\})+\}`;
 const COMMAND = String.raw`\\frac${ARGUMENT}${ARGUMENT}|\\sqrt${ARGUMENT}`;
@@ -26,14 +30,10 @@ const PLACEHOLDER_PATTERN = new RegExp(
 );
 
 const LENGTH_UNIT_PATTERN = /(?<=[\d}π何□])([ckm]?m)(?:\^[23])?/;
-const QUANTITATIVE_WORD_PATTERN =
-  /平均|中央|最[頻大小]|範囲|累積|度数|以[上下外]|未満|より|倍|半分|割|[和差]|残り|除|のぞ|加え|[増減]|ふえ|ない|なかっ|ません|[前後]半|一部|別の|階級まで|組.*組|誤|まちが|四捨五入|[分偶奇素逆整]数|[正負]の|[上下]位|平方|二乗|絶対値|両[は端]|合計|(?<![面体容])積|わ(?:っ[てた]|ると)|かけ[てたる]|[た足](?:し[てた]|すと)|[ひ引](?:い[てた]|くと)|[こ超]え|だけ|ほか|他の|男.*女|女.*男|[一二三四五六七八九十百千][人個回]/;
-const DESCRIPTION_PATTERN =
-  /[ぁ-んァ-ー一-鿿々A-Z℃°:・]+|(?<![a-z])(?:[ckm]?m|[km]?g|[dm]L)(?![a-z])/;
 /** What may follow the asked term besides request wording: the data, its unit and the answer's usual form. */
 const REQUEST_ENDING_SOURCE = [
   String.raw`\([^()]*\)|(?<=。.*)-?${DECIMAL}[^\d,。]{0,2}|単位[はが:][^,。]{1,2}`,
-  '(?:答えは)?小数で|不等号(?:を使って|で)|およそ|約|ど[のれ][くぐ]らい|どの程度',
+  '(?:答えは)?小数で|不等号(?:を使って|で)|順に|およそ|約|ど[のれ][くぐ]らい|どの程度',
   '(?:いくら|どれだけ)?(?:である|だ|になる)?と(?:考えられ|いえ|言え|推定でき|予想され)(?:ます|る)か',
 ].join('|');
 /** Captures the noun that the asked term belongs to: the 半径 of 「半径の真の値aの範囲」. */
@@ -41,6 +41,9 @@ const OWNER_PATTERN =
   /。.*?([一-鿿ァ-ーA-Z]+)さ?の(?:第.|相対|(?:真の)?値[a-z]?の)?$/;
 const GENERIC_OWNER_PATTERN =
   /データ|資料|階級|記録|結果|得点|[点回]数|時間|全[体員]|クラス|生徒|値|真|誤差/;
+/** 男子 or A組 names the whole group only before any other mention of people; later it selects a part. */
+const GROUP_NAME_PATTERN =
+  /^(?:(?!人|生徒|階級).)*?([男女]子|[A-Z](?:組|班|中学校)|[一-鿿ァ-ー]+部員?)の?(?:生徒)?\d+人/;
 /** The second 数 of 「整数の数」, which means 個数. */
 const COUNT_NOUN_PATTERN = /(?<=(?:[整素然理約の]数|解)の)数(?=[をは])/g;
 const CONNECTIVE_PATTERN =
@@ -120,9 +123,9 @@ export class QuestionReader extends SentenceReader {
   }
 
   /**
-   * Takes the nouns and verbs that only say where some data came from. Numbers
-   * and words that change a quantity stay unread, and nothing is skipped after
-   * the last match of `askedTerm`, which must have no capture group.
+   * Takes the words of dataVocabulary, which only say where some data came from.
+   * Only request wording may follow the last match of `askedTerm`, which must
+   * have no capture group.
    */
   skipDataDescription(askedTerm: RegExp): void {
     const parts = this.sentence.split(askedTerm);
@@ -137,11 +140,13 @@ export class QuestionReader extends SentenceReader {
     const isUnitNew =
       askedUnit !== undefined && this.sentence.split(askedUnit).length === 2;
     this.hasUnparsablePart ||=
-      isUnitNew ||
-      isOwnerNew ||
-      !endingReader.isFullyRead() ||
-      this.takeMatch(QUANTITATIVE_WORD_PATTERN) !== null;
-    this.takeMatches(DESCRIPTION_PATTERN);
+      isUnitNew || isOwnerNew || !endingReader.isFullyRead();
+    const groupName = GROUP_NAME_PATTERN.exec(this.sentence)?.[1];
+    if (groupName) {
+      this.takeMatches(groupName);
+    }
+    this.takeMatch(MEASURED_OBJECT_PATTERN);
+    this.takeMatches(DATA_VOCABULARY_PATTERN);
   }
 
   /** Call when the answer is a list, where 「いくつですか」 may ask for its length instead. */

@@ -102,8 +102,8 @@ export const applicationQuestion = defineQuestion<{
       /素因数分解(?:を使って|を?して|し|によって)|[23]つの(?:自然)?数/,
     );
     const values = reader
-      .takeAllValues(/(\d[\d^×]*)/)
-      .map(([value]) => value.toNumber());
+      .takeValues(/(\d[\d^×]*(?:[,と ]\d[\d^×]*)*)/)
+      .map(value => value.toNumber());
     const isForSeveral = goals.every(goal => goal === 'gcd' || goal === 'lcm');
     const isAnswerable = isForSeveral
       ? goals.length > 0 && [2, 3].includes(values.length)
