@@ -10,23 +10,32 @@ import {solveModel} from './model/solveModel';
 import type {Solution} from './model/types';
 import {hasTag} from './parsing/tokens';
 import type {Story} from './parsing/types';
+import {checkWords} from './proof/checkWords';
 import {listApplicableReaders} from './readers';
 import {listsSeveralAmounts} from './readers/askedPhrases';
 import {isAsked} from './readers/mentions';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
 import {findTrap} from './readers/traps';
+import {checkResidue, omitVocabulary} from './readers/vocabulary';
 import {buildStoryAnswer} from './teaching/storyAnswer';
 
 function solveWithReader(story: Story, reader: StoryReader): Solution {
-  const unhandled = story.tokens.find(token =>
+  const residue = reader.vocabulary
+    ? omitVocabulary(story, reader.vocabulary)
+    : story;
+  const unhandled = residue.tokens.find(token =>
     token.tags.some(
-      tag => GUARDED_TAGS.includes(tag) && !reader.handledTags.includes(tag),
+      tag => GUARDED_TAGS.includes(tag) && !reader.handledTags?.includes(tag),
     ),
   );
   requireThat(!unhandled, `"${unhandled?.surface}" is not modelled`);
-  const trap = findTrap(story);
+  const trap = findTrap(residue);
   requireThat(!trap, `${trap}`);
   const builder = new ModelBuilder(story);
+  checkWords(residue);
+  if (reader.vocabulary) {
+    checkResidue(builder, residue);
+  }
   reader.buildModel(builder);
   requireThat(
     builder.model.targets.length > 1 ||
@@ -95,9 +104,11 @@ export function solveStory(story: Story): Solution | null {
   if (!story.mentions.some(isAsked)) {
     return null;
   }
-  const solutions = listReadings(story).filter(
+  const readings = listReadings(story).filter(
     (reading): reading is Solution => !(reading instanceof ReadingFailure),
   );
+  const complete = readings.filter(({model}) => model.isFullyRead);
+  const solutions = complete.length > 0 ? complete : readings;
   const answers = new Set(
     solutions.map(solution => buildStoryAnswer(solution).values.join()),
   );

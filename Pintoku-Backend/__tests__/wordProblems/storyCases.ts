@@ -43,6 +43,7 @@ export const SOLVED_STORIES = [
   ['two comparisons with one subject', 'E3', '赤いテープは50cmです。赤いテープは青いテープより6cm短く、白いテープより4cm長いです。白いテープは何cmですか。', ['46']],
   ['おりました as getting off', 'E1', 'バスに 17人 のって います。5人 おりました。バスには なん人 のって いますか。', ['12']],
   ['おりました as folding', 'E1', 'つるを 6わ おりました。あとから 3わ おりました。ぜんぶで なんわ おりましたか。', ['9']],
+  ['a verb reversed by its auxiliary', 'E1', 'あめが 9こ あります。3こ かえして もらいました。なんこに なりましたか。', ['12']],
   ['a ladder', 'J3', '長さ13mのはしごを壁に立てかけると、下端は壁から5m離れた。上端の高さは何mですか。', ['12']],
 ] as const;
 
@@ -69,7 +70,6 @@ export const REFUSED_STORIES = [
   ['an asked owner without an initial amount', 'E3', 'サラは貝がらを25個見つけました。ジョンに9個あげました。ジョンは今何個持っていますか。'],
   ['a sum asked of a comparison', 'E3', 'ノートは120円です。えんぴつはノートより40円安いです。両方買うと何円ですか。'],
   ['an event without an amount', 'E3', 'あめが20こあります。けんさんが4こ食べ、ゆみさんも食べました。のこりは何こですか。'],
-  ['a verb reversed by its auxiliary', 'E1', 'あめが 9こ あります。3こ かえして もらいました。なんこに なりましたか。'],
   ['an extreme member of a group', 'E5', '5このみかんの重さは、平均で1こあたり80gです。最も重いみかんは95gです。みかん全体の重さは何gですか。'],
   ['the complement of one subset', 'E4', '花が50本あります。そのうち12本は赤、20本は黄色で、残りは白です。赤くない花は何本ありますか。'],
   ['the sum of two equal payments', 'J1', '姉は3000円、妹は1400円持っていた。2人が同じ金額ずつ出し合って本を買ったところ、姉の残金は妹の残金の3倍になった。本の値段を求めなさい。'],

@@ -17,7 +17,7 @@ const COUNTERS = `個|こ|つ|コ 人|にん|名 本|ほん|ぼん|ぽん 枚|�
   回|かい 回転|かいてん 周|しゅう 点|てん|ポイント ページ|ぺーじ 箱|はこ|ぱこ|ばこ 袋|ふくろ|ぷくろ 皿|さら 束|たば 列|れつ 組|くみ|ペア 班|はん|ぱん
   脚|きゃく 軒|けん|げん 粒|つぶ 問|もん|題 曲|きょく 着|ちゃく 足|そく 艘|そう|隻|せき 両|りょう 段|だん 字|文字|もじ 試合|しあい 部屋|へや 缶|かん 切れ|きれ
   パック ケース セット グループ チーム クラス カップ ピース シート ロール ゲーム ラウンド ブロック レベル スライス ボトル 席 票 件 通 輪|りん 株|かぶ 玉|たま 機 部 品 種類|しゅるい 色 歩|ぽ 行
-  房|ふさ 瓶|びん 鉢|はち 棟 戸 世帯 校 社 体 巻 章 話 語 食 泊 か所|ヶ所|箇所|カ所 人前 通り|とおり 階`;
+  房|ふさ 瓶|びん 鉢|はち 棟 戸 世帯 校 社 体 巻 章 話 語 食 泊 か所|ヶ所|箇所|カ所 人前 通り|とおり 階|がい`;
 
 /** Other spellings of the units in MEASUREMENT_UNITS. */
 const MEASUREMENT_SPELLINGS = `mm|ミリメートル cm|センチメートル|センチ m|メートル km|キロメートル mL|ml|ミリリットル dL|dl|デシリットル L|ℓ|l|リットル
@@ -114,3 +114,12 @@ export const COUNTER_BY_NOUN: Record<string, string> = {
   ぽいんと: '点',
   びん: '瓶',
 };
+
+export const ANIMAL_COUNTERS = ['匹', '頭', '羽'];
+// prettier-ignore
+const CLASSIFIERS = [...ANIMAL_COUNTERS, 'none', '個', '本', '枚', '冊', '台', '脚', '粒', '着', '輪', '通', '件', '軒', '艘'];
+
+/** True for a counter that only classifies by shape, so that one noun may take several. */
+export function isClassifier({dimension}: Unit): boolean {
+  return CLASSIFIERS.includes(dimension);
+}

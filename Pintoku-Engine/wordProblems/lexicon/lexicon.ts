@@ -13,9 +13,13 @@ const TABLES = {
 
 type KeyOf<Table> = Table extends unknown ? keyof Table : never;
 export type WordClass = keyof typeof TABLES;
-/** `name` is a proper name, `label` a numbered one such as 2回目, and `denomination` the 10円 of 10円玉. */
+/** `name` is a proper name, `label` a numbered one such as 2回目, `denomination` the 10円 of 10円玉, and `unlisted` a function word that no table has. */
 export type Tag =
-  KeyOf<(typeof TABLES)[WordClass][number]> | 'name' | 'label' | 'denomination';
+  | KeyOf<(typeof TABLES)[WordClass][number]>
+  | 'name'
+  | 'label'
+  | 'denomination'
+  | 'unlisted';
 
 export interface Entry {
   wordClass: WordClass;

@@ -153,6 +153,13 @@ function checkCoverage({model, steps, algebra}: Solution): void {
   const usedRelations = [...steps, ...(algebra?.equations ?? [])].map(
     ({relation}) => relation,
   );
+  requireThat(
+    model.relations.every(
+      relation =>
+        relation.meaning !== 'half' || usedRelations.includes(relation),
+    ) || model.story.hasCarriedResult,
+    'a half is not accounted for',
+  );
   const usedTokens = (
     model.story.hasCarriedResult ? model.relations : usedRelations
   )

@@ -50,7 +50,12 @@ export class OwnerTracker {
         this.countedLemmas.has(head?.lemma ?? '') ||
         hasTag(head, 'time', 'colour', ...THING_TAGS) ||
         isAttribute(phrase.at(-1)) ||
-        isParticle(tokens[index - 1], 'に') ||
+        (found && particle.lemma === 'も' && !isPerson(head)) ||
+        (isParticle(tokens[index - 1], 'に') &&
+          !(
+            hasTag(head, 'name', 'pronoun') &&
+            hasTag(clause.predicate, 'exist', 'remain')
+          )) ||
         (!isPerson(head) && isPredicate(tokens[index + 1]));
       const word = isThing
         ? phrase.findLast(

@@ -49,13 +49,13 @@ const AUXILIARIES: Record<State, Auxiliary[]> = {
   ],
   te: [
     ['いる|ある|おる', 'verb', 'progressive'], ['いく|行く', 'verb', 'away'], ['くる|来る', 'verb', 'toward'],
-    ['しまう|おく|みる|もらう|くれる', 'verb'], ['ください', 'end', 'request'],
+    ['しまう|おく|みる', 'verb'], ['もらう', 'verb', 'received'], ['くれる', 'verb', 'granted'], ['ください', 'end', 'request'],
   ],
   ta: [['', 'plain', 'past'], ['ら', 'end', 'conditional'], ['り', 'end']],
   plain: [
     ['ことができる|ことが出来る|ことのできる', 'verb', 'potential'], ['ことになる|ことにする|とする|ものとする|と仮定する|と思う', 'verb'],
     ['必要がある', 'verb', 'obligation'], ['べき', 'plain', 'obligation'],
-    ['予定です|予定でした|つもりです|そうです|と考えられます|と考えられる|といえます', 'end'],
+    ['予定です|予定でした|予定だ|つもりです|つもりだ', 'end', 'planned'], ['そうです|と考えられます|と考えられる|といえます', 'end'],
   ],
   volitional: [['とする|と思う', 'verb', 'attempt'], ['', 'end', 'request']],
   end: [],
@@ -140,6 +140,7 @@ function listAdjectiveForms(spelling: string): Form[] {
     [`${spelling}です`, 'end'],
     [`${stem}く`, 'end', 'adverbial'],
     [`${stem}くて`, 'end'],
+    [`${stem}く`, 'irrealis'],
     [`${stem}かった`, 'ta'],
     [`${stem}かったです`, 'end', 'past'],
     [`${stem}ければ`, 'end', 'conditional'],

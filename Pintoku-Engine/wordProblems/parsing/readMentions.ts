@@ -1,5 +1,6 @@
 import type {Tag} from '../lexicon/lexicon';
 import {OwnerTracker, THING_TAGS} from './OwnerTracker';
+import {assignFrames} from './readFrames';
 import {
   hasInflection,
   hasLemma,
@@ -108,6 +109,7 @@ function createMentions(
       isItemElided: false,
       modifiers: [],
       descriptors: [],
+      frame: [],
     };
   });
 }
@@ -277,6 +279,10 @@ export function readMentions(clauses: Clause[]): Mention[] {
       }
       mentions.push(mention);
     }
+    assignFrames(
+      siblings,
+      mentions.flatMap(({owner}) => owner ?? []),
+    );
   });
   return mentions;
 }

@@ -6,7 +6,15 @@ import {
   PROPORTION_UNIT,
   type Unit,
 } from '../lexicon/counters';
-import {containsTag, hasLemma, hasTag, isParticle} from './tokens';
+import {THING_TAGS} from './OwnerTracker';
+import {
+  containsLemma,
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  isParticle,
+} from './tokens';
 import type {Amount, Directions, Token} from './types';
 
 const DOZEN_SIZE = new Fraction(12);
@@ -15,8 +23,11 @@ const LEMMA_BY_DETERMINER: Record<string, string> = {
   小さな: '小さい',
 };
 
-/** おりました is 降りる when people are counted, and 折る otherwise. */
+/** おりました is 降りる when people are counted, and 折る otherwise; まける is 負ける beside 勝つ. */
 function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
+  if (hasLemma(token, 'まける') && containsLemma(tokens, '勝つ')) {
+    return {...token, lemma: '負ける', tags: ['contest']};
+  }
   if (!hasLemma(token, '折る') || !token.surface.startsWith('おり')) {
     return token;
   }
@@ -32,6 +43,100 @@ function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
     : token;
 }
 
+/** 「しかない」 exists, 帰ってくる arrives, only 落ちている is a state, 返してもらう acquires and 買ってくれる gives to the speaker. */
+function applyAuxiliary(token: Token, index: number, tokens: Token[]): Token {
+  const clause = tokens.slice(
+    tokens
+      .slice(0, index)
+      .findLastIndex(({kind}) => kind === 'verb' || kind === 'period') + 1,
+    index,
+  );
+  if (hasLemma(token, 'ない') && containsLemma(clause, 'しか')) {
+    return {...token, kind: 'verb', lemma: 'ある', tags: ['exist']};
+  }
+  if (
+    hasLemma(token, '帰る', '戻る', 'もどる') &&
+    hasInflection(token, 'toward')
+  ) {
+    return {
+      ...token,
+      tags: ['arrive'],
+      pastForm: token.pastForm?.replace(/た$/, 'て きた'),
+    };
+  }
+  if (hasLemma(token, '落ちる') && !hasInflection(token, 'progressive')) {
+    return {...token, tags: ['take']};
+  }
+  if (!hasTag(token, 'give', 'buy', 'acquire')) {
+    return token;
+  }
+  if (hasInflection(token, 'received')) {
+    return {...token, tags: ['acquire'], pastForm: 'もらった'};
+  }
+  return hasInflection(token, 'granted')
+    ? {...token, tags: ['receive']}
+    : token;
+}
+
+/** The analyzer knows few foreign names. An unknown katakana word is one when it acts and is never counted. */
+function tagForeignNames(tokens: Token[]): Token[] {
+  const isActor = (index: number) => {
+    const rest = tokens.slice(index + 1);
+    return (
+      isParticle(rest[0], 'は', 'が') &&
+      rest
+        .slice(
+          0,
+          rest.findIndex(({kind}) => kind === 'period'),
+        )
+        .some(
+          token =>
+            (hasTag(
+              token,
+              'hold',
+              'acquire',
+              'buy',
+              'give',
+              'receive',
+              'pay',
+              'put',
+              'add',
+            ) ||
+              hasLemma(token, '取り出す', 'なくす')) &&
+            !hasInflection(token, 'passive', 'potential'),
+        ) &&
+      rest
+        .slice(
+          0,
+          rest.findIndex(({kind}) => kind === 'verb'),
+        )
+        .some(token => isParticle(token, 'を'))
+    );
+  };
+  const isCommonNoun = (index: number) =>
+    tokens[index - 1]?.kind === 'determiner' ||
+    hasTag(tokens[index - 1], 'each') ||
+    (isParticle(tokens[index - 1], 'の') &&
+      (tokens[index - 2]?.amount || hasTag(tokens[index - 2], 'each'))) ||
+    isParticle(tokens[index + 1], 'を') ||
+    tokens[index + 1]?.amount;
+  return tokens.map(token => {
+    if (
+      token.kind !== 'noun' ||
+      token.tags.length > 0 ||
+      !/^(?:[ァ-ヴー]{2,}|[A-Z][a-z]+)$/.test(token.surface)
+    ) {
+      return token;
+    }
+    const indexes = tokens.flatMap(({lemma}, index) =>
+      lemma === token.lemma ? [index] : [],
+    );
+    return indexes.some(isActor) && !indexes.some(isCommonNoun)
+      ? {...token, tags: ['name', 'person']}
+      : token;
+  });
+}
+
 /** Gives one lemma to 山田 and 山田さん, to 赤 and 赤い, and to 大きな and 大きい. */
 function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
   if (hasTag(token, 'name')) {
@@ -45,7 +150,7 @@ function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
       ...token,
       kind: 'noun',
       lemma: token.lemma.replace(/い$/, ''),
-      inflections: [],
+      inflections: token.inflections.filter(form => form === 'negative'),
     };
   }
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -82,6 +187,30 @@ function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
     : token;
 }
 
+/** A translated story may count a noun without a counter: 「12のコイン」, 「コインが12あります」. */
+function isBareCount(index: number, tokens: Token[]): boolean {
+  const [noun] = isParticle(tokens[index + 1], 'の')
+    ? tokens.slice(index + 2)
+    : isParticle(tokens[index - 1], 'が', 'を') &&
+        hasTag(tokens[index + 1], 'exist', 'hold')
+      ? tokens.slice(index - 2)
+      : [];
+  return (
+    /^\d+$/.test(tokens[index].amount!.latex ?? '') &&
+    noun?.kind === 'noun' &&
+    (noun.tags.length === 0 || hasTag(noun, ...THING_TAGS)) &&
+    tokens.some(
+      ({amount, surface}, otherIndex) =>
+        amount?.unit.symbol === '個' ||
+        (surface === 'いくつ' &&
+          containsLemma(
+            tokens.slice(otherIndex - 2, otherIndex + 3),
+            noun.lemma,
+          )),
+    )
+  );
+}
+
 /** キロ, ダース, 度 and a bare fraction take their meaning from the rest of the story. */
 function resolveUnit(index: number, tokens: Token[]): Unit {
   const {unit, latex} = tokens[index].amount!;
@@ -107,20 +236,16 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
   ) {
     return getUnit('倍');
   }
+  if (unit.symbol === 'ブロック' && hasDimension('個')) {
+    return {...unit, dimension: '個'};
+  }
   if (unit.symbol === '席' && hasDimension('人')) {
     return {...unit, dimension: '人'};
   }
   if (unit.symbol === '度' && containsTag(tokens, 'temperature')) {
     return {...unit, dimension: 'temperature'};
   }
-  if (
-    unit === NO_UNIT &&
-    latex &&
-    isParticle(tokens[index + 1], 'の') &&
-    tokens[index + 2]?.kind === 'noun' &&
-    tokens[index + 2].tags.length === 0 &&
-    hasDimension('個')
-  ) {
+  if (unit === NO_UNIT && isBareCount(index, tokens)) {
     return getUnit('個');
   }
   const previous = tokens
@@ -130,7 +255,7 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
     unit === NO_UNIT &&
     /frac|^0\./.test(latex ?? '') &&
     (isParticle(previous, 'の') ||
-      previous?.lemma === 'その' ||
+      hasLemma(previous, 'その', 'この') ||
       hasTag(previous, 'among'));
   return isShare ? PROPORTION_UNIT : unit;
 }
@@ -206,7 +331,13 @@ function refineAmount(token: Token, index: number, tokens: Token[]): Token {
         !amount?.perUnit &&
         !(amount?.status === 'asked' && amount.unit.dimension === 'clock'),
     );
-  if (isOrdinalName || isOneOfTwo || isTimeName) {
+  // In 「2かいで5人乗り」 the floor is a place.
+  const isFloorName =
+    /(?:階|[かが]い)$/.test(token.surface) &&
+    isParticle(next, 'で') &&
+    token.amount.status === 'given' &&
+    containsLemma(tokens, 'えれべーたー');
+  if (isOrdinalName || isOneOfTwo || isTimeName || isFloorName) {
     return {
       ...token,
       kind: 'noun',
@@ -268,10 +399,13 @@ function joinCompounds(tokens: Token[]): Token[] {
       /^[A-Z]$/.test(previous?.surface) ||
       /^[ぁ-ん]+$/.test(token.surface);
     const isGivenName =
-      /^[一-鿿]{2}$/.test(previous?.surface + token.surface) &&
-      token.kind === 'noun' &&
-      (hasTag(previous, 'name') ||
-        (isUnknownNoun(previous) && hasTag(token, 'flower')));
+      (hasTag(previous, 'name') &&
+        hasTag(token, 'name') &&
+        previous.surface.length === 1) ||
+      (/^[一-鿿]{2}$/.test(previous?.surface + token.surface) &&
+        token.kind === 'noun' &&
+        (hasTag(previous, 'name') ||
+          (isUnknownNoun(previous) && hasTag(token, 'flower'))));
     const isLettered =
       /^[A-Z]$/.test(previous?.surface) && hasTag(token, 'location');
     return isGivenName ||
@@ -292,13 +426,14 @@ function joinCompounds(tokens: Token[]): Token[] {
 /** Settles what a word means where that depends on the other words of the story. */
 export function refineTokens(tokens: Token[], directions: Directions): Token[] {
   return markAskedSymbol(
-    joinCompounds(tokens)
+    tagForeignNames(joinCompounds(tokens))
       .filter(
         token =>
           !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),
       )
       .map(unifyLemma)
       .map(resolveHomograph)
+      .map(applyAuxiliary)
       .map(token => substituteLetter(token, directions))
       .map(refineAmount),
     directions,

@@ -23,20 +23,27 @@ export interface AmountMatch {
 const DECIMAL = String.raw`\d{1,16}(?:\.\d{1,7})?(?![\d.])`;
 const FRACTION = String.raw`(?:(\d{1,4})と?)?\\frac\{(\d{1,7})\}\{([1-9]\d{0,6})\}`;
 const SLASH_FRACTION = String.raw`(?:(\d{1,4})と)?(\d{1,7})/([1-9]\d{0,6})`;
-const SPOKEN_FRACTION = String.raw`([1-9]\d{0,6})(?:分|ぶん)の(\d{1,7})(?![\d.])`;
+const SPOKEN_FRACTION = String.raw`([1-9]\d{0,6}(?:万(?:\d千|\d{4})?|千)?)(?:分|ぶん)の(\d{1,7})(?![\d.])`;
 const LARGE_NUMBER = `(?:${DECIMAL}(?:[千百]?[万億兆]|千))+(?:\\d{1,4})?`;
 const KANJI_NUMBER =
   '(?<![何数])(?!一(?:度|部|体|人[一ひ])|十分[なに])[一二三四五六七八九十百千][〇一二三四五六七八九十百千万億]*';
+const ROOT = String.raw`\\sqrt\{\d{1,4}\}`;
+const COEFFICIENT = String.raw`(?:${DECIMAL}|\\frac\{\d{1,3}\}\{[1-9]\d{0,2}\})`;
+/** Leaves out the letters that begin a unit, so 3bcm is 3b cm. */
+const POWER = String.raw`[abhnprtxy](?:\^[23])?`;
+const TERM = `${COEFFICIENT}?(?:${ROOT}|π|${POWER}){1,3}`;
+const SUM = `(?:${TERM}|${COEFFICIENT})(?:[-+](?:${TERM}|${COEFFICIENT})){1,2}`;
+const EXPRESSION = String.raw`\((${SUM})\)|(${SUM}(?![!-+\--~])|${TERM})`;
 const QUESTION_WORD = '何|なん';
 const BARE_QUESTION_WORD = 'いくつ|いくら|どれだけ|ど[のれ][くぐ]らい';
 const CLOCK = String.raw`(午前|午後|ごぜん|ごご)?(\d{1,2}|何|なん)(?:時|じ)(?!間|かん)(?:(\d{1,2}|何|なん)(?:分|ふん|ぷん)|(半|はん))?`;
 const RATIO = `(?:${DECIMAL}:)+${DECIMAL}`;
 /** After a question word, か means "some" unless it ends the question. */
 const INDEFINITE_SUFFIX =
-  'か(?![。,]|$|を?(?:求|もと|答|こた|計算|考)|か[るりっ]|な。)';
+  'か(?![。,]|$|を?(?:求|もと|答|こた|計算|考)|か[るりっ]|った|な。)';
 
 const AMOUNT_START_PATTERN = new RegExp(
-  String.raw`[-+\\\da-z□○△一二三四五六七八九十百千何ないど数午ご正時分秒毎${Object.keys(
+  String.raw`[-+(\\\da-z□○△一二三四五六七八九十百千何ないど数午ご正時分秒毎${Object.keys(
     NATIVE_NUMERALS,
   )
     .map(word => word[0])
@@ -97,7 +104,8 @@ function scanNumber(text: string, offset: number): NumberMatch | null {
     scanForm(SLASH_FRACTION, formatFraction) ??
     scanForm(
       SPOKEN_FRACTION,
-      ([, bottom, top]) => `\\frac{${top}}{${bottom}}`,
+      ([, bottom, top]) =>
+        `\\frac{${top}}{${formatNumeral([bottom]) ?? bottom}}`,
     ) ??
     scanForm(LARGE_NUMBER, formatNumeral) ??
     scanForm(
@@ -162,8 +170,24 @@ function listLargeUnitsAt(text: string, offset: number): Unit[] {
     : [];
 }
 
+/** 2a, 6π, √3 and (x+3). A plain number with a unit wins, so 5a is five ares. */
+function scanExpression(
+  text: string,
+  offset: number,
+  plain: NumberMatch | null,
+): NumberMatch | null {
+  const match = matchAt(EXPRESSION, text, offset);
+  const isPlain =
+    plain &&
+    (plain.length === match?.[0].length ||
+      listUnitsAt(text, offset + plain.length).length > 0);
+  return match && !isPlain && /[a-zπ]/.test(match[0].replaceAll('frac', ''))
+    ? {status: 'given', length: match[0].length, latex: match[1] ?? match[2]}
+    : plain;
+}
+
 function scanSimpleAmounts(text: string, offset: number): AmountMatch[] {
-  const number = scanNumber(text, offset);
+  const number = scanExpression(text, offset, scanNumber(text, offset));
   const value = number?.latex ? parsePolynomial(number.latex) : undefined;
   if (!number || value === null || (number.status === 'given' && !value)) {
     return [];
@@ -199,6 +223,21 @@ function scanSimpleAmounts(text: string, offset: number): AmountMatch[] {
 /** Extends 1m to 1m20cm, 何L to 何L何dL and 1時間 to 1時間半. */
 function extendWithSmallerUnits(text: string, match: AmountMatch): AmountMatch {
   const {amount, endOffset} = match;
+  const hundredths =
+    amount.unit.symbol === '割' &&
+    matchAt(String.raw`(\d)分(?:(\d)厘)?`, text, endOffset);
+  if (hundredths && amount.value?.isInteger) {
+    return {
+      endOffset: endOffset + hundredths[0].length,
+      amount: {
+        ...amount,
+        latex: undefined,
+        value: parsePolynomial(
+          `${amount.value}.${hundredths[1]}${hundredths[2] ?? ''}`,
+        )!,
+      },
+    };
+  }
   const isHalfHour =
     amount.unit.symbol === '時間' && text.startsWith('半', endOffset);
   const minute = getUnit('分');

@@ -4,6 +4,7 @@ import {
   hasInflection,
   hasTag,
   isParticle,
+  isPerson,
   isPredicate,
   readPhraseAfter,
   splitTokens,
@@ -80,12 +81,20 @@ function endsClause(
   );
   if (isParticle(token, 'で')) {
     // 「ねだんは80円で、」 is a copula; 「1000円で、」 is a means.
-    return (
+    // 「34人のクラスで、2人休む」 sets the scene.
+    const isScene =
       next?.kind === 'comma' &&
-      (previous?.kind === 'amount' || previous?.kind === 'noun') &&
-      !hasTag(previous, 'total', 'everyone') &&
-      pending.slice(-6).some(word => isParticle(word, 'は', 'が')) &&
-      pending.some(word => word.amount)
+      pending.length === 3 &&
+      pending[0].amount?.unit.symbol === '人' &&
+      isParticle(pending[1], 'の') &&
+      !isPerson(previous);
+    return (
+      isScene ||
+      (next?.kind === 'comma' &&
+        (previous?.kind === 'amount' || previous?.kind === 'noun') &&
+        !hasTag(previous, 'total', 'everyone') &&
+        pending.slice(-6).some(word => isParticle(word, 'は', 'が')) &&
+        pending.some(word => word.amount))
     );
   }
   if (!isPredicate(token) || (isPredicate(next) && hasTag(next, 'copula'))) {

@@ -1,7 +1,7 @@
 import {getSum} from '../../math/integers';
 import type {Morpheme, MorphemeAnalyzer} from '../../problem/types';
 import {NO_UNIT} from '../lexicon/counters';
-import {foldKana, LEXICON, type Entry, type Tag} from '../lexicon/lexicon';
+import {type Entry, foldKana, LEXICON, type Tag} from '../lexicon/lexicon';
 import {getPastForm, listConjugations} from './conjugation';
 import {matchAt, scanAmounts} from './scanAmount';
 import {hasTag} from './tokens';
@@ -36,7 +36,7 @@ const INFLECTION_COSTS: Partial<Record<Inflection, number>> = {
 const MAX_UNKNOWN_KANA_LENGTH = 8;
 const KANA_PATTERN = /^[ぁ-んー]+$/;
 
-const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|(?<=年|ねん)\d(?:組|くみ)|1(?:組|くみ)(?=.*2(?:組|くみ))|(?<=1(?:組|くみ).*)2(?:組|くみ)|(?<=2(?:組|くみ).*)[34](?:組|くみ)|\dねん(?=\dくみ)|^\d組(?=[のは])|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
+const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|(?<=年|ねん)\d(?:組|くみ)|1(?:組|くみ)(?=.*2(?:組|くみ))|(?<=1(?:組|くみ).*)2(?:組|くみ)|(?<=1(?:組|くみ).*2(?:組|くみ).*)1(?:組|くみ)|(?<=2(?:組|くみ).*)[34](?:組|くみ)|\dねん(?=\dくみ)|1(?:ぱん|班)(?=[はがとの].*2(?:はん|班)[はがとの])|(?<=1(?:ぱん|班)[はがとの].*)[23](?:はん|ぱん|班)(?=[はがとのよ])|^\d組(?=[のは])|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
 const EQUATION = String.raw`\([-+\d.tx]+\^2[-+\d.tx]*\)m|[a-z]=(?:[-+\da-z.^()]|\\frac\{[\da-z]+\}\{[\da-z]+\})+`;
 
 // prettier-ignore
@@ -199,7 +199,11 @@ function listAnalyzerEdges(
   ) {
     tags.push('unmodelled');
   } else if (['副詞', '接続詞'].includes(partOfSpeech)) {
-    tags.push('sequence');
+    const opensSentence =
+      partOfSpeech === '接続詞' && text[offset - 1] === '。';
+    tags.push('sequence', ...(opensSentence ? [] : ['unlisted' as const]));
+  } else if (subcategories.includes('副詞可能') && surface.length > 1) {
+    tags.push('unlisted');
   }
   return [
     createEdge(surface, offset, cost, {kind: 'noun', tags}),
@@ -301,6 +305,15 @@ function getConnectionCost(
       ? 1
       : 0;
   }
+  // 「先生はゆかさん」 has no name はゆか.
+  if (
+    !startsPhrase &&
+    previous.kind === 'noun' &&
+    hasTag(token, 'name') &&
+    /^[はがにとの]/.test(token.surface)
+  ) {
+    return COSTS.unlikelyNeighbour;
+  }
   const isKanaJoint = /^[ぁ-ん]{2}$/.test(
     `${previous?.surface.at(-1)}${token.surface[0]}`,
   );
@@ -329,7 +342,11 @@ function getSpaceCost({token, cost}: Edge, spaceOffsets: Set<number>): number {
   const isKnownPhrase =
     token.kind !== 'noun' ||
     (cost === COSTS.lexicon && /の|もう|ある|あと/.test(token.surface));
-  return isKnownPhrase && token.kind !== 'particle' ? 1 : COSTS.spannedSpace;
+  return isKnownPhrase &&
+    token.kind !== 'particle' &&
+    token.amount?.status !== 'indefinite'
+    ? 1
+    : COSTS.spannedSpace;
 }
 
 /** `spaceOffsets` are the offsets in `text` before which the story had a space. */

@@ -6,7 +6,7 @@ import type {Inflection, Token} from './types';
 const FUNCTION_TAGS: Tag[] = [
   'total', 'remainder', 'initial', 'current', 'further', 'among', 'each', 'same', 'anaphor', 'sequence', 'approximate',
   'position', 'difference', 'which', 'everyone', 'later', 'between', 'daily', 'weekly', 'monthly', 'yearly', 'average',
-  'discount', 'markup', 'half', 'superlative', 'simultaneous', 'full', 'expression', 'answer', 'wage', 'stride', 'density', 'other',
+  'discount', 'markup', 'half', 'superlative', 'simultaneous', 'full', 'expression', 'answer', 'wage', 'stride', 'density', 'other', 'eachTime',
 ];
 
 export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {
@@ -80,7 +80,7 @@ export function joinSurfaces(tokens: Token[]): string {
   return tokens.map(token => token.surface).join('');
 }
 
-function isNounPhrasePart(token: Token): boolean {
+export function isNounPhrasePart(token: Token): boolean {
   return (
     ['noun', 'determiner'].includes(token.kind) ||
     isParticle(token, 'の', 'な') ||
@@ -96,7 +96,11 @@ export function readPhraseBefore(
   const preceding = tokens.slice(0, Math.max(endIndex, 0));
   return preceding.slice(
     preceding.findLastIndex(
-      token => !isNounPhrasePart(token) || hasTag(token, 'sequence'),
+      (token, index) =>
+        !(
+          isNounPhrasePart(token) ||
+          (isParticle(token, 'まで') && isParticle(preceding[index + 1], 'の'))
+        ) || hasTag(token, 'sequence'),
     ) + 1,
   );
 }

@@ -37,6 +37,9 @@ export type Inflection =
   | 'attempt'
   | 'starting'
   | 'finishing'
+  | 'planned'
+  | 'received'
+  | 'granted'
   | 'away'
   | 'toward';
 
@@ -78,6 +81,36 @@ export interface Denominator {
   noun?: Token;
 }
 
+/**
+ * The dimensions in which amounts agree or differ. `party` has the amount or
+ * acts on it; `goal`, `source`, `setting`, `object` and `standard` are the other
+ * phrases marked by に, から, で, を and より; `measure` is a noun such as 高さ.
+ */
+export type Slot =
+  | 'item'
+  | 'quality'
+  | 'party'
+  | 'goal'
+  | 'source'
+  | 'setting'
+  | 'object'
+  | 'standard'
+  | 'time'
+  | 'event'
+  | 'measure';
+
+export interface FrameWord {
+  token: Token;
+  slot: Slot;
+  /** The particle or copula that ends the word's phrase. */
+  marker?: Token;
+  /** True for a subject that the clause leaves out. */
+  isInherited?: boolean;
+}
+
+/** Every content word that the clause says of one amount. */
+export type Frame = FrameWord[];
+
 /** One amount with what the syntax says about it. */
 export interface Mention {
   token: Token;
@@ -102,6 +135,7 @@ export interface Mention {
   owner?: Token;
   /** Every content word that identifies the amount: item, modifiers, owner, times and places. */
   descriptors: Token[];
+  frame: Frame;
 }
 
 export interface Rounding {
@@ -110,6 +144,8 @@ export interface Rounding {
   significantDigits?: number;
   /** True for an estimate, which rounds the given numbers instead of the result. */
   roundsOperands: boolean;
+  /** 切り上げ or 切り捨て instead of 四捨五入. */
+  mode?: 'ceil' | 'floor';
 }
 
 /** What the sentences outside the story ask of the answer. */
@@ -117,6 +153,7 @@ export interface Directions {
   rounding?: Rounding;
   pi?: Polynomial;
   answerForm?: 'fraction' | 'mixed' | 'decimal';
+  asksInteger?: boolean;
   order?: 'ascending' | 'descending';
   usesEquation?: boolean;
   /** The answer is an expression in the story's letters. */

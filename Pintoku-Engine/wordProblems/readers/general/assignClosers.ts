@@ -1,29 +1,39 @@
 import {requireThat} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasTag,
   listLemmas,
-  listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
-import {findRoute, hasMarker, isNegated} from '../mentions';
-import {getDirection} from './comparisonPhrases';
 import {
-  areComplements,
-  isHypernym,
-  listNamedLemmas,
-  listOwnWords,
-} from './selectTerms';
+  findRoute,
+  getParticle,
+  hasMarker,
+  isGiven,
+  isNegated,
+  listLeadingTokens,
+} from '../mentions';
+import {getDirection} from './comparisonPhrases';
+import {findConflict, getStatedFrame, listWords, subtractFrame} from './frames';
 import {
   hasRole,
   isChange,
   isCloser,
   isMoney,
   isQuestion,
+  isState,
   type Role,
   type Term,
 } from './terms';
+import {
+  areComplements,
+  isHypernym,
+  isQuality,
+  isSameEvent,
+} from './wordRelations';
 
 function setRole(terms: Term[], target: Term, role: Role): Term[] {
   return terms.map(term =>
@@ -31,36 +41,17 @@ function setRole(terms: Term[], target: Term, role: Role): Term[] {
   );
 }
 
-/** True when `rest` is named as whatever `parts` leave of a whole: 男の子と女の子, 「残りは黒」. */
-function isRestOf(
-  rest: Term,
-  parts: Term[],
-  wholes: Term[],
-  {clauses}: Story,
-): boolean {
-  const newLemmas = listNamedLemmas(rest).filter(
-    lemma =>
-      !wholes.some(whole => listLemmas(whole.descriptors).includes(lemma)),
-  );
-  const isNamedRest = clauses.some(
-    ({tokens}) =>
-      containsTag(tokens, 'remainder', 'other') &&
-      listLemmas(tokens).some(lemma => newLemmas.includes(lemma)),
-  );
-  const isOtherKind =
-    (newLemmas.length > 0 || hasMarker(rest, 'other')) &&
-    parts.every(
-      part =>
-        !part.isDerived &&
-        !listLemmas(listOwnWords(part)).some(
-          lemma => newLemmas.includes(lemma) && !hasMarker(rest, 'other'),
-        ),
-    );
+/** True when `rest` has a word that sets it apart from both the whole and the other parts. */
+function isAnotherPart(rest: Term, parts: Term[], wholes: Term[]): boolean {
+  const getFrame = (terms: Term[]) => terms.flatMap(term => term.frame);
   return (
-    isNamedRest ||
-    isOtherKind ||
-    areComplements(listOwnWords(parts[0]), listOwnWords(rest)) ||
-    parts.every(isNegated)
+    hasMarker(rest, 'other') ||
+    parts.every(isNegated) ||
+    areComplements(listWords(parts[0].frame), listWords(rest.frame)) ||
+    subtractFrame(
+      getStatedFrame(rest.frame),
+      getFrame([...wholes, ...parts]),
+    ).some(({slot}) => slot !== 'measure')
   );
 }
 
@@ -68,10 +59,15 @@ function isRestOf(
 function isPartOf(term: Term, whole: Term): boolean {
   return (
     hasRole(term, 'subset') ||
+    (isState(term) &&
+      term.isItemElided &&
+      listWords(subtractFrame(term.frame, whole.frame)).some(isQuality) &&
+      !listWords(whole.frame).some(isQuality)) ||
     ((!isChange(term) || term.verb?.lemma === whole.verb?.lemma) &&
       (isHypernym(whole.item, term.item) ||
         (whole.item?.lemma === term.item?.lemma &&
           whole.modifiers.length < term.modifiers.length &&
+          !containsTag(term.modifiers, 'label') &&
           whole.owner?.lemma === (term.owner ?? whole.owner)?.lemma)))
   );
 }
@@ -92,6 +88,43 @@ function findWholeRoute(terms: Term[]): Term | undefined {
   });
   requireThat(whole, 'the routes do not join up');
   return whole;
+}
+
+/** 「かごに入れてはかると」 weighs a container together with what it holds. */
+export function findGrossWeight(terms: Term[]): Term | undefined {
+  const gross = terms.filter(
+    term =>
+      term.kind === 'mass' &&
+      containsLemma(
+        listLeadingTokens(term.sources[0]),
+        '入れる',
+        '入る',
+        'のせる',
+        '乗る',
+        'つめる',
+      ) &&
+      !listLeadingTokens(term.sources[0]).some(token =>
+        hasInflection(token, 'progressive'),
+      ) &&
+      (!term.clause.predicate || isLightVerb(term.clause.predicate)),
+  );
+  return terms.length === 3 &&
+    gross.length === 1 &&
+    terms.every(
+      term =>
+        term === gross[0] ||
+        !isChange(term) ||
+        (term.modified.length > 0 && getParticle(term) !== 'を'),
+    )
+    ? gross[0]
+    : undefined;
+}
+
+function markWhole(terms: Term[], whole: Term): Term[] {
+  return terms.map(term => ({
+    ...term,
+    role: term === whole ? 'total' : 'subset',
+  }));
 }
 
 /** The first amount is shared out among people whose amounts are only compared. */
@@ -122,36 +155,15 @@ function findUnmarkedTotal(terms: Term[], {tokens}: Story): Term {
           (isQuestion(term) ||
             !hasTag(term.verb, 'hold', 'exist') ||
             containsLemma(tokens, '全部', 'ちょうど')) &&
-          (!term.item || term.isItemElided),
+          (isQuestion(term)
+            ? !term.item || term.isItemElided
+            : listWords(term.frame, 'item').length === 0),
       )
     : undefined;
   const total = payment ?? last;
   const parts = terms.filter(term => term !== total);
-  const knownLemmas = listLemmas(
-    tokens.filter(token => token.offset < total.clause.tokens[0].offset),
-  );
-  const isNewParty = total.descriptors.some(
-    word =>
-      (hasTag(word, 'person', 'time', 'colour') ||
-        (!isMoney(total.kind) &&
-          listMarkedPhrases(total.before, 'に', 'は', 'が').some(
-            phrase => phrase.at(-1) === word,
-          ) &&
-          hasRole(total, 'stock'))) &&
-      !knownLemmas.includes(word.lemma) &&
-      word !== total.item,
-  );
-  const isNewItem =
-    total.item &&
-    !isMoney(total.kind) &&
-    new Set(parts.map(part => part.item?.lemma)).size < 2 &&
-    !knownLemmas.includes(total.item.lemma) &&
-    !parts.every(part => isHypernym(total.item, part.item));
   const isPaid = payment && parts.some(part => hasRole(part, 'cost'));
-  requireThat(
-    (isQuestion(total) || isPaid) && !isNewParty && !isNewItem,
-    'no term closes the account',
-  );
+  requireThat(isQuestion(total) || isPaid, 'no term closes the account');
   return total;
 }
 
@@ -162,10 +174,7 @@ function promoteCloser(terms: Term[], story: Story): Term[] {
   const whole =
     findWholeRoute(terms) ?? (isSharedOut(terms) ? first : undefined);
   if (whole) {
-    return terms.map(term => ({
-      ...term,
-      role: term === whole ? 'total' : 'subset',
-    }));
+    return markWhole(terms, whole);
   }
   const middle = terms.slice(1, -1);
   // 「1回目は2m、2回目は3m。何mのびましたか」 compares two records.
@@ -182,10 +191,26 @@ function promoteCloser(terms: Term[], story: Story): Term[] {
   ) {
     return setRole(terms, last, 'difference');
   }
+  // 「赤が5本、白が3本で、残りは黄色です」
+  const {sentence} = middle[0]?.clause ?? first.clause;
+  const precedesRest = middle.every(
+    term =>
+      hasRole(term, 'stock', 'subset') &&
+      term.clause !== first.clause &&
+      term.clause.sentence === sentence &&
+      sentence.some(
+        token => hasTag(token, 'remainder') && token.offset > term.token.offset,
+      ),
+  );
   const parts = middle.filter(
     term =>
+      precedesRest ||
       isPartOf(term, first) ||
-      areComplements(listOwnWords(term), listOwnWords(last)),
+      ((middle.length === 1 || !isChange(term)) &&
+        areComplements(
+          listWords(term.frame),
+          listWords(subtractFrame(last.frame, first.frame)),
+        )),
   );
   const wholes = terms.filter(term => term !== last && !parts.includes(term));
   const isPartition =
@@ -193,20 +218,15 @@ function promoteCloser(terms: Term[], story: Story): Term[] {
     !wholes.slice(1).some(term => term.role !== first.role) &&
     (parts.some(term => hasRole(term, 'subset')) ||
       !isHypernym(last.item, parts[0].item));
-  if (isPartition && isRestOf(last, parts, wholes, story)) {
+  if (isPartition && isAnotherPart(last, parts, wholes)) {
     return wholes.length === 1
-      ? terms.map(term => ({
-          ...term,
-          role: term === first ? 'total' : 'subset',
-        }))
+      ? markWhole(terms, first)
       : terms.map(term =>
           term === last
             ? {
                 ...term,
                 role: 'remainder',
-                isItemElided: true,
-                item: undefined,
-                descriptors: [],
+                isUnmarked: true,
               }
             : {...term, role: parts.includes(term) ? 'subset' : term.role},
         );
@@ -275,11 +295,28 @@ function reviseClosers(terms: Term[]): Term[] {
       isQuestion(term) &&
       terms.length === 3 &&
       containsTag(term.clause.sentence, 'same') &&
-      terms[0].owner?.lemma !== terms[1].owner?.lemma &&
+      findConflict(terms[0].frame, terms[1].frame, [
+        'party',
+        'quality',
+        'item',
+      ]) &&
+      terms[0].role === terms[1].role &&
       !hasTag(term.verb, 'give') &&
       !containsLemma(term.before, 'から')
     ) {
       return {...term, role: 'difference'};
+    }
+    // 「かぶっていない人」 is what 「かぶっている人」 leave.
+    if (
+      terms.length === 3 &&
+      index === 1 &&
+      isQuestion(terms[2]) &&
+      isNegated(terms[2]) &&
+      !isNegated(term) &&
+      !isLightVerb(term.verb) &&
+      isSameEvent(term.verb, terms[2].verb)
+    ) {
+      return {...term, role: 'subset'};
     }
     if (hasShortage && hasRole(term, 'final')) {
       return {...term, role: 'goal'};
@@ -305,6 +342,10 @@ function reviseClosers(terms: Term[]): Term[] {
 
 /** Returns `account` in time order, with a total, balance or difference among its roles. */
 export function assignClosers(account: Term[], story: Story): Term[] {
+  const gross = findGrossWeight(account);
+  if (gross && isGiven(gross)) {
+    return markWhole(account, gross);
+  }
   const ordered = reviseClosers(moveInitialStock(account));
   return ordered.some(isCloser) &&
     !(hasTag(account[0].verb, 'divide') && isSharedOut(account))

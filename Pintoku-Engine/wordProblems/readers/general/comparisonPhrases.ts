@@ -99,7 +99,10 @@ export function findSubjectPhrase(
   const subjects = listMarkedPhrases(
     tokens.slice(
       tokens.findLastIndex(
-        token => token.amount && token.amount.unit.dimension !== 'proportion',
+        (token, index) =>
+          token.amount &&
+          (token.amount.unit.dimension !== 'proportion' ||
+            tokens[index + 1]?.kind === 'comma'),
       ) + 1,
     ),
     'は',

@@ -61,7 +61,7 @@ export function getTermLabel(
     !['stock', 'cost'].includes(role) ||
     (isMoney(unit.dimension) &&
       hasLemma(verb, '出す', '使う', '払う') &&
-      !mention.item);
+      (!mention.item || mention.isItemElided));
   const isOnlyEvent = !others.some(
     other =>
       other.verb?.lemma === verb?.lemma &&
@@ -104,7 +104,11 @@ export function createTerm(
   const unit =
     [mention, ...peers]
       .map(peer => peer.amount.unit)
-      .find(candidate => candidate !== NO_UNIT) ??
+      .find(
+        (candidate, index) =>
+          candidate !== NO_UNIT &&
+          (index === 0 || candidate.symbol !== 'ダース'),
+      ) ??
     fallbackUnit ??
     (isCounted ? getUnit('こ') : NO_UNIT);
   const quantity = {

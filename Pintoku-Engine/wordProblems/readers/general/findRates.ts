@@ -1,17 +1,19 @@
-import {getUnit} from '../../lexicon/counters';
+import {getUnit, type Unit} from '../../lexicon/counters';
 import type {Tag} from '../../lexicon/lexicon';
 import {
   containsLemma,
   containsTag,
   hasInflection,
+  hasLemma,
   hasTag,
   isEntity,
   isParticle,
+  listLemmas,
   listMarkedPhrases,
   readPhraseAfter,
   splitTokens,
 } from '../../parsing/tokens';
-import type {Denominator, Mention, Story} from '../../parsing/types';
+import type {Denominator, Mention, Story, Token} from '../../parsing/types';
 import {
   findAttribute,
   findComparative,
@@ -34,8 +36,14 @@ export interface Rate {
 
 // prettier-ignore
 const PERIODS: [Tag, string][] = [
-  ['daily', '日'], ['weekly', '週間'], ['monthly', 'か月'], ['yearly', '年'], ['wage', '時間'], ['density', 'km^2'], ['stride', '歩'],
+  ['daily', '日'], ['weekly', '週間'], ['monthly', 'か月'], ['yearly', '年'], ['wage', '時間'], ['density', 'km^2'], ['stride', '歩'], ['eachTime', '回'],
 ];
+
+/** The unit that a word such as 毎日 or 時給 among `tokens` divides by. */
+export function findPeriod(tokens: Token[]): Unit | undefined {
+  const period = PERIODS.find(([tag]) => containsTag(tokens, tag));
+  return period && getUnit(period[1]);
+}
 
 export function isDistributive({after, modified}: Mention): boolean {
   return containsTag(
@@ -61,7 +69,8 @@ function isInSameList(mention: Mention, previous: Mention): boolean {
   const isAfterComma =
     previous.clause === mention.clause &&
     mention.before.some(token => token.kind === 'comma') &&
-    !containsLemma(mention.before, 'に', 'は', 'で');
+    (!containsLemma(mention.before, 'に', 'は', 'で') ||
+      [mention, previous].every(({before}) => containsTag(before, 'time')));
   return (
     isCoordinated(mention, previous) ||
     (isAfterComma &&
@@ -89,7 +98,10 @@ function differsInKind(left: Mention, right: Mention): boolean {
     ? leftUnit.dimension !== rightUnit.dimension ||
         ['time', 'months'].includes(leftUnit.dimension)
     : leftUnit.isCounter &&
-        ['に', 'あたり', 'につき'].includes(getParticle(left) ?? '');
+        (['に', 'あたり', 'につき'].includes(getParticle(left) ?? '') ||
+          (getParticle(left) === 'は' &&
+            leftUnit.spelling !== rightUnit.spelling &&
+            hasTag(left.modified.at(-1), 'container')));
 }
 
 /** Returns the amounts that `unitMention` is the denominator of. */
@@ -239,8 +251,9 @@ function findGenericHolder(
   mention: Mention,
   mentions: Mention[],
 ): Denominator | undefined {
-  const holders = listMarkedPhrases(mention.before, 'に', 'は').map(
-    phrase => phrase.at(-1)!.lemma,
+  const holders = listMarkedPhrases(mention.before, 'に', 'は').flatMap(
+    phrase =>
+      listLemmas(hasTag(mention.verb, 'copula') ? phrase : phrase.slice(-1)),
   );
   const count = mentions.find(
     other =>
@@ -249,10 +262,12 @@ function findGenericHolder(
       other.item?.lemma !== mention.item?.lemma &&
       other.item &&
       !other.isItemElided &&
+      other.amount.unit.symbol !== '回' &&
       holders.includes(other.item!.lemma),
   );
-  const isState =
+  const isStative =
     hasTag(mention.verb, 'exist', 'hold', 'need') ||
+    (hasTag(mention.verb, 'copula') && mention.amount.unit.isCounter) ||
     hasInflection(mention.verb, 'potential', 'progressive');
   const isOneOfSeveral = mentions.some(
     other =>
@@ -262,7 +277,8 @@ function findGenericHolder(
       containsLemma(other.before, count?.item?.lemma ?? ''),
   );
   return count &&
-    isState &&
+    isStative &&
+    (count.clause.isQuestion || mentions.filter(isGiven).length === 2) &&
     !isOneOfSeveral &&
     !isAsked(mention) &&
     !containsTag(mention.before, 'total') &&
@@ -301,9 +317,9 @@ function findDenominator(
   story: Story,
 ): Denominator | undefined {
   const leading = listLeadingTokens(mention);
-  const period = PERIODS.find(([tag]) => containsTag(mention.before, tag));
-  if (mention.amount.perUnit || period) {
-    return {unit: mention.amount.perUnit ?? getUnit(period![1])};
+  const period = mention.amount.perUnit ?? findPeriod(mention.before);
+  if (period) {
+    return {unit: period};
   }
   if (getDimension(mention) === 'speed') {
     return {
@@ -320,6 +336,18 @@ function findDenominator(
   }
   if (hasTag(mention.after[0], 'holding')) {
     return {noun: mention.modified.findLast(isEntity)};
+  }
+  // 「25Lの水を4L入るバケツで」
+  const vessel = mention.clause.head.at(-1);
+  const previous = mentions[mentions.indexOf(mention) - 1];
+  if (
+    hasLemma(mention.after[0], '入る') &&
+    !hasInflection(mention.after[0], 'past', 'progressive') &&
+    hasTag(vessel, 'container') &&
+    previous?.clause === mention.clause &&
+    getDimension(previous) === getDimension(mention)
+  ) {
+    return {noun: vessel};
   }
   if (isDistributive(mention)) {
     // 「4人ずつの組」 names the group; 「4個ずつのあめ」 names what was counted before.

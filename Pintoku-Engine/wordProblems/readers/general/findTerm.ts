@@ -9,10 +9,11 @@ import {
   listDescriptors,
   listLemmas,
 } from '../../parsing/tokens';
-import type {Mention, Token} from '../../parsing/types';
+import type {Frame, Mention, Token} from '../../parsing/types';
 import {joinName, qualifyNoun} from '../labels';
-import {isQuality} from './selectTerms';
-import {hasRole, type Term} from './terms';
+import {listWords, overrideFrame} from './frames';
+import {compareValues, hasRole, type Term} from './terms';
+import {isQuality} from './wordRelations';
 
 /** The words of a phrase that may identify a term. */
 export function listKeywords(phrase: Token[]): Token[] {
@@ -31,6 +32,7 @@ function listTermWords(term: Term): Token[] {
   return term.isDerived
     ? term.descriptors
     : listKeywords([
+        ...listWords(term.frame, 'item'),
         ...term.descriptors,
         ...term.before,
         ...term.modified,
@@ -80,6 +82,18 @@ export function findTerm(
   const words = listKeywords(phrase).filter(
     word => !rivalLemmas.includes(word.lemma),
   );
+  // 「36mと9mのロープ。長いロープは」
+  const size = words.find(word => hasTag(word, 'more', 'less'));
+  if (
+    size &&
+    terms.length === 2 &&
+    compareValues(terms[0], terms[1]) &&
+    !terms.some(term => listTermWords(term).some(isQuality))
+  ) {
+    return terms[
+      Number(compareValues(terms[0], terms[1]) > 0 !== hasTag(size, 'more'))
+    ];
+  }
   const getScore = (term: Term) =>
     contrastsWith(words, term)
       ? 0
@@ -118,6 +132,25 @@ export function findTerm(
   return matches[0];
 }
 
+/** The words of `phrase`, each in the slot that it has among `terms` or else in `mention`. */
+function readPhraseFrame(
+  phrase: Token[],
+  mention: Mention,
+  terms: Term[],
+): Frame {
+  const known = terms.flatMap(term => term.frame);
+  return mention.frame
+    .filter(({token}) => phrase.includes(token))
+    .map(word => ({
+      ...word,
+      slot:
+        known.find(({token}) => token.lemma === word.token.lemma)?.slot ??
+        (word.slot === 'standard' && isPerson(word.token)
+          ? 'party'
+          : word.slot),
+    }));
+}
+
 /** Adds a term, modelled on `template`, for an amount that the story names by `phrase` but does not state. */
 export function insertImpliedTerm(
   terms: Term[],
@@ -145,6 +178,10 @@ export function insertImpliedTerm(
     item: item ?? template.item,
     modifiers: words.filter(isQuality),
     descriptors: listKeywords(phrase),
+    frame: overrideFrame(
+      template.frame,
+      readPhraseFrame(phrase, mention, terms),
+    ),
     role: hasRole(template, 'total', 'remainder', 'final')
       ? 'stock'
       : template.role,

@@ -1,6 +1,12 @@
 import {isJuniorHigh} from '@pintoku/common';
 import type {ModelBuilder} from '../../model/ModelBuilder';
-import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
+import {requireThat} from '../../model/ReadingFailure';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  listLemmas,
+} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {joinName} from '../labels';
@@ -13,24 +19,27 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
-import {checkEvents} from './checkEvents';
-import {checkQuestion} from './checkQuestion';
-import {checkClauses, excuseUnusedTerms} from './checkUnderstanding';
-import {checkVocabulary} from './checkVocabulary';
 import {closeAccount} from './closeAccount';
+import {isComparison} from './comparisonPhrases';
 import {createTerm} from './createTerm';
 import {asksEachParty, findRates, isDistributive, type Rate} from './findRates';
+import {findConflict, getStatedFrame} from './frames';
 import {assignKinds} from './kinds';
+import {checkClauses} from './proof/checkClauses';
+import {checkOperators} from './proof/checkOperators';
+import {checkQuestion} from './proof/checkQuestion';
+import {checkUnknownWords} from './proof/checkUnknownWords';
+import {excuseUnusedTerms} from './proof/excuseUnusedTerms';
 import {listRedundantMentions} from './redundantMentions';
-import {isComparison} from './comparisonPhrases';
 import {relateComparisons} from './relateComparisons';
-import {relateRates, type RateTerm} from './relateRates';
+import {type RateTerm, relateRates} from './relateRates';
 import {settleProduct} from './settleProduct';
 import {
   getRole,
   hasRole,
   isChange,
   isCloser,
+  isMoney,
   isQuestion,
   type Term,
 } from './terms';
@@ -47,6 +56,11 @@ function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
   const match = indefinites.find(
     term =>
       question?.kind === term.kind &&
+      !findConflict(term.frame, getStatedFrame(question.frame), [
+        'party',
+        'quality',
+        'time',
+      ]) &&
       (!isStated || !isChange(term) || hasAskedVerb(term)) &&
       (term.role === question.role ||
         isAlone(term) ||
@@ -61,6 +75,7 @@ function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
     ...match,
     amount: question.amount,
     before: [...match.before, ...question.before],
+    frame: [...match.frame, ...question.frame],
     quantity: question.quantity,
     sources: question.sources,
   };
@@ -111,30 +126,44 @@ function sortAmounts(
   story: Story,
 ): ReturnType<typeof assignKinds> {
   const sorted = assignKinds(mentions, candidates);
-  const plain = sorted.rates.filter(({mention, kind, denominatorKind}) => {
-    const isSharedCount =
-      sorted.rates.filter(rate => rate.denominatorKind === kind).length > 1;
-    const [first, second] = mentions.filter(
-      other => sorted.kinds.get(other) === kind,
-    );
-    const isFirstOfKind =
-      first === mention &&
-      !(
-        second?.clause === mention.clause &&
-        hasTag(mention.verb, 'buy', 'acquire')
+  const plain = sorted.rates.filter(
+    ({mention, kind, denominator, denominatorKind}) => {
+      const isSharedCount =
+        sorted.rates.filter(rate => rate.denominatorKind === kind).length > 1;
+      const [first, second] = mentions.filter(
+        other => sorted.kinds.get(other) === kind,
       );
-    const isSingle =
-      !mention.amount.perUnit &&
-      !hasMarker(mention, 'each', 'daily') &&
-      !hasTag(mention.after[0], 'distributive') &&
-      (isFirstOfKind ||
-        (!isDistributive(mention) &&
-          getRole(mention, kind, story) !== 'stock'));
-    return (
-      denominatorKind === 'unlinked' &&
-      (isSharedCount || (isSingle && !isAsked(mention)))
-    );
-  });
+      const isFirstOfKind =
+        first === mention &&
+        !(
+          second?.clause === mention.clause &&
+          hasTag(mention.verb, 'buy', 'acquire')
+        );
+      // 「かきは1個何円」 after a comparison of prices, or 「1日の入館者」 after the morning and the afternoon.
+      const isPlainQuestion =
+        (isMoney(kind) &&
+          mentions.some(other => isComparison(other, story)) &&
+          sorted.rates.every(rate => rate.denominatorKind === 'unlinked') &&
+          sorted.rates.length > 1) ||
+        (denominator.unit?.symbol === '日' &&
+          containsLemma(story.tokens, '午前') &&
+          sorted.rates.length === 1);
+      const isSingle =
+        (denominator.unit?.isCounter !== false ||
+          (isChange({role: getRole(mention, kind, story)}) &&
+            denominator.unit.dimension === 'time')) &&
+        !mention.amount.perUnit &&
+        !hasMarker(mention, 'each', 'daily') &&
+        !hasTag(mention.after[0], 'distributive') &&
+        (isFirstOfKind ||
+          (!isDistributive(mention) &&
+            getRole(mention, kind, story) !== 'stock'));
+      return (
+        denominatorKind === 'unlinked' &&
+        (isSharedCount || (isSingle && (!isAsked(mention) || isPlainQuestion)))
+      );
+    },
+  );
   const isPlain = (mention: Mention) =>
     plain.some(rate => rate.mention === mention);
   return plain.length === 0
@@ -238,11 +267,32 @@ function buildModel(
         })),
     );
   }
-  excuseUnusedTerms(builder, statedTerms, statedRates);
-  checkClauses(builder, candidates);
-  checkVocabulary(builder);
-  checkEvents(builder, terms);
-  checkQuestion(builder, [...terms, ...rateTerms.map(rate => rate.term)]);
+  const related = builder.listQuantities();
+  const isUsed = (term: Term) => related.includes(term.quantity);
+  const reading = {
+    story,
+    model: builder.model,
+    terms: [
+      ...new Set([
+        ...statedTerms,
+        ...terms,
+        ...rateTerms.map(rate => rate.term),
+      ]),
+    ].filter(isUsed),
+    rates: rateTerms.filter(rate => isUsed(rate.term)),
+    comparisons,
+  };
+  requireThat(reading.terms.length > 0, 'no amounts are related');
+  excuseUnusedTerms(
+    builder,
+    reading,
+    statedTerms.filter(term => !isUsed(term)),
+    statedRates,
+  );
+  checkUnknownWords(reading);
+  checkOperators(reading);
+  checkClauses(reading);
+  checkQuestion(reading);
 }
 
 /** Change, combine and compare stories, rates, multiples and percentages, and chains of them. */

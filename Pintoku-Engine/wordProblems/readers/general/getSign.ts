@@ -1,27 +1,65 @@
 import {requireThat} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
   hasInflection,
   hasLemma,
   hasTag,
+  isParticle,
   isPerson,
-  listDescriptors,
   listLemmas,
   listMarkedPhrases,
 } from '../../parsing/tokens';
-import type {Mention, Token} from '../../parsing/types';
-import {hasRole, isMoney, type Term} from './terms';
+import type {Mention, Slot, Story, Token} from '../../parsing/types';
+import {getParticle, hasMarker, isGiven, isNegated} from '../mentions';
+import {getStatedFrame, isAttested, listWords, matchesFrame} from './frames';
+import {isMinimalStory} from './redundantMentions';
+import {listAntecedents} from './selectTerms';
+import {
+  hasRole,
+  isChange,
+  isJoint,
+  isMoney,
+  isQuestion,
+  isState,
+  type Term,
+} from './terms';
+import {isSameEvent, isUnknownWord} from './wordRelations';
 
 /** The terms that `closer` is the balance of. */
 export interface Timeline {
   closer: Term;
   terms: Term[];
+  /** The terms of the same kind that count another item or belong to another holder. */
+  outsiders: Term[];
+  story: Story;
 }
 
-function listMarkedWords({clause}: Term, ...particles: string[]): Token[] {
-  return listDescriptors(listMarkedPhrases(clause.tokens, ...particles).flat());
+/** Who has the amount and where it is, as against the other amounts of the story. */
+interface Ledger {
+  parties: Token[];
+  /** The parties and places of this amount. */
+  holders: Token[];
+  /** The parties and places of the stocks outside the balance. */
+  foreignHolders: Token[];
 }
+
+const CHANGE_PARTICLES = [
+  '',
+  'を',
+  'が',
+  'は',
+  'も',
+  'と',
+  'だけ',
+  'しか',
+  'ずつ',
+  'くらい',
+  'か',
+];
+const BUILDING_LEMMAS = ['建てる', '建設する'];
+const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '取り去る'];
 
 /** 「BがAに全部あげると、Aは…」 pools what both have. */
 export function isGivenEverything({lead, owner}: Mention): boolean {
@@ -34,231 +72,362 @@ export function isGivenEverything({lead, owner}: Mention): boolean {
   );
 }
 
-/** The person whose amount the closer is; absent when the amounts are pooled or nobody's. */
-function findHolder({closer, terms}: Timeline): Token | undefined {
-  const holders = terms
-    .filter((term, index) => index === 0 || hasRole(term, 'stock'))
-    .flatMap(term => term.owner ?? []);
-  const isInvolved = terms.some(
+function sharesWord(words: Token[], others: Token[]): boolean {
+  return containsLemma(words, ...listLemmas(others));
+}
+
+function getLedger({closer, terms, outsiders}: Timeline): Ledger {
+  const [first] = terms;
+  const openings = terms.filter(
     term =>
-      term.owner?.lemma === closer.owner?.lemma ||
-      listLemmas(listMarkedWords(term, 'に', 'から')).includes(
-        closer.owner?.lemma ?? '',
+      term === first ||
+      hasRole(term, 'stock') ||
+      (term.role === first.role && isSameEvent(term.verb, first.verb)),
+  );
+  const listHolders = ({frame}: Mention) =>
+    listWords(frame, 'party', 'goal', 'setting', 'item');
+  const owners = openings.flatMap(({frame}) => listWords(frame, 'party'));
+  const asked = listWords(closer.frame, 'party').filter(party =>
+    sharesWord([party], owners),
+  );
+  const parties =
+    asked.length > 0 &&
+    !closer.isDerived &&
+    !isJoint(closer) &&
+    !isGivenEverything(closer)
+      ? asked
+      : owners;
+  const holders = openings
+    .filter(
+      ({frame}) =>
+        parties === owners ||
+        sharesWord(listWords(frame, 'party'), parties) ||
+        listWords(frame, 'party').length === 0,
+    )
+    .flatMap(listHolders);
+  const named = closer.isDerived
+    ? []
+    : listWords(getStatedFrame(closer.frame), 'party', 'goal');
+  const recipient = named.find(
+    word =>
+      !sharesWord([word], holders) &&
+      terms.some(term =>
+        sharesWord([word], listWords(term.frame, 'goal', 'source')),
       ),
   );
-  if (
-    isGivenEverything(closer) ||
-    hasTag(closer.owner, 'everyone') ||
-    holders.length === 0
-  ) {
-    return undefined;
-  }
-  if (closer.owner && isInvolved && !closer.isDerived) {
-    return closer.owner;
-  }
-  const isPooled = terms.some(
-    term =>
-      term.owner?.lemma !== holders[0].lemma &&
-      term.role === terms[0].role &&
-      hasRole(term, 'stock', 'gain', 'activity'),
-  );
-  return isPooled ? undefined : holders[0];
-}
-
-/** 「姉は15ドル使いました」 may be of her own money, which the story does not state. */
-function mayConsumeOwnStock(term: Term): boolean {
-  const {verb, kind, owner} = term;
-  return (
-    hasTag(verb, 'consume', 'pay', 'sell') &&
-    !hasLemma(verb, '盗む', '奪う', '持ち去る', '取り上げる', '取り去る') &&
-    (isMoney(kind) ||
-      hasLemma(verb, 'なくす', '失う', '紛失する') ||
-      containsLemma(listMarkedWords(term, 'は'), owner?.lemma ?? ''))
-  );
-}
-
-/** Returns 0 when what another person does leaves the amount of `holder` alone. */
-function getSignOfOtherParty(
-  term: Term,
-  holder: Token,
-  {terms}: Timeline,
-): number | undefined {
-  const refersToHolder = (word: Token) =>
-    word.lemma === holder.lemma || hasTag(word, 'pronoun');
-  const hasOwnStock = terms.some(
-    other =>
-      other !== term &&
-      other.owner?.lemma === term.owner?.lemma &&
-      hasRole(other, 'stock', 'gain'),
-  );
-  if (hasRole(term, 'stock')) {
-    return 0;
-  }
-  if (hasTag(term.verb, 'give', 'receive')) {
-    const recipients = listMarkedWords(term, 'に', 'へ').filter(
-      word => isPerson(word) || refersToHolder(word),
-    );
-    return recipients.length === 0 || recipients.some(refersToHolder) ? 1 : 0;
-  }
-  if (hasTag(term.verb, 'acquire', 'buy', 'take')) {
-    if (listMarkedWords(term, 'から', 'の').some(refersToHolder)) {
-      return -1;
-    }
-    requireThat(
-      hasOwnStock ||
-        hasTag(term.verb, 'take') ||
-        term.verb?.lemma === terms[0].verb?.lemma,
-      `the source of "${term.token.surface}" is unknown`,
-    );
-    return hasTag(term.verb, 'take') && !hasOwnStock ? undefined : 0;
-  }
   requireThat(
-    hasOwnStock || !mayConsumeOwnStock(term),
-    `the source of "${term.token.surface}" is unknown`,
+    !recipient ||
+      isNegated(closer) ||
+      (sharesWord(named, holders) &&
+        !isPerson(recipient) &&
+        hasRole(closer, 'remainder')) ||
+      (listWords(first.frame, 'party', 'goal').length === 0 &&
+        !isPerson(recipient)),
+    `the holder "${recipient?.surface}" has no initial amount`,
   );
-  return hasOwnStock ? 0 : undefined;
+  const foreignHolders = outsiders
+    .filter(
+      term =>
+        !isChange(term) ||
+        (hasRole(term, 'gain') &&
+          term.token.offset < terms.at(-1)!.token.offset),
+    )
+    .flatMap(({frame}) => listWords(frame, 'party', 'goal', 'setting'))
+    .concat(owners)
+    .filter(word => !sharesWord([word], holders));
+  return {parties, holders: [...holders, ...named], foreignHolders};
 }
 
-/** 入れる and 取る add or remove according to the place that they name and what is asked. */
+/** 入れる and 取る add or remove according to what is asked, when they name no place of the story. */
 function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   const [first] = terms;
-  const places = listLemmas(
-    [first, closer].flatMap(other =>
-      other.isDerived ? [] : other.descriptors,
-    ),
-  ).filter(lemma => lemma !== term.owner?.lemma);
-  const namesPlace = (...particles: string[]) =>
-    listLemmas(listMarkedWords(term, ...particles)).some(lemma =>
-      places.includes(lemma),
-    );
+  const isRemainder = hasRole(closer, 'remainder', 'shortage');
   if (
-    term === first ||
-    (term.verb?.lemma === first.verb?.lemma &&
-      hasRole(first, 'moved') &&
-      !hasRole(closer, 'remainder'))
+    isSameEvent(term.verb, first.verb) &&
+    hasRole(first, 'moved', 'gain') &&
+    !hasRole(closer, 'remainder')
   ) {
     return 1;
   }
-  if (
-    namesPlace('に', 'へ') !== namesPlace('から') &&
-    !hasRole(first, 'moved')
-  ) {
-    return namesPlace('から') ? -1 : 1;
-  }
-  requireThat(
-    !namesPlace('に', 'へ') || !namesPlace('から'),
-    `"${term.token.surface}" moves between two places`,
-  );
   const hasOtherRemoval = terms.some(other =>
     hasRole(other, 'loss', 'cost', 'subset'),
   );
+  const hasDestination = listWords(term.frame, 'goal').length > 0;
   if (
     hasLemma(term.verb, '切る', '出す', '出る') ||
-    (hasRole(closer, 'remainder', 'shortage') && !hasOtherRemoval)
+    (isRemainder &&
+      (!hasOtherRemoval || hasDestination || hasTag(term.verb, 'take')))
   ) {
     return -1;
   }
-  const hasDestination = listMarkedWords(term, 'に', 'へ').some(
-    word => !hasTag(word, 'time'),
-  );
   requireThat(
     hasTag(term.verb, 'put')
-      ? !hasDestination ||
-          hasRole(closer, 'remainder') ||
-          (hasRole(closer, 'total') && !hasLemma(term.verb, '移す'))
-      : hasRole(closer, 'total', 'remainder'),
+      ? !hasLemma(term.verb, '移す', '重ねる') &&
+          (!hasDestination ||
+            (hasRole(closer, 'total') && !hasTag(first.verb, 'hold')))
+      : hasRole(closer, 'total') || term.kind === '点',
     `the direction of "${term.verb?.surface}" is unknown`,
   );
-  return hasRole(closer, 'remainder') &&
-    (hasDestination || hasTag(term.verb, 'take'))
-    ? -1
-    : 1;
+  return 1;
+}
+
+/** 読む uses up a whole. A verb that the lexicon lacks does so only when it is the one thing that happens. */
+function getSignOfActivity(
+  term: Term,
+  {closer, terms, story}: Timeline,
+): number {
+  const [first] = terms;
+  const isRemainder =
+    hasRole(closer, 'remainder', 'shortage') ||
+    terms.some(other => hasRole(other, 'goal'));
+  if (
+    hasRole(first, 'activity') &&
+    !terms.some(other => hasRole(other, 'goal')) &&
+    (term.clause === first.clause || !isRemainder) &&
+    (!isUnknownWord(first.verb!) || isMinimalStory(story)) &&
+    isSameEvent(term.verb, first.verb)
+  ) {
+    return 1;
+  }
+  requireThat(
+    isRemainder &&
+      term !== first &&
+      terms
+        .filter(other => isChange(other) && other.clause !== first.clause)
+        .every(
+          other =>
+            isSameEvent(other.verb, term.verb) ||
+            [other, term].every(({verb}) => hasTag(verb, 'move')),
+        ),
+    `the effect of "${term.verb?.surface}" is unknown`,
+  );
+  return -1;
+}
+
+/** The sign of a change that names the holder as its source or its goal. */
+function findSignByDirection(
+  term: Term,
+  {holders}: Ledger,
+  isOwnAct: boolean,
+): number | undefined {
+  const namesHolder = (slot: Slot) =>
+    listWords(term.frame, slot).some(
+      word =>
+        sharesWord([word], holders) || (!isOwnAct && hasTag(word, 'pronoun')),
+    );
+  const [isFrom, isTo] = [namesHolder('source'), namesHolder('goal')];
+  requireThat(
+    !isFrom || !isTo,
+    `"${term.token.surface}" moves between two places`,
+  );
+  if (isFrom && !(isOwnAct && hasTag(term.verb, 'acquire', 'buy'))) {
+    return -1;
+  }
+  return isTo &&
+    (hasTag(term.verb, 'put', 'add', 'receive') ||
+      hasLemma(term.verb, '運ぶ', '行く') ||
+      (hasTag(term.verb, 'give') && !isOwnAct && !isMoney(term.kind)))
+    ? 1
+    : undefined;
+}
+
+/** Returns 0 when what another party does leaves the balance alone. */
+function findSignOfOtherParty(
+  term: Term,
+  {foreignHolders}: Ledger,
+  {terms}: Timeline,
+): number | undefined {
+  const {verb, frame, kind} = term;
+  const hasOwnStock = sharesWord(listWords(frame, 'party'), foreignHolders);
+  if (
+    hasTag(verb, 'receive') ||
+    (hasTag(verb, 'give') &&
+      !hasTag(verb, 'sell') &&
+      !hasOwnStock &&
+      (isMoney(kind) || listWords(frame, 'goal').length === 0))
+  ) {
+    return 1;
+  }
+  if (hasOwnStock) {
+    requireThat(
+      !hasTag(verb, 'give', 'take') ||
+        listWords(frame, 'goal', 'source').length > 0,
+      `the other party of "${term.token.surface}" is unknown`,
+    );
+    return 0;
+  }
+  // 「姉は15ドル使いました」 may be of her own money, which the story does not state.
+  const isTopic = frame.some(
+    ({slot, marker}) => slot === 'party' && isParticle(marker, 'は'),
+  );
+  const actsOnHolder =
+    hasLemma(verb, ...SEIZURE_LEMMAS, ...BUILDING_LEMMAS) ||
+    hasTag(verb, 'take', 'leave', 'arrive', 'add') ||
+    (hasRole(term, 'activity', 'moved') && (!isTopic || terms.length === 2)) ||
+    hasInflection(verb, 'away', 'toward') ||
+    (hasTag(verb, 'consume') &&
+      !isMoney(kind) &&
+      !hasLemma(verb, 'なくす', '失う', '紛失する') &&
+      (!isTopic || terms.length === 2));
+  requireThat(
+    actsOnHolder || (hasRole(term, 'cost') && isLightVerb(verb)),
+    `the source of "${term.token.surface}" is unknown`,
+  );
+  return undefined;
+}
+
+/** A change has one direction only when its amount is what moves and its verb is in the active voice. */
+function checkChangeForm(term: Term): void {
+  const {
+    verb,
+    clause: {sentence},
+    kind,
+  } = term;
+  const particle = getParticle(term) ?? '';
+  requireThat(
+    term.isDerived ||
+      (particle === 'まで' && hasTag(verb, 'progress')) ||
+      CHANGE_PARTICLES.includes(particle) ||
+      hasRole(term, 'cost', 'rebate') ||
+      (isMoney(kind) && particle === 'で'),
+    `"${term.token.surface}${particle}" is not what "${verb?.surface}" moves`,
+  );
+  requireThat(
+    !isGiven(term) ||
+      term.isDerived ||
+      hasInflection(verb, 'past') ||
+      !(
+        hasInflection(verb, 'potential') ||
+        (hasInflection(verb, 'passive') && isUnknownWord(verb!))
+      ),
+    `"${verb?.surface}" is a capacity, not a change`,
+  );
+  const mayBeReversed =
+    (hasTag(verb, 'leave') && hasInflection(verb, 'toward')) ||
+    (hasTag(verb, 'arrive', 'buy', 'acquire') &&
+      hasInflection(verb, 'away') &&
+      !hasLemma(verb, '増える')) ||
+    ((hasTag(verb, 'give', 'divide', 'buy') ||
+      hasLemma(verb, 'もらう', '借りる', '摘む', '収穫する')) &&
+      !hasTag(verb, 'sell') &&
+      hasInflection(verb, 'passive') &&
+      (isGiven(term) || hasInflection(verb, 'past'))) ||
+    (hasLemma(verb, '上がる') &&
+      term.quantity.unit.isCounter &&
+      kind !== '点' &&
+      !containsLemma(sentence, 'から')) ||
+    (!isMoney(kind) &&
+      hasLemma(sentence[sentence.indexOf(verb!) + 1], 'あげる') &&
+      !hasTag(verb, 'give', 'divide'));
+  requireThat(!mayBeReversed, `the direction of "${verb?.surface}" is unknown`);
 }
 
 /** Returns 1 when `term` adds to the balance, -1 when it takes from it, and 0 when it is someone else's. */
 export function getSign(term: Term, timeline: Timeline): number {
-  const {closer, terms} = timeline;
-  const holder = findHolder(timeline);
-  requireThat(
-    !hasTag(term.owner, 'pronoun') ||
-      terms.filter(other => hasRole(other, 'stock')).length < 2,
-    `"${term.owner?.surface}" may be either holder`,
+  const {closer, terms, outsiders} = timeline;
+  const ledger = getLedger(timeline);
+  const {parties, holders, foreignHolders} = ledger;
+  const actors = listWords(term.frame, 'party');
+  const isOwnAct =
+    parties.length === 0 ||
+    actors.length === 0 ||
+    sharesWord(actors, parties) ||
+    containsTag([...actors, ...parties], 'everyone', 'pronoun');
+  if (hasRole(term, 'subset')) {
+    return hasRole(closer, 'remainder', 'shortage') || !isState(term) ? -1 : 0;
+  }
+  const isOpening =
+    term.clause === terms[0].clause &&
+    term.role === terms[0].role &&
+    (hasRole(term, 'gain', 'moved') ||
+      hasTag(term.verb, 'do') ||
+      (terms.length === 2 && hasRole(terms[1], 'subset')));
+  if (!isChange(term) || isOpening) {
+    return Number(isOwnAct || hasRole(term, 'goal'));
+  }
+  checkChangeForm(term);
+  const words = listWords(
+    getStatedFrame(term.frame),
+    'party',
+    'goal',
+    'source',
+    'setting',
   );
-  const isOtherParty =
-    holder &&
-    !hasRole(term, 'subset') &&
-    term.owner &&
-    term.owner.lemma !== holder.lemma &&
-    !hasTag(term.owner, 'everyone');
-  const sign = isOtherParty
-    ? getSignOfOtherParty(term, holder, timeline)
-    : undefined;
+  const outsiderFrame = outsiders.flatMap(other => other.frame);
+  const namesOneHolder = listWords(getStatedFrame(term.frame)).some(
+    word =>
+      sharesWord([word], foreignHolders) ||
+      (sharesWord([word], holders) && !matchesFrame(word, outsiderFrame)),
+  );
+  const [antecedent] = listAntecedents(
+    term,
+    [...terms, ...outsiders].sort(
+      (left, right) => left.token.offset - right.token.offset,
+    ),
+  ).slice(-1);
+  requireThat(
+    foreignHolders.length === 0 ||
+      namesOneHolder ||
+      (antecedent?.clause.sentence === term.clause.sentence &&
+        !outsiders.includes(antecedent)),
+    `"${term.token.surface}" may be of either holder`,
+  );
+  const hasOtherSource =
+    hasMarker(term, 'other') ||
+    (listWords(terms[0].frame, 'goal').length > 0 &&
+      listWords(term.frame, 'source').some(
+        word =>
+          !sharesWord([word], [...holders, ...foreignHolders]) &&
+          !hasTag(word, 'pronoun'),
+      ));
+  requireThat(
+    !hasOtherSource ||
+      hasRole(term, 'gain', 'cost') ||
+      hasTag(term.verb, 'put', 'give'),
+    `"${term.token.surface}" is taken from something else`,
+  );
+  const isPooledTransfer =
+    isOwnAct &&
+    parties.length > 0 &&
+    actors.length > 0 &&
+    sharesWord(
+      listWords(term.frame, 'goal', 'source').filter(
+        word => !sharesWord([word], actors),
+      ),
+      parties,
+    );
+  if (isPooledTransfer) {
+    return 0;
+  }
+  const sign =
+    findSignByDirection(term, ledger, isOwnAct && parties.length > 0) ??
+    (isOwnAct ? undefined : findSignOfOtherParty(term, ledger, timeline));
   if (sign !== undefined) {
     return sign;
   }
-  if (
-    hasRole(term, 'subset') &&
-    !hasRole(closer, 'remainder', 'shortage') &&
-    (hasTag(term.verb, 'copula', 'exist') ||
-      hasInflection(term.verb, 'progressive'))
-  ) {
+  if (sharesWord(words, foreignHolders) && !sharesWord(actors, parties)) {
     return 0;
   }
+  // 「客が10個買う」 takes from a shelf, although buying is a gain.
+  const [first] = terms;
+  requireThat(
+    parties.length > 0 ||
+      !hasRole(term, 'gain') ||
+      hasLemma(term.verb, ...BUILDING_LEMMAS, '作る') ||
+      !hasTag(term.verb, 'buy', 'acquire') ||
+      hasInflection(term.verb, 'toward') ||
+      isQuestion(term) ||
+      listWords(first.frame, 'goal').length === 0 ||
+      !listWords(getStatedFrame(term.frame), 'party').some(
+        actor => !isAttested(actor, term.clause, timeline.story),
+      ),
+    `"${term.token.surface}" may be taken from the place or brought to it`,
+  );
   if (hasRole(term, 'moved')) {
     return getSignOfMove(term, timeline);
   }
   if (hasRole(term, 'activity')) {
-    if (terms.some(other => hasRole(other, 'goal'))) {
-      return -1;
-    }
-    const [first] = terms;
-    const isSupply =
-      hasRole(first, 'activity') &&
-      (term.clause === first.clause ||
-        !hasRole(closer, 'remainder', 'shortage'));
-    requireThat(
-      isSupply
-        ? term.verb?.lemma === first.verb?.lemma
-        : hasRole(closer, 'remainder', 'shortage'),
-      `the effect of "${term.verb?.surface}" is unknown`,
-    );
-    requireThat(
-      isSupply ||
-        term.verb!.tags.length > 0 ||
-        !terms.some(other => hasRole(other, 'loss')),
-      `"${term.verb?.surface}" may add or remove`,
-    );
-    return isSupply ? 1 : -1;
+    return getSignOfActivity(term, timeline);
   }
-  // 「池から上がる」 leaves the pond although 上がる is a rise.
-  const places = listLemmas(
-    listMarkedWords(terms[0], 'に').filter(
-      word => !isPerson(word) && !hasTag(word, 'time'),
-    ),
-  );
-  if (
-    hasTag(term.verb, 'arrive') &&
-    hasRole(term, 'gain') &&
-    containsLemma(listMarkedWords(term, 'から'), ...places)
-  ) {
-    requireThat(
-      !containsLemma(listMarkedWords(term, 'に', 'へ'), ...places),
-      `"${term.token.surface}" moves between two places`,
-    );
-    return containsLemma(
-      listMarkedWords(term, 'から'),
-      ...listLemmas(terms[0].descriptors),
-    )
-      ? -1
-      : 1;
-  }
-  const recipients = listLemmas(listMarkedWords(term, 'に'));
-  const isWithinPool =
-    !holder &&
-    hasTag(term.verb, 'give') &&
-    terms.some(other => recipients.includes(other.owner?.lemma ?? ''));
-  if (isWithinPool) {
-    return 0;
-  }
-  return hasRole(term, 'loss', 'cost', 'subset') ? -1 : 1;
+  return hasRole(term, 'loss', 'cost') ? -1 : 1;
 }

@@ -1,11 +1,14 @@
 import {
+  ANIMAL_COUNTERS,
   COUNTER_BY_NOUN,
   findUnit,
+  isClassifier,
   NO_UNIT,
+  PROPORTION_UNIT,
   type Unit,
 } from '../../lexicon/counters';
 import {requireOne} from '../../model/ReadingFailure';
-import {hasLemma, hasTag, isPerson} from '../../parsing/tokens';
+import {hasLemma, hasTag, isPerson, listLemmas} from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
 import {
   findComparative,
@@ -15,6 +18,7 @@ import {
   isAsked,
 } from '../mentions';
 import {countListedParties, type Rate} from './findRates';
+import {listWords} from './frames';
 import {isMoney} from './terms';
 
 export interface KindedRate extends Rate {
@@ -41,7 +45,7 @@ function isGeneric(unit: Unit): boolean {
 }
 
 /** 箱 is one kind whether the story says 3箱 or 3つの箱. */
-function getNounKind(noun: Token): string {
+export function getNounKind(noun: Token): string {
   return isPerson(noun) ? '人' : (COUNTER_BY_NOUN[noun.lemma] ?? noun.lemma);
 }
 
@@ -81,7 +85,7 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
   // In 「6個入りのチーズが4箱。5個食べる」 the packs have their own counter.
   const hasOwnCounter = others.some(
     other =>
-      other.item?.lemma === noun?.lemma &&
+      (other.item ?? noun)?.lemma === noun?.lemma &&
       !hasTag(noun, 'container') &&
       isContainerCounter(other.amount.unit, []),
   );
@@ -100,7 +104,12 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
     return getNounKind(noun);
   }
   if (!isGeneric(amount.unit)) {
-    return dimension;
+    // 「試合を12回」 counts what 「4試合」 does.
+    const isNamedByNoun =
+      noun &&
+      rates.length === 0 &&
+      others.some(other => other.amount.unit.dimension === noun.lemma);
+    return isNamedByNoun ? noun.lemma : dimension;
   }
   // 「3個ずつ包みにします。いくつの包みができますか」
   const isNewGroup = rates.some(
@@ -154,6 +163,44 @@ function isContainerCounter({dimension}: Unit, rates: Rate[]): boolean {
         denominator.unit?.dimension === dimension && !denominator.noun,
     )
   );
+}
+
+/** One item may be counted in 匹 and in 頭, or in 本 and in 個. Such kinds are one unless a rate links them. */
+function mergeClassifiers(kinds: Map<Mention, string>, rates: Rate[]): void {
+  const counts = [...kinds.keys()].filter(
+    mention =>
+      isClassifier(findUnit(kinds.get(mention)!) ?? PROPORTION_UNIT) &&
+      !rates.some(
+        ({denominator}) => denominator.unit?.dimension === kinds.get(mention),
+      ),
+  );
+  const listItems = (kind?: string) =>
+    listLemmas(
+      counts
+        .filter(mention => kinds.get(mention) === kind)
+        .flatMap(({frame}) => listWords(frame, 'item')),
+    );
+  for (const mention of counts) {
+    const kind = kinds.get(mention);
+    const own = listItems(kind);
+    const earlier = counts
+      .slice(0, counts.indexOf(mention))
+      .map(other => kinds.get(other)!)
+      .filter(other => other !== kind);
+    const match = earlier.find(other =>
+      own.length > 0
+        ? listItems(other).some(item => own.includes(item)) ||
+          [kind, other].every(counter => ANIMAL_COUNTERS.includes(counter!))
+        : rates.length === 0 &&
+          new Set(earlier).size === 1 &&
+          listItems(other).length === 1,
+    );
+    for (const member of match
+      ? counts.filter(other => kinds.get(other) === kind)
+      : []) {
+      kinds.set(member, match!);
+    }
+  }
 }
 
 /**
@@ -221,6 +268,8 @@ export function assignKinds(
       kinds.set(question, kind ?? kinds.get(question)!);
     }
   }
+
+  mergeClassifiers(kinds, rates);
 
   // Without rates, 「6羽の鳥と3個の巣のちがい」 and 「3頭と5頭で何匹」 count alike whatever their counters.
   const [question] = plain.filter(isAsked);

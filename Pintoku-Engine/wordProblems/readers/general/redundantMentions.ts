@@ -7,6 +7,7 @@ import {
   isGiven,
   listUnitFacts,
 } from '../mentions';
+import {findRates} from './findRates';
 
 /** 「8cmずつに切ります。8cmのリボンは…」 states one amount twice. */
 function isRestatement(mention: Mention, {mentions}: Story): boolean {
@@ -123,4 +124,20 @@ export function listRedundantMentions(story: Story): Mention[] {
         isPeriodCount(mention, story),
     ),
   ];
+}
+
+/**
+ * True when the story gives two amounts. Both are then needed, so a word of
+ * unknown effect cannot set one aside, and only the operation is in doubt.
+ */
+export function isMinimalStory(story: Story): boolean {
+  const {mentions} = story;
+  const idle = [
+    ...listRedundantMentions(story),
+    ...findRates(mentions, story).map(rate => rate.unitMention),
+  ];
+  return (
+    mentions.filter(mention => isGiven(mention) && !idle.includes(mention))
+      .length <= 2
+  );
 }

@@ -14,6 +14,7 @@ import {
   containsTag,
   hasInflection,
   hasTag,
+  isEntity,
   isParticle,
   isPerson,
   listLemmas,
@@ -43,8 +44,10 @@ import {
   insertImpliedTerm,
   listKeywords,
 } from './findTerm';
-import {areComplements, isHypernym, listOwnWords} from './selectTerms';
+import {listWords} from './frames';
+import {checkCompared, checkSameQuantity} from './proof/checkJoins';
 import {getRole, hasRole, isQuestion, type Term} from './terms';
+import {areComplements, isHypernym} from './wordRelations';
 
 function relateProportion(
   builder: ModelBuilder,
@@ -110,7 +113,9 @@ function relatePercentChange(
   );
   const base =
     term ??
-    (isAsked(mention) && phrase.length === 0 ? terms[0] : undefined) ??
+    (isAsked(mention) && (phrase.length === 0 || containsTag(phrase, 'initial'))
+      ? terms[0]
+      : undefined) ??
     (preceding?.isDerived ? preceding : undefined) ??
     findTerm(phrase, [], terms) ??
     original ??
@@ -118,6 +123,19 @@ function relatePercentChange(
   requireThat(base, `"${mention.token.surface}" has no base`);
   const others = terms.filter(
     other => other !== base && other.kind === base.kind,
+  );
+  requireThat(
+    term ||
+      !others.some(
+        other =>
+          isGiven(other) &&
+          other.token.offset < mention.token.offset &&
+          !hasTag(other.verb, 'hold'),
+      ) ||
+      isAsked(mention) ||
+      phrase.length > 0 ||
+      base === original,
+    `"${mention.token.surface}" may be of several amounts`,
   );
   const isLast =
     builder.story.mentions.findLast(
@@ -184,7 +202,14 @@ function findPart(
       ? findTerm(description, [], others)
       : undefined;
   if (stated) {
-    return stated;
+    checkSameQuantity(
+      stated,
+      mention.frame.filter(({token}) => description.includes(token)),
+      story,
+    );
+    return hasRole(stated, 'loss') || isQuestion(stated)
+      ? stated
+      : Object.assign(stated, {role: 'subset'});
   }
   const part = insertImpliedTerm(terms, base, mention, description);
   const role = getRole({...mention, before: []}, base.kind, story);
@@ -284,11 +309,11 @@ function relateMultiple(
   if (phrase.length === 0 && !base && isAsked(mention) && terms.length === 2) {
     requireThat(
       mention.amount.unit.symbol !== '倍' &&
-        !areComplements(listOwnWords(terms[0]), listOwnWords(terms[1])) &&
+        !areComplements(listWords(terms[0].frame), listWords(terms[1].frame)) &&
         !isNegated(mention) &&
         terms.some(other =>
           listKeywords(mention.before).some(word =>
-            containsLemma(listOwnWords(other), word.lemma),
+            containsLemma(listWords(other.frame), word.lemma),
           ),
         ),
       'a proportion has no base',
@@ -317,6 +342,7 @@ function relateMultiple(
       role: 'total',
       item: undefined,
       owner: undefined,
+      frame: [],
     });
     base.quantity.label = `全体の ${base.quantity.label}`;
   }
@@ -334,9 +360,31 @@ function relateMultiple(
     'a remainder is compared but not stated',
   );
   requireThat(
+    !containsTag(listTokensBefore(mention), 'among') ||
+      base.clause !== subject.clause ||
+      base.role !== subject.role ||
+      base.isDerived ||
+      subject.isDerived,
+    'a share is taken of another part, not of the whole',
+  );
+  requireThat(
     base.kind === subject.kind,
     `a multiple relates ${base.kind} to ${subject.kind}`,
   );
+  checkCompared(
+    mention,
+    [subject, subjectPhrase],
+    [base, phrase],
+    terms,
+    story,
+  );
+  if (
+    base.isDerived &&
+    mention.amount.unit.symbol !== '倍' &&
+    !phrase.some(isEntity)
+  ) {
+    subject.role = 'subset';
+  }
   relateProportion(builder, mention, base.quantity, subject.quantity);
 }
 
@@ -379,8 +427,17 @@ function relateExcess(
     !standardPhrase.some(word => isPerson(word) && !hasTag(word, 'pronoun'))
       ? terms[0]
       : undefined;
+  const anaphoric = containsTag(subjectPhrase, 'anaphor')
+    ? findTerm(subjectPhrase, [], terms)
+    : undefined;
   let standard =
-    adjacent ?? pronounTerm ?? findTerm(standardPhrase, subjectPhrase, terms);
+    adjacent ??
+    pronounTerm ??
+    findTerm(
+      standardPhrase,
+      subjectPhrase,
+      terms.filter(term => term !== anaphoric),
+    );
   const others = terms.filter(term => term !== standard);
   const ownPhrase = subjectPhrase.filter(
     word => !listLemmas(standard?.descriptors ?? []).includes(word.lemma),
@@ -406,6 +463,13 @@ function relateExcess(
     standardPhrase,
   );
   subject ??= insertImpliedTerm(allTerms, template, difference, subjectPhrase);
+  checkCompared(
+    difference,
+    [subject, subjectPhrase],
+    [standard, standardPhrase],
+    terms,
+    story,
+  );
   let reference = standard.quantity;
   if (multiple) {
     reference = {

@@ -10,13 +10,16 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  listLemmas,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
 import {findComparative, hasMarker, isAsked, isNegated} from '../mentions';
 import {getTermLabel} from './createTerm';
 import {countListedParties} from './findRates';
-import {IMPLIED_COUNT_KIND, PARTIES_KIND, type KindedRate} from './kinds';
+import {listWords, subtractFrame} from './frames';
+import {IMPLIED_COUNT_KIND, type KindedRate, PARTIES_KIND} from './kinds';
+import {checkCount} from './proof/checkJoins';
 import {
   actsOnRemainder,
   getRole,
@@ -123,6 +126,7 @@ function createCount(
     item: template?.item,
     isItemElided: true,
     descriptors: [],
+    frame: [],
     modifiers: [],
     kind: rate.denominatorKind,
     role,
@@ -230,12 +234,7 @@ function multiplyRate(
     !isMoney(count.kind) || rate.denominator.unit,
     `the rate "${term.token.surface}" is not per unit of money`,
   );
-  requireThat(
-    !hasTag(term.after[0], 'distributive') ||
-      count.quantity.unit.dimension !== 'time' ||
-      term.before.filter(token => hasTag(token, 'time')).length < 2,
-    `the rate "${term.token.surface}" applies at several times`,
-  );
+  checkCount(rate, count, story);
   const meaning = getMeaning(rate, count.quantity);
   const perUnit = {
     ...(rate.denominator.unit ?? count.quantity.unit),
@@ -254,16 +253,17 @@ function multiplyRate(
     (isQuestion(count) || (!count.isDerived && !isChange(count))) &&
     count.quantity.unit.isCounter
   ) {
-    count.quantity.label = qualifyNoun(
-      count.quantity.unit.symbol === '人'
-        ? ''
-        : ((
+    const {symbol, spelling} = count.quantity.unit;
+    const name =
+      /^[箱袋皿束列組班]$/.test(symbol) &&
+      !hasTag(rate.denominator.noun, 'container')
+        ? spelling
+        : (
             rate.denominator.noun ??
             (count.isItemElided ? undefined : count.item)
-          )?.surface ??
-            (/^[箱袋皿束列組班]$/.test(count.quantity.unit.symbol)
-              ? count.quantity.unit.spelling
-              : '')),
+          )?.surface;
+    count.quantity.label = qualifyNoun(
+      symbol === '人' ? '' : name,
       getUnitNoun(count.quantity.unit),
     );
   }
@@ -281,8 +281,14 @@ function multiplyRate(
     !isAsked(count)
       ? count
       : term;
+  const goods =
+    term.isItemElided && !unit.isCounter && !count.isItemElided && count.item
+      ? count
+      : term;
   const description = {
     ...term,
+    item: goods.item,
+    descriptors: goods.descriptors,
     token: event.token,
     clause: event.clause,
     verb: event.verb,
@@ -322,6 +328,14 @@ function multiplyRate(
   }
   return insertTerm(terms, {
     ...description,
+    frame: [
+      ...term.frame.filter(({isInherited}) => !isInherited || event === term),
+      ...count.frame.filter(
+        ({slot, isInherited}) =>
+          (!isInherited || event === count) &&
+          (slot !== 'item' || !unit.isCounter),
+      ),
+    ],
     role,
     quantity,
     sources: [term, ...count.sources],
@@ -333,6 +347,20 @@ function multiplyRate(
 /** 「120円のノートと60円のえんぴつを組にして」: rates with one count add up first. */
 function mergeRates(builder: ModelBuilder, rates: RateTerm[]): RateTerm {
   const [first] = rates;
+  const parts = rates.map(rate => rate.term);
+  const {sentence} = builder.story.mentions.find(isAsked)!.clause;
+  const isNamed = (part: Term) =>
+    part.clause.sentence !== sentence &&
+    parts.some(other =>
+      containsLemma(
+        sentence,
+        ...listLemmas(listWords(subtractFrame(part.frame, other.frame))),
+      ),
+    );
+  requireThat(
+    new Set(parts.map(isNamed)).size === 1,
+    'the question is about only some of the rates',
+  );
   const quantities = rates.map(({term, denominator}) =>
     Object.assign(term.quantity, {perUnit: denominator.unit}),
   );
@@ -403,17 +431,7 @@ export function relateRates(
   const isCompared = terms.some(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
-  const {sentence} = builder.story.mentions.find(isAsked)!.clause;
-  const namesSomeOwners =
-    new Set(
-      rates.map(({term}) => containsLemma(sentence, term.owner?.lemma ?? '')),
-    ).size > 1;
   const canMerge =
-    !namesSomeOwners &&
-    !(
-      containsTag(sentence, 'time') &&
-      rates.every(({term}) => hasMarker(term, 'daily', 'time'))
-    ) &&
     rates.every(
       ({term}) =>
         hasRole(term, 'stock', 'cost', rates[0].term.role) &&
@@ -447,6 +465,9 @@ export function relateRates(
     );
   } else if (counts.length > 1) {
     const role = getCountRole(rates[0], counts, builder.story);
+    counts
+      .filter(term => !hasRole(term, 'subset'))
+      .forEach(term => checkCount(rates[0], term, builder.story));
     const names: Partial<Record<Role, string>> = {
       total: '全部',
       remainder: '残り',
@@ -457,13 +478,19 @@ export function relateRates(
       role,
       names[role] ?? rates[0].denominator.noun?.surface ?? '',
     );
+    requireThat(
+      role !== 'stock' || !containsTag(rates[0].mention.after, 'every'),
+      'a count of uses is not a stock',
+    );
     if (isCloser(count)) {
       // 「Aさんは何本持っていますか」 counts only the boxes of the person asked about.
-      const {owner, descriptors, item} = builder.story.mentions.find(isAsked)!;
+      const {owner, descriptors, item, frame} =
+        builder.story.mentions.find(isAsked)!;
       terms.push(
         Object.assign(count, {
           owner,
           descriptors: descriptors.filter(word => word !== item),
+          frame: [...frame, ...rates[0].term.frame],
         }),
       );
     } else {

@@ -1,161 +1,210 @@
-import {CATEGORY_TAGS, COMPLEMENTS, THINGS} from '../../lexicon/things';
+import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
+import {containsTag, hasTag, isPerson} from '../../parsing/tokens';
+import type {Frame, Slot, Story, Token} from '../../parsing/types';
 import {
-  hasLemma,
-  hasTag,
-  isPerson,
-  listDescriptors,
-  listLemmas,
-} from '../../parsing/tokens';
-import type {Token} from '../../parsing/types';
+  areDistinctItems,
+  findConflict,
+  getStatedFrame,
+  listWords,
+  matchesFrame,
+  subtractFrame,
+} from './frames';
+import {isMinimalStory} from './redundantMentions';
+import {isQuestion, type Term} from './terms';
+import {areInOneTimeSeries, coversWord, isUnknownWord} from './wordRelations';
 
-import {hasRole, isMoney, type Term} from './terms';
+/** Whether an amount is among those that a total or balance is about. */
+type Scope = 'inside' | 'outside' | 'unknown';
 
-const GENERAL_PERSON_LEMMAS = ['人', '子ども', '生徒', '児童', '客', '学生'];
+/** A word in any of these slots may replace a word in another: 「朝に」, then 「学校で」. */
+const CIRCUMSTANCE_SLOTS: Slot[] = ['time', 'setting', 'goal', 'source'];
 
-/** True when `noun` names a category that `other` may belong to: 果物 and りんご. */
-export function isHypernym(
-  noun: Token | undefined,
-  other: Token | undefined,
-): boolean {
-  if (!noun || !other || noun.lemma === other.lemma) {
-    return false;
-  }
-  if (
-    (other.lemma.endsWith(noun.lemma) ||
-      (noun.lemma.length > 2 && other.lemma.startsWith(noun.lemma))) &&
-    !hasTag(other, 'thing')
-  ) {
-    return true;
-  }
-  const category = CATEGORY_TAGS.find(tag =>
-    THINGS[tag].startsWith(`${noun.lemma}|`),
+interface Selection {
+  /** The words by which the closer restricts `slot`. */
+  named: Token[];
+  slot: Slot;
+  terms: Term[];
+  story: Story;
+}
+
+/** The earlier terms that may supply what `term` leaves out. */
+export function listAntecedents(term: Term, terms: Term[]): Term[] {
+  const earlier = terms.filter(({token}) => token.offset < term.token.offset);
+  const clause = earlier.at(-1)?.clause;
+  const ofParty = earlier.filter(
+    other => !findConflict(other.frame, term.frame, ['party']),
   );
-  return category
-    ? hasTag(other, category) || other.tags.length === 0
-    : hasLemma(noun, ...GENERAL_PERSON_LEMMAS) &&
-        !areComplements([noun], [other]) &&
-        other.lemma !== '先生';
+  return clause?.sentence === term.clause.sentence
+    ? earlier.filter(other => other.clause === clause)
+    : ofParty.length > 0
+      ? ofParty
+      : earlier;
 }
 
-export function areComplements(left: Token[], right: Token[]): boolean {
-  const [leftLemmas, rightLemmas] = [left, right].map(listLemmas);
-  return COMPLEMENTS.some(pair =>
-    [pair, pair.toReversed()].some(
-      ([one, other]) => leftLemmas.includes(one) && rightLemmas.includes(other),
-    ),
-  );
-}
-
-export function isQuality(token: Token): boolean {
-  return token.kind === 'adjective' || hasTag(token, 'colour', 'denomination');
-}
-
-export function listOwnWords(term: Term): Token[] {
-  return [
-    ...term.descriptors,
-    ...term.after,
-    ...(term.verb ? [term.verb] : []),
-  ];
-}
-
-type Facet = (term: Term) => Token[];
-
-const getItem: Facet = ({item}) => (item ? [item] : []);
-const getOwner: Facet = ({owner}) =>
-  owner && !hasTag(owner, 'everyone') ? [owner] : [];
-const getQualities: Facet = ({modifiers}) =>
-  modifiers.filter(word => isQuality(word) && !hasTag(word, 'quality'));
-const getTimes: Facet = ({descriptors}) =>
-  descriptors.filter(word => hasTag(word, 'time', 'label'));
-const getContext: Facet = term =>
-  term.descriptors.filter(
-    word =>
-      !isQuality(word) &&
-      !listLemmas(
-        [getItem, getOwner, getTimes].flatMap(facet => facet(term)),
-      ).includes(word.lemma),
-  );
-
-/** The words by which `term` picks out other terms, without any that it only inherits. */
-export function listNamedLemmas(term: Term): string[] {
-  const inherited = term.isItemElided ? [term.item, ...term.modifiers] : [];
-  return listLemmas([
-    ...term.descriptors.filter(word => !inherited.includes(word)),
-    ...(term.descriptors.length === 0 && term.isItemElided
-      ? []
-      : listDescriptors([...term.lead, ...term.before]).filter(
-          word => !hasTag(word, 'pronoun'),
-        )),
-  ]);
-}
-
-/** True when `named` has all that sets another term apart from `term` in `facet`, and nothing of its own. */
-function isOutnamed(
+/** The terms that have every named word that `term` has, and another. */
+function listBetterMatches(
   term: Term,
-  terms: Term[],
-  facet: Facet,
-  named: string[],
-): boolean {
-  const own = listLemmas(facet(term));
-  return terms.some(other => {
-    const theirs = listLemmas(facet(other));
-    const [ownOnly, theirsOnly] = [
-      own.filter(lemma => !theirs.includes(lemma)),
-      theirs.filter(lemma => !own.includes(lemma)),
-    ];
+  {named, slot, terms}: Selection,
+): Term[] {
+  const listMatches = ({frame}: Term) => {
+    const hasItem = slot === 'item' && listWords(frame, slot).length > 0;
+    return named.filter(word =>
+      matchesFrame(
+        word,
+        frame.filter(
+          other => !hasItem || ['item', 'quality'].includes(other.slot),
+        ),
+      ),
+    );
+  };
+  const own = listMatches(term);
+  return terms.filter(other => {
+    const theirs = listMatches(other);
     return (
-      ownOnly.length > 0 &&
-      theirsOnly.length > 0 &&
-      (facet !== getContext || theirsOnly.length <= ownOnly.length) &&
-      theirsOnly.every(lemma => named.includes(lemma)) &&
-      !ownOnly.some(lemma => named.includes(lemma))
+      theirs.length > own.length && own.every(word => theirs.includes(word))
     );
   });
+}
+
+function areExclusive(
+  word: Token,
+  rival: Token,
+  {slot, story}: Selection,
+): boolean {
+  switch (slot) {
+    case 'item':
+      return areDistinctItems(word, rival, story);
+    case 'time':
+      return areInOneTimeSeries(word, rival);
+    case 'event':
+      return (
+        !isUnknownWord(word) &&
+        !isUnknownWord(rival) &&
+        !rival.tags.some(tag => word.tags.includes(tag))
+      );
+    case 'quality':
+      return (
+        hasTag(word, 'colour') === hasTag(rival, 'colour') &&
+        word.kind === rival.kind
+      );
+    default:
+      return (
+        isPerson(word) === isPerson(rival) &&
+        !hasTag(rival, 'pronoun', 'everyone')
+      );
+  }
+}
+
+function getSlotScope(term: Term, selection: Selection): Scope {
+  const {named, slot, terms} = selection;
+  const better = listBetterMatches(term, selection);
+  if (better.length === 0) {
+    return 'inside';
+  }
+  const isNamed = (token: Token) => named.some(word => coversWord(word, token));
+  for (const other of better) {
+    const rivals = listWords(
+      subtractFrame(term.frame, other.frame),
+      slot,
+    ).filter(
+      rival => !hasTag(rival, 'quality') || containsTag(named, 'quality'),
+    );
+    const theirs = listWords(subtractFrame(other.frame, term.frame), slot);
+    if (rivals.length > 0 && theirs.every(isNamed)) {
+      return rivals.some(rival =>
+        named.some(word => areExclusive(word, rival, selection)),
+      )
+        ? 'outside'
+        : 'unknown';
+    }
+  }
+  const scopes = new Set(
+    listAntecedents(term, terms).map(antecedent =>
+      getSlotScope(antecedent, selection),
+    ),
+  );
+  // 「兄は3冊、弟は2冊の本を」 names the item once.
+  const isIntroduced = selection.story.tokens.some(
+    token => token.offset < term.token.offset && isNamed(token),
+  );
+  const sharesSentence = better.some(
+    other => other.clause.sentence === term.clause.sentence,
+  );
+  if (
+    scopes.size === 0 &&
+    slot === 'item' &&
+    listWords(term.frame, slot).length === 0 &&
+    (sharesSentence || term.isDerived || isIntroduced)
+  ) {
+    return 'inside';
+  }
+  const ownFrame = subtractFrame(getStatedFrame(term.frame), better[0].frame);
+  const hasOwnWords =
+    slot !== 'quality' &&
+    listWords(
+      ownFrame,
+      ...(CIRCUMSTANCE_SLOTS.includes(slot) ? CIRCUMSTANCE_SLOTS : [slot]),
+    ).length > 0;
+  if (slot === 'measure' && !hasOwnWords) {
+    return 'inside';
+  }
+  return scopes.size === 1 && !hasOwnWords ? [...scopes][0] : 'unknown';
 }
 
 /**
- * Returns the terms that `closer` is about: asked for blue marbles, it drops the
- * red ones. In a timeline, who acts when and where does not set a change apart.
+ * Returns the terms that a closer with `frame` is about: asked for blue marbles,
+ * it drops the red ones. Every term must be shown inside or outside in `slots`,
+ * unless the story is minimal.
  */
 export function selectTerms(
-  closer: Term,
+  frame: Frame,
   terms: Term[],
-  isTimeline: boolean,
+  slots: Slot[],
+  story: Story,
 ): Term[] {
-  const named = listNamedLemmas(closer);
-  requireThat(
-    !closer.before.some(
-      (token, index) =>
-        hasTag(token, 'time') && hasLemma(closer.before[index + 1], 'から'),
+  const termWords = terms.flatMap(term => term.frame);
+  const selections = slots.map(slot => ({
+    slot,
+    terms,
+    story,
+    named: listWords(
+      getStatedFrame(frame).filter(word => {
+        const counterparts = termWords.filter(({token}) =>
+          coversWord(word.token, token),
+        );
+        return (
+          (
+            counterparts.find(other => other.slot === word.slot) ??
+            counterparts[0]
+          )?.slot === slot
+        );
+      }),
     ),
-    'a total covers a span of time',
-  );
-  const stocks = terms.filter(term => hasRole(term, 'stock'));
-  const isJoint = closer.clause.tokens.some(
-    token =>
-      hasTag(token, 'everyone') ||
-      (token.amount?.unit.symbol === '人' && token !== closer.token),
-  );
-  const circumstances =
-    isJoint || isTimeline
-      ? [getTimes, getContext]
-      : [getOwner, getTimes, getContext];
+  }));
   return terms.filter(term => {
-    const isMember =
-      isHypernym(closer.item, term.item) ||
-      term.modifiers.some(word => word.lemma === closer.item?.lemma) ||
-      (isTimeline &&
-        (isMoney(term.kind) ||
-          (isPerson(term.item) &&
-            !hasRole(term, 'stock') &&
-            stocks.length < 2)));
-    const rivals = isTimeline ? stocks : terms;
-    return !(
-      (!isMember && isOutnamed(term, terms, getItem, named)) ||
-      isOutnamed(term, terms, getQualities, named) ||
-      (rivals.includes(term) &&
-        circumstances.some(facet => isOutnamed(term, rivals, facet, named)))
+    const scopes = selections.map(selection => getSlotScope(term, selection));
+    requireThat(
+      scopes.includes('outside') ||
+        !scopes.includes('unknown') ||
+        isMinimalStory(story),
+      `the ${slots[scopes.indexOf('unknown')]} of "${term.token.surface}" may not be the asked one`,
     );
+    return !scopes.includes('outside');
   });
+}
+
+/** Marks the terms that are not among `kept` as distractors. */
+export function keepTerms(
+  builder: ModelBuilder,
+  terms: Term[],
+  kept: Term[],
+): Term[] {
+  const dropped = terms.filter(term => !kept.includes(term));
+  requireThat(
+    !dropped.some(isQuestion),
+    'the asked amount is outside its account',
+  );
+  builder.markDistractor(...dropped.flatMap(term => term.sources));
+  return kept;
 }

@@ -4,7 +4,9 @@ import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import {containsTag} from '../../parsing/tokens';
 import {formatPrintedAmount} from '../labels';
-import {isAsked} from '../mentions';
+import {isAsked, isGiven} from '../mentions';
+import {checkSameQuantity} from './proof/checkJoins';
+import {keepTerms, selectTerms} from './selectTerms';
 import {
   actsOnRemainder,
   hasRole,
@@ -13,6 +15,7 @@ import {
   isQuestion,
   type Term,
 } from './terms';
+import {isSameEvent} from './wordRelations';
 
 function requalify(quantity: Quantity, qualifier: string): void {
   quantity.label = `${qualifier}の ${quantity.label.split(' ').at(-1)}`;
@@ -48,7 +51,19 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       quotientRounding: 'down',
     });
   }
-  const others = account.filter(term => term !== product && term !== leftover);
+  const all = account.filter(term => term !== product && term !== leftover);
+  // 「ボール40個と卵6個があります。ボールを5人に分けると」
+  const areListed = all.every(
+    term =>
+      isGiven(term) && hasRole(term, 'stock') && term.clause === all[0].clause,
+  );
+  const others = areListed
+    ? keepTerms(
+        builder,
+        all,
+        selectTerms(product.frame, all, ['item'], builder.story),
+      )
+    : all;
   const [first] = others;
   if (
     builder.listQuantities().filter(quantity => quantity === product.quantity)
@@ -63,6 +78,13 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
         (hasRole(first, 'remainder', 'shortage') &&
           factors.some(factor => !factor.mention)),
       `a ${first.role} has one term`,
+    );
+    checkSameQuantity(
+      first,
+      product.sources[0].frame.filter(
+        ({slot}) => slot !== 'party' || !isDivision,
+      ),
+      builder.story,
     );
     relation.result = first.quantity;
     if (first.isProduct) {
@@ -120,7 +142,10 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
       'other',
     ) ||
     hasRole(first, 'total') ||
-    (opened.slice(1).some(isOutflow) && !isOutflow(first)) ||
+    (opened.slice(1).some(isOutflow) &&
+      !isOutflow(first) &&
+      !others.some(term => isSameEvent(term.verb, question.verb)) &&
+      others.at(-1)!.token.offset < product.sources[0].token.offset) ||
     containsTag(product.clause.tokens, 'remain');
   requireThat(
     isRest ||
@@ -144,6 +169,7 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
           source.isItemElided ? [] : (source.item ?? []),
         ),
       ],
+      frame: [...question.frame, ...product.frame],
       lead: [],
       isItemElided: true,
     },

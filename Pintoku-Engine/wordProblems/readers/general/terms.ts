@@ -1,4 +1,5 @@
 import type {Quantity} from '../../model/types';
+import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
@@ -15,7 +16,9 @@ import {
   findComparative,
   findPreviousClause,
   getParticle,
+  hasMarker,
   isAsked,
+  isGiven,
   isNegated,
   listLeadingTokens,
   listOwnTokens,
@@ -60,17 +63,24 @@ export interface Term extends Mention {
 }
 
 const MONEY_KINDS = ['money', 'dollar'];
-const CASH_LEMMAS = ['玉', '札', 'さつ', '硬貨', 'さいふ', '財布', '箱'];
+const CASH_LEMMAS = ['玉', '札', 'さつ', '硬貨', 'さいふ', '貯金箱', '箱'];
 
 export function isMoney(kind: string): boolean {
   return MONEY_KINDS.includes(kind);
 }
 
-export function hasRole(term: Term | undefined, ...roles: Role[]): boolean {
+export function isCash(noun: Token | undefined): boolean {
+  return hasLemma(noun, ...CASH_LEMMAS);
+}
+
+export function hasRole(
+  term: Pick<Term, 'role'> | undefined,
+  ...roles: Role[]
+): boolean {
   return term !== undefined && roles.includes(term.role);
 }
 
-export function isChange(term: Term): boolean {
+export function isChange(term: Pick<Term, 'role'>): boolean {
   return hasRole(term, 'gain', 'loss', 'cost', 'rebate', 'moved', 'activity');
 }
 
@@ -81,6 +91,31 @@ export function isCloser(term: Term): boolean {
 
 export function isQuestion(term: Term): boolean {
   return isAsked(term) && !term.isDerived;
+}
+
+/** True for the question, and for a product that has it as a factor. */
+export function dependsOnQuestion(term: Term): boolean {
+  return term.sources.some(isAsked);
+}
+
+/** True when the verb says where the amount is, not what happens to it. */
+export function isState({verb}: Mention): boolean {
+  return (
+    isLightVerb(verb) ||
+    hasTag(verb, 'exist', 'finish') ||
+    hasInflection(verb, 'progressive')
+  );
+}
+
+/** True for 「2人で」 and 「みんなで」, which cover every party. */
+export function isJoint({clause, token}: Mention): boolean {
+  return clause.tokens.some(
+    word =>
+      hasTag(word, 'everyone') ||
+      (word.amount?.unit.symbol === '人' &&
+        word !== token &&
+        !word.amount.value?.equals(1)),
+  );
 }
 
 export function isConditional(clause: Clause | undefined): boolean {
@@ -111,10 +146,14 @@ export function actsOnRemainder(tokens: Token[]): boolean {
   );
 }
 
+function isWholeOfSubset({after, modified}: Mention): boolean {
+  return containsTag(after.slice(0, modified.length + 2), 'among');
+}
+
 function isTotal(mention: Mention, story: Story): boolean {
   const {clause, token} = mention;
   const previous = findPreviousClause(mention, story);
-  const isJoint = clause.tokens.some(
+  const isTogether = clause.tokens.some(
     (word, index) =>
       word.offset < token.offset &&
       isParticle(clause.tokens[index + 1], 'で') &&
@@ -123,10 +162,24 @@ function isTotal(mention: Mention, story: Story): boolean {
   return (
     containsTag(listOwnTokens(mention), 'total', 'combine') ||
     containsLemma(mention.before, '和') ||
-    (isJoint &&
+    (isTogether &&
       !hasTag(mention.verb, 'divide') &&
       (isAsked(mention) || !hasTag(mention.verb, 'consume'))) ||
     (hasTag(previous?.predicate, 'combine') && isConditional(previous))
+  );
+}
+
+/** The amount that 「あと何個」 counts up to: 100個まで, 1000羽にするには, 55人乗れるバス. */
+function isLimit(mention: Mention, {mentions}: Story): boolean {
+  const {verb, after} = mention;
+  return (
+    isGiven(mention) &&
+    mentions.some(other => isAsked(other) && hasMarker(other, 'further')) &&
+    ((isParticle(after[0], 'まで') && !hasInflection(verb, 'past')) ||
+      (isParticle(after[0], 'に') && hasLemma(after[1], 'する')) ||
+      (mentions[0] === mention &&
+        (hasInflection(verb, 'potential') || hasMarker(mention, 'capacity')) &&
+        !hasInflection(verb, 'past')))
   );
 }
 
@@ -165,7 +218,7 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
       ? 'remainder'
       : 'shortage';
   }
-  if (isNegated(mention)) {
+  if (isNegated(mention) && !isWholeOfSubset(mention)) {
     return isAsked(mention) ? 'remainder' : 'subset';
   }
   if (
@@ -174,6 +227,9 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
     !hasTag(verb, 'buy', 'give', 'divide') &&
     !(hasTag(verb, 'consume') && story.mentions[0] !== mention)
   ) {
+    return 'goal';
+  }
+  if (isLimit(mention, story)) {
     return 'goal';
   }
   // A tank that holds 80L is full at 80L.
@@ -203,7 +259,24 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
     hasTag(verb, 'copula') &&
     !before.some(isEntity) &&
     isConditional(findPreviousClause(mention, story));
-  return hasTag(verb, 'become') || isOutcome ? 'final' : undefined;
+  // 「85円にふえました」 states the outcome, not the change.
+  const isReached =
+    ['に', 'まで'].includes(after[0]?.lemma) &&
+    containsLemma(
+      mention.clause.sentence,
+      '増える',
+      '増やす',
+      '減る',
+      '減らす',
+      '伸びる',
+      '縮む',
+      '上がる',
+      '下がる',
+      '増加する',
+      '減少する',
+      '成長する',
+    );
+  return hasTag(verb, 'become') || isOutcome || isReached ? 'final' : undefined;
 }
 
 function getMoneyRole(
@@ -211,9 +284,10 @@ function getMoneyRole(
   {tokens, mentions}: Story,
 ): Role | undefined {
   const {verb, item, isItemElided, modified} = mention;
-  const isCash =
-    hasLemma(item, ...CASH_LEMMAS) && !isParticle(modified[0], 'の');
-  const hasGoods = item !== undefined && !isItemElided && !isCash;
+  const hasGoods =
+    item !== undefined &&
+    !isItemElided &&
+    (!isCash(item) || isParticle(modified[0], 'の'));
   if (
     hasTag(verb, 'sell') ||
     hasLemma(verb, '売れる') ||
@@ -227,7 +301,12 @@ function getMoneyRole(
       other => !isAsked(other) && hasTag(other.verb, 'pay', 'give'),
     ) === mention &&
       containsLemma(tokens, 'おつり')) ||
-    (!hasGoods && hasTag(verb, 'buy') && getParticle(mention) === 'で')
+    ((!hasGoods ||
+      (mentions[0] === mention &&
+        ![...mention.before, ...modified].includes(item!) &&
+        !mention.clause.head.includes(item!))) &&
+      hasTag(verb, 'buy') &&
+      getParticle(mention) === 'で')
   ) {
     return 'stock';
   }
@@ -275,7 +354,8 @@ function getVerbRole(mention: Mention, story: Story): Role {
         other.amount.unit.dimension === mention.amount.unit.dimension &&
         other.modified.length === 0 &&
         !other.before.some(
-          token => isEntity(token) && !hasTag(token, 'time', 'person'),
+          token =>
+            isEntity(token) && !hasTag(token, 'time', 'person', 'container'),
         ) &&
         !containsLemma(other.before, 'は', 'が'),
     );
@@ -284,7 +364,7 @@ function getVerbRole(mention: Mention, story: Story): Role {
     getParticle(mention) === 'から' ||
     (getParticle(mention) === 'の' &&
       mention.after.length === mention.modified.length + 1) ||
-    containsTag(mention.after.slice(0, mention.modified.length + 2), 'among')
+    isWholeOfSubset(mention)
   ) {
     return 'stock';
   }
@@ -306,7 +386,7 @@ function getVerbRole(mention: Mention, story: Story): Role {
   ) {
     return 'gain';
   }
-  const isState =
+  const isOngoing =
     hasInflection(verb, 'progressive') && !hasTag(verb, 'progress');
   // In 「96ページの本を読む」 the amount is the size of the whole book.
   const isSize =
@@ -315,7 +395,7 @@ function getVerbRole(mention: Mention, story: Story): Role {
     !hasInflection(verb, 'past');
   if (
     !verb ||
-    isState ||
+    isOngoing ||
     isSize ||
     hasTag(
       verb,
@@ -350,4 +430,12 @@ export function getRole(mention: Mention, kind: string, story: Story): Role {
     (isMoney(kind) ? getMoneyRole(mention, story) : undefined) ??
     getVerbRole(mention, story)
   );
+}
+
+/** Compares two stated values; NaN when either is unknown. */
+export function compareValues(left: Term, right: Term): number {
+  const [leftValue, rightValue] = [left, right].map(
+    ({quantity: {value, unit}}) => value?.mul(unit.size),
+  );
+  return leftValue && rightValue ? leftValue.compare(rightValue) : NaN;
 }

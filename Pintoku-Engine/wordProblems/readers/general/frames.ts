@@ -1,0 +1,92 @@
+import {foldKana} from '../../lexicon/lexicon';
+import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
+import type {Clause, Frame, Slot, Story, Token} from '../../parsing/types';
+import {areDisjointNouns, coversWord} from './wordRelations';
+
+/** The words of `frame` in `slots`, or all of them when no slot is given. */
+export function listWords(frame: Frame, ...slots: Slot[]): Token[] {
+  return frame
+    .filter(({slot}) => slots.length === 0 || slots.includes(slot))
+    .map(({token}) => token);
+}
+
+/** The words that the clause itself has, and that stand for no other word. */
+export function getStatedFrame(frame: Frame): Frame {
+  return frame.filter(
+    ({token, isInherited}) =>
+      !isInherited && !hasTag(token, 'pronoun', 'everyone'),
+  );
+}
+
+export function matchesFrame(word: Token, frame: Frame): boolean {
+  return frame.some(({token}) => coversWord(word, token));
+}
+
+/** The words of `frame` that `other` has no counterpart of. */
+export function subtractFrame(frame: Frame, other: Frame): Frame {
+  return frame.filter(({token}) => !matchesFrame(token, other));
+}
+
+/** Returns one of `slots` that both frames fill, each with words that the other lacks. */
+export function findConflict(
+  left: Frame,
+  right: Frame,
+  slots: Slot[],
+): Slot | undefined {
+  const isForeign = (slot: Slot, frame: Frame, other: Frame) => {
+    const words = listWords(frame, slot);
+    return (
+      words.length > 0 &&
+      !containsTag(words, 'pronoun', 'everyone') &&
+      !words.some(word => matchesFrame(word, other))
+    );
+  };
+  return slots.find(
+    slot => isForeign(slot, left, right) && isForeign(slot, right, left),
+  );
+}
+
+/** Returns `frame` with `words` in place of what it has in their slots. */
+export function overrideFrame(frame: Frame, words: Frame): Frame {
+  return [
+    ...frame.filter(({slot}) => !words.some(word => word.slot === slot)),
+    ...words,
+  ];
+}
+
+/** True when the story has `word`, or a word that it covers, outside `clause`. */
+export function isAttested(
+  word: Token,
+  clause: Clause,
+  {tokens}: Story,
+): boolean {
+  return tokens.some(
+    token =>
+      !clause.tokens.includes(token) &&
+      token !== word &&
+      (coversWord(word, token) ||
+        [token.amount?.unit.symbol, `${token.lemma}する`].includes(
+          foldKana(word.lemma),
+        )),
+  );
+}
+
+/** Two nouns name different things when the lexicon says so, or when one sentence counts both. */
+export function areDistinctItems(
+  left: Token,
+  right: Token,
+  {mentions}: Story,
+): boolean {
+  const listSentences = ({lemma}: Token) =>
+    mentions
+      .filter(({frame}) => containsLemma(listWords(frame, 'item'), lemma))
+      .map(({clause}) => clause.sentence);
+  return (
+    areDisjointNouns(left, right) ||
+    (!coversWord(left, right) &&
+      !coversWord(right, left) &&
+      listSentences(left).some(sentence =>
+        listSentences(right).includes(sentence),
+      ))
+  );
+}

@@ -1,0 +1,203 @@
+import {requireThat} from '../../../model/ReadingFailure';
+import {
+  containsLemma,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../../parsing/tokens';
+import type {Token} from '../../../parsing/types';
+import {hasMarker, isGiven, isNegated, listLeadingTokens} from '../../mentions';
+import {listWords, matchesFrame} from '../frames';
+import {
+  dependsOnQuestion,
+  hasRole,
+  isChange,
+  isMoney,
+  isQuestion,
+  type Term,
+} from '../terms';
+import {isSameEvent} from '../wordRelations';
+
+const FUTURE_TIME_PATTERN = /^(?:明日|あさって|来[週月年])$/;
+const LATER_LEMMAS = [
+  'その後',
+  'それから',
+  'さらに',
+  '次に',
+  'あとから',
+  'あとで',
+  '翌日',
+  'そこ',
+  'そして',
+  '今度',
+];
+
+/** True for an event that is only planned, required or desired. */
+export function isUnrealized({verb, frame}: Term): boolean {
+  return (
+    (hasInflection(verb, 'obligation') && !hasInflection(verb, 'past')) ||
+    hasInflection(verb, 'desire', 'attempt', 'planned') ||
+    listWords(frame, 'time').some(({lemma}) => FUTURE_TIME_PATTERN.test(lemma))
+  );
+}
+
+/** The verb of 「食べる前」 or 「食べたあと」 in the sentence of `term`. */
+function findTimeReference(term: Term, ...lemmas: string[]): Token | undefined {
+  const tokens = listLeadingTokens(term.sources[0]);
+  return tokens.findLast(
+    (token, index) =>
+      token.kind === 'verb' && hasLemma(tokens[index + 1], ...lemmas),
+  );
+}
+
+/** The opening amount is from before every change. */
+function checkStart([first, ...others]: Term[], closer: Term): void {
+  const changes = [first, ...others].filter(
+    term =>
+      isChange(term) &&
+      (term !== first || (hasRole(term, 'loss') && !term.isDerived)),
+  );
+  const reference = findTimeReference(first, '前');
+  requireThat(
+    !isQuestion(first) ||
+      changes.length === 0 ||
+      (!hasMarker(first, 'current') &&
+        !findTimeReference(first, 'あと', '後') &&
+        !changes
+          .slice(1)
+          .some(
+            ({verb}) =>
+              isSameEvent(verb, reference) &&
+              !isSameEvent(changes[0].verb, reference),
+          )),
+    `"${first.token.surface}" is not from before every change`,
+  );
+  const late = [first, ...others].find(
+    term =>
+      (term === first
+        ? isChange(term) ||
+          (!isQuestion(term) &&
+            !hasMarker(term, 'initial', 'total') &&
+            !hasInflection(term.verb, 'past') &&
+            !isMoney(term.kind))
+        : hasRole(term, 'stock') && !isMoney(term.kind)) &&
+      (!term.isDerived || term.isProduct) &&
+      changes.some(
+        change =>
+          change.token.offset < term.token.offset &&
+          change.clause !== term.clause,
+      ),
+  );
+  requireThat(!late, `"${late?.token.surface}" is stated after a change`);
+  const current = [first, ...others].find(
+    term => hasRole(term, 'stock') && hasMarker(term, 'current'),
+  );
+  requireThat(
+    !current ||
+      (!changes.some(({token}) => token.offset < current.token.offset) &&
+        !(
+          isQuestion(closer) &&
+          hasInflection(closer.verb, 'past') &&
+          hasTag(closer.verb, 'exist', 'hold')
+        )),
+    `the current amount "${current?.token.surface}" already includes a change`,
+  );
+}
+
+/** The balance is from after every change. */
+function checkEnd(terms: Term[], closer: Term): void {
+  const changes = terms.filter(isChange);
+  const last = changes.at(-1);
+  const reference = findTimeReference(
+    closer,
+    'あと',
+    '後',
+    'とき',
+    '時点',
+    '直後',
+  );
+  const isEarlier = (word: Token) =>
+    terms.some(term => matchesFrame(word, term.frame)) &&
+    last !== undefined &&
+    !matchesFrame(word, last.frame);
+  requireThat(
+    !hasMarker(closer, 'initial') &&
+      !(
+        listWords(last?.frame ?? [], 'time').length > 0 &&
+        listWords(closer.frame, 'time').some(isEarlier)
+      ) &&
+      !(
+        reference &&
+        changes.length > 1 &&
+        !hasInflection(reference, 'finishing') &&
+        !isSameEvent(reference, last!.verb) &&
+        !isGiven(closer)
+      ),
+    `"${closer.token.surface}" is not from after every change`,
+  );
+  const later = terms.find(
+    term =>
+      term.token.offset > closer.token.offset &&
+      isChange(term) &&
+      !dependsOnQuestion(term) &&
+      (term.isProduct || !term.isDerived) &&
+      (containsLemma(listLeadingTokens(term.sources[0]), ...LATER_LEMMAS) ||
+        !(hasInflection(term.verb, 'past') || hasTag(term.verb, 'copula'))),
+  );
+  requireThat(
+    !later ||
+      !isGiven(closer) ||
+      closer.isDerived ||
+      hasRole(closer, 'shortage'),
+    `"${later?.token.surface}" comes after the balance`,
+  );
+}
+
+/** What has happened so far excludes what is planned. */
+export function checkTense(terms: Term[], closer: Term): void {
+  const isFactual =
+    (hasMarker(closer, 'current') || hasInflection(closer.verb, 'past')) &&
+    !isNegated(closer) &&
+    !hasRole(closer, 'shortage');
+  const unrealized = terms.filter(
+    term => isUnrealized(term) && !hasRole(term, 'goal'),
+  );
+  const isAbandoned =
+    unrealized.some(
+      ({verb}) => hasInflection(verb, 'attempt') && hasInflection(verb, 'past'),
+    ) && !hasRole(closer, 'shortage');
+  requireThat(
+    !isAbandoned &&
+      (!isFactual || [0, terms.length].includes(unrealized.length)),
+    `the event of "${unrealized[0]?.token.surface}" may not have happened`,
+  );
+}
+
+/** `terms` must be a start and the changes between it and `closer`. */
+export function checkTimeline(terms: Term[], closer: Term): void {
+  checkStart(terms, closer);
+  checkEnd(terms, closer);
+  checkTense(terms, closer);
+  terms.forEach((term, index) => {
+    const previous = terms[index - 1];
+    requireThat(
+      index < 2 ||
+        !hasRole(previous, 'loss', 'subset') ||
+        previous.clause === term.clause ||
+        !(
+          hasMarker(term, 'among') ||
+          (!isSameEvent(term.verb, previous.verb) &&
+            listWords(term.frame, 'event').some(verb =>
+              isSameEvent(verb, previous.verb),
+            ))
+        ),
+      `"${term.token.surface}" is part of a removal`,
+    );
+    requireThat(
+      !hasRole(term, 'stock') ||
+        !hasRole(previous, 'subset') ||
+        previous.clause.sentence !== term.clause.sentence,
+      `"${term.token.surface}" may be another subset`,
+    );
+  });
+}

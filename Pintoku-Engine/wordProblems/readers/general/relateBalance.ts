@@ -1,0 +1,240 @@
+import {buildSignedSum, type SignedTerm} from '../../model/formula';
+import type {ModelBuilder} from '../../model/ModelBuilder';
+import {requireThat} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
+import {containsLemma, hasInflection, hasTag} from '../../parsing/tokens';
+import type {Slot, Story} from '../../parsing/types';
+import {getMeasureNoun} from '../labels';
+import {hasMarker, isNegated} from '../mentions';
+import {areDistinctItems, findConflict, listWords} from './frames';
+import {getSign, isGivenEverything} from './getSign';
+import {
+  checkCloserWords,
+  checkDisjoint,
+  checkLaterStates,
+  checkPooling,
+  checkRest,
+} from './proof/checkOperands';
+import {checkTimeline} from './proof/checkTimeline';
+import {isMinimalStory} from './redundantMentions';
+import {keepTerms, selectTerms} from './selectTerms';
+import {
+  compareValues,
+  hasRole,
+  isCash,
+  isChange,
+  isJoint,
+  isMoney,
+  isQuestion,
+  isState,
+  type Term,
+} from './terms';
+import {isSameEvent} from './wordRelations';
+
+/** The one unknown change between two known states goes the way that they differ. */
+function inferSign(
+  term: Term,
+  terms: Term[],
+  closer: Term,
+): number | undefined {
+  const isOnlyChange =
+    terms.length === 2 && term === terms[1] && !term.quantity.value;
+  return isOnlyChange &&
+    hasRole(term, 'moved', 'activity') &&
+    !hasRole(closer, 'shortage')
+    ? compareValues(closer, terms[0]) || undefined
+    : undefined;
+}
+
+const HOLDER_SLOTS: Slot[] = ['party', 'goal', 'setting', 'time', 'measure'];
+
+/** The terms of the item that `closer` counts, without the stocks of other holders. */
+function selectBalanceTerms(closer: Term, all: Term[], story: Story): Term[] {
+  const question = all.find(isQuestion);
+  const itemFrame =
+    listWords(closer.frame, 'item').length > 0
+      ? closer.frame
+      : (question ?? closer).frame;
+  const ofItem = isMoney(closer.kind)
+    ? all
+    : selectTerms(itemFrame, all, ['item', 'quality'], story);
+  const stocks = ofItem.filter(term => hasRole(term, 'stock'));
+  const held =
+    isJoint(closer) || isGivenEverything(closer)
+      ? stocks
+      : selectTerms(closer.frame, stocks, HOLDER_SLOTS, story);
+  return ofItem.filter(term => !stocks.includes(term) || held.includes(term));
+}
+
+/** Nothing is taken from an amount of something else. */
+function checkRemovals(added: Term[], removed: Term[], story: Story): void {
+  const items = listWords(
+    added.flatMap(term => term.frame),
+    'item',
+  );
+  for (const {frame, token} of items.length > 0 &&
+  added[0].quantity.unit.isCounter
+    ? removed.filter(isChange)
+    : []) {
+    const own = listWords(frame, 'item');
+    const isForeign = added.every(term =>
+      findConflict(term.frame, frame, ['item']),
+    );
+    requireThat(
+      !isForeign ||
+        (isMinimalStory(story) && !areDistinctItems(items[0], own[0], story)),
+      `"${token.surface}" removes another item`,
+    );
+  }
+}
+
+/** A balance is a state. An event in its clause is what is left to do, or what has put the things there. */
+function checkCloserEvent(closer: Term, added: Term[], removed: Term[]): void {
+  const {verb} = closer;
+  const askedEvent = listWords(closer.frame, 'event').find(
+    event =>
+      added
+        .slice(1)
+        .some(term => isChange(term) && isSameEvent(event, term.verb)) &&
+      !isSameEvent(event, added[0].verb),
+  );
+  requireThat(
+    !closer.isDerived || !askedEvent,
+    `the question is about "${askedEvent?.surface}", not the balance`,
+  );
+  if (
+    closer.isDerived ||
+    isLightVerb(verb) ||
+    containsLemma(closer.after, '余分') ||
+    (isMoney(closer.kind) && hasRole(closer, 'remainder', 'shortage'))
+  ) {
+    return;
+  }
+  const changes = [...added.slice(1), ...removed].filter(isChange);
+  const matches = changes.filter(term => isSameEvent(term.verb, verb));
+  requireThat(
+    hasRole(closer, 'remainder', 'shortage')
+      ? [0, changes.length].includes(matches.length) &&
+          !(
+            isChange(added[0]) &&
+            isSameEvent(added[0].verb, verb) &&
+            matches.length < changes.length
+          )
+      : (isState(closer) &&
+          hasTag(verb, 'exist', 'finish', 'arrive', 'put', 'stand') &&
+          !removed.some(term => isSameEvent(term.verb, verb))) ||
+          (!isChange(added[0]) &&
+            isSameEvent(added[0].verb, verb) &&
+            !hasTag(verb, 'ask', 'need')),
+    `the event "${verb?.surface}" is not a balance`,
+  );
+}
+
+/** Relates `closer` to the amount that a holder starts with and the changes to it. */
+export function relateBalance(
+  builder: ModelBuilder,
+  closer: Term,
+  all: Term[],
+): void {
+  const {story} = builder;
+  const selected = selectBalanceTerms(closer, all, story);
+  const signs = new Map(
+    selected.map(term => [
+      term,
+      inferSign(term, selected, closer) ??
+        getSign(term, {
+          closer,
+          terms: selected,
+          outsiders: all.filter(other => !selected.includes(other)),
+          story,
+        }),
+    ]),
+  );
+  const terms = keepTerms(
+    builder,
+    all,
+    selected.filter(term => signs.get(term) !== 0),
+  );
+  requireThat(terms.length >= 2, 'a balance needs 2 terms');
+  const [added, removed] = [1, -1].map(sign =>
+    terms.filter(term => signs.get(term) === sign),
+  );
+  requireThat(added.length > 0, 'a balance needs a positive term');
+  const price = added.find(
+    term =>
+      isMoney(term.kind) &&
+      hasRole(term, 'stock') &&
+      !isQuestion(term) &&
+      (term.isProduct
+        ? !listWords(term.frame).some(isCash) &&
+          !hasTag(term.verb, 'hold', 'take', 'divide')
+        : !term.isDerived && hasTag(term.verb, 'need', 'sell')),
+  );
+  requireThat(
+    !price,
+    `"${price?.token.surface}" is a price, not money in hand`,
+  );
+  checkTimeline(terms, closer);
+  [added, removed].forEach(side => checkDisjoint(side, story));
+  checkRemovals(added, removed, story);
+  checkPooling(closer, added, story);
+  checkLaterStates(closer, terms, story);
+  if (
+    hasRole(closer, 'remainder') &&
+    (closer.isDerived ||
+      isNegated(closer) ||
+      removed.some(term => hasRole(term, 'subset')))
+  ) {
+    checkRest(closer, removed, added, story);
+  } else {
+    checkCloserWords(closer, terms, story);
+    checkCloserEvent(closer, added, removed);
+  }
+  const goal = terms.find(term => hasRole(term, 'goal'));
+  const hasRemoval = terms.some(
+    term => signs.get(term)! < 0 && terms[0] === goal,
+  );
+  requireThat(
+    !hasRemoval || !terms.some(term => hasRole(term, 'gain')),
+    'a goal has both gains and removals',
+  );
+  // 「あと何ページ」 is what is left of a whole; 「あと何円」 is what a cost exceeds the stock by.
+  const isShortage =
+    (goal !== undefined && !hasRemoval) ||
+    (hasRole(closer, 'shortage') &&
+      (!hasMarker(closer, 'further') ||
+        (terms.some(term => hasRole(term, 'cost')) &&
+          !hasInflection(closer.verb, 'potential'))));
+  const signedTerms = terms.map((term): SignedTerm => {
+    const isPositive = isShortage
+      ? term === goal ||
+        (signs.get(term)! < 0 && !hasRole(term, 'activity', 'moved'))
+      : signs.get(term)! > 0;
+    return {formula: term.quantity, sign: isPositive ? 1 : -1};
+  });
+  const isMixed = signedTerms.some(({sign}) => sign < 0);
+  requireThat(
+    signedTerms.some(({sign}) => sign > 0),
+    'a balance needs a positive term',
+  );
+  requireThat(
+    isMixed || !hasRole(closer, 'remainder', 'shortage'),
+    'a remainder needs a removal',
+  );
+  const isChanged = terms.slice(1).some(isChange);
+  if (
+    isChanged &&
+    hasRole(terms[0], 'stock') &&
+    isChange(terms[1]) &&
+    !terms[0].isDerived &&
+    !isMoney(closer.kind)
+  ) {
+    terms[0].quantity.label = `${hasRole(terms[1], 'activity') ? '全体' : 'はじめ'}の ${getMeasureNoun(terms[0], terms[0].quantity.unit)}`;
+  }
+  const meaning = isMixed || isChanged ? 'change' : 'combine';
+  builder.addRelation(
+    isShortage ? 'shortage' : meaning,
+    closer.quantity,
+    buildSignedSum(signedTerms),
+  );
+}
