@@ -92,23 +92,37 @@ export const addition = defineUnit({
         narration: `${left}と${right}を合わせると、${sum}。ブロックを数えても、${sum}個だね。`,
         figure: joined,
       },
-      mistakes: [
-        {
-          name: '数えたしのずれ',
-          answerText: `${Math.abs(sum - 1)}`,
-          hint: `${larger}から かぞえはじめたかな。${larger}の つぎから かぞえよう。`,
-        },
-        {
-          name: 'たし算とひき算のとりちがえ',
-          answerText: `${larger - smaller}`,
-          hint: '「＋」は あわせる しるしだよ。ふえるかな、へるかな。',
-        },
-      ],
+      mistakes:
+        smaller === 0
+          ? [
+              {
+                name: '0があると答えも0にする',
+                answerText: '0',
+                hint: `0を たしても、はじめの ${larger}こは なくならないよ。`,
+              },
+            ]
+          : [
+              {
+                name: '数えたしのずれ',
+                answerText: `${Math.abs(sum - 1)}`,
+                hint: `${larger}から かぞえはじめたかな。${larger}の つぎから かぞえよう。`,
+              },
+              {
+                name: 'たし算とひき算のとりちがえ',
+                answerText: `${larger - smaller}`,
+                hint: '「＋」は あわせる しるしだよ。ふえるかな、へるかな。',
+              },
+            ],
       simplerExplanations: [
-        `あめを ${left}こ もって いて、${right}こ もらったよ。ぜんぶで なんこかな。`,
-        `○を ${left}こ かいて、となりに ${right}こ かこう。1つずつ ゆびで さして かぞえてね。`,
+        smaller === 0
+          ? `あめが ${larger}こ のった おさらと、からっぽの おさらが あるよ。あめは ぜんぶで なんこかな。`
+          : `あめを ${left}こ もって いて、${right}こ もらったよ。ぜんぶで なんこかな。`,
+        `${smaller === 0 ? `○を ${larger}こ かこう。0の ぶんは かかないよ。` : `○を ${left}こ かいて、となりに ${right}こ かこう。`}1つずつ ゆびで さして かぞえてね。`,
       ],
-      alternativeMethod: `かずの せんで、${larger}から 右へ ${smaller} すすんでも いいよ。`,
+      alternativeMethod:
+        smaller === 0
+          ? `かずの せんでも かんがえられるよ。0を たす ときは、${larger}から うごかないんだ。`
+          : `かずの せんで、${larger}から 右へ ${smaller} すすんでも いいよ。`,
     };
   },
 

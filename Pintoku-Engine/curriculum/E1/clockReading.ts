@@ -40,7 +40,7 @@ export const clockReading = defineUnit({
       !short ||
       !long ||
       !reader.isFullyRead(
-        /□時(?:□分)?|とけい|時計|時こく|[さ指]して(?:います|いる|いて)|あって/,
+        /□時(?:□分)?|(?:とけい|時計|時こく)(?:を[よ読]みなさい)?|[さ指]して(?:います|いる|いて)|あって/,
       )
     ) {
       return null;

@@ -142,7 +142,10 @@ export const moreAndLess = defineUnit({
         `すごろくで ${base}の ますから ${gap} ${isMore ? 'すすむ' : 'もどる'}と ${target}に つく、と 考えよう。`,
         `小さい 数で やって みよう。5より 1 ${word} 数は ${isMore ? 6 : 4}だね。`,
       ],
-      alternativeMethod: `$${base}${isMore ? '+' : '-'}${gap}=${target}$と 式に して 考えても いいよ。`,
+      alternativeMethod:
+        blankIndex === 2
+          ? `ブロックや お金で ${base}を つくって、${gap}だけ ${isMore ? 'ふやして' : 'へらして'} みても いいよ。`
+          : `$${base}${isMore ? '+' : '-'}${gap}=${target}$と 式に して 考えても いいよ。`,
     });
   },
 

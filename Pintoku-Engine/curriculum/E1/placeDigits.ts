@@ -157,14 +157,20 @@ export const placeDigits = defineUnit({
         narration: `答えは${answer.text}。一の位からたどれば、どんな数でも位が分かるね。`,
         figure: chart,
       },
-      mistakes: [1, -1].map(offset => ({
-        name: '位の数えまちがい',
-        answerText: buildPlaceAnswer({
-          ...question,
-          exponents: exponents.map(each => each + offset),
-        }).text,
-        hint: 'となりの 位を 見て いないかな。一の位から もう いちど たどろう。',
-      })),
+      mistakes: [1, -1]
+        .filter(offset =>
+          exponents.every(each =>
+            listExponents([value]).includes(each + offset),
+          ),
+        )
+        .map(offset => ({
+          name: '位の数えまちがい',
+          answerText: buildPlaceAnswer({
+            ...question,
+            exponents: exponents.map(each => each + offset),
+          }).text,
+          hint: 'となりの 位を 見て いないかな。一の位から もう いちど たどろう。',
+        })),
       simplerExplanations: [
         `${value}の 数字の 上に、一の位から 順に 位の なまえを 書いて みよう。`,
         '25なら、右の 5が 一の位、その 左の 2が 十の位だね。',

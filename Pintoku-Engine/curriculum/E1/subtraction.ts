@@ -54,7 +54,10 @@ export const subtraction = defineUnit({
           body: `「−」は とる しるしだから、${removal}。のこりを かぞえよう。\n$${left}-${right}=□$`,
           narration:
             'ばつ印は、取ったものだよ。印のついていないものは、いくつあるかな。',
-          reason: `ひきざんの こたえは、${left}こから ${right}こ とった あとの、のこりの かずだからだよ。`,
+          reason:
+            right === 0
+              ? `0は 1こも ない ことだから、${left}こから なにも とらないんだ。`
+              : `ひきざんの こたえは、${left}こから ${right}こ とった あとの、のこりの かずだからだよ。`,
           figure,
         },
       ],
@@ -87,8 +90,8 @@ export const subtraction = defineUnit({
         },
       ],
       simplerExplanations: [
-        `クッキーが ${left}こ あって、${right}こ たべたよ。おさらに なんこ のこって いるかな。`,
-        `ゆびを ${left}本 たてて、${right}本 おって みよう。たって いる ゆびは なん本かな。`,
+        `クッキーが ${left}こ あって、${right === 0 ? '1こも たべなかったよ' : `${right}こ たべたよ`}。おさらに なんこ のこって いるかな。`,
+        `ゆびを ${left}本 たてて、${right === 0 ? '1本も おらないで' : `${right}本 おって`} みよう。たって いる ゆびは なん本かな。`,
       ],
       alternativeMethod: `${right}に いくつ たすと ${left}に なるかを かんがえても いいよ。`,
     };

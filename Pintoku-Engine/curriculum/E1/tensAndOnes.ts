@@ -119,7 +119,10 @@ export const tensAndOnes = defineUnit({
           title: 'ぜんぶで いくつ？',
           body: `${keptPart}は そのまま のこって いるから、あわせよう。\n$${keptPart}+${newPart}=□$`,
           narration: `さわらなかった${keptPart}を、忘れないでね。${keptPart}と${newPart}で、いくつかな。`,
-          reason: `はじめに わけた ${keptPart}も ${base}の 中の かずだから、さいごに あわせるよ。`,
+          reason:
+            changedPart === 0
+              ? `${keptPart}は ${keptName}、${newPart}は ${changedName}だから、そのまま ならべると 1つの かずに なるんだ。`
+              : `はじめに わけた ${keptPart}も ${base}の 中の かずだから、さいごに あわせるよ。`,
           figure,
         },
       ],
@@ -148,7 +151,9 @@ export const tensAndOnes = defineUnit({
       ],
       simplerExplanations: [
         `10円玉と 1円玉で ${base}円を つくろう。${change}円 ${operator === '+' ? 'もらう' : 'つかう'}と、どちらの お金が かわるかな。`,
-        `まず $${changedPart}${operator}${change}$だけ やって みよう。その あとで ${keptPart}を あわせてね。`,
+        changedPart === 0
+          ? `${base}の つぎの かずから、${change}こ つづけて かぞえて みよう。`
+          : `まず $${changedPart}${operator}${change}$だけ やって みよう。その あとで ${keptPart}を あわせてね。`,
       ],
       alternativeMethod: `かずの せんで、${base}から ${change} ${operator === '+' ? 'すすんでも' : 'もどっても'} いいよ。`,
     });

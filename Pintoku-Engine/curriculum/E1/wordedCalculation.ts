@@ -145,10 +145,13 @@ export const wordedCalculation = defineUnit({
       title: `${name}の 式`,
       body: `${meaning}を 求めるから、${name}だよ。`,
       narration: '言葉を、記号に置きかえよう。',
-      reason: `図の □は ${meaning}で、それを しるしで 書くと $${expression}$だからだよ。`,
+      reason: `${name}は、${meaning}を 出す 計算だね。だから、この もんだいは $${expression}$と 書けるんだ。`,
     };
     const opposite = {...operation, operator: INVERSE_OPERATORS[operator]};
     const canMisread =
+      reductions.length === 1 &&
+      (operator !== '×' ||
+        operation.left.value.divisible(operation.right.value)) &&
       operation.left.value.gte(operation.right.value) &&
       operation.right.value.gt(0);
     return spellDraftForGrade(
@@ -199,7 +202,9 @@ export const wordedCalculation = defineUnit({
           `${texts.join('と ')}を、おはじきや テープの 図に して みよう。`,
           '6と 2のような 小さい 数に かえると、どんな 式に なるかな。',
         ],
-        alternativeMethod: `$□${opposite.operator}${operation.right.latex}=${operation.left.latex}$に なる □を さがしても いいよ。`,
+        alternativeMethod: '+×'.includes(operator)
+          ? `順番を 入れかえて、$${formatChain({...chain, operands: chain.operands.toReversed()})}$と 計算しても 答えは 同じだよ。`
+          : `$□${opposite.operator}${operation.right.latex}=${operation.left.latex}$に なる □を さがしても いいよ。`,
       },
     );
   },

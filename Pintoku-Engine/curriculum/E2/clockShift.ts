@@ -68,6 +68,7 @@ export const clockShift = defineUnit({
     const duration = formatDuration(Math.abs(shift));
     const [word, opposite, verb] =
       shift > 0 ? ['後', '前', 'すすめる'] : ['前', '後', 'もどす'];
+    const changesHour = hour !== splitClockTime(start).hour;
     return spellDraftForGrade(
       stops.length > 2 && shift % 60 !== 0 ? 'E3' : 'E2',
       {
@@ -109,7 +110,11 @@ export const clockShift = defineUnit({
             narration: isLast
               ? `${formatAt(stops[index])}から${leg}動かすと、針はどこを指すかな。`
               : `いっぺんに動かさずに、まず${formatAt(stop)}で止めよう。`,
-            reason: `1時間は 60分で、長い はりが 12を 通る ときだけ「何時」が かわるからだよ。`,
+            reason: !isLast
+              ? `長い はりが 12に くると「何時」が かわるね。だから ${formatAt(stop)}で いちど とめると、まちがえにくいんだ。`
+              : shift % 60 === 0
+                ? `1時間 ${verb}ごとに「何時」が 1つ かわって、長い はりは 同じ 場所に もどるからだよ。`
+                : `「${word}」の 時こくは、はりを ${verb}と わかるよ。長い はりは 1分で 1めもり うごくから、${formatAt(stops[index])}から ${leg}の 分だけ 数えるんだ。`,
             figure: buildTimeLine(
               stops.slice(0, index + 2),
               isLast ? 'stop' : undefined,
@@ -140,15 +145,19 @@ export const clockShift = defineUnit({
           },
           {
             name: '「時」の変え忘れ',
-            answerText: formatAt(end.minutes - Math.sign(shift) * 60),
+            answerText: formatAt(
+              end.minutes - (changesHour ? Math.sign(shift) * 60 : 0),
+            ),
             hint: '「何時」を 見なおそう。長い はりは 12を 何回 通ったかな。',
           },
         ],
         simplerExplanations: [
           `本ものの 時計を ${formatAt(start.minutes)}に あわせて、はりを 回して みよう。`,
-          `長い はりは、数字 1つ分で 5分だよ。5、10、15…と 数えながら ${verb}と いいね。`,
+          shift % 60 === 0
+            ? `みじかい はりは、数字 1つ分で 1時間だよ。1、2、3…と 数えながら ${verb}と いいね。`
+            : `長い はりは、数字 1つ分で 5分だよ。5、10、15…と 数えながら ${verb}と いいね。`,
         ],
-        alternativeMethod: `時は 時どうし、分は 分どうしで ${shift > 0 ? 'たして' : 'ひいて'}も いいよ。60分と 1時間を とりかえよう。`,
+        alternativeMethod: `時は 時どうし、分は 分どうしで ${shift > 0 ? 'たして' : 'ひいて'}も いいよ。${changesHour && shift % 60 !== 0 ? '60分と 1時間は とりかえられるね。' : ''}`,
       },
     );
   },

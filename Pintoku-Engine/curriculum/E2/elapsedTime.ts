@@ -79,6 +79,7 @@ export const elapsedTime = defineUnit({
     const answer = buildDurationAnswer(duration);
     const hand = duration % 60 === 0 ? 'みじかい はり' : '長い はり';
     const isSplit = legs.length > 1;
+    const borrowsHour = end.minutes % 60 < start.minutes % 60;
     const splitting = {
       title: 'くぎって 数える',
       body: `${stops
@@ -137,12 +138,15 @@ export const elapsedTime = defineUnit({
       mistakes: [
         {
           name: '1時間を100分とする',
-          answerText: buildDurationAnswer(duration + 40).text,
+          answerText: buildDurationAnswer(duration + (borrowsHour ? 40 : 0))
+            .text,
           hint: 'ふつうの 数のように ひいたかな。1時間は 60分だよ。',
         },
         {
           name: '1時間多く数える',
-          answerText: buildDurationAnswer(duration + 60).text,
+          answerText: buildDurationAnswer(
+            duration + (borrowsHour || duration >= 60 ? 60 : 0),
+          ).text,
           hint: `${startText}から その 時間が たつと、${endText}に なるかな。`,
         },
       ],
@@ -150,7 +154,10 @@ export const elapsedTime = defineUnit({
         `本ものの 時計を ${startText}に あわせて、${endText}まで 回して みよう。`,
         '長い はりは 数字 1つ分で 5分、ひと回りで 1時間だよ。',
       ],
-      alternativeMethod: `${startText}から 1時間ずつ すすめて、さいごに 分の ちがいを なおしても いいよ。`,
+      alternativeMethod:
+        duration < 60
+          ? `${startText}から 5分ずつ、${endText}に なるまで 数えても いいよ。`
+          : `${startText}から 1時間ずつ すすめて${duration % 60 === 0 ? '、何回 すすめたかを 数えて' : '、さいごに のこりの 分を たして'}も いいよ。`,
     });
   },
 

@@ -108,7 +108,7 @@ function buildUnitwiseSteps(sum: QuantitySum): StepDraft[] | null {
     );
     return {
       title: `${name}どうし`,
-      body: `同じ 単位の 数は、そのまま 計算できるよ。${name}は ${unit === units[0] ? `$${expression}$。\nぜんぶで ${formatQuantity(template)}` : `\n$${expression}=${getAmount(result, unit)}$`}`,
+      body: `同じ 単位の 数は、そのまま 計算できるよ。${units.length > 1 ? `${name}は ` : ''}${unit === units[0] ? `$${expression}$だね。\n答えは ${formatQuantity(template)}` : `\n$${expression}=${getAmount(result, unit)}$`}`,
       narration: `表の${name}の列だけを、縦に見て計算しよう。`,
       reason: `どれも 1${name}が いくつ あるかを 表す 数だから、たしたり ひいたり できるんだ。`,
       figure: buildUnitTable(sum, unit),
@@ -241,6 +241,9 @@ export const quantitySums = defineUnit<QuantitySum>({
       );
     const smallest = units.at(-1)!;
     const answer = buildQuantityAnswer(template, result);
+    const unitwiseSteps = buildUnitwiseSteps(sum);
+    // A forgotten carry loses one of the larger unit, and a forgotten borrowing keeps one.
+    const regroupingError = units[0].size.mul(operators[0] === '+' ? -1 : 1);
     const isWhole = terms.every(({parts}) =>
       parts.every(part => isWholeNumeral(part.amount!)),
     );
@@ -264,7 +267,7 @@ export const quantitySums = defineUnit<QuantitySum>({
             figure: buildUnitTable(sum, smallest),
           },
         ],
-        steps: buildUnitwiseSteps(sum) ?? buildConvertingSteps(sum),
+        steps: unitwiseSteps ?? buildConvertingSteps(sum),
         hintValues: terms.flatMap(term =>
           units.map(unit => getAmount(term, unit)),
         ),
@@ -275,10 +278,7 @@ export const quantitySums = defineUnit<QuantitySum>({
           takeaway: '同じ 単位の 数どうしで 計算しよう。',
           narration: `答えは${formatQuantity(result)}。単位を書くのを忘れないでね。`,
         },
-        mistakes: [
-          result.value.add(units[0].size),
-          result.value.sub(units[0].size),
-        ]
+        mistakes: (unitwiseSteps ? [] : [result.value.add(regroupingError)])
           .filter(value => value.gt(template.value))
           .map(value => ({
             name: '単位のくり上がり・くり下がりの忘れ',
@@ -289,7 +289,9 @@ export const quantitySums = defineUnit<QuantitySum>({
             hint: `${formatUnit(units[0])}の 数を 見なおそう。くり上がりや くり下がりは ないかな。`,
           })),
         simplerExplanations: [
-          `${units.map(formatUnit).join('と ')}に 色を 分けて しるしを つけ、同じ 色どうしで 計算しよう。`,
+          units.length === 1
+            ? `単位の ${formatUnit(smallest)}を 手で かくして、数だけ 計算しよう。さいごに 単位を つけてね。`
+            : `${units.map(formatUnit).join('と ')}に 色を 分けて しるしを つけ、同じ 色どうしで 計算しよう。`,
           '100円玉は 100円玉どうし、10円玉は 10円玉どうしで 数えるのと 同じだよ。',
         ],
         alternativeMethod: `${first}の 下に ${others[0]}を、単位を そろえて 書いて 筆算しても いいよ。`,

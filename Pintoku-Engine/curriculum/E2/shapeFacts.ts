@@ -7,7 +7,10 @@ import {
   type Point,
 } from '../../rules/mensuration/drawing';
 import {countSides, SIDE_COUNT} from '../../rules/mensuration/polygonNames';
-import {readPartCountQuestion} from '../../rules/mensuration/partCounts';
+import {
+  formatPartCount,
+  readPartCountQuestion,
+} from '../../rules/mensuration/partCounts';
 import {buildAnswer, buildListAnswer} from '../../rules/wording/answers';
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
@@ -114,7 +117,7 @@ export const shapeFacts = defineUnit({
         },
         {
           title: '1つ 見つけよう',
-          body: `${parts[0]}は、${MEANINGS[parts[0]]}だよ。\nほかには どこに あるかな。`,
+          body: `${parts[0]}は、${MEANINGS[parts[0]]}だよ。\nほかにも あるかな。`,
           narration: '数え始めた所に印をつけておくと、間違えないよ。',
           figure: buildDrawing(drawPolygon(vertices), drawings[0].slice(0, 1)),
         },
@@ -128,7 +131,10 @@ export const shapeFacts = defineUnit({
               ? `1つの頂点から${sideCount - 3}本ひけるね。どの線も両はしで2回数えるから、2でわるよ。\n$${sideCount - 3}×${sideCount}÷2=${count}$`
               : `${MEANINGS[part]}を、ひと回り 数えよう。\n${part}の 数は ${count}`,
           narration: '色のついた所を、順番に指でおさえていこう。',
-          reason: `${part}とは ${MEANINGS[part]}の ことで、${shape}なら 大きさが かわっても 数は 同じだからだよ。`,
+          reason:
+            part === '対角線'
+              ? `自分と両どなりの頂点には対角線をひけないから、${sideCount}この頂点から${sideCount - 3}本ずつだね。同じ線を両はしから2回数えているから、2でわるんだ。`
+              : `${part}とは、${MEANINGS[part]}の ことだよ。ひと回り 順に 数えると、とばしたり 2回 数えたり しないんだ。`,
           figure: buildDrawing(drawPolygon(vertices), drawings[index]),
         };
       }),
@@ -136,9 +142,11 @@ export const shapeFacts = defineUnit({
       blank: buildAnswer(counts.at(-1)!),
       conclusion: {
         result: parts
-          .map((part, index) => `${part}は ${counts[index]}`)
+          .map((part, index) => formatPartCount(part, counts[index]))
           .join('、'),
-        check: 'ぎゃく回りに 数えても 同じ',
+        check: hasDiagonals
+          ? '図の 線を 1本ずつ 数えても 同じ'
+          : 'ぎゃく回りに 数えても 同じ',
         takeaway: '図を かいて、しるしを つけて 数えよう。',
         narration: `答えは${answer.text}。向きや大きさが変わっても、${shape}ならいつも同じだよ。`,
       },
@@ -152,10 +160,16 @@ export const shapeFacts = defineUnit({
         },
       ],
       simplerExplanations: [
-        `ぼうと ねん土玉で ${shape}を 作ると 考えよう。ぼうが 辺、ねん土玉が 頂点だよ。`,
+        hasDiagonals
+          ? `${sideCount}人が輪になって、となりではない人と1本ずつひもを持ち合うと考えよう。ひもは何本いるかな。`
+          : parts[0] === '直角'
+            ? `ノートの かどを、${shape}の かどに 1つずつ あてて みよう。ぴったり かさなるのは どこかな。`
+            : `ぼうと ねん土玉で ${shape}を 作ると 考えよう。ぼうが 辺、ねん土玉が 頂点だよ。`,
         `${shape}を 紙に かいて、数えた ところに 1、2、…と 番ごうを つけよう。`,
       ],
-      alternativeMethod: `へやの 中で ${shape}の ものを さがして、さわって 数えても いいよ。`,
+      alternativeMethod: hasDiagonals
+        ? '頂点を1つずつ回って、まだひいていない対角線の数をたしていってもいいよ。'
+        : `へやの 中で ${shape}の ものを さがして、さわって 数えても いいよ。`,
     });
   },
 

@@ -1,4 +1,8 @@
-import {readPartCountQuestion} from '../../rules/mensuration/partCounts';
+import {
+  formatPartCount,
+  getPartCounter,
+  readPartCountQuestion,
+} from '../../rules/mensuration/partCounts';
 import {countSides, SIDE_COUNT} from '../../rules/mensuration/polygonNames';
 import {buildPrismFigure} from '../../rules/mensuration/shapeFigures';
 import {getSum} from '../../math/integers';
@@ -93,7 +97,8 @@ export const solidFacts = defineUnit({
         steps: facts.map((fact, index) => {
           const count = index === parts.length - 1 ? '□' : counts[index];
           const places = [
-            fact.perEnd && `上と 下に ${fact.perEnd}ずつ`,
+            fact.perEnd &&
+              `上と 下に ${fact.perEnd}${getPartCounter(parts[index])}ずつ`,
             fact.around && `まわりに 上の 辺と 同じ 数だけ`,
           ].filter(Boolean);
           return {
@@ -108,7 +113,7 @@ export const solidFacts = defineUnit({
         blank: buildAnswer(counts.at(-1)!),
         conclusion: {
           result: parts
-            .map((part, index) => `${part}は ${counts[index]}`)
+            .map((part, index) => formatPartCount(part, counts[index]))
             .join('、'),
           check: '図に しるしを つけて 数える',
           takeaway: '上、下、まわりに 分けて 数えよう。',
@@ -125,7 +130,9 @@ export const solidFacts = defineUnit({
         ],
         simplerExplanations: [
           'ひごと ねん土玉と 紙で 作ると 考えよう。ひごが 辺、ねん土玉が 頂点、紙が 面だよ。',
-          'ティッシュの はこを 手に とって、さわりながら 数えて みよう。',
+          sideCount === 4
+            ? 'ティッシュの はこを 手に とって、さわりながら 数えて みよう。'
+            : `まず、上の 面だけを 見よう。辺も 頂点も ${sideCount}ずつ あって、下の 面も 同じ 形だね。`,
         ],
         alternativeMethod: `図の ${parts[0]}に 1つずつ 番ごうを つけて 数えても いいよ。`,
       },

@@ -111,7 +111,10 @@ export const splitMultiplication = defineUnit({
         `${large}円の あめを ${small}こ 買うよ。${parts[0]}円の ${small}こ分と、${parts[1]}円の ${small}こ分で いくらかな。`,
         `${large}を ${small}こ ならべて、たし算で 考えて みよう。`,
       ],
-      alternativeMethod: `${large}を 5と ${large - 5}に 分けても、答えは 同じに なるよ。`,
+      alternativeMethod:
+        large <= 18
+          ? `${large}を ${Math.ceil(large / 2)}と ${Math.floor(large / 2)}に 分けても いいよ。どちらも 九九で 計算できるね。`
+          : `${large}の 下に ${small}を 書いて、筆算で 一の位から かけても いいよ。`,
     });
   },
 

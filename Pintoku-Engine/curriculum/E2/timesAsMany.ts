@@ -115,7 +115,8 @@ export const timesAsMany = defineUnit({
             ),
           }
         : solution.step;
-    return spellDraftForGrade(getOperationsGrade([operation]), {
+    const grade = getOperationsGrade([operation]);
+    return spellDraftForGrade(grade, {
       topic: '倍の 計算',
       hints: [
         {
@@ -144,11 +145,15 @@ export const timesAsMany = defineUnit({
         narration: `答えは${formatValue(result.latex)}${answerUnit}。$${solution.check}$になっているね。`,
       },
       mistakes: [
-        {
-          name: mistake.name,
-          hint: mistake.hint,
-          answerText: formatValue(mistake.result.latex) + answerUnit,
-        },
+        ...(grade === 'E2'
+          ? []
+          : [
+              {
+                name: mistake.name,
+                hint: mistake.hint,
+                answerText: formatValue(mistake.result.latex) + answerUnit,
+              },
+            ]),
         {
           name: '倍と差のとりちがえ',
           answerText:
@@ -171,7 +176,7 @@ export const timesAsMany = defineUnit({
         `${base}の テープを ものさしに して、いくつ分かを はかると 考えよう。`,
         '2cmの 3倍は、2cmが 3つ分。$2×3$だね。同じように 式に しよう。',
       ],
-      alternativeMethod: `ことばの とおりに $${question.base?.latex ?? '□'}×${rate?.latex ?? '□'}=${question.compared?.latex ?? '□'}$と 書いて、□を 考えても いいよ。`,
+      alternativeMethod: solution.alternativeMethod,
     });
   },
 

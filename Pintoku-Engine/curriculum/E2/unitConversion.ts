@@ -43,7 +43,7 @@ import {defineUnit} from '../unit';
 const PATTERNS = [
   `(?<sides>${QUANTITY}ですか。${KNOWN_QUANTITY})`,
   `(?<sides>${QUANTITY}(?:[=はを]${QUANTITY}){1,3})`,
-  String.raw`(?<sides>${KNOWN_QUANTITY})(?:[をは]|\()(?<unit>${UNIT})(?:\)|(?:の|を)?単位(?:で|に|として)|[でに])(?:.*□\k<unit>)?`,
+  String.raw`(?<sides>${KNOWN_QUANTITY})(?:[をは]|\()(?<unit>${UNIT})(?:\)|(?:の|を)?単位(?:で|に|として)|[でに])(?:(?:(?:表|なお)?(?:しなさい|す?る?と)|答えなさい|いうと)?。?(?:\k<sides>[=は])?\(?□\k<unit>)?`,
 ];
 const IGNORED =
   /\(\)(?:の中|内)?の?単位[でに]|[小分]数(?:を使って|で)|長さ|重さ|かさ|[面体]積|(?<=次の)時間|単位/;
@@ -105,7 +105,7 @@ function buildConversionSteps(
     title: '単位の かんけい',
     body: `${explainUnitRelation(larger, smaller)}\n${formatUnitRelation(larger, smaller)}`,
     narration: `まず、1${formatUnit(larger)}が何${formatUnit(smaller)}かを確かめよう。これが、もとになるよ。`,
-    reason: `${describeUnit(larger, smaller)}、${describeUnit(smaller, larger)}だからだよ。`,
+    reason: `1${formatUnit(smaller)}の ${larger.size.div(smaller.size)}こ分を 1${formatUnit(larger)}と よぶ きまりなんだ。${describeUnit(larger, smaller)}、${describeUnit(smaller, larger)}だよ。`,
     figure: buildArrowFigure(
       `1${formatUnit(smaller)}`,
       `${larger.size.div(smaller.size)}こ分`,
@@ -275,10 +275,13 @@ export const unitConversion = defineUnit({
           takeaway: `1${largerName}の いくつ分かで 考えよう。`,
           narration: `答えは${text}。単位がちがっても、表している大きさは同じだね。`,
         },
-        mistakes,
+        mistakes:
+          numberGrade === 'E2'
+            ? mistakes.filter(({answerText}) => !/\.|frac/.test(answerText))
+            : mistakes,
         simplerExplanations: [
           `りょうがえと 同じだよ。1${smallerName}が ${factor}こ たまると、1${largerName}と とりかえられるんだ。`,
-          `まず 1${largerName}、次に 2${largerName}が 何${smallerName}かを 書いて みよう。`,
+          `1${largerName}は 何${smallerName}、2${largerName}は 何${smallerName}と、順に 書いて みよう。`,
         ],
         alternativeMethod:
           factor.divisible(10) &&

@@ -115,10 +115,13 @@ export const columnMultiplication = defineUnit({
       },
       mistakes: listProductMistakes(trace),
       simplerExplanations: [
-        `${left}円の品物を${right}こ買うと考えよう。${parts.join('と')}に分けて、べつべつに代金を出してみよう。`,
+        `${left}円の品物を${right}こ買うと考えよう。${parts.length > 1 ? `${parts.join('と')}に分けて、べつべつに代金を出してみよう。` : `まず${multiplierDigit}こ分の代金を出して、その何倍になるかを考えよう。`}`,
         `まず$${multiplierDigit}×${left.at(-1)}$だけ計算しよう。1つできたら、左の数字へ進むよ。`,
       ],
-      alternativeMethod: `横の式で、$${parts.map(part => (split === left ? `${part}×${kept}` : `${kept}×${part}`)).join('+')}$と計算してもいいよ。`,
+      alternativeMethod:
+        parts.length === 1
+          ? `横の式で、$${kept}×${split[0]}×${10 ** (split.length - 1)}$と計算してもいいよ。`
+          : `横の式で、$${parts.map(part => (split === left ? `${part}×${kept}` : `${kept}×${part}`)).join('+')}$と計算してもいいよ。`,
     };
   },
 

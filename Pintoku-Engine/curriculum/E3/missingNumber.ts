@@ -226,7 +226,9 @@ export const missingNumber = defineUnit({
             : []),
           {
             name: '途中で終える',
-            answerText: formatValue(inverse.left.latex),
+            answerText: formatValue(
+              (unwindings.at(-2) ?? reductions.at(-1) ?? first).result.latex,
+            ),
             hint: `それは ${name}では ないよ。${name}を 出すには、もう 1つ 計算が いるね。`,
           },
         ],
@@ -234,7 +236,7 @@ export const missingNumber = defineUnit({
           isSum
             ? '小さい 数で 考えよう。2と 3で 5なら、5は たし算で、2や 3は ひき算で 出せるね。'
             : '小さい 数で 考えよう。$2×3=6$なら、6は かけ算で、2や 3は わり算で 出せるね。',
-          `${name}は、数が かくれて いる はこだよ。まず $${formatOperation(first.inverse)}$を して みよう。`,
+          `${name}は、数が かくれて いる はこだよ。はこの 中の 数に した 計算を、さいごから 1つずつ もとに もどして みよう。`,
         ],
         alternativeMethod: `${name}に 数を 入れて 計算し、大きすぎたか 小さすぎたかを 見て なおして いっても いいよ。`,
       },

@@ -94,7 +94,10 @@ export const packedBalls = defineUnit({
         drawMeasure(measure, label),
       ],
     });
-    const reason = 'ボールのはばは直径で、すきまなくならんでいるからだよ。';
+    const explainMeasure = (measure: string) =>
+      measure === '半径'
+        ? '直径は、中心から両がわへのびる半径2つ分の長さだからだよ。'
+        : `ボール1このはばは直径で、それが${measure}に${diameterCounts[measure]}こ、すきまなくならんでいるからだよ。`;
     return {
       hints: [
         {
@@ -117,13 +120,16 @@ export const packedBalls = defineUnit({
             : [
                 {
                   title: '直径をもとめる',
-                  body: describeMeasure(given),
+                  body:
+                    given === '半径'
+                      ? '直径は、半径の2倍だね。'
+                      : describeMeasure(given),
                   expression:
                     getLength(given) +
                     (given === '半径' ? '×2' : `÷${diameterCounts[given]}`),
                   result: diameter,
                   narration: 'まず、ボール1個のはばを求めよう。',
-                  reason,
+                  reason: explainMeasure(given),
                   figure: draw('直径', `${diameter}cm`),
                 },
               ]),
@@ -136,10 +142,7 @@ export const packedBalls = defineUnit({
                   expression: formatLength(asked),
                   result: getLength(asked),
                   narration: '直径をもとにして、計算しよう。',
-                  reason:
-                    asked === '半径'
-                      ? '直径は、半径2つ分の長さだからだよ。'
-                      : reason,
+                  reason: explainMeasure(asked),
                   figure: draw(asked, '?'),
                 },
               ]),

@@ -93,7 +93,9 @@ export const zero = defineUnit({
       simplerExplanations: [
         isDivision
           ? '空っぽの箱からあめを配ると、1人何こもらえるかな。'
-          : '空っぽの皿を何まい集めても、皿が1まいもなくても、あめは何こかな。',
+          : right.value.equals(0)
+            ? `あめが${formatValue(other.latex)}こ入ったふくろを、1ふくろももらえなかったよ。あめは何こ持っているかな。`
+            : `空っぽのふくろを${formatValue(other.latex)}ふくろもらったよ。あめは何こ持っているかな。`,
         `おはじきで、${story}ところをやってみよう。手もとに何こあるかな。`,
       ],
       alternativeMethod: isDivision

@@ -5,6 +5,7 @@ import {
   drawSegment,
   type Point,
 } from '../../rules/mensuration/drawing';
+import {getPartCounter} from '../../rules/mensuration/partCounts';
 import {matchQuestion} from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
@@ -100,7 +101,7 @@ export const cuboidRelations = defineUnit({
     const {parts, explanation} = RELATIONS[given + relation + asked];
     const opposite = relation === '垂直' ? '平行' : '垂直';
     const meaning =
-      relation === '垂直' ? '直角に交わる' : 'はばがどこも等しくならぶ';
+      relation === '垂直' ? '直角に交わる' : '同じ向きで交わらない';
     const buildFigure = (marked: string[]) =>
       buildDrawing(
         [...TOP_EDGES, ...VERTICAL_EDGES, ...BOTTOM_EDGES].map(edge =>
@@ -128,7 +129,7 @@ export const cuboidRelations = defineUnit({
       steps: [
         {
           title: `${relation}な${asked}を数える`,
-          body: `${explanation}\nその数は□`,
+          body: `${explanation}\nその数は□${getPartCounter(asked)}`,
           narration: `${relation}な${asked}に、別の色をつけたよ。数えてみよう。`,
           reason:
             '直方体や立方体の面は長方形か正方形だから、となり合うものは垂直、向かい合うものは平行になるんだ。',
@@ -137,6 +138,7 @@ export const cuboidRelations = defineUnit({
       ],
       answer: buildAnswer(parts.length),
       conclusion: {
+        result: `${relation}な${asked}は${parts.length}${getPartCounter(asked)}`,
         check: `ほかの${given}で調べても${parts.length}`,
         takeaway: 'となり合うと垂直、向かい合うと平行だよ。',
         narration: `答えは${parts.length}。どの${given}を選んでも、同じ数になるよ。`,

@@ -81,6 +81,13 @@ export const decimalMultiplication = defineUnit({
         },
       ],
       steps: [
+        {
+          title: '整数の計算にする',
+          body: `${scalings}して、まず$${wholeProduct}$を計算するよ。整数なら、知っている筆算でできるね。`,
+          narration: `小数点はないものとみて、右はしをそろえて書こう。積は${scale}倍になるから、最後に戻すよ。`,
+          reason: `$${left}×${right}$と$${wholeProduct}$は、答えの数字のならびが同じで、位だけがちがうからだよ。`,
+          figure: buildProductFigure(trace, []),
+        },
         ...buildProductSteps(trace, false),
         {
           title: '小数点をうつ',

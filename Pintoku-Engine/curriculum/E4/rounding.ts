@@ -146,7 +146,9 @@ export const rounding = defineUnit({
             ? `どちらに近いかは、残す位の1つ下で決まるよ。\n${checkedPlace}の数字は${digit}だね。`
             : `${checkedPlace}から下が、${keptPlace}にたりないはしたの数だよ。`,
           narration: `見るのは、${keptPlace}ではなくて、その右どなりだよ。`,
-          reason: `${low}と${high}のまん中は${middle}。${checkedPlace}を見れば、${value}がその間のどのあたりかわかるからだよ。`,
+          reason: !isNearest
+            ? `${keptPlace}まで残すと${low}で、${value}のうちの${value.sub(low)}があまるね。これがはしたの数だよ。`
+            : `${low}と${high}のまん中は${middle}。${checkedPlace}を見れば、${value}がその間のどのあたりかわかるからだよ。`,
           figure: buildPlaceChart([value], [exponent - 1]),
         },
         {
@@ -178,7 +180,7 @@ export const rounding = defineUnit({
           answerText: buildRoundedAnswer(goesUp ? low : high).text,
           hint: `${checkedPlace}の数字は${digit}だよ。${mode}では、どちらにするのかな。`,
         },
-        ...[1, -1].map(offset => ({
+        ...(isNearest ? [1, -1] : []).map(offset => ({
           name: '四捨五入する位のまちがい',
           answerText: buildRoundedAnswer(roundHalfUp(value, exponent + offset))
             .text,
@@ -187,9 +189,13 @@ export const rounding = defineUnit({
       ],
       simplerExplanations: [
         `${value}の所に立っていると考えよう。${low}の駅と${high}の駅の間の、どのあたりかな。`,
-        '小さい数で考えよう。23は20に近く、27は30に近いね。一の位を見ればわかるよ。',
+        isNearest
+          ? '小さい数で考えよう。23は20に近く、27は30に近いね。一の位を見ればわかるよ。'
+          : '23円のおかしを10円玉だけで買うなら30円いるね。これが切り上げで、はしたの3円をないものとするのが切り捨てだよ。',
       ],
-      alternativeMethod: `${value}と、${low}や${high}とのちがいを、ひき算でくらべてもいいよ。`,
+      alternativeMethod: !isNearest
+        ? `${step}ずつのめもりの数直線で、${value}のすぐ${mode === '切り上げ' ? '右' : '左'}のめもりを読んでもいいよ。`
+        : `${value}と、${low}や${high}とのちがいを、ひき算でくらべてもいいよ。`,
     };
   },
 

@@ -122,7 +122,7 @@ export const fractionToDecimal = defineUnit({
       steps: [
         {
           title: 'わり算になおす',
-          body: `${numerator}を${denominator}等分した大きさだから、分子を分母でわるよ。`,
+          body: `${parts.whole > 0 ? `仮分数になおすと$${given.latex}=${formatParts(improper)}$。` : ''}${numerator}を${denominator}等分した大きさだから、分子を分母でわるよ。`,
           narration: '上の数、割る、下の数。この順番を間違えないようにしよう。',
           reason: `${numerator}Lを${denominator}人で分けると、1人分は$\\frac{1}{${denominator}}$Lの${numerator}こ分になるからだよ。`,
           figure: buildWorkingFigure(

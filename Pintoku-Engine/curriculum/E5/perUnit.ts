@@ -120,7 +120,7 @@ export const perUnit = defineUnit({
                 createOperation(operation.right, '÷', operation.left),
               ).latex,
             ) + totalUnit,
-          hint: `それは1${totalUnit}あたりの大きさだね。1にするのは${baseUnit}のほうだよ。`,
+          hint: `それは1${totalUnit}あたりの大きさだね。求めるのは1${baseUnit}あたりの大きさだよ。`,
         },
       ],
       simplerExplanations: [

@@ -86,6 +86,7 @@ export const percentages = defineUnit({
       figure: line,
       step,
       mistake,
+      alternativeMethod,
     } = solveRateQuestion(question, rate);
     const [base, compared] = [question.base, question.compared].map(
       amount => formatValue(amount?.latex ?? '□') + unit,
@@ -120,7 +121,7 @@ export const percentages = defineUnit({
       hints: [
         {
           title: 'もとにする量は？',
-          body: `「${base}の${rateText}が${compared}」と読めるね。\nもとにする量は、どれかな。`,
+          body: `「${base}の${question.rateText ? rateText : '□倍'}が${compared}」と読めるね。\nもとにする量は、どれかな。`,
           narration:
             '割合の問題は、まず、全体にあたる量を見つけよう。「何々の」の所に目をつけるといいよ。',
         },
@@ -177,7 +178,7 @@ export const percentages = defineUnit({
         `${base}を100等分した1つ分が1%だよ。${compared}は、それがいくつ分かを考えよう。`,
         '100円の50%は、半分の50円だね。式にすると$100×0.5$。この問題も同じ形だよ。',
       ],
-      alternativeMethod: `$${question.base?.latex ?? '□'}×${rate?.latex ?? '□'}=${question.compared?.latex ?? '□'}$と、かけ算の式に表してから□を求めてもいいよ。`,
+      alternativeMethod,
     });
   },
 

@@ -183,7 +183,9 @@ export const speed = defineUnit({
         `${perTime}ごとに、道に旗を立てると考えよう。旗と旗の間が${perLength}だよ。`,
         '1時間に4km歩く人は、2時間で8km進むね。この問題も同じ関係だよ。',
       ],
-      alternativeMethod: `$${rate.amount?.latex ?? '□'}×${duration?.latex ?? '□'}=${length?.latex ?? '□'}$と、「速さ×時間＝道のり」の式に表して考えてもいいよ。`,
+      alternativeMethod: !length
+        ? `時間と道のりの表をかいて、${perTime}で${perLength}をもとに、何倍になるかで考えてもいいよ。`
+        : `$${rate.amount?.latex ?? '□'}×${duration?.latex ?? '□'}=${length?.latex ?? '□'}$と、「速さ×時間＝道のり」の式に表して考えてもいいよ。`,
     });
   },
 

@@ -95,11 +95,11 @@ function listProductMistakes(calculation: FractionCalculation): Mistake[] {
           [
             'かける数を逆数にする',
             value.div(second).div(second),
-            'かけ算では、分母と分子を入れかえないよ。整数は分子にかけよう。',
+            'かけ算では、分母と分子を入れかえないよ。逆数にするのは、わり算のときだけだね。',
           ],
           [
             '分母と分子の両方にかける',
-            value.div(second),
+            isScalingByWhole(calculation) ? value.div(second) : value,
             '分母と分子の両方に同じ数をかけると、大きさが変わらないよ。',
           ],
           [

@@ -67,11 +67,15 @@ function createPrismFormula({
         `${formatArea(values)}×1`,
         'それは底面積だね。高さの分だけ重ねよう。',
       ],
-      [
-        '底面積のまちがい',
-        `${formatArea(values)}×${values.at(-1)}×2`,
-        `底面積は「${words}」で求めたかな。`,
-      ],
+      ...(words.includes('三角形')
+        ? [
+            [
+              '底面積のまちがい',
+              `${formatArea(values)}×${values.at(-1)}×2`,
+              '底面は三角形だね。底面積を求めるとき、2でわったかな。',
+            ] as [string, string, string],
+          ]
+        : []),
     ],
   };
 }

@@ -190,7 +190,7 @@ export const simplestRatio = defineUnit({
       ],
       simplerExplanations: [
         `${texts.join('と')}のテープを、同じ長さのものさしで、あまりなくはかると考えよう。それぞれ何こ分かな。`,
-        'す2はいと油4はいのドレッシングは、す1ぱいと油2はいで作っても同じ味だね。',
+        'コーヒー2はいと牛乳4はいをまぜても、コーヒー1ぱいと牛乳2はいをまぜても、同じ味になるね。',
       ],
       alternativeMethod: `$${numerals[0].latex}÷${numerals[1].latex}$を約分した分数で表すと、その分子と分母からも比がわかるよ。`,
     };

@@ -156,7 +156,7 @@ export const representativeValues = defineUnit({
               title: `${names[index]}を求める`,
               body: `${explanation}\n${expression ? `$${expression}=${result}$` : `${names[index]}は${result}${unit}`}`,
               narration: `${names[index]}は、${meaning}だったね。`,
-              reason: `${sorted.length}個のデータの特ちょうを、「${meaning}」という1つの数で表すためだよ。`,
+              reason: `${names[index]}は、${meaning}のことだからだよ。この1つの数で、${sorted.length}個のデータ全体のようすを表すんだ。`,
               figure: buildDataGrid(sorted, indexes),
             };
           },

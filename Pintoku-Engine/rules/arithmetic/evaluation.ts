@@ -18,7 +18,7 @@ export interface Reduction {
   operation: Operation;
   result: Numeral;
   /** Why it is this operation's turn. */
-  rule: 'brackets' | 'precedence' | 'leftToRight' | 'last';
+  rule: 'brackets' | 'precedence' | 'leftToRight' | 'anyOrder' | 'last';
   /** LaTeX of the whole expression with the operation marked, and then with its result marked. */
   before: string;
   after: string;
@@ -121,12 +121,18 @@ export function reduceExpression(
           keepsBrackets,
         ),
       );
+    const isAssociative = candidates.every(
+      candidate =>
+        candidate.node.operator === node.operator &&
+        '+×'.includes(node.operator),
+    );
+    const sequenceRule = isAssociative ? 'anyOrder' : 'leftToRight';
     const orderRule =
       isProductNode(node) && !isProductNode(scope)
         ? 'precedence'
         : depth > 0
           ? 'brackets'
-          : 'leftToRight';
+          : sequenceRule;
     reductions.push({
       operation,
       result,

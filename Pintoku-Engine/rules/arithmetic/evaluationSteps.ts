@@ -48,6 +48,11 @@ function describeRule(
       body: `先に する しるしが ないから、左の ${name}から 計算するよ。`,
       reason: `順番を かえると 答えが かわる ことが あるから、左の ${part}から する やくそくなんだ。`,
     },
+    anyOrder: {
+      title: '左から 順に',
+      body: `${name}だけの 式だから、左から 順に 計算して いくよ。`,
+      reason: `${name}だけなら、どこから 計算しても 答えは 同じだよ。わすれる 数が ないように、左の ${part}から すすめるんだ。`,
+    },
     last: {
       title: isFirst ? `${name}を する` : `さいごの ${name}`,
       body: `あとは ${name}を すれば、答えが 出るね。`,

@@ -168,6 +168,23 @@ function describeInverse({
   }[operator];
 }
 
+function explainInverse({target, operator, inverse}: Unwinding): string {
+  const [part, left, right] = [
+    target,
+    inverse.left.latex,
+    inverse.right.latex,
+  ].map(formatValue);
+  return {
+    '+': `${part}は、${left}と ${right}に 分ける 前の 全体だよ。全体は、部分を たすと 出るね。`,
+    '-': `全体の ${left}は、${right}と ${part}に わかれて いるよ。わからない 部分は、全体から もう 1つの 部分を ひくと 出るね。`,
+    '×': `${part}を ${right}で わると ${left}に なるから、${part}は ${left}の ${right}倍の 大きさなんだ。`,
+    '÷':
+      operator === '÷'
+        ? `わり算の 答えの ${right}に、わる数の ${part}を かけると ${left}に もどるね。かける 数を さがす 計算が、わり算なんだ。`
+        : `${part}の ${right}倍が ${left}だね。何倍かする 前の 大きさに もどす 計算が、わり算なんだ。`,
+  }[inverse.operator];
+}
+
 /** The slides of `solution`, written for spellDraftForGrade. The last one stops at a □. */
 export function buildUnwindingSteps({
   reductions,
@@ -197,7 +214,7 @@ export function buildUnwindingSteps({
       narration: isLast
         ? `${name}にすれば、分かっている数だけで計算できるね。${describeWorking(inverse)}`
         : `$${target}$をひとまとまりとみて、先にその大きさを求めよう。`,
-      reason: `${formatValue(inverse.left.latex)}と ${formatValue(inverse.right.latex)}は わかって いるね。図で ${formatValue(target)}の 場所を 見ると、${name}に なるよ。`,
+      reason: explainInverse(unwinding),
       figure:
         unwindings.length === 1 && !isBasicFact(inverse)
           ? buildOperationFigure(inverse, false)

@@ -8,16 +8,20 @@ import {
   type DivisionTrace,
 } from './divisionTrace';
 
-/** The divisor to one significant digit, for guessing a quotient digit. */
-function roundDivisor(divisor: number): number {
-  return roundHalfUp(new Fraction(divisor), `${divisor}`.length - 1).valueOf();
+/** The divisor to one significant digit, for guessing a quotient digit, unless that would suggest 0 as for 27÷27. */
+function roundDivisor(divisor: number, partialDividend: number): number {
+  const rounded = roundHalfUp(
+    new Fraction(divisor),
+    `${divisor}`.length - 1,
+  ).valueOf();
+  return partialDividend < rounded ? divisor : rounded;
 }
 
 function describeGuess(
   {partialDividend, quotientDigit}: DivisionRound,
   divisor: number,
 ): string {
-  const rounded = roundDivisor(divisor);
+  const rounded = roundDivisor(divisor, partialDividend);
   if (rounded === divisor) {
     return `${partialDividend}の中に${divisor}は${quotientDigit}こ入るから、`;
   }
@@ -116,16 +120,19 @@ export function buildDivisionSteps(
     return steps;
   }
   const {exponent, partialDividend} = rounds.at(-1)!;
-  const rounded = roundDivisor(wholeDivisor);
+  const rounded = roundDivisor(wholeDivisor, partialDividend);
   const pointNote =
     exponent < 0 ? '商の小数点は、わられる数の小数点にそろえるよ。' : '';
   return [
     ...steps,
     {
       title: `${getPlaceName(exponent)}にたてる`,
-      body: `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${getPlaceName(exponent)}が決まるね。${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}${pointNote}\n$${dividend}÷${divisor}=□$`,
+      body: `${partialDividend === 0 ? `分ける数はもう0だね。${getPlaceName(exponent)}にも、わすれずに数をたてよう。` : `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${getPlaceName(exponent)}が決まるね。`}${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}${pointNote}\n$${dividend}÷${divisor}=□$`,
       narration: `最後は$${partialDividend}÷${wholeDivisor}$。ぴったり割り切れるよ。商を完成させよう。`,
-      reason: `この${partialDividend}は${formatPlaceUnit(exponent)}が${partialDividend}こという意味だから、分けた答えは${getPlaceName(exponent)}に書くんだ。`,
+      reason:
+        partialDividend === 0
+          ? `${getPlaceName(exponent)}をあけたままにすると、ほかの数字の位がずれて、ちがう大きさの数になってしまうからだよ。`
+          : `この${partialDividend}は${formatPlaceUnit(exponent)}が${partialDividend}こという意味だから、分けた答えは${getPlaceName(exponent)}に書くんだ。`,
       figure: buildDivisionFigure(trace, {
         roundCount: rounds.length - 1,
         pendingDigit: '□',
@@ -140,7 +147,7 @@ export function buildDivisionHints(
 ): [SlideDraft, SlideDraft] {
   const {dividend, wholeDivisor, rounds} = trace;
   const [{partialDividend, exponent}] = rounds;
-  const rounded = roundDivisor(wholeDivisor);
+  const rounded = roundDivisor(wholeDivisor, partialDividend);
   return [
     {
       title: '商はどの位から？',
@@ -165,6 +172,6 @@ export function listDivisionHintValues({
   return [
     rounds[0].partialDividend,
     wholeDivisor,
-    roundDivisor(wholeDivisor),
+    roundDivisor(wholeDivisor, rounds[0].partialDividend),
   ].map(String);
 }

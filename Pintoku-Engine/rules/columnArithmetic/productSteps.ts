@@ -169,7 +169,7 @@ export function listProductMistakes({
     {
       name: '位のずらし忘れ',
       answerText: sumRows(partial => partial.digits),
-      hint: '下のだんは、何十や何百をかけた答えだよ。どの位から書き始めるかな。',
+      hint: '何十や何百をかけた答えは、左へずらして書くよ。どの位から書き始めるかな。',
     },
     {
       name: '0のだんの分のずらし忘れ',

@@ -63,11 +63,19 @@ function describeSubtraction(
   const statement = `$${top}-${bottom}${isOpen ? '' : `=${total}`}$`;
   if (lenderIndex === undefined) {
     const ending = terms.length === 1 ? 'ひく 数は ないね。' : `\n${statement}`;
+    const outcome = `${unit}は、${isOpen ? '何個残るかな。答えを完成させよう' : `${total}個残るよ`}。`;
+    if (column.isRelay) {
+      return {
+        body: `この 0は、左から 10 もらって 右に 1 あげたから 9。${ending}`,
+        narration: `この位は、10もらってから1あげたので、9になっているよ。${outcome}`,
+        reason: `${nextUnit}を 1こ くずすと、${unit}が 10こに なるね。その うちの 1こを 右の 位に あげたから、のこりは 9こなんだ。`,
+      };
+    }
     return {
       body: carry
         ? `くり下げた あとだから、上の 数は ${top}。${ending}`
         : `同じ 位どうしで、そのまま ひけるね。${ending}`,
-      narration: `${carry ? '右の位に1あげたことを、忘れないでね。' : 'ここは、そのまま引けるね。'}${unit}は、${isOpen ? '何個残るかな。答えを完成させよう' : `${total}個残るよ`}。`,
+      narration: `${carry ? '右の位に1あげたことを、忘れないでね。' : 'ここは、そのまま引けるね。'}${outcome}`,
       reason: carry
         ? `${unit}を 1こ くずして 右の 位に あげたから、のこりの ${top}こで 計算するんだ。`
         : `${top}も ${bottom}も、${unit}が いくつ あるかを 表して いるから、そのまま ひけるよ。`,
@@ -82,7 +90,9 @@ function describeSubtraction(
     narration: isRelayed
       ? `${lender}から1をもらって、となりへ順に渡していくよ。途中の0は、10もらって1あげるから、9になるね。`
       : `${carry ? `さっき1あげたから、ここは${top - 10}だね。` : ''}${lender}から1繰り下げると、${top}になるよ。これなら${bottom}が引けるね。`,
-    reason: `${nextUnit}は、${unit}が 10こ あつまった 数だよ。りょうがえした だけだから、ぜんぶの 大きさは かわらないんだ。`,
+    reason: isRelayed
+      ? `となりの ${getPlaceName(exponent + 1)}は 0で、くずせる ものが ないね。だから ${lender}から 1つずつ りょうがえして、${unit}を 10こ つくるんだ。`
+      : `${nextUnit}は、${unit}が 10こ あつまった 数だよ。りょうがえした だけだから、ぜんぶの 大きさは かわらないんだ。`,
   };
 }
 
@@ -158,9 +168,14 @@ function listSumMistakes({
   result,
 }: SumTrace): Mistake[] {
   const columnCount = Math.max(...digitRows.map(row => row.length));
-  const combineDigits = (combine: (digits: number[]) => number) => {
+  const combineDigits = (
+    combine: (digits: number[], isLeftmost: boolean) => number,
+  ) => {
     const digits = Array.from({length: columnCount}, (_, index) =>
-      combine(digitRows.map(row => row[index] ?? 0)),
+      combine(
+        digitRows.map(row => row[index] ?? 0),
+        index === columnCount - 1,
+      ),
     );
     return `${new Fraction(insertDecimalPoint(digits.reverse().join(''), decimalPlaces))}`;
   };
@@ -177,8 +192,10 @@ function listSumMistakes({
       ? [
           {
             name: 'くり上がりのたし忘れ',
-            answerText: combineDigits(digits => getSum(digits) % 10),
-            hint: 'たして 10を こえた 位は どこかな。くり上げた 数を、左の 位に たそう。',
+            answerText: combineDigits((digits, isLeftmost) =>
+              isLeftmost ? getSum(digits) : getSum(digits) % 10,
+            ),
+            hint: 'たすと 10の まとまりが できる 位は どこかな。くり上げた 数を、左の 位に たそう。',
           },
         ]
       : [
@@ -265,7 +282,9 @@ export function buildSumDraft(trace: SumTrace): ExplanationDraft {
     simplerExplanations: [
       decimalPlaces > 0
         ? `${unit}が何こ分かで考えると、$${operands.map(operand => new Fraction(operand).div(unit)).join(operator)}$という整数の計算になるよ。`
-        : `${first}円と ${second}円を お金で ならべて みよう。${isAddition ? '1円玉が 10まい あつまったら、10円玉に とりかえるよ。' : '1円玉が たりなければ、10円玉を くずすよ。'}`,
+        : isAddition
+          ? `${first}円と ${second}円を お金で ならべて みよう。1円玉が 10まい あつまったら、10円玉に とりかえるよ。`
+          : `${first}円から ${second}円 はらうと 考えよう。1円玉が たりなければ、大きい お金を くずすよ。`,
       `ほかの 位は 手で かくして、${lowestPlace}だけ 見よう。${firstQuestion}`,
     ],
     alternativeMethod: isAddition

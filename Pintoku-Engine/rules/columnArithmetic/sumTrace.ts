@@ -15,6 +15,8 @@ export interface SumColumn {
   carry: number;
   /** The nearest non-zero column that this one borrows from. */
   lenderIndex?: number;
+  /** True for a 0 that received ten from the left and passed one of them on. */
+  isRelay?: boolean;
   /** What is written above the top row, by column. */
   marks: Partial<DigitCell>[];
   /** The digits of the result so far. */
@@ -76,6 +78,7 @@ function traceSubtractionColumns([top, bottom]: number[][]): SumColumn[] {
       total,
       carry,
       lenderIndex,
+      isRelay: digit === 0 && carry === 1,
       marks: values.map((value, index) =>
         value === top[index] ? {} : {carry: `${value}`, isCrossed: true},
       ),

@@ -83,6 +83,7 @@ interface Method {
   /** What decides the order. */
   rule: string;
   reason: string;
+  simplerExplanation: string;
   figure?: SingleFigure;
   takeaway: string;
 }
@@ -117,7 +118,16 @@ function describePlaceMethod({texts, numerals}: Comparables): Method {
     rule: isCountable ? 'れつが ながい ほど、大きい 数だよ。' : placeRule,
     reason: isCountable
       ? '1こずつ くみに して いくと、大きい 数の ほうが あまるからだよ。'
-      : `下の 位を ぜんぶ あわせても、${formatPlaceUnit(exponent ?? 0)}には とどかないからだよ。`,
+      : exponent === undefined
+        ? `どの 位の 数字も 同じなら、どちらも ${values[0]}で、大きさに ちがいが ないからだよ。`
+        : exponent === listExponents(values).at(-1)
+          ? `上の 位は どれも 同じで、ちがうのは ${getPlaceName(exponent)}だけだからだよ。`
+          : `${getPlaceName(exponent)}より 下の 位を ぜんぶ あわせても、${formatPlaceUnit(exponent)}には とどかないよ。だから、${getPlaceName(exponent)}だけで きまるんだ。`,
+    simplerExplanation: isCountable
+      ? `あめ ${values[0]}こと あめ ${values[1]}こでは、どちらが たくさん あるかな。`
+      : values.every(value => value.d === 1n)
+        ? `${values[0]}円と ${values[1]}円の お金で 考えよう。大きい お金から 順に くらべて みてね。`
+        : `${values[0]}Lと ${values[1]}Lの 水で 考えよう。大きい ますに 入る 分から 順に くらべて みてね。`,
     figure: isCountable
       ? counters
       : buildPlaceChart(values, exponent === undefined ? [] : [exponent]),
@@ -154,6 +164,7 @@ function describeFractionMethod({numerals}: Comparables): Method {
         rule: 'こ数が同じだから、分母が小さいほど1こ分が大きく、分数も大きいよ。',
         reason:
           '同じケーキを少ない人数で分けるほど、1切れは大きくなるからだよ。',
+        simplerExplanation: `同じケーキを${terms[0].denominator}人で分けた1切れと、${terms[1].denominator}人で分けた1切れを思いうかべて、くらべてみよう。`,
         figure:
           buildFractionBars(terms) ??
           buildPlaceChart(terms.map(term => new Fraction(term.denominator))),
@@ -167,6 +178,7 @@ function describeFractionMethod({numerals}: Comparables): Method {
           : '分母をそろえると、分子でくらべられるね。\n分母はいくつにそろえるといいかな。',
         rule: `${unit}のこ数でくらべよう。${counts.join('、')}だね。`,
         reason: `1こ分の大きさを${unit}にそろえると、こ数が多いほうが大きいといえるからだよ。`,
+        simplerExplanation: `1まいを${denominator}切れに分けたピザで考えよう。${formatValue(numerals[0].latex)}と${formatValue(numerals[1].latex)}は、それぞれ何切れ分かな。`,
         figure: buildFractionBars(terms, denominator) ?? {
           type: 'expression',
           lines: numerals.map(({latex, value}) => ({
@@ -247,8 +259,8 @@ export function buildComparisonDraft(
     ],
     takeaway: method.takeaway,
     simplerExplanations: [
-      method.reason,
-      `まず ${texts[0]}と ${texts[1]}だけを、図に かいて くらべて みよう。`,
+      method.simplerExplanation,
+      `${texts[0]}と ${texts[1]}を、テープの 図に かいて くらべて みよう。`,
     ],
     alternativeMethod: `数直線に ${texts[0]}や ${texts[1]}の しるしを つけても いいよ。右に ある ほど 大きいね。`,
   };

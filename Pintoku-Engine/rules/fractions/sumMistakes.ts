@@ -46,8 +46,8 @@ export function listFractionSumMistakes(
     candidates.push([
       'くり下げた1のひき忘れ',
       {
-        whole: 0,
-        numerator: Number(wrongValue.n),
+        whole: Number(wrongValue.floor()),
+        numerator: Number(wrongValue.n % wrongValue.d),
         denominator: Number(wrongValue.d),
       },
       '1をくずしたあと、整数の部分を1へらしたかな。',

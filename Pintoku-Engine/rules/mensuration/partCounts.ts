@@ -30,3 +30,12 @@ export function readPartCountQuestion(
     ? {shape, parts}
     : null;
 }
+
+export function getPartCounter(part: string): string {
+  return ['辺', '対角線'].includes(part) ? '本' : 'こ';
+}
+
+/** 「辺は 12本」, written for spellDraftForGrade. */
+export function formatPartCount(part: string, count: number): string {
+  return `${part}は ${count}${getPartCounter(part)}`;
+}

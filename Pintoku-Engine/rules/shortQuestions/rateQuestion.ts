@@ -123,8 +123,20 @@ export interface RateSolution {
   figure: FigureOf<'doubleNumberLine'>;
   /** Written for spellDraftForGrade; it stops at a □. */
   step: StepDraft;
+  /** Written for spellDraftForGrade. */
+  alternativeMethod: string;
   /** The wrong operation, and its result. */
   mistake: Omit<Mistake, 'answerText'> & {result: Numeral};
+}
+
+/** How to find `rate` times `base` without multiplying by `rate`. */
+function describeScaling(base: string, {value}: Numeral): string {
+  if (value.d > 1n) {
+    return `${base}を ${value.d}等分してから、その ${value.n}こ分を 求めても いいよ。`;
+  }
+  return value.lte(10)
+    ? `${base}を ${value}回 たしても 求められるよ。`
+    : `${base}の 10倍を 先に 出して、それを もとに ${value}倍を 考えても いいよ。`;
 }
 
 /** `knownRate` is absent when the rate is asked for. */
@@ -174,10 +186,18 @@ export function solveRateQuestion(
         title: asked === 'compared' ? 'なぜ かけ算？' : 'なぜ わり算？',
         body,
         narration: `「${base}${unit}の${rate}倍が${compared}${unit}」と、声に出して言ってみよう。`,
-        reason: `図で、下の 1を ${rate}倍すると、上の ${base}も ${rate}倍に なって ${compared}に なるからだよ。`,
+        reason: {
+          compared: `2倍なら 2を、3倍なら 3を かけるね。同じように、${base}${unit}の ${rate}倍は ${rate}を かけると 出るんだ。`,
+          rate: `何倍かは、${compared}${unit}の 中に ${base}${unit}が いくつ分 あるかと いう ことだよ。いくつ分かは、わり算で 出るね。`,
+          base: `${compared}${unit}は、もとの 大きさを ${rate}倍した あとの 大きさだよ。かける 前に もどすから、${rate}で わるんだ。`,
+        }[asked],
       },
       asked === 'rate' ? '' : unit,
     ),
+    alternativeMethod:
+      asked === 'compared'
+        ? describeScaling(`${base}${unit}`, knownRate!)
+        : `ことばの とおりに $${[question.base, knownRate].map(numeral => numeral?.latex ?? '□').join('×')}=${question.compared!.latex}$と かけ算の 式に して、□を 考えても いいよ。`,
     mistake: {
       name:
         asked === 'rate'

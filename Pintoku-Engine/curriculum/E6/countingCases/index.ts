@@ -60,7 +60,8 @@ export const countingCases = defineUnit({
       .map(item => outcomes.filter(([head]) => head === item))
       .filter(group => group.length > 0);
     const counts = groups.map(group => group.length);
-    const [first, second] = outcomes[0];
+    const [first] = outcomes[0];
+    const second = [...outcomes[0], ...items].find(item => item !== first);
     const isUniform = new Set(counts).size === 1;
     const unit = /[何□]試合/.test(sentence) ? '試合' : '通り';
     const otherCount = listOutcomes({
@@ -125,7 +126,7 @@ export const countingCases = defineUnit({
         {
           name: '数える条件のとりちがえ',
           answerText: `${otherCount}${unit}`,
-          hint: `${describeRule(counting)}もう一度、図でたしかめよう。`,
+          hint: `${kind === 'ordered' && !counting.isNumber ? '順番がちがえば、べつのならび方として数えるよ。' : describeRule(counting)}もう一度、図でたしかめよう。`,
         },
       ],
       simplerExplanations: [
