@@ -7,7 +7,6 @@ import {
   getSpeechCacheDirectory,
   getVoiceCredit,
 } from './generation';
-import {createRemoteGenerator} from './generation/remote/createRemoteGenerator';
 import {
   loadSettings,
   serverSettingsSchema,
@@ -23,8 +22,10 @@ const settings = loadSettings(
 const logger = createLogger(settings.LOG_LEVEL);
 
 async function startBackend(): Promise<void> {
+  // BullMQ takes 10 MB, so it is loaded only when used.
   const createGenerator = settings.REDIS_URL
-    ? createRemoteGenerator
+    ? (await import('./generation/remote/createRemoteGenerator'))
+        .createRemoteGenerator
     : createExplanationGenerator;
   const [generator, textAnalyzer] = await Promise.all([
     createGenerator({

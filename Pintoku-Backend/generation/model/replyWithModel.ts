@@ -6,6 +6,7 @@ import {
   type ChatRequest,
 } from '@pintoku/engine';
 import {KANA_PATTERN} from '../furigana/kana';
+import type {ExplanationGenerator} from '../types';
 import type {ModelClient} from './ModelClient';
 import {buildChatPrompt} from './prompts';
 import {chatReplySchema} from './schemas';
@@ -76,4 +77,18 @@ export async function replyWithModel(
     isReplyAllowed(text, request, [explanation.problemText, ...slides])
     ? text
     : null;
+}
+
+/** Returns a generator's `replyWithModel`, which is absent without a model server. */
+export function createModelReplier(
+  model: ModelClient | null,
+  onError: (error: unknown) => void,
+): ExplanationGenerator['replyWithModel'] {
+  return model
+    ? request =>
+        replyWithModel(model, request).catch(error => {
+          onError(error);
+          return null;
+        })
+    : undefined;
 }

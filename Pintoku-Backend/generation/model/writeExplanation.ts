@@ -33,7 +33,7 @@ function buildUserMessage(data: object): ModelMessage {
  * Recomputing cannot tell whether equations fit the story, or a proof holds. A
  * request that shares no context solves the problem again or examines the proof.
  */
-async function requestSecondOpinion(
+async function requestIndependentCheck(
   model: ModelClient,
   {answer, slides, blank}: Lesson,
   {text, signal}: WritingRequest,
@@ -77,7 +77,7 @@ export async function writeExplanation(
 ): Promise<WritingResult> {
   const messages = [buildUserMessage({problem: request.text})];
   const diagnostics: string[] = [];
-  for (let count = 0; count < MAX_LESSON_COUNT; count++) {
+  for (let attempt = 0; attempt < MAX_LESSON_COUNT; attempt++) {
     const reply = await model.requestJson({
       name: 'lesson',
       schema: lessonReplySchema,
@@ -95,7 +95,7 @@ export async function writeExplanation(
     const {faults, ...content} = await request.checkLesson(reply.lesson);
     if (faults.length === 0) {
       faults.push(
-        ...(await requestSecondOpinion(model, reply.lesson, request)),
+        ...(await requestIndependentCheck(model, reply.lesson, request)),
       );
     }
     if (faults.length === 0) {

@@ -8,6 +8,12 @@ const IDLE_DELAY_MS = 1000;
 /** workerpool notices a worker that died while idle only by failing the next task with this. */
 const DEAD_WORKER_MESSAGE = 'Worker is terminated';
 
+const WORKER_NODE_OPTIONS = [
+  `--require=${require.resolve('tsx/cjs')}`,
+  // Every core has a worker, so more threads for compiling and collecting only add memory.
+  '--v8-pool-size=1',
+];
+
 interface WorkerGroupOptions {
   /** A TypeScript module that calls serveTasks. */
   workerFile: string;
@@ -60,7 +66,7 @@ export class WorkerPool {
           maxWorkers: group.workerCount,
           forkArgs: options.workerArguments,
           forkOpts: {
-            execArgv: ['--require', require.resolve('tsx/cjs')],
+            execArgv: WORKER_NODE_OPTIONS,
             serialization: 'advanced',
           },
         }),

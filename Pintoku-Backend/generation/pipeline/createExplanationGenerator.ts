@@ -2,7 +2,7 @@ import {omit, pick} from 'es-toolkit';
 import path from 'node:path';
 import {isAbortError} from '../../utils/isAbortError';
 import {createModelClient} from '../model/ModelClient';
-import {replyWithModel} from '../model/replyWithModel';
+import {createModelReplier} from '../model/replyWithModel';
 import {WORKER_SETTING_NAMES, type GenerationSettings} from '../settings';
 import type {Sentence} from '../speech/sentences';
 import type {
@@ -20,8 +20,8 @@ import {WorkerPool} from './WorkerPool';
 const MODEL_ATTEMPT_COUNT = 4;
 /** Above the longest chat reply or worked solution with its ruby. */
 const MAX_SPOKEN_MARKUP_LENGTH = 8000;
-/** Composing precedes speech, so that the speech workers never run out of sentences. */
-const PRIORITIES = {speech: 0, composing: 1, practice: 2};
+/** An open HTTP request comes first. Composing precedes narration, so that the speech workers never run out of sentences. */
+const PRIORITIES = {narration: 0, composing: 1, request: 2};
 
 interface GeneratorOptions extends GenerationSettings {
   /** Receives the errors that fail no attempt: a lost sentence, a failed chat request. */
@@ -60,11 +60,10 @@ export async function createExplanationGenerator({
     if (!isAbortError(error)) {
       onError(error);
     }
-    return null;
   };
-  const createVoicingRunner = (...signals: AbortSignal[]) =>
+  const createVoicingRunner = (priority: number, ...signals: AbortSignal[]) =>
     pool.createTaskRunner({
-      priority: PRIORITIES.speech,
+      priority,
       signals: [...signals, AbortSignal.timeout(stageTimeoutMs)],
     });
 
@@ -96,7 +95,7 @@ export async function createExplanationGenerator({
       completeResult(composed, request.seed, runTask),
       synthesizeSpeeches(
         sentenceLists,
-        createVoicingRunner(signal),
+        createVoicingRunner(PRIORITIES.narration, signal),
         reportError,
       ),
     ]);
@@ -122,7 +121,7 @@ export async function createExplanationGenerator({
           `markup length ${markup.length} exceeds ${MAX_SPOKEN_MARKUP_LENGTH}`,
         );
       }
-      const runTask = createVoicingRunner();
+      const runTask = createVoicingRunner(PRIORITIES.request);
       const sentences = await runTask('prepareText', markup, grade);
       const [speech] = await synthesizeSpeeches(
         [sentences],
@@ -132,16 +131,14 @@ export async function createExplanationGenerator({
       return speech;
     },
     generateSimilarProblems: (source, seed) =>
-      pool.createTaskRunner({priority: PRIORITIES.practice})(
+      pool.createTaskRunner({priority: PRIORITIES.request})(
         'generateSimilarProblems',
         source,
         seed,
       ),
     generateSimilarProblemsWhenIdle: (source, seed) =>
       pool.runTaskWhenIdle('generateSimilarProblems', source, seed),
-    replyWithModel: model
-      ? request => replyWithModel(model, request).catch(reportError)
-      : undefined,
+    replyWithModel: createModelReplier(model, reportError),
     async warmSpeechCache() {
       if (settings.cacheDirectory) {
         await warmSpeechCache(settings.cacheDirectory, pool.runTaskWhenIdle, {

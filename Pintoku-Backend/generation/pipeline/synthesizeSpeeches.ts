@@ -1,6 +1,14 @@
+import {replaceRubyWithReading} from '@pintoku/common';
+import {orderBy} from 'es-toolkit';
 import {assembleSpeech, type Sentence} from '../speech/sentences';
 import type {Speech} from '../types';
 import type {TaskRunner} from './tasks';
+
+/** A digit, a letter or a comma lasts about three morae. */
+function estimateMoraCount({spokenMarkup}: Sentence): number {
+  return replaceRubyWithReading(spokenMarkup).replace(/[\w、]/g, '$&$&$&')
+    .length;
+}
 
 /** Spreads all sentences over the workers and returns one speech for each list of sentences. */
 export async function synthesizeSpeeches(
@@ -10,11 +18,11 @@ export async function synthesizeSpeeches(
 ): Promise<Speech[]> {
   const clipByMarkup = new Map<string, Promise<Uint8Array | null>>();
   // Longest first, so that the workers finish together.
-  const sentences = sentenceLists
-    .flat()
-    .sort(
-      (left, right) => right.spokenMarkup.length - left.spokenMarkup.length,
-    );
+  const sentences = orderBy(
+    sentenceLists.flat(),
+    [estimateMoraCount],
+    ['desc'],
+  );
   for (const sentence of sentences) {
     if (!clipByMarkup.has(sentence.spokenMarkup)) {
       const clip = runTask('synthesizeSentence', sentence).catch(error => {

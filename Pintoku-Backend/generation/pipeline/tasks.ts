@@ -1,5 +1,6 @@
 import type {Grade} from '@pintoku/common';
 import {
+  CURRICULUM_UNITS,
   explainProblem,
   findUnit,
   generateSimilarProblems,
@@ -7,7 +8,7 @@ import {
   type ExplanationRequest,
   type SimilarProblem,
 } from '@pintoku/engine';
-import {memoize, once} from 'es-toolkit';
+import {chunk, memoize, once} from 'es-toolkit';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {annotateRuby, buildTextAnalyzer} from '../furigana';
@@ -25,8 +26,8 @@ import {createSpeechTasks} from './speechTasks';
 /** The other workers wait while a lone photo is read, so the reader borrows one more core. */
 const MAX_READER_THREAD_COUNT = 2;
 
-/** It shows a story, so that most units try their patterns on it. */
 const WARM_UP_PHOTO_FILE = path.join(__dirname, 'warmUpPhoto.jpg');
+const WARM_UP_UNIT_STRIDE = 10;
 
 /** Loads the models and returns the CPU-bound steps. Arguments and results cross a process boundary. */
 export async function createTasks(settings: WorkerSettings) {
@@ -109,17 +110,19 @@ export async function createTasks(settings: WorkerSettings) {
     },
   };
 
-  /** Code and patterns are compiled only once they run, which would double the first photo's time. */
+  /** Code and patterns are compiled only once they run, which would slow the first dozen photos. */
   async function warmUp(): Promise<void> {
     speechTasks.warmUp();
-    const reading = await tasks.readImage(await readFile(WARM_UP_PHOTO_FILE));
-    const result =
-      reading.status === 'read'
-        ? tasks.explainText({text: reading.text, grade: 'E3'})
-        : null;
-    if (result?.status === 'ready') {
-      prepareNarration(result.explanation);
-      tasks.completeExplanation(result.explanation, 0);
+    await tasks.readImage(await readFile(WARM_UP_PHOTO_FILE));
+    for (const [unit] of chunk(CURRICULUM_UNITS, WARM_UP_UNIT_STRIDE)) {
+      const result = tasks.explainText({
+        text: unit.examples[0],
+        grade: unit.grade,
+      });
+      if (result.status === 'ready') {
+        prepareNarration(result.explanation);
+        tasks.completeExplanation(result.explanation, 0);
+      }
     }
   }
 

@@ -2,7 +2,7 @@ import {Queue, QueueEvents} from 'bullmq';
 import {randomUUID} from 'node:crypto';
 import {aborted} from 'node:util';
 import {createModelClient} from '../model/ModelClient';
-import {replyWithModel} from '../model/replyWithModel';
+import {createModelReplier} from '../model/replyWithModel';
 import type {GenerationSettings} from '../settings';
 import type {ExplanationGenerator, GenerationOptions} from '../types';
 import {
@@ -99,13 +99,7 @@ export async function createRemoteGenerator({
       runJob('synthesizeSpeech', callArguments),
     generateSimilarProblems: (...callArguments) =>
       runJob('generateSimilarProblems', callArguments),
-    replyWithModel: model
-      ? request =>
-          replyWithModel(model, request).catch(error => {
-            onError(error);
-            return null;
-          })
-      : undefined,
+    replyWithModel: createModelReplier(model, onError),
     async close() {
       await Promise.all([queue.close(), events.close()]);
     },
