@@ -3,6 +3,8 @@ const {availableParallelism} = require('node:os');
 /** Each worker holds up to 1 GB. */
 const MAX_WORKER_COUNT = 4;
 
+const ES_MODULE_PACKAGES = '(?:jose|get-port)';
+
 const createNodeProject = (displayName, directory) => ({
   displayName,
   testEnvironment: 'node',
@@ -22,9 +24,13 @@ const createNodeProject = (displayName, directory) => ({
   ],
   roots: [`<rootDir>/${directory}`],
   testMatch: ['**/__tests__/**/*.test.ts'],
-  // jose ships only ES modules.
-  transform: {'\\.ts$|/jose/': ['@swc/jest', {jsc: {target: 'es2023'}}]},
-  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+  transform: {
+    [`\\.ts$|/${ES_MODULE_PACKAGES}/`]: [
+      '@swc/jest',
+      {jsc: {target: 'es2023'}},
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}/)`],
 });
 
 module.exports = {

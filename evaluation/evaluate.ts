@@ -1,6 +1,7 @@
 import {Argument, program} from 'commander';
 import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {resolveArgumentPath} from './resolveArgumentPath';
 import type {CaseResult, CreateCaseRunner} from './suites/suite';
 
 // Loaded on demand, so that a suite starts only the models that it uses.
@@ -46,14 +47,10 @@ async function runSuite(
   casesFile: string,
   options: {output?: string; verbose?: boolean},
 ): Promise<void> {
-  // npm runs scripts in the repository root and keeps the caller's directory in INIT_CWD.
-  const resolvePath = (file: string) =>
-    path.resolve(process.env.INIT_CWD ?? '', file);
-  const casesText = new TextDecoder().decode(
-    await readFile(resolvePath(casesFile)),
-  );
+  const casesPath = resolveArgumentPath(casesFile);
+  const casesText = new TextDecoder().decode(await readFile(casesPath));
   const {createCaseRunner} = await SUITES[suiteName]();
-  const runCase = await createCaseRunner(path.dirname(resolvePath(casesFile)));
+  const runCase = await createCaseRunner(path.dirname(casesPath));
 
   const resultLines: string[] = [];
   const scores: Score[] = [];
@@ -86,7 +83,7 @@ async function runSuite(
     printScoreTable(scores);
   }
   if (options.output) {
-    await writeFile(resolvePath(options.output), resultLines.join(''));
+    await writeFile(resolveArgumentPath(options.output), resultLines.join(''));
     console.log(`Wrote ${resultLines.length} results to ${options.output}`);
   }
 }

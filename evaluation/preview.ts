@@ -13,7 +13,6 @@ import {
 } from '@pintoku/engine';
 import {chromium} from '@playwright/test';
 import {Argument, Option, program} from 'commander';
-import path from 'node:path';
 import {createTextAnalyzer} from '../Pintoku-Backend/generation/furigana';
 import type {SlideContent} from '../Pintoku-Client/components/slide/content';
 import {findChromium} from '../e2e/support/findChromium';
@@ -23,6 +22,7 @@ import {
   renderSlide,
   showContactSheet,
 } from './preview/renderSlides';
+import {resolveArgumentPath} from './resolveArgumentPath';
 
 interface PreviewOptions {
   output?: string;
@@ -125,9 +125,8 @@ async function previewSlides(
 
   if (options.output) {
     await showContactSheet(page, rows);
-    // npm runs scripts in the repository root and keeps the caller's directory in INIT_CWD.
     await page.screenshot({
-      path: path.resolve(process.env.INIT_CWD ?? '', options.output),
+      path: resolveArgumentPath(options.output),
       fullPage: true,
     });
     console.log(`Wrote ${rows.flat().length} slides to ${options.output}`);

@@ -98,7 +98,7 @@ export function renderWorksheet({
   problems,
   ruby,
 }: Worksheet): RenderedWorksheet {
-  const render = (markup: string) =>
+  const renderMarkup = (markup: string) =>
     parseMarkup(ruby.textAnalyzer.annotateRuby(markup))
       .map(token => renderToken(token, ruby))
       .join('');
@@ -123,7 +123,7 @@ export function renderWorksheet({
     renderCell: (problem: SheetProblem) => string,
   ) => `<section class="sheet">
     <header>
-      <div><p class="grade">${render(`${gradeLabel}　${label}`)}</p><h1>${render(unit.topic)}</h1></div>
+      <div><p class="grade">${renderMarkup(`${gradeLabel}　${label}`)}</p><h1>${renderMarkup(unit.topic)}</h1></div>
       ${fieldsHtml}
     </header>
     <ol class="columns${columnCount}">${printedProblems
@@ -134,15 +134,15 @@ export function renderWorksheet({
 
   const problemSheet = renderSheet(
     '練習プリント',
-    `<p class="fields"><span>${render('　　｜月《がつ》　　｜日《にち》')}</span><span>${render('名前')}</span></p>`,
+    `<p class="fields"><span>${renderMarkup('　　｜月《がつ》　　｜日《にち》')}</span><span>${renderMarkup('名前')}</span></p>`,
     problem =>
-      `<p>${render(getQuestionMarkup(problem))}</p><p class="answerLine">${render('答え')}</p>`,
+      `<p>${renderMarkup(getQuestionMarkup(problem))}</p><p class="answerLine">${renderMarkup('答え')}</p>`,
   );
   const answerSheet = renderSheet(
     '答え',
     '',
     problem =>
-      `<p class="question">${render(problem.prompt)}</p><p class="answerLine answer">${render(problem.answer.text)}</p>`,
+      `<p class="question">${renderMarkup(problem.prompt)}</p><p class="answerLine answer">${renderMarkup(problem.answer.text)}</p>`,
   );
   return {
     title: `${stripRuby(unit.topic)} 練習プリント`,

@@ -33,7 +33,7 @@ async function prepareSpeech(
   key: string,
   saveAudio: (audio: Uint8Array) => Promise<void>,
 ): Promise<string> {
-  const synthesize = async () => {
+  const synthesizeFile = async () => {
     await context.rateLimiter.consumePoints('speechRequests', accountId);
     const speech = await context.generator
       .synthesizeSpeech(markup, grade)
@@ -46,7 +46,7 @@ async function prepareSpeech(
   if (!context.media.hasFile(key) && !context.pendingSpeech.has(key)) {
     context.pendingSpeech.set(
       key,
-      synthesize().finally(() => context.pendingSpeech.delete(key)),
+      synthesizeFile().finally(() => context.pendingSpeech.delete(key)),
     );
   }
   await context.pendingSpeech.get(key);

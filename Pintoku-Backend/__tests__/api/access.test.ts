@@ -76,8 +76,8 @@ it('needs a session on every private route, and the parent token on the gated on
 
 it("returns NOT_FOUND on every route called with another account's ids", async () => {
   const {buildInput} = await createResources();
-  const stranger = await backend.createUser();
-  await Promise.all([user.openParentGate(), stranger.openParentGate()]);
+  const otherUser = await backend.createUser();
+  await Promise.all([user.openParentGate(), otherUser.openParentGate()]);
   const entries = ENDPOINT_ENTRIES.filter(
     ([, {path, request}]) =>
       path.includes(':id') ||
@@ -85,14 +85,13 @@ it("returns NOT_FOUND on every route called with another account's ids", async (
   );
 
   for (const [name, endpoint] of entries) {
-    expect([name, await stranger.getCode(name, buildInput(endpoint))]).toEqual([
-      name,
-      'NOT_FOUND',
-    ]);
+    expect([name, await otherUser.getCode(name, buildInput(endpoint))]).toEqual(
+      [name, 'NOT_FOUND'],
+    );
   }
   expect(
-    await stranger.getCode('createExplanation', {
-      imageId: await stranger.uploadImage(),
+    await otherUser.getCode('createExplanation', {
+      imageId: await otherUser.uploadImage(),
       profileId: user.profileId,
     }),
   ).toBe('NOT_FOUND');

@@ -302,12 +302,12 @@ describe('profiles', () => {
   });
 
   it('counts a nickname in code points', async () => {
-    const rename = nickname =>
+    const renameProfile = nickname =>
       user.getCode('updateProfile', {id: user.profileId, nickname});
 
-    expect(await rename('𠮷'.repeat(20))).toBe('OK');
-    expect(await rename('あ'.repeat(21))).toBe('VALIDATION_FAILED');
-    expect(await rename('　')).toBe('VALIDATION_FAILED');
+    expect(await renameProfile('𠮷'.repeat(20))).toBe('OK');
+    expect(await renameProfile('あ'.repeat(21))).toBe('VALIDATION_FAILED');
+    expect(await renameProfile('　')).toBe('VALIDATION_FAILED');
   });
 
   it('needs the parent gate for a sibling and stops at four', async () => {

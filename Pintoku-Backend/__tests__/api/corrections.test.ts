@@ -8,7 +8,7 @@ import {backend, user} from './setUpBackend';
 const STORY =
   '赤い花が8本、白い花が5本あります。\n(1) 花はあわせて何本ありますか。\n(2) 赤い花は白い花より何本多いですか。';
 
-function useUpQuota() {
+function exhaustQuota() {
   return backend.seeders.setUsage({accountId: user.accountId, used: 5});
 }
 
@@ -125,7 +125,7 @@ describe('corrections', () => {
 
   it('makes one small edit of each image free, even with no quota left', async () => {
     const {imageId, hasFreeCorrection} = await user.explainProblem();
-    await useUpQuota();
+    await exhaustQuota();
     const corrected = await user.explainProblem({imageId, problemText: '8+6'});
 
     expect([hasFreeCorrection, corrected.hasFreeCorrection]).toEqual([
@@ -177,7 +177,7 @@ describe('corrections', () => {
   it('leaves a rejection as it was when its typed text is refused', async () => {
     backend.generator.photoText = 'ねこ';
     const rejected = await user.explainProblem();
-    await useUpQuota();
+    await exhaustQuota();
 
     expect(
       await user.getCode('createExplanation', {
@@ -202,7 +202,7 @@ describe('worked examples', () => {
     backend.generator.photoText =
       '3けたのたし算をつかうお話を、自由に作りましょう。';
     const {failureReason, suggestedUnits} = await user.explainProblem();
-    await useUpQuota();
+    await exhaustQuota();
     const example = await openExample(user, suggestedUnits[0].id);
 
     expect(failureReason).toBe('unsupported');
@@ -224,14 +224,14 @@ describe('worked examples', () => {
   });
 
   it('generates an example once and gives each account its own copy', async () => {
-    const stranger = await backend.createUser();
+    const otherUser = await backend.createUser();
     const own = await openExample(user, 'E1/additionWithCarry');
     expect((await openExample(user, own.unitId)).id).toBe(own.id);
-    const foreign = await openExample(stranger, own.unitId);
+    const foreign = await openExample(otherUser, own.unitId);
     await user.call('deleteExplanation', {id: own.id});
 
     expect(backend.generator.requests).toHaveLength(1);
-    expect((await stranger.fetchPath(foreign.slides[0].audioUrl)).status).toBe(
+    expect((await otherUser.fetchPath(foreign.slides[0].audioUrl)).status).toBe(
       200,
     );
   });

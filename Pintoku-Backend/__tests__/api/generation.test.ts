@@ -41,12 +41,12 @@ describe('a send', () => {
   });
 
   it('sends its statuses in order and one notification, to its owner only', async () => {
-    const stranger = await backend.createUser();
+    const otherUser = await backend.createUser();
     const own = await backend.connectSocket(user.token);
-    const foreign = await backend.connectSocket(stranger.token);
+    const foreign = await backend.connectSocket(otherUser.token);
     backend.generator.failureCount = 1;
     const {id} = await user.explainProblem();
-    const foreignExplanation = await stranger.explainProblem();
+    const foreignExplanation = await otherUser.explainProblem();
     await waitUntil(() => own.readyEvents.length && foreign.readyEvents.length);
 
     expect(own.statusEvents.map(event => event.status)).toEqual([

@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import {createIntegrations} from '../../createIntegrations';
-import {renderPhoto} from '../../dev/seed/explanations';
+import {renderPhoto} from '../../dev/seed/renderPhoto';
 import {generationSettingsSchema} from '../../generation/settings';
 import {serverSettingsSchema, storageSettingsSchema} from '../../settings';
 import {ApiClient} from '../../test/ApiClient';

@@ -1,9 +1,8 @@
 import {execFileSync} from 'node:child_process';
-import {once} from 'node:events';
 import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import getPort from 'get-port';
 import {ApiClient} from '../../test/ApiClient';
 import {ServerProcess} from '../../test/ServerProcess';
 import {waitUntil} from '../../test/waitUntil';
@@ -16,14 +15,6 @@ function startProcess(command, settings?) {
   return processes[0];
 }
 
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return String(port);
-}
-
 afterAll(async () => {
   for (const child of processes) {
     await child.sendSignal('SIGKILL');
@@ -32,7 +23,7 @@ afterAll(async () => {
 });
 
 it('finishes a job once after its worker is killed, and leaves none of it in Redis', async () => {
-  const port = await findFreePort();
+  const port = String(await getPort());
   const redis = startProcess([
     'redis-server',
     ...`--bind 127.0.0.1 --port ${port} --rdbcompression no --dir`.split(' '),

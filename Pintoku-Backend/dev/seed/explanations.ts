@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {normalizeNotation, stripRuby, type ChildProfile} from '@pintoku/common';
-import {escape, noop} from 'es-toolkit';
-import sharp from 'sharp';
+import {stripRuby, type ChildProfile} from '@pintoku/common';
+import {noop} from 'es-toolkit';
 import type {GenerationResult} from '../../generation/types';
 import {getProfile} from '../../services/accounts/profiles';
 import {sendChatMessage} from '../../services/chat';
@@ -17,40 +16,11 @@ import {getExplanationRow} from '../../services/explanations/records';
 import {buildImageRow, encodeUpload} from '../../services/images';
 import {addMilliseconds, DAY_MS, getUsageMonth} from '../../utils/time';
 import {composeSilentResult} from '../composeSilentResult';
-
-const PAPER_COLOR = '#f6f1e7';
+import {renderPhoto} from './renderPhoto';
 
 interface PreparedExplanation {
   result: ReadyResult;
   upload: Awaited<ReturnType<typeof encodeUpload>>;
-}
-
-export function renderPhoto(problemText: string): Promise<Buffer> {
-  const text = normalizeNotation(stripRuby(problemText).replaceAll('$', ''))
-    .replaceAll('}{', '/')
-    .replaceAll('\\sqrt', '√')
-    .replace(/\\(?:begin|end)\{\w+\}|\\[a-z]*|[{}]/g, '');
-  return sharp({
-    text: {
-      text: escape(text),
-      font: 'Zen Maru Gothic Medium',
-      fontfile:
-        require.resolve('@expo-google-fonts/zen-maru-gothic/500Medium/ZenMaruGothic_500Medium.ttf'),
-      width: 420,
-      dpi: 280,
-      rgba: true,
-    },
-  })
-    .flatten({background: PAPER_COLOR})
-    .extend({
-      top: 100,
-      bottom: 100,
-      left: 40,
-      right: 40,
-      background: PAPER_COLOR,
-    })
-    .jpeg()
-    .toBuffer();
 }
 
 export async function prepareExplanation(

@@ -139,7 +139,7 @@ function getMathPlaceholder(latex: string): string {
 }
 
 /** Ruby cannot cover a math span, so the 人 after one is にん even where 1人 is ひとり. */
-function readLeftoverCharacter(character: string): string | null {
+function readUnassignedCharacter(character: string): string | null {
   return KANA_PATTERN.test(character)
     ? convertToHiragana(character)
     : (COUNTERS[character]?.reading ?? null);
@@ -189,7 +189,7 @@ export function analyzeReadings(
     for (let index = offset; index < endOffset;) {
       const reading = readingByOffset.get(index);
       const word = reading?.text.slice(0, endOffset - index) ?? text[index];
-      const kana = reading?.kana ?? readLeftoverCharacter(word);
+      const kana = reading?.kana ?? readUnassignedCharacter(word);
       words.push({text: word, kana, isAuthored: false});
       index += word.length;
     }

@@ -1,5 +1,5 @@
 import type {KeyObject} from 'node:crypto';
-import {maxBy} from 'es-toolkit';
+import {attempt, maxBy} from 'es-toolkit';
 import {decodeJwt, SignJWT} from 'jose';
 import {z} from 'zod';
 import {
@@ -22,13 +22,10 @@ const unknownTransactionSchema = z.object({
 
 /** Reads a JWS without checking it: responses come from Apple over TLS, and notifications are only hints. */
 function createJwsSchema<Shape extends z.ZodRawShape>(shape: Shape) {
-  return z.preprocess(jws => {
-    try {
-      return decodeJwt(String(jws));
-    } catch {
-      return null;
-    }
-  }, z.object(shape));
+  return z.preprocess(
+    jws => attempt(() => decodeJwt(String(jws)))[1],
+    z.object(shape),
+  );
 }
 
 const lastTransactionSchema = z.object({

@@ -170,10 +170,10 @@ async function refreshSubscription(
       await saveSubscription(context, accountId, store, subscription);
     }
     // A wrong bundle id also makes a purchase unknown, so a paid period is never cut short by that.
-    const isGone = subscription
+    const isObsolete = subscription
       ? subscription.purchaseId !== purchaseId
       : row.expiresAt < getTimestamp(context, -RECOVERY_PERIOD_MS);
-    if (isGone) {
+    if (isObsolete) {
       await endSubscription(context, row);
     }
   } catch (err) {
@@ -182,7 +182,7 @@ async function refreshSubscription(
 }
 
 /** A deferred purchase (Ask to Buy, convenience-store payment) completes while the app is closed. */
-async function adoptPurchase(
+async function importUnknownPurchase(
   context: Context,
   {store, purchaseId}: Purchase,
 ): Promise<void> {
@@ -207,7 +207,7 @@ export async function handleStoreNotification(
   const row = await findSubscription(context, purchase);
   await (row
     ? refreshSubscription(context, row)
-    : adoptPurchase(context, purchase));
+    : importUnknownPurchase(context, purchase));
 }
 
 export async function refreshDueSubscriptions(
