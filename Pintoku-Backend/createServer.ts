@@ -63,14 +63,12 @@ function createContext(dependencies: Dependencies): Context {
 }
 
 async function warmCaches({sheetProblems, generator, logger}: Context) {
-  try {
-    await sheetProblems.fillWhenIdle();
-    await generator.warmSpeechCache?.();
-  } catch (err) {
+  await sheetProblems.fillWhenIdle().catch(err => {
     if (!isAbortError(err)) {
-      logger.warn({err}, 'caches were not filled');
+      logger.warn({err}, 'sheet problems were not prepared');
     }
-  }
+  });
+  await generator.warmSpeechCache?.();
 }
 
 /** Opens the data directory and listens; `port` 0 picks a free one. */
