@@ -9,7 +9,7 @@ export const pointSchema = z.tuple([z.number(), z.number()]);
 export const rangeSchema = z.tuple([z.number(), z.number()]);
 
 /** Pink, teal, amber and grey. */
-export const toneSchema = z.enum(['primary', 'secondary', 'accent', 'muted']);
+const toneSchema = z.enum(['primary', 'secondary', 'accent', 'muted']);
 export type Tone = z.infer<typeof toneSchema>;
 
 export const styleShape = {

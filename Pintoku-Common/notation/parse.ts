@@ -3,8 +3,8 @@ import {normalizeNotation} from './normalize';
 import {isExpression} from './traverse';
 import type {Expression, Notation} from './types';
 
-export const MAX_NOTATION_LENGTH = 600;
-export const MAX_NOTATION_DEPTH = 12;
+const MAX_NOTATION_LENGTH = 600;
+const MAX_NOTATION_DEPTH = 12;
 
 function getBracketDepth(source: string): number {
   let depth = 0;

@@ -1,6 +1,7 @@
 import {isJuniorHigh, type Grade} from '@pintoku/common';
 import type {UnitSummary} from '../curriculum/unit';
 import type {Problem} from '../problem/types';
+import {formatValue} from '../rules/wording/answers';
 import type {
   Explanation,
   ExplanationDraft,
@@ -37,7 +38,10 @@ function buildAnswerSlide(
 
 /** For some numbers a mistake gives the right answer, or the same one as another mistake. */
 function listDistinctMistakes({answer, mistakes}: ExplanationDraft): Mistake[] {
-  const seenTexts = new Set([answer.text]);
+  const seenTexts = new Set([
+    answer.text,
+    answer.values.map(formatValue).join('、'),
+  ]);
   return mistakes.filter(
     ({answerText}) => !seenTexts.has(answerText) && seenTexts.add(answerText),
   );

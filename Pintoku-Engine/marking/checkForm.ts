@@ -179,7 +179,7 @@ export function checkForm(
   const isSimplified =
     inputTerms.every(isMonomial) && areFractionsReduced(input);
   if (!expectedTerms.every(isMonomial)) {
-    // The answer is a 式 such as x×6+15 or 2(a+b): any form that is no longer will do.
+    // The answer is a 式 such as x×6+15 or 2(a+b): any form of at most that length will do.
     return (
       isSimplified || listNodes(input).length <= listNodes(expected).length
     );

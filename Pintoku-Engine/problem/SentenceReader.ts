@@ -14,6 +14,10 @@ const COUNT_REQUEST_PATTERN = /いくつ,?あ[りる]/;
 /** The □ of 「□の平方根は7」 is an operand rather than the answer field. */
 export const BLANK_OPERAND_PATTERN = /□の(?!中|,?数)/;
 
+/** 「平方根は7です」 asks nothing, so its number may be the result rather than the input. */
+const STATEMENT_PATTERN =
+  /^(?!.*(?:[□何?]|なん|いく[つら]|なさい|か。)).*\d[^\d]{0,4}(?:です|である)$/;
+
 /** Some patterns contain a problem's numbers, so the cache needs a bound. */
 const MAX_CACHED_PATTERN_COUNT = 4000;
 const patternBySource = new Map<string, RegExp>();
@@ -41,7 +45,11 @@ function getGlobalPattern(pattern: RegExp | string): RegExp {
  *     return radius && reader.takeMatch(/円の面積/) && reader.isFullyRead() ? … : null;
  */
 export class SentenceReader {
-  constructor(private remainingText: string) {}
+  private remainingText: string;
+
+  constructor(private readonly text: string) {
+    this.remainingText = text;
+  }
 
   /** Removes and returns the first match of `pattern`. */
   takeMatch(pattern: RegExp | string): RegExpExecArray | null {
@@ -66,7 +74,8 @@ export class SentenceReader {
     return (
       !COUNT_REQUEST_PATTERN.test(this.remainingText) &&
       !BLANK_OPERAND_PATTERN.test(this.remainingText) &&
-      this.remainingText.replace(REQUEST_PATTERN, '') === ''
+      this.remainingText.replace(REQUEST_PATTERN, '') === '' &&
+      !STATEMENT_PATTERN.test(this.text)
     );
   }
 }

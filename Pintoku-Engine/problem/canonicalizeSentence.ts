@@ -27,6 +27,10 @@ const SPELLING_PATTERNS = SPELLINGS.map(
 
 const EQUATION_LINE_BREAK = /(?<==[^\n]*[\da-z)}]) *\n *(?=[ -~×÷]*=)/g;
 
+/** 「58g 62g 55g」, a list that would run together without its spaces. */
+const SPACED_AMOUNTS_PATTERN =
+  /\d([a-zL]{1,2}|[人点回個円分秒])(?: [\d.]+\1){2,}/g;
+
 /** A comma inside 3,600 has no space after it, and no neighbour that is a short list item. */
 const GROUPED_DIGITS_PATTERN =
   /(?<![\d.,(])[1-9]\d{0,2}(?:,\d{3})+(?![\d]|, ?\d)/g;
@@ -58,6 +62,7 @@ export function canonicalizeSentence(text: string): string {
     .replace(/、/g, ',')
     .replace(/(?<!\d)\.|\.(?!\d)|(?<=[ぁ-ん一-鿿]\s*)[?!]/g, '。')
     .replace(/\s+/g, ' ')
+    .replace(SPACED_AMOUNTS_PATTERN, list => list.replaceAll(' ', ','))
     .replace(/(?<!\d) | (?!\d)/g, '');
   return SPELLING_PATTERNS.reduce(
     (sentence, [pattern, spelling]) => sentence.replace(pattern, spelling),

@@ -10,6 +10,7 @@ import {
 import {evaluateRational, isInteger} from '../math/rational';
 import {hasWordOrUnit, NOTATION_RUN_PATTERN} from './notationRuns';
 import {parseInstruction} from './parseInstruction';
+import {hasOtherResultName} from './resultNames';
 import type {Calculation} from './types';
 
 const ANSWER_FIELD = String.raw`(?:□|\?|_+|\(\)|\[\])`;
@@ -19,29 +20,19 @@ const TRAILING_FIELD_PATTERN = new RegExp(
 const ASKED_LETTER_PATTERN =
   /[a-z](?=(?:,[a-z])?(?:の値|にあてはまる|に入る|[のが]表す|を求め))/g;
 const TARGET_VARIABLE_PATTERN = /\[[a-zA-Zℓ]\]$/;
-const RESULT_NAME_PATTERN = /[和差積商]/g;
-const RESULT_NAMES: Record<string, string> = {
-  '+': '和',
-  '-': '差',
-  '×': '積',
-  '÷': '商',
-  product: '積',
-  fraction: '商',
-};
 
-/** False for 「48÷6の和」, which names the result of another operation. */
-function isResultNameConsistent(
-  notation: Notation,
-  instructionText: string,
-): boolean {
-  const names: string[] = instructionText.match(RESULT_NAME_PATTERN) ?? [];
-  const root = notation.type === 'column' ? notation.expression : notation;
-  return (
-    names.length === 0 ||
-    names.includes(
-      RESULT_NAMES[root.type === 'binary' ? root.operator : root.type],
-    )
-  );
+/** The operation that is done last, or "" when `notation` is not an operation. */
+function getLastOperator(notation: Notation): string {
+  switch (notation.type) {
+    case 'column':
+      return getLastOperator(notation.expression);
+    case 'binary':
+      return notation.operator;
+    case 'product':
+      return '×';
+    default:
+      return notation.type === 'fraction' ? '÷' : '';
+  }
 }
 
 /**
@@ -102,7 +93,10 @@ function parseRun(run: string, surroundingText: string): Calculation | null {
   }
   const asFractions = parseNotation(source);
   const notation = parseSlashAsDivision(source, asFractions) ?? asFractions;
-  if (!notation || !isResultNameConsistent(notation, surroundingText)) {
+  if (
+    !notation ||
+    hasOtherResultName(surroundingText, getLastOperator(notation))
+  ) {
     return null;
   }
   if (notation.type === 'column') {

@@ -1,4 +1,5 @@
 import {stripDecorations} from '@pintoku/common';
+import {listWorkingLines} from '../../explanation/listWorkingLines';
 import {getExplanation} from '../support/unitAssertions';
 
 function getBodyText(text, grade) {
@@ -49,3 +50,44 @@ it.each([
 ])('checks %s %s by another calculation', (grade, text, expectedPattern) => {
   expect(getExplanation(text, grade).check).toMatch(expectedPattern);
 });
+
+// prettier-ignore
+it.each([
+  ['E3', '5004-2768', 'この0は、左から10もらって右に1あげたから9'],
+  ['E4', '3.6×7', 'まず$36×7$を計算する'],
+  ['E4', '8370÷27', '27の中に27は1こ入る'],
+  ['J1', '2(3a-1)-4(a-2)', '符号ごと$-4$を'],
+  ['J1', '-2²×5-(-3)³÷9', '$(-27)\\div 9$も先に計算する'],
+  ['J2', '(2x²-3x+4)-(x²+5x-1)', '$-(x^{2}+5x-1)$のかっこをはずしたい'],
+])('works through every part of %s %s', (grade, text, expectedText) => {
+  expect(getBodyText(text, grade)).toContain(expectedText);
+});
+
+// prettier-ignore
+it.each([
+  ['E2', '12cm8mm-4cm2mm', '単位のくり上がり・くり下がりの忘れ', []],
+  ['E2', '2L7dL+6dL', '単位のくり上がり・くり下がりの忘れ', ['2L3dL']],
+  ['E2', '3時10分の20分後の時こくは何時何分ですか。', '「時」の変え忘れ', []],
+  ['E3', '3時50分の20分後の時こくは何時何分ですか。', '「時」の変え忘れ', ['3時10分']],
+  ['E2', '8時10分から8時45分までの時間は何分ですか。', '1時間を100分とする', []],
+  ['E3', '8時45分から9時10分までの時間は何分ですか。', '1時間を100分とする', ['65分']],
+  ['E3', '9.8+3.3', 'くり上がりのたし忘れ', ['12.1']],
+  ['E6', 'x÷8=4.5', '途中で終える', []],
+])('lists for %s %s only the values that %s gives', (grade, text, mistakeName, expectedTexts) => {
+  expect(
+    getExplanation(text, grade).mistakes.filter(({name}) => name === mistakeName).map(({answerText}) => answerText),
+  ).toEqual(expectedTexts);
+});
+
+it.each([
+  ['E2', '86mm=□cm□mm', '86mm＝8cm6mm'],
+  ['E5', '18の約数をすべて書きましょう。', '1、2、3、6、9、18'],
+  ['J3', 'x^2-2x-15=0', '$x=-3,\\ 5$'],
+])(
+  'fills the last blank in the working of %s %s',
+  (grade, text, expectedText) => {
+    expect(listWorkingLines(getExplanation(text, grade)).at(-1)).toContain(
+      expectedText,
+    );
+  },
+);

@@ -42,7 +42,7 @@ export const countingCoins = defineUnit({
   buildExplanation(groups) {
     const amounts = groups.map(({value, count}) => value * count);
     const total = getSum(amounts);
-    const draw = (markedIndex = -1): Figure => ({
+    const drawFigure = (markedIndex = -1): Figure => ({
       type: 'counters',
       rows: groups.map(({value, count}, index) => ({
         label: `${value}円`,
@@ -56,13 +56,13 @@ export const countingCoins = defineUnit({
           title: 'おかねの しゅるい',
           body: 'どんな おかねが あるかな。',
           narration: '同じお金どうしを、集めてみよう。',
-          figure: draw(),
+          figure: drawFigure(),
         },
         {
           title: 'まとまりで かぞえる',
           body: `${groups[0].value}円の おかねだけで、なん円かな。`,
           narration: '大きいお金から数えるといいよ。',
-          figure: draw(0),
+          figure: drawFigure(0),
         },
       ],
       steps: [
@@ -76,7 +76,7 @@ export const countingCoins = defineUnit({
                   .map(factor => factor * value)
                   .join('、')}。`,
                 reason: `1こ ふえると、${value}円 ふえるからだよ。`,
-                figure: draw(index),
+                figure: drawFigure(index),
               },
         ),
         {
@@ -84,7 +84,7 @@ export const countingCoins = defineUnit({
           body: `ぜんぶ あわせよう。\n$${amounts.join('+')}=□$`,
           narration: '大きいほうから、順にあわせよう。',
           reason: 'わけて かぞえた おかねを、もとに もどすからだよ。',
-          figure: draw(),
+          figure: drawFigure(),
         },
       ],
       answer: buildAnswer(total, '円'),

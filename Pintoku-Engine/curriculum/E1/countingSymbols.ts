@@ -49,7 +49,7 @@ export const countingSymbols = defineUnit({
   buildExplanation({target, side, row, countedIndexes}) {
     const count = countedIndexes.length;
     const unit = side ? 'ばんめ' : 'こ';
-    const draw = (numberedCount: number): Figure => ({
+    const drawFigure = (numberedCount: number): Figure => ({
       type: 'table',
       rows: listIntegers(0, Math.ceil(row.length / ROW_LENGTH) - 1).flatMap(
         rowIndex => {
@@ -78,7 +78,7 @@ export const countingSymbols = defineUnit({
           title: 'みつけよう',
           body: `${target}は どこに あるかな。`,
           narration: '聞かれている形を、指でさしてみよう。',
-          figure: draw(0),
+          figure: drawFigure(0),
         },
         {
           title: 'かぞえはじめ',
@@ -86,7 +86,7 @@ export const countingSymbols = defineUnit({
             ? `${side}の はしは どれかな。`
             : 'どこから かぞえると、まちがえないかな。',
           narration: 'はしから順番に見ていくといいよ。',
-          figure: draw(0),
+          figure: drawFigure(0),
         },
       ],
       steps: [
@@ -96,7 +96,7 @@ export const countingSymbols = defineUnit({
           narration: '1つさしたら、数を1つ言うよ。最後に言う数は何かな。',
           reason:
             'じゅんに かぞえると、とばしたり 2かい かぞえたり しないからだよ。',
-          figure: draw(Math.min(2, count - 1)),
+          figure: drawFigure(Math.min(2, count - 1)),
         },
       ],
       answer: buildAnswer(count, unit),
@@ -104,7 +104,7 @@ export const countingSymbols = defineUnit({
         check: 'もう 1かい かぞえても おなじだね。',
         takeaway: 'さいごに いった かずが こたえだよ。',
         narration: `答えは${count}${side ? '番目' : '個'}。1つずつ数えられたね。`,
-        figure: draw(count),
+        figure: drawFigure(count),
       },
       mistakes: [
         side

@@ -46,8 +46,14 @@ export const ordering = defineUnit({
         ? list[0].split(/[,と ]/)
         : null;
     const comparables = sources && readComparables(sources);
+    // 「いちばん大きい小数」 leaves out the fractions of a mixed list.
+    const askedForm = /い([小分])数/.exec(problem.sentence)?.[1];
     if (
       !comparables ||
+      (askedForm &&
+        sources.some(source =>
+          source.includes(askedForm === '小' ? 'frac' : '.'),
+        )) ||
       new Set(comparables.numerals.map(({value}) => value.toFraction())).size <
         sources.length
     ) {

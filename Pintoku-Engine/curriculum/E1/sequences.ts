@@ -90,7 +90,13 @@ export const sequences = defineUnit({
     const mayBeSubtraction = items.length === 3 && groups?.row?.includes('-');
     const hasOneAnswer =
       !(groups?.between || mayBeSubtraction) || difference.abs().equals(1);
-    return isRegular && hasOneAnswer && !difference.equals(0)
+    const [, statedStep, statedFall] =
+      /(\d+)(?:とびで|ずつ)(へ|小|ちい)?/.exec(problem.sentence) ?? [];
+    const fitsStatedRule =
+      !statedStep ||
+      (difference.abs().equals(statedStep) &&
+        (!statedFall || difference.lt(0)));
+    return isRegular && hasOneAnswer && fitsStatedRule && !difference.equals(0)
       ? {items, values, difference, fromIndex: from.index, toIndex: to.index}
       : null;
   },

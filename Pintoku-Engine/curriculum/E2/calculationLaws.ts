@@ -254,7 +254,7 @@ export const calculationLaws = defineUnit({
             : []),
         ],
         simplerExplanations: [
-          wording.example,
+          `「＝」の 左と 右は、つりあった シーソーと 同じだよ。$${formatLatex(known)}$と つりあうには、□が いくつなら いいかな。`,
           `$${formatLatex(known)}$と 同じ 数に、○を つけて みよう。○の つかない 数が 手がかりだよ。`,
         ],
         alternativeMethod: `$${formatLatex(known)}$を 計算して、同じ 答えに なる □を さがしても いいよ。`,

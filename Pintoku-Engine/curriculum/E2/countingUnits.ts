@@ -138,11 +138,13 @@ export const countingUnits = defineUnit({
           narration: `答えは${result}。${total}は、${unit}を${count}個集めた数だね。`,
           figure: buildPlaceChart([getPowerOfTen(exponent), total], [exponent]),
         },
-        mistakes: [result.mul(10), result.div(10)].map(value => ({
-          name: '位のずれ',
-          answerText: `${value}${asksTotal ? '' : 'こ'}`,
-          hint: `位が 1つ ずれて いるよ。${unit}が 10こで ${formatPlaceUnit(exponent + 1)}に なる ことから 考えよう。`,
-        })),
+        mistakes: [result.mul(10), result.div(10)]
+          .filter(value => value.d === 1n || (asksTotal && exponent < 0))
+          .map(value => ({
+            name: '位のずれ',
+            answerText: `${value}${asksTotal ? '' : 'こ'}`,
+            hint: `位が 1つ ずれて いるよ。${unit}が 10こで ${formatPlaceUnit(exponent + 1)}に なる ことから 考えよう。`,
+          })),
         simplerExplanations: [
           `${unit}の カードを 10まいずつ たばに して みよう。1たばは ${formatPlaceUnit(exponent + 1)}だね。`,
           '10円玉が 12まいなら、10まいで 100円、のこりの 2まいで 20円だね。',

@@ -62,7 +62,10 @@ export const elapsedTime = defineUnit({
     const template = asked
       ? parseQuantity(asked[0])
       : fitTemplate(['時間', '分'].map(getUnit), new Fraction(duration * 60));
-    return duration > 0 ? {start, end, duration, template} : null;
+    // 「8時45分から8時10分まで」 is a misprint rather than most of a day.
+    return duration > 0 && duration <= cycle - 60
+      ? {start, end, duration, template}
+      : null;
   },
 
   buildExplanation({start, end, duration, template}) {

@@ -126,20 +126,20 @@ export const scaleReading = defineUnit({
     sign,
     value,
   }) {
-    const format = (amount: Fraction) =>
+    const formatNumber = (amount: Fraction) =>
       isFractional && amount.d > 1n
         ? `${amount.lt(0) ? '-' : ''}\\frac{${amount.abs().mul(partCount)}}{${partCount}}`
         : formatDecimal(amount)!;
     const formatAmount = (amount: Fraction) =>
-      formatValue(format(amount)) + unit;
+      formatValue(formatNumber(amount)) + unit;
     const formatMark = (amount: Fraction) =>
       formatValue(
-        format(amount.mul(UNIT_SIZES[unit]).div(UNIT_SIZES[printedUnit])),
+        formatNumber(amount.mul(UNIT_SIZES[unit]).div(UNIT_SIZES[printedUnit])),
       ) + printedUnit;
     const span = high.sub(low);
     const distance = step.mul(tickCount);
     const operator = sign > 0 ? '+' : '-';
-    const draw = (
+    const drawFigure = (
       label: string,
       arrow?: [Fraction, Fraction, string],
     ): Figure => ({
@@ -167,7 +167,9 @@ export const scaleReading = defineUnit({
     const answer = largeUnit
       ? buildCompoundAnswer(parts.filter(([amount]) => amount !== '0'))
       : buildAnswer(
-          isMixed ? `${value.floor()}${format(value.mod(1))}` : format(value),
+          isMixed
+            ? `${value.floor()}${formatNumber(value.mod(1))}`
+            : formatNumber(value),
           unit,
         );
     const [bigUnit, littleUnit] = [largeUnit ?? printedUnit, unit].sort(
@@ -193,13 +195,13 @@ export const scaleReading = defineUnit({
           title: '数字の ある めもり',
           body: `${formatMark(low)}から ${formatMark(high)}までは、いくつに 分けて あるかな。`,
           narration: 'めもりを読む前に、数字と数字の間の区切りを数えよう。',
-          figure: draw('?'),
+          figure: drawFigure('?'),
         },
         {
           title: '1めもりの 大きさ',
           body: `${partCount}めもりで ${formatMark(span)} ふえるね。\n1めもりでは どれだけ ふえるかな。`,
           narration: '1めもりは、いつも1とはかぎらないよ。',
-          figure: draw('?', [low, high, `${partCount}めもり`]),
+          figure: drawFigure('?', [low, high, `${partCount}めもり`]),
         },
       ],
       steps: [
@@ -208,7 +210,7 @@ export const scaleReading = defineUnit({
           body: `${conversion}${formatAmount(span)}を ${partCount}こに 分けて いるから、1めもりは ${formatAmount(step)}だよ。`,
           narration: `同じ大きさに分けた1つ分が、1めもりだよ。${formatAmount(step)}ずつふえていくね。`,
           reason: `${formatAmount(step)}を ${partCount}こ あつめると、ちょうど ${formatAmount(span)}に なるからだよ。`,
-          figure: draw('?', [low, low.add(step), formatAmount(step)]),
+          figure: drawFigure('?', [low, low.add(step), formatAmount(step)]),
         },
         ...buildCalculationSteps([
           {
@@ -218,23 +220,23 @@ export const scaleReading = defineUnit({
               start.equals(0) &&
               grade !== 'E1' &&
               (grade === 'J1' || step.d === 1n)
-                ? `${sign > 0 ? '' : '-'}${format(step)}×${tickCount}`
-                : `${format(start)}${operator}${format(distance)}`,
-            result: format(value),
+                ? `${sign > 0 ? '' : '-'}${formatNumber(step)}×${tickCount}`
+                : `${formatNumber(start)}${operator}${formatNumber(distance)}`,
+            result: formatNumber(value),
             narration: `${formatMark(start)}から、${formatAmount(step)}ずつ${tickCount}めもり進んでみよう。`,
             reason: 'どの 1めもりも、同じ 大きさだからだよ。',
-            figure: draw('?', [start, value, `${tickCount}めもり`]),
+            figure: drawFigure('?', [start, value, `${tickCount}めもり`]),
           },
         ]),
       ],
-      blank: buildAnswer(format(value)),
+      blank: buildAnswer(formatNumber(value)),
       answer,
       hintValues: [formatMark(span)],
       conclusion: {
-        check: `$${format(value)}${sign > 0 ? '-' : '+'}${format(distance)}=${format(start)}$`,
+        check: `$${formatNumber(value)}${sign > 0 ? '-' : '+'}${formatNumber(distance)}=${formatNumber(start)}$`,
         takeaway: 'はじめに、1めもりの 大きさを しらべよう。',
         narration: `${largeUnit ? conversion : ''}答えは${answer.text}。1めもりの大きさがわかれば、どこでも読めるね。`,
-        figure: draw(answer.text),
+        figure: drawFigure(answer.text),
       },
       mistakes: [
         {
@@ -242,7 +244,7 @@ export const scaleReading = defineUnit({
           answerText: formatAmount(value.add(step.mul(sign))),
           hint: '数字の ある めもりは 数えないで、その となりから 1、2と 数えよう。',
         },
-        ...(step.equals(1)
+        ...(step.equals(1) || (low.gte(0) && start.add(sign * tickCount).lt(0))
           ? []
           : [
               {

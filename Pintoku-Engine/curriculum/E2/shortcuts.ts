@@ -226,7 +226,7 @@ export const shortcuts = defineUnit({
         },
       ],
       simplerExplanations: [
-        scene,
+        '10や 100のような きりの いい 数なら、あたまの 中でも 計算できるね。そういう 数を 先に つくるのが、くふうだよ。',
         `まず $${formatOperation(reductions[0].operation)}$を やって みよう。この 答えを 使うと らくに なるよ。`,
       ],
       alternativeMethod: `$${formatOperation(plainReductions[0].operation)}$から 式の とおりに 計算しても、答えは 同じだよ。どちらが らくか くらべて みよう。`,

@@ -212,7 +212,7 @@ export const unitConversion = defineUnit({
         : 'E3';
     const factor = larger.size.div(smaller.size);
     const mistakes = [10, 100, 1000].map(wrongFactor => {
-      const resize = ({parts}: Quantity) =>
+      const resizeUnit = ({parts}: Quantity) =>
         createQuantity(
           parts.map(part =>
             part.unit === larger
@@ -223,14 +223,16 @@ export const unitConversion = defineUnit({
               : part,
           ),
         );
-      const template = resize(
+      const template = resizeUnit(
         createTemplate(targets[0].parts.map(part => part.unit)),
       );
       return {
         name: '単位の関係のとりちがえ',
         answerText: factor.equals(wrongFactor)
           ? text
-          : formatQuantity(fillQuantity(template, resize(known).value, form)),
+          : formatQuantity(
+              fillQuantity(template, resizeUnit(known).value, form),
+            ),
         hint: `1${largerName}を ${wrongFactor}${smallerName}と 考えたかな。${describeUnit(larger, smaller)}だよ。`,
       };
     });

@@ -94,7 +94,7 @@ export const chartReading = defineUnit({
     const values = selected.map(({value}) => value);
     const [low, high] = [Math.min(...values), Math.max(...values)];
     const result = roundDecimal(isDifference ? high - low : getSum(values));
-    const draw = (isMarked: boolean, hasValues = false): Figure => {
+    const drawFigure = (isMarked: boolean, hasValues = false): Figure => {
       const getTone = (item: (typeof items)[number]) =>
         isMarked && selected.includes(item) ? 'primary' : 'secondary';
       if (source === '表') {
@@ -139,7 +139,7 @@ export const chartReading = defineUnit({
             result: step,
             narration: 'グラフによって、1めもりの大きさはちがうよ。',
             reason: 'めもりは、同じ 大きさずつ ふえるからだよ。',
-            figure: draw(true),
+            figure: drawFigure(true),
           },
           ...(selected.length > 2 ? [] : selected).map(
             ({name, count, value}) => ({
@@ -149,7 +149,7 @@ export const chartReading = defineUnit({
               result: value,
               narration: '1めもりの大きさに、めもりの数をかけよう。',
               reason: `1めもり ふえるごとに、${step}${unit} ふえるからだよ。`,
-              figure: draw(true),
+              figure: drawFigure(true),
             }),
           ),
         ]
@@ -168,7 +168,7 @@ export const chartReading = defineUnit({
               reason: isDifference
                 ? '同じ 数だけ とった 残りが、ちがいだからだよ。'
                 : 'あわせた 数は、たし算で わかるからだよ。',
-              figure: draw(true, true),
+              figure: drawFigure(true, true),
             },
           ]
         : [];
@@ -182,7 +182,7 @@ export const chartReading = defineUnit({
             title: '見る ところ',
             body: `聞かれて いるのは、${source}の どこかな。`,
             narration: '問題の言葉と、書いてある名前を見くらべよう。',
-            figure: draw(false),
+            figure: drawFigure(false),
           },
           {
             title: '数を 読む',
@@ -190,7 +190,7 @@ export const chartReading = defineUnit({
               ? '1めもりは、いくつを 表して いるかな。'
               : 'いろの ちがう ところは、いくつかな。',
             narration: '見るところが決まったら、数を読み取ろう。',
-            figure: draw(true),
+            figure: drawFigure(true),
           },
         ],
         steps:
@@ -202,7 +202,7 @@ export const chartReading = defineUnit({
                   body: `見るのは「${selected[0].name}」だね。\n□${unit}`,
                   narration: '色のちがうところだけを見よう。いくつあるかな。',
                   reason: 'ならべて くらべると、どれを 見るか わかるからだよ。',
-                  figure: draw(true),
+                  figure: drawFigure(true),
                 },
               ],
         answer: buildAnswer(result, unit),

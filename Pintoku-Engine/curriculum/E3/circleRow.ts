@@ -38,7 +38,7 @@ export const circleRow = defineUnit({
   buildExplanation({isRadius, size, unit, count}) {
     const diameter = isRadius ? 2 * size : size;
     const total = diameter * count;
-    const draw = (length: number, label: string): Figure => ({
+    const drawFigure = (length: number, label: string): Figure => ({
       type: 'geometry',
       elements: [
         ...listIntegers(1, count).map((index): GeometryElement => ({
@@ -63,13 +63,13 @@ export const circleRow = defineUnit({
           title: '円1このはば',
           body: '円1このはばは、半径と直径のどちらかな。',
           narration: '円のはしから、中心を通って、反対のはしまでを見よう。',
-          figure: draw(size, size + unit),
+          figure: drawFigure(size, size + unit),
         },
         {
           title: 'いくつ分？',
           body: 'はしからはしまでは、直径のいくつ分かな。',
           narration: '円は、すきまなくならんでいるね。',
-          figure: draw(diameter, '直径'),
+          figure: drawFigure(diameter, '直径'),
         },
       ],
       steps: buildCalculationSteps([
@@ -82,7 +82,7 @@ export const circleRow = defineUnit({
                 result: diameter,
                 narration: 'まず、円1個のはばを求めよう。',
                 reason: '直径は、半径を2本まっすぐにつないだ長さだからだよ。',
-                figure: draw(diameter, diameter + unit),
+                figure: drawFigure(diameter, diameter + unit),
               },
             ]
           : []),
@@ -93,7 +93,7 @@ export const circleRow = defineUnit({
           result: total,
           narration: '同じ長さのいくつ分だから、かけ算だね。',
           reason: 'どの円も、直径が同じだからだよ。',
-          figure: draw(total, '?'),
+          figure: drawFigure(total, '?'),
         },
       ]),
       answer: buildAnswer(total, unit),

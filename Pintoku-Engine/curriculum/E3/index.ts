@@ -13,6 +13,7 @@ import {multiplyingTens} from './multiplyingTens';
 import {packedBalls} from './packedBalls';
 import {radiusAndDiameter} from './radiusAndDiameter';
 import {splitDivision} from './splitDivision';
+import {tenths} from './tenths';
 import {timesTen} from './timesTen';
 import {trailingZeroProduct} from './trailingZeroProduct';
 import {unitFractions} from './unitFractions';
@@ -30,6 +31,7 @@ export const E3_UNITS: CurriculumUnit[] = [
   largeNumberArithmetic,
   decimalSums,
   unitFractions,
+  tenths,
   fractionSums,
   missingDividend,
   missingNumber,

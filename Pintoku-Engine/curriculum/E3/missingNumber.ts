@@ -157,6 +157,7 @@ export const missingNumber = defineUnit({
       opposite.operator === '-'
         ? inverse.left.value.gte(inverse.right.value)
         : !inverse.right.value.equals(0);
+    const partialResult = (unwindings.at(-2) ?? reductions.at(-1))?.result;
     const operations = [
       ...reductions.map(reduction => reduction.operation),
       ...unwindings.map(unwinding => unwinding.inverse),
@@ -224,13 +225,15 @@ export const missingNumber = defineUnit({
                 },
               ]
             : []),
-          {
-            name: '途中で終える',
-            answerText: formatValue(
-              (unwindings.at(-2) ?? reductions.at(-1) ?? first).result.latex,
-            ),
-            hint: `それは ${name}では ないよ。${name}を 出すには、もう 1つ 計算が いるね。`,
-          },
+          ...(partialResult
+            ? [
+                {
+                  name: '途中で終える',
+                  answerText: formatValue(partialResult.latex),
+                  hint: `それは ${name}では ないよ。${name}を 出すには、もう 1つ 計算が いるね。`,
+                },
+              ]
+            : []),
         ],
         simplerExplanations: [
           isSum

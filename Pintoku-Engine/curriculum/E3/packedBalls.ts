@@ -69,7 +69,7 @@ export const packedBalls = defineUnit({
         tone: measure === given ? 'secondary' : 'primary',
       };
     };
-    const draw = (measure: string, label: string): Figure => ({
+    const drawFigure = (measure: string, label: string): Figure => ({
       type: 'geometry',
       elements: [
         {
@@ -104,13 +104,13 @@ export const packedBalls = defineUnit({
           title: 'ボールのはば',
           body: 'ボール1このはばは、半径と直径のどちらかな。',
           narration: 'ま上から見ると、ボールは円に見えるね。',
-          figure: draw(asked, '?'),
+          figure: drawFigure(asked, '?'),
         },
         {
           title: '直径とくらべる',
           body: `${getLength(given)}cmは、直径とどんなかんけいかな。`,
           narration: '直径がわかれば、ほかの長さもわかるよ。',
-          figure: draw('直径', '直径'),
+          figure: drawFigure('直径', '直径'),
         },
       ],
       steps: buildCalculationSteps(
@@ -130,7 +130,7 @@ export const packedBalls = defineUnit({
                   result: diameter,
                   narration: 'まず、ボール1個のはばを求めよう。',
                   reason: explainMeasure(given),
-                  figure: draw('直径', `${diameter}cm`),
+                  figure: drawFigure('直径', `${diameter}cm`),
                 },
               ]),
           ...(asked === '直径'
@@ -143,12 +143,12 @@ export const packedBalls = defineUnit({
                   result: getLength(asked),
                   narration: '直径をもとにして、計算しよう。',
                   reason: explainMeasure(asked),
-                  figure: draw(asked, '?'),
+                  figure: drawFigure(asked, '?'),
                 },
               ]),
         ].map((step, index, steps) =>
           index === steps.length - 1
-            ? {...step, figure: draw(asked, '?')}
+            ? {...step, figure: drawFigure(asked, '?')}
             : step,
         ),
       ),

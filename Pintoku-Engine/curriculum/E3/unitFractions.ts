@@ -20,6 +20,7 @@ const AMOUNT =
   '(?:集め(?:た|ると)|で(?![すし]))?(?:の?(?:数|長さ|かさ|重さ|大きさ))?';
 const PATTERNS = [
   String.raw`分母が(?<denominator>\d+)[で,]分子が(?<count>\d+)の分数`,
+  String.raw`分子が(?<count>\d+)[で,]分母が(?<denominator>\d+)の分数`,
   `${TOTAL}は${PIECE}[をのが]${COUNT}${AMOUNT}`,
   `${PIECE}[をのが]${COUNT}${AMOUNT}[はが]?(?:${TOTAL})?`,
   String.raw`(?:1(?<unit>${UNIT})?(?:の(?:テープ|リボン|ひも|水|ジュース))?|もとの大きさ)を(?:(?:同じ(?:大きさ|長さ)に)?(?<denominator>\d+)(?:等分し|つに分け)た)(?:うちの)?${COUNT}${AMOUNT}は?(?:□分の[□一1](?:\k<unit>)?|${TOTAL})?`,

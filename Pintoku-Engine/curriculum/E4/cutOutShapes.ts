@@ -166,7 +166,7 @@ export const cutOutShapes = defineUnit({
     const area = roundDecimal(whole.area - part.area);
     const answerUnit = unit + (depth ? '³' : '²');
     const scaleArea = (value: number) => roundDecimal(value * (depth || 1));
-    const draw = (wholeTone: Tone, partTone: Tone): Figure => ({
+    const drawFigure = (wholeTone: Tone, partTone: Tone): Figure => ({
       type: 'geometry',
       elements: [
         ...drawShape(whole, whole, unit, wholeTone),
@@ -180,13 +180,13 @@ export const cutOutShapes = defineUnit({
           title: '知っている形をさがす',
           body: `${depth ? '正面の形を見よう。' : ''}欠けたところをうめると、どんな形になるかな。`,
           narration: 'このままでは公式が使えないね。かくれている形をさがそう。',
-          figure: draw('secondary', 'muted'),
+          figure: drawFigure('secondary', 'muted'),
         },
         {
           title: 'よぶんなところ',
           body: `大きい${whole.noun}の面積から、どこをひけばいいかな。`,
           narration: '欠けている場所がどこでも、ひく大きさは同じだよ。',
-          figure: draw('secondary', 'accent'),
+          figure: drawFigure('secondary', 'accent'),
         },
       ],
       steps: buildCalculationSteps([
@@ -197,7 +197,7 @@ export const cutOutShapes = defineUnit({
           result: whole.area,
           narration: 'まず、欠けていないと考えて計算するよ。',
           reason: `${whole.noun}なら、面積の公式が使えるからだよ。`,
-          figure: draw('primary', 'primary'),
+          figure: drawFigure('primary', 'primary'),
         },
         {
           title: '欠けたところの面積',
@@ -206,7 +206,7 @@ export const cutOutShapes = defineUnit({
           result: part.area,
           narration: '次に、よぶんに数えたところを求めよう。',
           reason: 'ここは、求める形には入っていないからだよ。',
-          figure: draw('muted', 'accent'),
+          figure: drawFigure('muted', 'accent'),
         },
         {
           title: '全体からひく',
@@ -215,7 +215,7 @@ export const cutOutShapes = defineUnit({
           result: area,
           narration: 'うめた分を取りのぞくと、もとの形にもどるね。',
           reason: '求める形と欠けたところをあわせると、全体になるからだよ。',
-          figure: draw('primary', 'muted'),
+          figure: drawFigure('primary', 'muted'),
         },
         ...(depth
           ? [
@@ -226,7 +226,7 @@ export const cutOutShapes = defineUnit({
                 result: scaleArea(area),
                 narration: '同じ形の板が重なっていると考えよう。',
                 reason: `あつさ1${unit}分の体積が、面積と同じ数になるからだよ。`,
-                figure: draw('primary', 'muted'),
+                figure: drawFigure('primary', 'muted'),
               },
             ]
           : []),

@@ -5,6 +5,7 @@ import {
   roundDown,
   roundHalfUp,
 } from '../../math/decimals';
+import {hasOtherResultName} from '../../problem/resultNames';
 import {evaluateLatex} from '../../rules/arithmetic/evaluation';
 import {buildWorkingFigure} from '../../rules/arithmetic/figures';
 import {buildPlaceChart} from '../../rules/arithmetic/placeValueFigures';
@@ -72,6 +73,7 @@ export const estimates = defineUnit({
       !target ||
       !expression ||
       !roundsFirst ||
+      hasOtherResultName(problem.sentence, expression) ||
       !reader.isFullyRead(
         `${ROUNDING_WORDS}|見[積つ]も(?:りなさい|ると|り)|[が概]い?算|計算|[和差積商式や]`,
       )

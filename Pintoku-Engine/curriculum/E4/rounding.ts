@@ -79,6 +79,7 @@ export const rounding = defineUnit({
     if (
       !target ||
       !number ||
+      (direction && problem.sentence.includes('四捨五入')) ||
       number[1].includes('frac') ||
       !reader.isFullyRead(
         String.raw`小数|でした|\(\)の中の位まで|□${number[2]?.replace('^', '\\^') ?? ''}`,

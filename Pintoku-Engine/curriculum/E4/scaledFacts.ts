@@ -1,6 +1,7 @@
 import {getPowerOfTen} from '../../math/decimals';
 import {formatWithMyriads} from '../../math/kanjiNumerals';
 import {applyOperator, type ArithmeticOperator} from '../../math/rational';
+import {hasOtherResultName} from '../../problem/resultNames';
 import {buildPlaceChart} from '../../rules/arithmetic/placeValueFigures';
 import {findExponent} from '../../rules/shortQuestions/placeTerms';
 import {
@@ -43,6 +44,7 @@ export const scaledFacts = defineUnit({
     if (
       !asked ||
       asked[0].includes('frac') ||
+      hasOtherResultName(problem.sentence, fact[2]) ||
       !reader.isFullyRead(
         /もとに(?:して)?|使って|であること|このこと|これ|[積商式]|計算/,
       )

@@ -105,7 +105,7 @@ export const totalsTable = defineUnit({
 
   buildExplanation({rows, hasTotalRow, target}) {
     const cells = [...new Set(listPrerequisites(target))];
-    const draw = (filledCount: number, line: Cell[] = []): Figure => ({
+    const drawFigure = (filledCount: number, line: Cell[] = []): Figure => ({
       type: 'table',
       hasHeaderRow: true,
       hasHeaderColumn: true,
@@ -134,13 +134,13 @@ export const totalsTable = defineUnit({
           title: '合計の意味',
           body: '合計のらんは、どの数をたしたものかな。',
           narration: '合計には、同じ列の数を全部たした数が入るよ。',
-          figure: draw(0),
+          figure: drawFigure(0),
         },
         {
           title: 'うめられるところ',
           body: 'わからない数が1つだけの列は、どこかな。',
           narration: 'わからない数が1つなら、計算で求められるよ。',
-          figure: draw(0, cells[0].line),
+          figure: drawFigure(0, cells[0].line),
         },
       ],
       steps: buildCalculationSteps(
@@ -158,7 +158,7 @@ export const totalsTable = defineUnit({
             result: cell.value,
             narration: 'この列は、わからない数が1つだけだね。',
             reason: '同じ列の数を全部たすと、合計になるからだよ。',
-            figure: draw(index + Number(cell !== target), line),
+            figure: drawFigure(index + Number(cell !== target), line),
           };
         }),
       ),

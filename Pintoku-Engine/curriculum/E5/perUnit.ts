@@ -13,6 +13,13 @@ import {
 import {buildAnswer, formatValue} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
 
+const UNIT_PATTERNS_BY_NOUN = [
+  [/ねだん|値段/, /円/],
+  [/重さ/, /[gt]$/],
+  [/面積/, /\^2|a$/],
+  [/道のり/, /m$/],
+];
+
 export const perUnit = defineUnit({
   id: 'E5/perUnit',
   grade: 'E5',
@@ -46,12 +53,18 @@ export const perUnit = defineUnit({
     const [base, total] = [true, false].map(isBase =>
       amounts.find(([, , symbol]) => (symbol === baseSymbol) === isBase),
     );
+    const hasUnmeasuredNoun = UNIT_PATTERNS_BY_NOUN.some(
+      ([noun, unit]) =>
+        noun.test(problem.sentence) &&
+        !amounts.some(([, , symbol]) => unit.test(symbol)),
+    );
     if (
       amounts.length !== 2 ||
+      hasUnmeasuredNoun ||
       !base ||
       !total ||
       !reader.isFullyRead(
-        `□${total[2].replace('^', '\\^')}|(?<!と)(?:面積|人口|ねだん|値段|重さ|道のり)(?![との])|[町市村県]|ガソリン|自動車|走(?:る|りますか)`,
+        `□${total[2].replace('^', '\\^')}|面積|人口|ねだん|値段|重さ|道のり|[町市村県]|ガソリン|自動車|走(?:る|りますか)`,
       )
     ) {
       return null;

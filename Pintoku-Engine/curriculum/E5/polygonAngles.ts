@@ -172,8 +172,9 @@ export const polygonAngles = defineUnit({
     }
     const sideCount = countSides(shape);
     const isCentral =
-      reader.takeMatches(/(?:円の)?中心(?:のまわり)?(?:の角|角|にできる角|を)/)
-        .length > 0;
+      reader.takeMatches(
+        /(?:円の)?中心(?:のまわり)?(?:の角|角|にできる角|を|の(?=1つ分?の角))/,
+      ).length > 0;
     const isSum =
       !isCentral &&
       reader.takeMatch(

@@ -126,7 +126,7 @@ export const speed = defineUnit({
       },
       resultUnit.symbol,
     );
-    const finish = (numeral: Numeral) =>
+    const finishSolution = (numeral: Numeral) =>
       finishInUnits(
         [
           ...buildAligningSteps(
@@ -138,7 +138,7 @@ export const speed = defineUnit({
         resultUnit,
         template,
       );
-    const {steps, answer} = finish(result);
+    const {steps, answer} = finishSolution(result);
     const prefix = rate.amount ? '' : name;
     return spellDraftForGrade('E5', {
       hints: [
@@ -170,7 +170,7 @@ export const speed = defineUnit({
           name: 'かけ算とわり算のとりちがえ',
           answerText:
             prefix +
-            finish(
+            finishSolution(
               computeOperation({
                 ...operation,
                 operator: INVERSE_OPERATORS[operation.operator],

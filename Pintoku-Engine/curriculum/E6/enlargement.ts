@@ -50,17 +50,14 @@ export const enlargement = defineUnit({
       reader.takeMatch(
         `(?:(${FRACTION})倍?|(${DECIMAL})倍)の(?:拡大|縮)図(?!の[^□。]*です。)`,
       );
-    return given &&
-      factor &&
+    const scale = factor && parseNumber(factor[1] ?? factor[2]);
+    return scale &&
+      scale.value.gt(1) === factor[0].includes('拡大') &&
       reader.isFullyRead(
         `□${given[2]}|対応する|か(?:くと|きます|いた)|${given[2] === '°' ? '角|大きさ' : '辺|長さ'}`,
       )
       ? {
-          operation: createOperation(
-            parseNumber(given[1]),
-            '×',
-            parseNumber(factor[1] ?? factor[2]),
-          ),
+          operation: createOperation(parseNumber(given[1]), '×', scale),
           unit: given[2],
         }
       : null;

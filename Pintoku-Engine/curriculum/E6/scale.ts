@@ -121,7 +121,7 @@ export const scale = defineUnit({
       },
       denominator ? 'cm' : '',
     );
-    const finish = (value: Fraction) => {
+    const finishSolution = (value: Fraction) => {
       const finished = finishInUnits(
         [...buildAligningSteps(measurements), {...step, figure}],
         createNumeral(value),
@@ -135,7 +135,7 @@ export const scale = defineUnit({
         ? finished
         : {...finished, answer: ratio, blank: buildAnswer(value)};
     };
-    const solution = finish(result.value);
+    const solution = finishSolution(result.value);
     return spellDraftForGrade('E6', {
       hints: [
         {
@@ -160,7 +160,7 @@ export const scale = defineUnit({
       },
       mistakes: [result.value.mul(10), result.value.div(10)].map(value => ({
         name: '単位の換算のまちがい',
-        answerText: finish(value).answer.text,
+        answerText: finishSolution(value).answer.text,
         hint: '1mは100cm、1kmは1000mだよ。0の数を数えなおそう。',
       })),
       simplerExplanations: [

@@ -68,7 +68,7 @@ const RESTORING: Convention = {
     [/=.*\([^)]+[-+]/, '和や差はひとまとまりだから、かっこをつけるよ。'],
   ],
   reason:
-    '分数の横線には、かっこのはたらきもある。かっこがないと、後ろの項だけをわる式に変わってしまうんだ。',
+    '文字式では、×を省き、÷を分数で書く約束だったね。その約束を逆にたどれば、かくれていた記号がもどるんだ。',
   takeaway: 'となり合えば×、分数は÷、分子の和にはかっこ。',
   example: '$7m$は$7×m$、$\\frac{m}{7}$は$m÷7$のことだよ。',
 };
@@ -82,7 +82,7 @@ const POWERS: Convention = {
     [/=.*\(/, '負の数や分数は、全体に指数がつくように、かっこで囲むよ。'],
   ],
   reason:
-    '指数は、すぐ左の数にだけつく約束だから、かっこがないと符号や分母がくり返されないんだ。',
+    '同じ数のかけ算を短く書く約束が、累乗だよ。指数はすぐ左の数やかっこにだけつくから、くり返す部分がひと目でわかるんだ。',
   takeaway: '指数は、同じ数をかけ合わせた個数。',
   example: '$10×10×10$は、10が3個だから$10^3$と書くよ。',
 };
@@ -136,7 +136,9 @@ function buildNotationDraft(
     mistakes: [
       {
         name: '符号の書き落とし',
-        answerText: `$${getValue(expression).neg()}$`,
+        answerText: getValue(expression).hasMinusSign
+          ? `$${getValue(expression).neg()}$`
+          : buildAnswer(result).text,
         hint: 'マイナスの符号は省けないよ。もとの式と見くらべよう。',
       },
     ],

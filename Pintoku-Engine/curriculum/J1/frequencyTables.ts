@@ -18,6 +18,36 @@ const PATTERN = new RegExp(
 const SUBJECT_PATTERN =
   /^[一-鿿ァ-ー]+(?:投げ|とび)?(?:の[一-鿿]+)?さ?が|階級|度数|全体|生徒|人数|児童|記録|[人数個]|小数で|何|いますか|投げた|だった/;
 
+const PROSE_CLASS = String.raw`(?:[\d.]+[^\d.,]{0,2}以上)?[\d.]+[^\d.,]{0,2}未満が\d+人`;
+const PROSE_PATTERN = new RegExp(
+  `^(?<description>.*?),(?<classes>(?:${PROSE_CLASS},?){3,12})(?:でした|であった|だった|です|である)。(?:階級値を使って,?)?(?<request>.+)$`,
+);
+
+/** Rewrites classes listed in a sentence as a table. An open first class starts at 0 when that makes it as wide as the next. */
+function condenseProse(sentence: string): string {
+  const {description, classes, request} =
+    PROSE_PATTERN.exec(sentence)?.groups ?? {};
+  if (!classes) {
+    return sentence;
+  }
+  const total = getSum(classes.match(/\d+(?=人)/g)!.map(Number));
+  const closed = classes.replace(
+    /^(\d+)([^\d.,]{0,2})未満/,
+    (match, high, unit) =>
+      classes.includes(`以上${2 * Number(high)}${unit}未満`)
+        ? `0${unit}以上${match}`
+        : match,
+  );
+  return /\d/.test(
+    description.replace(
+      new RegExp(String.raw`(?<!\d)${total}人|1(?:日|週間|か月)`, 'g'),
+      '',
+    ),
+  )
+    ? sentence
+    : `度数分布表で,度数は${closed.replaceAll('人', '')}です。${request}`;
+}
+
 interface FrequencyClass {
   low: number;
   high: number;
@@ -231,7 +261,7 @@ export const frequencyTables = defineUnit({
   },
 
   recognizeProblem({sentence}) {
-    const groups = PATTERN.exec(sentence)?.groups;
+    const groups = PATTERN.exec(condenseProse(sentence))?.groups;
     if (!groups) {
       return null;
     }
@@ -258,7 +288,7 @@ export const frequencyTables = defineUnit({
     steps,
     answer,
   }) {
-    const draw = (marked: FrequencyClass[]): Figure => ({
+    const drawFigure = (marked: FrequencyClass[]): Figure => ({
       type: 'table',
       hasHeaderRow: true,
       rows: [
@@ -270,7 +300,7 @@ export const frequencyTables = defineUnit({
         ),
       ],
     });
-    const figure = draw(selected);
+    const figure = drawFigure(selected);
     return {
       grade: /相対|累積|最頻値|平均/.test(request) ? 'J1' : 'E6',
       hints: [
@@ -278,7 +308,7 @@ export const frequencyTables = defineUnit({
           title: '階級と度数',
           body: `${request.includes('累積') ? '累積は、最初の階級からその階級までの合計だよ。' : '度数は、その階級に入る値の個数だよ。'}\nどの階級を見ればいいかな。`,
           narration: '聞かれている言葉に線をひいて、表と見くらべよう。',
-          figure: draw([]),
+          figure: drawFigure([]),
         },
         {
           title: '言葉の意味',

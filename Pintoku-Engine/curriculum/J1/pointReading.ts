@@ -40,7 +40,7 @@ export const pointReading = defineUnit({
       [x, 0],
       [x, y],
     ];
-    const draw = (legCount: number): Figure => ({
+    const drawFigure = (legCount: number): Figure => ({
       type: 'coordinatePlane',
       xRange: [-limit, limit],
       yRange: [-limit, limit],
@@ -58,13 +58,13 @@ export const pointReading = defineUnit({
           title: '座標の順番',
           body: '座標は、横と縦のどちらを先に書くんだったかな。',
           narration: '点の位置は、2つの数の組で表すよ。',
-          figure: draw(0),
+          figure: drawFigure(0),
         },
         {
           title: '向きと符号',
           body: `原点から点${name}へは、正と負のどちらの向きに進むかな。`,
           narration: '軸の矢印の向きが、正の向きだよ。',
-          figure: draw(2),
+          figure: drawFigure(2),
         },
       ],
       steps: [
@@ -73,14 +73,14 @@ export const pointReading = defineUnit({
           body: `右が正、左が負だから、$x$座標は$${x}$だね。`,
           narration: 'まず、横の位置を読むよ。',
           reason: '横の軸は、右へ行くほど大きくなる数直線だからだよ。',
-          figure: draw(1),
+          figure: drawFigure(1),
         },
         {
           title: '$y$座標',
           body: '上が正、下が負だよ。\n$y$座標は□',
           narration: '次に、縦の位置を読もう。',
           reason: '縦の軸は、上へ行くほど大きくなる数直線だからだよ。',
-          figure: draw(2),
+          figure: drawFigure(2),
         },
       ],
       blank: {text: `$${y}$`, values: [`${y}`]},
@@ -89,7 +89,7 @@ export const pointReading = defineUnit({
         check: '点から2つの軸へ垂線をひくと、同じめもりに着くね。',
         takeaway: '座標は、横、縦の順に書くよ。',
         narration: `答えは、$x$座標が$${x}$、$y$座標が$${y}$だよ。`,
-        figure: draw(2),
+        figure: drawFigure(2),
       },
       mistakes: [
         {

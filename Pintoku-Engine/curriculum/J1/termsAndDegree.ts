@@ -22,6 +22,8 @@ interface TermQuestion {
   asksTerms: boolean;
   /** The terms whose coefficients are asked for. Without these or `asksTerms`, the degree is asked for. */
   coefficientTerms: Polynomial[];
+  /** 次式 when the question is 「何次式」. */
+  degreeUnit: string;
 }
 
 function getTermCoefficient(term: Polynomial): Polynomial {
@@ -33,16 +35,17 @@ function describeRequest({
   terms,
   asksTerms,
   coefficientTerms,
+  degreeUnit,
 }: TermQuestion) {
   const {degree, letters} = getValue(expression);
   if (!asksTerms && coefficientTerms.length === 0) {
     return {
       hint: `次数は、かけられている文字の個数だよ。$${terms[0]}$には、文字が何個かけられているかな。`,
       rule: '次数は、かけられている文字の個数。項がいくつかあるときは、いちばん大きい次数が式の次数になる。\n次数は □',
-      answer: buildAnswer(degree),
+      answer: buildAnswer(degree, degreeUnit),
       mistake: {
         name: '文字の種類の数を次数とする',
-        answerText: `${letters.length}`,
+        answerText: `${letters.length}${degreeUnit}`,
         hint: '文字の種類ではなく、1つの項でかけられている個数を数えるよ。',
       },
       takeaway: '次数は、1つの項でかけられている文字の個数。',
@@ -72,7 +75,8 @@ function describeRequest({
 const termQuestion = defineQuestion<TermQuestion>({
   trigger: /項[をとは]|係数|次数|何次式/,
   readQuestion(reader) {
-    const asksDegree = reader.takeMatch(/次数|何次式/) !== null;
+    const degreeRequest = reader.takeMatch(/次数|何(次式)/);
+    const asksDegree = degreeRequest !== null;
     const letterPart = reader.takeValue(
       '(?<=[,のでて])((?:[a-z](?:\\^\\d)?)+)の係数',
     );
@@ -104,6 +108,7 @@ const termQuestion = defineQuestion<TermQuestion>({
         terms,
         asksTerms,
         coefficientTerms,
+        degreeUnit: degreeRequest?.[1] ?? '',
       }
     );
   },

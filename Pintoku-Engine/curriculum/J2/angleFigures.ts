@@ -182,7 +182,7 @@ export const angleFigures = defineUnit({
     const steps = chain.filter(known => known.relation);
     const target = steps.at(-1)!;
     const givenCount = chain.length - steps.length;
-    const draw = (knownCount: number, step?: KnownAngle) =>
+    const drawStep = (knownCount: number, step?: KnownAngle) =>
       drawFigure(figure, {...solution, chain}, knownCount, step);
     const formatName = ({angle}: KnownAngle) =>
       `${angle.endsWith(REFLEX) ? '大きいほうの' : ''}${isElementary ? '角' : '∠'}${angle === target.angle ? figure.target.points : angle.slice(0, 3)}`;
@@ -215,13 +215,13 @@ export const angleFigures = defineUnit({
           body: `わかっている角を図に書きこもう。\n${formatName(target)}は、直角より大きそうかな、小さそうかな。`,
           narration:
             'まず、求める角の場所をたしかめて、大きさの見当をつけよう。',
-          figure: draw(givenCount),
+          figure: drawStep(givenCount),
         },
         {
           title: firstWording.title,
           body: `${formatName(steps[0])}に目をつけよう。\n「${firstWording.title}」で、どんなことが言えるかな。`,
           narration: '色のついた角どうしに、どんな関係があるか考えよう。',
-          figure: draw(givenCount, steps[0]),
+          figure: drawStep(givenCount, steps[0]),
         },
       ],
       steps: steps.map(step => {
@@ -238,7 +238,7 @@ export const angleFigures = defineUnit({
           reason,
           body: `${premise}${statement}\n${formatName(step)}は、${hasOperation(calculation) ? `$${calculation}=${result}°$` : `${result}°`}`,
           narration: `色のついた角を見てね。${statement}${step === target ? '求める角は何度になるかな。' : `これで${step.degrees}°とわかったね。`}`,
-          figure: draw(chain.indexOf(step) + Number(step !== target), step),
+          figure: drawStep(chain.indexOf(step) + Number(step !== target), step),
         };
       }),
       answer: buildAnswer(target.degrees, '°'),

@@ -69,7 +69,7 @@ export const boxPlotReading = defineUnit({
     const [high, low] = indexes.map(index => values[index]);
     const isSpread = indexes.length > 1;
     const result = roundDecimal(high - (low ?? 0));
-    const draw = (hasNames: boolean): Figure => ({
+    const drawFigure = (hasNames: boolean): Figure => ({
       type: 'boxPlot',
       marks: values.map((value, index) => ({
         value,
@@ -85,13 +85,13 @@ export const boxPlotReading = defineUnit({
           title: '5つの値',
           body: '箱ひげ図の5つの区切りは、それぞれ何を表していたかな。',
           narration: 'データを小さい順にならべて、4つに等しく分けた図だよ。',
-          figure: draw(false),
+          figure: drawFigure(false),
         },
         {
           title: statistic,
           body: `${statistic}は、図のどの部分に表れるかな。`,
           narration: '色のついたところに注目しよう。',
-          figure: draw(true),
+          figure: drawFigure(true),
         },
       ],
       steps: [
@@ -103,7 +103,7 @@ export const boxPlotReading = defineUnit({
             : 'その位置の値を読もう。',
           reason:
             '左から順に、最小値、3つの四分位数、最大値をかいた図だからだよ。',
-          figure: draw(true),
+          figure: drawFigure(true),
         },
       ],
       answer: buildAnswer(result, unit),

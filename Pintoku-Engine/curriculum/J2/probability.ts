@@ -27,6 +27,27 @@ const SPELLINGS: [RegExp, string][] = [
   [/サイコロ/g, 'さいころ'],
   [/コイン/g, '硬貨'],
   [/ジャンケン/g, 'じゃんけん'],
+  [/([赤白青黒黄緑])(?:い|色?の)?(?:碁石|ボール|ビー玉|おはじき)/g, '$1玉'],
+  [/(?:ビンゴの玉|碁石|ボール)/g, '玉'],
+  [/絵札\(J,Q,K\)/g, '絵札'],
+  [/(?<=[,。])(?:それ|[引ひ]いたカード|取り出した[玉球])が(?=[^\d同異])/g, ''],
+  [/(?<=[,。])1回目と2回目[にで](?=同じ)/g, ''],
+  [/1回じゃんけんを/g, 'じゃんけんを1回'],
+  [
+    /[ただし,]*(?:\d人の)?(?:どの手の|グー,チョキ,パーの)出し方[はも]同様に確からしい(?:もの)?と(?:する|します)/g,
+    '',
+  ],
+  [/(?<=[A-E])(?:さん|君|くん)/g, ''],
+  // Two players' dice are told apart as a large and a small die are.
+  [
+    /^([兄弟姉妹A-B])と([兄弟姉妹A-B])が,?さいころを1回ずつ投げ(?:る。|ます。|るとき,)\1の(?:出した)?目が,?\2の(?:出した)?目より/g,
+    '大小2つのさいころを投げるとき,大きいさいころの目が小さいさいころの目より',
+  ],
+  // 「偶数なら景品がもらえる。景品がもらえる確率」 asks about the condition.
+  [
+    /投げ(?:て)?,([^,。]+?)(?:なら|ならば|のとき),?([^,。]+)。\2確率/g,
+    '投げるとき,$1になる確率',
+  ],
   [/あた(?=[りるら])|当(?=り)/g, '当た'],
   [/外れ|ハズレ/g, 'はずれ'],
   [/,?次の(?:確率を求め|問いに答え)なさい。?/g, '。'],
@@ -197,7 +218,9 @@ function buildTotalDraft(question: ProbabilityQuestion): ExplanationDraft {
         listOutcomes(experiment).filter(([first]) => first === item).length,
     )
     .filter(Boolean);
-  const swappedMode = experiment.mode === 'unordered' ? 'ordered' : 'unordered';
+  const swappedMode = (
+    {ordered: 'unordered', unordered: 'ordered', repeated: 'repeated'} as const
+  )[experiment.mode];
   return {
     ...draft,
     topic: '場合の数',

@@ -79,7 +79,7 @@ export const parallelCuts = defineUnit({
         ]),
       )
       .filter(candidate => candidate.every(name => lengths.get(name)?.gt(0)));
-    const solve = (segments: string[]) =>
+    const solveProportion = (segments: string[]) =>
       lengths
         .get(segments[1])!
         .mul(lengths.get(segments[2])!)
@@ -87,14 +87,16 @@ export const parallelCuts = defineUnit({
     return names &&
       units.size === 1 &&
       !lengths.has(target) &&
-      others.every(other => solve(other).equals(solve(names)))
+      others.every(other =>
+        solveProportion(other).equals(solveProportion(names)),
+      )
       ? {
           lines,
           lengths,
           names,
           target,
           unit: [...units][0],
-          result: solve(names),
+          result: solveProportion(names),
           isCrossing: Boolean(crossing),
         }
       : null;
@@ -133,7 +135,7 @@ export const parallelCuts = defineUnit({
         ]),
       ),
     );
-    const draw = (marked: string[]): Figure => ({
+    const drawFigure = (marked: string[]): Figure => ({
       type: 'geometry',
       elements: [
         ...levels
@@ -167,7 +169,7 @@ export const parallelCuts = defineUnit({
         })),
       ],
     });
-    const figure = draw([...names, target]);
+    const figure = drawFigure([...names, target]);
     return {
       hints: [
         {
@@ -176,13 +178,13 @@ export const parallelCuts = defineUnit({
             ? '向かい合う2つの三角形には、どんな関係があるかな。'
             : '平行線で区切られた線分の比には、どんな性質があったかな。',
           narration: '平行線があると、等しい比が見つかるよ。',
-          figure: draw([]),
+          figure: drawFigure([]),
         },
         {
           title: '対応する線分',
           body: `${names[0]}と${names[1]}の比に等しいのは、どの線分の比かな。`,
           narration: '同じ位置にある線分を、同じ順に見ていこう。',
-          figure: draw(names.slice(0, 2)),
+          figure: drawFigure(names.slice(0, 2)),
         },
       ],
       steps: [

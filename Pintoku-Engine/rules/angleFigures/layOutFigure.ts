@@ -200,13 +200,13 @@ function createInitialLayout(figure: AngleFigure, seed: number): Layout {
         ? placeOnCircle(Math.PI * pickOffset(), 2)
         : [pickOffset(), 0];
   }
-  const interpolate = (from: string, to: string, share: number) =>
+  const interpolatePoint = (from: string, to: string, share: number) =>
     layout[from]?.map(
       (value, axis) => value + share * ((layout[to]?.[axis] ?? 0) - value),
     ) as [number, number];
   for (const [first, middle, last] of alignments) {
-    layout[middle] ??= interpolate(first, last, 0.5 + 0.3 * pickOffset());
-    layout[last] ??= interpolate(first, middle, 1.45);
+    layout[middle] ??= interpolatePoint(first, last, 0.5 + 0.3 * pickOffset());
+    layout[last] ??= interpolatePoint(first, middle, 1.45);
   }
   listPointNames(figure).forEach(
     point => (layout[point] ??= [pickOffset(), pickOffset()]),

@@ -19,20 +19,20 @@ export const REFLEX = '*';
 /** In degrees; a layout is more exact than this. */
 export const ANGLE_TOLERANCE = 0.3;
 
-const relate = (
+const relateAngles = (
   theorem: Theorem,
   angles: string[],
   coefficients: number[],
   total = 0,
 ): Relation => ({theorem, angles, coefficients, total});
-const equate = (theorem: Theorem, ...angles: string[]) =>
-  relate(
+const equateAngles = (theorem: Theorem, ...angles: string[]) =>
+  relateAngles(
     theorem,
     angles,
     angles.map((_, index) => (index === 0 ? -1 : 1)),
   );
 const addUp = (theorem: Theorem, total: number, ...angles: string[]) =>
-  relate(
+  relateAngles(
     theorem,
     angles,
     angles.map(() => 1),
@@ -116,7 +116,7 @@ function listPointRelations(
       ...lines.flatMap(([a, b]) => [
         ...lines.flatMap(line =>
           listRotations(line).map(([c, d]) =>
-            equate('vertical', a + vertex + c, b + vertex + d),
+            equateAngles('vertical', a + vertex + c, b + vertex + d),
           ),
         ),
         ...ends.map(c =>
@@ -143,7 +143,7 @@ function listPointRelations(
         return [
           addUp('fullTurn', 360, ...listAngles(triple)),
           ...listRotations(triple).map(order =>
-            equate('parts', ...listAngles(order)),
+            equateAngles('parts', ...listAngles(order)),
           ),
         ];
       }),
@@ -180,18 +180,18 @@ function listPolygonRelations(
       addUp('triangle', 180, ...listCorners(triangle)),
       ...listRotations(triangle).flatMap(([a, b, c]) => [
         ...listExteriors(b + a + c).map(exterior =>
-          equate('exterior', exterior, a + b + c, a + c + b),
+          equateAngles('exterior', exterior, a + b + c, a + c + b),
         ),
         ...(areEqual(a, b, c)
           ? [
-              equate('baseAngles', a + b + c, a + c + b),
+              equateAngles('baseAngles', a + b + c, a + c + b),
               ...[a + b + c, a + c + b].map(base =>
-                relate('apex', [b + a + c, base], [1, 2], 180),
+                relateAngles('apex', [b + a + c, base], [1, 2], 180),
               ),
             ]
           : []),
         ...(areEqual(a, b, c) && areEqual(b, a, c)
-          ? [relate('regular', [b + a + c], [3], 180)]
+          ? [relateAngles('regular', [b + a + c], [3], 180)]
           : []),
       ]),
     ]),
@@ -200,7 +200,7 @@ function listPolygonRelations(
       .flatMap(quadrilateral => [
         addUp('polygon', 360, ...listCorners(quadrilateral)),
         ...listRotations(quadrilateral).map(order =>
-          equate('dent', ...listCorners(order)),
+          equateAngles('dent', ...listCorners(order)),
         ),
       ]),
     ...(corners.length > 4 ? [addUp('polygon', interiorSum, ...corners)] : []),
@@ -209,7 +209,7 @@ function listPolygonRelations(
       : []),
     ...(figure.isRegular
       ? corners.map(corner =>
-          relate('regular', [corner], [corners.length], interiorSum),
+          relateAngles('regular', [corner], [corners.length], interiorSum),
         )
       : []),
   ];
@@ -225,7 +225,7 @@ function listCircleRelations(
     return inscribed
       .flatMap(angle => [
         ...inscribed.flatMap(other => [
-          equate('sameArc', angle, other),
+          equateAngles('sameArc', angle, other),
           addUp('cyclic', 180, angle, other),
         ]),
         ...(center === ''
@@ -233,7 +233,7 @@ function listCircleRelations(
           : isStraight(central)
             ? [addUp('diameter', 90, angle)]
             : [central, central + REFLEX].map(side =>
-                relate('central', [side, angle], [1, -2]),
+                relateAngles('central', [side, angle], [1, -2]),
               )),
       ])
       .concat(
@@ -255,17 +255,17 @@ function listParallelRelations(
     const [upperBend, lowerBend] = figure.freePoints;
     return firstRays.flatMap(([p, a]) =>
       secondRays.flatMap(([q, b]) => [
-        equate('alternate', a + p + q, p + q + b),
+        equateAngles('alternate', a + p + q, p + q + b),
         addUp('interior', 180, a + p + q, p + q + b),
         ...[...extendLine(figure, p + q)].map(end =>
-          equate('corresponding', a + p + end, b + q + end),
+          equateAngles('corresponding', a + p + end, b + q + end),
         ),
         ...points.flatMap(bend => [
-          equate('bend', p + bend + q, a + p + bend, b + q + bend),
+          equateAngles('bend', p + bend + q, a + p + bend, b + q + bend),
         ]),
         ...(lowerBend
           ? [
-              relate(
+              relateAngles(
                 'zigzag',
                 [
                   p + upperBend + lowerBend,
@@ -304,7 +304,7 @@ function listIncenterRelations(
               isBisected(a + c + point, b + c + point),
           )
           .map(point =>
-            relate('incenter', [b + point + c, b + a + c], [2, -1], 180),
+            relateAngles('incenter', [b + point + c, b + a + c], [2, -1], 180),
           ),
       )
     : [];
@@ -329,10 +329,14 @@ export function listRelations(figure: AngleFigure, layout: Layout): Relation[] {
     extendLine(figure, angle.slice(1)).includes(angle[0]);
   return [
     ...figure.equalAngles.flatMap(([first, second]) => [
-      equate('stated', first, second),
+      equateAngles('stated', first, second),
       ...(first[1] + first[2] === second[1] + second[0]
         ? [first, second].map(half =>
-            relate('bisector', [first.slice(0, 2) + second[2], half], [1, -2]),
+            relateAngles(
+              'bisector',
+              [first.slice(0, 2) + second[2], half],
+              [1, -2],
+            ),
           )
         : []),
     ]),

@@ -49,9 +49,10 @@ function buildRoundSteps(
   const bringing = next
     ? `${isAppended ? '0をつけたして' : `${digits[next.digitIndex]}を`}おろして${next.partialDividend}。`
     : '';
-  const bringingReason = next
-    ? `残りは${formatPlaceUnit(exponent - 1)}にくずすと${next.partialDividend}こ分になって、また分けられるんだ。`
-    : '';
+  const bringingReason =
+    next && remainder > 0
+      ? `残りは${formatPlaceUnit(exponent - 1)}にくずすと${next.partialDividend}こ分になって、また分けられるんだ。`
+      : '';
   const pointNote =
     exponent < 0 && roundIndex === 0
       ? '商がたたない位に0を書き、小数点をうとう。'

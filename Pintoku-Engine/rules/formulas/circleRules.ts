@@ -34,7 +34,7 @@ export function createCircleAreaRule(target: string): FormulaRule {
     target,
     formula: 'π×r^2',
     hint: '半径<r>の円の面積は、どんな式で求められたかな。',
-    body: `[${target}]は、半径<r>の円の面積。半径×半径×円周率で、円周率は$\\pi$のまま書くよ。`,
+    body: '半径<r>の円の面積だから、半径×半径×円周率で求められる。円周率は$\\pi$のまま書くよ。',
     narration: '3.14をかける代わりに、文字のパイをつけておけばいいんだね。',
     reason:
       '円を細かく切ってならべると、縦が半径、横が円周の半分の長方形になるからだよ。',

@@ -1,9 +1,11 @@
 import {parseExpression, stripDecorations} from '@pintoku/common';
+import Fraction from 'fraction.js';
 import type {
   Answer,
   ExplanationDraft,
   StepDraft,
 } from '../../explanation/types';
+import {formatKanjiNumeral} from '../../math/kanjiNumerals';
 import {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
 import type {Problem} from '../../problem/types';
@@ -32,6 +34,14 @@ function hasOperation(formula: string): boolean {
   return /\W/.test(formula);
 }
 
+/** Textbooks write 十二角形, not 12角形. */
+function spellPolygonNames(markup: string): string {
+  return markup.replace(
+    /(\$?)(\d+)\1(?=角形)/g,
+    (_, _delimiter, digits: string) => formatKanjiNumeral(new Fraction(digits)),
+  );
+}
+
 /** Words one solution of a model. */
 class ModelWriter {
   constructor(
@@ -52,9 +62,12 @@ class ModelWriter {
     values = this.solution.values,
   ): string {
     const value = values[letter];
-    return (
-      formatValue(this.getUnit(letter) === '°' ? value.withDecimals() : value) +
-      this.getUnit(letter)
+    const unit = this.getUnit(letter);
+    const printed = unit === '°' ? value.withDecimals() : value;
+    return spellPolygonNames(
+      formatValue(
+        unit && value.terms.length > 1 ? printed.toOperand() : printed,
+      ) + unit,
     );
   }
 
@@ -64,13 +77,14 @@ class ModelWriter {
   }
 
   private fillText(template: string): string {
-    return template
+    const text = template
       .replace(/<(=?)([^>]+)>/g, (_, showsWorking: string, formula: string) =>
         showsWorking
           ? this.formatWorking(formula)
           : `$${evaluateFormula(formula, this.solution.values)}$`,
       )
       .replace(/\[(\w+)\]/g, (_, key: string) => this.solution.names[key]);
+    return spellPolygonNames(text);
   }
 
   /** The figure after `stepCount` rules, with `targets` still open. */
@@ -200,7 +214,9 @@ class ModelWriter {
           known && rule.formula && evaluateFormula(rule.formula, known);
         return value ? {...known, [rule.target]: value} : null;
       }, values);
-      return mistake && mistaken
+      return mistake &&
+        mistaken &&
+        asked.every(letter => mistaken[letter].compare(0) > 0)
         ? [
             {
               name: mistake.name,
@@ -227,6 +243,9 @@ class ModelWriter {
       .map(letter => this.formatQuantity(letter))
       .join('と');
     const askedNames = asked.map(letter => names[letter]).join('と');
+    const facts = Object.keys(givens).map(
+      letter => `${names[letter]}は${this.formatQuantity(letter)}`,
+    );
     const route = plan.map(rule => names[rule.target]);
     return {
       topic,
@@ -255,11 +274,7 @@ class ModelWriter {
       bindings: last.equation && [{x: `${values[last.target]}`}],
       mistakes: this.listMistakes(),
       simplerExplanations: [
-        `まず自分で図をかいて、${Object.keys(givens)
-          .map(letter => `${names[letter]}の${this.formatQuantity(letter)}`)
-          .join(
-            '、',
-          )}を書きこもう。そこから${route.join('、次に')}を求めるよ。`,
+        `わかっていることを書き出そう。${facts.join('、')}だね。ここから${route.length > 1 ? `${route.join('、')}の順に、1つずつ` : `${route[0]}を`}求めるよ。`,
         this.fillText(simplerExplanation),
       ],
       alternativeMethod: this.fillText(alternativeMethod),

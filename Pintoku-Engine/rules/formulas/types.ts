@@ -51,7 +51,7 @@ export interface Reading {
   names: Record<string, string>;
   /** Overrides the length unit. */
   unit?: string;
-  /** Stands before the answer's value: the 正 of 正12角形. */
+  /** Stands before the answer's value: the 正 of 正十二角形. */
   answerPrefix?: string;
 }
 

@@ -6,7 +6,7 @@ import {
 
 /** 底面の辺 is a part of a part, and 面は何ですか asks for a name. */
 const OTHER_QUESTION_PATTERN =
-  /[面辺点](?:の|には?),?(?:[底側]?面|辺|頂点)|[面辺点]は何です/;
+  /(?:[面辺点]|かど)(?:の|には?),?(?:[底側]?面|辺|頂点|対角線)|[面辺点]は何です/;
 
 /** "How many faces, edges and vertices does this shape have?", with the parts in the order asked. */
 export function readPartCountQuestion(

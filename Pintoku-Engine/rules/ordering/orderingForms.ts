@@ -124,6 +124,7 @@ export function buildOrderingEnd(
     smallest: 'いちばん小さいのは □',
     largest: 'いちばん大きいのは □',
   }[request];
+  const hasNegative = items.some(item => getSortKey(item, false) < 0);
   const approximations = ascending.map(item =>
     Number(getSortKey(item, isByMagnitude).toFixed(3)),
   );
@@ -132,9 +133,11 @@ export function buildOrderingEnd(
     steps: [
       {
         title: '数直線にならべる',
-        body: `${isByMagnitude ? '絶対値は0からの距離だから、0から遠い数ほど大きい。' : '数直線では、右にある数ほど大きい。負の数は、絶対値が大きいほど左にくるよ。'}\n${question}`,
+        body: `${isByMagnitude ? '絶対値は0からの距離だから、0から遠い数ほど大きい。' : `数直線では、右にある数ほど大きい。${hasNegative ? '負の数は、絶対値が大きいほど左にくるよ。' : ''}`}\n${question}`,
         narration: '0の位置を基準にして、それぞれの点がどこにあるかを見よう。',
-        reason: `負の数は「0よりどれだけ小さいか」を表している。$${formatLatex(items[0])}$も、0からの向きと距離で位置が決まるんだ。`,
+        reason: isByMagnitude
+          ? `絶対値では向きを考えないから、$${formatLatex(items[0])}$も$${formatLatex(items[1])}$も、0からどれだけはなれているかだけでくらべるんだ。`
+          : `数直線は、右へ進むほど数が大きくなるように作ってあるね。だから$${formatLatex(items[0])}$と$${formatLatex(items[1])}$も、どちらが右にあるかで大小が決まるんだ。`,
         figure: buildOrderingLine(ordering),
       },
     ],
@@ -143,7 +146,7 @@ export function buildOrderingEnd(
       result: isPair
         ? `$${items.map(formatLatex).join(answer.text)}$`
         : answer.text,
-      check: `${isByMagnitude ? '絶対値' : 'およその値'}は、小さい順に${formatList(approximations)}`,
+      check: `${isByMagnitude ? '絶対値は、小さい順に' : '数直線での位置は、左から'}${formatList(approximations)}`,
       takeaway,
       narration: `数直線のならび方と合っていたかな。${takeaway}`,
     },

@@ -1,4 +1,9 @@
-import {formatLatex, parseExpression, type Expression} from '@pintoku/common';
+import {
+  formatLatex,
+  parseExpression,
+  stripDecorations,
+  type Expression,
+} from '@pintoku/common';
 import {addBrackets} from '../../math/Polynomial';
 import {markLatex, markTerms, type MarkName} from '../algebra/display';
 import {
@@ -110,16 +115,16 @@ export function applyRule(
     }
     if (node.type === 'group') {
       const inner = visitSum(node.inner, true);
-      const enclose = (latex: string) => ({
+      const encloseLatex = (latex: string) => ({
         ...node,
         inner: createLatexNode(latex),
       });
       if (position === 'factor' || !/^@\d+@$/.test(inner)) {
-        return enclose(inner);
+        return encloseLatex(inner);
       }
       // The brackets go with their content, so that (5−3) becomes 2 rather than (2).
       const site = sites.at(-1)!;
-      site.before = formatLatex(enclose(site.before));
+      site.before = formatLatex(encloseLatex(site.before));
       site.position = 'divisor';
       return createLatexNode(inner);
     }
@@ -179,12 +184,21 @@ export function applyRule(
           fitToPosition(change[line] ?? change.after, position),
         )
       : undefined;
+  // In (a+b)−(c+d) the slide is about the second bracket, where a mistake is possible.
+  const mainSite =
+    sites.find(
+      ({change: {mistaken, after}}) =>
+        mistaken && stripDecorations(mistaken) !== stripDecorations(after),
+    ) ?? sites[0];
   return {
     before: fillTemplate(site => site.before),
     working: formatLine('working'),
     after: formatLine('after')!,
     mistaken: formatLine('mistaken'),
-    source: sites[0].source,
-    values: sites[0].change.values,
+    source: mainSite.source,
+    values: mainSite.change.values,
+    otherParts: sites
+      .filter(site => site !== mainSite)
+      .map(({source, change}) => ({source, values: change.values})),
   };
 }

@@ -22,12 +22,12 @@ function defineExpansionRule(expandPair: ExpandPair): RewriteRule {
       }
       const prefix = formatMultiplier(product.multiplier);
       const suffix = sums.slice(2).map(formatLatex).map(addBrackets).join('');
-      const enclose = (latex: string) =>
+      const encloseLatex = (latex: string) =>
         prefix || suffix ? prefix + addBrackets(latex) + suffix : latex;
       return {
-        working: change.working && enclose(change.working),
-        after: enclose(change.after),
-        mistaken: change.mistaken && enclose(change.mistaken),
+        working: change.working && encloseLatex(change.working),
+        after: encloseLatex(change.after),
+        mistaken: change.mistaken && encloseLatex(change.mistaken),
         values: change.values,
       };
     },

@@ -8,6 +8,7 @@ import {
 import type {Mistake, SlideDraft, StepDraft} from '../../explanation/types';
 import {getValue} from '../../math/evaluatePolynomial';
 import {Polynomial} from '../../math/Polynomial';
+import {measureBodyLength} from '../../verification/textLength';
 import {catchRejection} from '../algebra/catchRejection';
 import {createBinding, formatAssignments} from '../algebra/display';
 import {buildWorkingFigure, stackFigures} from '../arithmetic/figures';
@@ -21,6 +22,8 @@ import {ROOT_WORDING} from './wording/rootWording';
 
 /** In characters of notation; a longer line is not legible on a phone. */
 const MAX_LINE_LENGTH = 44;
+/** In full-width characters; it leaves room in the body for one line of notation. */
+const MAX_PROSE_LENGTH = 110;
 
 const WORDING_BY_RULE = {
   ...NUMBER_WORDING,
@@ -52,13 +55,26 @@ function listWorkingLines({working}: NamedRewrite): string[] {
   return working && fitsOneLine(working) ? [working] : [];
 }
 
+/** Adds to `body` a sentence on each other part that the rewrite changes, as far as they fit. */
+function describeOtherParts(rewrite: NamedRewrite, body: string): string {
+  return (rewrite.otherParts ?? []).reduce((text, part) => {
+    const {summary = `$${formatLatex(part.source)}$も、同じように計算する。`} =
+      describeRewrite({...rewrite, ...part});
+    const extended = `${text}\n${summary}`;
+    return text.includes(summary) ||
+      measureBodyLength(extended) > MAX_PROSE_LENGTH
+      ? text
+      : extended;
+  }, body);
+}
+
 function buildStep(rewrite: NamedRewrite, resultLines: string[]): StepDraft {
   const {title, body, narration, reason, buildPicture} =
     describeRewrite(rewrite);
   const picture = buildPicture?.(resultLines.length === 0, false);
   return {
     title,
-    body,
+    body: describeOtherParts(rewrite, body),
     narration,
     reason,
     figure: stackFigures(
@@ -86,7 +102,7 @@ export function buildStepsToBlank(rewrites: NamedRewrite[]): StepDraft[] {
   const question = fitsOneLine(lastLine)
     ? `$${lastLine}=\\square$`
     : '答えは$\\square$';
-  const {finish, reason, buildPicture} = describeRewrite(last);
+  const {finish, buildPicture} = describeRewrite(last);
   if (working && finish && rewrites.length <= 2) {
     return [
       ...steps,
@@ -95,7 +111,7 @@ export function buildStepsToBlank(rewrites: NamedRewrite[]): StepDraft[] {
         title: '仕上げの計算',
         body: `${finish}\n${question}`,
         narration: 'ここまでくれば、あと一歩だよ。最後は自分で計算してみよう。',
-        reason,
+        reason: `$${stripDecorations(working)}$は、もとの式と値が同じで、まだ計算が残っている形だよ。答えは、これ以上簡単にできない形で書くんだ。`,
         figure: buildPicture?.(true, false),
       },
     ];
@@ -168,7 +184,10 @@ export function getRewriteLesson(rewrites: NamedRewrite[]): Lesson {
   return (
     wordings.find(wording => wording.lesson)?.lesson ?? {
       takeaway: '答えは、いちばん簡単な形で書こう。',
-      simplerExplanations: [wordings[0].reason, wordings[0].hints[1]],
+      simplerExplanations: wordings[0].hints.map(
+        (hint, index) =>
+          ['1つずつ考えよう。', 'ここだけ考えてみよう。'][index] + hint,
+      ),
       alternativeMethod:
         '符号だけを先に決めて、そのあとで数の部分を計算してもいいよ。',
     }

@@ -29,6 +29,8 @@ export interface Rewrite {
   /** The first part that changed, and the values of its Change. */
   source: Expression;
   values: Polynomial[];
+  /** The other parts that the rule changed at the same time. */
+  otherParts?: Pick<Rewrite, 'source' | 'values'>[];
 }
 
 /** No text gives the result of the rewrite, since any rewrite may be the last. */
@@ -36,6 +38,8 @@ export interface RewriteWording {
   title: string;
   /** What is done and why it is allowed or useful. */
   body: string;
+  /** One sentence for this part when `body` has described another one. */
+  summary?: string;
   narration: string;
   reason: string;
   /** The first hint's title. */

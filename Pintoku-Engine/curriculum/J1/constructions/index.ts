@@ -86,8 +86,6 @@ function buildConstructionDraft({
     ],
   });
   const figure = buildFigure(strokes.length);
-  const reason =
-    'コンパスでかいた円の上の点は、どれも中心から同じ距離にある。目もりを使わずに、等しい長さを作れるからだよ。';
   return {
     hints: [
       {
@@ -104,7 +102,7 @@ function buildConstructionDraft({
       },
     ],
     steps: [
-      ...strokes.map(({title, body, narration}, index) => ({
+      ...strokes.map(({title, body, narration, reason}, index) => ({
         title,
         body,
         narration,
@@ -115,7 +113,7 @@ function buildConstructionDraft({
         title: 'なぜかけるのかな',
         body: `この手順で${goal}がかけるのは、何をしたからかな。あてはまるものを選ぼう。`,
         narration: 'コンパスで等しくした長さが、図のどこにあるかを見なおそう。',
-        reason,
+        reason: `コンパスでとった等しい長さが、${goal}になることの根拠だからだよ。どの長さを等しくしたのかを思い出そう。`,
         figure,
       },
     ],

@@ -14,6 +14,7 @@ interface Stroke {
   title: string;
   body: string;
   narration: string;
+  reason: string;
   elements: GeometryElement[];
 }
 
@@ -67,6 +68,8 @@ function createArcStroke(
     title: '同じ半径の円をかく',
     body: `${centerNames}を中心に、等しい半径の円を交わるようにかく。半径が等しいから、交点はどちらの中心からも同じ距離にある。`,
     narration: '2つの円をかき終わるまで、コンパスの幅を変えないようにしよう。',
+    reason:
+      '円の上の点は、どれも中心から半径の分だけはなれているね。だから半径が等しい2つの円の交点は、どちらの中心からも同じ距離になるんだ。',
     elements,
   };
 }
@@ -98,6 +101,7 @@ export function createBisectorProcedure(
       {
         title: '2つの交点を結ぶ',
         body: `${a}、${b}と2つの交点は、ひし形をつくる。ひし形の対角線だから、この直線は${a}${b}の中点を通り、${a}${b}に垂直になる。`,
+        reason: `${a}と${b}から等しい距離にある点は、どれも垂直二等分線の上にあるよ。直線は2点で決まるから、そういう点を2つ結べばいいんだ。`,
         narration: '作図に使った線は、消さずに残しておこう。',
         elements: [
           buildLineThrough(crossings[0], crossings[1]),
@@ -137,12 +141,14 @@ export function createPerpendicularProcedure(
         title: `${point}を中心に円をかく`,
         body: `${point}を中心とする円をかき、直線との交点を2つとる。どちらも半径の分だけはなれているから、${point}からの距離は等しい。`,
         narration: 'この2点を両はしとする線分を、垂直に2等分すればいいんだね。',
+        reason: `${point}から等しい距離にある2点をとると、その2点の垂直二等分線が${point}を通るからだよ。`,
         elements: feet.flatMap(foot => buildCrossingArcs(foot, [position])),
       },
       createArcStroke('その2点', buildCrossingArcs(crossing, feet)),
       {
         title: `${point}と交点を結ぶ`,
         body: `${point}も交点も、直線上の2点から等しい距離にある。だから結んだ線は垂直二等分線で、もとの直線に垂直になる。`,
+        reason: `直線上の2点から等しい距離にある点は、どれもその垂直二等分線の上にあるよ。${point}と交点がそういう点だから、結べば垂直になるんだ。`,
         narration: '作図に使った線は、消さずに残しておこう。',
         elements: [
           buildLineThrough(position, crossing),
@@ -163,13 +169,24 @@ export function createTangentProcedure(point: string): Procedure {
     ...procedure,
     goal: '接線',
     given: [
-      ...procedure.given,
+      buildSegment(center, ORIGIN),
+      ...buildVertexLabels([ORIGIN], point),
       {kind: 'circle', center, radius: 1.9},
       ...buildVertexLabels([center], 'O'),
     ],
     hints: [
       `円の接線と、接点を通る半径O${point}は、どんな角度で交わるかな。`,
-      procedure.hints[1],
+      `半径O${point}をのばした直線に、${point}を通る垂線をひくには、どうすればいいかな。`,
+    ],
+    strokes: [
+      {
+        title: `半径O${point}をのばす`,
+        body: `接線は、接点を通る半径に垂直。だから半直線O${point}をひいて、${point}を通る垂線を作図すればいい。`,
+        narration: '円の外まで、長めにのばしておこう。',
+        reason: `垂線の作図では、${point}の両側に点をとるからだよ。半径のままでは、円の外側の点がとれないね。`,
+        elements: [buildSegment(ORIGIN, [3, 0])],
+      },
+      ...procedure.strokes,
     ],
   };
 }
@@ -199,6 +216,7 @@ export function createAngleBisectorProcedure(
         title: `${vertex}を中心に円をかく`,
         body: `${vertex}を中心とする円をかき、2辺との交点をとる。この2点は、角を半分に折ると重なる点だね。`,
         narration: '半径は、かきやすい大きさでかまわないよ。',
+        reason: `${vertex}から同じ距離の点を2辺にとっておくと、二等分線をはさんで左右対称な形が作れるからだよ。`,
         elements: [
           {
             kind: 'arc',
@@ -213,6 +231,7 @@ export function createAngleBisectorProcedure(
       {
         title: `${vertex}と交点を結ぶ`,
         body: `ひいた線の両側に、3辺の長さが同じ三角形ができる。2つはぴったり重なるから、${vertex}の角は2等分される。`,
+        reason: `ひいた線で折ると、2辺の上にとった点どうしがぴったり重なるよ。だから${vertex}の角は、同じ大きさの2つの角に分かれるんだ。`,
         narration: '作図に使った線は、消さずに残しておこう。',
         elements: [buildSegment(ORIGIN, getPolarPosition(4.2, degrees / 2))],
       },
@@ -245,6 +264,7 @@ export function createEquilateralProcedure(
       {
         title: '交点と結ぶ',
         body: `交点を${a}、${b}と結ぶ。3辺が等しいから正三角形で、角は180°を3等分した60°になる。`,
+        reason: `どちらの円も半径が${a}${b}だから、結んだ2本の線は${a}${b}と同じ長さになるんだ。`,
         narration: '作図に使った線は、消さずに残しておこう。',
         elements: [
           ...ends.map(end => buildSegment(end, apex)),
@@ -291,6 +311,10 @@ export function createCenterProcedure(goal: string): Procedure {
       title: `${['AB', 'BC'][index]}の垂直二等分線`,
       body,
       narration: '両はしを中心に同じ半径の円をかいて、2つの交点を結ぶよ。',
+      reason: [
+        '円の中心は、円の上のAとBから同じ距離にあるね。そういう点を全部集めた線が、ABの垂直二等分線なんだ。',
+        '1本だけでは、中心がその線のどこにあるか決まらないね。もう1本ひくと、交点の1つに決まるんだ。',
+      ][index],
       elements: [
         ...crossings.flatMap(point => buildCrossingArcs(point, ends)),
         buildLineThrough(crossings[0], crossings[1]),
@@ -317,6 +341,8 @@ export function createCenterProcedure(goal: string): Procedure {
         title: '交点が中心',
         body: '2本の線の交点は、A、B、Cのどれからも等しい距離にある。だから、ここを中心とする円は3点を通る。',
         narration: '3本目の垂直二等分線も、同じ点を通るよ。',
+        reason:
+          '交点は、Aまでの距離とBまでの距離が等しく、Bまでの距離とCまでの距離も等しいね。だから3つの距離が全部等しくなるんだ。',
         elements: [
           {kind: 'circle', center: ORIGIN, radius: 2},
           {kind: 'point', at: ORIGIN},

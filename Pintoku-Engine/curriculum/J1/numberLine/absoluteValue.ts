@@ -194,8 +194,11 @@ export const integerRangeQuestion = defineQuestion<IntegerRange>({
     const integers = isEndless ? nearest : matches;
     const limit = bounds.at(-1)!;
     const condition = bounds
-      .map(({value, word}) => `$${value}$${word.replace(/[さき]$/, '$&い')}`)
-      .join('、そして');
+      .map(
+        ({value, word}, index) =>
+          `$${value}$${word.replace(/[さき]$/, index === bounds.length - 1 ? '$&い' : '$&く')}`,
+      )
+      .join('');
     const ends = bounds.flatMap(({value}) =>
       isByMagnitude ? [value, value.neg()] : [value],
     );

@@ -109,9 +109,9 @@ export const wordedCalculationQuestion = defineQuestion<{
       steps: [
         {
           title: '言葉を式にする',
-          body: `「${word}」が表すのは、${meaning}。負の数はかっこに入れて式にしよう。`,
+          body: `「${word}」が表すのは、${meaning}。${operands.includes('-') ? '負の数はかっこに入れて' : 'そのとおりに'}式にしよう。`,
           narration: '負の数が出てきても、式の作り方は正の数のときと同じだよ。',
-          reason: `${operands}を簡単な正の数におきかえて考えると、同じ形の式になることがわかるよ。`,
+          reason: `「${word}」の意味は、正の数でも負の数でも変わらないよ。だから${operands}を、小学校のときと同じ形の式に入れて$${latex}$とするんだ。`,
           figure: buildWorkingFigure(latex),
         },
         ...draft.steps,

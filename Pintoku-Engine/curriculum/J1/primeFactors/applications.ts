@@ -181,7 +181,7 @@ export const applicationQuestion = defineQuestion<{
           '大きい数でも、素数に分ければ、全部を書き出さずに調べられるね。',
       },
       mistakes:
-        values.length > 1
+        values.length > 1 && goals.length === 1
           ? [getGcd, getLcm].map(compute => ({
               name: '最大公約数と最小公倍数の混同',
               answerText: `${compute(...values)}`,

@@ -126,7 +126,10 @@ const squareQuestion = defineQuestion<SquareCompletion>({
       /(?:どんな|どのような|何)(?:自然数|数)?[をで](?:かけれ|われ|割れ)ば(?:よい|いい)か?|(?:かけ|わ|割)る(?:自然)?数|[をで](?:かけて?|(?:わ|割)って)|自然数n?|n(?:の値)?|あまりがなく/,
     );
     const value = Number(reader.takeMatch(/\d+/));
-    const isDivision = !sentence.includes('かけ');
+    const isDivision = /[わ割][っるれり]/.test(sentence);
+    if (isDivision && sentence.includes('かけ')) {
+      return null;
+    }
     return (
       isAsked &&
       isSmallest &&

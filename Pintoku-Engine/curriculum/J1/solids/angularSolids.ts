@@ -82,7 +82,9 @@ export const PRISM: FormulaModel = {
     const edge = reader.takeValue('[1一]辺<is><number>,?の立方体');
     const hasOtherBase =
       /[1一]辺/.test(sentence) && !/正四角柱|正方形|立方体/.test(sentence);
-    return hasOtherBase || hasLateralRectangle(sentence)
+    const isUnevenCube =
+      sentence.includes('立方体') && /縦|たて/.test(sentence);
+    return hasOtherBase || isUnevenCube || hasLateralRectangle(sentence)
       ? null
       : {givens: edge ? {a: edge, h: edge} : readTriangleBase(reader)};
   },

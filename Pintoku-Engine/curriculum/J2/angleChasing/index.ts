@@ -1,5 +1,6 @@
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
+import {BISECTOR_CROSSING} from './bisectors';
 import {PARALLEL_LINES, PARALLELOGRAM} from './parallels';
 import {ISOSCELES_TRIANGLE, TRIANGLE} from './triangles';
 
@@ -21,6 +22,7 @@ export const angleChasing = defineUnitFromForms({
     '△ABCで，∠A＝48°，∠B＝67°のとき，∠Cの外角の大きさを求めなさい。',
     'AB＝ACの二等辺三角形ABCで，∠A＝40°のとき，∠Bの大きさを求めなさい。',
     '平行四辺形ABCDで，∠A＝115°のとき，∠Bの大きさを求めなさい。',
+    '△ABCで，∠Bと∠Cの二等分線の交点をPとします。∠A＝70°のとき，∠BPCの大きさを求めなさい。',
   ],
   parentGuide: {
     method:
@@ -32,7 +34,11 @@ export const angleChasing = defineUnitFromForms({
       '「その2つが等しいのは、どうして？」',
     ],
   },
-  forms: [ISOSCELES_TRIANGLE, TRIANGLE, PARALLELOGRAM, PARALLEL_LINES].map(
-    defineFormulaQuestion,
-  ),
+  forms: [
+    ISOSCELES_TRIANGLE,
+    TRIANGLE,
+    BISECTOR_CROSSING,
+    PARALLELOGRAM,
+    PARALLEL_LINES,
+  ].map(defineFormulaQuestion),
 });

@@ -16,9 +16,6 @@ import {
 import type {FormulaModel, FormulaRule} from '../../../rules/formulas/types';
 import {listAnglePractice} from './triangles';
 
-const SLIDING_REASON =
-  '平行な2直線は向きが同じだから、一方をずらすと、角ごとぴったり重なるんだ。';
-
 function createSupplementRule(
   target: string,
   source: string,
@@ -31,7 +28,7 @@ function createSupplementRule(
     body,
     narration:
       'とがった角と開いた角の組は、合わせると一直線になるよ。図の見た目でも確かめよう。',
-    reason: SLIDING_REASON,
+    reason: `平行線の同位角は等しいから、<${source}>°の角を[${target}]のとなりへ移せるよ。2つならぶと一直線だから、合わせて180°なんだ。`,
     mistake: {
       formula: source,
       name: '等しい角の取りちがえ',
@@ -45,7 +42,8 @@ function createEqualAngleRule(target: string, body: string): FormulaRule {
     ...createSupplementRule(target, 'a', body),
     formula: 'a',
     narration: '2つの角の開き方が同じであることを、図でも確かめよう。',
-    reason: 'どちらの角も、<180-a>°の角と合わせると180°になる。',
+    reason:
+      'どちらの角も、<180-a>°の角と合わせると180°になるね。だから、2つの角は同じ大きさなんだ。',
     mistake: {
       formula: '180-a',
       name: '等しい角の取りちがえ',
@@ -85,10 +83,14 @@ export const PARALLEL_LINES: FormulaModel = {
       'a',
       '平行線では同位角が等しいから、同じ側の2つの内角は、合わせると一直線になる。',
     ),
-    createEqualAngleRule(
-      'c',
-      '平行な2直線は向きが同じだから、ずらすと角がぴったり重なる。だから平行線の同位角は等しい。',
-    ),
+    {
+      ...createEqualAngleRule(
+        'c',
+        '平行な2直線は向きが同じだから、ずらすと角がぴったり重なる。だから平行線の同位角は等しい。',
+      ),
+      reason:
+        'もし同位角が<a>°とちがう大きさなら、2直線は向きがちがい、どこかで交わってしまうよ。',
+    },
     createEqualAngleRule(
       'z',
       '平行線の同位角は等しく、錯角はその対頂角にあたる。だから平行線の錯角も等しい。',

@@ -16,6 +16,8 @@ import type {FormulaModel} from '../../../rules/formulas/types';
 
 const SUM_REASON =
   '頂点を通って底辺に平行な直線をひくと、錯角が等しいから、3つの角が一直線にならぶんだ。';
+const EXTERIOR_REASON =
+  '外角と[c]を合わせると一直線で180°、[a]と[b]と[c]を合わせても180°だね。どちらからも[c]を除くと、残りは等しくなるんだ。';
 const BASE_ANGLE_REASON =
   '頂角の二等分線で折ると、左右の三角形がぴったり重なる。だから2つの底角は等しいんだ。';
 
@@ -156,7 +158,7 @@ export const TRIANGLE: FormulaModel = {
       body: '外角も、はなれた2つの内角の和も、[c]をたすと180°になる。だから、この2つは等しい。',
       narration:
         '外角は、となり合わない2つの内角の和。この性質を使うと、1回の計算ですむよ。',
-      reason: SUM_REASON,
+      reason: EXTERIOR_REASON,
       mistake: {
         formula: '180-a-b',
         name: '内角と外角の取りちがえ',
@@ -169,7 +171,7 @@ export const TRIANGLE: FormulaModel = {
       hint: '外角<e>°は、どの2つの内角の和と等しいかな。',
       body: '外角は、となり合わない2つの内角の和に等しい。だから外角から[a]をひけば、[b]が残る。',
       narration: '外角の中に、2つの内角がちょうど入ると考えよう。',
-      reason: SUM_REASON,
+      reason: EXTERIOR_REASON,
     },
   ],
   buildFigure: ({sizes: {b, c}, names, getLabel}) =>

@@ -193,7 +193,7 @@ const ISOSCELES_TRIANGLE: FormulaModel = {
       [0, 2].find(index => sides[2 - index].equals(sides[1]));
     const givens: QuantityValues =
       typeof base === 'number' ? {c: sides[1], w: sides[base]} : {};
-    return {givens};
+    return !side && sentence.includes('正三角形') ? null : {givens};
   },
   rules: [
     ...listHalvingRules('頂点から垂線をひくと、底辺は2等分される。'),
@@ -292,7 +292,7 @@ const TANGENT: FormulaModel = {
 
 const CUBOID: FormulaModel = {
   ...APPLICATION,
-  trigger: /[直立]方体.*対角線/,
+  trigger: /(?:直|(?<!(?:縦|たて).*)立)方体.*対角線/,
   subject: /[直立]方体(?:の箱)?/,
   quantities: {
     p: {name: '縦', label: '縦|たて', unit: 1},

@@ -191,7 +191,8 @@ function createRatioRules(
   ratios: Record<string, string>,
   reason: string,
 ): FormulaRule[] {
-  const ratioText = `$${[ratios.b, ratios.c, ratios.a].join(':')}$`;
+  // Textbooks write 1:1:√2 and 1:2:√3.
+  const ratioText = `$${Object.values(ratios).toSorted().join(':')}$`;
   return Object.keys(ratios).flatMap(target =>
     Object.keys(ratios)
       .filter(source => source !== target)

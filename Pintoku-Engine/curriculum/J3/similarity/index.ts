@@ -1,5 +1,6 @@
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
+import {ANGLE_BISECTOR} from './angleBisector';
 import {CUT_MODELS, SIMILAR_SIDES} from './lengths';
 import {ratioQuestion} from './ratios';
 import {TRAPEZOID_MIDLINE} from './trapezoidMidline';
@@ -16,6 +17,7 @@ export const similarity = defineUnitFromForms({
     '相似な立体P，Qの相似比は2：3です。Pの体積が40cm³のとき，Qの体積を求めなさい。',
     '△ABCの辺AB，AC上にそれぞれ点D，Eがあり，DE//BCです。AD＝4cm，DB＝2cm，BC＝9cmのとき，DEの長さを求めなさい。',
     '△ABCの辺AB，ACの中点をそれぞれM，Nとします。BC＝14cmのとき，MNの長さを求めなさい。',
+    '△ABCで，AB＝8cm，AC＝6cm，BC＝7cmです。∠Aの二等分線と辺BCとの交点をDとするとき，BDの長さを求めなさい。',
   ],
   parentGuide: {
     method:
@@ -28,7 +30,7 @@ export const similarity = defineUnitFromForms({
     ],
   },
   forms: [
-    ...[SIMILAR_SIDES, ...CUT_MODELS, TRAPEZOID_MIDLINE].map(
+    ...[SIMILAR_SIDES, ...CUT_MODELS, TRAPEZOID_MIDLINE, ANGLE_BISECTOR].map(
       defineFormulaQuestion,
     ),
     ratioQuestion,

@@ -31,7 +31,7 @@ export function createLengths(letters: string): Record<string, Quantity> {
 }
 
 /** The four ways to solve a：b＝c：d, given as four letters. */
-function createProportionRules(
+export function createProportionRules(
   [a, b, c, d]: string,
   basis: string,
   reason: string,
@@ -110,7 +110,7 @@ export const SIMILAR_SIDES: FormulaModel = {
       ) ?? [];
     const [m, n] = reader.takeValues('相似比<is><number>:<number>');
     const parts = first ? readNamedParts(reader, 'side') : [];
-    const locate = (name: string) => {
+    const locateSide = (name: string) => {
       const figureIndex = [first, second].findIndex(figure =>
         [...name].every(letter => figure.includes(letter)),
       );
@@ -123,13 +123,13 @@ export const SIMILAR_SIDES: FormulaModel = {
       };
     };
     const edges = [
-      ...new Set(parts.toReversed().map(({name}) => locate(name).edge)),
+      ...new Set(parts.toReversed().map(({name}) => locateSide(name).edge)),
     ];
     const reading = assignParts(
       parts,
       name =>
-        ['cd', 'ab'][edges.indexOf(locate(name).edge)]?.[
-          locate(name).figureIndex
+        ['cd', 'ab'][edges.indexOf(locateSide(name).edge)]?.[
+          locateSide(name).figureIndex
         ],
     );
     return (
@@ -187,7 +187,7 @@ export const SIMILAR_SIDES: FormulaModel = {
   simplerExplanation:
     'コピー機で拡大するのと同じだよ。1つの辺が何倍になったかがわかれば、ほかの辺も同じ倍率だね。',
   alternativeMethod:
-    '求める長さを$x$として比例式を作り、外側の積と内側の積が等しいことから解いてもいいよ。',
+    '対応する辺が何倍になっているかを先に求めて、その倍率をかけてもいいよ。',
   listPractice,
 };
 

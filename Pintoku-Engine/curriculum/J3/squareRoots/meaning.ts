@@ -24,18 +24,30 @@ function pickPrime(random: Random): number {
   return random.pickItem([2, 3, 5, 7]);
 }
 
-export const squareRootQuestion = defineQuestion<Polynomial>({
+export const squareRootQuestion = defineQuestion<{
+  value: Polynomial;
+  sign?: string;
+}>({
   trigger: /平方根|2乗すると/,
   readQuestion(reader) {
     reader.takeMatch(/(?:根号|\\sqrt(?:\{\})?)を使って/);
+    const sign = reader
+      .takeMatch(
+        /([正負])の(?=平方根)|(?<=平方根)のうち,?([正負])の(?:ほう|方|もの|数)/,
+      )
+      ?.slice(1)
+      .find(Boolean);
     const value =
       reader.takeValue('2乗すると<number>になる数') ??
       (reader.takeMatch(/(?:数の)?平方根/) && reader.takeValue('<number>'));
     reader.takeMatch(/すべて/);
-    return value?.isRational && !value.isZero && value;
+    return value?.isRational && !value.isZero && {value, sign};
   },
-  buildExplanation(value) {
+  buildExplanation({value, sign}) {
     const root = value.sqrt();
+    const answer = sign
+      ? buildAnswer(sign === '正' ? root : root.neg())
+      : {text: `$±${root}$`, values: [`${root}`, `${root.neg()}`]};
     const figure = buildDistanceFigure(
       [root, root.neg()],
       '同じ距離',
@@ -59,24 +71,32 @@ export const squareRootQuestion = defineQuestion<Polynomial>({
       steps: [
         {
           title: '2乗してもどる数',
-          body: `符号だけがちがう2つの数は、2乗すると同じになる。だから平方根は正と負の2つ。${root.hasRoot ? '2乗してぴったりになる分数や小数はないので、根号を使って表そう。' : `同じ数を2回かけて$${value}$になる数を探そう。`}\n平方根は □`,
-          narration: '2つをまとめて、プラスマイナスの記号で書けるよ。',
+          body: `符号だけがちがう2つの数は、2乗すると同じになる。だから平方根は正と負の2つ。${root.hasRoot ? '2乗してぴったりになる分数や小数はないので、根号を使って表そう。' : `同じ数を2回かけて$${value}$になる数を探そう。`}\n${sign ? `${sign}の` : ''}平方根は □`,
+          narration: sign
+            ? `2つのうち、${sign}のほうだけを答えよう。`
+            : '2つをまとめて、プラスマイナスの記号で書けるよ。',
           reason: `平方根は「2乗すると$${value}$になる数」全部のこと。$\\sqrt{${value}}$は、そのうち正のほうだけを表す記号なんだ。`,
           figure,
         },
       ],
-      answer: {text: `$±${root}$`, values: [`${root}`, `${root.neg()}`]},
+      answer,
       conclusion: {
         check: `$${root.toBase()}^2=${value}$、$${root.neg().toBase()}^2=${value}$`,
         takeaway: '正の数の平方根は、正と負の2つある。',
-        narration: `答えは$±${root}$。どちらを2乗しても、もとの数にもどるね。`,
+        narration: `答えは${answer.text}。正と負のどちらを2乗しても、もとの数にもどるね。`,
       },
       mistakes: [
-        {
-          name: '負の平方根の書き落とし',
-          answerText: formatValue(root),
-          hint: `2乗して$${value}$になる数は、それだけかな。`,
-        },
+        sign
+          ? {
+              name: '平方根を2つとも答える',
+              answerText: `$±${root}$`,
+              hint: `平方根は2つあるけれど、聞かれているのは${sign}のほうだけだよ。`,
+            }
+          : {
+              name: '負の平方根の書き落とし',
+              answerText: formatValue(root),
+              hint: `2乗して$${value}$になる数は、それだけかな。`,
+            },
         {
           name: '2乗と2倍の混同',
           answerText: `$±${value.div(2)}$`,
@@ -229,7 +249,7 @@ export const rootOrderingQuestion = defineQuestion<Ordering>({
         ...end.steps,
       ],
       simplerExplanations: [
-        `${labels[0]}が、どの整数とどの整数の間にあるかを考えて、数直線に置いてみよう。`,
+        `${labels.find(label => label.includes('sqrt'))}が、どの整数とどの整数の間にあるかを考えて、数直線に置いてみよう。`,
         '$\\sqrt{99}$は$\\sqrt{100}$より少し小さいから、10より少し小さい数だね。',
       ],
       alternativeMethod:

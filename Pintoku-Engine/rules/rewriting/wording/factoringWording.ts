@@ -95,7 +95,7 @@ export const FACTORING_WORDING: Record<
         `$${a.pow(2)}$と$${b.pow(2)}$の下に、2乗する前の式を書こう。その2つを、真ん中の項の符号でつなぐよ。`,
         '$100+20+1$は$11×11$だね。$10$の2乗、$10×1$の2倍、$1$の2乗がそろっているからだよ。',
       ],
-      alternativeMethod: `積が$${b.pow(2)}$、和が$${b.mul(2)}$になる2つをさがしてもいいよ。同じものが2つ見つかるね。`,
+      alternativeMethod: `$${a}$の式とみて、積が$${b.pow(2)}$、和が$${b.mul(2)}$になる2つをさがしてもいいよ。同じものが2つ見つかるね。`,
     },
   }),
 
@@ -125,7 +125,7 @@ export const FACTORING_WORDING: Record<
           `積が$${product}$だから、2つの符号は${product.hasMinusSign ? 'ちがう' : '同じ'}。和が$${sum}$だから、絶対値の大きいほうは${sum.hasMinusSign ? '負' : '正'}だよ。`,
           `「かけて$${product}$、たして$${sum}$になる2つは何？」という数あてゲームだと思ってみよう。`,
         ],
-        alternativeMethod: `面積が$${x.pow(2)}$の正方形と$${product}$の長方形をななめに置き、残りをうめて1つの長方形をつくってもいいよ。`,
+        alternativeMethod: `積が$${product}$になる組でかっこを2つ作り、実際に展開して${source}にもどるものを選んでもいいよ。`,
       },
     };
   },

@@ -9,7 +9,7 @@ export const LETTER_WORDING: Record<
 > = {
   monomialQuotient: ([divisor], source) => ({
     title: '1つの分数にする',
-    body: `わり算は分数で表せる。先に符号を決めて、かけるものを分子に、わるものを分母に書こう。分母の積は$${divisor}$だよ。`,
+    body: `わり算は分数で表せる。先に符号を決めて、かけるものを分子に、わるものを分母に書こう。分母は$${divisor}$になるよ。`,
     narration:
       '分数の形にすると、数どうし、同じ文字どうしで約分できるのが見えてくるよ。',
     reason:
@@ -103,16 +103,21 @@ export const LETTER_WORDING: Record<
   distribute: ([multiplier, ...terms], source) => {
     const signRule = multiplier.hasMinusSign
       ? `${source}は、かっこの中全体をひくという意味。だから、すべての項の符号を変えてはずす。`
-      : `${source}をたすことは、${formatList(terms)}を順にたすのと同じだから、そのままはずせる。符号が変わるのは、前が−のかっこだけだよ。`;
+      : `${source}をたすことは、${formatList(terms)}を順にたすのと同じだから、そのままはずせる。`;
     const isSignOnly = multiplier.abs().equals(1);
     return {
       title: isSignOnly ? 'かっこをはずす' : '分配法則を使う',
       body: isSignOnly
         ? signRule
         : `かっこ全体を$${multiplier}$倍することは、中のどの項も$${multiplier}$倍すること。${formatList(terms)}のすべてにかけよう。`,
+      summary: isSignOnly
+        ? `${source}は、${multiplier.hasMinusSign ? '前が−だから、すべての項の符号を変えて' : 'そのまま'}はずす。`
+        : `${source}では、${multiplier.hasMinusSign ? '符号ごと' : ''}$${multiplier}$を${formatList(terms)}にかける。`,
       narration:
         'かっこの中の、後ろの項に気をつけよう。前にマイナスがあるときは、後ろの項の符号も変わるよ。',
-      reason: `かっこは、$${terms[0]}$と$${terms[1]}$がセットになったふくろのようなもの。ふくろにした計算は、中身の全部にはたらくんだ。`,
+      reason: multiplier.equals(-1)
+        ? `${source}は、$${terms[0]}$だけでなく$${terms[1]}$もひくという意味だよ。ひくことは符号を変えてたすことと同じだから、どの項も符号が変わるんだ。`
+        : `かっこは、$${terms[0]}$と$${terms[1]}$がセットになったふくろのようなもの。ふくろにした計算は、中身の全部にはたらくんだ。`,
       focus: 'かっこの前に注目',
       hints: [
         isSignOnly
@@ -189,7 +194,10 @@ export const LETTER_WORDING: Record<
           : `$${first}$と$${second}$は、どちらも${unit}のいくつ分かを表している。${kind}が同じ項は、前の数どうしを計算して1つにできる。`,
       narration:
         '同じ色の項どうしをまとめるよ。項を動かすときは、前の符号もいっしょに連れていこう。',
-      reason: `分配法則を逆に使って、共通の部分をかっこの外に出しているんだ。${kind}がちがう項には共通の部分がないから、まとめられないよ。`,
+      reason:
+        first.isRational || second.isZero
+          ? 'たす順番は変えてもよいから、数の項だけを集めて先に計算できるんだ。文字や根号のついた項は1つ分の大きさがちがうから、そのまま残すよ。'
+          : `$${first}$も$${second}$も${unit}の何個分かだから、個数だけをたしひきできるんだ。分配法則を逆に使って、${unit}をかっこの外に出すのと同じだよ。`,
       focus: '同じ種類の項は？',
       hints: [
         `$${first}$と同じ種類の項は、どれかな。`,

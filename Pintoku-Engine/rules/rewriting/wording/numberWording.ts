@@ -34,17 +34,21 @@ function buildPowerLesson(base: Polynomial, exponent: Polynomial): Lesson {
       `指数の${exponent}は「${exponent}倍」ではなく、「$${base}$を${exponent}個かけ合わせる」という意味だよ。`,
       '小さい数でくらべよう。$(-1)^2$は$(-1)×(-1)$、$-1^2$は$-(1×1)$。かっこがあるかどうかで、意味が変わるんだ。',
     ],
-    alternativeMethod: `先に$${base.abs().toBase()}^{${exponent}}$を計算して、あとからマイナスの個数で符号を決めてもいいよ。`,
+    alternativeMethod:
+      exponent.compare(2) > 0
+        ? `まず$${base.toBase()}^2$を計算して、そこへ$${base}$を1個ずつかけていってもいいよ。`
+        : `先に$${base.abs().toBase()}^{${exponent}}$を計算して、あとからマイナスの個数で符号を決めてもいいよ。`,
   };
 }
 
 const describeSimplestForm: DescribeRewrite = (_, source) => {
   const isFraction = source.includes('\\frac');
+  const hasLetter = /(?<![\\a-z])[a-z]/.test(source);
   return {
     title: isFraction ? '分数を簡単にする' : '式を整える',
     body: isFraction
       ? `分母と分子を同じ数でわっても、大きさは変わらない。${source}をいちばん簡単な形にしよう。`
-      : `${source}は、もっと簡単に書ける。符号を1つにまとめ、数は前に、文字はアルファベット順にするよ。`,
+      : `${source}は、もっと簡単に書ける。${hasLetter ? '符号を1つにまとめ、数は前に、文字はアルファベット順にするよ' : 'いらないかっこをはずして、符号を1つにまとめよう'}。`,
     narration:
       '答えは、いちばん簡単な形で書く約束だよ。符号もあわせて確かめよう。',
     reason:
@@ -104,6 +108,7 @@ export const NUMBER_WORDING: Record<
     return {
       title: '累乗を計算する',
       body: `${source}は、$${base}$を${exponent}個かけ合わせたもの。${base.hasMinusSign ? `負の数が${parity}になるよ。` : remark}`,
+      summary: `${source}は、$${base}$を${exponent}個かける。`,
       narration: `右上の${exponent}は、かけ合わせる個数を表しているよ。${exponent}倍とまちがえないようにしよう。`,
       reason: `同じもののかけ算を短く書いたのが累乗なんだ。$${base}$全体を、${exponent}個ならべてかけるよ。`,
       focus: '指数の意味',
@@ -165,7 +170,7 @@ export const NUMBER_WORDING: Record<
       lesson: {
         takeaway: '除法は、逆数をかける乗法になおそう。',
         simplerExplanations: [
-          `$${divisor}$の分母と分子をひっくり返すと$${reciprocal}$。÷を×に変えるのと、いつもセットで使うよ。`,
+          `$${divisor}$を分数の形とみて、分母と分子をひっくり返すと$${reciprocal}$。÷を×に変えるのと、いつもセットで使うよ。`,
           '「2でわる」と「半分にする、つまり$\\frac{1}{2}$をかける」は同じだね。どんな数でわるときも同じなんだ。',
         ],
         alternativeMethod: `「$${divisor}$をかけると、わられるほうにもどるものは何か」と、かけ算の逆として考えてもいいよ。`,
@@ -186,9 +191,13 @@ export const NUMBER_WORDING: Record<
       body: hasZero
         ? `${source}には0がある。0は何倍しても何等分しても変わらないから、符号を考えなくていいよ。`
         : signRule,
+      summary: `${source}も先に計算する。${hasZero || negativeCount === 0 ? '' : `負の数が${negativeCount}個だから、符号は${negativeCount % 2 ? '−' : '＋'}。`}`,
       narration: `${operation}は、まず符号、次に数、の順に決めるとまちがえにくいよ。`,
-      reason:
-        '負の数をかけたり、負の数でわったりするたびに、数直線での向きが反対になる。2回反対になるともとにもどるから、負の数の個数で符号が決まるんだ。',
+      reason: hasZero
+        ? `0には＋も−もないね。${source}のように0をかけたり、0をわったりする計算では、符号を決めなくていいんだ。`
+        : negativeCount === 0
+          ? `${source}は正の数だけの計算だから、小学校と同じだよ。かけ算やわり算でつながった部分は、全体で1つの数を表すんだ。`
+          : '負の数をかけたり、負の数でわったりするたびに、数直線での向きが反対になる。2回反対になるともとにもどるから、負の数の個数で符号が決まるんだ。',
       focus: '負の数はいくつ？',
       hints: [
         `${source}の中に、負の数は何個あるかな。`,
@@ -323,9 +332,11 @@ export const NUMBER_WORDING: Record<
         ? '0をたしてもひいても、数直線の上の位置は動かないよ。'
         : signRule,
       narration: `数直線で、0から${describeMove(first)}、そこから${describeMove(second)}進むと考えよう。`,
-      reason: isSameSign
-        ? '同じ向きに進むので、0からの距離はたし算になり、向きは変わらないんだ。'
-        : `$${smaller.abs()}$の分は行ってもどるだけで消える。残るのは、長く進んだほうの向きだからだよ。`,
+      reason: smaller.isZero
+        ? `0は、右にも左にも進まないという意味だから、$${larger}$の分だけ考えればいいんだ。`
+        : isSameSign
+          ? '同じ向きに進むので、0からの距離はたし算になり、向きは変わらないんだ。'
+          : `$${smaller.abs()}$の分は行ってもどるだけで消える。残るのは、長く進んだほうの向きだからだよ。`,
       focus: '2つの符号をくらべる',
       hints: [
         `$${first.toSigned()}$と$${second.toSigned()}$の和とみよう。符号は同じかな、ちがうかな。`,

@@ -9,8 +9,9 @@ const describeRootProduct: DescribeRewrite = ([first, second], source) => ({
     : `$\\sqrt{${first}}$は、文字と同じように1つの数としてあつかえる。根号の外の数どうしを計算し、わる数は分母に書こう。`,
   narration:
     '根号の外の数と中の数は、そのままかけ合わせてはいけないよ。別々に計算しよう。',
-  reason:
-    '$\\sqrt{a}×\\sqrt{b}$を2乗すると$ab$になる。2乗して$ab$になる正の数だから、$\\sqrt{ab}$と等しいんだ。わり算も同じだよ。',
+  reason: !second
+    ? `${source}は、$\\sqrt{${first}}$がいくつ分あるかの計算だね。$\\sqrt{${first}}$そのものは変わらないから、根号の外の数だけ計算するんだ。`
+    : '$\\sqrt{a}×\\sqrt{b}$を2乗すると$ab$になる。2乗して$ab$になる正の数だから、$\\sqrt{ab}$と等しいんだ。わり算も同じだよ。',
   focus: '根号の中と外',
   hints: [
     `${source}で、根号の中にある数と外にある数は、それぞれどれかな。`,
@@ -18,10 +19,10 @@ const describeRootProduct: DescribeRewrite = ([first, second], source) => ({
       ? `$${first}$と$${second}$を1つの根号の中に入れると、中はどんな式になるかな。`
       : `$\\sqrt{${first}}$を1つの文字とみると、どんな式になるかな。`,
   ],
-  finish: '根号の中を計算しよう。分数は、先に約分すると楽だよ。',
+  finish: '根号の中と外を、それぞれ計算しよう。分数は、先に約分すると楽だよ。',
   mistake: {
     name: '根号のつけ忘れ',
-    hint: '中の数どうしを計算したあと、根号が消えていないかな。',
+    hint: '計算のとちゅうで、根号が消えていないかな。',
   },
   lesson: {
     takeaway: '平方根の乗除は、根号の中どうし、外どうしで計算する。',
@@ -52,7 +53,9 @@ export const ROOT_WORDING: Record<keyof typeof ROOT_RULES, DescribeRewrite> = {
       narration: isSquare
         ? '正方形の面積から、1辺の長さを求めるのと同じだよ。'
         : '4、9、16、25のような、2乗の数でわれないか探そう。中を小さくすると、同じ根号の仲間が見つけやすくなるよ。',
-      reason: `${root}は、面積が$${radicand}$の正方形の1辺の長さ。$\\sqrt{a^2b}=a\\sqrt{b}$となおしても、長さは変わらないんだ。`,
+      reason: isSquare
+        ? `${root}は、面積が$${radicand}$の正方形の1辺の長さ。同じ数を2回かけて$${radicand}$になる正の数を見つければ、根号なしで書けるんだ。`
+        : `${root}は、面積が$${radicand}$の正方形の1辺の長さ。$\\sqrt{a^2b}=a\\sqrt{b}$となおしても、長さは変わらないんだ。`,
       focus: 'かくれた2乗',
       hints: [
         isSquare
@@ -72,7 +75,9 @@ export const ROOT_WORDING: Record<keyof typeof ROOT_RULES, DescribeRewrite> = {
           `$${radicand}$をかけ算に分けて、同じ数のペアを探そう。ペア1組につき、その数が1つ根号の外に出るよ。`,
           '$\\sqrt{7×7}$は7だね。根号の中で2つそろった数は、1つになって外に出られるんだ。',
         ],
-        alternativeMethod: `$${radicand}$の中の2乗が見つけにくいときは、素因数分解して、同じ素数を2個ずつ組にしよう。`,
+        alternativeMethod: !radicand.isInteger
+          ? `$${radicand}$を分数で考えて、分母と分子がそれぞれ何の2乗をふくむかを調べてもいいよ。`
+          : `$${radicand}$の中の2乗が見つけにくいときは、素因数分解して、同じ素数を2個ずつ組にしよう。`,
       },
     };
   },
