@@ -1,7 +1,10 @@
 import type {Figure} from '@pintoku/common';
 import type Fraction from 'fraction.js';
 import {createNumeral} from '../../math/numeral';
-import {takeDataList} from '../../rules/shortQuestions/dataList';
+import {
+  condenseDataStory,
+  takeDataList,
+} from '../../rules/shortQuestions/dataList';
 import {buildNumberGrid} from '../../rules/shortQuestions/numberSets';
 import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReader';
 import {buildAnswer, formatValue} from '../../rules/wording/answers';
@@ -102,7 +105,11 @@ export const representativeValues = defineUnit({
     ],
   },
 
-  recognizeProblem(problem) {
+  recognizeProblem(original) {
+    const problem = {
+      ...original,
+      sentence: condenseDataStory(original.sentence),
+    };
     const reader = new ShortQuestionReader(problem);
     const names = reader
       .takeMatches(

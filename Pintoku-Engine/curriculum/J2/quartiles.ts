@@ -7,6 +7,7 @@ import {
   defineQuestion,
   defineUnitFromForms,
 } from '../../rules/questions/problemForms';
+import {condenseDataStory} from '../../rules/shortQuestions/dataList';
 import {buildAnswer, formatValue} from '../../rules/wording/answers';
 
 const NAMES = ['第1四分位数', '第2四分位数', '第3四分位数', '四分位範囲'];
@@ -18,6 +19,7 @@ interface QuartileQuestion {
   data: Polynomial[];
   /** Indexes into NAMES. */
   askedIndexes: number[];
+  unit: string;
 }
 
 function listMiddleValues(data: Polynomial[]): Polynomial[] {
@@ -65,6 +67,7 @@ function buildHalvesTable(
 function buildQuartileDraft({
   data,
   askedIndexes,
+  unit,
 }: QuartileQuestion): ExplanationDraft {
   const groups = listGroups(data);
   const statistics = listStatistics(groups);
@@ -74,7 +77,7 @@ function buildQuartileDraft({
   );
   const lastIndex = stepIndexes.at(-1)!;
   const formatAnswer = (values: Polynomial[]) =>
-    askedIndexes.map(index => formatValue(values[index])).join('、');
+    askedIndexes.map(index => formatValue(values[index]) + unit).join('、');
   const boxPlot: FigureOf<'boxPlot'> = {
     type: 'boxPlot',
     marks: [data[0], ...statistics.slice(0, 3), data.at(-1)!].map(value => ({
@@ -136,7 +139,9 @@ function buildQuartileDraft({
     },
     conclusion: {
       result: askedIndexes
-        .map(index => `${NAMES[index]}は${formatValue(statistics[index])}`)
+        .map(
+          index => `${NAMES[index]}は${formatValue(statistics[index])}${unit}`,
+        )
         .join('、'),
       check: `$${statistics[0]}$以下は${data.filter(value => value.compare(statistics[0]) <= 0).length}個、$${statistics[2]}$以上は${data.filter(value => value.compare(statistics[2]) >= 0).length}個ある。`,
       takeaway: '四分位数は、前半・全体・後半の中央値。',
@@ -195,6 +200,10 @@ const quartileQuestion = defineQuestion<QuartileQuestion>({
       data.length <= MAX_DATA_COUNT && {
         data,
         askedIndexes: [...new Set(askedIndexes)],
+        unit:
+          /(?:[何(]|,[\d.]+)(点|分|秒|回|冊|本|cm|kg|m|g)(?:[),か]|です|$)/.exec(
+            sentence,
+          )?.[1] ?? '',
       }
     );
   },
@@ -237,5 +246,14 @@ export const quartiles = defineUnitFromForms({
       '「前半は、どこからどこまで？」',
     ],
   },
-  forms: [quartileQuestion],
+  forms: [
+    {
+      ...quartileQuestion,
+      recognizeProblem: problem =>
+        quartileQuestion.recognizeProblem({
+          ...problem,
+          sentence: condenseDataStory(problem.sentence),
+        }),
+    },
+  ],
 });

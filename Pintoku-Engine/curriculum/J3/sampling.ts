@@ -1,6 +1,7 @@
 import {
   buildEstimationDraft,
   hasWholeEstimate,
+  isOppositeAttribute,
   isSameAttribute,
   readCountStory,
   type CountStory,
@@ -87,6 +88,11 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     counted.length === 1 &&
     asked.length === 1 &&
     counted[0] !== asked[0];
+  const isComplement =
+    isOtherColour || isOppositeAttribute(hits.text, story.question);
+  const restName = isOtherColour ? asked[0] : 'それ以外';
+  const isRestated =
+    /と答え/.test(hits.text) && /そう答え[るた]/.test(story.question);
   // 「犬が好きな生徒」 cannot be cut down to its last noun.
   const hitName =
     hits.subject && hits.text.startsWith(`${hits.subject}が${hits.count}`)
@@ -104,17 +110,19 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     !sample.subject &&
     !(population.subject && isSameAttribute(hits.text, population.text)) &&
     SAMPLING_VERB_PATTERN.test(sample.text) &&
-    (isOtherColour || isSameAttribute(hits.text, story.question)) &&
+    (isComplement ||
+      isRestated ||
+      isSameAttribute(hits.text, story.question)) &&
     !/入れ|加え|印/.test(population.text + sample.text)
     ? {
         ...SHARED,
         story,
-        columnNames: [isOtherColour ? asked[0] : hitName, '全部'],
-        ...(isOtherColour && {
-          basis: describeRest(asked[0], sample.count, hits.count),
+        columnNames: [isComplement ? restName : hitName, '全部'],
+        ...(isComplement && {
+          basis: describeRest(restName, sample.count, hits.count),
         }),
         sample: [
-          isOtherColour ? sample.count - hits.count : hits.count,
+          isComplement ? sample.count - hits.count : hits.count,
           sample.count,
         ],
         whole: ['x', population.count],

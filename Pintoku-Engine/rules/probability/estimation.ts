@@ -25,7 +25,7 @@ const QUESTION_WORD_PATTERN =
 const FUNCTION_WORD_PATTERN = new RegExp(
   [
     'お?およそ|ど[のれ][くぐ]らい|はじめ|すべて|ただし|がい(?=数)|ふくまれ|まじっ|はいっ|ふくろ',
-    '[こそ][のれ]|こと|から|まで|うち|なか|もと|もの|とき|ところ|よう|よい|よそ|ついて',
+    '[こそ][のれ]|そう(?=答え)|こと|から|まで|うち|なか|もと|もの|とき|ところ|よう|よい|よそ|ついて',
     'ました|ます|でした|でしょう|です|なさい|でき|いえ(?=[るま])|[さらわま]れ|[あなだ]っ[たて]|[あいすな][るり]|い[た](?!い)|てい',
     '(?<=[一-鿿])[ぁ-ん][たて]?|[のをはがでにともかるただなて]',
   ].join('|'),
@@ -117,8 +117,20 @@ export function hasNewNoun(question: string, story: string): boolean {
   return (
     hasNewKanaWord(question, story) ||
     listAttributes(question.replace(QUESTION_WORD_PATTERN, ',')).some(
-      noun => !story.includes(noun),
+      // 「自転車通学」 restates 「自転車で通学」.
+      noun => !story.replace(/[でのを]/g, '').includes(noun),
     )
+  );
+}
+
+/** True when `other` asks for the things that lack what `clause` counts: 「傷があった」 and 「傷のない」. */
+export function isOppositeAttribute(clause: string, other: string): boolean {
+  const [attribute, ...rest] = listAttributes(clause);
+  return (
+    attribute !== undefined &&
+    rest.length === 0 &&
+    !NEGATION_PATTERN.test(clause) &&
+    new RegExp(`${attribute}(?:[のがで]|では)ない`).test(other)
   );
 }
 

@@ -101,7 +101,7 @@ function parseMeasure(
   }
   const name = text.replace(
     new RegExp(
-      `^(?:出[たる]|取り出した|[引ひ]いた|でき[たる]|その|${drawCount}[つ個枚数]の|さいころの|カードの|玉の|カードに書かれた|書かれた|目の|数字?の)+`,
+      `^(?:出[たる]|取り出した|[引ひ]いた|でき[たる]|[こそ]の|${drawCount}[つ個枚数]の|さいころの|カードの|玉の|(?:カード|玉)に書かれ(?:た|ている)|書かれた|目の|数字?の)+`,
     ),
     '',
   );
@@ -123,7 +123,7 @@ function parseMeasure(
       ([first, second]) => Math.abs(first - second),
     ],
     [
-      /^(?:[23]けたの)?(?:整数|自然数|数|目)$/.test(name) &&
+      /^(?:[23]けたの)?(?:整数|自然数|数字?|番号|目)$/.test(name) &&
         (drawCount === 1 || isConcatenation),
       values => Number(values.join('')),
     ],
@@ -216,7 +216,7 @@ function listWinnerIndexes(outcome: Outcome): number[] {
 
 function parseSpecialTest(
   text: string,
-  {kind, mode, drawCount, drawNames = []}: Experiment,
+  {kind, mode, drawCount, drawNames = [], roles = []}: Experiment,
 ): Test<Outcome> | null {
   const countKinds = (outcome: Outcome) =>
     new Set(outcome.map(item => item.value ?? item.categories[0])).size;
@@ -224,7 +224,7 @@ function parseSpecialTest(
   const [first, second] = text.match(/[A-F]/g) ?? [];
   const findIndex = (outcome: Outcome, name?: string) =>
     outcome.findIndex(item => item.label === name);
-  const isLine = kind === 'people' && mode === 'ordered';
+  const isLine = kind === 'people' && mode === 'ordered' && roles.length === 0;
   const tests: [string, boolean, Test<Outcome>][] = [
     [
       `${subject}(?:同じ(?:目|色|数|面)?(?:の玉)?|等しい|等しくなる|ぞろ目)`,
@@ -259,6 +259,30 @@ function parseSpecialTest(
       outcome => listWinnerIndexes(outcome).includes(drawNames.indexOf(first!)),
     ],
     [
+      '[A-C]が負ける',
+      kind === 'hands' && drawNames.includes(first!),
+      outcome =>
+        listWinnerIndexes(outcome).length > 0 &&
+        !listWinnerIndexes(outcome).includes(drawNames.indexOf(first!)),
+    ],
+    [
+      `[A-F]が${roles[0]}(?:に)?`,
+      roles.length > 0,
+      outcome => findIndex(outcome, first) === 0,
+    ],
+    [
+      '[A-F]が(?:アンカー|最後|右はし|右端)',
+      isLine,
+      outcome => findIndex(outcome, first) === drawCount - 1,
+    ],
+    [
+      '[A-F][と,][A-F]が両(?:はし|端)',
+      isLine,
+      outcome =>
+        Math.abs(findIndex(outcome, first) - findIndex(outcome, second)) ===
+        drawCount - 1,
+    ],
+    [
       '[A-C](?:さん|君|くん)?(?:1人)?だけが勝つ',
       kind === 'hands',
       outcome =>
@@ -271,7 +295,7 @@ function parseSpecialTest(
         Math.abs(findIndex(outcome, first) - findIndex(outcome, second)) === 1,
     ],
     [
-      '[A-F]が(?:先頭|左はし|左端)',
+      '[A-F]が(?:先頭|左はし|左端|第1走者)',
       isLine,
       outcome => findIndex(outcome, first) === 0,
     ],

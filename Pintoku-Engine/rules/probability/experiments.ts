@@ -24,6 +24,8 @@ export interface Experiment {
   coinValues?: number[];
   /** The letters or persons that the draws are named by, in order. */
   drawNames?: string[];
+  /** The offices that the people drawn take, in order. */
+  roles?: string[];
   /** True when the setup makes the draws the digits of one number. */
   formsNumber?: boolean;
 }
@@ -228,6 +230,7 @@ function readLots(reader: QuestionReader): Item[] {
       reader,
       /当たり(?:くじ)?が?(\d+)本|(\d+)本[のが]当たり(?:くじ)?/,
     ) ?? 0;
+  reader.takeMatch(/をふくむ|を含む/);
   const lossCount = takeCount(
     reader,
     /はずれ(?:くじ)?が?(\d+)本|(\d+)本[のが]はずれ(?:くじ)?/,
@@ -270,12 +273,28 @@ function readPeople(reader: QuestionReader): Experiment | null {
       ? names.flatMap(name => createItems(name, 1))
       : readCountedItems(reader, /([男女]子)(\d)人/);
   reader.takeMatch(`${items.length}人`);
-  const isLine = reader.takeMatch(/横?[1一]列に(?:並|なら)(?:ぶ|びます)/);
-  const drawCount = isLine ? items.length : takeCount(reader, /(\d)人/);
-  reader.takeMatches(/くじ(?:引き|びき)?(?:で|によって)|生徒/);
+  const isLine =
+    reader.takeMatches(
+      /横?[1一]列に(?:並|なら)(?:ぶ|びます)|(?:リレーの)?(?:走る)?順番を/,
+    ).length > 0;
+  const roles = reader
+    .takeMatch(/((?:委員|班|部|会)長)と(副\1)を(?:1人ずつ)?/)
+    ?.slice(1);
+  const drawCount = isLine
+    ? items.length
+    : (roles?.length ?? takeCount(reader, /(\d)人/));
+  reader.takeMatches(
+    /くじ(?:引き|びき)?(?:で|によって)|生徒|班|決め(?:る|ます|て)/,
+  );
   reader.takeMatch(/(?:そうじ|掃除)?当番|委員|代表|係/);
-  return drawCount
-    ? {kind: 'people', items, drawCount, mode: isLine ? 'ordered' : 'unordered'}
+  return drawCount && !(isLine && roles)
+    ? {
+        kind: 'people',
+        items,
+        drawCount,
+        roles,
+        mode: isLine || roles ? 'ordered' : 'unordered',
+      }
     : null;
 }
 

@@ -13,7 +13,20 @@ function buildTree(paths: string[][]): FigureOf<'tree'> {
   return {type: 'tree', paths: drawn.map(nodes => ({nodes}))};
 }
 
-function describeRule({kind, isNumber, items, parity}: Counting): string {
+function describeRule({
+  kind,
+  isNumber,
+  items,
+  parity,
+  pools,
+  condition,
+}: Counting): string {
+  if (pools) {
+    return '1つめに何を選んでも、続きの選び方は同じだけあるね。';
+  }
+  if (condition) {
+    return `${condition.text}場合だけを数えるよ。`;
+  }
   if (kind !== 'ordered') {
     return kind === 'unordered'
       ? '順番がちがうだけの組は同じだから、前に数えた組はのぞくよ。'
@@ -64,17 +77,25 @@ export const countingCases = defineUnit({
     const second = [...outcomes[0], ...items].find(item => item !== first);
     const isUniform = new Set(counts).size === 1;
     const unit = /[何□]試合/.test(sentence) ? '試合' : '通り';
-    const otherCount = listOutcomes({
-      ...counting,
-      isNumber: false,
-      kind: kind === 'ordered' && !counting.isNumber ? 'unordered' : 'ordered',
-    }).length;
+    const otherCount =
+      counting.pools?.flat().length ??
+      listOutcomes({
+        ...counting,
+        condition: undefined,
+        isNumber: false,
+        kind:
+          kind === 'ordered' && !counting.isNumber && !counting.condition
+            ? 'unordered'
+            : 'ordered',
+      }).length;
     return {
-      topic: kind === 'unordered' ? '組み合わせ' : 'ならべ方',
+      topic: kind === 'unordered' || counting.pools ? '組み合わせ' : 'ならべ方',
       hints: [
         {
           title: '順番は関係ある？',
-          body: `「${first}、${second}」と「${second}、${first}」は、同じものかな、ちがうものかな。`,
+          body: counting.pools
+            ? `${first}を選んだとき、その続きの選び方は何通りあるかな。`
+            : `「${first}、${second}」と「${second}、${first}」は、同じものかな、ちがうものかな。`,
           narration: '数え始める前に、何を別々に数えるのかを確かめよう。',
         },
         {
@@ -126,7 +147,7 @@ export const countingCases = defineUnit({
         {
           name: '数える条件のとりちがえ',
           answerText: `${otherCount}${unit}`,
-          hint: `${kind === 'ordered' && !counting.isNumber ? '順番がちがえば、べつのならび方として数えるよ。' : describeRule(counting)}もう一度、図でたしかめよう。`,
+          hint: `${kind === 'ordered' && !counting.isNumber && !counting.condition ? '順番がちがえば、べつのならび方として数えるよ。' : describeRule(counting)}もう一度、図でたしかめよう。`,
         },
       ],
       simplerExplanations: [
