@@ -20,9 +20,8 @@ import {checkResidue, omitVocabulary} from './readers/vocabulary';
 import {buildStoryAnswer} from './teaching/storyAnswer';
 
 function solveWithReader(story: Story, reader: StoryReader): Solution {
-  const residue = reader.vocabulary
-    ? omitVocabulary(story, reader.vocabulary)
-    : story;
+  const ownWords = reader.vocabulary ?? reader.handledWords;
+  const residue = ownWords ? omitVocabulary(story, ownWords) : story;
   const unhandled = residue.tokens.find(token =>
     token.tags.some(
       tag => GUARDED_TAGS.includes(tag) && !reader.handledTags?.includes(tag),
@@ -34,7 +33,7 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
   const builder = new ModelBuilder(story);
   checkWords(residue);
   if (reader.vocabulary) {
-    checkResidue(builder, residue);
+    checkResidue(builder, residue, reader.handledTags);
   }
   reader.buildModel(builder);
   requireThat(

@@ -57,7 +57,6 @@ export const REFUSED_STORIES = [
   ['a verb of unknown effect', 'E3', 'カードが20まいあります。5まい鑑定しました。カードは何まいになりましたか。'],
   ['a pronoun that fits two people', 'E3', 'けんさんは9まい、そらさんは6まい持っています。彼は2まいなくしました。けんさんは何まい持っていますか。'],
   ['an amount given only as equal to another', 'E3', '姉は色紙を18まい持っています。妹も同じ数だけ持っています。弟は5まい持っています。3人合わせて何まいですか。'],
-  ['cuts instead of pieces', 'E3', '12mの丸太を3mずつに切ります。何回切ればよいですか。'],
   ['a range of pages', 'E4', '本を25ページから48ページまで読みました。何ページ読みましたか。'],
   ['work done at once', 'E4', 'たまご1こをゆでるのに8分かかります。たまご3こを同時にゆでると何分かかりますか。'],
   ['a headcount with two readings', 'E3', 'ゆうきさんと友だち3人で、24このあめを同じ数ずつ分けます。1人分は何こですか。'],

@@ -1,7 +1,16 @@
+import {Polynomial, type PolynomialLike} from '../../math/Polynomial';
 import {NO_UNIT, type Unit} from '../lexicon/counters';
 import type {Mention, Story} from '../parsing/types';
-import {listRelatedQuantities} from './formula';
-import type {Formula, Meaning, Quantity, Relation, StoryModel} from './types';
+import {listQuantities, listRelatedQuantities} from './formula';
+import {requireOne} from './ReadingFailure';
+import type {
+  Formula,
+  Insight,
+  Meaning,
+  Quantity,
+  Relation,
+  StoryModel,
+} from './types';
 
 /** Collects the quantities and relations of one reading. */
 export class ModelBuilder {
@@ -38,8 +47,9 @@ export class ModelBuilder {
     label: string,
     unit: Unit,
     formula: Formula,
+    insight?: Insight,
   ): Quantity {
-    return this.addRelation(meaning, {label, unit}, formula).result;
+    return this.addRelation(meaning, {label, unit}, formula, {insight}).result;
   }
 
   listQuantities(): Quantity[] {
@@ -66,6 +76,21 @@ export class ModelBuilder {
     this.markStructural(question);
   }
 
+  /** Makes a target of each of `quantities` that the story asks for. */
+  addAskedTargets(quantities = this.listQuantities()): void {
+    for (const question of this.story.mentions.filter(
+      ({amount}) => amount.status === 'asked',
+    )) {
+      this.addTarget(
+        requireOne(
+          [...new Set(quantities)].filter(({mention}) => mention === question),
+          'asked quantity',
+        ),
+        question,
+      );
+    }
+  }
+
   markStructural(...mentions: Mention[]): void {
     this.model.structuralMentions.push(...mentions);
   }
@@ -78,4 +103,30 @@ export class ModelBuilder {
 export function createQuantity(mention: Mention, label: string): Quantity {
   const {unit, perUnit, value} = mention.amount;
   return {label, unit, perUnit, value, mention};
+}
+
+/** Gives `quantity` the value and the unit that `mention` states. */
+export function assignMention(quantity: Quantity, mention: Mention): Quantity {
+  return Object.assign(quantity, createQuantity(mention, quantity.label));
+}
+
+/** A value that the story implies without printing it. */
+export function createConstant(
+  label: string,
+  value: PolynomialLike,
+  unit = NO_UNIT,
+): Quantity {
+  return {label, unit, value: Polynomial.from(value)};
+}
+
+/** Like createQuantity, with `fallbackUnit` for a question or a listed number that prints no unit. */
+export function createMeasure(
+  mention: Mention,
+  label: string,
+  fallbackUnit: Unit,
+): Quantity {
+  const quantity = createQuantity(mention, label);
+  return quantity.unit === NO_UNIT
+    ? {...quantity, unit: fallbackUnit}
+    : quantity;
 }

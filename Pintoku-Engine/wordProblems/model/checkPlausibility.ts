@@ -74,6 +74,12 @@ export function checkPlausibility({
         story.mentions.some(({amount}) => amount.value?.isZero),
       `the hidden amount "${quantity.label}" is 0`,
     );
+    requireThat(
+      !story.directions.asksInteger ||
+        story.directions.rounding ||
+        coefficient.d === 1n,
+      `"${quantity.label}" is ${coefficient}, not the integer asked for`,
+    );
     const isFractionExpected =
       getNumberForm(story) !== 'decimal' ||
       (isGradeAtLeast(story.grade, 'E3') &&
@@ -94,7 +100,8 @@ export function checkPlausibility({
         writeArithmetic(formula, quantity => values.get(quantity)!).value,
     );
     requireThat(
-      lower.compare(upper) <= 0,
+      lower.letters.length + upper.letters.length > 0 ||
+        lower.compare(upper) <= 0,
       `${lower} exceeds its bound ${upper}`,
     );
   }

@@ -6,6 +6,9 @@ import type {Formula, Operation, Quantity, Written} from './types';
 
 export type GetWritten = (quantity: Quantity) => Written;
 
+/** Simplifying a root tries every divisor. */
+const MAX_RADICAND = 10n ** 10n;
+
 function applyOperation(
   operator: Operation['operator'],
   left: Polynomial,
@@ -24,6 +27,16 @@ function applyOperation(
         `divisor ${right} is zero or a sum`,
       );
       return left.div(right);
+    case 'power':
+      return left.pow(2);
+    case 'root':
+      requireThat(
+        left.isRational &&
+          !left.hasMinusSign &&
+          left.coefficient.n * left.coefficient.d <= MAX_RADICAND,
+        `radicand ${left} is not a small nonnegative rational`,
+      );
+      return left.sqrt();
     default:
       requireThat(
         left.isInteger && right.isInteger,
@@ -54,6 +67,13 @@ function foldFormula(
     foldFormula(part, getWritten, join),
   );
   const value = applyOperation(operator, left.value, right.value);
+  if (operator === 'root') {
+    return {value, latex: `\\sqrt{${left.latex}}`};
+  }
+  if (operator === 'power') {
+    const isAtom = /^(?:[\d.]+|[a-z])$/.test(left.latex);
+    return {value, latex: `${isAtom ? left.latex : addBrackets(left.latex)}^2`};
+  }
   return operator === 'lcm' || operator === 'gcd'
     ? {value, latex: `${value}`}
     : join(operator, left, right, value);

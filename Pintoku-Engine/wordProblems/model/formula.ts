@@ -17,6 +17,14 @@ export const buildQuotient = createOperator('÷');
 export const buildLcm = createOperator('lcm');
 export const buildGcd = createOperator('gcd');
 
+export function buildSquare(base: Formula): Formula {
+  return {operator: 'power', left: base, right: 2};
+}
+
+export function buildRoot(radicand: Formula): Formula {
+  return {operator: 'root', left: radicand, right: 2};
+}
+
 export function isOperation(formula: Formula): formula is Operation {
   return typeof formula !== 'number' && 'operator' in formula;
 }
@@ -92,6 +100,13 @@ export function isolateQuantity(
     );
   }
   const {operator, left, right} = formula;
+  if (operator === 'power' || operator === 'root') {
+    return isolateQuantity(
+      unknown,
+      left,
+      (operator === 'power' ? buildRoot : buildSquare)(value),
+    );
+  }
   if (hasUnknown(left)) {
     return isolateQuantity(
       unknown,
@@ -104,4 +119,27 @@ export function isolateQuantity(
     right,
     operator === '×' ? buildQuotient(value, left) : buildQuotient(left, value),
   );
+}
+
+export function replaceQuantities(
+  relation: Relation,
+  replacements: Map<Quantity, Quantity>,
+): Relation {
+  const replaceIn = (formula: Formula): Formula => {
+    if (isOperation(formula)) {
+      return {
+        ...formula,
+        left: replaceIn(formula.left),
+        right: replaceIn(formula.right),
+      };
+    }
+    return isQuantity(formula)
+      ? (replacements.get(formula) ?? formula)
+      : formula;
+  };
+  return {
+    ...relation,
+    result: replacements.get(relation.result) ?? relation.result,
+    formula: replaceIn(relation.formula),
+  };
 }

@@ -7,7 +7,12 @@ import {
 } from '../../rules/equations';
 import {checkPlausibility} from './checkPlausibility';
 import {writeAlgebra} from './evaluateFormula';
-import {listQuantities, listRelatedQuantities} from './formula';
+import {
+  buildSquare,
+  isOperation,
+  listQuantities,
+  listRelatedQuantities,
+} from './formula';
 import {listSolvableSteps} from './listSolvableSteps';
 import {catchFailure, ReadingFailure, requireThat} from './ReadingFailure';
 import type {Quantity, Relation, Solution, Step, Written} from './types';
@@ -38,18 +43,26 @@ function findNextStep(
 }
 
 function writeEquation(relation: Relation, expressions: Expressions) {
-  const left = writeAlgebra(relation.formula, quantity =>
-    expressions.get(quantity)!,
-  );
-  const right = expressions.get(relation.result)!;
-  const difference = left.value.sub(right.value);
   if (relation.meaning === 'proportion') {
     // d = b × c ÷ a is the proportion a : b = c : d.
-    const [b, c, a, d] = listRelatedQuantities(relation)
-      .map(quantity => expressions.get(quantity)!)
-      .map(({latex, value}) => (value.terms.length > 1 ? `(${latex})` : latex));
+    const terms = listRelatedQuantities(relation).map(quantity =>
+      expressions.get(quantity)!,
+    );
+    const [b, c, a, d] = terms.map(({latex, value}) =>
+      value.terms.length > 1 ? `(${latex})` : latex,
+    );
+    const difference = terms[0].value
+      .mul(terms[1].value)
+      .sub(terms[2].value.mul(terms[3].value));
     return {relation, difference, latex: `${a}:${b}=${c}:${d}`};
   }
+  const {formula, result} = relation;
+  const [left, right] = (
+    isOperation(formula) && formula.operator === 'root'
+      ? [formula.left, buildSquare(result)]
+      : [formula, result]
+  ).map(side => writeAlgebra(side, quantity => expressions.get(quantity)!));
+  const difference = left.value.sub(right.value);
   const sides = right.value.letters.length > 0 ? [right, left] : [left, right];
   return {relation, difference, latex: sides.map(side => side.latex).join('=')};
 }

@@ -16,7 +16,8 @@ export interface Quantity {
 }
 
 export interface Operation {
-  operator: ArithmeticOperator | 'lcm' | 'gcd';
+  /** `right` is always 2 for a power and a root. */
+  operator: ArithmeticOperator | 'lcm' | 'gcd' | 'power' | 'root';
   left: Formula;
   right: Formula;
 }
@@ -57,7 +58,23 @@ export type Meaning =
   | 'commonDivisor'
   | 'geometry'
   | 'phrase'
-  | 'function';
+  | 'function'
+  | 'angle'
+  | 'similarity'
+  | 'pattern'
+  | 'signed';
+
+/** What a reader knows about a relation beyond its meaning, in the story's words. */
+export interface Insight {
+  /** A question that leads to `fact`. */
+  notice?: string;
+  /** What makes the relation hold. */
+  fact?: string;
+  /** Why `fact` is so. */
+  reason?: string;
+  takeaway?: string;
+  smallExample?: string;
+}
 
 /** `result` equals `formula`. A product is written rate × count, or base × proportion. */
 export interface Relation {
@@ -71,6 +88,9 @@ export interface Relation {
   isUnordered?: boolean;
   /** The lemma of the figure that a `geometry` relation measures. */
   shape?: string;
+  /** The parts of that figure, by the names in its formulas. */
+  parts?: Map<string, Quantity>;
+  insight?: Insight;
 }
 
 export interface Target {
@@ -100,6 +120,8 @@ export interface StoryModel {
   answerSeparator?: string;
   /** The answer is the name of the target with this value. */
   choice?: 'larger' | 'smaller';
+  /** True when the reader checked every word of the story against its own vocabulary. */
+  isFullyRead?: boolean;
 }
 
 /** A value with the way that the working writes it. */

@@ -1,5 +1,5 @@
 import {isJuniorHigh} from '@pintoku/common';
-import {getLeadingExponent, roundHalfUp} from '../../math/decimals';
+import {getLeadingExponent, getPowerOfTen} from '../../math/decimals';
 import {Polynomial} from '../../math/Polynomial';
 import {formatMixedNumber} from '../../math/rational';
 import type {Unit} from '../lexicon/counters';
@@ -49,17 +49,18 @@ export function writeValue(value: Polynomial, story: Story): Written {
 
 export function roundValue(
   value: Polynomial,
-  {exponent, significantDigits = 1}: Rounding,
+  {exponent, significantDigits = 1, mode}: Rounding,
 ): Polynomial {
   const {coefficient} = value;
-  return value.isRational && !value.isZero
-    ? Polynomial.from(
-        roundHalfUp(
-          coefficient,
-          exponent ?? getLeadingExponent(coefficient) - significantDigits + 1,
-        ),
-      ).withDecimals()
-    : value;
+  if (!value.isRational || value.isZero) {
+    return value;
+  }
+  const step = getPowerOfTen(
+    exponent ?? getLeadingExponent(coefficient) - significantDigits + 1,
+  );
+  return Polynomial.from(
+    coefficient.abs().div(step)[mode ?? 'round']().mul(step).mul(coefficient.s),
+  ).withDecimals();
 }
 
 /** Returns the given values in working units, rounded when the story asks for an estimate. */
@@ -89,7 +90,9 @@ export function writeGivenValues(
     return [
       [
         quantity,
-        latex && printedValue?.equals(value) ? {value, latex} : rewritten,
+        latex && printedValue?.equals(value) && value.terms.length <= 1
+          ? {value, latex}
+          : rewritten,
       ] as const,
     ];
   });

@@ -1,6 +1,7 @@
 import type {Unit} from '../lexicon/counters';
 import {hasTag} from '../parsing/tokens';
 import type {Mention, Token} from '../parsing/types';
+import {formatAmount} from '../teaching/formatAmount';
 import {findAttribute, findRoute, getAttributeDimension} from './mentions';
 
 // prettier-ignore
@@ -98,10 +99,17 @@ export function getDistinctName(mention: Mention, others: Mention[]): string {
 }
 
 /** Markup for an amount as the story prints it. */
-export function formatPrintedAmount({token}: Mention): string {
+export function formatPrintedAmount({token, amount}: Mention): string {
+  if (amount.value && !amount.value.isRational) {
+    return formatAmount(
+      amount.latex ?? `${amount.value}`,
+      amount.unit,
+      amount.perUnit,
+    );
+  }
   return token.surface
     .replace(
-      /\d*と?\\frac\{\d+\}\{\d+\}|^-[\d.]+/,
+      /\d*と?\\frac\{\d+\}\{\d+\}|^[-+][\d.]+/,
       latex => `$${latex.replace('と', '')}$`,
     )
     .replace(/^([時分秒]速|毎[時分秒])?([a-z])/, '$1$$$2\\,$$')

@@ -31,6 +31,24 @@ export function hasValue({amount}: Mention, value: number): boolean {
   return amount.value?.equals(value) ?? false;
 }
 
+/** The given amounts, without each 1 of 「1個」 and 「1分間に」 that only introduces the next amount. */
+export function listGivenAmounts({mentions}: Story): Mention[] {
+  return mentions.filter(mention => isGiven(mention) && !isUnitAmount(mention));
+}
+
+export function isUnitAmount(mention: Mention): boolean {
+  const {amount, after} = mention;
+  return (
+    hasValue(mention, 1) &&
+    !amount.perUnit &&
+    (hasTag(after[0], 'per') ||
+      after.length === 0 ||
+      isParticle(after[0], 'に') ||
+      (amount.unit.isCounter &&
+        (isParticle(after[0], 'の') || after[0].lemma === '分')))
+  );
+}
+
 export function getQuestion({mentions}: Story): Mention {
   return requireOne(mentions.filter(isAsked), 'question');
 }

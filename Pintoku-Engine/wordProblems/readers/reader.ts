@@ -5,7 +5,11 @@ import type {Story} from '../parsing/types';
 /** Turns the mentions of one family of stories into relations. */
 export interface StoryReader {
   /** The GUARDED_TAGS whose effect on the quantities this reader models. */
-  handledTags: Tag[];
+  handledTags?: Tag[];
+  /** Matches guarded words that are harmless in this reader's stories. */
+  handledWords?: RegExp;
+  /** Matches the words that this reader models. Every other word of the story must then be neutral. */
+  vocabulary?: RegExp;
   isApplicable(story: Story): boolean;
   /** Throws ReadingFailure when the story does not fit. */
   buildModel(builder: ModelBuilder): void;

@@ -1,5 +1,6 @@
-import {isJuniorHigh, type Grade} from '@pintoku/common';
-import type {Unit} from '../lexicon/counters';
+import {type Grade, isJuniorHigh} from '@pintoku/common';
+import {formatValue} from '../../rules/wording/answers';
+import {getUnit, type Unit} from '../lexicon/counters';
 import {writeArithmetic} from '../model/evaluateFormula';
 import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
 import type {Formula, Quantity, Solution, Written} from '../model/types';
@@ -22,6 +23,8 @@ const OPERATION_NAMES = {
   '÷': 'わり算',
   lcm: '最小公倍数',
   gcd: '最大公約数',
+  power: '2乗',
+  root: '平方根',
 };
 
 /** Writes the quantities and formulas of one solution as markup. */
@@ -98,6 +101,12 @@ export function formatWordFormula(formula: Formula): string {
     return isQuantity(formula) ? formula.label : `${formula}`;
   }
   const {operator, left, right} = formula;
+  if (operator === 'power' || operator === 'root') {
+    const operand = isOperation(left)
+      ? `（${formatWordFormula(left)}）`
+      : formatWordFormula(left);
+    return operator === 'power' ? `${operand}²` : `√${operand}`;
+  }
   const formatSide = (side: Formula) => {
     const isSum = isOperation(side) && '+-'.includes(side.operator);
     return isSum && (side === right || '×÷'.includes(operator))

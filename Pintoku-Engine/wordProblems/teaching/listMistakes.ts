@@ -14,6 +14,8 @@ const OPPOSITE_OPERATORS = {
   '÷': '×',
   lcm: '×',
   gcd: 'lcm',
+  power: '×',
+  root: '÷',
 } as const;
 
 type Slip = [name: string, hint: string, value: Polynomial | undefined];

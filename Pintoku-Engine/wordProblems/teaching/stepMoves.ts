@@ -95,7 +95,9 @@ function buildCalculationFigure(
   if (
     !isOperation(formula) ||
     formula.operator === 'lcm' ||
-    formula.operator === 'gcd'
+    formula.operator === 'gcd' ||
+    formula.operator === 'power' ||
+    formula.operator === 'root'
   ) {
     return undefined;
   }

@@ -6,10 +6,10 @@ import {
 } from '../../math/decimals';
 import {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
-import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
+import {listRelatedQuantities, replaceQuantities} from '../model/formula';
 import {catchFailure, ReadingFailure} from '../model/ReadingFailure';
 import {solveModel} from '../model/solveModel';
-import type {Formula, Quantity, Solution, StoryModel} from '../model/types';
+import type {Quantity, Solution, StoryModel} from '../model/types';
 import {formatUnit} from '../teaching/formatAmount';
 import {classifySolution} from './classifySolution';
 
@@ -61,25 +61,11 @@ function replaceValues(
   const copies = new Map(
     Array.from(values, ([quantity, value]) => [quantity, {...quantity, value}]),
   );
-  const replaceQuantity = (quantity: Quantity) =>
-    copies.get(quantity) ?? quantity;
-  const replaceIn = (formula: Formula): Formula => {
-    if (isOperation(formula)) {
-      return {
-        ...formula,
-        left: replaceIn(formula.left),
-        right: replaceIn(formula.right),
-      };
-    }
-    return isQuantity(formula) ? replaceQuantity(formula) : formula;
-  };
   return {
     ...model,
-    relations: model.relations.map(relation => ({
-      ...relation,
-      result: replaceQuantity(relation.result),
-      formula: replaceIn(relation.formula),
-    })),
+    relations: model.relations.map(relation =>
+      replaceQuantities(relation, copies),
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
+import {getUnit} from '../../lexicon/counters';
 import {buildProduct} from '../../model/formula';
-import {createQuantity} from '../../model/ModelBuilder';
+import {createMeasure, createQuantity} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import {containsLemma, containsTag} from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
@@ -19,18 +20,17 @@ function listSideCounts({mentions}: Story) {
 
 /** Things in rows and columns: たてに4まい、横に8まい. */
 export const arrayReader: StoryReader = {
-  handledTags: [],
   isApplicable: story => new Set(listSideCounts(story)).size === 2,
   buildModel(builder) {
     const {story} = builder;
     const question = getQuestion(story);
     requireThat(
-      question.amount.unit.isCounter &&
+      (question.amount.unit.isCounter || question.token.surface === 'いくつ') &&
         !containsTag(story.tokens, 'perimeter', 'other'),
       'the question is not the whole array',
     );
     const [rows, columns] = listSideCounts(story);
-    const total = createQuantity(question, '全部の 数');
+    const total = createMeasure(question, '全部の 数', getUnit('こ'));
     builder.addRelation(
       'groups',
       total,

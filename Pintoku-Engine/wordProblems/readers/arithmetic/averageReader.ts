@@ -4,19 +4,24 @@ import {buildProduct, buildSum} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsLemma, containsTag, isParticle} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  isEntity,
+  isParticle,
+} from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
+  getDimension,
   getQuestion,
   hasMarker,
   hasValue,
   isAsked,
   isGiven,
-  listHeadcounts,
   listLeadingTokens,
-  listMentions,
 } from '../mentions';
+import {listAmounts} from '../phrases';
 import type {StoryReader} from '../reader';
 
 interface Group {
@@ -37,12 +42,19 @@ function buildModel(builder: ModelBuilder): void {
     !containsLemma(story.tokens, 'より'),
     'a value is given relative to another',
   );
-  const {unit} =
-    question.amount.unit === NO_UNIT
-      ? story.mentions.findLast(
-          mention => isGiven(mention) && !mention.clause.isQuestion,
-        )!.amount
-      : question.amount;
+  const givens = story.mentions.filter(
+    mention => isGiven(mention) && mention.amount.unit !== NO_UNIT,
+  );
+  const countPeers = (mention: Mention) =>
+    givens.filter(other => getDimension(other) === getDimension(mention))
+      .length;
+  const [commonest = question] = givens
+    .toReversed()
+    .sort((left, right) => countPeers(right) - countPeers(left));
+  const [givenMean] = listAmounts(story, '平均[^。,\\d]{0,3}<given>');
+  const {unit} = (
+    question.amount.unit === NO_UNIT ? (givenMean ?? commonest) : question
+  ).amount;
   const isValue = (mention: Mention) =>
     isAsked(mention) ||
     (mention.amount.unit.dimension === unit.dimension &&
@@ -52,7 +64,7 @@ function buildModel(builder: ModelBuilder): void {
         hasValue(mention, 1) &&
         containsTag(mention.after.slice(0, 3), 'average', 'per')
       )) ||
-    mention.amount.unit === NO_UNIT;
+    (mention.amount.unit === NO_UNIT && mention.after[0]?.kind !== 'noun');
   const sizes = story.mentions.filter(
     mention => !isValue(mention) && !hasValue(mention, 1),
   );
@@ -71,8 +83,11 @@ function buildModel(builder: ModelBuilder): void {
   );
   const findSize = (mean: Mention) => {
     const earlier = sizes.filter(size => size.token.offset < mean.token.offset);
-    const named = earlier.filter(
-      ({item}) => item && containsLemma(mean.before, item.lemma),
+    const named = earlier.filter(({item, before}) =>
+      containsLemma(
+        mean.before.filter(isEntity),
+        (isEntity(before.at(-1)) ? before.at(-1) : item)?.lemma ?? '',
+      ),
     );
     const adjacent = earlier.at(-1);
     const isOwn =
@@ -83,6 +98,12 @@ function buildModel(builder: ModelBuilder): void {
           other.token.offset > adjacent.token.offset &&
           other.token.offset < mean.token.offset,
       );
+    if (
+      hasMarker(mean, 'total') &&
+      !(adjacent?.clause === mean.clause && isOwn)
+    ) {
+      return undefined;
+    }
     return named.length === 1 && !(adjacent?.clause === mean.clause && isOwn)
       ? named[0]
       : isOwn
@@ -91,10 +112,12 @@ function buildModel(builder: ModelBuilder): void {
   };
   const getSize = (mean: Mention) =>
     findSize(mean)?.amount.value?.toNumber() ?? Infinity;
-  const overall = means.reduce(
-    (best, mean) => (getSize(mean) >= getSize(best) ? mean : best),
-    means[0],
-  );
+  const overall =
+    means.find(mean => hasMarker(mean, 'total', 'everyone')) ??
+    means.reduce(
+      (best, mean) => (getSize(mean) >= getSize(best) ? mean : best),
+      means[0],
+    );
   requireThat(
     overall &&
       !values.some(
@@ -144,6 +167,17 @@ function buildModel(builder: ModelBuilder): void {
   const totalSize = groups.reduce((sum, group) => sum + group.size, 0);
   requireThat(groups.length >= 2, 'a mean needs several values');
   const stated = sizes.filter(size => hasValue(size, totalSize));
+  const listedCount = groups.filter(
+    ({sum, size}) => sum.value && size === 1,
+  ).length;
+  builder.markStructural(
+    ...sizes.filter(
+      size =>
+        stated.length > 0 &&
+        hasMarker(size, 'among') &&
+        hasValue(size, listedCount),
+    ),
+  );
   builder.markStructural(
     ...stated,
     ...story.mentions.filter(
@@ -183,76 +217,4 @@ export const averageReader: StoryReader = {
     containsTag(story.tokens, 'average') &&
     story.mentions.filter(isGiven).length > 1,
   buildModel,
-};
-
-/** 仮平均: values given as signed differences from a standard. */
-export const deviationReader: StoryReader = {
-  handledTags: ['average'],
-  isApplicable: ({text, tokens}) =>
-    containsTag(tokens, 'average') &&
-    /基準|目標|仮/.test(text) &&
-    /-\d/.test(text),
-  buildModel(builder) {
-    const {story} = builder;
-    const question = getQuestion(story);
-    const deviations = story.mentions.filter(({token}) =>
-      /^(?:[-+]|0(?!\.))/.test(token.surface),
-    );
-    const sizes = listHeadcounts(story, deviations.length).concat(
-      listMentions(story, 'time').filter(mention =>
-        hasValue(mention, deviations.length),
-      ),
-    );
-    const standards = story.mentions.filter(
-      mention =>
-        isGiven(mention) &&
-        ![...deviations, ...sizes].includes(mention) &&
-        !hasValue(mention, 1),
-    );
-    requireThat(
-      isMean(question, undefined) &&
-        standards.length > 0 &&
-        standards.every(
-          ({token}) => token.surface === standards[0].token.surface,
-        ) &&
-        !containsLemma(story.tokens, '前日', '前回'),
-      'the differences are not from one standard',
-    );
-    const {unit} = standards[0].amount;
-    const differences = deviations.map((mention, index) => ({
-      ...createQuantity(mention, `${index + 1}つ目の 差`),
-      unit,
-    }));
-    const meanDifference = {label: '差の 平均', unit};
-    const count = {
-      label: '個数',
-      unit: sizes[0]?.amount.unit ?? getUnit('個'),
-      value: Polynomial.from(deviations.length),
-    };
-    builder.addRelation(
-      'average',
-      builder.deriveQuantity(
-        'combine',
-        '差の 合計',
-        unit,
-        buildSum(...differences),
-      ),
-      buildProduct(meanDifference, count),
-    );
-    builder.addTarget(
-      builder.deriveQuantity(
-        'combine',
-        '平均',
-        unit,
-        buildSum(createQuantity(standards[0], '基準'), meanDifference),
-      ),
-      question,
-    );
-    builder.markStructural(
-      ...sizes,
-      ...standards,
-      ...story.mentions.filter(mention => hasValue(mention, 1)),
-    );
-    builder.model.allowsNegatives = true;
-  },
 };

@@ -97,6 +97,12 @@ function buildModel(builder: ModelBuilder): void {
     !containsTag(story.tokens, 'distributive', 'every', 'daily', 'each'),
     'a duration repeats',
   );
+  requireThat(
+    !/[曜よ]う?[日び].*[曜よ]う?[日び]|\d日.*\d日|あさって|おととい|翌々/.test(
+      story.text,
+    ),
+    'the times are on different days',
+  );
   if (getDimension(question) !== 'clock') {
     requireThat(
       clocks.length === 2 && ['time', 'none'].includes(getDimension(question)),
@@ -177,7 +183,6 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A start, an end and the time between them. */
 export const clockReader: StoryReader = {
-  handledTags: [],
   isApplicable: story => listMentions(story, 'clock').length > 0,
   buildModel,
 };

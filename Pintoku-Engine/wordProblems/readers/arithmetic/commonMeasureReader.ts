@@ -16,9 +16,10 @@ import {
   containsTag,
   hasInflection,
   hasTag,
+  joinSurfaces,
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
-import {listPartNames} from './geometryReader';
+import {listPartWords} from '../figures/figureWords';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,
@@ -175,7 +176,7 @@ function buildModel(builder: ModelBuilder): void {
   );
   const operands = mentions.map(mention => {
     const name =
-      listPartNames(mention.before).at(-1) ??
+      listPartWords(joinSurfaces(mention.before)).at(-1) ??
       getDistinctName(
         mention,
         mentions.filter(other => other !== mention),

@@ -1,8 +1,7 @@
 import {getUnit} from '../../lexicon/counters';
 import {buildDifference, buildProduct, buildSum} from '../../model/formula';
-import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {createQuantity} from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
-import type {Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
@@ -11,15 +10,9 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {qualifyNoun} from '../labels';
-import {
-  getQuestion,
-  hasMarker,
-  hasValue,
-  isAsked,
-  listHeadcounts,
-  listMentions,
-} from '../mentions';
+import {hasMarker, hasValue, listHeadcounts, listMentions} from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 function isGap(mention: Mention): boolean {
   return (
@@ -43,19 +36,10 @@ function listCounts({mentions}: Story): Mention[] {
   );
 }
 
-function addAskedTarget(builder: ModelBuilder, quantities: Quantity[]): void {
-  builder.addTarget(
-    requireOne(
-      quantities.filter(({mention}) => isAsked(mention!)),
-      'asked quantity',
-    ),
-    getQuestion(builder.story),
-  );
-}
-
 /** 植木算: a row has one gap fewer than trees, and a ring as many. */
 export const intervalReader: StoryReader = {
   handledTags: ['interval', 'apart'],
+  handledWords: defineVocabulary('片側|かたがわ|かた側'),
   isApplicable: story =>
     listMentions(story, 'length').some(isGap) && listCounts(story).length === 1,
   buildModel(builder) {
@@ -97,7 +81,7 @@ export const intervalReader: StoryReader = {
     );
     builder.addRelation('groups', span, buildProduct(gap, gapCount));
     builder.markStructural(...listHeadcounts(story, 1));
-    addAskedTarget(builder, [gap, span, count]);
+    builder.addAskedTargets();
   },
 };
 
@@ -105,9 +89,11 @@ export const intervalReader: StoryReader = {
 export const overlapReader: StoryReader = {
   handledTags: ['overlap'],
   isApplicable: story =>
-    containsTag(story.tokens, 'overlap') ||
-    (containsLemma(story.tokens, '重ねる') &&
-      containsTag(story.tokens, 'combine')),
+    !/重ならな|かさならな|重ねず|かさねず/.test(story.text) &&
+    (containsTag(story.tokens, 'overlap') ||
+      (containsLemma(story.tokens, '重ねる') &&
+        (containsTag(story.tokens, 'combine') ||
+          /はり[あ合]わせ/.test(story.text)))),
   buildModel(builder) {
     const {story} = builder;
     const lengths = listMentions(story, 'length');
@@ -169,7 +155,10 @@ export const overlapReader: StoryReader = {
           )
         : joint;
     builder.addRelation('overlap', whole, buildDifference(sum, overlap));
-    builder.markStructural(...listHeadcounts(story, 2));
-    addAskedTarget(builder, [joint, whole, ...pieces]);
+    builder.markStructural(
+      ...listHeadcounts(story, 2),
+      ...listHeadcounts(story, 1),
+    );
+    builder.addAskedTargets();
   },
 };

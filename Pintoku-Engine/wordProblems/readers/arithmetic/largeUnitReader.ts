@@ -3,20 +3,40 @@ import {buildProduct, buildSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
+import {containsTag, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getUnitNoun} from '../labels';
-import {findComparative, isAsked, isGiven, listUnitFacts} from '../mentions';
+import {
+  findComparative,
+  hasValue,
+  isAsked,
+  isGiven,
+  isUnitAmount,
+  listUnitFacts,
+} from '../mentions';
+import {getTextAfter} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
-function listAmounts(story: Story): Mention[] {
+/** 「これは何秒ですか」 asks for the last amount itself. */
+function isRestated({text}: Story): boolean {
+  return /。[こそ]れは,?何[^。]*。$/.test(text);
+}
+
+function listConverted(story: Story): Mention[] {
   return story.mentions.filter(
-    mention => !listUnitFacts(story).includes(mention),
+    mention =>
+      !listUnitFacts(story).includes(mention) &&
+      !(
+        isRestated(story) &&
+        hasValue(mention, 1) &&
+        (mention.amount.unit.isCounter || isUnitAmount(mention))
+      ),
   );
 }
 
 function listUnits(story: Story) {
-  const units = listAmounts(story).flatMap(({amount}) => amount.printedUnits);
+  const units = listConverted(story).flatMap(({amount}) => amount.printedUnits);
   return units
     .filter(
       (unit, index) =>
@@ -27,7 +47,7 @@ function listUnits(story: Story) {
 
 function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
-  const [given, ...questions] = listAmounts(story);
+  const [given, ...questions] = listConverted(story);
   const earlierTokens = story.tokens.filter(
     token =>
       token.offset < questions[0].clause.sentence[0].offset ||
@@ -37,7 +57,14 @@ function buildModel(builder: ModelBuilder): void {
     questions[0].clause.sentence.every(
       token =>
         !['noun', 'verb', 'adjective'].includes(token.kind) ||
-        containsLemma(earlierTokens, token.lemma) ||
+        earlierTokens.some(
+          ({lemma}) =>
+            lemma === token.lemma ||
+            (token.kind === 'verb' &&
+              lemma[0] === token.lemma[0] &&
+              /[一-鿿]/.test(lemma[0])),
+        ) ||
+        (token.lemma === '時間' && given.amount.unit.dimension === 'time') ||
         hasTag(
           token,
           'anaphor',
@@ -60,9 +87,9 @@ function buildModel(builder: ModelBuilder): void {
         'each',
         'remainder',
         'remain',
-        'shape',
-        'side',
       ) &&
+      (isRestated(story) || !containsTag(story.tokens, 'shape', 'side')) &&
+      !getTextAfter(story, given).startsWith('半') &&
       !findComparative(given),
     'the question is not the same amount in another unit',
   );
@@ -82,11 +109,14 @@ function buildModel(builder: ModelBuilder): void {
   const {value, printedUnits, unit} = given.amount;
   const isSplit =
     questions.flatMap(({amount}) => amount.printedUnits).length > 1;
-  if (printedUnits.length > 1) {
-    requireThat(
-      questions[0].amount.unit.symbol === small.symbol && !isSplit,
-      'a compound amount is asked in the larger unit',
-    );
+  requireThat(
+    printedUnits.length === 1 || !isSplit,
+    'a compound amount is asked as a compound',
+  );
+  if (
+    printedUnits.length > 1 &&
+    questions[0].amount.unit.symbol === small.symbol
+  ) {
     count.value = Polynomial.from(value!.div(size.value).coefficient.floor());
     rest.value = value!.sub(size.value.mul(count.value));
   } else {
@@ -127,10 +157,10 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A larger unit as equal groups of a smaller one: 3週間は何日, 85秒は何分何秒. */
 export const largeUnitReader: StoryReader = {
-  handledTags: [],
+  handledWords: defineVocabulary('(?<=[りきみ])(?:つづ|続)け'),
   isApplicable(story) {
     const units = listUnits(story);
-    const [given, ...questions] = listAmounts(story);
+    const [given, ...questions] = listConverted(story);
     return (
       units.length === 2 &&
       units[0].dimension === units[1].dimension &&

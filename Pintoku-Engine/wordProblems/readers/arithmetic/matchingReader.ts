@@ -106,7 +106,6 @@ function buildModel(builder: ModelBuilder): void {
 
 /** People and things matched one to one: 7人にケーキを1こずつ. */
 export const matchingReader: StoryReader = {
-  handledTags: [],
   isApplicable(story) {
     const counts = listCounts(story);
     const units = counts.map(({amount}) => amount.unit);

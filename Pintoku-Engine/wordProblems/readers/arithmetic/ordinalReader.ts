@@ -6,17 +6,13 @@ import {
   containsLemma,
   containsTag,
   hasTag,
+  joinSurfaces,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
-import {
-  getDimension,
-  getQuestion,
-  hasValue,
-  isGiven,
-  listMentions,
-} from '../mentions';
+import {getDimension, getQuestion, hasValue, isGiven} from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** `position` counts the person too; `side` counts those on one side of them. */
 interface LineFact {
@@ -25,9 +21,35 @@ interface LineFact {
   quantity: Quantity;
 }
 
-function findDirection({lead, before, after}: Mention): Token | undefined {
-  return [...lead, ...before, after[0]].findLast(token =>
+/** In a race, those who finish earlier are in front. */
+function findDirection({
+  lead,
+  before,
+  after,
+  clause,
+}: Mention): Pick<Token, 'surface' | 'tags'> | undefined {
+  const stated = [...lead, ...before, after[0]].findLast(token =>
     hasTag(token, 'front', 'back'),
+  );
+  const isFinish = /ゴール/.test(joinSurfaces(clause.sentence));
+  const text = joinSurfaces([...lead, ...before]);
+  if (stated || !isFinish) {
+    return stated;
+  }
+  if (/より(?:あと|後)に/.test(text)) {
+    return {surface: 'あと', tags: ['back']};
+  }
+  return /より(?:さき|先)に/.test(text) || after[0]?.lemma === 'に'
+    ? {surface: 'さき', tags: ['front']}
+    : undefined;
+}
+
+/** 「3だいめ」 is a position as 「3ばんめ」 is. */
+function isPosition(mention: Mention): boolean {
+  return (
+    getDimension(mention) === 'ordinal' ||
+    (mention.amount.unit.isCounter &&
+      /^[め目](?:です|か|$)/.test(mention.after[0]?.surface ?? ''))
   );
 }
 
@@ -35,13 +57,13 @@ function readFact(mention: Mention): LineFact {
   const direction = findDirection(mention);
   const createFact = (type: LineFact['type'], label: string) => ({
     type,
-    isFront: hasTag(direction, 'front'),
+    isFront: direction?.tags.includes('front') ?? false,
     quantity: createQuantity(mention, label),
   });
   if (containsTag(mention.before, 'between')) {
     return createFact('between', 'あいだの 数');
   }
-  if (getDimension(mention) === 'ordinal') {
+  if (isPosition(mention)) {
     requireThat(direction, `"${mention.token.surface}" has no direction`);
     return createFact('position', `${direction.surface}からの 順番`);
   }
@@ -157,10 +179,11 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Places in a line: 前から4番目, 後ろに5人. */
 export const ordinalReader: StoryReader = {
-  handledTags: [],
+  handledWords: defineVocabulary('[め目](?=で|に|まで)'),
   isApplicable: story =>
-    listMentions(story, 'ordinal').length > 0 ||
-    (containsLemma(story.tokens, '並ぶ') &&
+    story.mentions.some(isPosition) ||
+    ((containsLemma(story.tokens, '並ぶ') ||
+      /1(?:れつ|列)に/.test(story.text)) &&
       containsTag(story.tokens, 'name') &&
       story.mentions.filter(
         mention => isGiven(mention) && findDirection(mention),

@@ -1,6 +1,7 @@
 import {isGradeAtLeast, isJuniorHigh} from '@pintoku/common';
 import {isTerminating} from '../../../math/decimals';
 import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import type {Tag} from '../../lexicon/lexicon';
 import {buildProduct, buildQuotient} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
@@ -8,13 +9,19 @@ import type {Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasLemma,
   hasTag,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {findRates} from '../general/findRates';
 import {getRole} from '../general/terms';
-import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
+import {
+  formatPrintedAmount,
+  getMeasureNoun,
+  getUnitNoun,
+  qualifyNoun,
+} from '../labels';
 import {
   findComparative,
   getDimension,
@@ -28,8 +35,27 @@ import type {StoryReader} from '../reader';
 
 type Pair = [Mention, Mention];
 
+const EQUAL_PACE =
+  '(?:1[人台]が)?1(?:日|時間)(?:に|あたりに?)[^。,]*[はが]同じ';
+
+/** The same way or the same tank at another pace: 時速40kmで3時間、時速60kmでは何時間. */
+function isPacedTask(mentions: Mention[], {text}: Story): boolean {
+  return (
+    mentions.filter(({amount}) => amount.perUnit).length === 2 &&
+    mentions.filter(mention => getDimension(mention) === 'time').length === 2 &&
+    /かかる(?:道のり|道|距離)|同じ(?:道|距離)|この(?:道のり|水そう|水槽|タンク)|いっぱいに|満水に/.test(
+      text,
+    ) &&
+    !/より|残り|あと|往復|半分/.test(text)
+  );
+}
+
 /** In a story about gears, both turn for the same 1分間. */
-function listPairedMentions({mentions}: Story): Mention[] {
+function listPairedMentions(story: Story): Mention[] {
+  const mentions = story.mentions.filter(
+    ({token}) =>
+      !new RegExp(`^(?:${EQUAL_PACE})`).test(story.text.slice(token.offset)),
+  );
   return mentions.filter(
     mention =>
       mentions.length === 4 ||
@@ -38,7 +64,8 @@ function listPairedMentions({mentions}: Story): Mention[] {
           .length === 2 ||
         (isGiven(mention) && !mention.amount.value?.isRational) ||
         mention.amount.status === 'indefinite' ||
-        (mention.amount.unit.spelling === 'つ' && hasValue(mention, 2))
+        (['つ', ''].includes(mention.amount.unit.spelling) &&
+          hasValue(mention, 2))
       ),
   );
 }
@@ -52,6 +79,9 @@ function createKeyFunction(
     listLemmas([...listLeadingTokens(mention).slice(-6), ...mention.modified]);
   if (containsTag(tokens, 'shadow')) {
     return mention => lemmasOf({...mention, modified: []}).includes('影');
+  }
+  if (containsTag(tokens, 'scale')) {
+    return mention => lemmasOf({...mention, modified: []}).includes('実際');
   }
   if (containsTag(tokens, 'gear')) {
     return mention => ['回転', '回'].includes(mention.amount.unit.symbol);
@@ -140,6 +170,14 @@ function relateDirectly(
   );
 }
 
+/** Names each amount by the other one of its case: 「3mの ときの 代金」. */
+function nameCases(...cases: Quantity[][]): void {
+  cases.forEach(([input, output], index) => {
+    output.label = `${formatPrintedAmount(input.mention!)}の ときの ${output.label}`;
+    input.label = `${['はじめの', 'あとの'][index]} ${input.label}`;
+  });
+}
+
 function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
   const question = getQuestion(story);
@@ -171,14 +209,28 @@ function buildModel(builder: ModelBuilder): void {
       sought[0].amount.value,
     'the amounts do not form two corresponding pairs',
   );
-  const isInverted = isInverse(known, story);
-  const isStated = containsTag(
-    story.tokens,
-    'proportional',
-    'inverse',
-    'shadow',
-    'gear',
-    'lever',
+  const isPaced = isPacedTask(mentions, story);
+  const isInverted = isPaced || isInverse(known, story);
+  const isStated =
+    isPaced ||
+    containsTag(
+      story.tokens,
+      'proportional',
+      'inverse',
+      'shadow',
+      'gear',
+      'lever',
+      'scale',
+    );
+  const hasUnreadEvent = story.tokens.some(
+    token =>
+      token.offset > Math.max(...known.map(mention => mention.token.offset)) &&
+      (hasTag(token, 'add', 'combine') || hasLemma(token, '残高')) &&
+      !containsLemma(known[0].clause.sentence, token.lemma),
+  );
+  requireThat(
+    !hasUnreadEvent,
+    'the second case has an event that the first lacks',
   );
   requireThat(
     isStated ||
@@ -242,17 +294,35 @@ function buildModel(builder: ModelBuilder): void {
       const ownNoun = isOneDimension
         ? qualifyNoun(known[index].item?.surface, '量')
         : getMeasureNoun(known[index]);
-      const noun = containsTag(story.tokens, 'shadow') ? shadowNoun : ownNoun;
+      const nounByTag = {
+        shadow: shadowNoun,
+        gear: getKey(mention) ? '回転数' : '歯の 数',
+        scale: getKey(mention) ? '実際の 長さ' : '地図の 長さ',
+      };
+      const noun =
+        Object.entries(nounByTag).find(([tag]) =>
+          containsTag(story.tokens, tag as Tag),
+        )?.[1] ?? ownNoun;
+      const {perUnit} = mention.amount;
+      requireThat(
+        !isPaced || perUnit?.symbol === known[index].amount.perUnit?.symbol,
+        'the two paces are per different times',
+      );
       return {
         ...createQuantity(
           mention,
-          `${['もとの', '今回の'][pairIndex]} ${noun.replace('お金', '代金')}`,
+          perUnit
+            ? unit.dimension === 'length'
+              ? '速さ'
+              : `1${perUnit.symbol}あたりの 量`
+            : noun.replace('お金', '代金'),
         ),
         unit,
         perUnit: undefined,
       };
     }),
   );
+  nameCases(first, second);
   builder.markStructural(
     ...story.mentions.filter(mention => !mentions.includes(mention)),
   );
@@ -286,6 +356,7 @@ export const proportionReader: StoryReader = {
     'shadow',
     'ratio',
     'opposite',
+    'scale',
   ],
   isApplicable: story =>
     listPairedMentions(story).length === 4 &&

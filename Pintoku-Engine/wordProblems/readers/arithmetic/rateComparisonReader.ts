@@ -163,7 +163,6 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two cases compared by their amount for one: どちらが安い, どちらがこんでいる. */
 export const rateComparisonReader: StoryReader = {
-  handledTags: [],
   isApplicable: story =>
     listCaseAmounts(story).length === 4 &&
     containsTag(story.tokens, 'which', 'difference'),

@@ -3,7 +3,6 @@ import {Polynomial} from '../../../math/Polynomial';
 import {NO_UNIT} from '../../lexicon/counters';
 import {
   buildDifference,
-  buildGcd,
   buildProduct,
   buildQuotient,
   buildSum,
@@ -14,7 +13,6 @@ import type {Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
-  hasTag,
   isParticle,
   listDescriptors,
   listLemmas,
@@ -26,9 +24,7 @@ import {addNamedTargets} from '../askedPhrases';
 import {getMeasureNoun, joinName, qualifyNoun} from '../labels';
 import {
   findComparative,
-  getQuestion,
   hasMarker,
-  isAsked,
   isGiven,
   listHeadcounts,
   listLeadingTokens,
@@ -37,7 +33,7 @@ import {
 import type {StoryReader} from '../reader';
 
 /** Returns the things that the ratio compares, by the words that only each of them has: 「酢と油を2：3」. */
-function findParties(
+export function findParties(
   ratio: Mention,
   partCount: number,
   {tokens}: Story,
@@ -90,7 +86,8 @@ function buildRatioModel(builder: ModelBuilder): void {
   const noun = getMeasureNoun(given);
   requireThat(
     !containsTag(story.tokens, 'perimeter', 'remainder', 'remain') &&
-      !containsLemma(story.tokens, '相似'),
+      !containsLemma(story.tokens, '相似', '対角線', '斜辺') &&
+      !(containsTag(story.tokens, 'side') && containsTag(story.tokens, 'area')),
     'the amounts are not the parts themselves',
   );
   builder.markStructural(ratio, ...headcounts);
@@ -164,104 +161,4 @@ export const ratioReader: StoryReader = {
   handledTags: ['ratio'],
   isApplicable: story => listMentions(story, 'ratio').length > 0,
   buildModel: buildRatioModel,
-};
-
-/** A length on a map and the length that it stands for. */
-export const scaleReader: StoryReader = {
-  handledTags: ['scale'],
-  isApplicable: story =>
-    containsTag(story.tokens, 'scale') &&
-    listMentions(story, 'length').length === 2,
-  buildModel(builder) {
-    const {story} = builder;
-    const question = getQuestion(story);
-    const scale = requireOne(
-      listMentions(story, 'ratio', 'none', 'proportion'),
-      'scale',
-    );
-    const {ratioTerms, value} = scale.amount;
-    const magnification = ratioTerms
-      ? ratioTerms[1].div(ratioTerms[0])
-      : value?.coefficient.inverse();
-    requireThat(
-      magnification?.gt(1),
-      `"${scale.token.surface}" is not a reduction`,
-    );
-    const lengths = listMentions(story, 'length');
-    const actualMention = requireOne(
-      lengths
-        .filter(mention => containsLemma(listLeadingTokens(mention), '実際'))
-        .concat(
-          containsLemma(story.tokens, '実際')
-            ? []
-            : lengths.filter(
-                mention =>
-                  !listLeadingTokens(mention).some(token =>
-                    hasTag(token, 'scale'),
-                  ),
-              ),
-        ),
-      'actual length',
-    );
-    const [actual, drawn] = [
-      actualMention,
-      lengths.find(mention => mention !== actualMention)!,
-    ].map((mention, index) =>
-      createQuantity(mention, index === 0 ? '実際の 長さ' : '縮図の 長さ'),
-    );
-    requireThat(question.amount.unit !== NO_UNIT, 'the question names no unit');
-    builder.addRelation(
-      'scale',
-      actual,
-      buildProduct(drawn, {
-        label: '縮尺の 分母',
-        unit: NO_UNIT,
-        value: Polynomial.from(magnification!),
-      }),
-    );
-    builder.markStructural(scale);
-    builder.addTarget(isAsked(actualMention) ? actual : drawn, question);
-  },
-};
-
-/** Two amounts whose ratio is asked for in lowest terms. */
-export const lowestRatioReader: StoryReader = {
-  handledTags: ['ratio'],
-  isApplicable: story =>
-    /比を[^。]*(?:簡単|かんたん|かん単)|(?:簡単|かんたん|かん単)な(?:整数の)?比/.test(
-      story.text,
-    ) && listMentions(story, 'ratio').length === 0,
-  buildModel(builder) {
-    const {story} = builder;
-    const question = getQuestion(story);
-    const givens = story.mentions.filter(isGiven);
-    requireThat(
-      givens.length === 2 &&
-        givens[0].amount.unit.dimension === givens[1].amount.unit.dimension,
-      'a ratio needs two amounts of one dimension',
-    );
-    const amounts = findParties(question, 2, story).map(party =>
-      createQuantity(
-        requireOne(
-          givens.filter(({descriptors}) =>
-            containsLemma(descriptors, ...listLemmas(party)),
-          ),
-          `amount of ${joinName(party)}`,
-        ),
-        qualifyNoun(joinName(party), getMeasureNoun(givens[0])),
-      ),
-    );
-    const divisor = builder.deriveQuantity(
-      'commonDivisor',
-      '最大公約数',
-      amounts[0].unit,
-      buildGcd(...amounts),
-    );
-    for (const amount of amounts) {
-      const term = {label: amount.label.replace(/[^ ]+$/, '比'), unit: NO_UNIT};
-      builder.addRelation('times', amount, buildProduct(divisor, term));
-      builder.addTarget(term, question);
-    }
-    builder.model.answerSeparator = '：';
-  },
 };

@@ -29,7 +29,6 @@ function isDenied(mention: Mention): boolean {
 
 /** Two overlapping groups within a whole: those in both, and those in neither. */
 export const twoSetsReader: StoryReader = {
-  handledTags: [],
   isApplicable: story =>
     listMentions(story, '人').length === 5 &&
     story.mentions.filter(isAboutBoth).length === 2,

@@ -16,12 +16,15 @@ import type {Mention} from '../../parsing/types';
 import {getDirection} from '../general/comparisonPhrases';
 import {
   getDimension,
+  getQuestion,
   isAsked,
   listHeadcounts,
   listLeadingTokens,
   listMentions,
 } from '../mentions';
+import {getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** A time other than the present. */
 interface Moment {
@@ -46,9 +49,13 @@ function buildModel(builder: ModelBuilder): void {
   const people = story.tokens.filter(
     (token, index) =>
       isPerson(token) &&
+      !/^(?:姉妹|兄弟|親子)$/.test(token.lemma) &&
       story.tokens.findIndex(({lemma}) => lemma === token.lemma) === index,
   );
-  requireThat(people.length === 2, `ages of ${people.length} people`);
+  requireThat(
+    people.length === 2 || (people.length === 1 && story.mentions.length === 3),
+    `ages of ${people.length} people`,
+  );
   const ages = new Map<string, Quantity>();
   const getAge = (lemma: string, moment?: Moment): Quantity => {
     const label = `${moment?.name ?? '今'}の ${people.find(person => person.lemma === lemma)!.surface}の 年れい`;
@@ -108,7 +115,9 @@ function buildModel(builder: ModelBuilder): void {
     other => !headcounts.includes(other),
   )) {
     const leading = listLeadingTokens(mention);
-    const named = listLemmas(leading.filter(isPerson));
+    const named = listLemmas(
+      leading.filter(token => containsLemma(people, token.lemma)),
+    );
     const moment = findMoment(mention);
     const getPair = () =>
       [...new Set([...named, ...listLemmas(people)])].map(lemma =>
@@ -186,9 +195,46 @@ function buildModel(builder: ModelBuilder): void {
   builder.markStructural(...headcounts);
 }
 
+/** When the children's ages add up to the parent's. */
+export const ageSumReader: StoryReader = {
+  vocabulary: defineVocabulary('[23]人の(?=子)|和|等しく|同じ'),
+  isApplicable: story =>
+    /[23]人の子/.test(story.text) &&
+    /年[齢れ]い?の(?:和|合計)/.test(story.text),
+  buildModel(builder) {
+    const {story} = builder;
+    const [parent, ...children] = listMentions(story, 'age');
+    const [, name] =
+      /([父母])[^。,\d]*$/.exec(parent ? getTextBefore(story, parent) : '') ??
+      [];
+    requireThat(
+      name &&
+        story.text.includes(`${children.length}人の子`) &&
+        /(?:等しく|同じに)なるのは,?(?:今から)?何年後/.test(story.text),
+      'the question is not when the ages are equal',
+    );
+    const years = createQuantity(getQuestion(story), 'たつ 年数');
+    const {unit} = parent.amount;
+    const deriveAge = (mention: Mention, owner: string) =>
+      builder.deriveQuantity(
+        'age',
+        `そのときの ${owner}の 年れい`,
+        unit,
+        buildSum(createQuantity(mention, `今の ${owner}の 年れい`), years),
+      );
+    builder.addRelation(
+      'combine',
+      deriveAge(parent, name),
+      buildSum(
+        ...children.map((child, index) => deriveAge(child, `${index + 1}人目`)),
+      ),
+    );
+    builder.addAskedTargets();
+  },
+};
+
 /** The ages of two people, who grow older by the same number of years. */
 export const ageReader: StoryReader = {
-  handledTags: [],
   isApplicable: story =>
     listMentions(story, 'age').length > 0 &&
     story.mentions.every(mention =>

@@ -6,7 +6,7 @@ import {
   type SignedTerm,
 } from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
-import {requireThat} from '../../model/ReadingFailure';
+import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import {
   containsLemma,
@@ -17,13 +17,16 @@ import {
 import type {Mention, Story, Token} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {
+  getQuestion,
   isAsked,
   isGiven,
   listHeadcounts,
   listLeadingTokens,
   listMentions,
 } from '../mentions';
+import {getQuestionText, listPhrases} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 interface Liquid {
   mention: Mention;
@@ -159,6 +162,67 @@ function buildModel(builder: ModelBuilder): void {
     ...(hasSolute ? [{quantity: solute, lemmas: ['食塩', '塩', '砂糖']}] : []),
   ]);
 }
+
+/** Two alloys melted into one: the metal that they contain is conserved. */
+export const alloyReader: StoryReader = {
+  handledTags: ['combine', 'dissolve'],
+  vocabulary: defineVocabulary('2種類'),
+  isApplicable: ({text}) => text.includes('合金'),
+  buildModel(builder) {
+    const {story} = builder;
+    const shares = listPhrases(
+      story,
+      '(?<metal>[銅銀金鉄]|亜鉛|すず)[をが]<proportion>',
+    );
+    const mass = requireOne(
+      listMentions(story, 'mass').filter(isGiven),
+      'mass',
+    );
+    const metal = requireOne(
+      [...new Set(shares.map(({words}) => words.metal))],
+      'metal',
+    );
+    requireThat(
+      shares.length === 3 &&
+        mass.token.offset > shares[2].offset &&
+        /^(?:2種類の合金を)?それぞれ何k?g/.test(getQuestionText(story)),
+      'the question is not the mass of each source',
+    );
+    const {unit} = mass.amount;
+    const names = shares.map(
+      ({amounts}) => `${amounts[0].token.surface}の 合金`,
+    );
+    const masses = names.map((name, index) =>
+      index < 2
+        ? {label: `${name}の 重さ`, unit}
+        : createQuantity(mass, `${name}の 重さ`),
+    );
+    const metals = shares.map(({amounts}, index) =>
+      builder.deriveQuantity(
+        'concentration',
+        `${names[index]}の ${metal}`,
+        unit,
+        buildProduct(
+          masses[index],
+          createQuantity(amounts[0], `${metal}の 割合`),
+        ),
+        {
+          fact: `${metal}の 重さは 合金の 重さ×割合。混ぜても、その 合計は かわらないね。`,
+        },
+      ),
+    );
+    [masses, metals].forEach(([first, second, total]) =>
+      builder.addRelation('combine', total, buildSum(first, second)),
+    );
+    [0, 1].forEach(index =>
+      builder.addTarget(
+        masses[index],
+        getQuestion(story),
+        names[index].replace(' ', ''),
+      ),
+    );
+  },
+};
 
 /** Solutions that are made, mixed or diluted: the solute is conserved. */
 export const mixtureReader: StoryReader = {

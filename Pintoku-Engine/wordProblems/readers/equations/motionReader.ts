@@ -28,6 +28,7 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** One traveller, or one leg of a journey. */
 interface Mover {
@@ -314,6 +315,10 @@ function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
   const {tokens, text} = story;
   const speeds = listSpeeds(story);
+  requireThat(
+    !/流れ|風|動く歩道|エスカレーター/.test(text),
+    'one speed carries the other',
+  );
   const {unit, perUnit} = speeds[0].amount;
   const [distances, times] = ['length', 'time'].map(dimension =>
     listMentions(story, dimension).filter(mention => !isAsked(mention)),
@@ -359,6 +364,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two speeds: catching up, meeting, a round trip, or a journey in two legs. */
 export const motionReader: StoryReader = {
+  handledWords: defineVocabulary('(?<=(?:峠|山|丘|とうげ)を)(?:こえ|越え)'),
   handledTags: ['chase', 'meet', 'opposite', 'roundTrip'],
   isApplicable: story => listSpeeds(story).length === 2,
   buildModel,

@@ -17,6 +17,7 @@ import {
   hasLemma,
   hasTag,
   isParticle,
+  joinSurfaces,
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
 import {getDimension, hasValue, isAsked} from '../mentions';
@@ -40,6 +41,32 @@ const COMBINE_BY_NOUN: Record<string, Combine> = {
   差: buildDifference,
 };
 const NUMBER_LEMMAS = ['数', '数字', 'ほう', 'それぞれ', 'それら'];
+
+/** 「9でわったときの商とあまり」. */
+function addQuotientTargets(
+  builder: ModelBuilder,
+  question: Mention,
+  division: Formula,
+): void {
+  requireThat(
+    /商と(?:あまり|余り)/.test(joinSurfaces(question.before)) &&
+      isOperation(division) &&
+      division.operator === '÷' &&
+      isQuantity(division.left),
+    'the question is not a quotient and its remainder',
+  );
+  const [quotient, remainder] = ['商', 'あまり'].map(label => ({
+    label,
+    unit: NO_UNIT,
+  }));
+  builder.addRelation(
+    'groups',
+    division.left,
+    buildProduct(division.right, quotient),
+    {quotientRounding: 'down', remainder},
+  );
+  [quotient, remainder].forEach(target => builder.addTarget(target, question));
+}
 
 /**
  * Reads 「ある数の5倍から3をひいた数は…」 left to right. A particle stacks the value
@@ -112,7 +139,7 @@ class PhraseMachine {
   private setResult(value: Formula[], next: Token | undefined): void {
     this.isResultNoun =
       next?.kind === 'noun' &&
-      (hasLemma(next, '数', 'もの', '値', '和', '積') ||
+      (hasLemma(next, '数', 'もの', '値', '和', '積', '差') ||
         hasTag(next, 'answer', 'number')) &&
       next.lemma !== 'ある数';
     [this.current, this.carried] = this.isResultNoun
@@ -170,7 +197,9 @@ class PhraseMachine {
       requireThat(
         token.kind !== 'noun' ||
           token.tags.length > 0 ||
-          /^(?:大小|中央|[真ま]ん中|各?位|計算|つもり|はず)$/.test(token.lemma),
+          /^(?:かれんだー|大小|中央|[真ま]ん中|各?位|計算|つもり|はず)$/.test(
+            token.lemma,
+          ),
         `"${token.surface}" is not about numbers`,
       );
     }
@@ -199,10 +228,15 @@ class PhraseMachine {
   private readQuestion(question: Mention, preceding: Token[]): void {
     const isIntended = containsLemma(preceding, '正しい');
     const asked = isIntended ? this.intended : this.takeOperand('は');
-    requireThat(
-      asked && !containsLemma(question.before, 'あまり'),
-      'the question names no number',
-    );
+    requireThat(asked, 'the question names no number');
+    if (containsLemma(question.before, 'あまり')) {
+      addQuotientTargets(
+        this.builder,
+        question,
+        requireOne(this.carried ?? [], 'division'),
+      );
+      return;
+    }
     const isDescending =
       /大小/.test(this.builder.story.text) &&
       !/連続/.test(this.builder.story.text) &&
@@ -326,11 +360,16 @@ class PhraseMachine {
     } else if (hasTag(token, 'copula', 'become', 'same')) {
       const right = this.current ?? this.takeSlot('に', 'と');
       if (right) {
-        this.equate(this.takeOperand('は'), right);
+        this.equate(
+          this.takeSlot(...(token.lemma === 'とする' ? ['を'] : [])) ??
+            this.takeOperand('は'),
+          right,
+        );
       }
     } else {
       requireThat(
-        hasTag(token, 'exist', 'ask', 'continue', 'result', 'do'),
+        hasTag(token, 'exist', 'ask', 'continue', 'result', 'do') ||
+          hasLemma(token, '並ぶ'),
         `"${token.surface}" is not an operation`,
       );
       this.slots = hasTag(token, 'exist') ? [] : this.slots;

@@ -8,6 +8,7 @@ import type {Token} from '../../parsing/types';
 import {hasValue, listMentions} from '../mentions';
 
 const MAX_MEMBER_COUNT = 5;
+const DAYS_PER_WEEK = 7;
 
 /** The unknown numbers that a puzzle is about. */
 export interface NumberSubjects {
@@ -55,14 +56,19 @@ function createMembers(builder: ModelBuilder, count: number): Quantity[] {
     label: count > 2 ? 'いちばん 小さい 数' : '小さい ほうの 数',
     unit: NO_UNIT,
   };
-  if (!/連続|続いた/.test(text)) {
+  const isColumn = /カレンダー/.test(text) && /縦に|たてに/.test(text);
+  if (!isColumn && !/連続|続いた|カレンダー.*横に/.test(text)) {
     requireThat(count === 2, `${count} unrelated numbers are too many`);
     const largest = {label: '大きい ほうの 数', unit: NO_UNIT};
     builder.model.preferredUnknowns.push(largest, smallest);
     builder.model.orderings.push([smallest, largest]);
     return [smallest, largest];
   }
-  const step = containsLemma(tokens, '偶数', '奇数') ? 2 : 1;
+  const step = isColumn
+    ? DAYS_PER_WEEK
+    : containsLemma(tokens, '偶数', '奇数')
+      ? 2
+      : 1;
   builder.model.preferredUnknowns.push(smallest);
   return Array.from({length: count}, (_, index) =>
     index === 0

@@ -1,342 +1,267 @@
-import {NO_UNIT} from '../../lexicon/counters';
+import {getUnit} from '../../lexicon/counters';
 import {buildDifference, buildProduct, buildSum} from '../../model/formula';
-import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
+import {createConstant, createQuantity} from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
-import type {Formula, Quantity} from '../../model/types';
+import type {Quantity} from '../../model/types';
+import {isEntity} from '../../parsing/tokens';
+import type {Mention, Story} from '../../parsing/types';
+import {addNamedTargets} from '../askedPhrases';
+import {isDistributive} from '../general/findRates';
+import {qualifyNoun} from '../labels';
 import {
-  containsLemma,
-  containsTag,
-  isParticle,
-  listDescriptors,
-  listLemmas,
-  readPhraseBefore,
-} from '../../parsing/tokens';
-import type {Mention, Story, Token} from '../../parsing/types';
-import {addNamedTargets, type Candidate} from '../askedPhrases';
-import {getDirection} from '../general/comparisonPhrases';
-import {getRole} from '../general/terms';
-import {getUnitNoun, joinName, qualifyNoun} from '../labels';
-import {
-  findComparative,
   getDimension,
+  getQuestion,
   hasMarker,
-  hasValue,
-  isAsked,
   isGiven,
+  listGivenAmounts,
+  listHeadcounts,
   listLeadingTokens,
-  listTokensBefore,
+  listMentions,
 } from '../mentions';
+import {
+  getQuestionText,
+  getTextBefore,
+  listAmounts,
+  listPhrases,
+} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
-function isComparison(mention: Mention): boolean {
+function getGoodsName(story: Story, mention: Mention): string | undefined {
   return (
-    mention.amount.unit.symbol === '倍' ||
-    findComparative(mention) !== undefined
+    listLeadingTokens(mention).findLast(isEntity)?.surface ??
+    (getTextBefore(story, mention) ? undefined : mention.item?.surface)
   );
 }
 
-/** 「ケーキはプリンより120円高い」, 「大人は子どもの2倍」. */
-function relateCandidates(
-  builder: ModelBuilder,
-  mention: Mention,
-  candidates: Candidate[],
-): void {
-  const tokens = listTokensBefore(mention);
-  const isMultiple = mention.amount.unit.symbol === '倍';
-  const scope = isMultiple
-    ? tokens
-    : tokens.slice(
-        0,
-        tokens.findLastIndex(token => isParticle(token, 'より')) + 1,
-      );
-  const word = scope.findLast(token =>
-    candidates.some(({lemmas}) => lemmas.includes(token.lemma)),
-  );
-  const standard = requireOne(
-    candidates.filter(({lemmas}) => word && lemmas.includes(word.lemma)),
-    'standard',
-  );
-  const subject = requireOne(
-    candidates.filter(candidate => candidate !== standard),
-    'compared item',
-  );
-  const buildComparison =
-    getDirection(mention) > 0 ? buildSum : buildDifference;
-  requireThat(
-    !isParticle(mention.after[0], 'より'),
-    'a multiple is compared again',
-  );
-  builder.addRelation(
-    isMultiple ? 'times' : 'compare',
-    subject.quantity,
-    (isMultiple ? buildProduct : buildComparison)(
-      standard.quantity,
-      createQuantity(mention, isMultiple ? '倍' : '差'),
+/** Two purchases with one unknown price, which cost the same or in a stated multiple. */
+export const equalCostReader: StoryReader = {
+  handledTags: ['buy'],
+  vocabulary: defineVocabulary('同じ|等し'),
+  isApplicable: ({text}) =>
+    /代金(?:の合計)?[はが].*代金(?:の合計)?(?:[とに](?:等し|同じ)|の\d倍)/.test(
+      text,
     ),
-  );
-}
-
-/** The words that name the goods which `mention` counts or prices. */
-function listGoodsWords({before, modified, item, modifiers}: Mention): Token[] {
-  const adjacent = listDescriptors(readPhraseBefore(before));
-  if (adjacent.length > 0 && !isParticle(before.at(-1), 'の')) {
-    return adjacent;
-  }
-  return item ? [...modifiers, item] : listDescriptors(modified);
-}
-
-function dropSharedWords(wordLists: Token[][]): string[][] {
-  return wordLists.map(words =>
-    listLemmas(words).filter(
-      lemma => !wordLists.every(other => containsLemma(other, lemma)),
-    ),
-  );
-}
-
-function getTotalNoun({amount: {unit}}: Mention): string {
-  return unit.dimension === 'money' ? '代金' : getUnitNoun(unit);
-}
-
-function listValueMentions({mentions}: Story): Mention[] {
-  const givens = mentions.filter(
-    mention => isGiven(mention) && !hasValue(mention, 1),
-  );
-  return givens.filter(
-    mention =>
-      givens.filter(other => getDimension(other) === getDimension(mention))
-        .length >= 3 && !isComparison(mention),
-  );
-}
-
-/** つるかめ算: two kinds with known sizes, their total count and their total size. */
-export const twoKindsReader: StoryReader = {
-  handledTags: [],
-  isApplicable: story => listValueMentions(story).length >= 3,
   buildModel(builder) {
     const {story} = builder;
-    const values = listValueMentions(story);
-    const isTotalFirst = values
-      .slice(1)
-      .every(({amount}) => amount.value!.compare(values[0].amount.value!) < 0);
-    const [first, second] = values.slice(Number(isTotalFirst));
-    const totals = values.filter(
-      mention => mention !== first && mention !== second,
-    );
-    const ones = story.mentions.filter(mention => hasValue(mention, 1));
-    const link = requireOne(
-      story.mentions.filter(
-        mention =>
-          isGiven(mention) &&
-          ![first, second, ...totals, ...ones].includes(mention) &&
-          mention.amount.unit.symbol !== '種類',
-      ),
-      'total count',
-    );
-    const unit =
-      story.mentions.find(
-        mention =>
-          (mention === link || isAsked(mention)) &&
-          mention.amount.unit.isCounter,
-      )?.amount.unit ?? ones[0]?.amount.unit;
-    requireThat(
-      unit &&
-        (isComparison(link) ||
-          hasMarker(link, 'total') ||
-          containsTag(listLeadingTokens(link), 'combine')),
-      'the count is not of both kinds',
-    );
-    const wordLists = [first, second].map(mention => [
-      ...listGoodsWords(mention),
-      ...ones
-        .filter(
-          one =>
-            one.after.length <= 1 &&
-            story.mentions[story.mentions.indexOf(one) + 1] === mention,
-        )
-        .flatMap(one => listDescriptors(one.before).slice(-1)),
-    ]);
-    const lemmaLists = dropSharedWords(wordLists);
-    const kinds = [first, second].map((mention, index) => {
-      const name =
-        joinName(
-          wordLists[index].filter(word =>
-            lemmaLists[index].includes(word.lemma),
-          ),
-        ) || mention.token.surface;
-      return {
-        name,
-        lemmas: [...lemmaLists[index], mention.token.lemma],
-        quantity: {label: qualifyNoun(name, getUnitNoun(unit)), unit},
-      };
-    });
-    if (isComparison(link)) {
-      relateCandidates(builder, link, kinds);
-    } else {
-      builder.addRelation(
-        'combine',
-        createQuantity(link, `${getUnitNoun(unit)}の 合計`),
-        buildSum(...kinds.map(kind => kind.quantity)),
-      );
-    }
-    const noun = getTotalNoun(first);
-    const costs = [first, second].map((mention, index) =>
-      builder.deriveQuantity(
-        'groups',
-        qualifyNoun(kinds[index].name, noun),
-        first.amount.unit,
-        buildProduct(
-          createQuantity(mention, `${kinds[index].name} 1${unit.spelling}分`),
-          kinds[index].quantity,
-        ),
-      ),
-    );
-    const restated = totals.filter(
+    const unit = getUnit('円');
+    const counts = story.mentions.filter(
       mention =>
-        mention.clause.isQuestion &&
-        [first, second].some(
-          ({token}) => token.surface === mention.token.surface,
-        ),
+        isGiven(mention) &&
+        mention.amount.unit.isCounter &&
+        !mention.clause.isQuestion &&
+        mention.after.length > 0,
     );
-    const [paid, change] = totals.filter(
-      mention => !restated.includes(mention),
+    const findPrice = (count: Mention) =>
+      story.mentions
+        .slice(0, story.mentions.indexOf(count))
+        .slice(-1)
+        .find(mention => getDimension(mention) === 'money');
+    const unpriced = counts.filter(count => !findPrice(count));
+    const name = requireOne(
+      [...new Set(unpriced.map(count => getGoodsName(story, count)))],
+      'goods of unknown price',
     );
     requireThat(
-      paid && (!change || getRole(change, 'money', story) === 'remainder'),
-      'the total is not stated',
+      name &&
+        new RegExp(`${name}1.の(?:値段|ねだん)`).test(getQuestionText(story)),
+      `the question is not the price of ${name}`,
     );
-    const total = change
-      ? builder.deriveQuantity(
-          'change',
-          `${noun}の 合計`,
-          paid.amount.unit,
-          buildDifference(
-            createQuantity(paid, '出した お金'),
-            createQuantity(change, 'おつり'),
-          ),
-        )
-      : createQuantity(paid, `${noun}の 合計`);
-    builder.addRelation('combine', total, buildSum(...costs));
-    builder.markStructural(
-      ...ones,
-      ...restated,
-      ...story.mentions.filter(
-        ({amount}) =>
-          amount.unit.symbol === '種類' || amount.status === 'indefinite',
-      ),
+    const price = {
+      label: `${name} 1${unpriced[0].amount.unit.spelling}の 値段`,
+      unit,
+    };
+    const splitOffset = story.text.indexOf('代金');
+    const [first, second] = [true, false].map((isFirst, index) => {
+      const terms = counts
+        .filter(({token}) => token.offset < splitOffset === isFirst)
+        .map(count => {
+          const [stated, goods] = [
+            findPrice(count),
+            getGoodsName(story, count),
+          ];
+          return buildProduct(
+            stated ? createQuantity(stated, qualifyNoun(goods, '値段')) : price,
+            createQuantity(
+              count,
+              `${index + 1}回目の ${qualifyNoun(goods, '数')}`,
+            ),
+          );
+        });
+      requireThat(terms.length > 0, `purchase ${index + 1} is empty`);
+      return builder.deriveQuantity(
+        'groups',
+        `${index + 1}回目の 代金`,
+        unit,
+        buildSum(...terms),
+      );
+    });
+    const [multiple] = listMentions(story, 'proportion');
+    builder.addRelation(
+      multiple ? 'times' : 'compare',
+      first,
+      multiple ? buildProduct(second, createQuantity(multiple, '倍')) : second,
     );
-    builder.model.preferredUnknowns.push(...kinds.map(kind => kind.quantity));
-    addNamedTargets(builder, kinds);
+    builder.markStructural(...listHeadcounts(story, 1));
+    builder.addTarget(price, getQuestion(story));
   },
 };
 
-function buildBasketModel(builder: ModelBuilder): void {
-  const {story} = builder;
-  const valueMention = story.mentions.find(
-    mention =>
-      isGiven(mention) &&
-      !mention.amount.unit.isCounter &&
-      getDimension(mention) !== 'proportion',
-  );
-  requireThat(
-    valueMention && valueMention.amount.unit !== NO_UNIT,
-    'no basket has a value',
-  );
-  const {unit} = valueMention.amount;
-  const noun = getTotalNoun(valueMention);
-  const goods: (Candidate & {words: Token[]})[] = [];
-  const getPrice = (mention: Mention): Quantity => {
-    const words = listGoodsWords(mention);
-    requireThat(words.length > 0, `"${mention.token.surface}" counts nothing`);
-    const name = joinName(words);
-    const isSame = (other: Token[]) =>
-      other.every(word => containsLemma(words, word.lemma)) ||
-      words.every(word => containsLemma(other, word.lemma));
-    if (!goods.some(other => isSame(other.words))) {
-      goods.push({
-        name,
-        words,
-        lemmas: [],
-        quantity: {
-          label: `${name} 1${mention.amount.unit.spelling}の ${noun.replace('代金', '値段')}`,
-          unit,
-        },
-      });
-    }
-    return goods.find(other => isSame(other.words))!.quantity;
-  };
-
-  let basket: Formula[] = [];
-  let statedPrice: Quantity | undefined;
-  let basketCount = 0;
-  const comparisons: Mention[] = [];
-  for (const mention of story.mentions.filter(isGiven)) {
-    const isInQuestion = story.mentions.some(
-      other => other.clause === mention.clause && isAsked(other),
-    );
-    const isPerOne =
-      hasValue(mention, 1) &&
-      (mention.after.length === 0 ||
-        story.mentions.some(
-          other => other.clause === mention.clause && isComparison(other),
-        ));
-    if (isComparison(mention)) {
-      comparisons.push(mention);
-    } else if (
-      (isInQuestion && hasValue(mention, 1)) ||
-      isPerOne ||
-      mention.amount.unit.symbol === '種類'
-    ) {
-      builder.markStructural(mention);
-    } else if (mention.amount.unit.isCounter) {
-      basket.push(
-        buildProduct(
-          statedPrice ?? getPrice(mention),
-          createQuantity(
-            mention,
-            qualifyNoun(joinName(listGoodsWords(mention)), '数'),
-          ),
-        ),
-      );
-      statedPrice = undefined;
-    } else if (isParticle(mention.modified[0], 'の')) {
-      statedPrice = createQuantity(
-        mention,
-        qualifyNoun(mention.item?.surface, '値段'),
-      );
-    } else {
-      requireThat(
-        basket.length > 1 &&
-          !['remainder', 'shortage'].includes(
-            getRole(mention, unit.dimension, story),
-          ),
-        `"${mention.token.surface}" is not the value of a basket`,
-      );
-      builder.addRelation(
-        'groups',
-        createQuantity(mention, `${++basketCount}つ目の ${noun}`),
-        buildSum(...basket),
-      );
-      basket = [];
-    }
-  }
-  requireThat(
-    goods.length === 2 && !containsTag(story.tokens, 'remainder'),
-    `${goods.length} goods have unknown prices`,
-  );
-  dropSharedWords(goods.map(({words}) => words)).forEach(
-    (lemmas, index) => (goods[index].lemmas = lemmas),
-  );
-  comparisons.forEach(mention => relateCandidates(builder, mention, goods));
-  builder.model.preferredUnknowns.push(...goods.map(({quantity}) => quantity));
-  addNamedTargets(builder, goods);
+function listPricedGoods(
+  story: Story,
+): {name: string; lemmas: string[]; price: Quantity}[] {
+  return listAmounts(story, '<money>の(?!お|代金)').flatMap(mention => {
+    const word = mention.modified.findLast(isEntity);
+    return word
+      ? {
+          name: word.surface,
+          lemmas: [word.lemma],
+          price: createQuantity(mention, `${word.surface} 1つの ねだん`),
+        }
+      : [];
+  });
 }
 
-/** Two goods of unknown price in baskets of known value: ノート3冊と鉛筆2本で560円. */
-export const basketReader: StoryReader = {
-  handledTags: [],
-  isApplicable: ({mentions}) =>
-    mentions.filter(
-      mention => isGiven(mention) && mention.amount.unit.isCounter,
-    ).length >= 2 && mentions.length >= 5,
-  buildModel: buildBasketModel,
+/** As many of one goods as of another, with the sum or the difference of their costs. */
+export const pairedGoodsReader: StoryReader = {
+  handledTags: ['buy', 'difference'],
+  vocabulary: defineVocabulary(
+    '同じ[本個こ冊枚]?数(?:ずつ|だけ)|(?<=何.{1,2})ずつ',
+  ),
+  isApplicable: story =>
+    /同じ.?数(?:ずつ|だけ)買/.test(story.text) &&
+    listPricedGoods(story).length === 2,
+  buildModel(builder) {
+    const {story} = builder;
+    const prices = listPricedGoods(story).map(({price}) => price);
+    const total = requireOne(
+      listMentions(story, 'money').filter(
+        mention => !prices.some(price => price.mention === mention),
+      ),
+      'cost',
+    );
+    const isDifference = /差|ちがい/.test(getTextBefore(story, total));
+    const noun = isDifference ? '代金の 差' : '代金';
+    const question = getQuestion(story);
+    requireThat(
+      isDistributive(question),
+      'the question is not the count of each',
+    );
+    const {result} = builder.addRelation(
+      isDifference ? 'compare' : 'combine',
+      {label: `1組の ${noun}`, unit: total.amount.unit},
+      (isDifference ? buildDifference : buildSum)(...prices),
+      {
+        isUnordered: isDifference,
+        insight: {
+          notice: `1つずつ 買うと、${noun}は いくらかな。`,
+          fact: '同じ 数ずつ 買うから、1つずつを 1組に して 考えよう。',
+        },
+      },
+    );
+    builder.addRelation(
+      'groups',
+      createQuantity(total, `全部の ${noun}`),
+      buildProduct(result, createQuantity(question, '組の 数')),
+    );
+    builder.markStructural(...listHeadcounts(story, 1));
+    builder.addAskedTargets();
+  },
+};
+
+/** A purchase whose two counts were exchanged by mistake. */
+export const swappedCountsReader: StoryReader = {
+  handledTags: ['buy', 'mistake'],
+  vocabulary: defineVocabulary(
+    '個数を(?:逆|反対|[と取]りちがえ)|(?:予定|つもり)(?:だったが|でしたが)?|何個かずつ',
+  ),
+  isApplicable: story =>
+    /個数を(?:逆|反対|[と取]りちがえ)/.test(story.text) &&
+    listPricedGoods(story).length === 2,
+  buildModel(builder) {
+    const {story} = builder;
+    const goods = listPricedGoods(story).map(item => ({
+      ...item,
+      quantity: {label: `予定の ${item.name}の 数`, unit: getUnit('個')},
+    }));
+    const totals = listMentions(story, 'money').filter(
+      mention => !goods.some(({price}) => price.mention === mention),
+    );
+    const swapOffset = story.text.indexOf('個数を');
+    requireThat(
+      totals.length === 2 &&
+        totals[0].token.offset < swapOffset &&
+        totals[1].token.offset > swapOffset &&
+        /予定|はじめ|最初/.test(getQuestionText(story)),
+      'the story is not a planned and an actual cost',
+    );
+    totals.forEach((total, order) =>
+      builder.addRelation(
+        'groups',
+        createQuantity(total, `${['予定', '実際'][order]}の 代金`),
+        buildSum(
+          ...goods.map(({price}, index) =>
+            buildProduct(price, goods[(index + order) % 2].quantity),
+          ),
+        ),
+      ),
+    );
+    builder.markStructural(...listHeadcounts(story, 1));
+    addNamedTargets(builder, goods);
+  },
+};
+
+// prettier-ignore
+const LIMBS: [name: RegExp, count: number][] = [[/ツル|つる|鶴|にわとり|ニワトリ|自転車/, 2], [/三輪車/, 3], [/カメ|かめ|亀|うさぎ|ウサギ|自動車/, 4]];
+
+/** つるかめ算 in which the legs or wheels of each kind are common knowledge. */
+export const limbCountReader: StoryReader = {
+  vocabulary: defineVocabulary('三輪車|つる|[あ合]わせ'),
+  isApplicable: ({text}) =>
+    /(?:足|車輪|タイヤ)の数/.test(text) &&
+    LIMBS.filter(([name]) => name.test(text)).length === 2,
+  buildModel(builder) {
+    const {story} = builder;
+    const {
+      amounts: [limbs],
+      words,
+    } = requireOne(
+      listPhrases(story, '(?<limb>足|車輪|タイヤ)の数[^。\\d]*<given>'),
+      'count of limbs',
+    );
+    const heads = requireOne(
+      listGivenAmounts(story).filter(
+        mention => mention !== limbs && hasMarker(mention, 'total'),
+      ),
+      'total count',
+    );
+    const kinds = story.tokens.flatMap(token =>
+      LIMBS.filter(([name]) => story.text.search(name) === token.offset).map(
+        ([, count]) => ({
+          name: token.surface,
+          lemmas: [token.lemma],
+          quantity: {label: `${token.surface}の 数`, unit: heads.amount.unit},
+          each: createConstant(
+            `${token.surface}の ${words.limb}`,
+            count,
+            limbs.amount.unit,
+          ),
+        }),
+      ),
+    );
+    requireThat(kinds.length === 2, 'the story does not name two kinds');
+    builder.addRelation(
+      'combine',
+      createQuantity(heads, '数の 合計'),
+      buildSum(...kinds.map(({quantity}) => quantity)),
+    );
+    builder.addRelation(
+      'groups',
+      createQuantity(limbs, `${words.limb}の 数の 合計`),
+      buildSum(
+        ...kinds.map(({each, quantity}) => buildProduct(each, quantity)),
+      ),
+    );
+    addNamedTargets(builder, kinds);
+  },
 };

@@ -6,6 +6,7 @@ import type {Formula, Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasLemma,
   hasTag,
   isPerson,
   listLemmas,
@@ -14,15 +15,32 @@ import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {isDistributive} from '../general/findRates';
 import {getUnitNoun, qualifyNoun} from '../labels';
-import {getDimension, hasValue, isAsked, isGiven, isNegated} from '../mentions';
+import {
+  getDimension,
+  hasMarker,
+  hasValue,
+  isAsked,
+  isGiven,
+  isNegated,
+  isUnitAmount,
+} from '../mentions';
+import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 
 function isOutcome(mention: Mention): boolean {
   return (
-    hasTag(mention.verb, 'remain', 'lack') ||
-    isNegated(mention) ||
-    containsLemma(mention.clause.tokens, '最後', 'しか')
+    !isDistributive(mention) &&
+    !isUnitAmount(mention) &&
+    (hasTag(mention.verb, 'remain', 'lack') ||
+      hasLemma(mention.verb, '空く', 'あく') ||
+      isNegated(mention) ||
+      containsLemma(mention.clause.tokens, '最後', 'しか'))
   );
+}
+
+/** 「ほかの部屋はすべて7人になる」 repeats a plan. */
+function isRestatement(mention: Mention): boolean {
+  return hasMarker(mention, 'other');
 }
 
 /** The two ways of sharing out or buying: 4枚ずつ and 5枚ずつ. */
@@ -31,6 +49,7 @@ function listPlans({mentions}: Story): Mention[] {
     mention =>
       isGiven(mention) &&
       !isOutcome(mention) &&
+      !isRestatement(mention) &&
       (!hasValue(mention, 1) || isDistributive(mention)),
   );
 }
@@ -45,8 +64,7 @@ function buildModel(builder: ModelBuilder): void {
     mention => getDimension(mention) === 'money',
   );
   // Money collected falls short of a cost; money held falls short of a price.
-  const isCollection =
-    isPurchase && containsLemma(story.tokens, '集める', '出す', '出し合う');
+  const isCollection = isPurchase && /集め|あつめ|出[すし]/.test(story.text);
   const isPriceUnknown = isPurchase && plans[0].amount.unit.isCounter;
   const totalUnit = isPurchase ? getUnit('円') : plans[0].amount.unit;
   const others = story.mentions.filter(
@@ -108,7 +126,8 @@ function buildModel(builder: ModelBuilder): void {
     const unused = own.find(
       outcome =>
         outcome.amount.unit.dimension !== totalUnit.dimension &&
-        hasTag(outcome.verb, 'remain'),
+        (hasTag(outcome.verb, 'remain') ||
+          hasLemma(outcome.verb, '空く', 'あく')),
     );
     const excess = own.findLast(
       outcome => outcome.amount.unit.dimension === totalUnit.dimension,
@@ -135,10 +154,20 @@ function buildModel(builder: ModelBuilder): void {
   });
   builder.markStructural(
     ...story.mentions.filter(
-      mention => hasValue(mention, 1) || mention.amount.status === 'indefinite',
+      mention =>
+        hasValue(mention, 1) ||
+        mention.amount.status === 'indefinite' ||
+        (isRestatement(mention) &&
+          mention.token.surface === plans[1].token.surface),
     ),
   );
   builder.model.preferredUnknowns.push(unknown);
+  requireThat(
+    !isPurchase ||
+      isCollection ||
+      !/代金|はら[っう]|払/.test(getQuestionText(story)),
+    'the question is what was paid, not what was held',
+  );
   const [unknownWord, totalWord] = isPurchase
     ? [item, undefined]
     : [holder, item];
@@ -166,7 +195,6 @@ function buildModel(builder: ModelBuilder): void {
 
 /** 過不足: one total, expressed by two plans that each leave something over or short. */
 export const surplusReader: StoryReader = {
-  handledTags: [],
   isApplicable(story) {
     const plans = listPlans(story);
     return (

@@ -1,5 +1,5 @@
 import {getUnit} from '../../lexicon/counters';
-import {buildProduct, buildSum} from '../../model/formula';
+import {buildDifference, buildProduct, buildSum} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
@@ -8,8 +8,9 @@ import {addNamedTargets} from '../askedPhrases';
 import {isGiven, listMentions} from '../mentions';
 import type {StoryReader} from '../reader';
 
+/** From the front entering to the rear leaving, or, in the first group, while the whole train is inside. */
 const PASSAGE_PATTERN =
-  /(?:始|はじ)めてから[^。]*?(?:終わ|おわ|終え)るまで|通過する/g;
+  /(かくれ|隠れ|見えな|入り(?:終わ|きっ|切っ)っ?てから)|(?:始|はじ)めてから[^。]*?(?:終わ|おわ|終え|てしま|き|切|完全に[^。]*?)[るう]まで|通過する|通り(?:ぬけ|抜け|すぎ|過ぎ)る/g;
 
 function isStructure({item}: Mention): boolean {
   return /橋$|とんねる$/.test(item?.lemma ?? '');
@@ -21,9 +22,11 @@ function buildModel(builder: ModelBuilder): void {
     listMentions(story, dimension).filter(isGiven),
   );
   const structures = lengths.filter(isStructure);
+  const passages = Array.from(
+    story.text.replace(/通過するとき/g, '').matchAll(PASSAGE_PATTERN),
+  );
   requireThat(
-    structures.length > 0 &&
-      story.text.match(PASSAGE_PATTERN)?.length === structures.length,
+    structures.length > 0 && passages.length === structures.length,
     'a passage is not from entering to leaving',
   );
   const [meter, second] = ['m', '秒'].map(getUnit);
@@ -52,7 +55,15 @@ function buildModel(builder: ModelBuilder): void {
       'passage',
       `${name}で 進む 道のり`,
       meter,
-      buildSum(createQuantity(structure, `${name}の 長さ`), train),
+      (passages[index][1] ? buildDifference : buildSum)(
+        createQuantity(structure, `${name}の 長さ`),
+        train,
+      ),
+      passages[index][1]
+        ? {
+            fact: `全体が かくれて いる 間に 進むのは、${name}より 列車の 長さだけ 短い 道のりだね。`,
+          }
+        : undefined,
     );
     builder.addRelation('speed', distance, buildProduct(speed, time));
     return {quantity: time, lemmas: []};

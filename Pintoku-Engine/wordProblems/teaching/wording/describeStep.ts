@@ -173,6 +173,10 @@ const DESCRIBERS: Record<Meaning, DescribeStep> = {
   phrase: describePhrase,
   pythagoras: describePhrase,
   function: describePhrase,
+  angle: describeCombine,
+  similarity: describeTimes,
+  pattern: describePhrase,
+  signed: describePhrase,
 };
 
 export const describeStep: DescribeStep = (step, presenter) =>

@@ -4,11 +4,6 @@ import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Formula, Quantity} from '../../model/types';
 import {containsLemma, hasLemma, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
-import {
-  getFigureUnit,
-  listPartNames,
-  relateSides,
-} from '../arithmetic/geometryReader';
 import {addNamedTargets} from '../askedPhrases';
 import {getDirection} from '../general/comparisonPhrases';
 import {
@@ -19,7 +14,12 @@ import {
   listLeadingTokens,
   listMentions,
 } from '../mentions';
+import {getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
+import {listPartWords} from './figureWords';
+import {getFigureUnit} from './ShapeModel';
+import {isSideComparison, listSideRelations} from './sideComparisons';
 
 const SIDE_NAMES = ['たて', '横'];
 const ROAD_PATTERN = /道|通路/;
@@ -60,7 +60,11 @@ function relateNewArea(
     'area',
     'volume',
     'proportion',
-  ).find(isGiven);
+  ).find(
+    size =>
+      (isGiven(size) || getDirection(size) !== 0) &&
+      !builder.listQuantities().some(other => other.mention === size),
+  );
   if (!mention) {
     return;
   }
@@ -101,13 +105,22 @@ function buildModel(builder: ModelBuilder): void {
   const newSides: Formula[] = [...sides];
   const width: Quantity = {label: isBox ? '切り取る 1辺' : '道の 幅', unit};
   const lengths = listMentions(story, 'length').filter(
-    mention => !isAsked(mention),
+    mention => !isAsked(mention) || getResizeDirection(mention) !== 0,
   );
 
+  const comparisons = [...lengths, ...listMentions(story, 'proportion')].filter(
+    mention =>
+      isSideComparison(mention) &&
+      getResizeDirection(mention) === 0 &&
+      !/[面容]積/.test(getTextBefore(story, mention)),
+  );
+  builder.model.relations.push(
+    ...listSideRelations(builder, comparisons, story.mentions, getSide),
+  );
   for (const mention of lengths.filter(
-    length => !relateSides(builder, length, getSide),
+    length => !comparisons.includes(length),
   )) {
-    const names = listPartNames(listLeadingTokens(mention));
+    const names = listPartWords(getTextBefore(story, mention));
     const direction = getResizeDirection(mention);
     if (direction !== 0) {
       const change = createQuantity(
@@ -116,7 +129,7 @@ function buildModel(builder: ModelBuilder): void {
       );
       const indexes = names.some(name => SIDE_NAMES.includes(name))
         ? names.map(name => SIDE_NAMES.indexOf(name))
-        : /それぞれ|各辺|ずつ/.test(story.text) ||
+        : /それぞれ|各辺|ずつ|同じ長さだけ/.test(story.text) ||
             !containsLemma(story.tokens, '長方形')
           ? [0, 1]
           : [newSides.findIndex((side, index) => side === sides[index])];
@@ -201,6 +214,16 @@ function buildModel(builder: ModelBuilder): void {
       /もとの長方形/.test(story.text),
     'the question is about the new figure',
   );
+  if (
+    story.mentions.some(
+      mention =>
+        isAsked(mention) &&
+        (getDirection(mention) || getResizeDirection(mention)) !== 0,
+    )
+  ) {
+    builder.addAskedTargets();
+    return;
+  }
   addNamedTargets(builder, [
     ...(isSquare
       ? [{quantity: square, lemmas: ['1辺', '辺']}]
@@ -216,7 +239,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A rectangle that is resized, crossed by roads or folded into a box. */
 export const reshapeReader: StoryReader = {
-  handledTags: [],
+  handledWords: defineVocabulary('(?<=[道路]を)(?:のぞ|除)'),
   isApplicable: story =>
     containsLemma(story.tokens, '正方形', '長方形') &&
     (isResized(story) ||

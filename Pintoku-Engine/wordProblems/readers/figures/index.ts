@@ -1,0 +1,58 @@
+import type {StoryReader} from '../reader';
+import {
+  borderReader,
+  displacementReader,
+  revolutionReader,
+  sliceReader,
+  wallReader,
+} from './alteredFigureReaders';
+import {clockAngleReader, polygonAngleReader} from './angleReaders';
+import {equalAreaReader} from './equalAreaReader';
+import {movingPointReader} from './movingPointReader';
+import {packedBallsReader, rollingReader} from './repeatedCircleReaders';
+import {RIGHT_TRIANGLE_READERS, sectionReader} from './rightTriangleReader';
+import {scaledMeasureReader} from './scaledMeasureReader';
+import {
+  coneWaterReader,
+  enlargementReader,
+  similarityReader,
+  sizeProportionReader,
+} from './similarityReader';
+import {midpointReader, streetLightReader} from './similarTriangleReaders';
+import {singleFigureReader} from './singleFigureReader';
+import {sweepReader} from './sweepReader';
+import {
+  equalSizeReader,
+  figureComparisonReader,
+  innerFigureReader,
+  tilingReader,
+} from './twoFigureReaders';
+
+export const FIGURE_READERS: StoryReader[] = [
+  singleFigureReader,
+  equalSizeReader,
+  equalAreaReader,
+  innerFigureReader,
+  figureComparisonReader,
+  tilingReader,
+  borderReader,
+  sliceReader,
+  wallReader,
+  displacementReader,
+  revolutionReader,
+  rollingReader,
+  packedBallsReader,
+  ...RIGHT_TRIANGLE_READERS,
+  sectionReader,
+  similarityReader,
+  coneWaterReader,
+  sizeProportionReader,
+  enlargementReader,
+  scaledMeasureReader,
+  polygonAngleReader,
+  clockAngleReader,
+  movingPointReader,
+  sweepReader,
+  midpointReader,
+  streetLightReader,
+];

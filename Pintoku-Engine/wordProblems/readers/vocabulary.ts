@@ -1,0 +1,113 @@
+import {ATTRIBUTE_TAGS, type Tag} from '../lexicon/lexicon';
+import {THINGS} from '../lexicon/things';
+import type {ModelBuilder} from '../model/ModelBuilder';
+import {requireThat} from '../model/ReadingFailure';
+import {
+  containsLemma,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  isParticle,
+  isPredicate,
+} from '../parsing/tokens';
+import type {Story, Token} from '../parsing/types';
+
+const NEUTRAL_NOUN_TAGS = [
+  ...Object.keys(THINGS),
+  ...ATTRIBUTE_TAGS,
+  ...'name label denomination total anaphor sequence approximate position each initial current later answer expression'.split(
+    ' ',
+  ),
+] as Tag[];
+// prettier-ignore
+const NEUTRAL_PREDICATE_TAGS: Tag[] = ['exist', 'hold', 'copula', 'ask', 'become', 'do', 'observe', 'result', 'need', 'equal', 'colour', 'quality'];
+const NEUTRAL_VERB_LEMMAS = ['作る', '書く', '使う'];
+// prettier-ignore
+const RELATING_PARTICLES = ['より', 'だけ', 'しか', 'ずつ', 'あたり', 'につき', 'ごと', 'おき'];
+
+/** Each of `sources` is a regular expression for the beginning of a word or for a whole phrase. */
+export function defineVocabulary(...ownSources: string[]): RegExp {
+  const sources = [...ownSources, '2(?:つの)?地点'];
+  // One lookahead per source, so that a short word does not hide a longer phrase at the same offset.
+  const alternatives = sources.map(
+    (source, index) => `(?=(?<source${index}>${source})|)`,
+  );
+  return new RegExp(`(?=${sources.join('|')})${alternatives.join('')}`, 'g');
+}
+
+function isNeutral(token: Token): boolean {
+  if (token.kind === 'noun') {
+    return token.tags.length === 0 || hasTag(token, ...NEUTRAL_NOUN_TAGS);
+  }
+  return isPredicate(token)
+    ? (hasTag(token, ...NEUTRAL_PREDICATE_TAGS) ||
+        hasLemma(token, ...NEUTRAL_VERB_LEMMAS)) &&
+        !hasInflection(token, 'negative')
+    : !isParticle(token, ...RELATING_PARTICLES) && token.kind !== 'equation';
+}
+
+/** Returns `story` without the words that `vocabulary` matches. A negation counts only where it is matched too. */
+export function omitVocabulary(story: Story, vocabulary: RegExp): Story {
+  const phrases = Array.from(story.text.matchAll(vocabulary)).flatMap(
+    ({index, groups}) =>
+      Object.values(groups!).flatMap(text => (text ? {index, text} : [])),
+  );
+  const listPhrasesAt = (offset: number) =>
+    phrases.filter(
+      ({index, text}) => offset >= index && offset < index + text.length,
+    );
+  const tokens = story.tokens.filter(
+    token =>
+      !listPhrasesAt(token.offset).some(
+        ({text}) =>
+          !hasInflection(token, 'negative') ||
+          /な[いかくし]|ず|ません/.test(text),
+      ),
+  );
+  return {
+    ...story,
+    text: story.text.replace(/./g, (character, offset) =>
+      listPhrasesAt(offset).length > 0 ? ' ' : character,
+    ),
+    tokens,
+    mentions: story.mentions.filter(({token}) => tokens.includes(token)),
+  };
+}
+
+/**
+ * Requires that no word of `residue` can change an amount. Words before the
+ * first amount only set the scene, and the question may repeat them.
+ */
+export function checkResidue(
+  builder: ModelBuilder,
+  residue: Story,
+  handledTags: Tag[] = [],
+): void {
+  const {tokens, mentions} = builder.story;
+  const setting = tokens.filter(
+    ({offset}) => offset < mentions[0].token.offset,
+  );
+  const unread = residue.tokens.find(
+    token =>
+      !isNeutral(token) &&
+      !(hasTag(token, ...handledTags) && !hasInflection(token, 'negative')) &&
+      !setting.includes(token) &&
+      (token.kind === 'particle' ||
+        hasInflection(token, 'negative') ||
+        !containsLemma(setting, token.lemma)),
+  );
+  requireThat(
+    !unread,
+    `"${unread?.surface}" is outside the reader's vocabulary`,
+  );
+  // A vocabulary excuses counts such as 「2つの辺」, but never a measurement.
+  builder.markStructural(
+    ...mentions.filter(
+      mention =>
+        !residue.mentions.includes(mention) &&
+        (mention.amount.unit.isCounter ||
+          ['none', 'angle', 'parts'].includes(mention.amount.unit.dimension)),
+    ),
+  );
+  builder.model.isFullyRead = true;
+}
