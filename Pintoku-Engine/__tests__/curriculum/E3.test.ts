@@ -2,6 +2,7 @@ import {testAnswerTable} from '../support/unitAssertions';
 
 // prettier-ignore
 testAnswerTable([
+  ['E3', '$\\frac{3}{10}$を小数で表しましょう。', 'E3/tenths', ['0.3']],
   ['E1', '3+□=8', 'E3/missingNumber', ['5']],
   ['E2', '5800=5000+□', 'E3/missingNumber', ['800']],
   ['E2', '5×3＝5＋5＋□', 'E3/missingNumber', ['5']],

@@ -2,7 +2,6 @@ import {testAnswerTable} from '../support/unitAssertions';
 
 // prettier-ignore
 testAnswerTable([
-  ['E3', '$\\frac{3}{10}$を小数で表しましょう。', 'E5/fractionToDecimal', ['0.3']],
   ['E5', '1辺が6cmの立方体の体積は何cm³ですか。', 'E5/cuboidVolume', ['216']],
   ['E5', '内のりが、たて20cm、横30cm、深さ15cmの直方体の容積は何Lですか。', 'E5/cuboidVolume', ['9']],
   ['E5', '次の2つの数の最小公倍数を求めましょう。\n（9、12）', 'E5/multiples', ['36']],

@@ -91,7 +91,7 @@ export const subtraction = defineUnit({
       ],
       simplerExplanations: [
         `クッキーが ${left}こ あって、${right === 0 ? '1こも たべなかったよ' : `${right}こ たべたよ`}。おさらに なんこ のこって いるかな。`,
-        `ゆびを ${left}本 たてて、${right === 0 ? '1本も おらないで' : `${right}本 おって`} みよう。たって いる ゆびは なん本かな。`,
+        `ゆびを ${left}本 たてて、${right === 0 ? '1本も おらずに かぞえて' : `${right}本 おって`} みよう。たって いる ゆびは なん本かな。`,
       ],
       alternativeMethod: `${right}に いくつ たすと ${left}に なるかを かんがえても いいよ。`,
     };

@@ -114,7 +114,7 @@ export const clockShift = defineUnit({
               ? `長い はりが 12に くると「何時」が かわるね。だから ${formatAt(stop)}で いちど とめると、まちがえにくいんだ。`
               : shift % 60 === 0
                 ? `1時間 ${verb}ごとに「何時」が 1つ かわって、長い はりは 同じ 場所に もどるからだよ。`
-                : `「${word}」の 時こくは、はりを ${verb}と わかるよ。長い はりは 1分で 1めもり うごくから、${formatAt(stops[index])}から ${leg}の 分だけ 数えるんだ。`,
+                : `「${word}」の 時こくは、はりを ${verb}と わかるよ。長い はりは 1分で 1めもり うごくから、${formatAt(stops[index])}から ${leg}だけ うごかすんだ。`,
             figure: buildTimeLine(
               stops.slice(0, index + 2),
               isLast ? 'stop' : undefined,

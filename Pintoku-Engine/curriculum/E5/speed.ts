@@ -1,4 +1,8 @@
-import {createOperation, type Numeral} from '../../math/numeral';
+import {
+  createOperation,
+  type Numeral,
+  type Operation,
+} from '../../math/numeral';
 import {
   formatInverseCheck,
   INVERSE_OPERATORS,
@@ -21,6 +25,14 @@ import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReade
 import {formatValue} from '../../rules/wording/answers';
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
+
+/** Multiplying by a fraction comes in E6, so 48×1/3 is worked as 48÷3. */
+function createDistanceOperation(rate: Numeral, duration: Numeral): Operation {
+  const {n, d} = duration.value;
+  return duration.parts
+    ? createOperation(rate.value.mul(n), '÷', Number(d))
+    : createOperation(rate, '×', duration);
+}
 
 export const speed = defineUnit({
   id: 'E5/speed',
@@ -90,7 +102,7 @@ export const speed = defineUnit({
     );
     const operation = length
       ? createOperation(length, '÷', (rate.amount ?? duration)!)
-      : createOperation(rate.amount!, '×', duration!);
+      : createDistanceOperation(rate.amount!, duration!);
     const result = computeOperation(operation);
     const [speedText, timeText, lengthText] = [
       rate.amount,
@@ -105,8 +117,12 @@ export const speed = defineUnit({
       speedText + lengthUnit.symbol,
     ];
     const resultUnit = duration ? lengthUnit : timeUnit;
+    const distanceBody =
+      operation.operator === '×'
+        ? `${perLength}の${timeText}倍だけ進むから、かけ算だよ。`
+        : `${duration?.value.n}${timeUnit.symbol}では${formatValue(operation.left.latex)}${lengthUnit.symbol}進むね。${timeText}${timeUnit.symbol}はそれを${operation.right.latex}等分した時間だから、道のりも同じように分けるよ。`;
     const body = !length
-      ? `${perLength}の${timeText}倍だけ進むから、かけ算だよ。`
+      ? distanceBody
       : duration
         ? `${lengthText}${lengthUnit.symbol}を${timeText}でわると、${perTime}あたりに進む道のりになるよ。`
         : `${lengthText}${lengthUnit.symbol}が${perLength}のいくつ分かが、かかる時間になるから、わり算だよ。`;

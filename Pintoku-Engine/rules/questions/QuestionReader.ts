@@ -7,10 +7,8 @@ import {
 import type {Polynomial} from '../../math/Polynomial';
 import {SentenceReader} from '../../problem/SentenceReader';
 import {DECIMAL} from '../shortQuestions/ShortQuestionReader';
-import {
-  DATA_VOCABULARY_PATTERN,
-  MEASURED_OBJECT_PATTERN,
-} from './dataVocabulary';
+import {asksAboutDescribedData, listIntroductoryNouns} from './dataDescription';
+import {DATA_VOCABULARY_PATTERN} from './dataVocabulary';
 
 const ARGUMENT = String.raw`\{(?:[^{}]|\{[^{}]*\})+\}`;
 const COMMAND = String.raw`\\frac${ARGUMENT}${ARGUMENT}|\\sqrt${ARGUMENT}`;
@@ -30,20 +28,6 @@ const PLACEHOLDER_PATTERN = new RegExp(
 );
 
 const LENGTH_UNIT_PATTERN = /(?<=[\d}π何□])([ckm]?m)(?:\^[23])?/;
-/** What may follow the asked term besides request wording: the data, its unit and the answer's usual form. */
-const REQUEST_ENDING_SOURCE = [
-  String.raw`\([^()]*\)|(?<=。.*)-?${DECIMAL}[^\d,。]{0,2}|単位[はが:][^,。]{1,2}`,
-  '(?:答えは)?小数で|不等号(?:を使って|で)|順に|およそ|約|ど[のれ][くぐ]らい|どの程度',
-  '(?:いくら|どれだけ)?(?:である|だ|になる)?と(?:考えられ|いえ|言え|推定でき|予想され)(?:ます|る)か',
-].join('|');
-/** Captures the noun that the asked term belongs to: the 半径 of 「半径の真の値aの範囲」. */
-const OWNER_PATTERN =
-  /。.*?([一-鿿ァ-ーA-Z]+)さ?の(?:第.|相対|(?:真の)?値[a-z]?の)?$/;
-const GENERIC_OWNER_PATTERN =
-  /データ|資料|階級|記録|結果|得点|[点回]数|時間|全[体員]|クラス|生徒|値|真|誤差/;
-/** 男子 or A組 names the whole group only before any other mention of people; later it selects a part. */
-const GROUP_NAME_PATTERN =
-  /^(?:(?!人|生徒|階級).)*?([男女]子|[A-Z](?:組|班|中学校)|[一-鿿ァ-ー]+部員?)の?(?:生徒)?\d+人/;
 /** The second 数 of 「整数の数」, which means 個数. */
 const COUNT_NOUN_PATTERN = /(?<=(?:[整素然理約の]数|解)の)数(?=[をは])/g;
 const CONNECTIVE_PATTERN =
@@ -123,30 +107,22 @@ export class QuestionReader extends SentenceReader {
   }
 
   /**
-   * Takes the words of dataVocabulary, which only say where some data came from.
+   * Takes the words that only say where some data came from.
    * Only request wording may follow the last match of `askedTerm`, which must
    * have no capture group.
    */
   skipDataDescription(askedTerm: RegExp): void {
-    const parts = this.sentence.split(askedTerm);
-    const owner = OWNER_PATTERN.exec(parts.slice(0, -1).join())?.[1];
-    const isOwnerNew =
-      owner !== undefined &&
-      !GENERIC_OWNER_PATTERN.test(owner) &&
-      this.sentence.split(owner).length === 2;
-    const endingReader = new SentenceReader(parts.at(-1)!);
-    const askedUnit = endingReader.takeMatch(/何([a-z]+|[一-鿿℃])/)?.[1];
-    endingReader.takeMatches(REQUEST_ENDING_SOURCE);
-    const isUnitNew =
-      askedUnit !== undefined && this.sentence.split(askedUnit).length === 2;
-    this.hasUnparsablePart ||=
-      isUnitNew || isOwnerNew || !endingReader.isFullyRead();
-    const groupName = GROUP_NAME_PATTERN.exec(this.sentence)?.[1];
-    if (groupName) {
-      this.takeMatches(groupName);
-    }
-    this.takeMatch(MEASURED_OBJECT_PATTERN);
+    this.hasUnparsablePart ||= !asksAboutDescribedData(
+      this.sentence,
+      askedTerm,
+    );
     this.takeMatches(DATA_VOCABULARY_PATTERN);
+    for (const noun of listIntroductoryNouns(this.sentence, askedTerm)) {
+      // The vocabulary may have taken a part of the noun, such as the 時間 of 帰宅時間.
+      for (const part of noun.split(DATA_VOCABULARY_PATTERN).filter(Boolean)) {
+        this.takeMatch(part);
+      }
+    }
   }
 
   /** Call when the answer is a list, where 「いくつですか」 may ask for its length instead. */

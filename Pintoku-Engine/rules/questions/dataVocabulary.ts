@@ -1,22 +1,22 @@
 /*
- * The words with which a question says where its data came from. Any other word
- * stays unread, so the question is declined. A word belongs here only if it
- * cannot select, exclude, negate or scale the data: list a verb in its
- * affirmative forms alone.
+ * The words with which a question says where its data came from. Any other word,
+ * apart from an introductory noun, stays unread, so the question is declined.
+ * A word belongs here only if it cannot select, exclude, negate or scale the
+ * data: list a verb in its affirmative forms alone.
  */
 
 const SUBJECTS = [
   '生徒|児童|[小中]学[校生]|学[校年級]|クラス|グループ|チーム',
   'ペットボトル|びん|ふた|キャップ|王[冠か]ん?|画びょう|ボタン|硬貨|コイン|さいころ|紙コップ|将棋の駒',
-  '地球|太陽|荷物|品物|物体|地点間?',
+  '地点間?|みかん|りんご|いちご|たまご|じゃがいも|さつまいも',
 ];
 const MEASURES = [
   '(?:通学|睡眠|家庭学習|学習|勉強|読書|運動|使用|利用|視聴)の?時間|時間',
   '記録|得点|点数|成績|[冊回本個人日]数|身長|体重|握力|(?:最高|最低)?気温',
-  '[長重高]さ|距離|道のり|[直半]径|[面体]積|質量|人口',
+  '[長重高厚深速]さ|距離|道のり|[直半]径|[面体]積|質量|人口',
 ].join('|');
 const ACTIVITIES = [
-  '[数科]学|国語|英語|理科|社会|漢字|計算|小?テスト|クイズ|ゲーム|試合|シュート',
+  '[数科]学|国語|英語|理科|社会|漢字|計算|小?テスト|クイズ|ゲーム|試合|シュート|テレビ|スマートフォン|インターネット',
   '(?:ハンド|ソフト)?ボール投げ|(?:立ち|走り)幅[と跳]び|反復横[と跳]び|垂直[と跳]び|上体起こし|なわとび',
   '[夏冬春]休み|図書[室館]|(?<=[だた])本',
 ];
@@ -26,9 +26,9 @@ const DATA_TERMS = [
   '[表裏上下横]向き|[表裏]|針',
 ];
 const VERBS = [
-  '(?:調べ|まとめ|[並な]ら?べ|投げ|借り|出|得|(?:整理|調査|測定|記録|実施|表|示|成功)し)(?:ました|た|て(?=,)|ると|る)',
-  '(?:測|はか|行|起こ|な|あ)(?:りました|った|って(?=,)|り(?=,)|ると|る)',
-  '(?:整理|測定)?すると|した|して|読んだ|使って|入(?:る|ってい(?:ます|ました|る|た))|い(?:ました|ます|た|る)(?=[,。])',
+  '(?:調べ|まとめ|[並な]ら?べ|投げ|借り|受け|売れ|とれ|決め|成功させ|出|得|(?:整理|調査|測定|記録|実施|収穫|表|示|成功)し)(?:ました|たら?|て(?=,)|ると|る)',
+  '(?:[測量]|はか|かか|行|起こ|な|あ)(?:りました|ったら?|って(?=,)|り(?=,)|ると|る)',
+  '(?:整理|測定)?すると|しました|したら?|して|読んだ|使って|入(?:る|ってい(?:ます|ました|る|た))|い(?:ました|ます|た|る)(?=[,。])',
   'でした|だった|です|もの|ところ',
 ];
 const REQUEST_WORDS = [
@@ -53,9 +53,4 @@ export const DATA_VOCABULARY_PATTERN = new RegExp(
     SUFFIX,
     '[何:]|か(?=。|$)|と(?=,)',
   ].join('|'),
-);
-
-/** What was measured may have any name, as the subject that opens the question: 「富士山の高さ3776m」. */
-export const MEASURED_OBJECT_PATTERN = new RegExp(
-  `^(?:ある)?[一-鿿ァ-ー]{1,8}の(?=(?:${MEASURES})(?:[,は]|を(?:測|はか|調べ)))`,
 );

@@ -188,7 +188,7 @@ export function solveRateQuestion(
         narration: `「${base}${unit}の${rate}倍が${compared}${unit}」と、声に出して言ってみよう。`,
         reason: {
           compared: `2倍なら 2を、3倍なら 3を かけるね。同じように、${base}${unit}の ${rate}倍は ${rate}を かけると 出るんだ。`,
-          rate: `何倍かは、${compared}${unit}の 中に ${base}${unit}が いくつ分 あるかと いう ことだよ。いくつ分かは、わり算で 出るね。`,
+          rate: `${base}${unit}を 1と みた とき、${compared}${unit}が いくつに あたるかを 知りたいね。だから、1と みる ${base}で わるんだ。`,
           base: `${compared}${unit}は、もとの 大きさを ${rate}倍した あとの 大きさだよ。かける 前に もどすから、${rate}で わるんだ。`,
         }[asked],
       },
