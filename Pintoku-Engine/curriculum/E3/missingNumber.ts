@@ -7,11 +7,7 @@ import {
   parseExpression,
   type Notation,
 } from '@pintoku/common';
-import {
-  createOperation,
-  formatOperation,
-  isWholeNumeral,
-} from '../../math/numeral';
+import {createOperation, isWholeNumeral} from '../../math/numeral';
 import {
   INVERSE_OPERATORS,
   OPERATION_NAMES,
