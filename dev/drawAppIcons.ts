@@ -1,6 +1,10 @@
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import {
+  listMascotPaths,
+  type MascotColors,
+} from '../Pintoku-Client/config/mascot';
 import {colorSchemes} from '../Pintoku-Client/config/theme';
 
 const CLIENT_DIRECTORY = path.join(__dirname, '../Pintoku-Client');
@@ -12,36 +16,19 @@ const MARK_SIZE = 100;
 
 const colors = colorSchemes.light;
 
-type Palette = Record<'bulb' | 'base' | 'face' | 'viewfinder', string>;
+const drawMark = (markColors: MascotColors) =>
+  listMascotPaths(markColors)
+    .map(
+      ({d, fill, stroke, strokeWidth}) =>
+        `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-linecap="round"/>`,
+    )
+    .join('');
 
-/** The shapes of the app's Mascot component. */
-const drawMark = ({bulb, base, face, viewfinder}: Palette) => `
-  <circle cx="50" cy="42" r="25" fill="${bulb}"/>
-  <rect x="38" y="56" width="24" height="16" rx="4" fill="${bulb}"/>
-  <rect x="38" y="73" width="24" height="10" rx="5" fill="${base}"/>
-  <circle cx="41" cy="39" r="3" fill="${face}"/>
-  <circle cx="59" cy="39" r="3" fill="${face}"/>
-  <g fill="none" stroke-linecap="round">
-    <path d="M40 49 Q50 58 60 49" stroke="${face}" stroke-width="3"/>
-    ${[0, 90, 180, 270]
-      .map(
-        angle =>
-          `<path d="M4 28 V18 Q4 4 18 4 H28" transform="rotate(${angle} 50 50)" stroke="${viewfinder}" stroke-width="6"/>`,
-      )
-      .join('')}
-  </g>`;
-
-const MASCOT_PALETTE = {
-  bulb: colors.accent,
-  base: colors.secondary,
-  face: colors.onBright,
-  viewfinder: colors.primary,
-};
-const LAUNCH_MARK = drawMark(MASCOT_PALETTE);
-const ICON_MARK = drawMark({...MASCOT_PALETTE, viewfinder: colors.onStrong});
+const LAUNCH_MARK = drawMark(colors);
+const ICON_MARK = drawMark({...colors, primary: colors.onStrong});
 /** Android reads only its alpha channel, so the face is cut out. */
 const MONOCHROME_MARK = `
-  <mask id="mark">${drawMark({bulb: 'white', base: 'white', face: 'black', viewfinder: 'white'})}</mask>
+  <mask id="mark">${drawMark({accent: 'white', secondary: 'white', onBright: 'black', primary: 'white'})}</mask>
   <rect width="${MARK_SIZE}" height="${MARK_SIZE}" fill="white" mask="url(#mark)"/>`;
 
 interface Artwork {

@@ -43,6 +43,7 @@ test('2. Invalid code at sign-up: consent is required and an expired code is ref
   await app.fillField('招待コード', code);
   await app.pressButton('同意して登録する');
   await expect(app.getText('このコードは使えません')).toBeVisible();
+  await expect(page.getByRole('textbox', {name: '招待コード'})).toBeFocused();
   await app.expectAccessible();
 });
 

@@ -45,9 +45,7 @@ test('a new family goes from sign-up and a photo to the narrated answer', async 
   await expect
     .poll(() => [...statuses].filter(Boolean))
     .toEqual(['queued', 'reading', 'composing', 'voicing', 'ready']);
-  while ((await lesson.badge.textContent()) !== 'こたえ') {
-    await lesson.showNextSlides(1);
-  }
+  await lesson.showAnswerSlide();
   await expect(lesson.slide).toContainText(String(left + right));
 
   await app.pressButton('もどる');
@@ -55,7 +53,7 @@ test('a new family goes from sign-up and a photo to the narrated answer', async 
   await app.expectAccessible();
 });
 
-test('a crop with two problems asks which one, and one tap explains it', async ({
+test('a crop with two problems asks which one, and its answer slide leads to the other', async ({
   app,
   lesson,
 }) => {
@@ -66,6 +64,11 @@ test('a crop with two problems asks which one, and one tap explains it', async (
   await app.pressButton(/^15−7/);
   await expect(lesson.badge).toHaveText('ヒント 1');
   await expect(app.getHeading(/ひき/)).toBeVisible();
+
+  await lesson.showAnswerSlide();
+  await lesson.getDocumentButton('ほかの 問題へ').click();
+  await app.pressButton(/^9＋4/);
+  await expect(app.getHeading(/たし/)).toBeVisible();
 });
 
 test('an unsupported problem offers a worked example and practice without using quota', async ({

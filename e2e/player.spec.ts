@@ -96,6 +96,32 @@ test('the □ takes an answer from the keypad, in a document that never reloads'
 test.describe('on a small touch screen', () => {
   test.use({hasTouch: true, viewport: {width: 320, height: 568}});
 
+  test('every slide fits without scrolling, and the menu has the speed', async ({
+    app,
+    lesson,
+    page,
+  }) => {
+    const {slideCount} = await lesson.openNewExplanation();
+    const getOverflowHeight = () =>
+      lesson.slide
+        .locator('.slideScroller')
+        .evaluate(
+          ({scrollHeight, clientHeight}) => scrollHeight - clientHeight,
+        );
+    await expect.poll(getOverflowHeight).toBe(0);
+    for (let slideIndex = 1; slideIndex < slideCount; slideIndex++) {
+      await lesson.showNextSlides(1);
+      await expect.poll(getOverflowHeight).toBe(0);
+    }
+    await app.expectAccessible();
+
+    await app.pressButton('メニュー');
+    await app.pressButton('はやさ ×1');
+    await expect(app.getButton('はやさ ×1.25')).toBeVisible();
+    await page.touchscreen.tap(5, 280);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('a slide without audio has a notice, turns by touch and can be reported', async ({
     app,
     lesson,

@@ -29,6 +29,11 @@ test('similar problems take fractions, reveal a solution and lead to more practi
 
   await app.pressButton('つぎの問題');
   await expect(lesson.field).toBeEmpty();
+  await lesson.pressKeys('47');
+  await app.pressButton(/^1もんめ/);
+  await expect(lesson.getFeedback('correct')).toBeVisible();
+  await app.pressButton(/^2もんめ/);
+  await expect(lesson.field).toHaveText('47');
   await app.pressButton('ヒント');
   await app.expectAccessible();
   await lesson.getDocumentButton('ときかたを見る').click();

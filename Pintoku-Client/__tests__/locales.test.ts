@@ -4,12 +4,17 @@ import {deriveWording, getWording} from '../locales/wording';
 
 const CHILD_NAMESPACES = [
   'camera',
+  'chat',
   'common',
+  'correction',
   'crop',
   'errors',
+  'exercise',
   'generating',
   'history',
   'home',
+  'keypad',
+  'player',
   'review',
   'settings',
 ];

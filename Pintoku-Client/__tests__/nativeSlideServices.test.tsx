@@ -1,6 +1,7 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {runInNewContext} from 'node:vm';
 import {createRef} from 'react';
+import {AppState} from 'react-native';
 import {nativeAudio} from '../services/audio/nativeAudio';
 import {nativeWebView} from '../services/webView/nativeWebView';
 
@@ -26,7 +27,7 @@ describe('nativeAudio', () => {
     });
   });
 
-  it('reports lost audio focus and unplugged headphones as interruptions', () => {
+  it('reports lost audio focus, unplugged headphones and an inactive app as interruptions', () => {
     const onInterrupt = jest.fn();
     render(
       <nativeAudio.Sound
@@ -37,10 +38,13 @@ describe('nativeAudio', () => {
     );
     const video = getNativeProps('Video');
     video.onAudioFocusChanged({hasAudioFocus: true});
+    const emitAppState = AppState.addEventListener.mock.lastCall[1];
+    emitAppState('active');
     expect(onInterrupt).not.toHaveBeenCalled();
     video.onAudioFocusChanged({hasAudioFocus: false});
     video.onAudioBecomingNoisy();
-    expect(onInterrupt).toHaveBeenCalledTimes(2);
+    emitAppState('inactive');
+    expect(onInterrupt).toHaveBeenCalledTimes(3);
   });
 });
 

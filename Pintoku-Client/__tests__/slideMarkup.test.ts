@@ -42,6 +42,11 @@ describe('renderMarkup', () => {
     expect(renderForE2(`$${latex}$`)).toContain('class="katex"');
   });
 
+  it("sets a helpline's number apart, in one piece", () => {
+    const html = renderForE2('「SOSダイヤル」0120-0-78310なら、10120-4-5');
+    expect(html.match(/(?<="phoneNumber">)[^<]*/g)).toEqual(['0120-0-78310']);
+  });
+
   it('does not read a percent sign as a comment', () => {
     expect(renderForE2('$25%=0.25$')).toContain('<mn>0.25</mn>');
   });
@@ -56,6 +61,7 @@ describe('splitPhrases', () => {
   it.each([
     '8は、|あと |いくつで |10に |なるかな。',
     '0を|のぞいた|数を|先に|かけるよ。',
+    'もう一度|考えよう。',
     '等式は|成り立つ。',
     'ぜんぶで|なんこですか。',
     '回数を|使い切りました。',

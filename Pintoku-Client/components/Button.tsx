@@ -4,7 +4,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {radii, sizes, spacing, type ColorName} from '../config/theme';
+import {
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../config/theme';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useTheme} from '../hooks/useTheme';
 import Icon, {type IconName} from './Icon';
 import RubyText from './RubyText';
@@ -29,6 +36,8 @@ const PALETTES = {
   parentLink: {text: 'parentText'},
 } satisfies Record<string, Palette>;
 
+const STACKED_LABEL = {size: 13, maxFontScale: maxFontScales.control};
+
 export interface ButtonProps {
   /** Markup. */
   label: string;
@@ -37,6 +46,8 @@ export interface ButtonProps {
   variant?: keyof typeof PALETTES;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** A small label under the icon, for a crowded row. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -47,9 +58,11 @@ const Button = ({
   variant = 'primary',
   isDisabled = false,
   isLoading = false,
+  isStacked = false,
   style,
 }: ButtonProps) => {
   const {colors} = useTheme();
+  const isCompact = useIsCompact();
   const {text, fill, border}: Palette = PALETTES[variant];
   return (
     <Touchable
@@ -60,6 +73,8 @@ const Button = ({
       style={[
         styles.button,
         fill && styles.filled,
+        fill && !isCompact && styles.regularHeight,
+        isStacked && styles.stacked,
         fill && {
           backgroundColor: colors[fill],
           borderColor: colors[border ?? fill],
@@ -71,7 +86,13 @@ const Button = ({
       ) : (
         icon && <Icon name={icon} size={20} color={text} />
       )}
-      <RubyText size={fill ? 'label' : 'body'} color={text} isBold isCentered>
+      <RubyText
+        size={fill ? 'label' : 'body'}
+        maxFontScale={fill && maxFontScales.label}
+        color={text}
+        isBold
+        isCentered
+        {...(isStacked && STACKED_LABEL)}>
         {label}
       </RubyText>
     </Touchable>
@@ -90,10 +111,19 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   filled: {
-    minHeight: sizes.button,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 2,
+  },
+  regularHeight: {minHeight: sizes.button, paddingVertical: spacing.xs},
+  stacked: {
+    flexDirection: 'column',
+    justifyContent: 'space-between',
+    gap: 0,
+    minHeight: 50,
+    paddingHorizontal: 0,
+    paddingTop: spacing.xs,
+    paddingBottom: 2,
+    borderWidth: 0,
   },
 });

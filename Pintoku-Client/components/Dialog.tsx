@@ -1,18 +1,26 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, spacing} from '../config/theme';
 import {useText} from '../hooks/useText';
 import {createStyles} from '../hooks/useTheme';
 import Button from './Button';
 import Card from './Card';
-import RubyText from './RubyText';
+import Headline, {type HeadlineProps} from './Headline';
+import type {IconName} from './Icon';
 import {getPlainText} from './text/plainText';
 
-interface DialogProps {
-  /** Markup, as are `message` and `closeLabel`. */
-  title: string;
-  message?: string;
+interface DialogProps extends HeadlineProps {
+  /** Markup. */
   closeLabel?: string;
+  closeIcon?: IconName;
   onClose: () => void;
   /** Content and actions, above the close button. */
   children?: ReactNode;
@@ -23,36 +31,43 @@ const Dialog = ({
   title,
   message,
   closeLabel,
+  closeIcon = 'close',
   onClose,
   children,
 }: DialogProps) => {
   const styles = useStyles();
   const t = useText('common');
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={getPlainText(title)}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[
+            styles.content,
+            {
+              paddingTop: insets.top + spacing.lg,
+              paddingBottom: insets.bottom + spacing.lg,
+            },
+          ]}>
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <Card style={styles.card}>
-            <RubyText role="heading" size="title" isBold isCentered>
-              {title}
-            </RubyText>
-            {message !== undefined && (
-              <RubyText color="textSecondary" isCentered>
-                {message}
-              </RubyText>
-            )}
+            <Headline title={title} message={message} />
             {children}
             <Button
               variant="neutral"
-              icon="close"
+              icon={closeIcon}
               label={closeLabel ?? t('cancel')}
               onPress={onClose}
             />
@@ -72,12 +87,13 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxl * 2,
   },
   card: {
     width: '100%',
     maxWidth: 390,
     padding: spacing.xl,
     borderRadius: radii.form,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
 }));

@@ -1,18 +1,28 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StatusBar, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StatusBar,
+  Text,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {radii, sizes, spacing} from '../config/theme';
+import {maxFontScales, radii, sizes, spacing} from '../config/theme';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useText} from '../hooks/useText';
 import {createStyles} from '../hooks/useTheme';
 import IconButton from './IconButton';
 import {layout} from './layout';
 import OfflineBanner from './OfflineBanner';
 import RubyText from './RubyText';
+import {getPlainText} from './text/plainText';
 
 export interface HeaderProps {
   /** Markup. */
   title: string;
+  /** Shown instead of `title`, which screen readers still get. */
+  titleView?: ReactNode;
   /** Pink for children, purple for parents, near-black around the camera. */
   tone?: 'child' | 'parent' | 'viewfinder';
   /** Usually an IconButton with the `header` variant. */
@@ -22,8 +32,12 @@ export interface HeaderProps {
   headerStyle?: StyleProp<ViewStyle>;
 }
 
+/** The smallest size at which white bold text has enough contrast on the header. */
+const COMPACT_TITLE_SIZE = 19;
+
 const Header = ({
   title,
+  titleView,
   tone = 'child',
   headerAction,
   isRoot = false,
@@ -33,11 +47,19 @@ const Header = ({
   const t = useText('common');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const paddingTop = Math.max(useSafeAreaInsets().top, spacing.md) + spacing.sm;
+  const isCompact = useIsCompact();
+  const insets = useSafeAreaInsets();
+  const padding = isCompact
+    ? {paddingTop: Math.max(insets.top, 6), paddingBottom: 6}
+    : {
+        paddingTop: Math.max(insets.top, spacing.md) + spacing.sm,
+        paddingBottom: spacing.lg,
+      };
   return (
-    <View style={[styles.header, styles[tone], {paddingTop}, headerStyle]}>
+    <View style={[styles.header, styles[tone], padding, headerStyle]}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <View style={layout.column}>
+      <View
+        style={[layout.column, isCompact && !isRoot && styles.compactColumn]}>
         <View style={layout.row}>
           {!isRoot && (
             <IconButton
@@ -47,16 +69,33 @@ const Header = ({
               onPress={navigation.goBack}
             />
           )}
-          <RubyText
-            role="heading"
-            size="title"
-            color="onStrong"
-            isBold
-            isCentered={!isRoot}
-            style={layout.fill}>
-            {title}
-          </RubyText>
-          <View style={[layout.row, styles.action]}>{headerAction}</View>
+          {titleView ? (
+            <View style={layout.fill}>
+              <Text role="heading" style={layout.screenReaderText}>
+                {getPlainText(title)}
+              </Text>
+              {titleView}
+            </View>
+          ) : (
+            <RubyText
+              role="heading"
+              size={isCompact ? COMPACT_TITLE_SIZE : 'title'}
+              maxFontScale={maxFontScales.control}
+              color="onStrong"
+              isBold
+              isCentered={!isRoot}
+              style={layout.fill}>
+              {title}
+            </RubyText>
+          )}
+          <View
+            style={[
+              layout.row,
+              styles.action,
+              !isRoot && styles.backButtonWidth,
+            ]}>
+            {headerAction}
+          </View>
         </View>
         <OfflineBanner />
       </View>
@@ -68,12 +107,13 @@ export default Header;
 
 const useStyles = createStyles(colors => ({
   header: {
-    paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
   child: {backgroundColor: colors.header},
   parent: {backgroundColor: colors.parentHeader},
   viewfinder: {backgroundColor: colors.viewfinder},
-  action: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget},
+  compactColumn: {paddingHorizontal: spacing.sm},
+  action: {minHeight: sizes.touchTarget},
+  backButtonWidth: {minWidth: sizes.touchTarget},
 }));

@@ -6,41 +6,46 @@ import {layout} from './layout';
 import RubyText from './RubyText';
 import Touchable from './Touchable';
 
+const PALETTES = {
+  child: {background: 'info', color: 'primaryText'},
+  parent: {background: 'parentTint', color: 'parentText'},
+  danger: {background: 'info', color: 'error'},
+} as const;
+
 interface MenuRowProps {
   icon: IconName;
   /** Markup, as is `detail`. */
   label: string;
   detail?: string;
   onPress: () => void;
-  isDestructive?: boolean;
+  tone?: keyof typeof PALETTES;
+  /** It acts in place, so it has no chevron. */
+  isAction?: boolean;
 }
 
-/** A row of a section card that leads to another screen. */
+/** A row of a section card or a menu. */
 const MenuRow = ({
   icon,
   label,
   detail,
   onPress,
-  isDestructive,
+  tone = 'parent',
+  isAction,
 }: MenuRowProps) => (
   <Touchable
     label={detail ? `${label}、${detail}` : label}
     onPress={() => onPress()}
     style={styles.row}>
-    <IconBadge
-      icon={icon}
-      background={isDestructive ? 'info' : 'parentTint'}
-      color={isDestructive ? 'error' : 'parentText'}
-    />
+    <IconBadge icon={icon} {...PALETTES[tone]} />
     <View style={layout.fill}>
-      <RubyText color={isDestructive ? 'error' : 'text'}>{label}</RubyText>
+      <RubyText color={tone === 'danger' ? 'error' : 'text'}>{label}</RubyText>
       {detail !== undefined && (
         <RubyText size="caption" color="textMuted">
           {detail}
         </RubyText>
       )}
     </View>
-    <Icon name="chevron-right" color="textMuted" />
+    {!isAction && <Icon name="chevron-right" color="textMuted" />}
   </Touchable>
 );
 

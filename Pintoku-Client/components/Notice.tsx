@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import Icon from './Icon';
 import InfoBox, {type InfoBoxProps} from './InfoBox';
 import RubyText from './RubyText';
@@ -17,16 +18,19 @@ interface NoticeProps {
 }
 
 /** One message in an InfoBox, announced to screen readers when it appears. */
-const Notice = ({message, tone = 'info'}: NoticeProps) => (
-  <InfoBox
-    tone={tone}
-    role={tone === 'error' ? 'alert' : 'status'}
-    aria-live="polite"
-    style={styles.notice}>
-    <Icon size={22} {...ICONS[tone]} />
-    <RubyText size={15}>{message}</RubyText>
-  </InfoBox>
-);
+const Notice = ({message, tone = 'info'}: NoticeProps) => {
+  useAnnouncement(message);
+  return (
+    <InfoBox
+      tone={tone}
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={styles.notice}>
+      <Icon size={22} {...ICONS[tone]} />
+      <RubyText size={15}>{message}</RubyText>
+    </InfoBox>
+  );
+};
 
 export default Notice;
 

@@ -1,5 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {radii, sizes, spacing} from '../config/theme';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useText} from '../hooks/useText';
 import {createStyles} from '../hooks/useTheme';
@@ -12,7 +14,9 @@ const OfflineBanner = () => {
   const styles = useStyles();
   const t = useText('common');
   const {connectivity} = useServices();
-  if (useIsOnline()) {
+  const isOnline = useIsOnline();
+  useAnnouncement(useIsFocused() && !isOnline ? t('offline') : undefined);
+  if (isOnline) {
     return null;
   }
   return (
@@ -38,9 +42,9 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.md,
+    marginTop: spacing.sm,
     paddingLeft: 14,
-    borderRadius: radii.button,
+    borderRadius: radii.form,
     backgroundColor: colors.accent,
   },
   message: {flex: 1, marginVertical: spacing.xs},

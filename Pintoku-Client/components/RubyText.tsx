@@ -15,6 +15,7 @@ import {
   type ReadingLevel,
 } from '../screens/Contexts/ReadingLevelContext';
 import {splitPhrases} from '../utils/splitPhrases';
+import {layout} from './layout';
 import {parseMathNodes} from './text/mathNodes';
 import MathText, {scaleFont, type Font} from './text/MathText';
 import {getPlainText, getTokenText} from './text/plainText';
@@ -28,6 +29,7 @@ export interface RubyTextProps {
   isCentered?: boolean;
   /** Plain paragraphs that fill each line, rather than wrap between phrases. */
   isProse?: boolean;
+  maxFontScale?: number;
   role?: 'heading';
   style?: StyleProp<ViewStyle>;
 }
@@ -74,13 +76,17 @@ const RubyText = ({
   isBold = false,
   isCentered = false,
   isProse = false,
+  maxFontScale = Infinity,
   role,
   style,
 }: RubyTextProps) => {
   const {colors} = useTheme();
   const readingLevel = useReadingLevel();
   const {fontScale} = useWindowDimensions();
-  const fontSize = typeof size === 'number' ? size : fontSizes[size];
+  // Text multiplies its font size by `fontScale`.
+  const fontSize =
+    (typeof size === 'number' ? size : fontSizes[size]) *
+    Math.min(1, maxFontScale / fontScale);
   const font: Font = {
     color: colors[color],
     fontFamily: isBold ? fonts.bold : fonts.medium,
@@ -98,11 +104,11 @@ const RubyText = ({
     );
   }
 
+  const scaledFontSize = fontSize * fontScale;
   const readingFont = scaleFont(
     {...font, fontFamily: fonts.medium},
-    Math.max(READING_SCALE, MIN_READING_FONT_SIZE / fontSize),
+    Math.max(READING_SCALE, MIN_READING_FONT_SIZE / scaledFontSize),
   );
-  const scaledFontSize = fontSize * fontScale;
   // A reading takes no height, so that every token centres on one axis; its phrase reserves the room.
   const leadingOverlap = scaledFontSize * 0.25;
   const readingHeight = readingFont.lineHeight * fontScale - leadingOverlap;
@@ -158,7 +164,7 @@ const RubyText = ({
   return (
     <View style={[styles.block, style]}>
       {markup.split('\n').map(renderLine)}
-      <Text role={role} style={styles.screenReaderText}>
+      <Text role={role} style={layout.screenReaderText}>
         {getPlainText(markup)}
       </Text>
     </View>
@@ -178,12 +184,4 @@ const styles = StyleSheet.create({
   },
   centeredRow: {justifyContent: 'center'},
   ruby: {alignItems: 'center'},
-  screenReaderText: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    overflow: 'hidden',
-    color: 'transparent',
-    fontSize: 1,
-  },
 });

@@ -12,11 +12,8 @@ import Header, {type HeaderProps} from './Header';
 import {layout} from './layout';
 
 export interface ScreenProps extends HeaderProps {
-  /**
-   * `scroll`: a padded column that scrolls. `fixed`: a padded column that fills
-   * the height. `edgeToEdge`: no padding, for a list or a camera preview.
-   */
-  bodyLayout?: 'scroll' | 'fixed' | 'edgeToEdge';
+  /** `scroll`: a padded column that scrolls. `edgeToEdge`: no padding, for a list or a camera preview. */
+  bodyLayout?: 'scroll' | 'edgeToEdge';
   /** Stays at the bottom, above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
@@ -51,16 +48,17 @@ const Screen = ({
               {children}
             </ScrollView>
           ) : (
-            <View
-              style={[
-                layout.fill,
-                bodyLayout === 'fixed' && [layout.column, styles.body],
-              ]}>
-              {children}
-            </View>
+            <View style={layout.fill}>{children}</View>
           )}
           {footer ? (
-            <View style={[layout.column, styles.footer]}>{footer}</View>
+            <View
+              style={[
+                layout.column,
+                styles.footer,
+                bodyLayout === 'scroll' && styles.scrollFade,
+              ]}>
+              {footer}
+            </View>
           ) : null}
         </KeyboardAvoidingView>
       </View>
@@ -75,4 +73,5 @@ const useStyles = createStyles(colors => ({
   viewfinder: {flex: 1, backgroundColor: colors.viewfinder},
   body: {flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg},
   footer: {gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg},
+  scrollFade: {boxShadow: `0 -6px 6px ${colors.background}`},
 }));

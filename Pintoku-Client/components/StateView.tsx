@@ -1,35 +1,28 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {MascotMood} from '../config/mascot';
 import {spacing} from '../config/theme';
 import {useErrorMessage} from '../hooks/useErrorMessage';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useText} from '../hooks/useText';
 import {useTheme} from '../hooks/useTheme';
 import Button from './Button';
-import Mascot, {type MascotMood} from './Mascot';
+import Headline, {type HeadlineProps} from './Headline';
+import Mascot from './Mascot';
 import RubyText from './RubyText';
 
-interface StateViewProps {
-  /** Markup, as is `message`. */
-  title: string;
-  message?: string;
+interface StateViewProps extends HeadlineProps {
   mood?: MascotMood;
   /** The next step: usually one Button. */
   children?: ReactNode;
 }
 
 /** The mascot with a message, for empty, blocked and failed states. */
-export const StateView = ({title, message, mood, children}: StateViewProps) => (
+export const StateView = ({mood, children, ...headline}: StateViewProps) => (
   <View style={styles.container}>
-    <Mascot mood={mood} />
+    <Mascot mood={mood} size={useIsCompact() ? 72 : 104} />
     <View aria-live="polite" style={styles.group}>
-      <RubyText role="heading" size="title" isBold isCentered>
-        {title}
-      </RubyText>
-      {message !== undefined && (
-        <RubyText color="textSecondary" isCentered>
-          {message}
-        </RubyText>
-      )}
+      <Headline {...headline} />
     </View>
     {children ? <View style={styles.group}>{children}</View> : null}
   </View>

@@ -12,7 +12,7 @@ export interface Step {
   isDisabled?: boolean;
 }
 
-interface StepBarProps {
+export interface StepBarProps {
   steps: Step[];
   currentIndex: number;
   onSelect: (index: number) => void;
@@ -54,12 +54,7 @@ export default StepBar;
 
 const styles = StyleSheet.create({
   // The touch targets are taller than the room that the bar takes.
-  bar: {
-    flexDirection: 'row',
-    gap: spacing.xs,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
+  bar: {flexDirection: 'row', gap: spacing.xs, marginVertical: -7},
   step: {
     flexGrow: 1,
     flexBasis: 0,

@@ -26,7 +26,7 @@ const Touchable = ({
     style={({pressed}) => [
       style,
       pressed && styles.pressed,
-      props.disabled && styles.disabled,
+      props.disabled && !props['aria-busy'] && styles.disabled,
     ]}
     {...props}
   />

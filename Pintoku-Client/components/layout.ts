@@ -13,5 +13,15 @@ export const layout = StyleSheet.create({
   fill: {flex: 1},
   /** Holds `rowButton`s side by side, or stacked when they do not fit. */
   buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  rowButton: {flexGrow: 1, flexBasis: 140},
+  rowButton: {flexGrow: 1, minWidth: '46%'},
+  /** Invisible, and as large as its parent, which a screen reader then outlines. */
+  screenReaderText: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    // Android encodes 'transparent' as 0, which also means unset, and would draw the text in black.
+    color: 'rgba(255, 255, 255, 0)',
+    fontSize: 1,
+  },
 });

@@ -90,6 +90,9 @@ export const fontSizes = {
   display: 42,
 };
 
+/** Limits of the system's text size: in a header or a key, and in a label that shares its row. */
+export const maxFontScales = {control: 1.15, label: 1.3};
+
 export const radii = {
   input: 14,
   button: 16,

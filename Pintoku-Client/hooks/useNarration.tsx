@@ -77,6 +77,7 @@ export function useNarration(
     hasAudio,
     isAudible,
     isPlaying: isAudible && status === 'playing',
+    isFinished: !isAudible || status === 'ended',
     position: isAudible && status !== 'ended' ? position : null,
     playSentence,
     pause,

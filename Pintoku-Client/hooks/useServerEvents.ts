@@ -19,7 +19,7 @@ export function useServerEvents(): void {
   useEffect(() => {
     const socket = api.connectSocket();
 
-    const refreshAll = () => {
+    const refreshServerData = () => {
       queryClient.invalidateQueries({queryKey: QUERY_KEYS.explanations});
       refreshHistoryAndUsage(queryClient);
       explanations.synchronize();
@@ -27,7 +27,7 @@ export function useServerEvents(): void {
 
     const applyStatus = ({explanationId, ...changes}: StatusEvent) => {
       if (!isUnfinished(changes.status)) {
-        refreshAll();
+        refreshServerData();
         return;
       }
       if (changes.status === 'queued') {
@@ -42,11 +42,11 @@ export function useServerEvents(): void {
       );
     };
 
-    const synchronizeWhen = (isActive: boolean) =>
+    const synchronizeIfActive = (isActive: boolean) =>
       isActive && explanations.synchronize();
 
     // Events are missed while the socket is down or the app is suspended.
-    socket.on('connect', refreshAll);
+    socket.on('connect', refreshServerData);
     socket.on('status', applyStatus);
     socket.on('explanationReady', event => {
       if (
@@ -64,8 +64,8 @@ export function useServerEvents(): void {
         connectivity.refresh();
       }
     });
-    const unsubscribeFocus = focusManager.subscribe(synchronizeWhen);
-    const unsubscribeOnline = onlineManager.subscribe(synchronizeWhen);
+    const unsubscribeFocus = focusManager.subscribe(synchronizeIfActive);
+    const unsubscribeOnline = onlineManager.subscribe(synchronizeIfActive);
 
     return () => {
       unsubscribeFocus();

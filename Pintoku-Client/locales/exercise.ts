@@ -59,6 +59,9 @@ export default {
     score: '{{problemCount}}もんの うち {{correctCount}}もん できたよ。',
     score_junior:
       '{{problemCount}}｜問中《もんちゅう》{{correctCount}}｜問《もん》｜正解《せいかい》です。',
+    noneCorrect: 'ヒントを ｜見《み》ながら、また やって みよう。',
+    noneCorrect_junior:
+      'ヒントを｜見《み》ながら、もう｜一度《いちど》やってみよう。',
     prerequisite: 'ここに もどると わかりやすいよ',
     prerequisite_junior: '｜先《さき》にここを｜復習《ふくしゅう》しよう',
     practiceMore: 'もっと れんしゅう',

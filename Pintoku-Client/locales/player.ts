@@ -34,10 +34,6 @@ export default {
   expandProblem: '｜問題《もんだい》を ぜんぶ ｜見《み》る',
   expandProblem_junior: '｜問題《もんだい》の｜全文《ぜんぶん》を｜見《み》る',
   collapseProblem: '｜問題《もんだい》を たたむ',
-  problemAsRead: 'よんだ ｜問題《もんだい》',
-  problemAsRead_junior: '｜読《よ》み｜取《と》った｜問題《もんだい》',
-  correct: 'なおす',
-  correct_junior: '｜直《なお》す',
   exampleLabel: 'おてほん（にた ｜問題《もんだい》だよ）',
   exampleLabel_junior:
     '｜例題《れいだい》（｜似《に》た｜問題《もんだい》です）',
@@ -76,6 +72,7 @@ export default {
     report_junior: 'この｜解説《かいせつ》を｜報告《ほうこく》する',
   },
   otherParts: {
+    open: 'ほかの ｜問題《もんだい》へ',
     title: 'しゃしんの ほかの ｜問題《もんだい》',
     title_junior: '｜同《おな》じ｜写真《しゃしん》のほかの｜問題《もんだい》',
     usesQuota: '1もんごとに、のこりの かいすうが 1つ へるよ。',

@@ -1,7 +1,7 @@
 import {isEarlyGrade, isJuniorHigh, type Grade} from '@pintoku/common';
 import {PHRASE_BREAK} from '../components/text/plainText';
 
-export interface Strings {
+interface Strings {
   [key: string]: string | Strings;
 }
 

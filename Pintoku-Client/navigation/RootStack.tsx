@@ -4,8 +4,9 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import ScreenErrorBoundary from '../components/ScreenErrorBoundary';
 import {useAccountQuery} from '../hooks/useAccountQuery';
 import {useNotifications} from '../hooks/useNotifications';
 import {useServerEvents} from '../hooks/useServerEvents';
@@ -50,6 +51,10 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const EXPIRED_SESSION_STATE = {routes: [{name: 'Welcome'}, {name: 'SignIn'}]};
 
+const renderScreenLayout = ({children}: {children: ReactNode}) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
+
 const BackgroundTasks = () => {
   useServerEvents();
   useNotifications();
@@ -80,6 +85,7 @@ const RootStack = () => {
           colors: {...baseTheme.colors, background: colors.background},
         }}>
         <Stack.Navigator
+          screenLayout={renderScreenLayout}
           screenOptions={{
             headerShown: false,
             animation: isMotionReduced ? 'none' : 'default',

@@ -17,7 +17,7 @@ export type ParentDestination = {
   [Name in keyof ParentRoutes]: {name: Name; params?: ParentRoutes[Name]};
 }[keyof ParentRoutes];
 
-export type LegalDocumentName = 'terms' | 'privacy' | 'licenses';
+type LegalDocumentName = 'terms' | 'privacy' | 'licenses';
 
 export type Routes = {
   Welcome: undefined;

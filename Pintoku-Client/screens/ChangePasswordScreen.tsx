@@ -1,7 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
-import {useForm} from 'react-hook-form';
-import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
 import DiscardGuard from '../components/form/DiscardGuard';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
@@ -10,7 +6,7 @@ import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
 import {StateView} from '../components/StateView';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
@@ -18,18 +14,13 @@ import {useAccount} from './Contexts/AccountContext';
 const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
   const t = useText('changePassword');
   const {account} = useAccount();
-  const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(ENDPOINTS.changePassword.request),
-    defaultValues: {currentPassword: '', newPassword: ''},
-  });
-  const change = useApiMutation('changePassword');
-  const {
-    fieldErrors: [passwordError],
-    formError,
-  } = splitFormError(change.error, 'BAD_PASSWORD');
-  const submitForm = handleSubmit(body => change.mutate({body}));
+  const {control, formState, setFocus, submitForm, submitButton, response} =
+    useApiForm('changePassword', {
+      defaultValues: {currentPassword: '', newPassword: ''},
+      fieldByErrorCode: {BAD_PASSWORD: 'currentPassword'},
+    });
 
-  if (change.isSuccess) {
+  if (response) {
     return (
       <Screen tone="parent" title={t('title')}>
         <StateView title={t('done')}>
@@ -51,7 +42,6 @@ const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
           name="currentPassword"
           kind="password"
           label={t('currentPassword')}
-          serverError={passwordError}
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('newPassword')}
         />
@@ -62,12 +52,7 @@ const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <SubmitButton
-        error={formError}
-        label={t('submit')}
-        isLoading={change.isPending}
-        onPress={submitForm}
-      />
+      <SubmitButton {...submitButton} label={t('submit')} />
       <ForgotPasswordLink email={account.email} />
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </Screen>

@@ -102,7 +102,10 @@ const GeneratingScreen = ({navigation, route}: RouteProps<'Generating'>) => {
           {homeButton}
         </>
       }>
-      <GenerationSteps currentStep={STEP_BY_STATUS[status]} />
+      <GenerationSteps
+        currentStep={STEP_BY_STATUS[status]}
+        isExample={explanation.isExample}
+      />
       <ProblemAsRead explanation={explanation} />
     </Screen>
   );

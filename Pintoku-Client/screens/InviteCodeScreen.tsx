@@ -1,7 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
-import {useForm} from 'react-hook-form';
-import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
 import FormCard from '../components/form/FormCard';
 import SubmitButton from '../components/form/SubmitButton';
@@ -11,7 +7,7 @@ import Screen from '../components/Screen';
 import {StateView} from '../components/StateView';
 import {escapeMarkup} from '../components/text/plainText';
 import {useUpdateAccount} from '../hooks/useAccountQuery';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
@@ -20,19 +16,15 @@ const InviteCodeScreen = ({navigation}: RouteProps<'InviteCode'>) => {
   const t = useText('inviteCode');
   const {isAutoRenewing} = useAccount().entitlement;
   const updateAccount = useUpdateAccount();
-  const {control, handleSubmit} = useForm({
-    resolver: zodResolver(ENDPOINTS.redeemInviteCode.request),
-    defaultValues: {code: ''},
-  });
-  const redemption = useApiMutation('redeemInviteCode', {
-    onSuccess: ({entitlement}) => updateAccount(() => ({entitlement})),
-  });
-  const {
-    fieldErrors: [codeError],
-    formError,
-  } = splitFormError(redemption.error, 'INVALID_CODE');
-  const submitForm = handleSubmit(body => redemption.mutate({body}));
-  const granted = redemption.data?.entitlement;
+  const {control, submitForm, submitButton, response} = useApiForm(
+    'redeemInviteCode',
+    {
+      defaultValues: {code: ''},
+      fieldByErrorCode: {INVALID_CODE: 'code'},
+      onSuccess: ({entitlement}) => updateAccount(() => ({entitlement})),
+    },
+  );
+  const granted = response?.entitlement;
 
   return (
     <Screen tone="parent" title={t('title')}>
@@ -59,16 +51,10 @@ const InviteCodeScreen = ({navigation}: RouteProps<'InviteCode'>) => {
               control={control}
               name="code"
               kind="inviteCode"
-              serverError={codeError}
               onSubmitEditing={submitForm}
             />
           </FormCard>
-          <SubmitButton
-            error={formError}
-            label={t('submit')}
-            isLoading={redemption.isPending}
-            onPress={submitForm}
-          />
+          <SubmitButton {...submitButton} label={t('submit')} />
         </>
       )}
     </Screen>

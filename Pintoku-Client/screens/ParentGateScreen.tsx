@@ -1,9 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
 import {StackActions} from '@react-navigation/native';
-import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {splitFormError} from '../api/ApiError';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
 import FormCard from '../components/form/FormCard';
 import SubmitButton from '../components/form/SubmitButton';
@@ -15,7 +11,7 @@ import Notice from '../components/Notice';
 import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
 import {spacing} from '../config/theme';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
@@ -25,30 +21,21 @@ const ParentGateScreen = ({navigation, route}: RouteProps<'ParentGate'>) => {
   const t = useText('parentGate');
   const {account, activeProfile} = useAccount();
   const {destination, reason} = route.params;
-  const {control, handleSubmit} = useForm({
-    resolver: zodResolver(ENDPOINTS.verifyPassword.request),
+  const {control, submitForm, submitButton} = useApiForm('verifyPassword', {
     defaultValues: {password: ''},
+    fieldByErrorCode: {BAD_PASSWORD: 'password'},
+    // The token lives only in the destination's parameters, so leaving that screen locks it again.
+    onSuccess({parentToken}) {
+      if (navigation.isFocused()) {
+        navigation.dispatch(
+          StackActions.replace(destination.name, {
+            ...destination.params,
+            parentToken,
+          }),
+        );
+      }
+    },
   });
-  const verification = useApiMutation('verifyPassword');
-  const {
-    fieldErrors: [passwordError],
-    formError,
-  } = splitFormError(verification.error, 'BAD_PASSWORD');
-  // The token lives only in the destination's parameters, so leaving that screen locks it again.
-  const submitForm = handleSubmit(body =>
-    verification.mutate(
-      {body},
-      {
-        onSuccess: ({parentToken}) =>
-          navigation.dispatch(
-            StackActions.replace(destination.name, {
-              ...destination.params,
-              parentToken,
-            }),
-          ),
-      },
-    ),
-  );
 
   return (
     <Screen tone="parent" title={t('title')}>
@@ -74,16 +61,13 @@ const ParentGateScreen = ({navigation, route}: RouteProps<'ParentGate'>) => {
           kind="password"
           autoComplete="off"
           enterKeyHint="go"
-          serverError={passwordError}
           onSubmitEditing={submitForm}
         />
       </FormCard>
       <SubmitButton
-        error={formError}
+        {...submitButton}
         icon="lock-open-variant"
         label={t('submit')}
-        isLoading={verification.isPending}
-        onPress={submitForm}
       />
       <ForgotPasswordLink email={account.email} />
     </Screen>

@@ -1,15 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
-import {splitFormError} from '../api/ApiError';
 import Button from '../components/Button';
 import DiscardGuard from '../components/form/DiscardGuard';
 import FormCard from '../components/form/FormCard';
 import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {useSession} from './Contexts/SessionContext';
@@ -21,13 +17,12 @@ interface CodeRequestFormProps {
 
 const CodeRequestForm = ({email, onSent}: CodeRequestFormProps) => {
   const t = useText('passwordReset');
-  const {control, handleSubmit} = useForm({
-    resolver: zodResolver(ENDPOINTS.requestPasswordReset.request),
-    defaultValues: {email},
-  });
-  const request = useApiMutation('requestPasswordReset');
-  const submitForm = handleSubmit(body =>
-    request.mutate({body}, {onSuccess: () => onSent(body.email)}),
+  const {control, getValues, submitForm, submitButton} = useApiForm(
+    'requestPasswordReset',
+    {
+      defaultValues: {email},
+      onSuccess: (): void => onSent(getValues('email')),
+    },
   );
   return (
     <>
@@ -40,13 +35,7 @@ const CodeRequestForm = ({email, onSent}: CodeRequestFormProps) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <SubmitButton
-        error={request.error}
-        icon="send"
-        label={t('request')}
-        isLoading={request.isPending}
-        onPress={submitForm}
-      />
+      <SubmitButton {...submitButton} icon="send" label={t('request')} />
     </>
   );
 };
@@ -59,29 +48,20 @@ interface NewPasswordFormProps {
 const NewPasswordForm = ({email, onRestart}: NewPasswordFormProps) => {
   const t = useText('passwordReset');
   const {startSession} = useSession();
-  const {control, formState, handleSubmit} = useForm({
-    resolver: zodResolver(ENDPOINTS.resetPassword.request),
-    defaultValues: {email, code: '', newPassword: ''},
-  });
-  const reset = useApiMutation('resetPassword', {
-    onSuccess: ({token}) => startSession(token),
-  });
-  const {
-    fieldErrors: [codeError],
-    formError,
-  } = splitFormError(reset.error, 'INVALID_CODE');
-  const submitForm = handleSubmit(body => reset.mutate({body}));
+  const {control, formState, submitForm, submitButton} = useApiForm(
+    'resetPassword',
+    {
+      defaultValues: {email, code: '', newPassword: ''},
+      fieldByErrorCode: {INVALID_CODE: 'code'},
+      onSuccess: ({token}) => startSession(token),
+    },
+  );
   return (
     <>
       <FormCard
         icon="email-check-outline"
         introduction={t('resetIntroduction', {email})}>
-        <TextField
-          control={control}
-          name="code"
-          kind="resetCode"
-          serverError={codeError}
-        />
+        <TextField control={control} name="code" kind="resetCode" />
         <TextField
           control={control}
           name="newPassword"
@@ -89,12 +69,7 @@ const NewPasswordForm = ({email, onRestart}: NewPasswordFormProps) => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      <SubmitButton
-        error={formError}
-        label={t('submit')}
-        isLoading={reset.isPending}
-        onPress={submitForm}
-      />
+      <SubmitButton {...submitButton} label={t('submit')} />
       <Button variant="parentLink" label={t('restart')} onPress={onRestart} />
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </>

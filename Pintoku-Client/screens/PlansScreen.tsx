@@ -130,6 +130,7 @@ const PlansScreen = ({route}: RouteProps<'Plans'>) => {
                 ? t('freePrice')
                 : findStorePlan(planId)?.displayPrice
             }
+            isPriceLoading={storePlans.isFetching}
             isCurrent={planId === currentPlanId}
             isSelected={planId === selectedPlanId}
             onSelect={() => selectPlan(planId)}

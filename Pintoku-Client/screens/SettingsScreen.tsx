@@ -114,7 +114,7 @@ const SettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
           onPress={() => setIsSigningOut(true)}
         />
         <MenuRow
-          isDestructive
+          tone="danger"
           icon="account-remove-outline"
           label={t('deleteAccount')}
           onPress={() => openParentGate({name: 'DeleteAccount'})}

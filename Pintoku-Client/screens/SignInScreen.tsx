@@ -1,29 +1,25 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
-import {useForm} from 'react-hook-form';
 import {hasErrorCode} from '../api/ApiError';
-import Button from '../components/Button';
-import ErrorNotice from '../components/ErrorNotice';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
 import FormCard from '../components/form/FormCard';
+import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import {useSession} from './Contexts/SessionContext';
 
 const SignInScreen = () => {
   const t = useText('signIn');
   const {endReason, startSession} = useSession();
-  const {control, handleSubmit, setFocus, watch} = useForm({
-    resolver: zodResolver(ENDPOINTS.signIn.request),
-    defaultValues: {email: '', password: ''},
-  });
-  const signIn = useApiMutation('signIn', {
-    onSuccess: ({token}) => startSession(token),
-  });
-  const submitForm = handleSubmit(body => signIn.mutate({body}));
+  const {control, setFocus, watch, submitForm, submitButton} = useApiForm(
+    'signIn',
+    {
+      defaultValues: {email: '', password: ''},
+      onSuccess: ({token}) => startSession(token),
+    },
+  );
+  const isRefused = hasErrorCode(submitButton.error, 'BAD_PASSWORD');
 
   return (
     <Screen tone="parent" title={t('title')}>
@@ -46,17 +42,12 @@ const SignInScreen = () => {
           onSubmitEditing={submitForm}
         />
       </FormCard>
-      {hasErrorCode(signIn.error, 'BAD_PASSWORD') ? (
-        <Notice tone="error" message={t('refused')} />
-      ) : (
-        <ErrorNotice error={signIn.error} />
-      )}
-      <Button
-        variant="parent"
+      {isRefused && <Notice tone="error" message={t('refused')} />}
+      <SubmitButton
+        {...submitButton}
+        error={isRefused ? null : submitButton.error}
         icon="login"
         label={t('submit')}
-        isLoading={signIn.isPending}
-        onPress={submitForm}
       />
       <ForgotPasswordLink email={watch('email')} />
     </Screen>

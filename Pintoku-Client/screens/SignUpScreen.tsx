@@ -1,8 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {ENDPOINTS} from '@pintoku/common';
-import {useState} from 'react';
-import {useForm} from 'react-hook-form';
-import {splitFormError} from '../api/ApiError';
+import {useController} from 'react-hook-form';
 import Checkbox from '../components/form/Checkbox';
 import DiscardGuard from '../components/form/DiscardGuard';
 import FormCard from '../components/form/FormCard';
@@ -10,28 +6,21 @@ import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import LegalLinks from '../components/LegalLinks';
 import Screen from '../components/Screen';
-import {useApiMutation} from '../hooks/useApi';
+import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {useSession} from './Contexts/SessionContext';
 
-const formSchema = ENDPOINTS.signUp.request.omit({consent: true});
-
 const SignUpScreen = ({route}: RouteProps<'SignUp'>) => {
   const t = useText('signUp');
   const {startSession} = useSession();
-  const [hasConsent, setHasConsent] = useState(false);
-  const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(formSchema),
+  const {control, formState, setFocus, submitButton} = useApiForm('signUp', {
     defaultValues: {email: '', password: '', inviteCode: ''},
-  });
-  const signUp = useApiMutation('signUp', {
+    fieldByErrorCode: {EMAIL_TAKEN: 'email', INVALID_CODE: 'inviteCode'},
     onSuccess: ({token}) => startSession(token),
   });
-  const {
-    fieldErrors: [emailError, inviteCodeError],
-    formError,
-  } = splitFormError(signUp.error, 'EMAIL_TAKEN', 'INVALID_CODE');
+  const {field: consentField} = useController({control, name: 'consent'});
+  const hasConsent = consentField.value === true;
   const {hasInviteCode} = route.params;
 
   const inviteCodeField = (
@@ -40,7 +29,6 @@ const SignUpScreen = ({route}: RouteProps<'SignUp'>) => {
       name="inviteCode"
       kind="inviteCode"
       label={hasInviteCode ? undefined : t('optionalInviteCode')}
-      serverError={inviteCodeError}
     />
   );
 
@@ -52,7 +40,6 @@ const SignUpScreen = ({route}: RouteProps<'SignUp'>) => {
           control={control}
           name="email"
           kind="email"
-          serverError={emailError}
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('password')}
         />
@@ -68,16 +55,12 @@ const SignUpScreen = ({route}: RouteProps<'SignUp'>) => {
       <Checkbox
         label={t('consent')}
         isChecked={hasConsent}
-        onChange={setHasConsent}
+        onChange={consentField.onChange}
       />
       <SubmitButton
-        error={formError}
+        {...submitButton}
         label={t('submit')}
         isDisabled={!hasConsent}
-        isLoading={signUp.isPending}
-        onPress={handleSubmit(values =>
-          signUp.mutate({body: {...values, consent: true}}),
-        )}
       />
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </Screen>

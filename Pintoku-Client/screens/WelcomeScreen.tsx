@@ -7,7 +7,8 @@ import Mascot from '../components/Mascot';
 import Notice from '../components/Notice';
 import OfflineBanner from '../components/OfflineBanner';
 import RubyText from '../components/RubyText';
-import {radii, spacing} from '../config/theme';
+import {maxFontScales, radii, spacing} from '../config/theme';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useText} from '../hooks/useText';
 import {createStyles, useTheme} from '../hooks/useTheme';
 import type {RouteProps} from '../navigation/routes';
@@ -23,6 +24,7 @@ const WelcomeScreen = ({navigation}: RouteProps<'Welcome'>) => {
   const styles = useStyles();
   const t = useText('welcome');
   const {scheme, colors} = useTheme();
+  const isCompact = useIsCompact();
   const {endReason} = useSession();
   return (
     <SafeAreaView style={styles.screen}>
@@ -35,7 +37,7 @@ const WelcomeScreen = ({navigation}: RouteProps<'Welcome'>) => {
           <Notice tone="success" message={t('accountDeleted')} />
         )}
         <View style={styles.introduction}>
-          <Mascot size={132} />
+          <Mascot size={isCompact ? 80 : 132} />
           <RubyText role="heading" size="display" color="primaryText" isBold>
             {t('appName')}
           </RubyText>
@@ -46,9 +48,15 @@ const WelcomeScreen = ({navigation}: RouteProps<'Welcome'>) => {
             {STEPS.map(({name, icon, background}) => (
               <View
                 key={name}
-                style={[styles.step, {backgroundColor: colors[background]}]}>
+                style={[
+                  styles.step,
+                  isCompact && styles.compactStep,
+                  {backgroundColor: colors[background]},
+                ]}>
                 <Icon name={icon} size={32} />
-                <RubyText isBold>{t(`steps.${name}`)}</RubyText>
+                <RubyText isBold maxFontScale={maxFontScales.control}>
+                  {t(`steps.${name}`)}
+                </RubyText>
               </View>
             ))}
           </View>
@@ -107,4 +115,5 @@ const useStyles = createStyles(colors => ({
     paddingVertical: spacing.lg,
     borderRadius: radii.card,
   },
+  compactStep: {paddingVertical: spacing.sm},
 }));

@@ -16,8 +16,8 @@ const LINE_END_PROHIBITED = /[（(「『]/;
 const PARTICLE_END_PATTERN =
   /(?:を|どんな|まま|から|ずつ|ると|[^ぁ-ん](?:[はがにとでものへ]|[にでと]は|より|まで|して))\n/;
 const COMPOUND_TERM_PATTERN =
-  /(?:くり|[一-龠][りきちみい])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算|は\nし/;
-const ALPHANUMERIC_PAIR = /^[\w.]{2}$/;
+  /(?:くり|もう|[一-龠][りきちみい])\n[一-龠]|(?:たす|ひく|かける|わる|れる)\n数|(?:たし|ひき|かけ|わり)\n算|は\nし/;
+const ALPHANUMERIC_PAIR = /^[\w.-]{2}$/;
 
 function getPlainText(token: MarkupToken): string {
   if (token.type === 'math') {

@@ -109,6 +109,12 @@ export class LessonDriver {
     }
   }
 
+  async showAnswerSlide(): Promise<void> {
+    while ((await this.slide.getAttribute('data-step')) !== 'answer') {
+      await this.showNextSlides(1);
+    }
+  }
+
   /** Presses one keypad key for each character; `/` is the fraction key. */
   async pressKeys(keys: string): Promise<void> {
     for (const key of keys) {

@@ -8,7 +8,7 @@ import ProblemPhoto from '../ProblemPhoto';
 import Touchable from '../Touchable';
 
 /** What the header, the keypad and a usable text field need, in pixels. */
-const HEIGHT_WITHOUT_PHOTO = 500;
+const HEIGHT_WITHOUT_PHOTO = 450;
 
 /** The photo in the height that the editor leaves; a tap shows it large. */
 const EnlargeablePhoto = ({explanation}: {explanation: ExplanationSummary}) => {

@@ -64,7 +64,6 @@ const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
       ? 'type'
       : mode;
   const editor = useEditor(id, task === 'edit' ? problemText : '');
-  const [initialMarkup] = useState(editor.markup);
   /** The text in the system keyboard's field; null while the math keypad shows. */
   const [words, setWords] = useState<string | null>(null);
   const creation = useApiMutation(
@@ -78,7 +77,7 @@ const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
   };
   const {tokens} = applyEdit(editor.state, wordInsertion);
   const markup = formatEditorTokens(tokens);
-  const isChanged = markup !== initialMarkup;
+  const isChanged = markup !== editor.uneditedMarkup;
   const isTooLong = Array.from(markup).length > MAX_PROBLEM_TEXT_LENGTH;
   const canSend =
     isOnline &&
@@ -123,7 +122,8 @@ const ProblemEditor = ({explanation, imageId, mode}: ProblemEditorProps) => {
         {words === null ? (
           <MathKeypad
             keypad={
-              isGradeAtLeast(grade, 'E6') || ALGEBRA_PATTERN.test(initialMarkup)
+              isGradeAtLeast(grade, 'E6') ||
+              ALGEBRA_PATTERN.test(editor.uneditedMarkup)
                 ? ALGEBRA_KEYPAD
                 : ARITHMETIC_KEYPAD
             }

@@ -1,7 +1,6 @@
 import type {SimilarProblem, Unit} from '@pintoku/common';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useApiMutation} from '../../hooks/useApi';
 import {useText} from '../../hooks/useText';
 import Button from '../Button';
@@ -9,9 +8,9 @@ import ErrorNotice from '../ErrorNotice';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Screen from '../Screen';
-import {documentLayout} from '../slide/documentLayout';
 import {StateView} from '../StateView';
-import StepBar, {type Step} from '../StepBar';
+import type {Step} from '../StepBar';
+import StepScreen from '../StepScreen';
 import Exercise from './Exercise';
 import ExerciseSummary from './ExerciseSummary';
 
@@ -106,7 +105,7 @@ const ExerciseSet = ({
     );
   }
 
-  const showNext = () => setProblemIndex(problemIndex + 1);
+  const showNextProblem = () => setProblemIndex(problemIndex + 1);
   const updateProblem = (updated: SimilarProblem, unit: Unit | null) => {
     setProblems(current =>
       current.map(problem => (problem.id === updated.id ? updated : problem)),
@@ -124,7 +123,7 @@ const ExerciseSet = ({
   }));
 
   return (
-    <Screen
+    <StepScreen
       title={t('numberedTitle', {
         title,
         number: problemIndex + 1,
@@ -135,27 +134,20 @@ const ExerciseSet = ({
           variant="header"
           icon="skip-next"
           label={t('skip')}
-          onPress={showNext}
+          onPress={showNextProblem}
         />
       }
-      bodyLayout="edgeToEdge">
-      <View style={documentLayout.above}>
-        <StepBar
-          steps={steps}
-          currentIndex={problemIndex}
-          onSelect={setProblemIndex}
-        />
-      </View>
+      stepBar={{steps, currentIndex: problemIndex, onSelect: setProblemIndex}}>
       <Exercise
         problem={problems[problemIndex]}
         onChange={updateProblem}
         nextButton={{
           icon: 'arrow-right',
           label: t(problemIndex + 1 < problems.length ? 'next' : 'showScore'),
-          onPress: showNext,
+          onPress: showNextProblem,
         }}
       />
-    </Screen>
+    </StepScreen>
   );
 };
 

@@ -26,7 +26,7 @@ const ExerciseSummary = ({
             ? 'summary.allCorrect'
             : 'summary.finished',
         )}
-        message={t('summary.score', {
+        message={t(correctCount > 0 ? 'summary.score' : 'summary.noneCorrect', {
           correctCount,
           problemCount: problems.length,
         })}>

@@ -1,7 +1,6 @@
 import {stripRuby, type Keypad, type MarkingOutcome} from '@pintoku/common';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useText} from '../../hooks/useText';
-import {formatEditorTokens, parseEditorTokens} from '../keypad/editorMarkup';
 import {useEditor} from '../keypad/useEditor';
 import type {AnswerArea, Feedback} from '../slide/content';
 
@@ -12,7 +11,6 @@ export interface Attempt {
 }
 
 interface AnswerInputOptions {
-  /** The field starts over when it changes. */
   questionId: string;
   keypad: Keypad | null;
   lastAttempt: Attempt | null;
@@ -43,9 +41,7 @@ export function useAnswerInput({
   const outcome = lastAttempt?.outcome;
   const status =
     outcome === 'correct' || outcome === 'incorrect' ? outcome : undefined;
-  const isUnchanged =
-    editor.markup ===
-    formatEditorTokens(parseEditorTokens(lastAttempt?.childAnswer ?? ''));
+  const isUnchanged = editor.markup === editor.uneditedMarkup;
 
   const controls: Pick<AnswerArea, 'field' | 'choices'> = keypad?.choices.length
     ? {

@@ -19,6 +19,7 @@ const DiscardGuard = ({hasUnsavedInput}: {hasUnsavedInput: boolean}) => {
       <Dialog
         title={t('discard.title')}
         closeLabel={t('discard.stay')}
+        closeIcon="pencil"
         onClose={() => setBlockedAction(undefined)}>
         <Button
           variant="danger"

@@ -12,7 +12,6 @@ import SegmentedControl from './SegmentedControl';
 interface ReadingLevelFieldsProps extends Partial<ReadingLevel> {
   onChange(changes: Partial<ReadingLevel>): void;
   tone?: 'child' | 'parent';
-  isDisabled?: boolean;
 }
 
 /** The grade and furigana cards, with a sentence that previews the choice. */
@@ -20,7 +19,7 @@ const ReadingLevelFields = ({
   grade,
   furiganaMode,
   onChange,
-  ...controlProps
+  tone,
 }: ReadingLevelFieldsProps) => {
   const t = useText('profile');
   const tCommon = useText('common');
@@ -28,7 +27,7 @@ const ReadingLevelFields = ({
     <>
       <Card title={t('grade')}>
         <SegmentedControl
-          {...controlProps}
+          tone={tone}
           label={t('grade')}
           values={GRADES}
           getLabel={value => tCommon(`grades.${value}`)}
@@ -38,7 +37,7 @@ const ReadingLevelFields = ({
       </Card>
       <Card title={t('furigana')}>
         <SegmentedControl
-          {...controlProps}
+          tone={tone}
           label={t('furigana')}
           values={FURIGANA_MODES}
           getLabel={value => t(`furiganaModes.${value}`)}

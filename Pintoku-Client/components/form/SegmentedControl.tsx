@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {radii, sizes, spacing} from '../../config/theme';
+import {maxFontScales, radii, sizes, spacing} from '../../config/theme';
 import {createStyles} from '../../hooks/useTheme';
 import RubyText from '../RubyText';
 import {getPlainText} from '../text/plainText';
@@ -13,7 +13,6 @@ interface SegmentedControlProps<Value> {
   selectedValue: Value | undefined;
   onChange(value: Value): void;
   tone?: 'child' | 'parent';
-  isDisabled?: boolean;
 }
 
 /** A choice of one value, in rows of up to three. */
@@ -24,7 +23,6 @@ const SegmentedControl = <Value extends string>({
   selectedValue,
   onChange,
   tone = 'child',
-  isDisabled,
 }: SegmentedControlProps<Value>) => {
   const styles = useStyles();
   return (
@@ -40,11 +38,11 @@ const SegmentedControl = <Value extends string>({
             role="radio"
             label={getLabel(value)}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(value)}
             style={[styles.segment, isSelected && styles[tone]]}>
             <RubyText
               size={15}
+              maxFontScale={maxFontScales.label}
               color={isSelected ? 'onStrong' : 'textSecondary'}
               isBold
               isCentered>

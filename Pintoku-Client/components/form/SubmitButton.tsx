@@ -1,7 +1,7 @@
 import Button, {type ButtonProps} from '../Button';
 import ErrorNotice from '../ErrorNotice';
 
-/** A parent's submit button, below the message for `error`. */
+/** A button below the message for `error`. The default variant is the parents'. */
 const SubmitButton = ({
   error,
   ...buttonProps

@@ -7,7 +7,8 @@ import {
 } from 'react-hook-form';
 import {StyleSheet, View, type TextInputProps} from 'react-native';
 import {sizes, spacing} from '../../config/theme';
-import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {SERVER_ERROR_TYPE} from '../../hooks/useApiForm';
 import {useText} from '../../hooks/useText';
 import Icon from '../Icon';
 import RubyText from '../RubyText';
@@ -56,8 +57,6 @@ interface TextFieldProps<
   kind: keyof typeof INPUT_PROPS;
   /** Replaces the kind's own label. */
   label?: string;
-  /** The server's refusal of this field's value. */
-  serverError?: unknown;
 }
 
 const TextField = <Values extends FieldValues, Output>({
@@ -65,20 +64,24 @@ const TextField = <Values extends FieldValues, Output>({
   name,
   kind,
   label,
-  serverError,
   ...inputProps
 }: TextFieldProps<Values, Output>) => {
   const t = useText('form');
-  const {field, fieldState} = useController({control, name});
+  const {
+    field,
+    fieldState: {error},
+  } = useController({control, name});
   // Uncontrolled: writing the value back would interrupt Japanese IME composition.
   const [defaultValue] = useState(field.value);
   const [isRevealed, setIsRevealed] = useState(false);
-  const serverMessage = useErrorMessage(serverError);
   const {secureTextEntry: isSecret, ...kindProps}: TextBoxProps =
     INPUT_PROPS[kind];
-  const isInvalid = fieldState.invalid || !!serverError;
   const labelText = label ?? t(`${kind}.label`);
   const hint = t(`${kind}.hint`);
+  const errorMessage =
+    error &&
+    (error.type === SERVER_ERROR_TYPE ? error.message : t(`${kind}.invalid`));
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -93,7 +96,7 @@ const TextField = <Values extends FieldValues, Output>({
         defaultValue={defaultValue}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
-        isInvalid={isInvalid}
+        isInvalid={!!error}
         secureTextEntry={isSecret && !isRevealed}
         accessory={
           isSecret && (
@@ -110,14 +113,14 @@ const TextField = <Values extends FieldValues, Output>({
           )
         }
       />
-      {isInvalid && (
+      {errorMessage !== undefined && (
         <View role="alert" aria-live="polite">
           <RubyText size="caption" color="error" isBold>
-            {fieldState.invalid ? t(`${kind}.invalid`) : serverMessage}
+            {errorMessage}
           </RubyText>
         </View>
       )}
-      {!isInvalid && hint !== '' && (
+      {!error && hint !== '' && (
         <RubyText size="caption" color="textMuted">
           {hint}
         </RubyText>

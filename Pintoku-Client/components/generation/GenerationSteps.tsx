@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {spacing} from '../../config/theme';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useText} from '../../hooks/useText';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
@@ -14,11 +15,14 @@ import Mascot from '../Mascot';
 import RubyText from '../RubyText';
 import {getPlainText} from '../text/plainText';
 
-const STEPS = [
-  {name: 'uploading', icon: 'image'},
-  {name: 'reading', icon: 'text-recognition'},
+const EXAMPLE_STEPS = [
   {name: 'composing', icon: 'presentation'},
   {name: 'voicing', icon: 'microphone'},
+] as const;
+const PHOTO_STEPS = [
+  {name: 'uploading', icon: 'image'},
+  {name: 'reading', icon: 'text-recognition'},
+  ...EXAMPLE_STEPS,
 ] as const;
 
 const DONE_BADGE = {
@@ -34,6 +38,7 @@ const CURRENT_BADGE = {
 const PULSE_DURATION_MS = 700;
 
 const PulsingMascot = () => {
+  const isCompact = useIsCompact();
   const scale = useSharedValue(1);
   useEffect(() => {
     scale.set(
@@ -42,19 +47,27 @@ const PulsingMascot = () => {
   }, [scale]);
   const pulse = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   return (
-    <Animated.View style={[styles.mascot, pulse]}>
-      <Mascot size={112} />
+    <Animated.View
+      style={[styles.mascot, !isCompact && styles.regularMascot, pulse]}>
+      <Mascot size={isCompact ? 64 : 112} />
     </Animated.View>
   );
 };
 
 interface GenerationStepsProps {
-  currentStep: (typeof STEPS)[number]['name'];
+  currentStep: (typeof PHOTO_STEPS)[number]['name'];
+  /** A worked example has no photo to send or read. */
+  isExample?: boolean;
 }
 
-const GenerationSteps = ({currentStep}: GenerationStepsProps) => {
+const GenerationSteps = ({currentStep, isExample}: GenerationStepsProps) => {
   const t = useText('generating');
-  const currentIndex = STEPS.findIndex(({name}) => name === currentStep);
+  const isCompact = useIsCompact();
+  const steps = isExample ? EXAMPLE_STEPS : PHOTO_STEPS;
+  const currentIndex = Math.max(
+    0,
+    steps.findIndex(({name}) => name === currentStep),
+  );
   return (
     <>
       <PulsingMascot />
@@ -64,10 +77,10 @@ const GenerationSteps = ({currentStep}: GenerationStepsProps) => {
         aria-live="polite"
         aria-label={getPlainText(t(`steps.${currentStep}`))}
         aria-valuemin={0}
-        aria-valuemax={STEPS.length}
+        aria-valuemax={steps.length}
         aria-valuenow={currentIndex}
-        style={styles.card}>
-        {STEPS.map(({name, icon}, index) => (
+        style={isCompact ? styles.compactCard : styles.regularCard}>
+        {steps.map(({name, icon}, index) => (
           <View key={name} style={styles.step}>
             <IconBadge
               icon={icon}
@@ -91,11 +104,9 @@ const GenerationSteps = ({currentStep}: GenerationStepsProps) => {
 export default GenerationSteps;
 
 const styles = StyleSheet.create({
-  mascot: {
-    alignSelf: 'center',
-    marginTop: spacing.md,
-    marginBottom: spacing.lg,
-  },
-  card: {gap: spacing.lg, paddingVertical: spacing.xl},
+  mascot: {alignSelf: 'center'},
+  regularMascot: {marginTop: spacing.md, marginBottom: spacing.lg},
+  compactCard: {gap: spacing.sm, paddingVertical: spacing.md},
+  regularCard: {gap: spacing.lg, paddingVertical: spacing.xl},
   step: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
 });

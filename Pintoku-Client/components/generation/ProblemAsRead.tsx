@@ -2,6 +2,7 @@ import type {ExplanationSummary} from '@pintoku/common';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../config/theme';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useText} from '../../hooks/useText';
 import Button from '../Button';
 import InfoBox from '../InfoBox';
@@ -11,6 +12,7 @@ import RubyText from '../RubyText';
 const ProblemAsRead = ({explanation}: {explanation: ExplanationSummary}) => {
   const t = useText('generating');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const {id, isExample, problemText} = explanation;
   return (
     problemText !== '' && (
@@ -19,7 +21,6 @@ const ProblemAsRead = ({explanation}: {explanation: ExplanationSummary}) => {
           <RubyText size="caption" color="textSecondary" style={layout.fill}>
             {t(isExample ? 'exampleProblem' : 'problemAsRead')}
           </RubyText>
-
           {!isExample && (
             <Button
               variant="link"
@@ -33,7 +34,7 @@ const ProblemAsRead = ({explanation}: {explanation: ExplanationSummary}) => {
             />
           )}
         </View>
-        <RubyText size="label">{problemText}</RubyText>
+        <RubyText size={isCompact ? 15 : 'label'}>{problemText}</RubyText>
       </InfoBox>
     )
   );

@@ -9,8 +9,9 @@ import IconBadge from '../IconBadge';
 import {layout} from '../layout';
 import RubyText from '../RubyText';
 import {getPlainText} from '../text/plainText';
+import {splitCommonPrefix} from './splitCommonPrefix';
 
-/** Short choices are set large, since they often differ in one symbol. */
+/** Short expressions are set large, since they often differ in one symbol. */
 const MAX_SHORT_CHOICE_LENGTH = 10;
 
 interface ProblemChoicesProps {
@@ -19,7 +20,7 @@ interface ProblemChoicesProps {
   choices: string[];
 }
 
-/** One tap sends the same photo again with the chosen text. */
+/** One tap sends the same photo again with the chosen text. Each button shows only what sets it apart. */
 const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -27,8 +28,11 @@ const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
     'createExplanation',
     useGenerationCallbacks(),
   );
-  const textSize = choices.every(
-    choice => getPlainText(choice).length <= MAX_SHORT_CHOICE_LENGTH,
+  const {prefix, suffixes} = splitCommonPrefix(choices);
+  const textSize = suffixes.every(
+    suffix =>
+      !suffix.includes('。') &&
+      getPlainText(suffix).length <= MAX_SHORT_CHOICE_LENGTH,
   )
     ? 'headline'
     : 'label';
@@ -37,15 +41,17 @@ const ProblemChoices = ({imageId, choices}: ProblemChoicesProps) => {
   return (
     <>
       <ErrorNotice error={creation.error} />
-      {choices.map(problemText => (
+      {prefix !== '' && <RubyText color="textSecondary">{prefix}</RubyText>}
+      {choices.map((problemText, index) => (
         <CardButton
           key={problemText}
-          label={problemText}
+          label={suffixes[index]}
           disabled={creation.isPending}
+          aria-busy={problemText === pendingText}
           onPress={() => creation.mutate({body: {imageId, problemText}})}
           style={styles.choice}>
           <RubyText size={textSize} isBold style={layout.fill}>
-            {problemText}
+            {suffixes[index]}
           </RubyText>
           {problemText === pendingText ? (
             <ActivityIndicator aria-hidden color={colors.secondaryStrong} />

@@ -6,6 +6,7 @@ import {
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/theme';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useText} from '../../hooks/useText';
 import {useReadingLevel} from '../../screens/Contexts/ReadingLevelContext';
 import Button, {type ButtonProps} from '../Button';
@@ -63,6 +64,7 @@ const Rejection = ({explanation, reason}: RejectionProps) => {
     suggestedUnits,
     rejectionAudioUrl,
   } = explanation;
+  const isCompact = useIsCompact();
   const {grade} = useReadingLevel();
 
   const openCamera = () => navigation.dispatch(StackActions.replace('Camera'));
@@ -118,7 +120,10 @@ const Rejection = ({explanation, reason}: RejectionProps) => {
         }
       />
       {suggestedUnits.length === 0 && (
-        <ProblemPhoto explanation={explanation} />
+        <ProblemPhoto
+          explanation={explanation}
+          maxHeight={isCompact ? 110 : undefined}
+        />
       )}
       {REASONS_WITH_TEXT.includes(reason) && (
         <ProblemAsRead explanation={explanation} />
@@ -147,5 +152,5 @@ export default Rejection;
 
 const styles = StyleSheet.create({
   otherActions: {gap: spacing.md, marginTop: 'auto'},
-  aboveFooter: {marginBottom: -spacing.md},
+  aboveFooter: {marginBottom: -spacing.sm},
 });

@@ -5,7 +5,6 @@ import {radii, spacing} from '../../config/theme';
 import {useApiMutation} from '../../hooks/useApi';
 import {useText} from '../../hooks/useText';
 import {createStyles} from '../../hooks/useTheme';
-import type {Routes} from '../../navigation/routes';
 import {useAccount} from '../../screens/Contexts/AccountContext';
 import Button from '../Button';
 import Card from '../Card';
@@ -37,16 +36,15 @@ const UnitCard = ({unit}: {unit: Unit}) => {
   const {activeProfile} = useAccount();
   const creation = useApiMutation('createExample');
 
-  const openExample = (destination: Routes['Generating']['destination']) =>
+  const openExample = (destination: (typeof ACTIONS)[number]['destination']) =>
     creation.mutate(
       {body: {profileId: activeProfile.id, unitId: unit.id}},
       {
-        onSuccess: ({explanation}) =>
+        onSuccess: ({explanation: {id: explanationId, status}}) =>
           navigation.dispatch(
-            StackActions.push('Generating', {
-              explanationId: explanation.id,
-              destination,
-            }),
+            status === 'ready'
+              ? StackActions.push(destination, {explanationId})
+              : StackActions.push('Generating', {explanationId, destination}),
           ),
       },
     );

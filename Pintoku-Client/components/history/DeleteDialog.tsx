@@ -1,9 +1,8 @@
 import type {ExplanationSummary} from '@pintoku/common';
 import {useDeleteExplanation} from '../../hooks/useHistory';
 import {useText} from '../../hooks/useText';
-import Button from '../Button';
 import Dialog from '../Dialog';
-import ErrorNotice from '../ErrorNotice';
+import SubmitButton from '../form/SubmitButton';
 import ProblemPhoto from '../ProblemPhoto';
 
 interface DeleteDialogProps {
@@ -20,8 +19,8 @@ const DeleteDialog = ({summary, onClose}: DeleteDialogProps) => {
       message={t('delete.message')}
       onClose={onClose}>
       <ProblemPhoto explanation={summary} maxHeight={90} />
-      <ErrorNotice error={deletion.error} />
-      <Button
+      <SubmitButton
+        error={deletion.error}
         variant="danger"
         icon="trash-can-outline"
         label={t('delete.confirm')}

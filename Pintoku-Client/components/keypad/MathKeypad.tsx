@@ -1,6 +1,6 @@
 import type {Keypad} from '@pintoku/common';
 import {useWindowDimensions, View} from 'react-native';
-import {radii, shadows} from '../../config/theme';
+import {maxFontScales, radii, shadows} from '../../config/theme';
 import {useText} from '../../hooks/useText';
 import {createStyles} from '../../hooks/useTheme';
 import Icon from '../Icon';
@@ -30,6 +30,7 @@ const KeyFace = ({edit, face = '', icon}: Key) => {
   ) : (
     <RubyText
       size={getPlainText(face) === face && face.length === 1 ? 23 : 15}
+      maxFontScale={maxFontScales.control}
       isBold
       isCentered>
       {/^[a-z]$/.test(face) ? `$${face}$` : face}

@@ -15,7 +15,7 @@ export interface Key {
   icon?: IconName;
 }
 
-export interface KeypadLayout {
+interface KeypadLayout {
   topRows: Key[][];
   digitRows: Key[][];
   /** Beside the three rows of digits. */

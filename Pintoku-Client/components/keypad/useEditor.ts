@@ -1,23 +1,30 @@
-import {useKeyedState} from '../../hooks/useKeyedState';
+import {useState} from 'react';
 import {applyEdit, type Edit} from './applyEdit';
 import {formatEditorTokens, parseEditorTokens} from './editorMarkup';
-import {createEditorState} from './editorState';
+import {createEditorState, type EditorState} from './editorState';
 
-/** The text of a keypad field. It returns to `initialMarkup` when `resetKey` changes. */
-export function useEditor(resetKey: string, initialMarkup: string) {
-  const [state, setState] = useKeyedState(resetKey, () =>
-    createEditorState(parseEditorTokens(initialMarkup)),
-  );
+/** The text of a keypad field. Each `fieldId` keeps its own draft, which starts as `initialMarkup`. */
+export function useEditor(fieldId: string, initialMarkup: string) {
+  const [drafts, setDrafts] = useState<Record<string, EditorState>>({});
+  const initialTokens = parseEditorTokens(initialMarkup);
+  const getDraft = (source: typeof drafts) =>
+    source[fieldId] ?? createEditorState(initialTokens);
+  const editDraft = (getEdit: (draft: EditorState) => Edit) =>
+    setDrafts(current => {
+      const draft = getDraft(current);
+      return {...current, [fieldId]: applyEdit(draft, getEdit(draft))};
+    });
+  const state = getDraft(drafts);
   return {
     state,
     markup: formatEditorTokens(state.tokens),
-    applyEdit: (edit: Edit) => setState(current => applyEdit(current, edit)),
+    /** What `markup` is before any edit. */
+    uneditedMarkup: formatEditorTokens(initialTokens),
+    applyEdit: (edit: Edit) => editDraft(() => edit),
     moveCursor: (cursorIndex: number) =>
-      setState(current =>
-        applyEdit(current, {
-          type: 'moveCursor',
-          offset: cursorIndex - current.cursorIndex,
-        }),
-      ),
+      editDraft(draft => ({
+        type: 'moveCursor',
+        offset: cursorIndex - draft.cursorIndex,
+      })),
   };
 }

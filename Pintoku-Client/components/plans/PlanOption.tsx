@@ -1,8 +1,8 @@
 import {PLANS, type PlanId} from '@pintoku/common';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {spacing} from '../../config/theme';
 import {useText} from '../../hooks/useText';
-import {createStyles} from '../../hooks/useTheme';
+import {createStyles, useTheme} from '../../hooks/useTheme';
 import CardButton from '../CardButton';
 import Icon from '../Icon';
 import {layout} from '../layout';
@@ -12,6 +12,7 @@ interface PlanOptionProps {
   planId: PlanId;
   /** Undefined until the store has answered. */
   displayPrice: string | undefined;
+  isPriceLoading: boolean;
   isCurrent: boolean;
   isSelected: boolean;
   onSelect(): void;
@@ -20,11 +21,13 @@ interface PlanOptionProps {
 const PlanOption = ({
   planId,
   displayPrice = '',
+  isPriceLoading,
   isCurrent,
   isSelected,
   onSelect,
 }: PlanOptionProps) => {
   const styles = useStyles();
+  const {colors} = useTheme();
   const t = useText('plans');
   const {plan, period, monthlyQuota} = PLANS[planId];
   const name = t(`names.${plan}`);
@@ -67,9 +70,13 @@ const PlanOption = ({
             {periodLabel}
           </RubyText>
         )}
-        <RubyText size={19} color="parentText" isBold>
-          {displayPrice}
-        </RubyText>
+        {displayPrice === '' && isPriceLoading ? (
+          <ActivityIndicator aria-hidden color={colors.parentText} />
+        ) : (
+          <RubyText size={19} color="parentText" isBold>
+            {displayPrice || '−'}
+          </RubyText>
+        )}
       </View>
     </CardButton>
   );

@@ -14,13 +14,13 @@ import IconButton from '../IconButton';
 import MathKeypad from '../keypad/MathKeypad';
 import {layout} from '../layout';
 import ProblemPhoto from '../ProblemPhoto';
-import Screen from '../Screen';
 import type {SlideContent} from '../slide/content';
 import {documentLayout} from '../slide/documentLayout';
 import DocumentView from '../slide/DocumentView';
-import StepBar, {type Step} from '../StepBar';
+import type {Step} from '../StepBar';
+import StepScreen from '../StepScreen';
 import PlayerControls from './PlayerControls';
-import PlayerMenu from './PlayerMenu';
+import PlayerMenu, {type MenuPage} from './PlayerMenu';
 import {useBlank} from './useBlank';
 import {useSlideNavigation} from './useSlideNavigation';
 
@@ -28,11 +28,12 @@ const PHOTO_HEIGHT_RATIO = 0.22;
 
 const Player = ({explanation}: {explanation: LocalExplanation}) => {
   const t = useText('player');
+  const tGenerating = useText('generating');
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
   const {id: explanationId, slides, isExample} = explanation;
   const [isDocumentReady, setIsDocumentReady] = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [menuPage, setMenuPage] = useState<MenuPage>();
   const slideNavigation = useSlideNavigation(explanation, isDocumentReady);
   const {slideIndex, viewedIndex, canShowSlide, showSlide, swipeGesture} =
     slideNavigation;
@@ -73,7 +74,7 @@ const Player = ({explanation}: {explanation: LocalExplanation}) => {
       label: isExample
         ? t('exampleLabel')
         : isProblemExpanded
-          ? t('problemAsRead')
+          ? tGenerating('problemAsRead')
           : undefined,
       text: explanation.problemText,
       isExpanded: isProblemExpanded,
@@ -87,7 +88,7 @@ const Player = ({explanation}: {explanation: LocalExplanation}) => {
         ? undefined
         : {
             icon: 'edit',
-            label: t('correct'),
+            label: tGenerating('correct'),
             onPress: () =>
               navigation.navigate('Correction', {explanationId, mode: 'edit'}),
           },
@@ -106,36 +107,35 @@ const Player = ({explanation}: {explanation: LocalExplanation}) => {
           position: narration.position,
           onSelect: narration.isAudible ? narration.playSentence : undefined,
         },
-    blankAction: blank.openAction,
+    action:
+      slide.stepType === 'answer' && explanation.otherParts.length > 0
+        ? {
+            icon: 'next',
+            label: t('otherParts.open'),
+            onPress: () => setMenuPage('otherParts'),
+          }
+        : blank.openAction,
     answerArea: blank.answerArea,
   };
 
   return (
-    <Screen
+    <StepScreen
       title={explanation.topic}
       headerAction={
         <IconButton
           variant="header"
           icon="dots-vertical"
           label={t('menu.title')}
-          onPress={() => setIsMenuOpen(true)}
+          onPress={() => setMenuPage('menu')}
         />
       }
-      bodyLayout="edgeToEdge">
-      {!blank.visibleKeypad && (
+      stepBar={{steps, currentIndex: slideIndex, onSelect: showSlide}}>
+      {isProblemExpanded && !isExample && !blank.visibleKeypad && (
         <View style={documentLayout.above}>
-          {isProblemExpanded && !isExample ? (
-            <ProblemPhoto
-              explanation={explanation}
-              maxHeight={height * PHOTO_HEIGHT_RATIO}
-            />
-          ) : (
-            <StepBar
-              steps={steps}
-              currentIndex={slideIndex}
-              onSelect={showSlide}
-            />
-          )}
+          <ProblemPhoto
+            explanation={explanation}
+            maxHeight={height * PHOTO_HEIGHT_RATIO}
+          />
         </View>
       )}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
@@ -165,17 +165,21 @@ const Player = ({explanation}: {explanation: LocalExplanation}) => {
             explanationId={explanationId}
             slideNavigation={slideNavigation}
             narration={narration}
+            isAwaitingAnswer={blank.isAwaitingAnswer}
           />
         )}
       </View>
       {narration.sound}
-      {isMenuOpen && (
+      {menuPage && (
         <PlayerMenu
           explanation={explanation}
-          onClose={() => setIsMenuOpen(false)}
+          narration={narration}
+          page={menuPage}
+          onChangePage={setMenuPage}
+          onClose={() => setMenuPage(undefined)}
         />
       )}
-    </Screen>
+    </StepScreen>
   );
 };
 

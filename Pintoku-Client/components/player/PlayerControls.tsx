@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useWindowDimensions, View} from 'react-native';
-import {radii, shadows, sizes} from '../../config/theme';
+import {View} from 'react-native';
+import {radii, shadows, sizes, spacing} from '../../config/theme';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import type {Narration} from '../../hooks/useNarration';
 import {usePlayerPreferences} from '../../hooks/usePlayerPreferences';
 import {useText} from '../../hooks/useText';
@@ -16,26 +17,30 @@ interface PlayerControlsProps {
   explanationId: string;
   slideNavigation: SlideNavigation;
   narration: Narration;
+  /** The slide has a □ or a choice that the child can still answer. */
+  isAwaitingAnswer: boolean;
 }
 
 const PLAY_BUTTON_SIZE = 56;
-/** In a shorter window the buttons shrink to the smallest touch target, to leave the slide room. */
-const MIN_REGULAR_HEIGHT = 700;
+const COMPACT_PLAY_BUTTON_SIZE = 50;
 
+/** Two rows, or one in a compact window, where PlayerMenu has the replay and the speed. */
 const PlayerControls = ({
   explanationId,
   slideNavigation,
   narration,
+  isAwaitingAnswer,
 }: PlayerControlsProps) => {
   const styles = useStyles();
   const t = useText('player');
   const navigation = useNavigation();
   const {rate, isQuiet, selectNextRate, toggleQuietMode} =
     usePlayerPreferences();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const buttonStyle = [layout.fill, isCompact && styles.compactButton];
+  const isCompact = useIsCompact();
   const {slideIndex, canShowSlide, showSlide} = slideNavigation;
-  const {hasAudio, isAudible, isPlaying} = narration;
+  const {hasAudio, isAudible, isPlaying, isFinished} = narration;
+  const isNextSuggested =
+    isFinished && !isAwaitingAnswer && canShowSlide(slideIndex + 1);
 
   const getTurnProps = (index: number) => ({
     isDisabled: !canShowSlide(index),
@@ -59,25 +64,68 @@ const PlayerControls = ({
         } as const);
   };
 
-  return (
+  const previousButton = (
+    <IconButton
+      icon="chevron-left"
+      label={t('previous')}
+      {...getTurnProps(slideIndex - 1)}
+    />
+  );
+  const playButton = (
+    <IconButton
+      variant={isFinished ? 'surface' : 'primary'}
+      size={isCompact ? COMPACT_PLAY_BUTTON_SIZE : PLAY_BUTTON_SIZE}
+      {...getPlayProps()}
+    />
+  );
+  const nextButton = (
+    <IconButton
+      variant={isNextSuggested ? 'primary' : 'surface'}
+      icon="chevron-right"
+      label={t('next')}
+      {...getTurnProps(slideIndex + 1)}
+    />
+  );
+  const chatButton = (
+    <Button
+      variant="secondary"
+      icon="chat-question"
+      label={t('openChat')}
+      isStacked={isCompact}
+      onPress={() => navigation.navigate('Chat', {explanationId, slideIndex})}
+      style={layout.fill}
+    />
+  );
+  const similarProblemsButton = (
+    <Button
+      variant="accent"
+      icon="pencil"
+      label={t('openSimilarProblems')}
+      isStacked={isCompact}
+      onPress={() => navigation.navigate('SimilarProblems', {explanationId})}
+      style={layout.fill}
+    />
+  );
+
+  return isCompact ? (
+    <View style={styles.compactRow}>
+      {chatButton}
+      {previousButton}
+      {playButton}
+      {nextButton}
+      {similarProblemsButton}
+    </View>
+  ) : (
     <>
       <View style={styles.transport}>
-        <IconButton
-          icon="chevron-left"
-          label={t('previous')}
-          {...getTurnProps(slideIndex - 1)}
-        />
+        {previousButton}
         <IconButton
           icon="replay"
           label={t('replay')}
           isDisabled={!isAudible}
           onPress={() => narration.playSentence(0)}
         />
-        <IconButton
-          variant="primary"
-          size={isCompact ? sizes.touchTarget : PLAY_BUTTON_SIZE}
-          {...getPlayProps()}
-        />
+        {playButton}
         <Touchable
           label={t('rate', {rate})}
           disabled={!isAudible}
@@ -88,31 +136,11 @@ const PlayerControls = ({
             isBold
             isCentered>{`×${rate}`}</RubyText>
         </Touchable>
-        <IconButton
-          icon="chevron-right"
-          label={t('next')}
-          {...getTurnProps(slideIndex + 1)}
-        />
+        {nextButton}
       </View>
       <View style={layout.row}>
-        <Button
-          variant="secondary"
-          icon="chat-question"
-          label={t('openChat')}
-          onPress={() =>
-            navigation.navigate('Chat', {explanationId, slideIndex})
-          }
-          style={buttonStyle}
-        />
-        <Button
-          variant="accent"
-          icon="pencil"
-          label={t('openSimilarProblems')}
-          onPress={() =>
-            navigation.navigate('SimilarProblems', {explanationId})
-          }
-          style={buttonStyle}
-        />
+        {chatButton}
+        {similarProblemsButton}
       </View>
     </>
   );
@@ -126,7 +154,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  compactButton: {minHeight: sizes.touchTarget, paddingVertical: 0},
+  compactRow: {...layout.row, gap: spacing.xs, marginHorizontal: -spacing.xs},
   rateButton: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

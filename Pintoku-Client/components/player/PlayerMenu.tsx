@@ -1,6 +1,8 @@
 import type {ExplanationDetail} from '@pintoku/common';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
+import {useIsCompact} from '../../hooks/useIsCompact';
+import type {Narration} from '../../hooks/useNarration';
 import {usePlayerPreferences} from '../../hooks/usePlayerPreferences';
 import {useText} from '../../hooks/useText';
 import Dialog from '../Dialog';
@@ -9,18 +11,30 @@ import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 import ReportForm from '../ReportForm';
 
+export type MenuPage = 'menu' | 'report' | 'otherParts';
+
 interface PlayerMenuProps {
   explanation: ExplanationDetail;
+  narration: Narration;
+  page: MenuPage;
+  onChangePage: (page: MenuPage) => void;
   onClose: () => void;
 }
 
 /** The ⋮ menu. Its pages share one Dialog, because iOS cannot present a modal while another closes. */
-const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
+const PlayerMenu = ({
+  explanation,
+  narration,
+  page,
+  onChangePage,
+  onClose,
+}: PlayerMenuProps) => {
   const t = useText('player');
   const tCommon = useText('common');
   const navigation = useNavigation();
-  const {isQuiet, toggleQuietMode} = usePlayerPreferences();
-  const [page, setPage] = useState<'menu' | 'report' | 'otherParts'>('menu');
+  const {rate, isQuiet, selectNextRate, toggleQuietMode} =
+    usePlayerPreferences();
+  const isCompact = useIsCompact();
   const {id: explanationId, imageId, otherParts} = explanation;
   useEffect(
     () => navigation.addListener('blur', onClose),
@@ -29,12 +43,35 @@ const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
 
   return (
     <Dialog
-      title={t(`${page}.title`)}
+      title={page === 'menu' ? explanation.topic : t(`${page}.title`)}
       closeLabel={tCommon('close')}
       onClose={onClose}>
       {page === 'menu' && (
         <>
+          {isCompact && narration.isAudible && (
+            <>
+              <MenuRow
+                isAction
+                tone="child"
+                icon="replay"
+                label={t('replay')}
+                onPress={() => {
+                  narration.playSentence(0);
+                  onClose();
+                }}
+              />
+              <MenuRow
+                isAction
+                tone="child"
+                icon="speedometer"
+                label={t('rate', {rate})}
+                onPress={selectNextRate}
+              />
+            </>
+          )}
           <MenuRow
+            isAction
+            tone="child"
             icon={isQuiet ? 'volume-high' : 'weather-night'}
             label={t(isQuiet ? 'menu.endQuietMode' : 'menu.startQuietMode')}
             detail={isQuiet ? undefined : t('menu.quietModeDetail')}
@@ -45,6 +82,7 @@ const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
           />
           {imageId !== null && (
             <MenuRow
+              tone="child"
               icon="pencil"
               label={t('menu.correct')}
               onPress={() =>
@@ -54,9 +92,10 @@ const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
           )}
           {otherParts.length > 0 && (
             <MenuRow
+              tone="child"
               icon="format-list-numbered"
               label={t('otherParts.title')}
-              onPress={() => setPage('otherParts')}
+              onPress={() => onChangePage('otherParts')}
             />
           )}
           <MenuRow
@@ -66,9 +105,10 @@ const PlayerMenu = ({explanation, onClose}: PlayerMenuProps) => {
             onPress={() => navigation.navigate('ParentGuide', {explanationId})}
           />
           <MenuRow
+            tone="child"
             icon="flag"
             label={t('menu.report')}
-            onPress={() => setPage('report')}
+            onPress={() => onChangePage('report')}
           />
         </>
       )}

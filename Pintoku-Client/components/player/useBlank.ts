@@ -46,6 +46,7 @@ export function useBlank({id: slideId, explanationId, keypad}: LocalSlide) {
 
   return {
     answerArea,
+    isAwaitingAnswer: keypad !== null && isOnline && !isSolved,
     openAction:
       keypad && !answerArea && isOnline
         ? ({

@@ -2,7 +2,7 @@ import type {LearningProgress} from '@pintoku/common';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {View} from 'react-native';
-import {radii, spacing} from '../../config/theme';
+import {maxFontScales, radii, spacing} from '../../config/theme';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useText} from '../../hooks/useText';
 import {createStyles} from '../../hooks/useTheme';
@@ -24,7 +24,11 @@ const Statistic = ({label, value, unit}: StatisticProps) => {
   const styles = useStyles();
   return (
     <View accessible testID="statistic" style={styles.statistic}>
-      <RubyText size={13} color="textSecondary" isCentered>
+      <RubyText
+        size={13}
+        maxFontScale={maxFontScales.label}
+        color="textSecondary"
+        isCentered>
         {label}
       </RubyText>
       <View style={styles.value}>

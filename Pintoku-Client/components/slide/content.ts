@@ -25,6 +25,7 @@ export type DocumentIcon =
   | 'expand'
   | 'hint'
   | 'incorrect'
+  | 'next'
   | 'notice'
   | 'photo'
   | 'quiet'
@@ -86,8 +87,8 @@ export interface SlideContent {
     /** Absent without audio; all sentences then show at once. */
     onSelect?(sentenceIndex: number): void;
   };
-  /** Opens the keypad for the slide's □. */
-  blankAction?: Action;
+  /** Follows the body: the keypad for its □, or the photo's next problem. */
+  action?: Action;
   answerArea?: AnswerArea;
 }
 

@@ -14,6 +14,6 @@ export const documentLayout = StyleSheet.create({
     paddingBottom: spacing.md,
     gap: spacing.sm,
   },
-  sideButton: {flexGrow: 1, flexShrink: 1},
+  sideButton: {flexGrow: 1},
   mainButton: {flexGrow: 4, flexShrink: 1},
 });

@@ -8,7 +8,7 @@ export interface SoundProps {
   isPaused?: boolean;
   onProgress?(positionSec: number): void;
   onEnd(): void;
-  /** The system stopped or refused playback: a call, unplugged headphones, a browser's autoplay rule. */
+  /** The system stopped or refused playback: leaving the app, a call, unplugged headphones, a browser's autoplay rule. */
   onInterrupt(): void;
   onError(): void;
 }

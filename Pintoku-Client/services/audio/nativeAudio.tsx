@@ -1,5 +1,5 @@
-import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect, useEffectEvent, useMemo} from 'react';
+import {AppState, StyleSheet, type AppStateStatus} from 'react-native';
 import Video from 'react-native-video';
 import type {AudioService, SoundProps} from './AudioService';
 
@@ -19,6 +19,16 @@ const Sound = ({
     () => ({uri, startPosition: Math.round(startSec * 1000)}),
     [uri, startSec],
   );
+  // On iOS a call or Siri pauses the player, and react-native-video reports no interruption.
+  const handleAppState = useEffectEvent(
+    (state: AppStateStatus) => state === 'active' || onInterrupt(),
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      handleAppState(state),
+    );
+    return () => subscription.remove();
+  }, []);
   return (
     <Video
       source={source}

@@ -1,6 +1,6 @@
 import type {PaidPlanId, Store} from '@pintoku/common';
 
-export interface StorePlan {
+interface StorePlan {
   planId: PaidPlanId;
   /** As the store formats it, such as "¥980". */
   displayPrice: string;

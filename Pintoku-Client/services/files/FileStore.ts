@@ -6,7 +6,7 @@ export interface DownloadRequest {
   fileName: string;
 }
 
-export interface StoredFile {
+interface StoredFile {
   fileName: string;
   byteCount: number;
 }

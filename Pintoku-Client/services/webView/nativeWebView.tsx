@@ -9,7 +9,7 @@ const WebView = ({ref, label, onMessage, onError}: WebViewProps) => {
   const webViewRef = useRef<NativeWebView>(null);
   // Android's web view cannot open a release build's raw resource; expo-asset copies it to a file.
   const [assets, assetError] = useAssets(documentAssetId);
-  const [restartCount, restart] = useReducer(count => count + 1, 0);
+  const [restartCount, restartWebView] = useReducer(count => count + 1, 0);
   const uri = assets?.[0].localUri;
 
   useEffect(() => assetError && onError(assetError), [assetError, onError]);
@@ -36,8 +36,8 @@ const WebView = ({ref, label, onMessage, onError}: WebViewProps) => {
       dataDetectorTypes={['none']}
       onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
       onError={({nativeEvent}) => onError(new Error(nativeEvent.description))}
-      onContentProcessDidTerminate={restart}
-      onRenderProcessGone={restart}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
       style={styles.webView}
     />
   ) : null;

@@ -1,6 +1,6 @@
+import {clamp} from 'es-toolkit';
 import {THIN_PAINT, type LabelStyle, type Paint} from './paints';
 import {
-  clamp,
   createBox,
   doBoxesOverlap,
   doesSegmentCrossBox,
@@ -83,21 +83,21 @@ export class Drawing {
   }
 
   addLayer(layer: Drawing, offset: Point): void {
-    const move = (point: Point) => movePoint(point, offset);
+    const applyOffset = (point: Point) => movePoint(point, offset);
     for (const shape of layer.shapes) {
       this.shapes.push(
         shape.kind === 'rect'
           ? {...shape, box: moveBox(shape.box, offset)}
-          : {...shape, points: shape.points.map(move)},
+          : {...shape, points: shape.points.map(applyOffset)},
       );
     }
     for (const label of layer.labels) {
       this.labels.push({...label, box: moveBox(label.box, offset)});
     }
     for (const [from, to] of layer.obstacles) {
-      this.obstacles.push([move(from), move(to)]);
+      this.obstacles.push([applyOffset(from), applyOffset(to)]);
     }
-    this.extendBounds(listCorners(layer.bounds).map(move));
+    this.extendBounds(listCorners(layer.bounds).map(applyOffset));
   }
 
   /** Keeps the x coordinates of `layer`, and returns its vertical offset. */

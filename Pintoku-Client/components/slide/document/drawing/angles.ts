@@ -1,7 +1,7 @@
+import {clamp} from 'es-toolkit';
 import type {Anchor, Drawing} from './Drawing';
 import {getInkColor, type Paint, type PartStyle} from './paints';
 import {
-  clamp,
   getDegrees,
   getDirection,
   getUnitVector,

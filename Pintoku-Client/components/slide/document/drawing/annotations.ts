@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import type {Anchor, Drawing} from './Drawing';
 import {stackSpans} from './layout';
 import {
@@ -10,7 +11,6 @@ import {
   type PartStyle,
 } from './paints';
 import {
-  clamp,
   getDegrees,
   getDirection,
   getDistance,

@@ -1,27 +1,20 @@
 import type {FigureOf} from '@pintoku/common';
+import {range, sum} from 'es-toolkit';
 import {drawStrike} from './annotations';
 import type {Drawing} from './Drawing';
-import {
-  createBox,
-  getBounds,
-  listIndexes,
-  listOffsets,
-  padBox,
-  sumValues,
-  type Point,
-} from './vectors';
+import {createBox, getBounds, listOffsets, padBox, type Point} from './vectors';
 
 export type CounterRun = FigureOf<'tenFrame'>['sets'][number]['runs'][number];
 
 export function countItems(runs: {count: number}[]): number {
-  return sumValues(runs.map(run => run.count));
+  return sum(runs.map(run => run.count));
 }
 
 /** Returns, for each run, the indexes that its items have among all items. */
 export function listRunIndexes(runs: {count: number}[]): number[][] {
   const offsets = listOffsets(runs.map(run => run.count));
   return runs.map((run, runIndex) =>
-    listIndexes(run.count).map(index => offsets[runIndex] + index),
+    range(run.count).map(index => offsets[runIndex] + index),
   );
 }
 

@@ -1,8 +1,9 @@
 import type {DigitCell, DigitRow} from '@pintoku/common';
+import {clamp, range} from 'es-toolkit';
 import {drawStrike} from './annotations';
 import type {Drawing} from './Drawing';
 import {getInkColor, getLabelStyle, GRID_PAINT, type Paint} from './paints';
-import {clamp, createBox, listIndexes, RIGHT, type Point} from './vectors';
+import {createBox, RIGHT, type Point} from './vectors';
 
 export const RULE_PAINT: Paint = {stroke: 'text', strokeWidth: 2};
 const STRIKE_PAINT: Paint = {stroke: 'primaryInk', strokeWidth: 1.8};
@@ -114,7 +115,7 @@ export function drawDigitRows(
 ): number[] {
   let bottom = 0;
   const bottoms = rows.map(row => (bottom += getRowHeight(row) * pitch));
-  listIndexes(columnCount + 1).forEach(index =>
+  range(columnCount + 1).forEach(index =>
     drawing.addVerticalLine(-index * pitch, 0, bottom, {
       ...GRID_PAINT,
       isDashed: true,

@@ -1,13 +1,6 @@
+import {range, sum} from 'es-toolkit';
 import type {Drawing} from './Drawing';
-import {
-  getSize,
-  LEFT,
-  listIndexes,
-  listOffsets,
-  RIGHT,
-  sumValues,
-  type Point,
-} from './vectors';
+import {getSize, LEFT, listOffsets, RIGHT, type Point} from './vectors';
 
 export type Scale = (value: number) => number;
 export type Range = [number, number];
@@ -28,8 +21,8 @@ export function distributeLength(
   for (;;) {
     const fixed = isFixed;
     const unitLength =
-      (total - sumValues(minimums.filter((_, index) => fixed[index]))) /
-      (sumValues(weights.filter((_, index) => !fixed[index])) || 1);
+      (total - sum(minimums.filter((_, index) => fixed[index]))) /
+      (sum(weights.filter((_, index) => !fixed[index])) || 1);
     isFixed = weights.map(
       (weight, index) => fixed[index] || weight * unitLength < minimums[index],
     );
@@ -75,10 +68,21 @@ export function listTicks([min, max]: Range, step: number): number[] {
   const firstIndex = Math.ceil(min / step - 1e-6);
   const count = Math.floor(max / step + 1e-6) - firstIndex + 1;
   return count <= MAX_TICK_COUNT
-    ? listIndexes(count).map(index =>
+    ? range(count).map(index =>
         Number(((firstIndex + index) * step).toPrecision(14)),
       )
     : [];
+}
+
+/** Returns the cells between consecutive edges, row by row. */
+export function listGridCells(xEdges: number[], yEdges: number[]) {
+  return yEdges.slice(1).flatMap((bottom, rowIndex) =>
+    xEdges.slice(1).map((right, columnIndex) => ({
+      rowIndex,
+      columnIndex,
+      box: {left: xEdges[columnIndex], right, top: yEdges[rowIndex], bottom},
+    })),
+  );
 }
 
 export function formatTick(value: number): string {

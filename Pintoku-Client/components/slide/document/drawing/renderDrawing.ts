@@ -1,3 +1,4 @@
+import {round} from 'es-toolkit';
 import {
   DEFAULT_FONT_SIZE,
   type Drawing,
@@ -10,12 +11,12 @@ import {getSize, padBox, type Box, type Size} from './vectors';
 /** Room for stroke widths and highlights, which bounds leave out. */
 export const DRAWING_MARGIN = 4;
 
-export interface RenderedDrawing extends Size {
+interface RenderedDrawing extends Size {
   html: string;
 }
 
 function formatLength(length: number): string {
-  return String(Math.round(length * 100) / 100);
+  return String(round(length, 2));
 }
 
 function formatColor(color?: Color): string {

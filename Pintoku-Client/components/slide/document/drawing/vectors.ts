@@ -1,3 +1,5 @@
+import {clamp, range} from 'es-toolkit';
+
 /** `[x, y]` in CSS pixels, y downward. */
 export type Point = [number, number];
 
@@ -18,23 +20,11 @@ export const DOWN: Point = [0, 1];
 export const LEFT: Point = [-1, 0];
 export const RIGHT: Point = [1, 0];
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-export function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Returns `lengths.length + 1` offsets, from 0 to the total. */
 export function listOffsets(lengths: number[]): number[] {
   const offsets = [0];
   lengths.forEach((length, index) => offsets.push(offsets[index] + length));
   return offsets;
-}
-
-export function listIndexes(count: number): number[] {
-  return Array.from({length: count}, (_, index) => index);
 }
 
 export function movePoint(point: Point, vector: Point, factor = 1): Point {
@@ -95,9 +85,7 @@ export function sampleCurve(
   getPoint: (ratio: number) => Point,
   segmentCount = 24,
 ): Point[] {
-  return listIndexes(segmentCount + 1).map(index =>
-    getPoint(index / segmentCount),
-  );
+  return range(segmentCount + 1).map(index => getPoint(index / segmentCount));
 }
 
 export function sampleArc(

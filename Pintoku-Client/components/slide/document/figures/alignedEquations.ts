@@ -1,14 +1,9 @@
 import type {FigureOf} from '@pintoku/common';
+import {range} from 'es-toolkit';
 import type {Drawing} from '../drawing/Drawing';
 import {findFittingSize} from '../drawing/layout';
 import {CAPTION_STYLE, getInkColor, INK_PAINT} from '../drawing/paints';
-import {
-  LEFT,
-  listIndexes,
-  listOffsets,
-  padBox,
-  RIGHT,
-} from '../drawing/vectors';
+import {LEFT, listOffsets, padBox, RIGHT} from '../drawing/vectors';
 
 const OPERATOR_LABELS = {'+': '$+)$', '-': '$-)$'};
 
@@ -31,7 +26,7 @@ export function drawAlignedEquations(
   );
   const listColumnEdges = (fontSize: number) =>
     listOffsets(
-      listIndexes(columnCount).map(
+      range(columnCount).map(
         index =>
           drawing.measureLabels(
             rows.map(row => formatTerm(row.terms, index)),

@@ -1,9 +1,10 @@
 import type {FigureOf} from '@pintoku/common';
-import {drawBrace} from '../drawing/annotations';
+import {sum} from 'es-toolkit';
+import {drawStackedBraces} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
 import {getAreaPaint, INK_PAINT} from '../drawing/paints';
-import {LEFT, listOffsets, sumValues, UP} from '../drawing/vectors';
-import {distributeLength} from '../drawing/layout';
+import {LEFT, listOffsets, UP} from '../drawing/vectors';
+import {distributeLength, listGridCells} from '../drawing/layout';
 
 type AreaModel = FigureOf<'areaModel'>;
 
@@ -23,13 +24,13 @@ export function drawAreaModel(
     12;
   // One scale for both sides keeps a square square.
   const unitLength = Math.min(
-    maxWidth / sumValues(listLengths(columns)),
-    maxHeight / sumValues(listLengths(rows)),
+    maxWidth / sum(listLengths(columns)),
+    maxHeight / sum(listLengths(rows)),
   );
   const listEdges = (sides: AreaModel['rows'], labelLengths: number[]) =>
     listOffsets(
       distributeLength(
-        unitLength * sumValues(listLengths(sides)),
+        unitLength * sum(listLengths(sides)),
         listLengths(sides),
         labelLengths.map((length, index) =>
           Math.max(
@@ -57,16 +58,11 @@ export function drawAreaModel(
     ),
   );
 
-  const tiles = rows.flatMap((_row, rowIndex) =>
-    columns.map((_column, columnIndex) => ({
+  const tiles = listGridCells(xEdges, yEdges).map(
+    ({rowIndex, columnIndex, box}) => ({
       ...cells[rowIndex]?.[columnIndex],
-      box: {
-        left: xEdges[columnIndex],
-        right: xEdges[columnIndex + 1],
-        top: yEdges[rowIndex],
-        bottom: yEdges[rowIndex + 1],
-      },
-    })),
+      box,
+    }),
   );
   for (const tile of tiles) {
     drawing.addRect(tile.box, {
@@ -81,30 +77,17 @@ export function drawAreaModel(
   for (const tile of tiles.filter(({isHighlighted}) => isHighlighted)) {
     drawing.addRect(tile.box, {...getAreaPaint(tile), fill: undefined});
   }
-  columns.forEach(
-    ({label}, index) =>
-      label &&
-      drawBrace(
-        drawing,
-        [
-          [xEdges[index], -2],
-          [xEdges[index + 1], -2],
-        ],
-        UP,
-        {label},
-      ),
-  );
-  rows.forEach(
-    ({label}, index) =>
-      label &&
-      drawBrace(
-        drawing,
-        [
-          [-2, yEdges[index]],
-          [-2, yEdges[index + 1]],
-        ],
-        LEFT,
-        {label},
-      ),
-  );
+  for (const [sides, edges, direction] of [
+    [columns, xEdges, UP],
+    [rows, yEdges, LEFT],
+  ] as const) {
+    const braces = sides
+      .map(({label}, index) => ({
+        label,
+        from: edges[index],
+        to: edges[index + 1],
+      }))
+      .filter(brace => brace.label);
+    drawStackedBraces(drawing, braces, -2, direction);
+  }
 }

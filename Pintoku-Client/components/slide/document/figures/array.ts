@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, range} from 'es-toolkit';
 import {drawStackedBraces} from '../drawing/annotations';
 import {getCellCenter} from '../drawing/counterRuns';
 import type {Drawing} from '../drawing/Drawing';
@@ -8,15 +9,7 @@ import {
   INK_PAINT,
   THIN_PAINT,
 } from '../drawing/paints';
-import {
-  clamp,
-  createBox,
-  doBoxesOverlap,
-  LEFT,
-  listIndexes,
-  padBox,
-  UP,
-} from '../drawing/vectors';
+import {createBox, doBoxesOverlap, LEFT, padBox, UP} from '../drawing/vectors';
 
 export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
   const {rowCount, columnCount} = figure;
@@ -54,10 +47,10 @@ export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
       drawing.addRect(box, {fill: 'surface'});
       drawing.addRect(box, {fill: `${tone}Solid`, fillOpacity: 0.4});
     }
-    listIndexes(rowCount).forEach(index =>
+    range(rowCount).forEach(index =>
       drawing.addHorizontalLine(index * pitch, 0, outline.right, gridPaint),
     );
-    listIndexes(columnCount).forEach(index =>
+    range(columnCount).forEach(index =>
       drawing.addVerticalLine(index * pitch, 0, outline.bottom, gridPaint),
     );
     drawing.addRect(outline, INK_PAINT);
@@ -77,7 +70,7 @@ export function drawArray(drawing: Drawing, figure: FigureOf<'array'>): void {
     )
       ? 'muted'
       : 'primary';
-    for (const index of listIndexes(rowCount * columnCount)) {
+    for (const index of range(rowCount * columnCount)) {
       const center = getCellCenter(index, columnCount, pitch);
       const region = regions
         .filter(({box}) => doBoxesOverlap(box, createBox(center, 1)))

@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp} from 'es-toolkit';
 import type {Drawing} from '../drawing/Drawing';
 import {
   createLinearScale,
@@ -17,7 +18,7 @@ import {
   INK_PAINT,
   TICK_STYLE,
 } from '../drawing/paints';
-import {clamp, DOWN, LEFT, RIGHT, UP} from '../drawing/vectors';
+import {DOWN, LEFT, RIGHT, UP} from '../drawing/vectors';
 
 const MIN_GRID_SPACING = 18;
 

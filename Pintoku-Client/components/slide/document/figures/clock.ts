@@ -1,13 +1,12 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, range} from 'es-toolkit';
 import {drawArrow} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
 import {flowLayers} from '../drawing/layout';
 import {getStrokePaint, INK_PAINT, THIN_PAINT} from '../drawing/paints';
 import {
-  clamp,
   DOWN,
   getUnitVector,
-  listIndexes,
   movePoint,
   sampleArc,
   type Point,
@@ -56,7 +55,7 @@ function drawFace(drawing: Drawing, face: Face, radius: number): void {
     drawSweep(drawing, face, radius);
   }
   const fontSize = Math.round(clamp(radius / 5.4, 11, 17));
-  for (const minutes of listIndexes(60)) {
+  for (const minutes of range(60)) {
     const isHourMark = minutes % 5 === 0;
     drawing.addLine(
       [

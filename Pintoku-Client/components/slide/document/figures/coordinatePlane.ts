@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp} from 'es-toolkit';
 import {
   drawArrow,
   drawDot,
@@ -22,7 +23,6 @@ import {
   type Paint,
 } from '../drawing/paints';
 import {
-  clamp,
   DOWN,
   getCentroid,
   getUnitVector,
@@ -80,7 +80,7 @@ function getPlotSize(
 ): Point {
   const maxWidth =
     drawing.width - 40 - Math.min(drawing.measureLabel(xLabel).width, 50);
-  const maxHeight = clamp(drawing.height - 38, 165, 215);
+  const maxHeight = clamp(drawing.height - 38, 130, 215);
   const [xSpan, ySpan] = [xRange, yRange].map(([min, max]) => max - min || 1);
   const unit = Math.min(maxWidth / xSpan, maxHeight / ySpan);
   // Squares show a slope truthfully, unless they would leave a sliver of a plot.
@@ -106,8 +106,8 @@ export function drawCoordinatePlane(drawing: Drawing, plane: Plane): void {
   const [width, height] = getPlotSize(drawing, plane);
   const scaleX = createLinearScale(xRange, width);
   const scaleY = createLinearScale(yRange, -height);
-  const project = ([x, y]: Point): Point => [scaleX(x), scaleY(y)];
-  const origin = project([clamp(0, ...xRange), clamp(0, ...yRange)]);
+  const projectPoint = ([x, y]: Point): Point => [scaleX(x), scaleY(y)];
+  const origin = projectPoint([clamp(0, ...xRange), clamp(0, ...yRange)]);
 
   if (!plane.isSketch) {
     listAxisTicks(xRange, width, MIN_GRID_SPACING).forEach(x =>
@@ -134,16 +134,18 @@ export function drawCoordinatePlane(drawing: Drawing, plane: Plane): void {
 
   const curves = (plane.curves ?? []).map((curve, index) => ({
     ...applyDefaultTone(curve, index % 2 === 0 ? 'primary' : 'secondary'),
-    pieces: listVisiblePieces(curve, plane).map(piece => piece.map(project)),
+    pieces: listVisiblePieces(curve, plane).map(piece =>
+      piece.map(projectPoint),
+    ),
   }));
   const segments = (plane.segments ?? []).map(segment => ({
     ...applyDefaultTone(segment, 'secondary'),
-    from: project(segment.from),
-    to: project(segment.to),
+    from: projectPoint(segment.from),
+    to: projectPoint(segment.to),
   }));
   const points = (plane.points ?? []).map(point => ({
     ...point,
-    at: project(point.at),
+    at: projectPoint(point.at),
   }));
   curves.forEach(curve =>
     curve.pieces.forEach(piece =>

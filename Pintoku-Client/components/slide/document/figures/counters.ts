@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {range} from 'es-toolkit';
 import {drawBrace} from '../drawing/annotations';
 import {
   countItems,
@@ -8,7 +9,7 @@ import {
 import type {Drawing} from '../drawing/Drawing';
 import {createRowLayout} from '../drawing/layout';
 import {applyDefaultTone} from '../drawing/paints';
-import {DOWN, listIndexes, type Point} from '../drawing/vectors';
+import {DOWN, type Point} from '../drawing/vectors';
 
 const MAX_UNWRAPPED_COUNT = 20;
 /** Extra space after every fifth counter, in pitches, so that a child can count in fives. */
@@ -34,7 +35,7 @@ export function drawCounters(
   for (const {label, runs} of rows) {
     const runIndexes = listRunIndexes(runs);
     const lineCount = Math.max(1, Math.ceil(countItems(runs) / columnCount));
-    for (const lineIndex of listIndexes(lineCount)) {
+    for (const lineIndex of range(lineCount)) {
       const line = drawing.createLayer();
       const isOnLine = (index: number) =>
         Math.floor(index / columnCount) === lineIndex;

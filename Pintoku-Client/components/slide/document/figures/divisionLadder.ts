@@ -1,7 +1,8 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp} from 'es-toolkit';
 import type {Drawing} from '../drawing/Drawing';
 import {getLabelStyle, INK_PAINT} from '../drawing/paints';
-import {clamp, LEFT, sampleCurve} from '../drawing/vectors';
+import {LEFT, sampleCurve} from '../drawing/vectors';
 
 export function drawDivisionLadder(
   drawing: Drawing,

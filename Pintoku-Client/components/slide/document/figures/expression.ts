@@ -1,9 +1,10 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, sum} from 'es-toolkit';
 import {drawArrow, drawCurvedArrow} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
 import {findFittingSize} from '../drawing/layout';
 import {getLabelStyle} from '../drawing/paints';
-import {clamp, DOWN, getCenter, RIGHT, sumValues, UP} from '../drawing/vectors';
+import {DOWN, getCenter, RIGHT, UP} from '../drawing/vectors';
 
 type Line = FigureOf<'expression'>['lines'][number];
 
@@ -93,7 +94,7 @@ function layOutLines(drawing: Drawing, lines: Line[], fontSize: number) {
   );
   return {
     width,
-    height: sumValues(sizes.map(size => size.height + LINE_GAP)),
+    height: sum(sizes.map(size => size.height + LINE_GAP)),
     centers: sizes.map((size, index) => {
       const slack =
         Math.max(0, Math.min(width, drawing.width) - size.width) / 2;

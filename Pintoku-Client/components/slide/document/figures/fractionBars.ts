@@ -1,17 +1,11 @@
 import type {FigureOf} from '@pintoku/common';
+import {range} from 'es-toolkit';
 import {drawBrace, drawStrike} from '../drawing/annotations';
 import {countItems, listRunIndexes} from '../drawing/counterRuns';
 import type {Drawing} from '../drawing/Drawing';
 import {createRowLayout} from '../drawing/layout';
 import {getStrokePaint, INK_PAINT, type Paint} from '../drawing/paints';
-import {
-  getBounds,
-  listCorners,
-  listIndexes,
-  padBox,
-  UP,
-  type Box,
-} from '../drawing/vectors';
+import {getBounds, listCorners, padBox, UP, type Box} from '../drawing/vectors';
 
 type Bar = FigureOf<'fractionBars'>['bars'][number];
 
@@ -36,7 +30,7 @@ function drawBar(
     return {...whole, left, right: left + partWidth};
   };
   const drawCuts = ({left, top, bottom}: Box, count: number, paint: Paint) =>
-    listIndexes(wholeWidth / count < MIN_PART_WIDTH ? 0 : count)
+    range(wholeWidth / count < MIN_PART_WIDTH ? 0 : count)
       .slice(1)
       .forEach(index =>
         row.addVerticalLine(
@@ -48,7 +42,7 @@ function drawBar(
       );
   const runIndexes = listRunIndexes(runs);
 
-  for (const wholeIndex of listIndexes(countWholes(bar))) {
+  for (const wholeIndex of range(countWholes(bar))) {
     const whole = getWholeBox(wholeIndex);
     const spans = runs.flatMap(
       ({tone = 'primary', isCrossed, isHighlighted}, runIndex) => {

@@ -1,4 +1,5 @@
 import type {FigureOf, GeometryElement} from '@pintoku/common';
+import {clamp} from 'es-toolkit';
 import {drawAngle} from '../drawing/angles';
 import {
   drawArrow,
@@ -14,7 +15,6 @@ import {
   type PartStyle,
 } from '../drawing/paints';
 import {
-  clamp,
   getBounds,
   getCentroid,
   getDirection,
@@ -49,26 +49,30 @@ function projectElement(
   element: GeometryElement,
   scale: number,
 ): GeometryElement {
-  const project = ([x, y]: Point): Point => [x * scale, -y * scale];
+  const projectPoint = ([x, y]: Point): Point => [x * scale, -y * scale];
   switch (element.kind) {
     case 'polygon':
-      return {...element, points: element.points.map(project)};
+      return {...element, points: element.points.map(projectPoint)};
     case 'segment':
-      return {...element, from: project(element.from), to: project(element.to)};
+      return {
+        ...element,
+        from: projectPoint(element.from),
+        to: projectPoint(element.to),
+      };
     case 'angle':
       return {
         ...element,
-        vertex: project(element.vertex),
-        from: project(element.from),
-        to: project(element.to),
+        vertex: projectPoint(element.vertex),
+        from: projectPoint(element.from),
+        to: projectPoint(element.to),
       };
     case 'point':
     case 'text':
-      return {...element, at: project(element.at)};
+      return {...element, at: projectPoint(element.at)};
     default:
       return {
         ...element,
-        center: project(element.center),
+        center: projectPoint(element.center),
         radius: element.radius * scale,
       };
   }

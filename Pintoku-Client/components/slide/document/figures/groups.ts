@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {range} from 'es-toolkit';
 import {drawCounterRun, getCellCenter} from '../drawing/counterRuns';
 import type {Drawing} from '../drawing/Drawing';
 import {findFittingSize, flowLayers} from '../drawing/layout';
@@ -8,14 +9,7 @@ import {
   THIN_PAINT,
   type Paint,
 } from '../drawing/paints';
-import {
-  createBox,
-  DOWN,
-  getSize,
-  listIndexes,
-  movePoint,
-  UP,
-} from '../drawing/vectors';
+import {createBox, DOWN, getSize, movePoint, UP} from '../drawing/vectors';
 
 const PLATE_GAP = 8;
 const LABEL_FONT_SIZE = 14;
@@ -60,7 +54,7 @@ function createPlate(
     index >= itemCount - lastLineCount
       ? ((columnCount - lastLineCount) * pitch) / 2
       : 0;
-  const centers = listIndexes(itemCount).map(index =>
+  const centers = range(itemCount).map(index =>
     movePoint(
       [grid.left + getIndent(index), grid.top],
       getCellCenter(index, columnCount, pitch),
@@ -91,7 +85,7 @@ function drawPlates(
   const isLabelRepeated =
     drawing.measureLabel(groupLabel, labelStyle).width <=
     getSize(getGrid(itemCount, pitch).plate).width + 4;
-  const plates = listIndexes(groupCount).map(index =>
+  const plates = range(groupCount).map(index =>
     createPlate(
       drawing,
       itemCount,

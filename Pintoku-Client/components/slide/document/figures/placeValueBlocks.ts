@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, range} from 'es-toolkit';
 import {drawStrike} from '../drawing/annotations';
 import {
   countItems,
@@ -10,13 +11,11 @@ import type {Drawing} from '../drawing/Drawing';
 import {distributeLength} from '../drawing/layout';
 import {CAPTION_STYLE, THIN_PAINT, type Paint} from '../drawing/paints';
 import {
-  clamp,
   createBox,
   getBounds,
   getCenter,
   LEFT,
   listCorners,
-  listIndexes,
   listOffsets,
   movePoint,
   padBox,
@@ -69,7 +68,7 @@ function drawBlock(
     },
     text ? height / 2 : 1,
   );
-  for (const index of listIndexes(rowCount).slice(1)) {
+  for (const index of range(rowCount).slice(1)) {
     drawing.addHorizontalLine(
       box.top + (index * height) / rowCount,
       box.left,
@@ -77,7 +76,7 @@ function drawBlock(
       scorePaint,
     );
   }
-  for (const index of listIndexes(columnCount).slice(1)) {
+  for (const index of range(columnCount).slice(1)) {
     drawing.addVerticalLine(
       box.left + (index * width) / columnCount,
       box.top,

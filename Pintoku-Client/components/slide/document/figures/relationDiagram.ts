@@ -1,9 +1,10 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, sum} from 'es-toolkit';
 import {drawCurvedArrow} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
 import {listCenters} from '../drawing/layout';
 import {getAreaPaint} from '../drawing/paints';
-import {clamp, createBox, DOWN, sumValues, UP} from '../drawing/vectors';
+import {createBox, DOWN, UP} from '../drawing/vectors';
 
 const NODE_PADDING = 7;
 
@@ -34,7 +35,7 @@ export function drawRelationDiagram(
   const height = captionHeight + textHeight + 2 * NODE_PADDING + 4;
   const centers = listCenters(
     widths,
-    clamp((drawing.width - sumValues(widths)) / (nodes.length - 1), 10, 64),
+    clamp((drawing.width - sum(widths)) / (nodes.length - 1), 10, 64),
   );
 
   nodes.forEach((node, index) => {

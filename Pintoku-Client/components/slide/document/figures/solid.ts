@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp} from 'es-toolkit';
 import {drawAngle} from '../drawing/angles';
 import {drawDot, listAnchorsAlong} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
@@ -10,7 +11,6 @@ import {
   type PartStyle,
 } from '../drawing/paints';
 import {
-  clamp,
   getBounds,
   getCenter,
   getSize,

@@ -1,5 +1,6 @@
 import type {FigureOf} from '@pintoku/common';
-import {listIndexes, sampleArc, type Point} from '../drawing/vectors';
+import {range} from 'es-toolkit';
+import {sampleArc, type Point} from '../drawing/vectors';
 
 type Solid = FigureOf<'solid'>;
 
@@ -34,7 +35,7 @@ const MAX_UNIT_CUBE_COUNT = 20;
 const ORIGIN: Point = [0, 0];
 
 /** Oblique projection; `z` recedes to the upper right. */
-function project(x: number, y: number, z: number): Point {
+function projectPoint(x: number, y: number, z: number): Point {
   return [x + z * 0.42, -y - z * 0.34];
 }
 
@@ -43,24 +44,24 @@ function listGridLines(
   unit: number,
 ): Point[][] {
   const listCuts = (length: number) =>
-    listIndexes(Math.round(length / unit))
+    range(Math.round(length / unit))
       .slice(1)
       .map(index => index * unit);
   return [
     ...listCuts(width).map(x => [
-      project(x, 0, 0),
-      project(x, height, 0),
-      project(x, height, depth),
+      projectPoint(x, 0, 0),
+      projectPoint(x, height, 0),
+      projectPoint(x, height, depth),
     ]),
     ...listCuts(height).map(y => [
-      project(0, y, 0),
-      project(width, y, 0),
-      project(width, y, depth),
+      projectPoint(0, y, 0),
+      projectPoint(width, y, 0),
+      projectPoint(width, y, depth),
     ]),
     ...listCuts(depth).map(z => [
-      project(0, height, z),
-      project(width, height, z),
-      project(width, 0, z),
+      projectPoint(0, height, z),
+      projectPoint(width, height, z),
+      projectPoint(width, 0, z),
     ]),
   ];
 }
@@ -68,10 +69,10 @@ function listGridLines(
 /** Returns the front left, front right, back right and back left corners at height `y`. */
 function listRectangleCorners({width, depth}: Lengths, y: number): Point[] {
   return [
-    project(0, y, 0),
-    project(width, y, 0),
-    project(width, y, depth),
-    project(0, y, depth),
+    projectPoint(0, y, 0),
+    projectPoint(width, y, 0),
+    projectPoint(width, y, depth),
+    projectPoint(0, y, depth),
   ];
 }
 
@@ -141,7 +142,7 @@ function buildTriangularPrism(lengths: Lengths): SolidModel {
 function buildPyramid(lengths: Lengths): SolidModel {
   const {width, depth, height} = lengths;
   const [a, b, c, d] = listRectangleCorners(lengths, 0);
-  const apex = project(width / 2, height, depth / 2);
+  const apex = projectPoint(width / 2, height, depth / 2);
   return {
     base: [a, b, c, d],
     sides: [
@@ -160,11 +161,15 @@ function buildPyramid(lengths: Lengths): SolidModel {
       width: {from: a, to: b},
       depth: {from: b, to: c},
       height: {
-        from: project(width / 2, 0, depth / 2),
+        from: projectPoint(width / 2, 0, depth / 2),
         to: apex,
         isInterior: true,
       },
-      slant: {from: project(width, 0, depth / 2), to: apex, isInterior: true},
+      slant: {
+        from: projectPoint(width, 0, depth / 2),
+        to: apex,
+        isInterior: true,
+      },
       diagonal: {from: a, to: apex},
     },
   };

@@ -1,21 +1,19 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, range, sum} from 'es-toolkit';
 import {drawSpanArrows} from '../drawing/annotations';
 import type {Drawing} from '../drawing/Drawing';
-import {distributeLength, findFittingSize} from '../drawing/layout';
+import {
+  distributeLength,
+  findFittingSize,
+  listGridCells,
+} from '../drawing/layout';
 import {
   getInkColor,
   THIN_PAINT,
   type Color,
   type PartStyle,
 } from '../drawing/paints';
-import {
-  clamp,
-  DOWN,
-  listIndexes,
-  listOffsets,
-  sumValues,
-  UP,
-} from '../drawing/vectors';
+import {DOWN, listOffsets, UP} from '../drawing/vectors';
 
 type Cell = PartStyle & {text: string};
 
@@ -34,9 +32,7 @@ function getCellFill({tone, isHighlighted}: Cell, isHeader?: boolean): Color {
 
 /** Shrinks the font first, and wraps cells only when that is not enough. */
 function layOutColumns(drawing: Drawing, rows: Cell[][]) {
-  const columnIndexes = listIndexes(
-    Math.max(0, ...rows.map(row => row.length)),
-  );
+  const columnIndexes = range(Math.max(0, ...rows.map(row => row.length)));
   const listWidths = (fontSize: number, maxWidth?: number) =>
     columnIndexes.map(
       index =>
@@ -55,12 +51,12 @@ function layOutColumns(drawing: Drawing, rows: Cell[][]) {
     maxFontSize,
     13,
     size =>
-      sumValues(listWidths(size)) + (size - 12) * 2 * columnIndexes.length <=
+      sum(listWidths(size)) + (size - 12) * 2 * columnIndexes.length <=
       drawing.width,
   );
   const naturalWidths = listWidths(fontSize);
   const spareWidth =
-    (drawing.width - sumValues(naturalWidths)) / columnIndexes.length;
+    (drawing.width - sum(naturalWidths)) / columnIndexes.length;
   return {
     fontSize,
     widths:
@@ -95,7 +91,7 @@ export function drawTable(drawing: Drawing, table: FigureOf<'table'>): void {
     ),
   );
   const verticalPadding = clamp(
-    (drawing.height - sumValues(textHeights)) / rows.length,
+    (drawing.height - sum(textHeights)) / rows.length,
     5,
     14,
   );
@@ -104,20 +100,15 @@ export function drawTable(drawing: Drawing, table: FigureOf<'table'>): void {
     textHeights.map(height => height + verticalPadding),
   );
 
-  const cells = rows.flatMap((row, rowIndex) =>
-    widths.map((_, columnIndex) => ({
-      ...(row[columnIndex] ?? {text: ''}),
+  const cells = listGridCells(xEdges, yEdges).map(
+    ({rowIndex, columnIndex, box}) => ({
+      ...(rows[rowIndex][columnIndex] ?? {text: ''}),
       columnIndex,
       isHeader:
         (table.hasHeaderRow && rowIndex === 0) ||
         (table.hasHeaderColumn && columnIndex === 0),
-      box: {
-        left: xEdges[columnIndex],
-        right: xEdges[columnIndex + 1],
-        top: yEdges[rowIndex],
-        bottom: yEdges[rowIndex + 1],
-      },
-    })),
+      box,
+    }),
   );
   for (const cell of cells) {
     drawing.addRect(cell.box, {

@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {clamp, range, sum} from 'es-toolkit';
 import {drawCurvedArrow} from '../drawing/annotations';
 import {
   countItems,
@@ -10,13 +11,10 @@ import type {Drawing} from '../drawing/Drawing';
 import {flowLayers} from '../drawing/layout';
 import {THIN_PAINT} from '../drawing/paints';
 import {
-  clamp,
   createBox,
   DOWN,
   getCentroid,
-  listIndexes,
   movePoint,
-  sumValues,
   UP,
   type Point,
 } from '../drawing/vectors';
@@ -39,7 +37,7 @@ function listCellIndexes({isFramed, runs}: CounterSet): number[][] {
   }
   const lowerRunIndex = runs[0].isHighlighted ? 0 : 1;
   return runs.map((run, runIndex) =>
-    listIndexes(run.count).map(
+    range(run.count).map(
       index => index + (runIndex === lowerRunIndex ? COLUMN_COUNT : 0),
     ),
   );
@@ -68,7 +66,7 @@ function drawSet(drawing: Drawing, set: CounterSet, pitch: number): Point {
   const frameCount = set.isFramed
     ? Math.max(1, Math.ceil(itemCount / FRAME_CELL_COUNT))
     : 0;
-  const cellCenters = listIndexes(frameCount * FRAME_CELL_COUNT).map(getCenter);
+  const cellCenters = range(frameCount * FRAME_CELL_COUNT).map(getCenter);
   const emptyCenters = cellCenters.slice(itemCount);
   const runCenters = listCellIndexes(set).map(indexes =>
     indexes.map(getCenter),
@@ -104,8 +102,7 @@ export function drawTenFrame(
   {sets, arrow}: FigureOf<'tenFrame'>,
 ): void {
   const pitch = clamp(
-    (drawing.width - SET_GAP * (sets.length - 1)) /
-      sumValues(sets.map(countColumns)),
+    (drawing.width - SET_GAP * (sets.length - 1)) / sum(sets.map(countColumns)),
     19,
     36,
   );

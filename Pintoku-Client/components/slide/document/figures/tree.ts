@@ -1,4 +1,5 @@
 import type {FigureOf} from '@pintoku/common';
+import {range} from 'es-toolkit';
 import type {Drawing} from '../drawing/Drawing';
 import {flowLayers, listCenters} from '../drawing/layout';
 import {
@@ -7,7 +8,7 @@ import {
   THIN_PAINT,
   TICK_STYLE,
 } from '../drawing/paints';
-import {listIndexes, RIGHT, UP} from '../drawing/vectors';
+import {RIGHT, UP} from '../drawing/vectors';
 
 type Tree = FigureOf<'tree'>;
 type Path = Tree['paths'][number];
@@ -37,7 +38,7 @@ function createColumn(
   const fontSize = isCompact ? 14 : 18;
   const levelCount = Math.max(...paths.map(path => path.nodes.length));
   const branchLength = isCompact ? 15 : 44;
-  const nodeWidths = listIndexes(levelCount).map(
+  const nodeWidths = range(levelCount).map(
     level =>
       column.measureLabels(
         paths.map(path => path.nodes[level]),

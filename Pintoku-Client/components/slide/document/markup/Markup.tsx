@@ -1,3 +1,4 @@
+import {escape} from 'es-toolkit';
 import {
   createContext,
   useContext,
@@ -5,11 +6,9 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import {escapeHtml} from './escapeHtml';
 
 /** Turns markup into HTML with the reader's furigana mode. */
-export const MarkupContext =
-  createContext<(markup: string) => string>(escapeHtml);
+export const MarkupContext = createContext<(markup: string) => string>(escape);
 
 const MIN_FORMULA_SCALE = 0.5;
 

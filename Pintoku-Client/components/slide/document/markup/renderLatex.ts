@@ -1,5 +1,5 @@
+import {escape} from 'es-toolkit';
 import katex, {type TrustContext} from 'katex';
-import {escapeHtml} from './escapeHtml';
 
 const BLANK = String.raw`\html@mathml{\htmlClass{blank}{\rule[-0.1em]{0.9em}{0.9em}}}{\char"25A1}`;
 
@@ -45,6 +45,6 @@ export function renderLatex(latex: string): string {
       maxSize: 10,
     });
   } catch {
-    return `<span class="invalidLatex">${escapeHtml(latex)}</span>`;
+    return `<span class="invalidLatex">${escape(latex)}</span>`;
   }
 }

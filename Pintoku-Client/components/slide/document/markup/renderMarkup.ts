@@ -1,21 +1,29 @@
 import {shouldShowRuby, type MarkupToken} from '@pintoku/common';
+import {escape} from 'es-toolkit';
 import {splitPhrases} from '../../../../utils/splitPhrases';
 import type {Appearance} from '../../content';
-import {escapeHtml} from './escapeHtml';
 import {renderLatex} from './renderLatex';
 
-export type RubySettings = Pick<Appearance, 'furiganaMode' | 'grade'>;
+type RubySettings = Pick<Appearance, 'furiganaMode' | 'grade'>;
+
+/** A helpline's free number, which a child must be able to find and copy. */
+const PHONE_NUMBER_PATTERN = /\b0120(?:-\d+){2}/g;
 
 function renderToken(token: MarkupToken, settings: RubySettings): string {
   switch (token.type) {
     case 'text':
-      return escapeHtml(token.text).replace(/□/g, () => renderLatex('□'));
+      return escape(token.text)
+        .replace(
+          PHONE_NUMBER_PATTERN,
+          '<strong class="phoneNumber">$&</strong>',
+        )
+        .replace(/□/g, () => renderLatex('□'));
     case 'math':
       return renderLatex(token.latex);
     case 'ruby':
       return shouldShowRuby(token.base, settings.furiganaMode, settings.grade)
-        ? `<ruby>${escapeHtml(token.base)}<rt aria-hidden="true">${escapeHtml(token.reading)}</rt></ruby>`
-        : escapeHtml(token.base);
+        ? `<ruby>${escape(token.base)}<rt aria-hidden="true">${escape(token.reading)}</rt></ruby>`
+        : escape(token.base);
   }
 }
 

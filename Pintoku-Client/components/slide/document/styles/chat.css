@@ -6,7 +6,7 @@
 .chat > .page {
   flex: 1;
   margin-top: 6px;
-  padding-block: 0;
+  padding-block: 0 8px;
   font-size: 0.95em;
 }
 .message {
@@ -23,7 +23,6 @@
 }
 .bubble {
   min-width: 0;
-  max-width: 82%;
   padding: 9px 14px;
   border-radius: 20px 20px 20px 6px;
   background: var(--surface);
@@ -42,6 +41,7 @@
   font-size: 15px;
 }
 [data-role='child'] .bubble {
+  max-width: 82%;
   margin-left: auto;
   border-radius: 20px 20px 6px;
   background: var(--primaryStrong);

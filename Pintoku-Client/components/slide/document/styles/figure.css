@@ -3,16 +3,24 @@
   justify-content: center;
   margin-inline: -8px;
 }
+/* The height that the text makes room for before the figure is drawn. */
+.figureArea.isPending {
+  height: 180px;
+}
 .slideScroller > .figureArea.isMeasured {
   flex: 1000 1 0;
   min-height: 0;
 }
 figure {
+  --scale: calc(1 - var(--maxReduction) * var(--figureCompression, 0));
   flex: none;
+  width: calc(var(--width) * var(--scale));
+  height: calc(var(--height) * var(--scale));
   overflow: hidden;
 }
 .drawing {
   position: relative;
+  scale: var(--scale);
   transform-origin: 0 0;
 }
 .drawing > svg {

@@ -9,6 +9,12 @@ rt {
   line-height: 1;
   transform: translateY(0.3em);
 }
+.phoneNumber {
+  margin-inline: 0.15em;
+  color: var(--primaryInk);
+  font-size: 1.25em;
+  white-space: nowrap;
+}
 .prominentText {
   display: block;
   flex: 1;

@@ -18,7 +18,7 @@
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+  -webkit-line-clamp: var(--problemLineCount);
 }
 .problem.isExpanded {
   padding-right: 10px;
@@ -34,8 +34,11 @@
 .problem .phrase:has(.mfrac, .mtable) {
   font-size: 0.92em;
 }
-.problemLabel {
+.isExpanded .problemLabel {
   display: block;
+}
+.problemLabel {
+  margin-right: 0.5em;
   color: var(--primaryText);
   font-size: 0.85rem;
   font-weight: 700;
@@ -78,10 +81,21 @@
   display: flex;
   flex: 1;
   flex-direction: column;
-  --gap: 8px;
+  /* fitSlide sets --compression. The figure starts to shrink once the text is nearly at its smallest. */
+  --textExpansion: max(0, 1 - var(--compression, 0) / 0.7);
+  /* Falls from 1 to 0 as the system's text grows: large text keeps its figure whole. */
+  --figureShrinkFactor: clamp(0, (1.3 - var(--fontScale, 1)) / 0.3, 1);
+  --figureCompression: max(
+    0,
+    (var(--compression, 0) - 0.4) / 0.6 * var(--figureShrinkFactor)
+  );
+  --gap: calc(4px + 5px * var(--textExpansion));
   gap: var(--gap);
   scroll-behavior: smooth;
-  padding: 0.85rem 1rem 0.6rem;
+  padding: calc(0.5rem + 0.35rem * var(--textExpansion)) 1rem
+    calc(0.3rem + 0.3rem * var(--textExpansion));
+  font-size: calc(1rem + (1.1em - 1rem) * var(--textExpansion));
+  line-height: calc(1.5 + 0.3 * var(--textExpansion));
   /* The first layer scrolls with the content and hides the shadow at its end. */
   background:
     linear-gradient(transparent, var(--surface) 50%) bottom / 100% 32px
@@ -100,6 +114,9 @@
 .slideScroller > .chipButton {
   align-self: center;
   padding-inline: 22px;
+  border-color: var(--primaryStrong);
+  background: var(--primaryStrong);
+  color: var(--onStrong);
   font-size: 1.05rem;
 }
 .scrollEnd,
@@ -133,7 +150,7 @@
 }
 .slide h1 {
   max-width: 100%;
-  font-size: 1.25rem;
+  font-size: calc(1.05rem + 0.25rem * var(--textExpansion));
   line-height: 1.5;
 }
 .badge {
@@ -207,7 +224,7 @@
 
 .result {
   position: relative;
-  padding: 2.6vh 1rem;
+  padding: calc(0.6vh + 2vh * var(--textExpansion, 1)) 1rem;
   border-radius: 18px;
   background: var(--pastelGreen);
   font-weight: 700;
@@ -219,6 +236,7 @@
   gap: 8px;
 }
 .resultLabel {
+  flex: none;
   min-width: 3em;
   color: var(--secondaryInk);
   font-size: 0.95rem;
@@ -246,11 +264,10 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  padding: 8px 12px;
+  padding: var(--gap, 8px) 12px;
   border-radius: 14px;
   background: var(--pastelYellow);
   font-weight: 700;
-  line-height: 1.7;
 }
 .takeaway > .icon {
   color: var(--accentStrong);
@@ -261,32 +278,41 @@
     height: 5.2em;
   }
 }
-@media (max-height: 440px) {
+@media (min-height: 800px) {
+  .slideScroller > .spacer {
+    max-height: 8vh;
+  }
+}
+@media (max-height: 480px) {
   .page {
     gap: 6px;
-    padding-bottom: 4px;
-  }
-
-  .problem:not(.isExpanded) p {
-    -webkit-line-clamp: 1;
-  }
-  .problem:not(.isExpanded) .problemLabel {
-    display: inline;
-    margin-right: 0.5em;
-  }
-  .slide h1 {
-    font-size: 1.1rem;
+    padding: 6px 12px 4px;
   }
   .slideScroller {
-    --gap: 6px;
-    padding-top: 0.6rem;
-    line-height: 1.6;
+    padding-inline: 0.8rem;
   }
-  .hasAudio .sentences:not(:has(.mfrac)) {
+  .captions.hasAudio {
+    padding-bottom: 4px;
+  }
+  .hasAudio .sentences {
     height: 2.1em;
+  }
+  .hasAudio .sentences:has(.mfrac) {
+    height: 2.9em;
+  }
+  .hasAudio .sentences:has(.mfrac) .phrase {
+    padding-top: 0;
+    line-height: 2.9;
   }
 }
 @media (max-height: 320px) {
+  /* Above the keypad, the line with the □ matters more than the problem. */
+  .problem:has(+ .slide .field) {
+    display: none;
+  }
+  .slide .field {
+    min-height: 3rem;
+  }
   .problem.isExpanded p {
     max-height: calc(100vh - 24px);
   }

@@ -1,3 +1,6 @@
+import type {Ref} from 'react';
+import {listMascotPaths} from '../../../../config/mascot';
+import {colorSchemes} from '../../../../config/theme';
 import {getPlainText} from '../../../text/plainText';
 import type {ChatBubble, ChatContent} from '../../content';
 import Markup from '../markup/Markup';
@@ -5,23 +8,24 @@ import ActionButton from './ActionButton';
 import FeedbackView from './FeedbackView';
 import {useScrollIntoView} from './useScrollIntoView';
 
-/** The mascot's face, without the viewfinder that would crowd it at this size. */
+/** Without the viewfinder, which would crowd the face at this size. */
+const AVATAR_PATHS = listMascotPaths({...colorSchemes.light, primary: 'none'});
+
 const Avatar = () => (
-  <svg className="avatar" viewBox="8 8 84 84" aria-hidden>
-    <path
-      d="M38 64A25 25 0 1 1 62 64V68Q62 72 58 72H42Q38 72 38 68Z"
-      fill="var(--accent)"
-    />
-    <g fill="none" strokeLinecap="round">
-      <path d="M43 78H57" stroke="var(--secondary)" strokeWidth={10} />
-      <path d="M41 39v0M59 39v0" stroke="var(--onBright)" strokeWidth={6} />
-      <path d="M40 49Q50 58 60 49" stroke="var(--onBright)" strokeWidth={3} />
-    </g>
+  <svg className="avatar" viewBox="8 8 84 84" strokeLinecap="round" aria-hidden>
+    {AVATAR_PATHS.map(path => (
+      <path key={path.d} {...path} />
+    ))}
   </svg>
 );
 
-const Bubble = ({role, text, actions}: ChatBubble) => (
-  <div className="message" data-role={role}>
+const Bubble = ({
+  ref,
+  role,
+  text,
+  actions,
+}: ChatBubble & {ref?: Ref<HTMLDivElement>}) => (
+  <div ref={ref} className="message" data-role={role}>
     {role === 'tutor' && <Avatar />}
     <div className="bubble">
       <p>{role === 'tutor' ? <Markup>{text}</Markup> : text}</p>
@@ -48,9 +52,11 @@ const ChatView = ({
   feedback,
   suggestions,
 }: ChatContent) => {
-  const endRef = useScrollIntoView<HTMLDivElement>(
+  // A reply that is taller than the view then shows from its first line.
+  const newestMessageRef = useScrollIntoView<HTMLDivElement>(
     `${bubbles.length} ${typingLabel} ${suggestions.length}`,
   );
+  const newestBubble = typingLabel || feedback ? undefined : bubbles.at(-1);
   return (
     <div className="chat">
       <div
@@ -62,10 +68,14 @@ const ChatView = ({
           <Markup>{problemText}</Markup>
         </div>
         {bubbles.map(bubble => (
-          <Bubble key={bubble.id} {...bubble} />
+          <Bubble
+            key={bubble.id}
+            ref={bubble === newestBubble ? newestMessageRef : undefined}
+            {...bubble}
+          />
         ))}
         {typingLabel && (
-          <div className="message" data-role="tutor">
+          <div ref={newestMessageRef} className="message" data-role="tutor">
             <Avatar />
             <div
               className="bubble typing"
@@ -78,7 +88,6 @@ const ChatView = ({
           </div>
         )}
         {feedback && <FeedbackView {...feedback} />}
-        <div ref={endRef} />
       </div>
       <div
         key={bubbles.length}

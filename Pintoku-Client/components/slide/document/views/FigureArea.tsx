@@ -17,10 +17,16 @@ function measureFreeSize(area: HTMLElement): Size {
   };
 }
 
+interface FigureAreaProps {
+  figure: Figure;
+  /** Called each time the figure has been drawn at a new size. */
+  onLayout?(): void;
+}
+
 /** Gives the figure the height that the slide's text leaves free. */
-const FigureArea = ({figure}: {figure: Figure}) => {
+const FigureArea = ({figure, onLayout}: FigureAreaProps) => {
   const ref = useRef<HTMLDivElement>(null);
-  const [size, setSize] = useState<Size>({width: 0, height: 0});
+  const [size, setSize] = useState<Size>();
   // The text below sizes itself in its own layout effects, so this waits for a second pass.
   const [isTextLaidOut, setIsTextLaidOut] = useState(false);
   useLayoutEffect(() => {
@@ -32,9 +38,10 @@ const FigureArea = ({figure}: {figure: Figure}) => {
     window.addEventListener('resize', updateSize);
     return () => window.removeEventListener('resize', updateSize);
   }, [isTextLaidOut]);
+  useLayoutEffect(() => size && onLayout?.(), [size, onLayout]);
   return (
-    <div ref={ref} className="figureArea">
-      {size.width > 0 && <FigureView figure={figure} {...size} />}
+    <div ref={ref} className={size ? 'figureArea' : 'figureArea isPending'}>
+      {size && <FigureView figure={figure} {...size} />}
     </div>
   );
 };

@@ -1,9 +1,5 @@
-import {
-  getUnitVector,
-  listIndexes,
-  movePoint,
-  sampleCurve,
-} from '../drawing/vectors';
+import {range} from 'es-toolkit';
+import {getUnitVector, movePoint, sampleCurve} from '../drawing/vectors';
 
 const PETAL_COUNT = 8;
 const SPIRAL_DEGREES = 900;
@@ -13,7 +9,7 @@ const SPIRAL = sampleCurve(
     movePoint([0, 0], getUnitVector(-SPIRAL_DEGREES * ratio), 3 + 27 * ratio),
   90,
 );
-const PETALS = listIndexes(PETAL_COUNT).map(
+const PETALS = range(PETAL_COUNT).map(
   index =>
     `A13 13 0 1 1 ${movePoint([0, 0], getUnitVector(-SPIRAL_DEGREES - ((index + 1) * 360) / PETAL_COUNT), 32)}`,
 );

@@ -1,4 +1,5 @@
 import {
+  mdiArrowRight,
   mdiCheckBold,
   mdiCheckCircle,
   mdiChevronDown,
@@ -27,6 +28,7 @@ const ICON_PATHS: Record<DocumentIcon, string> = {
   expand: mdiChevronDown,
   hint: mdiLightbulbOn,
   incorrect: mdiCloseCircle,
+  next: mdiArrowRight,
   notice: mdiInformation,
   photo: mdiImageOutline,
   quiet: mdiVolumeOff,

@@ -1,5 +1,5 @@
+import {clamp} from 'es-toolkit';
 import {useLayoutEffect, useRef} from 'react';
-import {clamp} from '../drawing/vectors';
 import Markup from '../markup/Markup';
 
 /** A fraction is two lines tall already. */

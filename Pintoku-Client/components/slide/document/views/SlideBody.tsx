@@ -7,12 +7,19 @@ import {parseAnswerBody} from './parseAnswerBody';
 import ProminentText from './ProminentText';
 import TextLines from './TextLines';
 
-const SlideBody = ({stepType, bodyRuby, figure}: SlideContent['slide']) => {
+type SlideBodyProps = SlideContent['slide'] & {onFigureLayout(): void};
+
+const SlideBody = ({
+  stepType,
+  bodyRuby,
+  figure,
+  onFigureLayout,
+}: SlideBodyProps) => {
   const answer = stepType === 'answer' ? parseAnswerBody(bodyRuby) : null;
   const figureArea = (
     <>
       <div className="spacer" />
-      {figure && <FigureArea figure={figure} />}
+      {figure && <FigureArea figure={figure} onLayout={onFigureLayout} />}
       {figure && <div className="spacer" />}
     </>
   );
@@ -25,16 +32,17 @@ const SlideBody = ({stepType, bodyRuby, figure}: SlideContent['slide']) => {
     );
   }
   const {results, check, takeaway} = answer;
+  const hasLabels = results.some(({label}) => label);
+  // Three or more unlabelled lines are a list or a proof, with no line above the rest.
+  const prominentIndex =
+    hasLabels || results.length < 3 ? results.length - 1 : -1;
   return (
     <>
       <div className="result">
-        {results.map(({label, text}, index) => (
+        {results.map(({label = '', text}, index) => (
           <p key={index}>
-            {label && <Markup className="resultLabel">{label}</Markup>}
-            <ProminentText
-              maxScale={
-                index === results.length - 1 && results.length < 3 ? 2 : 1.15
-              }>
+            {hasLabels && <Markup className="resultLabel">{label}</Markup>}
+            <ProminentText maxScale={index === prominentIndex ? 2 : 1.15}>
               {text}
             </ProminentText>
           </p>

@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import type {SlideContent} from '../../content';
 import Markup from '../markup/Markup';
 import ActionButton from './ActionButton';
 import AnswerInput from './AnswerInput';
 import Captions from './Captions';
 import FeedbackView from './FeedbackView';
+import {fitSlide} from './fitSlide';
 import Icon from './Icon';
 import Notices from './Notices';
 import ScrollHint from './ScrollHint';
@@ -48,12 +49,22 @@ const SlideView = ({
   badge,
   notices,
   captions,
-  blankAction,
+  action,
   answerArea,
 }: SlideContent) => {
   const direction = useTurnDirection(slide.index);
+  const pageRef = useRef<HTMLDivElement>(null);
+  const fitContent = useCallback(() => fitSlide(pageRef.current!), []);
+  const hasAudio = !!captions?.onSelect;
+  const hasAction = !!action;
+  useLayoutEffect(() => {
+    fitContent();
+    window.addEventListener('resize', fitContent);
+    return () => window.removeEventListener('resize', fitContent);
+  }, [fitContent, slide.index, problem.isExpanded, hasAudio, hasAction]);
+
   return (
-    <div className="page">
+    <div ref={pageRef} className="page">
       <ProblemStrip {...problem} />
       <article
         key={slide.index}
@@ -75,16 +86,16 @@ const SlideView = ({
             </h1>
           </header>
           <Notices notices={notices} />
-          <SlideBody {...slide} />
-          {blankAction && <ActionButton variant="chip" action={blankAction} />}
+          <SlideBody {...slide} onFigureLayout={fitContent} />
+          {action && <ActionButton variant="chip" action={action} />}
           {answerArea && <AnswerInput {...answerArea} />}
           {answerArea?.feedbacks.map(feedback => (
             <FeedbackView key={feedback.kind} {...feedback} />
           ))}
-          {captions && !captions.onSelect && <Captions {...captions} />}
+          {captions && !hasAudio && <Captions {...captions} />}
           <ScrollHint />
         </div>
-        {captions?.onSelect && <Captions {...captions} />}
+        {captions && hasAudio && <Captions {...captions} />}
       </article>
     </div>
   );

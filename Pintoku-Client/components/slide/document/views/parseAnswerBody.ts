@@ -1,6 +1,6 @@
 import {stripRuby} from '@pintoku/common';
 
-export interface LabelledLine {
+interface LabelledLine {
   label?: string;
   text: string;
 }
