@@ -130,3 +130,16 @@ it.each([
     explanation: {answer: {values: [expectedValue]}},
   });
 });
+
+// prettier-ignore
+it.each([
+  ['E5', '0.075を百分率と歩合で表しましょう。', [['7.5'], ['7', '5']]],
+  ['E5', '2m³は何cm³ですか。また、何Lですか。', [['2000000'], ['2000']]],
+  ['E6', '18:24を簡単にし、比の値も求めましょう。', [['3', '4'], ['\\frac{3}{4}']]],
+  ['J3', '9の平方根を求め、絶対値を答えなさい。', []],
+  ['E5', '12と18の最大公約数と最小公倍数の積を求めましょう。', []],
+])('offers each independent question of %s %s', (grade, text, expectedValues) => {
+  expect(
+    explainProblem({text, grade}).choices.map(choice => explainProblem({text: choice, grade}).explanation.answer.values),
+  ).toEqual(expectedValues);
+});

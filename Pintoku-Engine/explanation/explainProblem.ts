@@ -11,6 +11,7 @@ import {restoreExponents, splitProblemTexts} from '../problem/cleanText';
 import {typesetNotation} from '../problem/notationRuns';
 import {parseProblem} from '../problem/parseProblem';
 import {findScopeRejection, hasMathContent} from '../problem/scope';
+import {splitCompoundQuestion} from '../problem/splitCompoundQuestion';
 import type {MorphemeAnalyzer, Problem} from '../problem/types';
 import {verifyExplanation} from '../verification/verifyExplanation';
 import {addWrittenAnswerHint} from './addWrittenAnswerHint';
@@ -129,26 +130,53 @@ function explainAsWritten({
   return buildRejection(hasMathContent(sentence) ? 'unsupported' : 'no_math');
 }
 
+function listExplainedTexts(results: ExplanationResult[]): string[] {
+  return results.flatMap(result =>
+    result.status === 'ready' ? result.explanation.problemText : [],
+  );
+}
+
+/** A typed 3x2 may be 3x² or 3×2. Empty unless the reading with exponents can be explained. */
+function listExponentReadings(
+  request: ExplanationRequest,
+  result: ExplanationResult,
+): string[] {
+  const text = isJuniorHigh(request.grade) && restoreExponents(request.text);
+  const powerResult = text && explainAsWritten({...request, text});
+  return powerResult && powerResult.status === 'ready'
+    ? listExplainedTexts([powerResult, result])
+    : [];
+}
+
+/** The two questions that `text` asks at once. Empty unless each can be explained without the story solver. */
+function listSingleQuestions({text, grade}: ExplanationRequest): string[] {
+  const isExplained = (question: string) =>
+    explainAsWritten({text: question, grade}).status === 'ready';
+  const questions = splitCompoundQuestion(splitProblemTexts(text)[0]).find(
+    pair => pair.every(isExplained),
+  );
+  return questions?.map(typesetNotation) ?? [];
+}
+
 /** Returns the first verified explanation in registry order, or the reason why there is none. */
 export function explainProblem(request: ExplanationRequest): ExplanationResult {
   const result = explainAsWritten(request);
-  const powerText =
-    isJuniorHigh(request.grade) &&
-    request.text.length <= MAX_PROBLEM_TEXT_LENGTH &&
-    restoreExponents(request.text);
-  const powerResult =
-    powerText && explainAsWritten({...request, text: powerText});
-  if (!powerResult || powerResult.status !== 'ready') {
+  if (request.text.length > MAX_PROBLEM_TEXT_LENGTH) {
     return result;
   }
-  // A typed 3x2 may be 3x² or 3×2, so the child confirms the reading.
-  return {
-    status: 'rejected',
-    reason: 'needs_confirmation',
-    problemText: request.text,
-    choices: [powerResult, result].flatMap(reading =>
-      reading.status === 'ready' ? reading.explanation.problemText : [],
-    ),
-    diagnostics: ['a digit after a letter or bracket may be an exponent'],
-  };
+  const isUnsupported =
+    result.status === 'rejected' && result.reason === 'unsupported';
+  const choices = [
+    ...listExponentReadings(request, result),
+    ...(isUnsupported ? listSingleQuestions(request) : []),
+  ];
+  return choices.length === 0
+    ? result
+    : {
+        status: 'rejected',
+        reason: 'needs_confirmation',
+        problemText: request.text,
+        choices,
+        diagnostics: [],
+      };
 }

@@ -4,11 +4,13 @@ import {buildPartWholeFigure} from '../../rules/arithmetic/figures';
 import {defineFormulaQuestion} from '../../rules/formulas/formulaQuestion';
 import type {FormulaModel, QuantityValues} from '../../rules/formulas/types';
 import {
-  buildEstimationDraft,
   hasNewNoun,
-  hasWholeEstimate,
   isSameAttribute,
   readCountStory,
+} from '../../rules/probability/countStory';
+import {
+  buildEstimationDraft,
+  hasWholeEstimate,
   type Estimation,
 } from '../../rules/probability/estimation';
 import {

@@ -21,7 +21,7 @@ const THEOREM_REASON =
 
 const INSCRIBED_ANGLE: FormulaModel = {
   topic: '円周角の定理',
-  trigger: /円周角/,
+  trigger: /円周角|中心角.*円周上/,
   subject:
     /(?:1つの|ある)?円O?(?:において|の?周上に3点A,B,[A-Z])?|(?:同じ|1つの|ある)?(?:弧|\\overset\{\\frown\}|⌒)(?:\{?AB\}?)?に対する/,
   quantities: {
@@ -35,7 +35,13 @@ const INSCRIBED_ANGLE: FormulaModel = {
       : reader.takeValue(
           '(?:長さが)?円周の<number>(?:の長さ)?(?:の|である|にあたる)',
         );
-    return {givens: f && {f}};
+    // On the arc itself the angle would be the supplement.
+    const point = reader.takeMatch(
+      /弧ABを(?:除|のぞ)(?:く|いた)円周上の点を([C-NP-Z])/,
+    )?.[1];
+    const asksAngle =
+      point && reader.takeMatch(`(?<!円周角)∠A${point}B(?:の大きさ)?(?=を求)`);
+    return {givens: f && {f}, asked: asksAngle ? ['p'] : []};
   },
   isPossible: ({c}) => c < 360,
   rules: [

@@ -1,10 +1,12 @@
 import {
-  buildEstimationDraft,
-  hasWholeEstimate,
   isOppositeAttribute,
   isSameAttribute,
   readCountStory,
   type CountStory,
+} from '../../rules/probability/countStory';
+import {
+  buildEstimationDraft,
+  hasWholeEstimate,
   type Estimation,
 } from '../../rules/probability/estimation';
 import {defineUnit} from '../unit';
@@ -42,7 +44,7 @@ function readMixing(story: CountStory, sentence: string): Estimation | null {
     // Marked items that were not taken from the population enlarge it.
     (/もど|戻|返/.test(sentence) ||
       SAMPLING_VERB_PATTERN.test(sentence.split('印')[0])) &&
-    /印[のがを]?[つ付あ]/.test(hits.text) &&
+    /印[のがを]?(?:[つ付][いきけ]|あ[っるり])/.test(hits.text) &&
     !question.includes('印')
   ) {
     return {
