@@ -10,9 +10,11 @@ import {solveModel} from './model/solveModel';
 import type {Solution} from './model/types';
 import {hasTag} from './parsing/tokens';
 import type {Story} from './parsing/types';
+import {checkAskedOperation} from './proof/checkAskedOperation';
 import {checkWords} from './proof/checkWords';
 import {listApplicableReaders} from './readers';
 import {listsSeveralAmounts} from './readers/askedPhrases';
+import {checkAskedPhrase} from './readers/checkAskedPhrase';
 import {isAsked} from './readers/mentions';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
 import {findTrap} from './readers/traps';
@@ -36,6 +38,9 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
     checkResidue(builder, residue, reader.handledTags);
   }
   reader.buildModel(builder);
+  if (reader.vocabulary ?? reader.questionWords) {
+    checkAskedPhrase(builder, reader.questionWords);
+  }
   requireThat(
     builder.model.targets.length > 1 ||
       !story.mentions.filter(isAsked).some(listsSeveralAmounts),
@@ -60,9 +65,11 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
       !builder.model.relations.some(({result}) => result.value?.isRational),
     'a letter may be an unknown of an equation',
   );
-  return solveModel(
+  const solution = solveModel(
     isJuniorHigh(story.grade) ? builder.model : equalizeParts(builder.model),
   );
+  checkAskedOperation(solution);
+  return solution;
 }
 
 /** In 「1個x円のプリンを…1個の値段は何円ですか」 the letter stands for the number that is asked. */

@@ -10,6 +10,7 @@ import {WORD_PROBLEM_UNITS} from '../../../Pintoku-Engine/wordProblems';
 import {MAX_STORY_LENGTH} from '../../../Pintoku-Engine/wordProblems/parsing/parseStory';
 import {solveStoryText} from '../../../Pintoku-Engine/wordProblems/solveStoryText';
 import {createTextAnalyzer} from '../../generation/furigana';
+import {PROOF_CASES} from './proofCases';
 import {REFUSED_STORIES, SOLVED_STORIES} from './storyCases';
 
 /** FUZZ_RUN_COUNT=20000 runs a deeper search than the default. */
@@ -83,6 +84,24 @@ describe('solving', () => {
     );
   });
 });
+
+describe.each(PROOF_CASES)(
+  'proof that %s',
+  (_principle, provenText, expectedValue, unprovenText) => {
+    it('solves the story that satisfies it', () => {
+      expect(
+        getExplanation(provenText, 'E5', analyzeMorphemes).answer.values,
+      ).toEqual([expectedValue]);
+    });
+
+    it('refuses the story that does not', () => {
+      expect(
+        explainProblem({text: unprovenText, grade: 'E5', analyzeMorphemes})
+          .status,
+      ).toBe('rejected');
+    });
+  },
+);
 
 describe('teaching', () => {
   it('draws the story with its own nouns and says why a subtraction story is added', () => {

@@ -123,3 +123,8 @@ const CLASSIFIERS = [...ANIMAL_COUNTERS, 'none', '個', '本', '枚', '冊', '�
 export function isClassifier({dimension}: Unit): boolean {
   return CLASSIFIERS.includes(dimension);
 }
+
+/** True for a day or a longer period. */
+export function isCalendarUnit({symbol}: Unit): boolean {
+  return ['日', '週間', 'か月', '年'].includes(symbol);
+}

@@ -218,7 +218,10 @@ export function assignFrames(siblings: Mention[], subjects: Token[]): void {
     const taken = index > 0 ? listTrailingTokens(siblings[index - 1]) : [];
     const own = readWords([
       ...lead.filter(
-        token => containsTag(lead, 'combine') || hasTag(token, 'time'),
+        token =>
+          containsTag(lead, 'combine') ||
+          hasTag(token, 'time') ||
+          (token.kind === 'verb' && /[ただ]り$/.test(token.surface)),
       ),
       ...before.slice(taken.length),
       ...modified,
@@ -239,11 +242,14 @@ export function assignFrames(siblings: Mention[], subjects: Token[]): void {
         !shared.some(word => word.token === token) &&
         !trailing.some(word => word.slot === slot),
     );
-    // The price of 「えんぴつ5本はいくら」 is that of the pencils.
+    // 「えんぴつ5本はいくら」 and 「あめが1袋に5個」 name the item of both amounts.
     const counted = siblings[index - 1];
     const goods =
       counted?.amount.unit.isCounter &&
-      !mention.amount.unit.isCounter &&
+      (!mention.amount.unit.isCounter ||
+        (counted.amount.value?.equals(1) &&
+          counted.before.slice(0, -1).includes(counted.item!) &&
+          !isParticle(counted.after[0], 'と'))) &&
       !own.some(({slot}) => slot === 'item') &&
       !before.some(({kind}) => kind === 'comma')
         ? counted.frame.filter(

@@ -181,7 +181,8 @@ function listItemPhrases(
     ...subjects.toReversed(),
     continuesPrevious ? previous.modified : [],
     ...listObjects(siblings.slice(0, order).flatMap(sibling => sibling.before)),
-    ...(last.amount.unit.dimension === amount.unit.dimension
+    ...(last.amount.unit.dimension === amount.unit.dimension &&
+    !(isParticle(mention.after[0], 'で') && hasLemma(verb, '作る'))
       ? [
           ...listObjects(last.after).toReversed(),
           ...listMarkedPhrases(last.after, 'が'),

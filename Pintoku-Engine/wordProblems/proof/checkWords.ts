@@ -12,7 +12,12 @@ function findObstacle(
   previous: Token | undefined,
   next: Token | undefined,
 ): string | undefined {
-  if (hasTag(token, 'unlisted')) {
+  // The analyzer takes the kana of 竹ひご for an adverb.
+  const continuesNoun =
+    previous?.kind === 'noun' &&
+    previous.tags.length === 0 &&
+    /^[ぁ-ん]+$/.test(token.surface);
+  if (hasTag(token, 'unlisted') && !continuesNoun) {
     return 'is an unknown function word';
   }
   if (token.kind !== 'noun' || token.tags.length > 0) {

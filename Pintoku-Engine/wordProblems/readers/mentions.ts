@@ -187,3 +187,13 @@ export function findRoute(mention: Mention): (Token | undefined)[] {
       ?.findLast(isEntity),
   );
 }
+
+/** True for an amount followed by ずつ, 入り or ごと. */
+export function isDistributive({after, modified}: Mention): boolean {
+  return containsTag(
+    after.slice(0, modified.length + 1),
+    'distributive',
+    'holding',
+    'every',
+  );
+}

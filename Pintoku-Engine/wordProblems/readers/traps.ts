@@ -68,9 +68,14 @@ const TECHNICAL_TERM_PATTERN = new RegExp(
 const TRAPS: Record<string, (story: Story) => boolean> = {
   'cuts are one fewer than pieces': ({mentions}) =>
     mentions.some(
-      ({amount, verb}) =>
+      ({amount, verb, clause}) =>
         ['回', 'か所'].includes(amount.unit.symbol) &&
-        hasLemma(verb, '切る', '折る', '休む'),
+        containsLemma(
+          amount.unit.symbol === '回' && verb ? [verb] : clause.sentence,
+          '切る',
+          '折る',
+          '休む',
+        ),
     ),
   'flights are one fewer than floors': story =>
     listMentions(story, '階').length > 0,

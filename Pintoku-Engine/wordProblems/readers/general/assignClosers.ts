@@ -17,7 +17,13 @@ import {
   listLeadingTokens,
 } from '../mentions';
 import {getDirection} from './comparisonPhrases';
-import {findConflict, getStatedFrame, listWords, subtractFrame} from './frames';
+import {
+  findConflict,
+  getStatedFrame,
+  isListedPart,
+  listWords,
+  subtractFrame,
+} from './frames';
 import {
   hasRole,
   isChange,
@@ -46,6 +52,8 @@ function isAnotherPart(rest: Term, parts: Term[], wholes: Term[]): boolean {
   const getFrame = (terms: Term[]) => terms.flatMap(term => term.frame);
   return (
     hasMarker(rest, 'other') ||
+    (isListedPart(rest, wholes[0]) &&
+      subtractFrame(getStatedFrame(rest.frame), getFrame(parts)).length > 0) ||
     parts.every(isNegated) ||
     areComplements(listWords(parts[0].frame), listWords(rest.frame)) ||
     subtractFrame(
@@ -59,6 +67,8 @@ function isAnotherPart(rest: Term, parts: Term[], wholes: Term[]): boolean {
 function isPartOf(term: Term, whole: Term): boolean {
   return (
     hasRole(term, 'subset') ||
+    isListedPart(term, whole) ||
+    (isState(term) && hasTag(term.verb, 'leave')) ||
     (isState(term) &&
       term.isItemElided &&
       listWords(subtractFrame(term.frame, whole.frame)).some(isQuality) &&

@@ -1,3 +1,4 @@
+import {FALL_LEMMAS, RISE_LEMMAS} from '../../lexicon/predicates';
 import {
   containsLemma,
   containsTag,
@@ -21,25 +22,6 @@ import {
 } from '../mentions';
 import {contrastsWith, findPrecedingTerm, listKeywords} from './findTerm';
 import {hasRole, type Term} from './terms';
-
-const RISE_LEMMAS = [
-  '増える',
-  '増やす',
-  '増加する',
-  '上がる',
-  '値上がりする',
-  '増量する',
-  '伸びる',
-];
-const FALL_LEMMAS = [
-  '減る',
-  '減らす',
-  '減少する',
-  '下がる',
-  '値下がりする',
-  '縮む',
-  '引く',
-];
 
 /** Returns 1 for 多い, 増える or 増し, -1 for their opposites, and 0 for any other amount. */
 export function getDirection(mention: Mention): number {

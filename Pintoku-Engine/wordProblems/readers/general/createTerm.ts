@@ -4,8 +4,9 @@ import {hasLemma, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getDistinctName, getMeasureNoun, qualifyNoun} from '../labels';
 import {findAttribute, hasMarker, isNegated} from '../mentions';
-import {DAYS_KIND} from './kinds';
-import {getRole, isMoney, type Role, type Term} from './terms';
+import {getRole} from './getRole';
+import {DAYS_KIND} from './linkRates';
+import {isMoney, type Role, type Term} from './terms';
 
 const QUALIFIER_BY_ROLE: Partial<Record<Role, string>> = {
   total: '全部の',

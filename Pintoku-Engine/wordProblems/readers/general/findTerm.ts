@@ -1,5 +1,6 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {
+  containsLemma,
   containsTag,
   hasLemma,
   hasTag,
@@ -12,7 +13,7 @@ import {
 import type {Frame, Mention, Token} from '../../parsing/types';
 import {joinName, qualifyNoun} from '../labels';
 import {listWords, overrideFrame} from './frames';
-import {compareValues, hasRole, type Term} from './terms';
+import {compareValues, hasRole, insertTerm, isState, type Term} from './terms';
 import {isQuality} from './wordRelations';
 
 /** The words of a phrase that may identify a term. */
@@ -109,9 +110,16 @@ export function findTerm(
       rivalPhrase.length === 0,
   );
   const bestScore = Math.max(0, ...candidates.map(getScore));
-  const matches = candidates.filter(
+  const tied = candidates.filter(
     term => bestScore > 0 && getScore(term) === bestScore,
   );
+  const stating = tied.filter(term =>
+    containsLemma(
+      [...term.before, ...term.modified],
+      ...listLemmas(words.filter(isEntity)),
+    ),
+  );
+  const matches = stating.length === 1 && tied.every(isState) ? stating : tied;
   const isSpecific = words.some(
     word =>
       !isAttribute(word) &&
@@ -189,11 +197,31 @@ export function insertImpliedTerm(
     sources: [mention],
     isDerived: true,
   };
-  terms.splice(
-    terms.findLastIndex(other => other.token.offset <= mention.token.offset) +
-      1,
-    0,
-    term,
+  return insertTerm(terms, term);
+}
+
+/** Adds the unstated amount that `mention` is a proportion of, named with `qualifier`. */
+export function insertImpliedBase(
+  terms: Term[],
+  mention: Mention,
+  qualifier: string,
+  fields: Partial<Term>,
+): Term {
+  const base = Object.assign(
+    insertImpliedTerm(terms, terms[0], mention, []),
+    fields,
   );
-  return term;
+  base.quantity.label = qualifyNoun(qualifier, base.quantity.label);
+  return base;
+}
+
+/** The base of 「残りの半分」. */
+export function findRemainderBase(
+  mention: Mention,
+  phrase: Token[],
+  terms: Term[],
+): Term | undefined {
+  return containsTag(phrase, 'remainder') && findPrecedingTerm(mention, terms)
+    ? insertImpliedBase(terms, mention, '残り', {role: 'remainder'})
+    : undefined;
 }

@@ -1,7 +1,20 @@
 import {foldKana} from '../../lexicon/lexicon';
-import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
-import type {Clause, Frame, Slot, Story, Token} from '../../parsing/types';
-import {areDisjointNouns, coversWord} from './wordRelations';
+import {isLightVerb} from '../../parsing/readFrames';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isParticle,
+} from '../../parsing/tokens';
+import type {
+  Clause,
+  Frame,
+  Mention,
+  Slot,
+  Story,
+  Token,
+} from '../../parsing/types';
+import {areDisjointNouns, coversWord, isSameEvent} from './wordRelations';
 
 /** The words of `frame` in `slots`, or all of them when no slot is given. */
 export function listWords(frame: Frame, ...slots: Slot[]): Token[] {
@@ -88,5 +101,25 @@ export function areDistinctItems(
       listSentences(left).some(sentence =>
         listSentences(right).includes(sentence),
       ))
+  );
+}
+
+/** True when `whole` lists several parties, items or places, and `part` repeats one of them. */
+export function isListedPart(part: Mention, whole: Mention): boolean {
+  const {sentence} = whole.clause;
+  const listed = listWords(whole.frame).filter(token =>
+    [-1, 1].some(
+      step =>
+        isParticle(sentence[sentence.indexOf(token) + step], 'と') &&
+        !sentence[sentence.indexOf(token) + 2 * step]?.amount,
+    ),
+  );
+  return (
+    part.clause !== whole.clause &&
+    listed.length > 1 &&
+    (isLightVerb(part.verb) || isSameEvent(part.verb, whole.verb)) &&
+    subtractFrame(part.frame, whole.frame).length === 0 &&
+    listed.some(word => matchesFrame(word, getStatedFrame(part.frame))) &&
+    subtractFrame(whole.frame, part.frame).length > 0
   );
 }

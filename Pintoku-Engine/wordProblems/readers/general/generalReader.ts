@@ -1,18 +1,11 @@
 import {isJuniorHigh} from '@pintoku/common';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import {
-  containsLemma,
-  containsTag,
-  hasTag,
-  listLemmas,
-} from '../../parsing/tokens';
-import type {Mention, Story} from '../../parsing/types';
+import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
 import {addNamedTargets} from '../askedPhrases';
 import {joinName} from '../labels';
 import {
   findComparative,
-  hasMarker,
   hasValue,
   isAsked,
   isGiven,
@@ -22,9 +15,9 @@ import type {StoryReader} from '../reader';
 import {closeAccount} from './closeAccount';
 import {isComparison} from './comparisonPhrases';
 import {createTerm} from './createTerm';
-import {asksEachParty, findRates, isDistributive, type Rate} from './findRates';
-import {findConflict, getStatedFrame} from './frames';
-import {assignKinds} from './kinds';
+import {asksEachParty, findRates, type Rate} from './findRates';
+import type {RateTerm} from './linkRates';
+import {mergeIndefinites} from './mergeIndefinites';
 import {checkClauses} from './proof/checkClauses';
 import {checkOperators} from './proof/checkOperators';
 import {checkQuestion} from './proof/checkQuestion';
@@ -32,57 +25,10 @@ import {checkUnknownWords} from './proof/checkUnknownWords';
 import {excuseUnusedTerms} from './proof/excuseUnusedTerms';
 import {listRedundantMentions} from './redundantMentions';
 import {relateComparisons} from './relateComparisons';
-import {type RateTerm, relateRates} from './relateRates';
+import {relateRates} from './relateRates';
 import {settleProduct} from './settleProduct';
-import {
-  getRole,
-  hasRole,
-  isChange,
-  isCloser,
-  isMoney,
-  isQuestion,
-  type Term,
-} from './terms';
-
-/** 「何個か食べました…何個食べましたか」: the question takes the place of the indefinite amount. */
-function mergeIndefinites(builder: ModelBuilder, terms: Term[]): Term[] {
-  const indefinites = terms.filter(term => term.amount.status === 'indefinite');
-  const question = terms.find(isQuestion);
-  const isAlone = (term: Term) =>
-    !terms.some(other => other.kind === term.kind && isGiven(other));
-  const hasAskedVerb = (term: Term) =>
-    isChange(term) && term.verb?.lemma === question?.verb?.lemma;
-  const isStated = terms.some(term => isGiven(term) && hasAskedVerb(term));
-  const match = indefinites.find(
-    term =>
-      question?.kind === term.kind &&
-      !findConflict(term.frame, getStatedFrame(question.frame), [
-        'party',
-        'quality',
-        'time',
-      ]) &&
-      (!isStated || !isChange(term) || hasAskedVerb(term)) &&
-      (term.role === question.role ||
-        isAlone(term) ||
-        (isChange(term) && isChange(question)) ||
-        (hasRole(term, 'stock') && hasMarker(question, 'initial'))),
-  );
-  builder.markStructural(...indefinites);
-  if (!match || !question) {
-    return terms.filter(term => !indefinites.includes(term) || !isAlone(term));
-  }
-  const merged = {
-    ...match,
-    amount: question.amount,
-    before: [...match.before, ...question.before],
-    frame: [...match.frame, ...question.frame],
-    quantity: question.quantity,
-    sources: question.sources,
-  };
-  return terms
-    .filter(term => term !== question)
-    .map(term => (term === match ? merged : term));
-}
+import {sortAmounts} from './sortAmounts';
+import {isCloser, isQuestion, type Term} from './terms';
 
 function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
   for (const kind of new Set(terms.map(term => term.kind))) {
@@ -119,61 +65,22 @@ function groupRates(rates: RateTerm[]): RateTerm[][] {
     .map(kind => rates.filter(rate => rate.denominatorKind === kind));
 }
 
-/** A rate with nothing to multiply is a plain amount: the one 「1冊50円の雑誌」, or 「それぞれ4個ずつ」 of two priced goods. */
-function sortAmounts(
-  mentions: Mention[],
-  candidates: Rate[],
-  story: Story,
-): ReturnType<typeof assignKinds> {
-  const sorted = assignKinds(mentions, candidates);
-  const plain = sorted.rates.filter(
-    ({mention, kind, denominator, denominatorKind}) => {
-      const isSharedCount =
-        sorted.rates.filter(rate => rate.denominatorKind === kind).length > 1;
-      const [first, second] = mentions.filter(
-        other => sorted.kinds.get(other) === kind,
-      );
-      const isFirstOfKind =
-        first === mention &&
-        !(
-          second?.clause === mention.clause &&
-          hasTag(mention.verb, 'buy', 'acquire')
-        );
-      // 「かきは1個何円」 after a comparison of prices, or 「1日の入館者」 after the morning and the afternoon.
-      const isPlainQuestion =
-        (isMoney(kind) &&
-          mentions.some(other => isComparison(other, story)) &&
-          sorted.rates.every(rate => rate.denominatorKind === 'unlinked') &&
-          sorted.rates.length > 1) ||
-        (denominator.unit?.symbol === '日' &&
-          containsLemma(story.tokens, '午前') &&
-          sorted.rates.length === 1);
-      const isSingle =
-        (denominator.unit?.isCounter !== false ||
-          (isChange({role: getRole(mention, kind, story)}) &&
-            denominator.unit.dimension === 'time')) &&
-        !mention.amount.perUnit &&
-        !hasMarker(mention, 'each', 'daily') &&
-        !hasTag(mention.after[0], 'distributive') &&
-        (isFirstOfKind ||
-          (!isDistributive(mention) &&
-            getRole(mention, kind, story) !== 'stock'));
-      return (
-        denominatorKind === 'unlinked' &&
-        (isSharedCount || (isSingle && (!isAsked(mention) || isPlainQuestion)))
-      );
-    },
+/** 「姉と妹はそれぞれ何まい」 asks for each compared amount, in the order that the story names them. */
+function addPartyTargets(builder: ModelBuilder, terms: Term[]): void {
+  const {story} = builder;
+  const parties = terms.filter(term => term.isDerived && !term.isProduct);
+  const getFirstOffset = ({descriptors}: Term) =>
+    story.tokens.findIndex(token => token.lemma === descriptors[0]?.lemma);
+  addNamedTargets(
+    builder,
+    parties
+      .sort((left, right) => getFirstOffset(left) - getFirstOffset(right))
+      .map(({quantity, descriptors}) => ({
+        quantity,
+        lemmas: listLemmas(descriptors),
+        name: joinName(descriptors.slice(0, 1)),
+      })),
   );
-  const isPlain = (mention: Mention) =>
-    plain.some(rate => rate.mention === mention);
-  return plain.length === 0
-    ? sorted
-    : assignKinds(
-        mentions.filter(
-          mention => !plain.some(rate => rate.unitMention === mention),
-        ),
-        candidates.filter(rate => !isPlain(rate.mention)),
-      );
 }
 
 function buildModel(
@@ -253,19 +160,7 @@ function buildModel(
   relateComparisons(builder, comparisons, terms);
   closeAccounts(builder, terms);
   if (story.mentions.some(mention => asksEachParty(mention, story))) {
-    const parties = terms.filter(term => term.isDerived && !term.isProduct);
-    const getFirstOffset = ({descriptors}: Term) =>
-      story.tokens.findIndex(token => token.lemma === descriptors[0]?.lemma);
-    addNamedTargets(
-      builder,
-      parties
-        .sort((left, right) => getFirstOffset(left) - getFirstOffset(right))
-        .map(({quantity, descriptors}) => ({
-          quantity,
-          lemmas: listLemmas(descriptors),
-          name: joinName(descriptors.slice(0, 1)),
-        })),
-    );
+    addPartyTargets(builder, terms);
   }
   const related = builder.listQuantities();
   const isUsed = (term: Term) => related.includes(term.quantity);

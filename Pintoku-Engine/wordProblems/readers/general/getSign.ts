@@ -1,25 +1,23 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {isLightVerb} from '../../parsing/readFrames';
 import {
-  containsLemma,
   containsTag,
   hasInflection,
   hasLemma,
   hasTag,
   isParticle,
-  isPerson,
-  listLemmas,
-  listMarkedPhrases,
 } from '../../parsing/tokens';
-import type {Mention, Slot, Story, Token} from '../../parsing/types';
-import {getParticle, hasMarker, isGiven, isNegated} from '../mentions';
+import type {Slot} from '../../parsing/types';
+import {hasMarker} from '../mentions';
 import {getStatedFrame, isAttested, listWords, matchesFrame} from './frames';
+import {getLedger, type Ledger, sharesWord, type Timeline} from './ledger';
+import {checkChangeForm} from './proof/checkChangeForm';
 import {isMinimalStory} from './redundantMentions';
 import {listAntecedents} from './selectTerms';
 import {
   hasRole,
+  isAdditional,
   isChange,
-  isJoint,
   isMoney,
   isQuestion,
   isState,
@@ -27,116 +25,8 @@ import {
 } from './terms';
 import {isSameEvent, isUnknownWord} from './wordRelations';
 
-/** The terms that `closer` is the balance of. */
-export interface Timeline {
-  closer: Term;
-  terms: Term[];
-  /** The terms of the same kind that count another item or belong to another holder. */
-  outsiders: Term[];
-  story: Story;
-}
-
-/** Who has the amount and where it is, as against the other amounts of the story. */
-interface Ledger {
-  parties: Token[];
-  /** The parties and places of this amount. */
-  holders: Token[];
-  /** The parties and places of the stocks outside the balance. */
-  foreignHolders: Token[];
-}
-
-const CHANGE_PARTICLES = [
-  '',
-  'を',
-  'が',
-  'は',
-  'も',
-  'と',
-  'だけ',
-  'しか',
-  'ずつ',
-  'くらい',
-  'か',
-];
 const BUILDING_LEMMAS = ['建てる', '建設する'];
 const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '取り去る'];
-
-/** 「BがAに全部あげると、Aは…」 pools what both have. */
-export function isGivenEverything({lead, owner}: Mention): boolean {
-  return (
-    containsLemma(lead, '全部') &&
-    containsTag(lead, 'give') &&
-    listMarkedPhrases(lead, 'に').some(phrase =>
-      containsLemma(phrase, owner?.lemma ?? ''),
-    )
-  );
-}
-
-function sharesWord(words: Token[], others: Token[]): boolean {
-  return containsLemma(words, ...listLemmas(others));
-}
-
-function getLedger({closer, terms, outsiders}: Timeline): Ledger {
-  const [first] = terms;
-  const openings = terms.filter(
-    term =>
-      term === first ||
-      hasRole(term, 'stock') ||
-      (term.role === first.role && isSameEvent(term.verb, first.verb)),
-  );
-  const listHolders = ({frame}: Mention) =>
-    listWords(frame, 'party', 'goal', 'setting', 'item');
-  const owners = openings.flatMap(({frame}) => listWords(frame, 'party'));
-  const asked = listWords(closer.frame, 'party').filter(party =>
-    sharesWord([party], owners),
-  );
-  const parties =
-    asked.length > 0 &&
-    !closer.isDerived &&
-    !isJoint(closer) &&
-    !isGivenEverything(closer)
-      ? asked
-      : owners;
-  const holders = openings
-    .filter(
-      ({frame}) =>
-        parties === owners ||
-        sharesWord(listWords(frame, 'party'), parties) ||
-        listWords(frame, 'party').length === 0,
-    )
-    .flatMap(listHolders);
-  const named = closer.isDerived
-    ? []
-    : listWords(getStatedFrame(closer.frame), 'party', 'goal');
-  const recipient = named.find(
-    word =>
-      !sharesWord([word], holders) &&
-      terms.some(term =>
-        sharesWord([word], listWords(term.frame, 'goal', 'source')),
-      ),
-  );
-  requireThat(
-    !recipient ||
-      isNegated(closer) ||
-      (sharesWord(named, holders) &&
-        !isPerson(recipient) &&
-        hasRole(closer, 'remainder')) ||
-      (listWords(first.frame, 'party', 'goal').length === 0 &&
-        !isPerson(recipient)),
-    `the holder "${recipient?.surface}" has no initial amount`,
-  );
-  const foreignHolders = outsiders
-    .filter(
-      term =>
-        !isChange(term) ||
-        (hasRole(term, 'gain') &&
-          term.token.offset < terms.at(-1)!.token.offset),
-    )
-    .flatMap(({frame}) => listWords(frame, 'party', 'goal', 'setting'))
-    .concat(owners)
-    .filter(word => !sharesWord([word], holders));
-  return {parties, holders: [...holders, ...named], foreignHolders};
-}
 
 /** 入れる and 取る add or remove according to what is asked, when they name no place of the story. */
 function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
@@ -162,9 +52,17 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   }
   requireThat(
     hasTag(term.verb, 'put')
-      ? !hasLemma(term.verb, '移す', '重ねる') &&
-          (!hasDestination ||
-            (hasRole(closer, 'total') && !hasTag(first.verb, 'hold')))
+      ? isAdditional(term) ||
+          (!hasDestination &&
+            !hasLemma(
+              term.verb,
+              '移す',
+              '重ねる',
+              '座る',
+              'しまう',
+              '包む',
+              '並べる',
+            ))
       : hasRole(closer, 'total') || term.kind === '点',
     `the direction of "${term.verb?.surface}" is unknown`,
   );
@@ -276,52 +174,6 @@ function findSignOfOtherParty(
   return undefined;
 }
 
-/** A change has one direction only when its amount is what moves and its verb is in the active voice. */
-function checkChangeForm(term: Term): void {
-  const {
-    verb,
-    clause: {sentence},
-    kind,
-  } = term;
-  const particle = getParticle(term) ?? '';
-  requireThat(
-    term.isDerived ||
-      (particle === 'まで' && hasTag(verb, 'progress')) ||
-      CHANGE_PARTICLES.includes(particle) ||
-      hasRole(term, 'cost', 'rebate') ||
-      (isMoney(kind) && particle === 'で'),
-    `"${term.token.surface}${particle}" is not what "${verb?.surface}" moves`,
-  );
-  requireThat(
-    !isGiven(term) ||
-      term.isDerived ||
-      hasInflection(verb, 'past') ||
-      !(
-        hasInflection(verb, 'potential') ||
-        (hasInflection(verb, 'passive') && isUnknownWord(verb!))
-      ),
-    `"${verb?.surface}" is a capacity, not a change`,
-  );
-  const mayBeReversed =
-    (hasTag(verb, 'leave') && hasInflection(verb, 'toward')) ||
-    (hasTag(verb, 'arrive', 'buy', 'acquire') &&
-      hasInflection(verb, 'away') &&
-      !hasLemma(verb, '増える')) ||
-    ((hasTag(verb, 'give', 'divide', 'buy') ||
-      hasLemma(verb, 'もらう', '借りる', '摘む', '収穫する')) &&
-      !hasTag(verb, 'sell') &&
-      hasInflection(verb, 'passive') &&
-      (isGiven(term) || hasInflection(verb, 'past'))) ||
-    (hasLemma(verb, '上がる') &&
-      term.quantity.unit.isCounter &&
-      kind !== '点' &&
-      !containsLemma(sentence, 'から')) ||
-    (!isMoney(kind) &&
-      hasLemma(sentence[sentence.indexOf(verb!) + 1], 'あげる') &&
-      !hasTag(verb, 'give', 'divide'));
-  requireThat(!mayBeReversed, `the direction of "${verb?.surface}" is unknown`);
-}
-
 /** Returns 1 when `term` adds to the balance, -1 when it takes from it, and 0 when it is someone else's. */
 export function getSign(term: Term, timeline: Timeline): number {
   const {closer, terms, outsiders} = timeline;
@@ -366,7 +218,10 @@ export function getSign(term: Term, timeline: Timeline): number {
     ),
   ).slice(-1);
   requireThat(
-    foreignHolders.length === 0 ||
+    (foreignHolders.length === 0 &&
+      (!outsiders.includes(antecedent) ||
+        antecedent.clause !== term.clause ||
+        listWords(term.frame, 'item').length > 0)) ||
       namesOneHolder ||
       (antecedent?.clause.sentence === term.clause.sentence &&
         !outsiders.includes(antecedent)),
@@ -383,7 +238,7 @@ export function getSign(term: Term, timeline: Timeline): number {
   requireThat(
     !hasOtherSource ||
       hasRole(term, 'gain', 'cost') ||
-      hasTag(term.verb, 'put', 'give'),
+      hasTag(term.verb, 'put', 'give', 'move'),
     `"${term.token.surface}" is taken from something else`,
   );
   const isPooledTransfer =

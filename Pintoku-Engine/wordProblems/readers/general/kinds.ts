@@ -1,15 +1,15 @@
 import {
   ANIMAL_COUNTERS,
-  COUNTER_BY_NOUN,
   findUnit,
+  isCalendarUnit,
   isClassifier,
   NO_UNIT,
   PROPORTION_UNIT,
   type Unit,
 } from '../../lexicon/counters';
 import {requireOne} from '../../model/ReadingFailure';
-import {hasLemma, hasTag, isPerson, listLemmas} from '../../parsing/tokens';
-import type {Mention, Token} from '../../parsing/types';
+import {hasTag, isPerson, listLemmas} from '../../parsing/tokens';
+import type {Mention} from '../../parsing/types';
 import {
   findComparative,
   getDimension,
@@ -17,36 +17,22 @@ import {
   hasMarker,
   isAsked,
 } from '../mentions';
-import {countListedParties, type Rate} from './findRates';
+import type {Rate} from './findRates';
 import {listWords} from './frames';
+import {
+  DAYS_KIND,
+  GENERIC_COUNTER,
+  getNounKind,
+  isDailyDuration,
+  type KindedRate,
+  linkRates,
+  listDistinctKinds,
+  listNamedKinds,
+} from './linkRates';
 import {isMoney} from './terms';
-
-export interface KindedRate extends Rate {
-  kind: string;
-  denominatorKind: string;
-}
-
-/** The people listed by name before それぞれ, who are counted although no amount says how many. */
-export const PARTIES_KIND = 'parties';
-/** The groups of 「4個ずつ分けると何個あまりますか」, which the story never counts. */
-export const IMPLIED_COUNT_KIND = 'groups';
-const GENERIC_COUNTER = '個';
-
-const SECONDS_PER_HOUR = 3600;
-/** In 「1日に30分」 days count the minutes, so they are a kind of their own. */
-export const DAYS_KIND = 'days';
-
-function isDailyDuration({mention, denominator: {unit}}: Rate): boolean {
-  return getDimension(mention) === 'time' && unit?.dimension === 'time';
-}
 
 function isGeneric(unit: Unit): boolean {
   return unit === NO_UNIT || unit.symbol === GENERIC_COUNTER;
-}
-
-/** 箱 is one kind whether the story says 3箱 or 3つの箱. */
-export function getNounKind(noun: Token): string {
-  return isPerson(noun) ? '人' : (COUNTER_BY_NOUN[noun.lemma] ?? noun.lemma);
 }
 
 function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
@@ -68,7 +54,7 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
   }
   if (
     dimension === 'time' &&
-    amount.unit.size.gt(SECONDS_PER_HOUR) &&
+    isCalendarUnit(amount.unit) &&
     rates.some(isDailyDuration)
   ) {
     return DAYS_KIND;
@@ -203,10 +189,7 @@ function mergeClassifiers(kinds: Map<Mention, string>, rates: Rate[]): void {
   }
 }
 
-/**
- * Sorts the amounts into kinds that can be added, and finds the two kinds that
- * each rate connects. An unnamed denominator is the one kind that is left over.
- */
+/** Sorts the amounts into kinds that can be added, and links the kinds by `rates`. */
 export function assignKinds(
   mentions: Mention[],
   rates: Rate[],
@@ -222,16 +205,7 @@ export function assignKinds(
       !rates.some(rate => rate.mention === mention) &&
       kinds.get(mention) !== 'proportion',
   );
-  const listKinds = (list: Mention[]) => [
-    ...new Set(list.map(mention => kinds.get(mention)!)),
-  ];
-  const numeratorKinds = listKinds(rates.map(rate => rate.mention));
-  const listNamedKinds = ({denominator: {noun, unit}}: Rate) =>
-    [
-      unit?.isCounter === false ? unit.dimension : undefined,
-      noun && getNounKind(noun),
-      unit?.dimension,
-    ].filter(kind => kind !== undefined);
+  const listKinds = (list: Mention[]) => listDistinctKinds(list, kinds);
 
   // 「いくつ」 and 「どれだけ」 ask for the one kind that would otherwise be missing.
   for (const rate of rates.filter(
@@ -298,80 +272,5 @@ export function assignKinds(
     plain.forEach(mention => kinds.set(mention, GENERIC_COUNTER));
   }
 
-  const kindedRates: KindedRate[] = [];
-  for (const rate of rates) {
-    const kind = kinds.get(rate.mention)!;
-    const available = [...listKinds(plain), ...numeratorKinds].filter(
-      other => other !== kind,
-    );
-    const leftover = listKinds(plain).filter(
-      other =>
-        !numeratorKinds.includes(other) &&
-        !rates.flatMap(listNamedKinds).includes(other),
-    );
-    const local = listKinds(
-      plain.filter(mention => mention.clause === rate.mention.clause),
-    ).filter(other => leftover.includes(other));
-    const isMeasured = rate.denominator.unit?.isCounter === false;
-    const isCount = (other: string) =>
-      other === 'parts' ||
-      (findUnit(other)?.isCounter ?? !/^[a-z]/.test(other));
-    const asksOnlyRemainder =
-      rates.length === 1 &&
-      plain.length === 2 &&
-      hasTag(rate.mention.after[0], 'distributive') &&
-      hasLemma(question?.verb, 'あまる') &&
-      kinds.get(question) === kind;
-    // The 1つ of 「1つの棚に」 does not count eggs just because they are counted in 個 too.
-    const countsOtherThings = (named: string) =>
-      named === GENERIC_COUNTER &&
-      hasTag(rate.denominator.noun, 'container') &&
-      amounts.every(
-        mention =>
-          kinds.get(mention) !== named ||
-          (mention.item && !mention.isItemElided),
-      );
-    const isShared = (named: string) =>
-      rates.some(
-        other =>
-          named !== GENERIC_COUNTER &&
-          kinds.get(other.mention) !== kind &&
-          listNamedKinds(other).includes(named),
-      );
-    const denominatorKind =
-      (isDailyDuration(rate) ? DAYS_KIND : undefined) ??
-      listNamedKinds(rate).find(
-        named => available.includes(named) && !countsOtherThings(named),
-      ) ??
-      listNamedKinds(rate).find(isShared) ??
-      (isMeasured ? 'unlinked' : undefined) ??
-      kindedRates.find(
-        earlier =>
-          earlier.kind === kind &&
-          listNamedKinds(rate).length === 0 &&
-          local.length !== 1,
-      )?.denominatorKind ??
-      [
-        local,
-        leftover,
-        available.filter(
-          other =>
-            !numeratorKinds.includes(other) &&
-            listNamedKinds(rate).length === 0,
-        ),
-      ]
-        .map(list =>
-          list.filter(
-            other => isCount(other) || listNamedKinds(rate).length === 0,
-          ),
-        )
-        .find(list => list.length === 1)?.[0] ??
-      (hasMarker(rate.mention, 'each') && countListedParties(rate.mention) > 1
-        ? PARTIES_KIND
-        : asksOnlyRemainder
-          ? IMPLIED_COUNT_KIND
-          : 'unlinked');
-    kindedRates.push({...rate, kind, denominatorKind});
-  }
-  return {kinds, rates: kindedRates};
+  return {kinds, rates: linkRates(rates, kinds, plain)};
 }

@@ -5,6 +5,7 @@ import {
   hasValue,
   isAsked,
   isGiven,
+  listMentions,
   listUnitFacts,
 } from '../mentions';
 import {findRates} from './findRates';
@@ -132,12 +133,19 @@ export function listRedundantMentions(story: Story): Mention[] {
  */
 export function isMinimalStory(story: Story): boolean {
   const {mentions} = story;
+  const isPair = (mention: Mention) =>
+    mention.amount.unit.symbol === '人' &&
+    hasValue(mention, 2) &&
+    getParticle(mention) === 'で' &&
+    listMentions(story, '人').length === 1;
   const idle = [
     ...listRedundantMentions(story),
     ...findRates(mentions, story).map(rate => rate.unitMention),
   ];
   return (
-    mentions.filter(mention => isGiven(mention) && !idle.includes(mention))
-      .length <= 2
+    mentions.filter(
+      mention =>
+        isGiven(mention) && !idle.includes(mention) && !isPair(mention),
+    ).length <= 2
   );
 }

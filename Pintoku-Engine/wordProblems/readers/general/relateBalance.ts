@@ -1,3 +1,4 @@
+import {CATEGORY_TAGS} from '../../lexicon/things';
 import {buildSignedSum, type SignedTerm} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
@@ -7,14 +8,11 @@ import type {Slot, Story} from '../../parsing/types';
 import {getMeasureNoun} from '../labels';
 import {hasMarker, isNegated} from '../mentions';
 import {areDistinctItems, findConflict, listWords} from './frames';
-import {getSign, isGivenEverything} from './getSign';
-import {
-  checkCloserWords,
-  checkDisjoint,
-  checkLaterStates,
-  checkPooling,
-  checkRest,
-} from './proof/checkOperands';
+import {getSign} from './getSign';
+import {isGivenEverything} from './ledger';
+import {checkCloserWords, checkRest} from './proof/checkCloserWords';
+import {checkDisjoint} from './proof/checkDisjoint';
+import {checkLaterStates, checkPooling} from './proof/checkPooling';
 import {checkTimeline} from './proof/checkTimeline';
 import {isMinimalStory} from './redundantMentions';
 import {keepTerms, selectTerms} from './selectTerms';
@@ -66,24 +64,34 @@ function selectBalanceTerms(closer: Term, all: Term[], story: Story): Term[] {
   return ofItem.filter(term => !stocks.includes(term) || held.includes(term));
 }
 
-/** Nothing is taken from an amount of something else. */
-function checkRemovals(added: Term[], removed: Term[], story: Story): void {
-  const items = listWords(
-    added.flatMap(term => term.frame),
-    'item',
-  );
-  for (const {frame, token} of items.length > 0 &&
-  added[0].quantity.unit.isCounter
-    ? removed.filter(isChange)
+/** A change is of what the balance starts with. Only people may arrive under another name. */
+function checkChangedItems([first, ...others]: Term[], story: Story): void {
+  const openings = [
+    first,
+    ...others.filter(
+      term =>
+        hasRole(term, 'stock') ||
+        (term.role === first.role && isSameEvent(term.verb, first.verb)),
+    ),
+  ];
+  for (const term of first.quantity.unit.isCounter
+    ? others.filter(isChange)
     : []) {
-    const own = listWords(frame, 'item');
-    const isForeign = added.every(term =>
-      findConflict(term.frame, frame, ['item']),
+    const [item, opening] = [term, first].map(
+      ({frame}) => listWords(frame, 'item')[0],
     );
+    const isForeign =
+      openings.every(({frame}) => findConflict(frame, term.frame, ['item'])) &&
+      !(
+        hasRole(term, 'gain') &&
+        (term.kind === '人' ||
+          (item.tags[0] === opening.tags[0] && hasTag(item, ...CATEGORY_TAGS)))
+      );
     requireThat(
       !isForeign ||
-        (isMinimalStory(story) && !areDistinctItems(items[0], own[0], story)),
-      `"${token.surface}" removes another item`,
+        (isMinimalStory(story) &&
+          (hasRole(term, 'gain') || !areDistinctItems(opening, item, story))),
+      `"${term.token.surface}" changes another item`,
     );
   }
 }
@@ -101,6 +109,18 @@ function checkCloserEvent(closer: Term, added: Term[], removed: Term[]): void {
   requireThat(
     !closer.isDerived || !askedEvent,
     `the question is about "${askedEvent?.surface}", not the balance`,
+  );
+  const removal = listWords(closer.frame, 'event').find(
+    event =>
+      !hasInflection(event, 'negative') &&
+      removed.some(term => isSameEvent(event, term.verb)),
+  );
+  requireThat(
+    !removal ||
+      !isQuestion(closer) ||
+      hasRole(closer, 'remainder', 'shortage') ||
+      hasMarker(closer, 'later', 'further'),
+    `the question is about "${removal?.surface}", not the balance`,
   );
   if (
     closer.isDerived ||
@@ -174,9 +194,9 @@ export function relateBalance(
     !price,
     `"${price?.token.surface}" is a price, not money in hand`,
   );
-  checkTimeline(terms, closer);
+  checkTimeline(terms, closer, story);
   [added, removed].forEach(side => checkDisjoint(side, story));
-  checkRemovals(added, removed, story);
+  checkChangedItems(terms, story);
   checkPooling(closer, added, story);
   checkLaterStates(closer, terms, story);
   if (
@@ -191,6 +211,10 @@ export function relateBalance(
     checkCloserEvent(closer, added, removed);
   }
   const goal = terms.find(term => hasRole(term, 'goal'));
+  requireThat(
+    !goal || hasRole(closer, 'remainder', 'shortage'),
+    'a goal is not an amount in hand',
+  );
   const hasRemoval = terms.some(
     term => signs.get(term)! < 0 && terms[0] === goal,
   );

@@ -1,9 +1,8 @@
 import {Polynomial} from '../../../math/Polynomial';
 import {getUnit, NO_UNIT} from '../../lexicon/counters';
-import {buildProduct, buildSum} from '../../model/formula';
+import {buildSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import type {Meaning, Quantity, Relation} from '../../model/types';
 import {
   containsLemma,
   containsTag,
@@ -13,55 +12,26 @@ import {
   listLemmas,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
-import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
+import {getUnitNoun, qualifyNoun} from '../labels';
 import {findComparative, hasMarker, isAsked, isNegated} from '../mentions';
-import {getTermLabel} from './createTerm';
 import {countListedParties} from './findRates';
 import {listWords, subtractFrame} from './frames';
-import {IMPLIED_COUNT_KIND, type KindedRate, PARTIES_KIND} from './kinds';
-import {checkCount} from './proof/checkJoins';
+import {
+  DAYS_KIND,
+  IMPLIED_COUNT_KIND,
+  PARTIES_KIND,
+  type RateTerm,
+} from './linkRates';
+import {multiplyRate} from './multiplyRate';
+import {checkCount} from './proof/checkProduct';
 import {
   actsOnRemainder,
-  getRole,
   hasRole,
-  isChange,
   isCloser,
-  isMoney,
   isQuestion,
   type Role,
   type Term,
 } from './terms';
-
-export interface RateTerm extends KindedRate {
-  term: Term;
-}
-
-function getMeaning(
-  {kind, denominatorKind}: KindedRate,
-  count: Quantity,
-): Meaning {
-  if (
-    ['length', 'mile'].includes(kind) &&
-    denominatorKind === 'time' &&
-    count.unit.size.lte(3600)
-  ) {
-    return 'speed';
-  }
-  const isWholeCount =
-    count.unit.isCounter ||
-    ['parts', 'none'].includes(count.unit.dimension) ||
-    count.unit.size.gt(3600);
-  return isWholeCount ? 'groups' : 'perUnit';
-}
-
-function insertTerm(terms: Term[], term: Term): Term {
-  terms.splice(
-    terms.findLastIndex(other => other.token.offset <= term.token.offset) + 1,
-    0,
-    term,
-  );
-  return term;
-}
 
 /** Returns the role that the count of a rate has among several amounts of its kind. */
 function getCountRole(
@@ -183,167 +153,6 @@ function findOwnCount(
     : nearest[0];
 }
 
-/** 「全員がすわるには何きゃく」 needs one more; 「何束できますか」 leaves the rest. */
-function getQuotientRounding(
-  count: Term,
-  {tokens}: Story,
-): Relation['quotientRounding'] {
-  const {verb, clause} = count;
-  if (
-    hasTag(verb, 'need', 'cost', 'suffice') ||
-    containsTag(clause.sentence, 'finish') ||
-    hasInflection(verb, 'finishing', 'conditional') ||
-    clause.sentence.some(token => hasInflection(token, 'finishing'))
-  ) {
-    return 'up';
-  }
-  const coversAll = tokens.some(
-    (token, index) =>
-      hasLemma(token, '全部', '全員', 'みんな') &&
-      !containsLemma([tokens[index + 1]], 'で'),
-  );
-  if (coversAll) {
-    return 'up';
-  }
-  return hasTag(verb, 'result') ||
-    hasInflection(verb, 'potential', 'passive') ||
-    hasLemma(verb, 'とれる', '入る')
-    ? 'down'
-    : undefined;
-}
-
-function multiplyRate(
-  builder: ModelBuilder,
-  rate: RateTerm,
-  count: Term,
-  terms: Term[],
-): Term {
-  const {story} = builder;
-  const {term, kind} = rate;
-  const {unit} = term.quantity;
-  requireThat(
-    !hasTag(term.after[0], 'discount') &&
-      !(
-        hasRole(term, 'remainder') &&
-        rate.unitMention &&
-        rate.unitMention.clause !== term.clause
-      ),
-    `the rate "${term.token.surface}" is a discount or a remainder`,
-  );
-  requireThat(
-    !isMoney(count.kind) || rate.denominator.unit,
-    `the rate "${term.token.surface}" is not per unit of money`,
-  );
-  checkCount(rate, count, story);
-  const meaning = getMeaning(rate, count.quantity);
-  const perUnit = {
-    ...(rate.denominator.unit ?? count.quantity.unit),
-    dimension: count.quantity.unit.dimension,
-  };
-  const noun =
-    isMoney(kind) && getMeasureNoun(term, unit) === 'お金'
-      ? 'ねだん'
-      : getMeasureNoun(term, unit);
-  const perName =
-    perUnit.isCounter || meaning !== 'groups' || perUnit.dimension === 'time'
-      ? `1${perUnit.spelling}`
-      : '1つ';
-  term.quantity.perUnit = perUnit;
-  if (
-    (isQuestion(count) || (!count.isDerived && !isChange(count))) &&
-    count.quantity.unit.isCounter
-  ) {
-    const {symbol, spelling} = count.quantity.unit;
-    const name =
-      /^[箱袋皿束列組班]$/.test(symbol) &&
-      !hasTag(rate.denominator.noun, 'container')
-        ? spelling
-        : (
-            rate.denominator.noun ??
-            (count.isItemElided ? undefined : count.item)
-          )?.surface;
-    count.quantity.label = qualifyNoun(
-      symbol === '人' ? '' : name,
-      getUnitNoun(count.quantity.unit),
-    );
-  }
-  term.quantity.label =
-    meaning === 'speed'
-      ? '速さ'
-      : `${rate.unitMention?.token.surface ?? perName}${meaning === 'groups' ? '分' : 'あたり'}の ${noun}`;
-
-  // 「1個は80円です。3個買いました」: the event is in the clause of the count.
-  const event =
-    hasRole(term, 'stock', 'cost', 'final') &&
-    (isChange(count) || hasTag(count.verb, 'divide')) &&
-    !(hasRole(term, 'cost') && hasRole(count, 'activity', 'moved')) &&
-    !count.isDerived &&
-    !isAsked(count)
-      ? count
-      : term;
-  const goods =
-    term.isItemElided && !unit.isCounter && !count.isItemElided && count.item
-      ? count
-      : term;
-  const description = {
-    ...term,
-    item: goods.item,
-    descriptors: goods.descriptors,
-    token: event.token,
-    clause: event.clause,
-    verb: event.verb,
-    owner: event.owner,
-    before: [],
-    after: [],
-    isItemElided: false,
-  };
-  const eventRole = getRole(
-    {...description, amount: {...term.amount, status: 'given'}},
-    kind,
-    story,
-  );
-  const isSpent =
-    (hasTag(event.verb, 'divide') && !hasLemma(event.verb, '出し合う')) ||
-    eventRole === 'goal' ||
-    eventRole === 'final' ||
-    (eventRole === 'gain' &&
-      hasLemma(event.verb, '作る', '乗る', '並ぶ', '入る', 'とれる') &&
-      terms.some(
-        other =>
-          other.kind === kind && hasRole(other, 'remainder') && !isAsked(other),
-      ));
-  const role = isSpent ? 'loss' : eventRole;
-  const peers = terms.filter(other => other.kind === kind);
-  const quantity = builder.deriveQuantity(
-    meaning,
-    getTermLabel(description, role, unit, peers),
-    unit,
-    buildProduct(term.quantity, count.quantity),
-  );
-  if (isQuestion(count) && meaning === 'groups') {
-    builder.model.relations.at(-1)!.quotientRounding = getQuotientRounding(
-      count,
-      story,
-    );
-  }
-  return insertTerm(terms, {
-    ...description,
-    frame: [
-      ...term.frame.filter(({isInherited}) => !isInherited || event === term),
-      ...count.frame.filter(
-        ({slot, isInherited}) =>
-          (!isInherited || event === count) &&
-          (slot !== 'item' || !unit.isCounter),
-      ),
-    ],
-    role,
-    quantity,
-    sources: [term, ...count.sources],
-    isDerived: true,
-    isProduct: true,
-  });
-}
-
 /** 「120円のノートと60円のえんぴつを組にして」: rates with one count add up first. */
 function mergeRates(builder: ModelBuilder, rates: RateTerm[]): RateTerm {
   const [first] = rates;
@@ -361,8 +170,13 @@ function mergeRates(builder: ModelBuilder, rates: RateTerm[]): RateTerm {
     new Set(parts.map(isNamed)).size === 1,
     'the question is about only some of the rates',
   );
-  const quantities = rates.map(({term, denominator}) =>
-    Object.assign(term.quantity, {perUnit: denominator.unit}),
+  const quantities = rates.map(({term, denominator: {unit}, denominatorKind}) =>
+    Object.assign(term.quantity, {
+      perUnit:
+        unit && denominatorKind === DAYS_KIND
+          ? {...unit, dimension: DAYS_KIND}
+          : unit,
+    }),
   );
   const quantity = builder.deriveQuantity(
     'combine',
@@ -432,6 +246,8 @@ export function relateRates(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
   const canMerge =
+    (rates.every(rate => rate.denominator.unit?.symbol !== '人') ||
+      new Set(rates.map(rate => rate.unitMention)).size === 1) &&
     rates.every(
       ({term}) =>
         hasRole(term, 'stock', 'cost', rates[0].term.role) &&
@@ -464,6 +280,22 @@ export function relateRates(
       ...counts.filter(term => term !== count && hasRole(term, 'stock')),
     );
   } else if (counts.length > 1) {
+    // 「6個入りの箱が4箱と、空の箱が2箱」
+    const {clause, modified} = rates[0].mention;
+    requireThat(
+      [...clause.head, ...modified].length === 0 ||
+        !counts
+          .slice(1)
+          .some(
+            term =>
+              term.clause.sentence === clause.sentence &&
+              term.token.offset > rates[0].mention.token.offset &&
+              !term.isItemElided &&
+              term.item &&
+              term.item !== counts[0].item,
+          ),
+      'the rate may describe only the first count',
+    );
     const role = getCountRole(rates[0], counts, builder.story);
     counts
       .filter(term => !hasRole(term, 'subset'))

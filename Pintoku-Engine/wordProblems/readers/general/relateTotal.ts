@@ -1,22 +1,28 @@
 import {buildSignedSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
 import {hasInflection, hasLemma, hasTag} from '../../parsing/tokens';
 import type {Slot, Story, Token} from '../../parsing/types';
 import {findAttribute, getParticle, hasMarker, isGiven} from '../mentions';
-import {getStatedFrame, isAttested, listWords, subtractFrame} from './frames';
-import {isGivenEverything} from './getSign';
 import {
-  checkCloserWords,
-  checkDisjoint,
-  checkLaterStates,
-  checkPooling,
-} from './proof/checkOperands';
+  getStatedFrame,
+  isAttested,
+  listWords,
+  matchesFrame,
+  subtractFrame,
+} from './frames';
+import {isGivenEverything} from './ledger';
+import {checkCloserWords} from './proof/checkCloserWords';
+import {checkDisjoint} from './proof/checkDisjoint';
+import {checkLaterStates, checkPooling} from './proof/checkPooling';
 import {checkTense} from './proof/checkTimeline';
+import {isMinimalStory} from './redundantMentions';
 import {relateBalance} from './relateBalance';
 import {keepTerms, selectTerms} from './selectTerms';
 import {
   hasRole,
+  isAdditional,
   isChange,
   isJoint,
   isMoney,
@@ -155,8 +161,37 @@ function checkTotalEvent(closer: Term, terms: Term[], story: Story): void {
     'a capacity is added to an amount',
   );
   requireThat(
-    !hasMarker(closer, 'other') || closer.isDerived,
-    'another amount is not the total of the given ones',
+    closer.isDerived ||
+      !(
+        hasMarker(closer, 'other') ||
+        (closer.isUnmarked &&
+          isQuestion(closer) &&
+          (hasMarker(closer, 'initial', 'among') || isAdditional(closer)))
+      ),
+    `"${closer.token.surface}" is another amount, not the total of the given ones`,
+  );
+  requireThat(
+    [0, terms.length].includes(
+      terms.filter(term => hasRole(term, 'goal')).length,
+    ),
+    'a goal is added to an amount',
+  );
+  requireThat(
+    !terms
+      .slice(1)
+      .some(
+        term =>
+          isGiven(term) &&
+          isState(term) &&
+          hasMarker(term, 'initial', 'current') &&
+          (isMoney(term.kind) || hasMarker(term, 'current')),
+      ),
+    'an earlier or later value is added to another',
+  );
+  requireThat(
+    isGiven(closer) ||
+      new Set(terms.map(term => hasRole(term, 'subset'))).size === 1,
+    'a part is added to its whole',
   );
   const asked = terms.find(isQuestion);
   requireThat(
@@ -166,7 +201,10 @@ function checkTotalEvent(closer: Term, terms: Term[], story: Story): void {
       terms.every(
         term =>
           term === asked ||
-          subtractFrame(getStatedFrame(asked.frame), term.frame).length > 0,
+          subtractFrame(getStatedFrame(asked.frame), term.frame).some(
+            ({slot}) =>
+              slot !== 'measure' || listWords(term.frame, slot).length > 0,
+          ),
       ),
     'the asked part is not told apart from the given ones',
   );
@@ -178,6 +216,16 @@ function checkTotalEvent(closer: Term, terms: Term[], story: Story): void {
         !term.modified.length,
     ),
     'an overlap is not added',
+  );
+  const unknown = terms.find(
+    term =>
+      term.verb &&
+      isUnknownWord(term.verb) &&
+      !matchesFrame(term.verb, closer.frame),
+  );
+  requireThat(
+    !unknown || !closer.isUnmarked || !isLightVerb(verb) || isJoint(closer),
+    `the effect of "${unknown?.verb?.surface}" is unknown`,
   );
   const isHeld =
     hasMarker(closer, 'current', 'initial') || hasTag(verb, 'hold');
@@ -243,7 +291,16 @@ export function relateTotal(
   const terms = keepTerms(
     builder,
     all,
-    selectByEvent(closer, selectTerms(closer.frame, all, slots, story)),
+    selectByEvent(
+      closer,
+      selectTerms(
+        closer.frame,
+        all,
+        slots,
+        story,
+        isMinimalStory(story) && !closer.isUnmarked,
+      ),
+    ),
   );
   requireThat(terms.length >= 2, 'a total needs 2 terms');
   checkDisjoint(terms, story);

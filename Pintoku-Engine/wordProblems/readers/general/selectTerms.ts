@@ -105,7 +105,10 @@ function getSlotScope(term: Term, selection: Selection): Scope {
   const isNamed = (token: Token) => named.some(word => coversWord(word, token));
   for (const other of better) {
     const rivals = listWords(
-      subtractFrame(term.frame, other.frame),
+      subtractFrame(
+        term.frame,
+        other.frame.filter(word => slot !== 'item' || word.slot !== 'party'),
+      ),
       slot,
     ).filter(
       rival => !hasTag(rival, 'quality') || containsTag(named, 'quality'),
@@ -155,13 +158,14 @@ function getSlotScope(term: Term, selection: Selection): Scope {
 /**
  * Returns the terms that a closer with `frame` is about: asked for blue marbles,
  * it drops the red ones. Every term must be shown inside or outside in `slots`,
- * unless the story is minimal.
+ * unless `admitsUnknown`.
  */
 export function selectTerms(
   frame: Frame,
   terms: Term[],
   slots: Slot[],
   story: Story,
+  admitsUnknown = isMinimalStory(story),
 ): Term[] {
   const termWords = terms.flatMap(term => term.frame);
   const selections = slots.map(slot => ({
@@ -187,7 +191,7 @@ export function selectTerms(
     requireThat(
       scopes.includes('outside') ||
         !scopes.includes('unknown') ||
-        isMinimalStory(story),
+        admitsUnknown,
       `the ${slots[scopes.indexOf('unknown')]} of "${term.token.surface}" may not be the asked one`,
     );
     return !scopes.includes('outside');

@@ -2,10 +2,11 @@ import {listQuantities} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsTag} from '../../parsing/tokens';
+import {containsTag, hasLemma} from '../../parsing/tokens';
 import {formatPrintedAmount} from '../labels';
 import {isAsked, isGiven} from '../mentions';
-import {checkSameQuantity} from './proof/checkJoins';
+import {findConflict} from './frames';
+import {checkSameQuantity} from './proof/checkSameQuantity';
 import {keepTerms, selectTerms} from './selectTerms';
 import {
   actsOnRemainder,
@@ -15,7 +16,7 @@ import {
   isQuestion,
   type Term,
 } from './terms';
-import {isSameEvent} from './wordRelations';
+import {getCashDirection, isSameEvent} from './wordRelations';
 
 function requalify(quantity: Quantity, qualifier: string): void {
   quantity.label = `${qualifier}の ${quantity.label.split(' ').at(-1)}`;
@@ -85,6 +86,15 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
         ({slot}) => slot !== 'party' || !isDivision,
       ),
       builder.story,
+    );
+    requireThat(
+      !isMoney(first.kind) ||
+        !hasRole(product, 'cost', 'gain') ||
+        getCashDirection(first.verb) * getCashDirection(product.verb) >= 0 ||
+        findConflict(first.frame, product.frame, ['party']) ||
+        isDivision ||
+        hasLemma(product.verb, '作る'),
+      'money received is taken for money spent',
     );
     relation.result = first.quantity;
     if (first.isProduct) {

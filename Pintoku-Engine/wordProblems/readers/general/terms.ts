@@ -2,27 +2,14 @@ import type {Quantity} from '../../model/types';
 import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
-  containsTag,
   hasInflection,
   hasLemma,
   hasTag,
-  isEntity,
   isParticle,
   readPhraseAfter,
 } from '../../parsing/tokens';
-import type {Clause, Mention, Story, Token} from '../../parsing/types';
-import {
-  findAttribute,
-  findComparative,
-  findPreviousClause,
-  getParticle,
-  hasMarker,
-  isAsked,
-  isGiven,
-  isNegated,
-  listLeadingTokens,
-  listOwnTokens,
-} from '../mentions';
+import type {Clause, Mention, Token} from '../../parsing/types';
+import {hasMarker, isAsked} from '../mentions';
 
 /**
  * What an amount does in the account of its kind. `moved` (入れる, 取る) adds or
@@ -54,6 +41,8 @@ export interface Term extends Mention {
   sources: Mention[];
   /** True when another relation defines `quantity`. */
   isDerived?: boolean;
+  /** The quantity that a proportion makes this term a part of. */
+  whole?: Quantity;
   /** True for a total that no word marks as one. */
   isUnmarked?: boolean;
   /** True for a rate times its count. */
@@ -127,7 +116,7 @@ export function isConditional(clause: Clause | undefined): boolean {
   );
 }
 
-function isRemainderWord(token: Token): boolean {
+export function isRemainderWord(token: Token): boolean {
   return hasTag(token, 'remainder', 'remain');
 }
 
@@ -146,296 +135,37 @@ export function actsOnRemainder(tokens: Token[]): boolean {
   );
 }
 
-function isWholeOfSubset({after, modified}: Mention): boolean {
-  return containsTag(after.slice(0, modified.length + 2), 'among');
-}
-
-function isTotal(mention: Mention, story: Story): boolean {
-  const {clause, token} = mention;
-  const previous = findPreviousClause(mention, story);
-  const isTogether = clause.tokens.some(
-    (word, index) =>
-      word.offset < token.offset &&
-      isParticle(clause.tokens[index + 1], 'で') &&
-      (hasTag(word, 'everyone') || /^(?:ふたり|二人)$/.test(word.surface)),
-  );
-  return (
-    containsTag(listOwnTokens(mention), 'total', 'combine') ||
-    containsLemma(mention.before, '和') ||
-    (isTogether &&
-      !hasTag(mention.verb, 'divide') &&
-      (isAsked(mention) || !hasTag(mention.verb, 'consume'))) ||
-    (hasTag(previous?.predicate, 'combine') && isConditional(previous))
-  );
-}
-
-/** The amount that 「あと何個」 counts up to: 100個まで, 1000羽にするには, 55人乗れるバス. */
-function isLimit(mention: Mention, {mentions}: Story): boolean {
-  const {verb, after} = mention;
-  return (
-    isGiven(mention) &&
-    mentions.some(other => isAsked(other) && hasMarker(other, 'further')) &&
-    ((isParticle(after[0], 'まで') && !hasInflection(verb, 'past')) ||
-      (isParticle(after[0], 'に') && hasLemma(after[1], 'する')) ||
-      (mentions[0] === mention &&
-        (hasInflection(verb, 'potential') || hasMarker(mention, 'capacity')) &&
-        !hasInflection(verb, 'past')))
-  );
-}
-
-/** The role that words other than the verb's own meaning give. */
-function findMarkedRole(mention: Mention, story: Story): Role | undefined {
-  const {verb, before, modified, after} = mention;
-  if (
-    containsTag(listLeadingTokens(mention), 'difference') ||
-    hasTag(verb, 'differ')
-  ) {
-    return 'difference';
-  }
-  if (hasTag(verb, 'lack') || (hasTag(verb, 'suffice') && isNegated(mention))) {
-    return 'shortage';
-  }
-  if (
-    hasTag(verb, 'remain') ||
-    ([...before, ...modified, ...after.slice(0, 1)].some(isRemainderWord) &&
-      (!actsOnRemainder(before) || containsLemma(before, 'おつり')))
-  ) {
-    return 'remainder';
-  }
-  const furtherIndex = before.findLastIndex(token => hasTag(token, 'further'));
-  const isAfterwards =
-    before[furtherIndex + 1]?.kind === 'comma' ||
-    isParticle(before[furtherIndex + 1], 'に', 'の');
-  if (
-    furtherIndex >= 0 &&
-    !isAfterwards &&
-    (isAsked(mention) ||
-      getParticle(mention) === 'で' ||
-      hasTag(verb, 'exist', 'hold', 'need') ||
-      (isConditional(mention.clause) && !mention.clause.isQuestion))
-  ) {
-    return hasTag(verb, 'exist', 'hold') && !isConditional(mention.clause)
-      ? 'remainder'
-      : 'shortage';
-  }
-  if (isNegated(mention) && !isWholeOfSubset(mention)) {
-    return isAsked(mention) ? 'remainder' : 'subset';
-  }
-  if (
-    !isAsked(mention) &&
-    (hasTag(verb, 'need') || hasInflection(verb, 'obligation', 'desire')) &&
-    !hasTag(verb, 'buy', 'give', 'divide') &&
-    !(hasTag(verb, 'consume') && story.mentions[0] !== mention)
-  ) {
-    return 'goal';
-  }
-  if (isLimit(mention, story)) {
-    return 'goal';
-  }
-  // A tank that holds 80L is full at 80L.
-  if (
-    hasLemma(verb, '入る') &&
-    verb!.inflections.every(form => form === 'plain') &&
-    !isAsked(mention) &&
-    containsTag(story.tokens, 'full')
-  ) {
-    return 'final';
-  }
-  if (isTotal(mention, story)) {
-    return 'total';
-  }
-  const comparative = findComparative(mention);
-  if (
-    hasTag(verb, 'reduce') ||
-    hasTag(after[0], 'discount') ||
-    hasLemma(comparative, '安い')
-  ) {
-    return 'rebate';
-  }
-  if (comparative) {
-    return hasTag(comparative, 'more') ? 'gain' : 'loss';
-  }
-  const isOutcome =
-    hasTag(verb, 'copula') &&
-    !before.some(isEntity) &&
-    isConditional(findPreviousClause(mention, story));
-  // 「85円にふえました」 states the outcome, not the change.
-  const isReached =
-    ['に', 'まで'].includes(after[0]?.lemma) &&
-    containsLemma(
-      mention.clause.sentence,
-      '増える',
-      '増やす',
-      '減る',
-      '減らす',
-      '伸びる',
-      '縮む',
-      '上がる',
-      '下がる',
-      '増加する',
-      '減少する',
-      '成長する',
-    );
-  return hasTag(verb, 'become') || isOutcome || isReached ? 'final' : undefined;
-}
-
-function getMoneyRole(
-  mention: Mention,
-  {tokens, mentions}: Story,
-): Role | undefined {
-  const {verb, item, isItemElided, modified} = mention;
-  const hasGoods =
-    item !== undefined &&
-    !isItemElided &&
-    (!isCash(item) || isParticle(modified[0], 'の'));
-  if (
-    hasTag(verb, 'sell') ||
-    hasLemma(verb, '売れる') ||
-    hasLemma(findAttribute(mention), '利益', '収入')
-  ) {
-    return 'gain';
-  }
-  if (
-    hasLemma(verb, '出す', '出し合う') ||
-    (mentions.findLast(
-      other => !isAsked(other) && hasTag(other.verb, 'pay', 'give'),
-    ) === mention &&
-      containsLemma(tokens, 'おつり')) ||
-    ((!hasGoods ||
-      (mentions[0] === mention &&
-        ![...mention.before, ...modified].includes(item!) &&
-        !mention.clause.head.includes(item!))) &&
-      hasTag(verb, 'buy') &&
-      getParticle(mention) === 'で')
-  ) {
-    return 'stock';
-  }
-  const isPrice =
-    (hasGoods &&
-      (modified.includes(item) ||
-        getParticle(mention) === 'で' ||
-        !verb ||
-        hasTag(verb, 'copula'))) ||
-    hasLemma(findAttribute(mention), '値段', '代金', '費用', '料金');
-  return isPrice || hasTag(verb, 'buy', 'pay', 'cost') || hasLemma(verb, '使う')
-    ? 'cost'
-    : undefined;
-}
-
-function getVerbRole(mention: Mention, story: Story): Role {
-  const {verb, before, clause} = mention;
-  const whole = story.mentions.find(
-    ({token, amount}) =>
-      token.offset < mention.token.offset &&
-      amount.unit.dimension === mention.amount.unit.dimension &&
-      !amount.value?.equals(1),
-  );
-  // 「6本が当たりでした」 and 「2個はくさっていました」 describe some of an earlier amount.
-  const isDescribed =
-    whole !== undefined &&
-    ['は', 'が'].includes(getParticle(mention) ?? '') &&
-    mention.modified.length === 0 &&
-    (hasTag(verb, 'copula') ||
-      (hasInflection(verb, 'progressive') && hasTag(verb, 'leave')));
-  if (isDescribed) {
-    return 'subset';
-  }
-  const isAmong =
-    containsTag(before, 'among') ||
-    (whole !== undefined && getParticle(mention) === 'は' && !isAsked(mention));
-  // 「2Lのジュースを3dL飲む」 acts on part of the first amount.
-  const isActedOnInPart =
-    getParticle(mention) === 'を' &&
-    mention.modified.length > 0 &&
-    story.mentions.some(
-      other =>
-        other.clause === clause &&
-        other.token.offset > mention.token.offset &&
-        other.amount.unit.dimension === mention.amount.unit.dimension &&
-        other.modified.length === 0 &&
-        !other.before.some(
-          token =>
-            isEntity(token) && !hasTag(token, 'time', 'person', 'container'),
-        ) &&
-        !containsLemma(other.before, 'は', 'が'),
-    );
-  if (
-    isActedOnInPart ||
-    getParticle(mention) === 'から' ||
-    (getParticle(mention) === 'の' &&
-      mention.after.length === mention.modified.length + 1) ||
-    isWholeOfSubset(mention)
-  ) {
-    return 'stock';
-  }
-  if (
-    hasTag(verb, 'consume', 'leave', 'give', 'sell') ||
-    (hasTag(verb, 'divide') && whole && whole.clause !== clause)
-  ) {
-    return 'loss';
-  }
-  if (hasInflection(verb, 'away') && hasTag(verb, 'move', 'hold', 'take')) {
-    return 'loss';
-  }
-  if (isAmong) {
-    return 'subset';
-  }
-  if (
-    hasInflection(verb, 'toward') &&
-    hasTag(verb, 'move', 'hold', 'take', 'put')
-  ) {
-    return 'gain';
-  }
-  const isOngoing =
-    hasInflection(verb, 'progressive') && !hasTag(verb, 'progress');
-  // In 「96ページの本を読む」 the amount is the size of the whole book.
-  const isSize =
-    hasTag(verb, 'progress') &&
-    mention.modified.length > 0 &&
-    !hasInflection(verb, 'past');
-  if (
-    !verb ||
-    isOngoing ||
-    isSize ||
-    hasTag(
-      verb,
-      'exist',
-      'hold',
-      'copula',
-      'divide',
-      'observe',
-      'ask',
-      'stand',
-      'combine',
-    ) ||
-    (hasTag(verb, 'start', 'finish') && getParticle(mention) === 'で')
-  ) {
-    return hasLemma(verb, '咲く') && !isState ? 'gain' : 'stock';
-  }
-  if (hasTag(verb, 'acquire', 'buy', 'receive', 'arrive', 'add')) {
-    return 'gain';
-  }
-  if (hasTag(verb, 'put', 'take')) {
-    return getParticle(mention) === 'に' &&
-      !containsLemma(clause.tokens, 'ずつ')
-      ? 'stock'
-      : 'moved';
-  }
-  return 'activity';
-}
-
-export function getRole(mention: Mention, kind: string, story: Story): Role {
-  return (
-    findMarkedRole(mention, story) ??
-    (isMoney(kind) ? getMoneyRole(mention, story) : undefined) ??
-    getVerbRole(mention, story)
-  );
-}
-
 /** Compares two stated values; NaN when either is unknown. */
 export function compareValues(left: Term, right: Term): number {
   const [leftValue, rightValue] = [left, right].map(
     ({quantity: {value, unit}}) => value?.mul(unit.size),
   );
   return leftValue && rightValue ? leftValue.compare(rightValue) : NaN;
+}
+
+/** さらに, 別の and も present an amount as a new one. */
+export function isAdditional(term: Term): boolean {
+  return (
+    hasMarker(term, 'other', 'loose', 'further') ||
+    containsLemma(
+      [...term.before, ...term.after],
+      'さらに',
+      'また',
+      'もう',
+      'も',
+      'あとから',
+      'すでに',
+      '追加',
+    )
+  );
+}
+
+/** Inserts `term` into `terms` in story order. */
+export function insertTerm(terms: Term[], term: Term): Term {
+  terms.splice(
+    terms.findLastIndex(other => other.token.offset <= term.token.offset) + 1,
+    0,
+    term,
+  );
+  return term;
 }

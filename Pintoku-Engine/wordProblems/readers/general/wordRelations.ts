@@ -10,7 +10,17 @@ import {
 } from '../../parsing/tokens';
 import type {Token} from '../../parsing/types';
 
-const PUPIL_LEMMAS = ['子ども', '生徒', '児童', '学生', '小学生', '中学生'];
+const PUPIL_LEMMAS = [
+  '子ども',
+  '生徒',
+  '児童',
+  '学生',
+  '小学生',
+  '中学生',
+  '園児',
+  '幼児',
+  '赤ちゃん',
+];
 /** Words for people whom sex or age divides further. */
 const GROUP_LEMMAS = [
   ...PUPIL_LEMMAS,
@@ -34,6 +44,16 @@ const TIME_SERIES_PATTERNS = [
   /曜日$/, /^(?:[今昨明翌前初]日|最終日|おととい|あさって|\d+日目)$/, /^(?:[朝昼夜]|夕方|午[前後]|[朝昼夕]食|昼休み|放課後)$/,
   /週目?$/, /月$/, /年$|おととし/, /^[春夏秋冬]$/, /半$/, /^(?:行き|帰り)$/, /[^日週][目め]$/,
 ];
+
+/** Nouns whose kinds the lexicon does not list. */
+const BROAD_LEMMAS =
+  '鳥 小鳥 魚 虫 ぺっと 本 紙 おもちゃ 服 車 玉 木 いも ぺん 荷物 飲み物 料理 材料 道具 用品 消耗品 品物 商品 ぷれぜんと お土産 食事 家族'.split(
+    ' ',
+  );
+
+export function isBroadNoun(noun: Token): boolean {
+  return hasLemma(noun, ...BROAD_LEMMAS) || findCategory(noun) !== undefined;
+}
 
 function findCategory(noun: Token): Tag | undefined {
   return CATEGORY_TAGS.find(tag => THINGS[tag].startsWith(`${noun.lemma}|`));
@@ -76,40 +96,10 @@ export function isHypernym(
 
 /** True when the lexicon shows that no `left` is a `right`. */
 export function areDisjointNouns(left: Token, right: Token): boolean {
-  const isBroad = (noun: Token) =>
-    hasLemma(
-      noun,
-      '鳥',
-      '小鳥',
-      '魚',
-      '虫',
-      'ぺっと',
-      '本',
-      '紙',
-      'おもちゃ',
-      '服',
-      '車',
-      '玉',
-      '木',
-      'いも',
-      'ぺん',
-      '荷物',
-      '料理',
-      '材料',
-      '道具',
-      '用品',
-      '消耗品',
-      '品物',
-      '商品',
-      'ぷれぜんと',
-      'お土産',
-      '食事',
-      '家族',
-    );
   return (
     left.lemma !== right.lemma &&
     [left, right].every(noun => !isUnknownWord(noun)) &&
-    !([left, right].some(isBroad) && left.tags[0] === right.tags[0]) &&
+    !([left, right].some(isBroadNoun) && left.tags[0] === right.tags[0]) &&
     !left.lemma.endsWith(right.lemma) &&
     !right.lemma.endsWith(left.lemma) &&
     !isHypernym(left, right) &&
@@ -153,4 +143,12 @@ export function areComplements(left: Token[], right: Token[]): boolean {
 
 export function isQuality(token: Token): boolean {
   return token.kind === 'adjective' || hasTag(token, 'colour', 'denomination');
+}
+
+/** 1 for a verb by which money comes in, -1 for one by which it goes out, and 0 for any other. */
+export function getCashDirection(verb: Token | undefined): number {
+  return (
+    Number(hasTag(verb, 'acquire', 'sell')) -
+    Number(hasTag(verb, 'buy', 'pay') || hasLemma(verb, '使う'))
+  );
 }

@@ -1,6 +1,6 @@
 import type {Meaning, StoryModel} from '../../../model/types';
 import type {Story} from '../../../parsing/types';
-import type {RateTerm} from '../relateRates';
+import type {RateTerm} from '../linkRates';
 import type {Term} from '../terms';
 
 /** What the general reader made of a story, for the checks that it accounts for every word. */

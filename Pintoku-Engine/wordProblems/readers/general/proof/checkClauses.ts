@@ -1,8 +1,11 @@
 import type {Tag} from '../../../lexicon/lexicon';
 import {requireThat} from '../../../model/ReadingFailure';
+import {isLightVerb} from '../../../parsing/readFrames';
 import {
+  containsLemma,
   containsTag,
   hasInflection,
+  hasLemma,
   hasTag,
   isEntity,
   isPerson,
@@ -10,9 +13,9 @@ import {
 } from '../../../parsing/tokens';
 import type {Clause, Token} from '../../../parsing/types';
 import {listWords, matchesFrame} from '../frames';
-import {isGivenEverything} from '../getSign';
-import {dependsOnQuestion, isChange, isMoney} from '../terms';
-import {coversWord} from '../wordRelations';
+import {isGivenEverything} from '../ledger';
+import {dependsOnQuestion, isChange, isMoney, isQuestion} from '../terms';
+import {coversWord, isSameEvent} from '../wordRelations';
 import {hasMeaning, type Reading} from './Reading';
 
 // prettier-ignore
@@ -63,6 +66,13 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
       mention.token.offset > tokens[0].offset &&
       (matchesFrame(predicate!, mention.frame) || isGivenEverything(mention)),
   );
+  const isTimeReference = hasLemma(
+    clause.sentence[clause.sentence.indexOf(predicate!) + 1],
+    '前',
+    '後',
+    'あと',
+    'とき',
+  );
   const isAskedEvent = terms.some(
     term => dependsOnQuestion(term) && (isChange(term) || term.isProduct),
   );
@@ -79,6 +89,7 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
     ) ||
     isAnnouncement ||
     isAskedEvent ||
+    (isTimeReference && terms.some(({verb}) => isSameEvent(verb, predicate))) ||
     !concernsCountedItem(clause, reading)
   );
 }
@@ -86,6 +97,27 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
 /** In a sum or balance, no clause after the first amount may change the counted item by an amount that it leaves out. */
 export function checkClauses(reading: Reading): void {
   const {clauses, mentions} = reading.story;
+  // 「次の日も配りました」
+  const repetition = clauses.find(
+    ({tokens, predicate}) =>
+      !tokens.some(token => token.amount) &&
+      containsLemma(tokens, 'も', 'また') &&
+      reading.terms.some(
+        ({token, verb}) =>
+          token.offset < tokens[0].offset &&
+          !isLightVerb(verb) &&
+          isSameEvent(verb, predicate),
+      ) &&
+      !reading.terms.some(
+        term =>
+          isQuestion(term) &&
+          reading.model.relations.every(({result}) => result !== term.quantity),
+      ),
+  );
+  requireThat(
+    !repetition,
+    `the repeated event "${repetition?.predicate?.surface}" has no amount`,
+  );
   const event = clauses
     .slice(clauses.indexOf(mentions[0].clause))
     .find(

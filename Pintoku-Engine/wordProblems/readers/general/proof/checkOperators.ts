@@ -1,5 +1,5 @@
 import type {Tag} from '../../../lexicon/lexicon';
-import {listSignedTerms} from '../../../model/formula';
+import {listQuantities, listSignedTerms} from '../../../model/formula';
 import {requireThat} from '../../../model/ReadingFailure';
 import {
   containsLemma,
@@ -13,11 +13,10 @@ import {
 } from '../../../parsing/tokens';
 import type {Clause, Mention, Token} from '../../../parsing/types';
 import {findComparative, isAsked, isGiven} from '../../mentions';
-import {findPeriod} from '../findRates';
-import {PARTIES_KIND} from '../kinds';
-import type {RateTerm} from '../relateRates';
+import {findPeriod} from '../findDenominator';
+import {PARTIES_KIND, type RateTerm} from '../linkRates';
 import {hasRole, type Term} from '../terms';
-import {isSameEvent} from '../wordRelations';
+import {isSameEvent, isUnknownWord} from '../wordRelations';
 import {hasMeaning, type Reading} from './Reading';
 
 interface Occurrence {
@@ -96,8 +95,11 @@ const OPERATORS: Record<string, Operator> = {
     isConsumed: isCompared,
   },
   comparative: {
-    matches: ({token, following}) =>
-      hasTag(token, 'more', 'less', 'earlier', 'slower') &&
+    matches: ({token, previous, following}) =>
+      (hasTag(token, 'more', 'less', 'earlier', 'slower') ||
+        (token.kind === 'adjective' &&
+          isUnknownWord(token) &&
+          previous?.amount !== undefined)) &&
       following[0]?.kind !== 'noun',
     isConsumed: (occurrence, reading) =>
       isCompared(occurrence, reading) ||
@@ -185,7 +187,10 @@ const OPERATORS: Record<string, Operator> = {
     },
   },
   remainder: {
-    matches: ({token}) => hasTag(token, 'remainder', 'remain'),
+    matches: ({token, following}) =>
+      hasTag(token, 'remainder', 'remain') ||
+      (hasLemma(token, '他', 'その他') &&
+        isParticle(following[0], 'は', 'が', 'を')),
     isConsumed: (occurrence, {model, terms}) =>
       (model.relations.some(
         ({formula, result, meaning, quotientRounding}) =>
@@ -194,7 +199,8 @@ const OPERATORS: Record<string, Operator> = {
             !listSentenceTerms(occurrence, terms).some(
               term => term.quantity === result,
             ) &&
-            !model.targets.some(({quantity}) => quantity === result)) ||
+            !model.targets.some(({quantity}) => quantity === result) &&
+            listQuantities(formula).some(({value}) => !value)) ||
           (meaning !== 'compare' &&
             listSignedTerms(formula).some(({sign}) => sign < 0)),
       ) &&
@@ -209,8 +215,12 @@ const OPERATORS: Record<string, Operator> = {
   equality: {
     matches: ({token, following}) =>
       hasTag(token, 'same') && !isEntity(following[0]),
-    isConsumed: ({clause, previous}, reading) =>
-      (reading.rates.length > 0 && !isParticle(previous, 'と')) ||
+    isConsumed: ({clause, previous, following}, reading) =>
+      (reading.rates.length > 0 &&
+        !isParticle(previous, 'と') &&
+        (!isParticle(previous, 'も') || containsTag(clause.tokens, 'each')) &&
+        (!isParticle(following[0], 'だけ') ||
+          containsTag(following, 'divide', 'distributive'))) ||
       hasMeaning(reading, 'half') ||
       (clause.isQuestion && containsTag(clause.sentence, 'further')),
   },

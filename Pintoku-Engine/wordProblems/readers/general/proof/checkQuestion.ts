@@ -10,6 +10,7 @@ import {
   hasTag,
   isAttribute,
   isParticle,
+  isPerson,
   listLemmas,
 } from '../../../parsing/tokens';
 import type {Mention, Story} from '../../../parsing/types';
@@ -24,7 +25,8 @@ import {
 } from '../../mentions';
 import {countListedParties, type Rate} from '../findRates';
 import {getStatedFrame, isAttested, listWords} from '../frames';
-import {isUnknownWord} from '../wordRelations';
+import {isQuestion} from '../terms';
+import {isBroadNoun, isUnknownWord} from '../wordRelations';
 import {hasMeaning, type Reading} from './Reading';
 
 /** A story measures things; a question about bare numbers or an unknown noun belongs to another unit. */
@@ -81,6 +83,16 @@ function checkNewWords(question: Mention, reading: Reading): void {
       ['times', 'percent', 'half'].includes(meaning) &&
       listQuantities(formula)[0].mention?.token === question.token,
   );
+  const isResultOfNamedItems =
+    model.relations.some(
+      ({result}) => result.mention?.token === question.token,
+    ) &&
+    reading.terms.some(
+      term =>
+        isGiven(term) &&
+        term.kind === reading.terms.find(isQuestion)?.kind &&
+        listWords(term.frame, 'item').length > 0,
+    );
   const isChain =
     model.relations.length > 1 || hasMeaning(reading, 'percent', 'half');
   for (const {token, slot} of getStatedFrame(question.frame)) {
@@ -88,8 +100,17 @@ function checkNewWords(question: Mention, reading: Reading): void {
       hasTag(token, 'name') ||
       (hasLemma(token, '利益', '儲かる') &&
         listMentions(story, 'money', 'dollar').filter(isGiven).length +
-          reading.comparisons.length >
+          reading.comparisons.length +
+          Number(
+            !containsTag(story.tokens, 'sell') &&
+              !containsLemma(story.tokens, '売れる'),
+          ) >
           1) ||
+      (slot === 'item' &&
+        !isUnknownWord(token) &&
+        !isBroadNoun(token) &&
+        !isPerson(token) &&
+        isResultOfNamedItems) ||
       (slot === 'event' &&
         isBase &&
         hasInflection(token, 'past') &&

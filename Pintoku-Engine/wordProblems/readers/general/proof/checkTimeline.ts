@@ -5,15 +5,16 @@ import {
   hasLemma,
   hasTag,
 } from '../../../parsing/tokens';
-import type {Token} from '../../../parsing/types';
+import type {Story, Token} from '../../../parsing/types';
 import {hasMarker, isGiven, isNegated, listLeadingTokens} from '../../mentions';
-import {listWords, matchesFrame} from '../frames';
+import {isAttested, listWords, matchesFrame} from '../frames';
 import {
   dependsOnQuestion,
   hasRole,
   isChange,
   isMoney,
   isQuestion,
+  isState,
   type Term,
 } from '../terms';
 import {isSameEvent} from '../wordRelations';
@@ -51,7 +52,11 @@ function findTimeReference(term: Term, ...lemmas: string[]): Token | undefined {
 }
 
 /** The opening amount is from before every change. */
-function checkStart([first, ...others]: Term[], closer: Term): void {
+function checkStart(
+  [first, ...others]: Term[],
+  closer: Term,
+  story: Story,
+): void {
   const changes = [first, ...others].filter(
     term =>
       isChange(term) &&
@@ -62,6 +67,11 @@ function checkStart([first, ...others]: Term[], closer: Term): void {
     !isQuestion(first) ||
       changes.length === 0 ||
       (!hasMarker(first, 'current') &&
+        (isState(first) ||
+          isAttested(first.verb!, first.clause, story) ||
+          hasMarker(first, 'initial', 'total') ||
+          !isMoney(first.kind) ||
+          hasRole(first, 'stock')) &&
         !findTimeReference(first, 'あと', '後') &&
         !changes
           .slice(1)
@@ -174,8 +184,8 @@ export function checkTense(terms: Term[], closer: Term): void {
 }
 
 /** `terms` must be a start and the changes between it and `closer`. */
-export function checkTimeline(terms: Term[], closer: Term): void {
-  checkStart(terms, closer);
+export function checkTimeline(terms: Term[], closer: Term, story: Story): void {
+  checkStart(terms, closer, story);
   checkEnd(terms, closer);
   checkTense(terms, closer);
   terms.forEach((term, index) => {

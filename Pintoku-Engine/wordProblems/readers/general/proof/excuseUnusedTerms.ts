@@ -1,3 +1,4 @@
+import {isCalendarUnit} from '../../../lexicon/counters';
 import {listQuantities} from '../../../model/formula';
 import type {ModelBuilder} from '../../../model/ModelBuilder';
 import {hasLemma, hasTag} from '../../../parsing/tokens';
@@ -9,8 +10,7 @@ import {
   listWords,
   matchesFrame,
 } from '../frames';
-import {DAYS_KIND} from '../kinds';
-import type {RateTerm} from '../relateRates';
+import {DAYS_KIND, type RateTerm} from '../linkRates';
 import {TOTAL_SLOTS} from '../relateTotal';
 import {isChange, type Term} from '../terms';
 import type {Reading} from './Reading';
@@ -38,14 +38,10 @@ function isHeadcount(term: Term, {model, terms}: Reading): boolean {
 function isArticle(term: Term, {story}: Reading): boolean {
   return (
     hasValue(term, 1) &&
-    (term.amount.unit.isCounter ||
+    (!isCalendarUnit(term.amount.unit) ||
       !story.mentions.some(
         ({amount: {unit}}) =>
-          unit.symbol !== term.amount.unit.symbol &&
-          [unit, term.amount.unit].every(({dimension}) =>
-            ['time', 'months'].includes(dimension),
-          ) &&
-          (unit.size.gt(3600) || unit.dimension === 'months'),
+          unit.symbol !== term.amount.unit.symbol && isCalendarUnit(unit),
       ))
   );
 }

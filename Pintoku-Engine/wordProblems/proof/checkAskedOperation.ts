@@ -1,0 +1,54 @@
+import {isOperation, listSignedTerms} from '../model/formula';
+import {requireThat} from '../model/ReadingFailure';
+import type {Formula, Solution} from '../model/types';
+import {hasTag, listMarkedPhrases} from '../parsing/tokens';
+import {getDirection} from '../readers/general/comparisonPhrases';
+import {findComparative, isAsked} from '../readers/mentions';
+
+function containsSubtraction(formula: Formula): boolean {
+  return (
+    isOperation(formula) &&
+    (formula.operator === '-' ||
+      [formula.left, formula.right].some(containsSubtraction))
+  );
+}
+
+/** For every reader, a rest or a difference needs a subtraction, and a change is not the amount that it leads to. */
+export function checkAskedOperation({model, steps, algebra}: Solution): void {
+  const subtracts =
+    algebra !== undefined ||
+    steps.some(
+      ({formula, relation}) =>
+        containsSubtraction(formula) || relation.quotientRounding,
+    );
+  for (const question of model.story.mentions.filter(isAsked)) {
+    const comparative = findComparative(question);
+    const asksDifference =
+      hasTag(question.clause.predicate, 'remain', 'differ') ||
+      listMarkedPhrases(question.before, 'は').some(phrase =>
+        hasTag(phrase.at(-1), 'remainder', 'difference'),
+      );
+    requireThat(
+      !asksDifference ||
+        subtracts ||
+        model.relations.some(({meaning}) => meaning === 'half'),
+      'a rest or difference is asked, but nothing is subtracted',
+    );
+    const asksChange =
+      getDirection(question) !== 0 &&
+      !hasTag(comparative ?? question.after[0], 'discount', 'markup') &&
+      (question.after[0] === question.verb || comparative !== undefined);
+    const last = steps.at(-1);
+    const isOutcome =
+      last !== undefined &&
+      last.quantity.mention?.token === question.token &&
+      last.quantity === last.relation.result &&
+      ['change', 'function'].includes(last.relation.meaning) &&
+      listSignedTerms(last.formula).length > 1 &&
+      listSignedTerms(last.formula).every(({sign}) => sign > 0);
+    requireThat(
+      !asksChange || !isOutcome,
+      'a change is asked, but its outcome is solved',
+    );
+  }
+}
