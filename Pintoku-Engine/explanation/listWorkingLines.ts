@@ -1,23 +1,22 @@
 import {formatValue} from '../rules/wording/answers';
-import type {Explanation} from './types';
+import type {Answer, Explanation} from './types';
 
 const BLANK_PATTERN = /\\square|□/g;
 
-/** Fills the last blanks of `line` with one of `values` each, or its only blank with all of them. */
-function fillBlanks(line: string, values: string[]): string {
+/** Fills the last blanks of `line` with one value each, or its only blank with the whole answer. */
+function fillBlanks(line: string, {text, values}: Answer): string {
   const blankCount = line.match(BLANK_PATTERN)?.length ?? 0;
-  const fillers = blankCount === 1 ? [values] : values.map(value => [value]);
-  if (values.length === 0 || fillers.length > blankCount) {
+  const fillers =
+    blankCount === 1 && values.length > 1
+      ? [{latex: values.join(',\\ '), markup: text}]
+      : values.map(latex => ({latex, markup: formatValue(latex)}));
+  if (fillers.length > blankCount) {
     return line;
   }
   let fillerIndex = fillers.length - blankCount;
   return line.replace(BLANK_PATTERN, (blank, offset: number) => {
-    const filler: string[] | undefined = fillers[fillerIndex++];
     const isInMath = line.slice(0, offset).split('$').length % 2 === 0;
-    return (
-      (isInMath ? filler?.join(',\\ ') : filler?.map(formatValue).join('、')) ??
-      blank
-    );
+    return fillers[fillerIndex++]?.[isInMath ? 'latex' : 'markup'] ?? blank;
   });
 }
 
@@ -31,6 +30,6 @@ export function listWorkingLines({
     .map(slide => slide.body);
   return bodies.with(
     -1,
-    bodies.at(-1)!.replace(/.+$/, line => fillBlanks(line, blank.values)),
+    bodies.at(-1)!.replace(/.+$/, line => fillBlanks(line, blank)),
   );
 }

@@ -11,6 +11,8 @@ import {areExpressionsEqual} from '../verification/environments';
 
 type Diagnosis = Pick<Mistake, 'name' | 'hint'>;
 
+/** Without a printed operation, one wrong digit may as well come from a wrong expression. */
+const OPERATOR_PATTERN = /[-−+＋×÷]|\\(?:times|div|overline)/;
 const PLACE_NAMES = ['一', '十', '百', '千', '一万'];
 
 /** Returns the one place, counted from the ones, at which two integers of equal length differ. */
@@ -46,6 +48,7 @@ export function diagnoseValue(
   expectedLatex: string,
   inputValue: Expression,
   grade: Grade,
+  prompt: string,
 ): Diagnosis | undefined {
   const expectedValue = parseExpression(expectedLatex);
   if (!expectedValue) {
@@ -113,6 +116,7 @@ export function diagnoseValue(
   }
   if (
     placeIndex !== null &&
+    OPERATOR_PATTERN.test(prompt) &&
     grade !== 'E1' &&
     stripScale(expected).length > 1
   ) {

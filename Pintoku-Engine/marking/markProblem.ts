@@ -76,7 +76,7 @@ export function findMistake(
   return (
     typicalMistake ??
     (isSingleValue
-      ? diagnoseValue(answer.values[0], parts[0].value, grade)
+      ? diagnoseValue(answer.values[0], parts[0].value, grade, prompt)
       : undefined)
   );
 }
