@@ -39,6 +39,12 @@ test('a new family goes from sign-up and a photo to the narrated answer', async 
   await app.dragBy(page.getByTestId('crop-right-bottom'), 0, -0.42 * height);
   await app.pressButton('おくる');
 
+  // For a few operands the reader asks which reading is right.
+  const correctReading = app.getButton(new RegExp(`${left}＋${right}$`));
+  await expect(correctReading.or(lesson.frame)).toBeVisible();
+  if (await correctReading.isVisible()) {
+    await correctReading.click();
+  }
   await expect(lesson.badge).toHaveText('ヒント 1');
   await expect(lesson.slide.locator('rt').first()).toBeVisible();
   await app.waitUntilAudioPlays();
@@ -130,6 +136,10 @@ test('a send whose response is lost is repeated without a second explanation', a
   await expect(app.getButton('シャッター')).toBeEnabled();
   await app.expectAccessible();
   await app.pressButton('シャッター');
+  await expect(page.getByTestId('crop-photo')).not.toHaveCSS(
+    'border-top-width',
+    '0px',
+  );
   await app.pressButton('おくる');
   await expect(app.getText('ネットに つながらないよ')).toBeVisible();
   await app.pressButton('おくる');

@@ -18,6 +18,9 @@ test('narration follows the controls, the captions and quiet mode', async ({
   await expect(sentences).toHaveCount(narrationSegments.length);
 
   await test.step('it plays to the end by itself', async () => {
+    await lesson.audio.evaluateAll(elements =>
+      elements.forEach(audio => (audio.playbackRate = 8)),
+    );
     await expect(app.getButton('きく')).toBeVisible();
     await expect(lesson.audio).toHaveCount(0);
   });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  createBandSelection,
   createCropRequest,
   dragCorner,
   dragOnPhoto,
@@ -77,6 +78,20 @@ describe('createCropRequest', () => {
       {seed: 1, numRuns: 500},
     );
   });
+});
+
+describe('createBandSelection', () => {
+  it.each([
+    ['wider', {width: 400, height: 200}, 0.25],
+    ['taller', {width: 200, height: 400}, 0.375],
+  ])(
+    'selects the band of a photo that is %s than the preview',
+    (_name, photoSize, top) => {
+      expect(
+        createBandSelection(photoSize, {width: 100, height: 100}, 0.5),
+      ).toEqual({left: 0, right: 1, top, bottom: 1 - top});
+    },
+  );
 });
 
 describe('dragOnPhoto', () => {

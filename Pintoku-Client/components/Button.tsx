@@ -88,7 +88,7 @@ const Button = ({
       )}
       <RubyText
         size={fill ? 'label' : 'body'}
-        maxFontScale={fill && maxFontScales.label}
+        maxFontScale={maxFontScales.label}
         color={text}
         isBold
         isCentered

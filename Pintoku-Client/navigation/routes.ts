@@ -1,6 +1,7 @@
 import type {ChildProfile, Unit} from '@pintoku/common';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Photo} from '../services/imageEditor/ImageEditor';
+import type {Selection} from '../utils/cropGeometry';
 
 /** Screens behind the parent gate, with the parameters that they take beside `parentToken`. */
 type ParentRoutes = {
@@ -28,7 +29,7 @@ export type Routes = {
   ChildProfile: undefined;
   Home: undefined;
   Camera: undefined;
-  Crop: {photo: Photo};
+  Crop: {photo: Photo; initialSelection: Selection};
   Generating: {
     explanationId: string;
     destination?: 'Player' | 'SimilarProblems';

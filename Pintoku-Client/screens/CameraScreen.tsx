@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Button from '../components/Button';
 import Icon from '../components/Icon';
 import IconBadge from '../components/IconBadge';
@@ -10,14 +10,22 @@ import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
 import {StateView} from '../components/StateView';
 import Touchable from '../components/Touchable';
-import {radii, spacing} from '../config/theme';
+import {maxFontScales, radii, spacing} from '../config/theme';
 import {useCameraAccess} from '../hooks/useCameraAccess';
 import {useText} from '../hooks/useText';
 import {createStyles, useTheme} from '../hooks/useTheme';
 import type {RouteProps} from '../navigation/routes';
 import type {CameraHandle} from '../services/camera/CameraService';
+import {
+  createBandSelection,
+  FULL_SELECTION,
+  type Size,
+} from '../utils/cropGeometry';
 import {useServices} from './Contexts/ServicesContext';
 
+/** Of the preview's height. Crop starts a little outside the guide, since a hand moves at the shutter. */
+const GUIDE_HEIGHT_RATIO = 0.56;
+const SELECTION_HEIGHT_RATIO = 0.64;
 const GUIDE_CORNERS = [
   {top: 0, left: 0},
   {top: 0, right: 0, transform: [{rotate: '90deg'}]},
@@ -34,6 +42,7 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
   const {access, requestAccess, reportFailure} = useCameraAccess();
   const cameraRef = useRef<CameraHandle>(null);
   const [isPreviewReady, setIsPreviewReady] = useState(false);
+  const [previewSize, setPreviewSize] = useState<Size>();
 
   const photoImport = useMutation({
     async mutationFn(source: 'camera' | 'library') {
@@ -47,7 +56,13 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
         .normalizePhoto(uri)
         .finally(() => files.removeTemporaryFile(uri));
       if (navigation.isFocused()) {
-        navigation.replace('Crop', {photo});
+        navigation.replace('Crop', {
+          photo,
+          initialSelection:
+            source === 'camera' && previewSize
+              ? createBandSelection(photo, previewSize, SELECTION_HEIGHT_RATIO)
+              : FULL_SELECTION,
+        });
       } else {
         await files.removeTemporaryFile(photo.uri);
       }
@@ -87,7 +102,11 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
   const controls = (
     <>
       {importFailure || (
-        <RubyText size={15} color="onStrong" isCentered>
+        <RubyText
+          size={15}
+          maxFontScale={maxFontScales.label}
+          color="onStrong"
+          isCentered>
           {t('hint')}
         </RubyText>
       )}
@@ -136,10 +155,14 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
           onError={reportFailure}
         />
       )}
-      <View style={styles.guide}>
-        {GUIDE_CORNERS.map((position, index) => (
-          <View key={index} style={[styles.guideCorner, position]} />
-        ))}
+      <View
+        onLayout={({nativeEvent}) => setPreviewSize(nativeEvent.layout)}
+        style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={styles.guide}>
+          {GUIDE_CORNERS.map((position, index) => (
+            <View key={index} style={[styles.guideCorner, position]} />
+          ))}
+        </View>
       </View>
     </Screen>
   );
@@ -148,14 +171,8 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
 export default CameraScreen;
 
 const useStyles = createStyles(colors => ({
-  guide: {
-    position: 'absolute',
-    top: '22%',
-    bottom: '22%',
-    left: spacing.xl,
-    right: spacing.xl,
-    pointerEvents: 'none',
-  },
+  overlay: {justifyContent: 'center', pointerEvents: 'none'},
+  guide: {height: `${GUIDE_HEIGHT_RATIO * 100}%`, marginHorizontal: spacing.xl},
   guideCorner: {
     position: 'absolute',
     width: 40,

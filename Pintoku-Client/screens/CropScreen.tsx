@@ -9,13 +9,13 @@ import GenerationSteps from '../components/generation/GenerationSteps';
 import {layout} from '../components/layout';
 import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
+import {maxFontScales} from '../config/theme';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useSendCrop} from '../hooks/useSendCrop';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
 import {
   createCropRequest,
-  FULL_SELECTION,
   getNextRotation,
   rotateSelection,
   type Rotation,
@@ -27,8 +27,8 @@ const CropScreen = ({navigation, route}: RouteProps<'Crop'>) => {
   const tGenerating = useText('generating');
   const {files} = useServices();
   const isOnline = useIsOnline();
-  const {photo} = route.params;
-  const selection = useSharedValue(FULL_SELECTION);
+  const {photo, initialSelection} = route.params;
+  const selection = useSharedValue(initialSelection);
   const [rotation, setRotation] = useState<Rotation>(0);
   const {sendCrop, isPending, isUploading, error} = useSendCrop(photo);
 
@@ -57,7 +57,11 @@ const CropScreen = ({navigation, route}: RouteProps<'Crop'>) => {
       {error && !hasErrorCode(error, 'QUOTA_EXCEEDED') ? (
         <ErrorNotice error={error} />
       ) : (
-        <RubyText size={15} color="onStrong" isCentered>
+        <RubyText
+          size={15}
+          maxFontScale={maxFontScales.label}
+          color="onStrong"
+          isCentered>
           {t('hint')}
         </RubyText>
       )}

@@ -27,6 +27,17 @@ export type Corner = ['left' | 'right', 'top' | 'bottom'];
 
 export const FULL_SELECTION: Selection = {left: 0, top: 0, right: 1, bottom: 1};
 
+/** The full-width band of the photo that a preview, which the photo covers, showed in the middle `heightRatio` of its height. */
+export function createBandSelection(
+  photoSize: Size,
+  previewSize: Size,
+  heightRatio: number,
+): Selection {
+  const visibleHeight = fitSize(previewSize, photoSize).height;
+  const top = (1 - (heightRatio * visibleHeight) / photoSize.height) / 2;
+  return {...FULL_SELECTION, top, bottom: 1 - top};
+}
+
 function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);

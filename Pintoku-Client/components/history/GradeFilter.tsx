@@ -57,7 +57,7 @@ const useStyles = createStyles(colors => ({
   chip: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 13,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.border,

@@ -1,4 +1,4 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {PixelRatio, StyleSheet, Text, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {fonts} from '../../config/theme';
 import type {MathNode} from './mathNodes';
@@ -12,6 +12,10 @@ export interface Font {
 
 /** Splits before each operator, so that a long expression can wrap. */
 const TERM_PATTERN = /.[^＋−×÷＝]*/gu;
+
+const VARIABLE_SCALE = 1.12;
+/** In em. A centred line of the italic font has its baseline this far above the text font's, where 2x looks like a power. */
+const VARIABLE_BASELINE_OFFSET = 0.16;
 
 export function scaleFont(font: Font, scale: number): Font {
   const fontSize = font.fontSize * scale;
@@ -29,7 +33,18 @@ const MathElement = ({node, font}: {node: MathNode; font: Font}) => {
       ));
     case 'variable':
       return (
-        <Text style={[font, styles.variable, {fontSize: font.fontSize * 1.12}]}>
+        <Text
+          style={[
+            font,
+            styles.variable,
+            {
+              fontSize: font.fontSize * VARIABLE_SCALE,
+              top:
+                font.fontSize *
+                PixelRatio.getFontScale() *
+                VARIABLE_BASELINE_OFFSET,
+            },
+          ]}>
           {node.text}
         </Text>
       );

@@ -24,7 +24,7 @@
   align-items: center;
   gap: 8px;
   min-height: 3.6rem;
-  padding: 4px 12px;
+  padding-inline: 12px;
 }
 .field[data-editable='true'] {
   border-color: var(--secondaryStrong);
@@ -39,6 +39,8 @@
 .fieldValue {
   flex: 1;
   min-width: 0;
+  /* Holds the cursor's overhang, which would scroll a root's bar out of view. */
+  padding-block: 0.2em;
   overflow: auto hidden;
   font-size: 1.6rem;
   font-weight: 700;

@@ -98,6 +98,11 @@
     flex-wrap: nowrap;
   }
 }
+@media (max-height: 240px) {
+  .suggestions {
+    display: none;
+  }
+}
 .suggestions button {
   flex: none;
   max-width: 100%;
