@@ -143,3 +143,13 @@ export function replaceQuantities(
     formula: replaceIn(relation.formula),
   };
 }
+
+/** The two sides of `relation`. A root is removed by squaring both. */
+export function listEquationSides({
+  formula,
+  result,
+}: Relation): [Formula, Formula] {
+  return isOperation(formula) && formula.operator === 'root'
+    ? [formula.left, buildSquare(result)]
+    : [formula, result];
+}

@@ -8,8 +8,7 @@ import {
 import {checkPlausibility} from './checkPlausibility';
 import {writeAlgebra} from './evaluateFormula';
 import {
-  buildSquare,
-  isOperation,
+  listEquationSides,
   listQuantities,
   listRelatedQuantities,
 } from './formula';
@@ -56,12 +55,9 @@ function writeEquation(relation: Relation, expressions: Expressions) {
       .sub(terms[2].value.mul(terms[3].value));
     return {relation, difference, latex: `${a}:${b}=${c}:${d}`};
   }
-  const {formula, result} = relation;
-  const [left, right] = (
-    isOperation(formula) && formula.operator === 'root'
-      ? [formula.left, buildSquare(result)]
-      : [formula, result]
-  ).map(side => writeAlgebra(side, quantity => expressions.get(quantity)!));
+  const [left, right] = listEquationSides(relation).map(side =>
+    writeAlgebra(side, quantity => expressions.get(quantity)!),
+  );
   const difference = left.value.sub(right.value);
   const sides = right.value.letters.length > 0 ? [right, left] : [left, right];
   return {relation, difference, latex: sides.map(side => side.latex).join('=')};

@@ -61,7 +61,7 @@ export function joinName(words: Token[]): string {
     : name;
 }
 
-function isAdjectival(name: string): boolean {
+export function isAdjectival(name: string): boolean {
   return /(?:[赤青白黒色長短高低古良悪重軽太細]|あか|あお|しろ|くろ|いろ|大き|おおき|小さ|ちいさ|新し|なが|みじか)い$|[きさ]な$/.test(
     name,
   );

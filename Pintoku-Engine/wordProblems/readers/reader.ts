@@ -10,6 +10,8 @@ export interface StoryReader {
   handledWords?: RegExp;
   /** Matches the words that this reader models. Every other word of the story must then be neutral. */
   vocabulary?: RegExp;
+  /** Matches the words by which a question may name a target, besides the target's own name. */
+  questionWords?: RegExp;
   isApplicable(story: Story): boolean;
   /** Throws ReadingFailure when the story does not fit. */
   buildModel(builder: ModelBuilder): void;

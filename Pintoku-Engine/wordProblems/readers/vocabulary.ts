@@ -46,12 +46,26 @@ function isNeutral(token: Token): boolean {
     : !isParticle(token, ...RELATING_PARTICLES) && token.kind !== 'equation';
 }
 
+const THING_NAME_PATTERN =
+  /(?:形をした|の形の)([^。,\dのがを]{1,8}(?:の[ァ-ー]+)?)(?=があ|を|の)|[形体柱錐球]の([^。,\dのがを]{1,8})があ/;
+
+/** Each mention of the thing that has a figure's shape. Its name is opaque, however the analyzer splits it. */
+function listThingNames(text: string): {index: number; text: string}[] {
+  const name = THING_NAME_PATTERN.exec(text)?.slice(1).find(Boolean);
+  const matches =
+    name && /^[ぁ-ー一-鿿]+$/.test(name)
+      ? text.matchAll(new RegExp(`(?:[こそ]の|した)?${name}`, 'g'))
+      : [];
+  return Array.from(matches, ({0: phrase, index}) => ({index, text: phrase}));
+}
+
 /** Returns `story` without the words that `vocabulary` matches. A negation counts only where it is matched too. */
 export function omitVocabulary(story: Story, vocabulary: RegExp): Story {
   const phrases = Array.from(story.text.matchAll(vocabulary)).flatMap(
     ({index, groups}) =>
       Object.values(groups!).flatMap(text => (text ? {index, text} : [])),
   );
+  phrases.push(...listThingNames(story.text));
   const listPhrasesAt = (offset: number) =>
     phrases.filter(
       ({index, text}) => offset >= index && offset < index + text.length,
@@ -91,10 +105,10 @@ export function checkResidue(
     token =>
       !isNeutral(token) &&
       !(hasTag(token, ...handledTags) && !hasInflection(token, 'negative')) &&
-      !setting.includes(token) &&
-      (token.kind === 'particle' ||
-        hasInflection(token, 'negative') ||
-        !containsLemma(setting, token.lemma)),
+      (token.kind === 'particle'
+        ? !setting.includes(token)
+        : hasInflection(token, 'negative') ||
+          !containsLemma(setting, token.lemma)),
   );
   requireThat(
     !unread,

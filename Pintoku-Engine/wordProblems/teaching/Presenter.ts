@@ -71,6 +71,13 @@ export class Presenter {
     );
   }
 
+  /** A value with its name, for a sentence that is read without the figure: 「はじめの 数」の 8こ. */
+  formatNamedValue(formula: Formula): string {
+    return isQuantity(formula) && hasName(formula)
+      ? `「${formula.label}」の ${this.formatValue(formula)}`
+      : this.formatValue(formula);
+  }
+
   /** The value as the story prints it. */
   formatGiven(quantity: Quantity): string {
     return quantity.mention
@@ -91,29 +98,52 @@ export class Presenter {
   }
 }
 
+/** False for a bare number of a puzzle or a printed function. */
+export function hasName({label}: Quantity): boolean {
+  return /[^-\d$.\\{}a-z倍]/.test(label);
+}
+
 export function getLabel(formula: Formula): string {
   return isQuantity(formula) ? formula.label : formatWordFormula(formula);
 }
 
 /** ことばの式: 「1こ分の ねだん×買った 数」. */
-export function formatWordFormula(formula: Formula): string {
+export function formatWordFormula(
+  formula: Formula,
+  showsGivens = false,
+): string {
+  if (typeof formula === 'number') {
+    return `${formula}`;
+  }
   if (!isOperation(formula)) {
-    return isQuantity(formula) ? formula.label : `${formula}`;
+    const {label, value, mention, unit} = formula;
+    const isInlined =
+      label === '倍' ||
+      (showsGivens && (unit.isCounter || /^(?:ちがい|差|年数)$/.test(label)));
+    return isInlined && value && mention?.amount.latex
+      ? `$${mention.amount.latex}$`
+      : label;
   }
   const {operator, left, right} = formula;
-  if (operator === 'power' || operator === 'root') {
-    const operand = isOperation(left)
-      ? `（${formatWordFormula(left)}）`
-      : formatWordFormula(left);
-    return operator === 'power' ? `${operand}²` : `√${operand}`;
-  }
-  const formatSide = (side: Formula) => {
-    const isSum = isOperation(side) && '+-'.includes(side.operator);
-    return isSum && (side === right || '×÷'.includes(operator))
-      ? `（${formatWordFormula(side)}）`
-      : formatWordFormula(side);
+  const formatSide = (side: Formula, needsBrackets: boolean) => {
+    const words = formatWordFormula(side, showsGivens);
+    return needsBrackets ? `（${words}）` : words;
   };
-  return formatSide(left) + OPERATOR_SIGNS[operator] + formatSide(right);
+  if (operator === 'power' || operator === 'root') {
+    const operand = formatSide(left, isOperation(left));
+    return operator === 'power'
+      ? `${operand}²`
+      : typeof left === 'number'
+        ? `$\\sqrt{${left}}$`
+        : `${operand}の 平方根`;
+  }
+  const hasOperator = (side: Formula, operators: string) =>
+    isOperation(side) && operators.includes(side.operator);
+  return (
+    formatSide(left, '×÷'.includes(operator) && hasOperator(left, '+-')) +
+    OPERATOR_SIGNS[operator] +
+    formatSide(right, hasOperator(right, operator === '÷' ? '+-×÷' : '+-'))
+  );
 }
 
 export function getOperationName(formula: Formula): string {

@@ -1,146 +1,23 @@
-import {isEarlyGrade} from '@pintoku/common';
 import type {ExplanationDraft} from '../../explanation/types';
 import {listIntegers} from '../../math/integers';
-import {
-  buildProduct,
-  buildQuotient,
-  isolateQuantity,
-  isOperation,
-  listQuantities,
-} from '../model/formula';
-import {catchFailure, ReadingFailure} from '../model/ReadingFailure';
-import type {Formula, Step} from '../model/types';
-import {containsTag} from '../parsing/tokens';
-import {findComparative} from '../readers/mentions';
+import {listQuantities} from '../model/formula';
+import {buildConclusion} from './buildConclusion';
+import {buildHintDiagram} from './diagrams/stepDiagram';
 import {buildMoveSlides, listFinishingMoves} from './finishingMoves';
 import {listMistakes} from './listMistakes';
-import {getLabel, type Presenter} from './Presenter';
+import type {Presenter} from './Presenter';
 import {
   buildFactsHint,
   buildPreparationSteps,
   fitBody,
+  formatConversion,
   listConvertedGivens,
 } from './slideParts';
-import {
-  buildStepDiagram,
-  formatStepExpression,
-  formatStepStatement,
-  hasExpression,
-  listStepMoves,
-} from './stepMoves';
+import {listStepMoves} from './stepMoves';
 import {buildStoryAnswer} from './storyAnswer';
 import {describeAlternative} from './wording/describeAlternative';
+import {listSimplerExplanations} from './wording/describeSimply';
 import {describeStep} from './wording/describeStep';
-
-/** たしかめ: the answer goes back into the story, or the last operation is undone. */
-function formatCheck(presenter: Presenter, step: Step): string {
-  const {relation, quantity, formula, division} = step;
-  const formatEquality = (left: Formula, right: Formula) =>
-    `$${presenter.write(left).latex}=${presenter.write(right).latex}$`;
-  const operands = listQuantities(formula);
-  const {value} = presenter.write(quantity);
-  if (value.letters.length > 0) {
-    return `$${value.letters[0]}$に かんたんな 数を 入れて、お話に 合うか 見よう。`;
-  }
-  if (
-    presenter.solution.model.story.directions.rounding ||
-    !isOperation(formula)
-  ) {
-    return '図と くらべて、大きさが 合って いるか 見よう。';
-  }
-  if (division) {
-    return `$${presenter.write(formula.right).latex}×${division.quotient}+${division.remainder}=${presenter.write(formula.left).latex}$`;
-  }
-  if (relation.meaning === 'clock') {
-    return '時計の はりを ぎゃくに 動かそう。';
-  }
-  if (!hasExpression(step)) {
-    return operands
-      .map(operand =>
-        formula.operator === 'lcm'
-          ? buildQuotient(quantity, operand)
-          : buildQuotient(operand, quantity),
-      )
-      .map(
-        quotient =>
-          `$${presenter.write(quotient).latex}=${presenter.write(quotient).value}$`,
-      )
-      .join('、');
-  }
-  if (quantity !== relation.result) {
-    return formatEquality(relation.formula, relation.result);
-  }
-  if (formula.operator === '×' && isEarlyGrade(presenter.grade)) {
-    return presenter.grade === 'E1'
-      ? '図の ○を 数えよう。'
-      : formatEquality(buildProduct(formula.right, formula.left), quantity);
-  }
-  const undone = operands.find(
-    operand => operands.indexOf(operand) === operands.lastIndexOf(operand),
-  );
-  const check = catchFailure(() =>
-    undone
-      ? formatEquality(isolateQuantity(undone, formula, quantity), undone)
-      : formatEquality(buildQuotient(quantity, formula.right), formula.left),
-  );
-  return check instanceof ReadingFailure ? 'お話を もう 一度 読もう。' : check;
-}
-
-/** 「どちらが何こ多い」 is answered with the name too. */
-function formatResult({solution}: Presenter, answerText: string): string {
-  const {formula} = solution.steps.at(-1)!;
-  const question = solution.model.targets[0].quantity.mention;
-  const comparative = question && findComparative(question);
-  if (
-    !comparative ||
-    !containsTag(question.clause.tokens, 'which') ||
-    !isOperation(formula)
-  ) {
-    return answerText;
-  }
-  const winner = getLabel(
-    containsTag([comparative], 'more') ? formula.left : formula.right,
-  );
-  return `${winner.replace(/の [^ ]+$/, '')}が ${answerText} ${comparative.surface.replace(/(?:い|く|かった).{0,2}$/, 'い')}`;
-}
-
-function buildConclusion(
-  presenter: Presenter,
-  answerText: string,
-  takeaway: string,
-): ExplanationDraft['conclusion'] {
-  const {steps, model} = presenter.solution;
-  const written = steps.filter(hasExpression);
-  const isRounded = model.story.directions.rounding?.roundsOperands === false;
-  const statements = written.flatMap(step => [
-    isRounded && step === written.at(-1)
-      ? `$${formatStepExpression(presenter, step)}$`
-      : formatStepStatement(presenter, step),
-    ...(step.division && step.relation.quotientRounding === 'up'
-      ? [
-          `$${step.division.quotient}+1=${presenter.write(step.quantity).latex}$`,
-        ]
-      : []),
-  ]);
-  const full = {
-    expression: statements.join('\n') || undefined,
-    result: formatResult(presenter, answerText),
-    check: formatCheck(presenter, steps.at(-1)!),
-    takeaway,
-  };
-  const variants = [
-    full,
-    {...full, takeaway: '図で 考えよう。'},
-    {...full, takeaway: '図で 考えよう。', expression: statements.at(-1)},
-  ];
-  const bodies = variants.map(
-    variant => `しき：こたえ：たしかめ：${Object.values(variant).join('')}`,
-  );
-  return {
-    ...variants[bodies.indexOf(fitBody(presenter, ...bodies))],
-    narration: `答えは、${answerText}。お話に あてはめて、合って いるか 確かめて おこう。式を 立てる 前に、図で 関係を つかむのが こつだよ。`,
-  };
-}
 
 /** Teaches a story that is solved one operation at a time. */
 export function explainArithmetic(presenter: Presenter): ExplanationDraft {
@@ -158,6 +35,7 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
   const blank = moves.at(-1)!.result;
   const isChained =
     steps.length > 1 &&
+    !steps.some(({relation}) => relation.insight?.notice) &&
     ![
       'percentChange',
       'ratio',
@@ -168,13 +46,17 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       'commonMultiple',
       'commonDivisor',
     ].includes(steps[0].relation.meaning);
-  const {pictureQuestion} = firstWording;
+  const {figure, hidden} = buildHintDiagram(presenter);
+  const hasBlanks = hidden.length > 0;
+  const pictureQuestion = hasBlanks
+    ? `${hidden.map(quantity => presenter.formatValue(quantity)).join('と ')}は、それぞれ 図の どこに 入るかな。`
+    : firstWording.pictureQuestion;
   const converted = listConvertedGivens(presenter).find(quantity =>
     listQuantities(steps[0].formula).includes(quantity),
   );
   const conversion =
     converted &&
-    `${presenter.formatGiven(converted)}は ${presenter.formatValue(converted)}と 考えるよ。`;
+    `${formatConversion(presenter, converted).replace(/＝|→/, 'は ')}と 考えるよ。`;
   const lead =
     conversion ??
     (isChained ? `まず「${steps[0].quantity.label}」を 考えよう。` : undefined);
@@ -183,8 +65,11 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       buildFactsHint(
         presenter,
         isChained && last.relation.meaning !== 'average'
-          ? 'そのために、先に 何が わかると いいかな。'
-          : (isChained ? lastWording : firstWording).notice,
+          ? 'そのために、先に なにが わかると いいかな。'
+          : (steps
+              .map(({relation}) => relation.insight?.notice)
+              .find(Boolean) ??
+              (isChained ? lastWording : firstWording).notice),
       ),
       {
         title: '図に して みよう',
@@ -199,12 +84,11 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
           pictureQuestion,
           '「?」は、図の どこかな。',
         ),
-        narration:
-          'お話に 出て きた 数を、図に 書きこんだよ。はてなの ところと、わかって いる ところの 関係を、よく 見て みよう。',
-        figure: buildStepDiagram(presenter, steps[0], 'hint'),
+        narration: `お話を 図に したよ。はてなの ところが「${steps[0].quantity.label}」だね。${hasBlanks ? 'わかって いる 数を、あいて いる ところに 入れて みよう。' : 'わかって いる ところと、どう つながって いるかな。'}`,
+        figure,
       },
     ],
-    steps: [...buildPreparationSteps(presenter), ...buildMoveSlides(moves)],
+    steps: buildMoveSlides(buildPreparationSteps(presenter), moves),
     blank: blank.values.join() === answer.values.join() ? undefined : blank,
     answer,
     conclusion: buildConclusion(
@@ -212,7 +96,9 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       answer.text,
       last.division && !last.relation.remainder
         ? 'あまりを どう するかは、お話で きめる。'
-        : lastWording.takeaway,
+        : (steps
+            .map(({relation}) => relation.insight?.takeaway)
+            .find(Boolean) ?? lastWording.takeaway),
     ),
     // The hours of a time line are its scale, not the result.
     hintValues: [
@@ -227,13 +113,7 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
       ? [{y: answer.values[0]}]
       : [],
     mistakes: listMistakes(presenter),
-    simplerExplanations: [
-      ...new Set([
-        firstWording.smallExample,
-        lastWording.smallExample,
-        `${firstWording.elaboration}\n${firstWording.takeaway}`,
-      ]),
-    ],
+    simplerExplanations: listSimplerExplanations(presenter),
     alternativeMethod: describeAlternative(presenter),
   };
 }

@@ -5,6 +5,7 @@ import type {Target} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {formatAmount} from './formatAmount';
 import type {Presenter} from './Presenter';
+import {describeUnitSize} from './slideParts';
 import {
   buildStoryAnswer,
   buildTargetAnswer,
@@ -15,7 +16,8 @@ import {
 /** Slides that state a result, or stop at a □ for it when they are the last. */
 export interface Move {
   result: Answer;
-  buildSlides(isLast: boolean): StepDraft[];
+  /** A compact move takes as few slides as it can. */
+  buildSlides(isLast: boolean, isCompact?: boolean): StepDraft[];
 }
 
 function listConversionMoves(presenter: Presenter, target: Target): Move[] {
@@ -43,8 +45,11 @@ function listConversionMoves(presenter: Presenter, target: Target): Move[] {
       ),
     )
     .join('');
-  const reason =
-    '計算で 使った 単位と、聞かれて いる 単位が ちがうね。大きさは その ままで、表し方だけ かえるんだ。';
+  const reason = `計算で 出たのは ${presenter.formatValue(quantity)}だけれど、聞かれて いるのは「${blanks.replaceAll('$', '').replaceAll('□', '何')}」だからだよ。${quantity.perUnit ? describeUnitSize(quantity.perUnit, presenter.getUnit(quantity.perUnit)) : ''}${
+    quantity.unit.dimension === 'proportion'
+      ? `もとに する 量の 1が、${units[0].size.inverse()}${units[0].spelling}に あたるね。`
+      : describeUnitSize(units[0], presenter.getUnit(quantity.unit))
+  }`;
   const buildSlides = (isLast: boolean) => [
     {
       title: '答えの 単位に なおす',
@@ -86,8 +91,7 @@ function listRoundingMoves(presenter: Presenter, target: Target): Move[] {
       body: `計算すると ${exact}${formatAmount('', target.units[0]).replaceAll('$', '')}。\n求める 位の 1つ 下の 数字を 四捨五入して、${isLast ? '□' : result.text}`,
       narration:
         '答えは がい数で 聞かれて いるね。残したい 位の、すぐ 下の 数字に 注目しよう。',
-      reason:
-        '1つ 下の 位が 0から 4なら 切り捨て、5から 9なら 切り上げると、いちばん 近い がい数に なるよ。',
+      reason: `「${target.quantity.label}」は がい数で 答えるからだよ。${exact}の、求める 位の 1つ 下が 0から 4なら 切り捨て、5から 9なら 切り上げるんだ。`,
     },
   ];
   return [{result, buildSlides}];
@@ -127,6 +131,20 @@ export function listFinishingMoves(presenter: Presenter): Move[] {
   ]);
 }
 
-export function buildMoveSlides(moves: Move[]): StepDraft[] {
-  return moves.flatMap(move => move.buildSlides(move === moves.at(-1)));
+/** Two hints and the answer leave this many of the usual eight slides. */
+export const MAX_STEP_COUNT = 5;
+
+/** Returns `leading` and the slides of `moves`, which are compact when they would exceed MAX_STEP_COUNT. */
+export function buildMoveSlides(
+  leading: StepDraft[],
+  moves: Move[],
+): StepDraft[] {
+  const buildSlides = (isCompact: boolean) => [
+    ...leading,
+    ...moves.flatMap(move =>
+      move.buildSlides(move === moves.at(-1), isCompact),
+    ),
+  ];
+  const slides = buildSlides(false);
+  return slides.length <= MAX_STEP_COUNT ? slides : buildSlides(true);
 }

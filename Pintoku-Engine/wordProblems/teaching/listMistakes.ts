@@ -1,11 +1,21 @@
 import type {Mistake} from '../../explanation/types';
 import {isTerminating} from '../../math/decimals';
 import type {Polynomial} from '../../math/Polynomial';
-import {isOperation} from '../model/formula';
+import {
+  buildDifference,
+  buildProduct,
+  buildQuotient,
+  buildSum,
+  isOperation,
+  isQuantity,
+  listQuantities,
+} from '../model/formula';
 import {catchFailure, ReadingFailure} from '../model/ReadingFailure';
-import type {Formula} from '../model/types';
-import type {Presenter} from './Presenter';
+import type {Formula, Operation, Step} from '../model/types';
+import {hasTag} from '../parsing/tokens';
+import {getLabel, type Presenter} from './Presenter';
 import {buildStoryAnswer} from './storyAnswer';
+import {describeStep} from './wording/describeStep';
 
 const OPPOSITE_OPERATORS = {
   '+': '-',
@@ -20,36 +30,49 @@ const OPPOSITE_OPERATORS = {
 
 type Slip = [name: string, hint: string, value: Polynomial | undefined];
 
-function listArithmeticSlips(presenter: Presenter): Slip[] {
-  const {formula, division, relation, quantity} =
-    presenter.solution.steps.at(-1)!;
-  const {value} = presenter.write(quantity);
-  const evaluate = (variant: Formula) => {
-    const written = catchFailure(() => presenter.write(variant));
-    return written instanceof ReadingFailure ? undefined : written.value.abs();
-  };
-  if (division) {
-    return [
-      [
-        'あまりの扱いのまちがい',
-        'あまった ぶんを どう するか、もう 一度 お話を 読んで みよう。',
-        value.add(relation.quotientRounding === 'up' ? -1 : 1),
-      ],
-    ];
-  }
-  if (relation.meaning === 'ordinal') {
-    return [1, -1].map(step => [
-      '本人の数えまちがい',
-      'その 人を 数えわすれたり、2かい 数えたり して いないかな。○を かいて みよう。',
-      value.add(step),
-    ]);
-  }
-  if (!isOperation(formula)) {
-    return [];
-  }
+function evaluateVariant(
+  presenter: Presenter,
+  variant: Formula,
+): Polynomial | undefined {
+  const written = catchFailure(() => presenter.write(variant));
+  return written instanceof ReadingFailure ? undefined : written.value.abs();
+}
+
+function listColumnSlips(
+  presenter: Presenter,
+  {operator, left, right}: Operation,
+  value: Polynomial,
+): Slip[] {
+  const [leftDigit, rightDigit] = [left, right].map(operand => {
+    const written = presenter.write(operand).value;
+    return written.isInteger && !presenter.isJuniorHigh
+      ? written.toNumber() % 10
+      : NaN;
+  });
+  return [
+    [
+      'くり上がりのたし忘れ',
+      `${leftDigit}と ${rightDigit}を たすと、10の まとまりが できるね。その 10を わすれて いないかな。`,
+      operator === '+' && leftDigit + rightDigit >= 10
+        ? value.sub(10)
+        : undefined,
+    ],
+    [
+      'くり下がりのひき忘れ',
+      `${leftDigit}から ${rightDigit}は ひけないから、10の まとまりを 1つ くずしたね。その ぶんを へらしたかな。`,
+      operator === '-' && leftDigit < rightDigit ? value.add(10) : undefined,
+    ],
+  ];
+}
+
+function listOperationSlips(
+  presenter: Presenter,
+  {quantity, relation}: Step,
+  formula: Operation,
+): Slip[] {
   const {operator, left, right} = formula;
-  const [leftValue, rightValue] = [left, right].map(
-    operand => presenter.write(operand).value,
+  const [first, second] = [left, right].map(operand =>
+    presenter.formatValue(operand),
   );
   const isPercentChange =
     operator === '×' &&
@@ -57,46 +80,137 @@ function listArithmeticSlips(presenter: Presenter): Slip[] {
       step =>
         step.quantity === right && step.relation.meaning === 'percentChange',
     );
-  const [leftDigit, rightDigit] = [leftValue, rightValue].map(operand =>
-    operand.isInteger && relation.meaning !== 'clock'
-      ? operand.toNumber() % 10
-      : NaN,
+  const commonHints = {
+    lcm: `${first}と ${second}を かけた 数でも そろうけれど、それより 前に そろう ところは ないかな。`,
+    gcd: `それは 公倍数だね。${first}と ${second}を 分けるのだから、どちらも わりきれる 数を さがそう。`,
+  };
+  const isSigned = [left, right, quantity].some(
+    operand => presenter.write(operand).value.toNumber() < 0,
   );
+  const verbs: Partial<Record<Operation['operator'], string[]>> = {
+    '+': ['から', 'を ひいて'],
+    '-': ['に', 'を たして'],
+    '×': ['を', 'で わって'],
+    '÷': ['に', 'を かけて'],
+  };
+  const [particle, verb] = verbs[operator] ?? [];
+  const sizeHint = isSigned
+    ? `${first}と ${second}を 数直線に とって、向きと 符号を たしかめよう。`
+    : `${isOperation(left) ? '' : `${first}${particle} `}${second}${verb} いないかな。${describeStep({quantity, relation, formula}, presenter).notice}`;
   return [
     [
       '変わった分を答えにした',
-      'それは かわった ぶんだけだね。聞かれて いるのは、かわった あとの 量だよ。',
-      isPercentChange ? value.sub(leftValue).abs() : undefined,
-    ],
-    [
-      'くり上がりのたし忘れ',
-      '一の位の 計算で、10の まとまりが できて いないかな。',
-      operator === '+' && leftDigit + rightDigit >= 10
-        ? value.sub(10)
+      `それは ${first}から かわった ぶんだけだね。聞かれて いる「${quantity.label}」は、かわった あとの 量だよ。`,
+      isPercentChange
+        ? evaluateVariant(presenter, buildDifference(quantity, left))
         : undefined,
     ],
     [
-      'くり下がりのひき忘れ',
-      '十の位から 1 くり下げた ことを、わすれて いないかな。',
-      operator === '-' && leftDigit < rightDigit ? value.add(10) : undefined,
-    ],
-    [
       '演算の選びまちがい',
-      `「${quantity.label}」は、${presenter.formatValue(left)}より 大きく なるかな、小さく なるかな。図で たしかめよう。`,
-      evaluate({...formula, operator: OPPOSITE_OPERATORS[operator]}),
+      operator === 'lcm' || operator === 'gcd'
+        ? commonHints[operator]
+        : sizeHint,
+      evaluateVariant(presenter, {
+        ...formula,
+        operator: OPPOSITE_OPERATORS[operator],
+      }),
     ],
     [
       'わる数とわられる数の取りちがえ',
-      'どちらを どちらで わるのかな。1に あたる ものを たしかめよう。',
+      `${second}を ${first}で わって いないかな。「${quantity.label}」を 求める とき、分けられる ほうは どちらかな。`,
       operator === '÷'
-        ? evaluate({operator, left: right, right: left})
+        ? evaluateVariant(presenter, buildQuotient(right, left))
         : undefined,
     ],
     [
       'かけ算とたし算の取りちがえ',
-      '同じ 大きさが いくつ分 あるのかな。図で 数えて みよう。',
-      operator === '×' ? evaluate({...formula, operator: '+'}) : undefined,
+      `${first}と ${second}を たして いないかな。${first}が いくつ分 あるのか、図で 数えて みよう。`,
+      operator === '×' && isQuantity(left) && isQuantity(right)
+        ? evaluateVariant(presenter, buildSum(left, right))
+        : undefined,
     ],
+  ];
+}
+
+/** Slips in a formula: its last constant or its root is left out. */
+function listFormulaSlips(
+  presenter: Presenter,
+  {quantity}: Step,
+  {operator, left, right}: Operation,
+): Slip[] {
+  const hint =
+    operator === 'root'
+      ? `それは「${quantity.label}」の 2乗だね。2乗すると その 数に なる 長さを 求めよう。`
+      : `「${quantity.label}」の 式の さいごに、${right}${operator === '÷' ? 'で わる' : 'を かける'}のを わすれて いないかな。`;
+  return ['root', '÷', '×'].includes(operator)
+    ? [['とちゅうの値を答えにした', hint, evaluateVariant(presenter, left)]]
+    : [];
+}
+
+function listArithmeticSlips(presenter: Presenter): Slip[] {
+  const step = presenter.solution.steps.at(-1)!;
+  const {formula, division, relation, quantity} = step;
+  const {value} = presenter.write(quantity);
+  if (division) {
+    const remainder = presenter.formatValue(
+      relation.result,
+      `${division.remainder}`,
+    );
+    const isRoundedUp = relation.quotientRounding === 'up';
+    const hint = isRoundedUp
+      ? `それだと ${remainder}が あまった ままだね。その ぶんは どう するのかな。`
+      : `あまりの ${remainder}で、もう 1つ分に なるかな。`;
+    return relation.remainder
+      ? []
+      : [['あまりの扱いのまちがい', hint, value.add(isRoundedUp ? -1 : 1)]];
+  }
+  if (relation.meaning === 'ordinal') {
+    const name =
+      presenter.solution.model.story.tokens.find(token => hasTag(token, 'name'))
+        ?.surface ?? 'その 1つ';
+    return [1, -1].map(offset => [
+      '本人の数えまちがい',
+      `${name}を ${offset > 0 ? 'よぶんに 数えて' : '数えわすれて'} いないかな。○を かいて たしかめよう。`,
+      value.add(offset),
+    ]);
+  }
+  if (!isOperation(formula)) {
+    return [];
+  }
+  if (
+    typeof formula.right === 'number' &&
+    (relation.shape ?? formula.operator === 'root')
+  ) {
+    return listFormulaSlips(presenter, step, formula);
+  }
+  const [radius] = listQuantities(formula);
+  if (
+    getLabel(formula.right) === '円周率' &&
+    quantity === relation.result &&
+    relation.shape === '円'
+  ) {
+    const isArea = quantity.unit.dimension === 'area';
+    const hint = isArea
+      ? `それは 円周の 長さだね。面積は、半径の ${presenter.formatValue(radius)}を 2回 かけるよ。`
+      : `半径に 円周率を かけて いないかな。円周率を かけるのは、直径の ${presenter.formatValue(radius)}だよ。`;
+    return [
+      [
+        '演算の選びまちがい',
+        hint,
+        evaluateVariant(
+          presenter,
+          isArea
+            ? buildProduct(radius, 2, formula.right)
+            : buildQuotient(formula, 2),
+        ),
+      ],
+    ];
+  }
+  return [
+    ...listOperationSlips(presenter, step, formula),
+    ...(relation.meaning === 'clock'
+      ? []
+      : listColumnSlips(presenter, formula, value)),
   ];
 }
 
@@ -125,7 +239,7 @@ export function listMistakes(presenter: Presenter): Mistake[] {
     return [
       createMistake(
         '2つの答えの取りちがえ',
-        `どちらが「${asked.label}」かな。もう 一度 たしかめよう。`,
+        `「${asked.label}」と「${second.quantity.label}」が 入れかわって いないかな。それぞれを お話に あてはめて みよう。`,
         swapped,
       ),
     ];
@@ -140,7 +254,7 @@ export function listMistakes(presenter: Presenter): Mistake[] {
       .slice(-2)
       .map((quantity): Slip => [
         'とちゅうの値を答えにした',
-        `それは「${quantity.label}」だね。聞かれて いるのは 何だったかな。`,
+        `それは「${quantity.label}」だね。それを 使って、聞かれて いる「${asked.label}」まで 求めよう。`,
         values.get(quantity)!.value,
       ]),
   ];

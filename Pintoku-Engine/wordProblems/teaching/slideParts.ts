@@ -3,9 +3,12 @@ import type {SlideDraft, StepDraft} from '../../explanation/types';
 import {findMeasurementUnit} from '../../math/measurementUnits';
 import {typesetNotation} from '../../problem/notationRuns';
 import {
+  estimateNarrationSeconds,
   getMaxBodyLength,
+  MAX_NARRATION_SECONDS,
   measureBodyLength,
 } from '../../verification/textLength';
+import type {Unit} from '../lexicon/counters';
 import type {Quantity} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {joinSurfaces} from '../parsing/tokens';
@@ -14,7 +17,7 @@ import {
   getDistinctName,
   qualifyNoun,
 } from '../readers/labels';
-
+import {formatUnit} from './formatAmount';
 import type {Presenter} from './Presenter';
 
 /** Returns the first of `bodies` that fits a slide, since a story's own nouns can be long. */
@@ -24,6 +27,18 @@ export function fitBody({grade}: Presenter, ...bodies: string[]): string {
   return (
     bodies.find(body => measureBodyLength(body) <= maxLength) ?? bodies.at(-1)!
   );
+}
+
+/** Drops sentences from the end of `text` until it can be spoken on one slide. */
+export function fitNarration(
+  {grade}: Pick<Presenter, 'grade'>,
+  text: string,
+): string {
+  const shorter = text.replace(/(?<=。)[^。]+。$/, '');
+  return shorter !== text &&
+    estimateNarrationSeconds(text, grade) > MAX_NARRATION_SECONDS
+    ? fitNarration({grade}, shorter)
+    : text;
 }
 
 export function formatAskedLabels({solution}: Presenter): string {
@@ -53,7 +68,11 @@ function listFactRows(presenter: Presenter): string[][] {
       : []),
     ...presenter
       .listGivens()
-      .filter(({label}) => !label.startsWith('$') || label.includes(' '))
+      .filter(
+        ({label}) =>
+          (!label.startsWith('$') || label.includes(' ')) &&
+          !label.endsWith(' 1つ分'),
+      )
       .map(quantity => [quantity.label, presenter.formatGiven(quantity)]),
   ];
 }
@@ -78,7 +97,7 @@ export function buildFactsHint(
   return {
     title: 'わかって いる こと',
     body: fitBody(presenter, `求めるのは${asked}だね。\n${question}`, question),
-    narration: `わかって いる ことと、聞かれて いる ことを、表に 整理したよ。場面を 思いうかべて みよう。${question}`,
+    narration: `わかって いる ことを、表に 整理したよ。${measureBodyLength(asked + question) < 60 ? `聞かれて いるのは${asked}だね。` : ''}${question}`,
     figure,
   };
 }
@@ -133,13 +152,48 @@ export function listConvertedGivens(presenter: Presenter): Quantity[] {
     );
 }
 
+/** 「1m20cm＝120cm」, or the same rate for another unit of time. */
+export function formatConversion(
+  presenter: Presenter,
+  quantity: Quantity,
+): string {
+  const {unit, perUnit, label} = quantity;
+  const [given, working] = [
+    presenter.formatGiven(quantity),
+    presenter.formatValue(quantity),
+  ];
+  if (presenter.solution.model.story.directions.rounding?.roundsOperands) {
+    return `${given}→約${working}`;
+  }
+  if (
+    perUnit &&
+    presenter.getUnit(perUnit) !== perUnit &&
+    !label.endsWith('速さ')
+  ) {
+    return `${quantity.mention?.amount.perUnit ? '' : `1${formatUnit(perUnit)}で `}${given}は、1${formatUnit(presenter.getUnit(perUnit))}で ${working}`;
+  }
+  const isMeasured = [unit, presenter.getUnit(unit)].every(
+    ({spelling}) => !spelling || findMeasurementUnit(spelling),
+  );
+  return `${given}${isMeasured && !/割.*分/.test(given) ? '＝' : 'は '}${working}`;
+}
+
+/** 「1mは 100cmだよ。」 for two units of one dimension. */
+export function describeUnitSize(...units: Unit[]): string {
+  const [small, large] = units.toSorted((left, right) =>
+    left.size.compare(right.size),
+  );
+  return small.spelling && large.spelling && small.size.lt(large.size)
+    ? `1${formatUnit(large)}は ${large.size.div(small.size)}${formatUnit(small)}だよ。`
+    : '';
+}
+
 function buildConversionSteps(presenter: Presenter): StepDraft[] {
   const isEstimate =
     presenter.solution.model.story.directions.rounding?.roundsOperands;
   const converted = listConvertedGivens(presenter);
-  const lines = converted.map(
-    quantity =>
-      `${presenter.formatGiven(quantity)}${isEstimate ? '→約' : [quantity.unit, presenter.getUnit(quantity.unit)].every(({spelling}) => !spelling || findMeasurementUnit(spelling)) ? '＝' : 'は '}${presenter.formatValue(quantity)}`,
+  const lines = converted.map(quantity =>
+    formatConversion(presenter, quantity),
   );
   const createStep = (
     title: string,
@@ -157,23 +211,35 @@ function buildConversionSteps(presenter: Presenter): StepDraft[] {
   if (converted.length === 0) {
     return [];
   }
+  const [first] = converted;
+  const given = presenter.formatGiven(first);
   if (isEstimate) {
+    const mode = {
+      ceil: '切り上げる',
+      floor: '切り捨てる',
+      round: '四捨五入する',
+    }[presenter.solution.model.story.directions.rounding!.mode ?? 'round'];
     return createStep(
       'がい数に する',
-      'およその 数で いいから、先に 四捨五入するよ。',
-      '見積もりでは、先に がい数に して おくと、計算が かんたんに なるんだ。',
+      `およその 数で いいから、先に ${mode}よ。`,
+      `聞かれて いるのは、およその${formatAskedLabels(presenter)}だね。${given}などを 先に がい数に すると、かんたんな 計算で 見積もれるんだ。`,
     );
   }
-  return converted.every(({unit}) => unit.dimension === 'proportion')
+  const unit = presenter.getUnit(first.unit);
+  const [from, to] =
+    first.perUnit && unit === first.unit
+      ? [first.perUnit, presenter.getUnit(first.perUnit)]
+      : [first.mention?.amount.printedUnits[0] ?? first.unit, unit];
+  return converted.every(quantity => quantity.unit.dimension === 'proportion')
     ? createStep(
         '割合を 小数に する',
         'もとに する 量を 1と みた 数に なおすよ。',
-        '百分率や 歩合の ままでは、計算に 使えないんだ。100%が 1に あたるよ。',
+        `${given}は、もとに する 量を ${first.unit.symbol === '割' ? 10 : 100}と みた 言い方だね。式では もとに する 量を 1と みるから、${presenter.formatValue(first)}に なおすんだ。`,
       )
     : createStep(
         '単位を そろえる',
         '単位が ちがうと 計算できないから、そろえよう。',
-        '単位が ちがうと、同じ 1でも 大きさが ちがうね。だから、先に 同じ 単位に なおすんだ。',
+        `${given}の ままでは 単位が そろわず 計算できないから、${formatUnit(to)}に なおすんだ。${describeUnitSize(from, to)}`,
       );
 }
 

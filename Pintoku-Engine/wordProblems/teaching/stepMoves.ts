@@ -1,52 +1,27 @@
-import {isGradeAtLeast, type SingleFigure} from '@pintoku/common';
 import type {StepDraft} from '../../explanation/types';
 import {isTerminating} from '../../math/decimals';
-import {createOperation, parseNumeral} from '../../math/numeral';
-import {buildOperationFigure} from '../../rules/arithmetic/operationFigure';
-import {
-  buildDivisionFigure,
-  traceDivision,
-} from '../../rules/columnArithmetic/divisionTrace';
 import {buildAnswer, buildQuotientAnswer} from '../../rules/wording/answers';
 import {
   buildSum,
   isOperation,
-  isQuantity,
   listQuantities,
   listRelatedQuantities,
 } from '../model/formula';
 import type {Formula, Step} from '../model/types';
-import {buildDiagram} from './diagrams/buildDiagram';
-import {formatClockTime} from './formatAmount';
+import {buildCalculationFigure} from './diagrams/calculationFigure';
+import {buildStepDiagram, extendHintDiagram} from './diagrams/stepDiagram';
 import type {Move} from './finishingMoves';
-import {formatWordFormula, getOperationName, type Presenter} from './Presenter';
-import {fitBody} from './slideParts';
+import {formatClockTime} from './formatAmount';
+import {
+  formatWordFormula,
+  getOperationName,
+  hasName,
+  type Presenter,
+} from './Presenter';
+import {fitBody, fitNarration} from './slideParts';
 import {buildTargetAnswer} from './storyAnswer';
 import {describeStep} from './wording/describeStep';
-
-const MAX_COLUMN_DIGIT_COUNT = 8;
-
-/** Draws the relation of `step` with 「?」 for it and for everything found after it. */
-export function buildStepDiagram(
-  presenter: Presenter,
-  step: Step,
-  stage: 'hint' | 'open' | 'solved',
-): SingleFigure {
-  const {steps} = presenter.solution;
-  const pending = steps
-    .slice(steps.indexOf(step) + Number(stage === 'solved'))
-    .map(({quantity}) => quantity);
-  const getText = (formula: Formula) =>
-    isQuantity(formula) && pending.includes(formula)
-      ? presenter.formatValue(formula, '?')
-      : presenter.formatValue(formula);
-  return buildDiagram({
-    relation: step.relation,
-    presenter,
-    getText,
-    isHint: stage === 'hint',
-  });
-}
+import {formatWordEquation} from './wording/formulaWording';
 
 /** The left side of the step's 式. First grade adds equal groups instead of multiplying. */
 export function formatStepExpression(
@@ -83,69 +58,6 @@ export function formatStepStatement(presenter: Presenter, step: Step): string {
     : presenter.write(quantity).latex;
   const expression = formatStepExpression(presenter, step);
   return expression === result ? `$${result}$` : `$${expression}=${result}$`;
-}
-
-/** The written method of the calculation units, when the step is one operation on plain numbers. */
-function buildCalculationFigure(
-  presenter: Presenter,
-  step: Step,
-  showsResult: boolean,
-): SingleFigure | undefined {
-  const {formula, division, quantity} = step;
-  if (
-    !isOperation(formula) ||
-    formula.operator === 'lcm' ||
-    formula.operator === 'gcd' ||
-    formula.operator === 'power' ||
-    formula.operator === 'root'
-  ) {
-    return undefined;
-  }
-  const operands = [formula.left, formula.right].map(
-    operand => presenter.write(operand).latex,
-  );
-  const {value} = presenter.write(quantity);
-  const isPlain = operands.every(
-    latex =>
-      /^(?:[\d.]+|\d*\\frac\{\d+\}\{\d+\})$/.test(latex) &&
-      latex.replace(/\D/g, '').length <= MAX_COLUMN_DIGIT_COUNT,
-  );
-  const isRounded =
-    presenter.solution.model.story.directions.rounding &&
-    !isTerminating(value.coefficient);
-  if (
-    !isPlain ||
-    value.hasMinusSign ||
-    isRounded ||
-    presenter.isJuniorHigh ||
-    (presenter.grade === 'E1' && formula.operator === '×')
-  ) {
-    return undefined;
-  }
-  if (division) {
-    return operands.join().includes('frac')
-      ? undefined
-      : buildDivisionFigure(
-          traceDivision(operands[0], operands[1], 0),
-          showsResult ? {} : {roundCount: 0, pendingDigit: '□'},
-        );
-  }
-  const significantDigitCounts = operands.map(
-    latex => latex.replace(/0+$/, '').length,
-  );
-  const isMental =
-    isGradeAtLeast(presenter.grade, 'E3') &&
-    operands.every(latex => /^\d+$/.test(latex)) &&
-    (Math.max(...significantDigitCounts) === 1 ||
-      (formula.operator === '×' && operands[0].length < operands[1].length));
-  if (isMental) {
-    return undefined;
-  }
-  const [left, right] = operands.map(parseNumeral);
-  return buildOperationFigure(
-    createOperation(left, formula.operator, right),
-    showsResult,
-  );
 }
 
 /** Splits a span of time at the full hour that it passes: 「10時まで 20分だね。」 */
@@ -200,43 +112,75 @@ function formatCalculation(
     : formatStepStatement(presenter, step);
 }
 
+/** Says what each number of the 式 stands for. */
+function describeOperands(
+  presenter: Presenter,
+  {quantity, formula}: Step,
+): string {
+  const operands = [...new Set(listQuantities(formula))]
+    .filter(hasName)
+    .slice(0, 3);
+  const meanings = operands
+    .map(operand => `${presenter.formatValue(operand)}は「${operand.label}」`)
+    .join('、');
+  return isOperation(formula) && meanings
+    ? `${meanings}だね。この 計算の 答えが「${quantity.label}」に なるよ。`
+    : '';
+}
+
 function buildStepSlides(
   presenter: Presenter,
   step: Step,
   isLast: boolean,
+  isCompact = false,
 ): StepDraft[] {
   const {quantity, formula, relation} = step;
-  const {why, elaboration} = describeStep(step, presenter);
+  const {fact = '', why, elaboration} = describeStep(step, presenter);
   const calculation = formatCalculation(presenter, step, isLast);
   const figure = buildStepDiagram(presenter, step, 'open');
   const isOnlyStep = presenter.solution.steps.length === 1;
+  const isPlainOperation =
+    hasExpression(step) &&
+    !relation.shape &&
+    !['function', 'similarity', 'pattern', 'angle', 'phrase'].includes(
+      relation.meaning,
+    );
+  const reasons = [fact + why, fact || why, why];
   const explanation: StepDraft = {
     title:
-      isOnlyStep &&
-      hasExpression(step) &&
-      relation.meaning !== 'geometry' &&
-      presenter.grade !== 'E1'
+      isOnlyStep && isPlainOperation && presenter.grade !== 'E1'
         ? `なぜ ${getOperationName(formula)}？`
         : quantity.label,
     body: fitBody(
       presenter,
-      why,
+      ...reasons,
       `図から、${getOperationName(formula)}だと わかるね。`,
     ),
-    narration: elaboration,
-    reason: elaboration,
-    figure,
+    narration: fitNarration(presenter, elaboration),
+    reason:
+      relation.shape && !fact
+        ? `${elaboration}だから、${formatWordEquation(relation)}だよ。`
+        : elaboration,
+    figure: extendHintDiagram(presenter, step, figure),
   };
-  const merged = `${why}\n${calculation}`;
-  if (
-    step !== presenter.solution.steps.at(-1) &&
-    fitBody(presenter, merged, '') !== ''
-  ) {
+  const brief = isCompact
+    ? [`「${quantity.label}」は ${getOperationName(formula)}で 求めるよ。`]
+    : [];
+  const merged = fitBody(
+    presenter,
+    ...[...reasons, ...brief].map(text => `${text}\n${calculation}`),
+    '',
+  );
+  if (merged && (isCompact || step !== presenter.solution.steps.at(-1))) {
     return [
       {
         ...explanation,
         body: merged,
-        figure: buildStepDiagram(presenter, step, 'solved'),
+        figure: extendHintDiagram(
+          presenter,
+          step,
+          isLast ? figure : buildStepDiagram(presenter, step, 'solved'),
+        ),
       },
     ];
   }
@@ -255,12 +199,7 @@ function buildStepSlides(
         calculation,
       ),
       narration: `図で 考えた ことを、数に あてはめたよ。${isLast ? `「${quantity.label}」は どう なるかな。` : `これで「${quantity.label}」が わかるね。`}`,
-      reason: `${listQuantities(formula)
-        .slice(0, 3)
-        .map(
-          operand => `${presenter.formatValue(operand)}は「${operand.label}」`,
-        )
-        .join('、')}だね。これで「${quantity.label}」が きまるよ。`,
+      reason: describeOperands(presenter, step) || elaboration,
       figure:
         (hasExpression(step)
           ? buildCalculationFigure(presenter, step, !isLast)
@@ -272,7 +211,7 @@ function buildStepSlides(
 /** What the story does with a remainder that it does not ask for. */
 function listRemainderMoves(
   presenter: Presenter,
-  {relation, quantity, division}: Step,
+  {relation, quantity, formula, division}: Step,
 ): Move[] {
   if (!division || relation.remainder) {
     return [];
@@ -289,14 +228,14 @@ function listRemainderMoves(
           body: `あまりの ${remainder}の ぶんも いるから、1 ふやすよ。\n$${division.quotient}+1=${isLast ? '\\square' : latex}$`,
           narration:
             '計算の 答えが、そのまま 問題の 答えに なるとは かぎらないよ。あまった ぶんを、どう するか 考えよう。',
-          reason: `${division.quotient}の ままだと、${remainder}が のこって しまうからだよ。`,
+          reason: `「${quantity.label}」が ${division.quotient}の ままだと、${remainder}が のこって しまうからだよ。`,
         }
       : {
           title: 'あまりを どう する？',
           body: `あまりの ${remainder}では 1つ分に たりないから、数えないよ。\n「${quantity.label}」は ${isLast ? '□' : latex}`,
           narration:
             '計算すると あまりが 出たね。あまった ぶんで、もう 1つ できるか 考えよう。',
-          reason: `${remainder}だけでは、もう 1つ分には ならないからだよ。`,
+          reason: `あまりの ${remainder}だけでは、${presenter.formatValue(listQuantities(formula).at(-1)!)}に たりず、「${quantity.label}」を ふやせないからだよ。`,
         },
   ];
   return [{result: buildAnswer(latex), buildSlides}];
@@ -317,7 +256,8 @@ export function listStepMoves(presenter: Presenter, step: Step): Move[] {
       result: clockTarget
         ? buildTargetAnswer(solution, clockTarget)
         : plainResult,
-      buildSlides: isLast => buildStepSlides(presenter, step, isLast),
+      buildSlides: (isLast, isCompact) =>
+        buildStepSlides(presenter, step, isLast, isCompact),
     },
     ...listRemainderMoves(presenter, step),
   ];

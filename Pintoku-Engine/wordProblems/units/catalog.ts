@@ -1,4 +1,5 @@
 import {EARLY_TOPICS} from './earlyTopics';
+import {FIGURE_TOPICS} from './figureTopics';
 import {JUNIOR_TOPICS} from './juniorTopics';
 import {MIDDLE_TOPICS} from './middleTopics';
 import {UPPER_TOPICS} from './upperTopics';
@@ -9,6 +10,7 @@ export const STORY_TOPICS = {
   ...MIDDLE_TOPICS,
   ...UPPER_TOPICS,
   ...JUNIOR_TOPICS,
+  ...FIGURE_TOPICS,
 };
 
 export type StoryUnitId = keyof typeof STORY_TOPICS;

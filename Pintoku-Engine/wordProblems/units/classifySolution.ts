@@ -57,6 +57,7 @@ function listEquationRules(solution: Solution): Rule[] {
       degree === 2 && hasMeaning('geometry', 'pythagoras'),
     ],
     ['J3/quadraticNumberStory', degree === 2],
+    ['J3/pythagoreanStory', hasMeaning('pythagoras')],
     [
       'J2/systemRateStory',
       (isSystem && hasMeaning('speed', 'percent')) ||
@@ -119,8 +120,21 @@ function listArithmeticRules(solution: Solution): Rule[] {
     ({formula}) => isOperation(formula) && formula.operator === '÷',
   );
   const isSquare = hasMeaning('function') && /2乗|\^2/.test(model.story.text);
+  const hasRoot =
+    numbers.some(value => value.hasRoot) ||
+    steps.some(
+      ({formula}) => isOperation(formula) && formula.operator === 'root',
+    );
   return [
     ['J3/functionStory', isSquare],
+    [
+      'J3/similarityStory',
+      (hasMeaning('similarity') &&
+        (grade === 'J3' || /相似|錐/.test(model.story.text))) ||
+        (hasMeaning('half') && model.story.text.includes('中点')),
+    ],
+    ['J3/pythagoreanStory', hasMeaning('pythagoras') || hasRoot],
+    ['J1/dataStory', /確率|相対度数|範囲|四分位|無作為/.test(model.story.text)],
     [
       'J2/linearFunctionStory',
       hasMeaning('function') ||
@@ -130,7 +144,23 @@ function listArithmeticRules(solution: Solution): Rule[] {
     ],
     ['J1/expressionStory', hasLetters && isJuniorHigh(grade)],
     ['E6/letterStory', hasLetters],
-    ['J1/signedStory', numbers.some(value => value.hasMinusSign)],
+    [
+      'J1/signedStory',
+      hasMeaning('signed') || numbers.some(value => value.hasMinusSign),
+    ],
+    [
+      'J1/figureStory',
+      hasMeaning('geometry', 'similarity') &&
+        (isJuniorHigh(grade) || /錐|球の[体表]/.test(model.story.text)),
+    ],
+    [
+      'E4/angleStory',
+      !hasMeaning('geometry') &&
+        hasDimension('angle') &&
+        /角|はり|針/.test(model.story.text),
+    ],
+    ['E4/patternStory', hasMeaning('pattern')],
+    ['E5/figureStory', hasMeaning('similarity')],
     ...(isAdditive ? listAdditiveRules(solution) : []),
     ['E1/lineUpStory', hasMeaning('ordinal', 'matching')],
     ['E5/commonMeasureStory', hasMeaning('commonMultiple', 'commonDivisor')],

@@ -29,6 +29,7 @@ function listFreeGivens({model}: Solution, text: string): Quantity[] {
     return (
       /^[\d.]+$/.test(latex) &&
       value!.compare(1) !== 0 &&
+      !model.structuralMentions.includes(mention!) &&
       !value!.isZero &&
       ![perUnit?.dimension, ...impliedDimensions].includes(unit.dimension) &&
       !/^(?:玉|札|さつ|硬貨)/.test(mention!.after[0]?.surface ?? '') &&

@@ -36,6 +36,12 @@ export const deviationReader: StoryReader = {
         getTextBefore(story, mention, others),
       )?.[1];
     const summary = requireOne(others.filter(findSummaryWord), 'mean or total');
+    requireThat(
+      !/[A-Z](?:さん)?と[A-Z]|から.*まで/.test(
+        getTextBefore(story, summary).replace(/月曜日?から金曜日?まで/, ''),
+      ),
+      'the summary is of some values only',
+    );
     const standards = others.filter(mention => mention !== summary);
     requireThat(
       standards.length > 0 &&

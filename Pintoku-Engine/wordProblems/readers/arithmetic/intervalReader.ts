@@ -41,7 +41,9 @@ export const intervalReader: StoryReader = {
   handledTags: ['interval', 'apart'],
   handledWords: defineVocabulary('片側|かたがわ|かた側'),
   isApplicable: story =>
-    listMentions(story, 'length').some(isGap) && listCounts(story).length === 1,
+    listMentions(story, 'length').some(isGap) &&
+    !/[半直]径/.test(story.text) &&
+    listCounts(story).length === 1,
   buildModel(builder) {
     const {story} = builder;
     const lengths = listMentions(story, 'length');
@@ -107,7 +109,10 @@ export const overlapReader: StoryReader = {
       'overlap',
     );
     const wholeMention = lengths.findLast(mention => mention !== jointMention);
-    requireThat(wholeMention, 'the joined length is missing');
+    requireThat(
+      wholeMention && !/輪|わに|わを/.test(story.text),
+      'the joined length is missing, or the tapes form a ring',
+    );
     const pieces = lengths
       .filter(mention => mention !== jointMention && mention !== wholeMention)
       .map((mention, index) =>

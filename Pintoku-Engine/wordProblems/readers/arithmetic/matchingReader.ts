@@ -4,13 +4,13 @@ import {requireThat} from '../../model/ReadingFailure';
 import {containsLemma, containsTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getTermLabel} from '../general/createTerm';
-import {isDistributive} from '../general/findRates';
-import {getRole} from '../general/terms';
+import {getRole} from '../general/getRole';
 import {getUnitNoun, qualifyNoun} from '../labels';
 import {
   findComparative,
   getQuestion,
   hasValue,
+  isDistributive,
   isGiven,
   isNegated,
 } from '../mentions';

@@ -15,7 +15,7 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {findRates} from '../general/findRates';
-import {getRole} from '../general/terms';
+import {getRole} from '../general/getRole';
 import {
   formatPrintedAmount,
   getMeasureNoun,
@@ -170,14 +170,6 @@ function relateDirectly(
   );
 }
 
-/** Names each amount by the other one of its case: 「3mの ときの 代金」. */
-function nameCases(...cases: Quantity[][]): void {
-  cases.forEach(([input, output], index) => {
-    output.label = `${formatPrintedAmount(input.mention!)}の ときの ${output.label}`;
-    input.label = `${['はじめの', 'あとの'][index]} ${input.label}`;
-  });
-}
-
 function buildModel(builder: ModelBuilder): void {
   const {story} = builder;
   const question = getQuestion(story);
@@ -263,6 +255,7 @@ function buildModel(builder: ModelBuilder): void {
           mention =>
             ![
               'age',
+              'angle',
               'clock',
               'ordinal',
               'temperature',
@@ -322,7 +315,9 @@ function buildModel(builder: ModelBuilder): void {
       };
     }),
   );
-  nameCases(first, second);
+  for (const [input, output] of [first, second]) {
+    output.label = `${formatPrintedAmount(input.mention!)}の ときの ${output.label}`;
+  }
   builder.markStructural(
     ...story.mentions.filter(mention => !mentions.includes(mention)),
   );

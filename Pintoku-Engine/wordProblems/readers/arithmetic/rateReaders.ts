@@ -24,6 +24,7 @@ import {defineVocabulary} from '../vocabulary';
 
 /** 「子ねこの体重を1とすると、親ねこの体重はいくつにあたりますか」. */
 export const unitStandardReader: StoryReader = {
+  questionWords: defineVocabulary('(?<=を1と[^。]*).'),
   vocabulary: defineVocabulary('1と(?:する|み|した)|いっぱい|のば[すし]|前'),
   isApplicable: ({text}) => /を1と(?:する|み|した)/.test(text),
   buildModel(builder) {
@@ -147,6 +148,7 @@ export const jointOutputReader: StoryReader = {
 
 /** One price with a percentage off in one shop and an amount off in another. */
 export const twoShopsReader: StoryReader = {
+  questionWords: defineVocabulary('店'),
   handledTags: ['sell', 'difference', 'differ'],
   vocabulary: defineVocabulary('引き|びき|同じ|2つの店'),
   isApplicable: story =>

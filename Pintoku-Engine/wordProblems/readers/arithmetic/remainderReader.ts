@@ -136,6 +136,9 @@ function buildModel(builder: ModelBuilder): void {
 
 /** One division whose question turns on the remainder: the last page, how many more, or at least how many. */
 export const remainderReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '少なくとも|あと|最後|さい[後ご]|(?<=何.)[目め]|前から',
+  ),
   handledTags: [
     'divide',
     'put',

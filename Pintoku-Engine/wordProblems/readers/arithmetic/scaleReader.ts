@@ -46,6 +46,7 @@ function listScales(story: Story): Mention[] {
 
 /** The scale of a drawing, from one length and the length that it stands for. */
 export const unknownScaleReader: StoryReader = {
+  questionWords: defineVocabulary('縮図|地図'),
   vocabulary: defineVocabulary('縮尺|縮図|地図|[かえ]が?かれ|縮め'),
   isApplicable: story =>
     /縮尺[をは]/.test(getQuestionText(story)) &&

@@ -9,7 +9,12 @@ import {
 } from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsLemma, isEntity} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isEntity,
+} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, joinName, qualifyNoun} from '../labels';
 import {
@@ -171,7 +176,13 @@ function buildModel(builder: ModelBuilder): void {
     /差|ちがい/.test(getOwnText(mention));
   const isWhole = (mention: Mention) =>
     isAsked(mention)
-      ? /全[体部校]|はじめ|最初|もと/.test(getOwnText(mention))
+      ? /全[体部校]|はじめ|最初|もと/.test(getOwnText(mention)) &&
+        mention.clause.sentence.every(
+          token =>
+            token.kind !== 'verb' ||
+            token.offset < shares.at(-1)!.token.offset ||
+            hasTag(token, 'exist', 'hold', 'copula', 'ask', 'remain', 'become'),
+        )
       : mention.token.offset < shares[0].token.offset;
   const wholeMention = requireOne(
     amounts.filter(mention => isWhole(mention) && !isRest(mention)),
@@ -218,8 +229,15 @@ function buildModel(builder: ModelBuilder): void {
     );
   } else {
     requireThat(
-      isNested !== isRest(end),
-      'the other amount is not what is left',
+      isNested !== isRest(end) &&
+        !containsTag(
+          end.clause.sentence.filter(
+            ({offset}) => offset > shares.at(-1)!.token.offset,
+          ),
+          'label',
+          'time',
+        ),
+      'the other amount is not what is left at the end',
     );
     last = isNested
       ? relateNestedParts(builder, stages, whole, end)
@@ -231,6 +249,9 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Fractions or percentages taken from a whole, from what is left, or from one another. */
 export const shareReader: StoryReader = {
+  questionWords: defineVocabulary(
+    'あと|まだ|その他|残[っりる]|のこ[っりる]|何も[^。,]*ところ|通学している',
+  ),
   handledTags: [
     'consume',
     'progress',

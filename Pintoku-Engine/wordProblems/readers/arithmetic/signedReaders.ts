@@ -88,6 +88,7 @@ export const signedMoveReader: StoryReader = {
 
 /** The hour in another city, from its time difference. */
 export const timeZoneReader: StoryReader = {
+  questionWords: defineVocabulary('同じ日'),
   vocabulary: defineVocabulary('同じ日'),
   isApplicable: ({text}) => text.includes('時差'),
   buildModel(builder) {

@@ -212,6 +212,7 @@ export const sampleMeanReader: StoryReader = {
 
 /** The difference between the largest and the smallest of listed values. */
 export const extremesReader: StoryReader = {
+  questionWords: defineVocabulary('(?:いちばん|最も|もっとも)[^とのい]+'),
   handledTags: ['more', 'less', 'difference'],
   vocabulary: defineVocabulary('いちばん|最も|もっとも'),
   isApplicable: story =>

@@ -94,7 +94,7 @@ function buildModel(builder: ModelBuilder): void {
   ).length;
   const isWhole =
     /[あ合]わせ|全部で|ぜんぶで|合計|和/.test(joinSurfaces(ownTokens)) ||
-    /分け|わけ|切[っり]|1[こ個つ本]ずつ買/.test(story.text) ||
+    /分け|わけ|2[つ本]に切|1[こ個つ本]ずつ買/.test(story.text) ||
     COMPLEMENTS.some(pair =>
       pair.every(lemma => lemmas.flat().includes(lemma)),
     );

@@ -71,11 +71,11 @@ function buildModel(builder: ModelBuilder): void {
       !/玉|だま|札|さつ|硬貨|切手|たば|束|ばら|はこ|箱|ふくろ|袋|パック/.test(
         getTextBefore(story, question),
       ) &&
-      batches.every(
-        ({size}) =>
-          size.clause.sentence === batches[0].size.clause.sentence &&
-          size.owner === batches[0].size.owner,
-      ) &&
+      batches
+        .slice(0, -1)
+        .every(({count}) =>
+          /^(?:分|ぶん)?と?,?$/.test(getTextAfter(story, count)),
+        ) &&
       isMean === story.text.includes('平均'),
     'the question is not the total of one list',
   );
@@ -94,13 +94,13 @@ function buildModel(builder: ModelBuilder): void {
           unit.dimension !== 'length' &&
           unit.dimension !== 'volume')
         ? createConstant(
-            `${name}の ぶん`,
+            `${name}の ぶんの ${noun}`,
             size.amount.value!.mul(count.amount.value!),
             size.amount.unit,
           )
         : builder.deriveQuantity(
             'groups',
-            `${name}の ぶん`,
+            `${name}の ぶんの ${noun}`,
             size.amount.unit,
             product,
           );
@@ -142,6 +142,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Coins, bundles, points or ruler lengths, each kind with its count: 10円玉が3まいと5円玉が2まい. */
 export const tallyReader: StoryReader = {
+  questionWords: defineVocabulary('平均値'),
   vocabulary: defineVocabulary('入[っりる]|はい[っりる]|平均|(?<=と,?)あと'),
   isApplicable: story => listBatches(story).length > 0,
   buildModel,

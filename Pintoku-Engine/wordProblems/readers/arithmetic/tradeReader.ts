@@ -14,7 +14,7 @@ import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity, Relation} from '../../model/types';
 import type {Mention} from '../../parsing/types';
 import {getDimension, listHeadcounts} from '../mentions';
-import {getTextBefore, listAmounts} from '../phrases';
+import {getQuestionText, getTextBefore, listAmounts} from '../phrases';
 import type {StoryReader} from '../reader';
 import {selectRelations} from '../selectRelations';
 import {defineVocabulary} from '../vocabulary';
@@ -118,6 +118,10 @@ function buildModel(builder: ModelBuilder): void {
         new RegExp(`${COST}の$`).test(getTextBefore(story, discount))
       ),
     'a percentage is of another price',
+  );
+  requireThat(
+    !/[見み][込こ]んだ/.test(getQuestionText(story)),
+    'the question is the planned profit',
   );
   builder.markStructural(...listHeadcounts(story, 1));
   builder.model.preferredUnknowns.push(cost);

@@ -197,6 +197,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** When the children's ages add up to the parent's. */
 export const ageSumReader: StoryReader = {
+  questionWords: defineVocabulary('和|合計|[父母子]'),
   vocabulary: defineVocabulary('[23]人の(?=子)|和|等しく|同じ'),
   isApplicable: story =>
     /[23]人の子/.test(story.text) &&

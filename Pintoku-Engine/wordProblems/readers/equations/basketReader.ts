@@ -1,6 +1,13 @@
+import {isJuniorHigh} from '@pintoku/common';
 import {NO_UNIT} from '../../lexicon/counters';
 import {foldKana} from '../../lexicon/lexicon';
-import {buildProduct, buildSum} from '../../model/formula';
+import {
+  buildDifference,
+  buildProduct,
+  buildSum,
+  listQuantities,
+  listSignedTerms,
+} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Formula, Quantity} from '../../model/types';
@@ -12,7 +19,7 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
 import {addNamedTargets, type Candidate} from '../askedPhrases';
-import {getRole} from '../general/terms';
+import {getRole} from '../general/getRole';
 import {joinName, qualifyNoun} from '../labels';
 import {
   getDimension,
@@ -29,6 +36,52 @@ import {
   listGoodsWords,
   relateCandidates,
 } from './goods';
+
+/** 消去算: where two baskets differ in one count only, that difference gives one price without an equation. */
+function subtractBaskets(builder: ModelBuilder): void {
+  const [small, large] = builder.model.relations
+    .slice(0, 2)
+    .sort((left, right) => left.result.value!.compare(right.result.value!));
+  const [fewer, more] = [small, large].map(({formula}) =>
+    listSignedTerms(formula).map(term => listQuantities(term.formula)),
+  );
+  const differing = fewer.flatMap(([price, count], index) =>
+    more[index]?.[0] === price && more[index][1].value!.equals(count.value!)
+      ? []
+      : index,
+  );
+  const [index] = differing;
+  if (
+    differing.length !== 1 ||
+    fewer.length !== more.length ||
+    fewer[index][0] !== more[index][0]
+  ) {
+    return;
+  }
+  const [price, count] = fewer[index];
+  builder.markStructural(
+    ...[...fewer, ...more].flat().flatMap(({mention}) => mention ?? []),
+  );
+  builder.model.relations.splice(builder.model.relations.indexOf(large), 1);
+  const extra = builder.deriveQuantity(
+    'compare',
+    `${count.label}の ちがい`,
+    count.unit,
+    buildDifference(more[index][1], count),
+    {
+      notice: '2つの 買い方で、同じ ところと ちがう ところは どこかな。',
+    },
+  );
+  const cost = builder.deriveQuantity(
+    'compare',
+    `${small.result.label.split(' ').at(-1)}の ちがい`,
+    price.unit,
+    buildDifference(large.result, small.result),
+  );
+  builder.addRelation('groups', cost, buildProduct(price, extra), {
+    insight: {fact: `「${cost.label}」は、「${extra.label}」の ぶんだね。`},
+  });
+}
 
 function buildBasketModel(builder: ModelBuilder): void {
   const {story} = builder;
@@ -151,6 +204,9 @@ function buildBasketModel(builder: ModelBuilder): void {
     (lemmas, index) => (goods[index].lemmas = lemmas),
   );
   comparisons.forEach(mention => relateCandidates(builder, mention, goods));
+  if (!isJuniorHigh(story.grade) && basketCount === 2) {
+    subtractBaskets(builder);
+  }
   builder.model.preferredUnknowns.push(...goods.map(({quantity}) => quantity));
   addNamedTargets(builder, goods);
 }

@@ -192,6 +192,9 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Meeting or catching up, with times of day, a later start or a question about the place. */
 export const encounterReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '地点|ところ|出会う|追いつく|離れた|はなれた',
+  ),
   handledTags: ['move', 'start', 'meet', 'chase', 'simultaneous'],
   vocabulary: defineVocabulary(
     '同じ道|離れ|はなれ|2人|向かい合|遅れて|おくれて|たってから',
@@ -268,6 +271,7 @@ export const scheduleReader: StoryReader = {
 
 /** The mean speed of a round trip is the whole distance over the whole time. */
 export const meanSpeedReader: StoryReader = {
+  questionWords: defineVocabulary('往復'),
   handledTags: ['move', 'outward', 'homeward', 'roundTrip'],
   vocabulary: defineVocabulary('平均の速さ|離れ|はなれ'),
   isApplicable: story =>

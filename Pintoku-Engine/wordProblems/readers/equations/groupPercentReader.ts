@@ -23,6 +23,7 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 const EARLIER_LEMMAS = ['去年', '先月', '先週', '昨日', '定価'];
 const LATER_LEMMAS = ['今年', '今月', '今週', '今日'];
@@ -144,6 +145,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two groups with a known total, and a second total after a different percentage of each. */
 export const groupPercentReader: StoryReader = {
+  questionWords: defineVocabulary('[昨去今]年度?|[先今][月週]|生徒|部員'),
   handledTags: ['discount', 'markup', 'reduce'],
   isApplicable: story =>
     listMentions(story, 'proportion').filter(isGiven).length === 2 &&

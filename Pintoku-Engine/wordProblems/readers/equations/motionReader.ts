@@ -27,6 +27,7 @@ import {
   listHeadcounts,
   listMentions,
 } from '../mentions';
+import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 
@@ -143,6 +144,13 @@ function relateChase(scene: Scene): void {
     '先に 進んだ 時間',
   );
   const question = getQuestion(builder.story);
+  requireThat(
+    question.amount.unit.dimension === 'time' ||
+      !/手前|まで(?:は|の|あと)|残り/.test(
+        getQuestionText(builder.story).replace('追いつくまで', ''),
+      ),
+    'the distance is not from the start',
+  );
   const leader = builder.story.tokens.find(isPerson);
   const reference = question.lead.findLast(isPerson);
   const countsFromSlow =

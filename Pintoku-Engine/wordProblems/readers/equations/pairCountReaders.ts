@@ -80,6 +80,7 @@ export const PAIR_COUNT_READERS = PAIR_COUNTS.map(
     insight,
   }): StoryReader => ({
     vocabulary: defineVocabulary(words),
+    questionWords: defineVocabulary('多角形|対角線|辺|参加した'),
     isApplicable: ({text}) => trigger.test(text),
     buildModel(builder) {
       const {story, model} = builder;

@@ -6,12 +6,12 @@ import type {Quantity} from '../../model/types';
 import {isEntity} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {isDistributive} from '../general/findRates';
 import {qualifyNoun} from '../labels';
 import {
   getDimension,
   getQuestion,
   hasMarker,
+  isDistributive,
   isGiven,
   listGivenAmounts,
   listHeadcounts,

@@ -13,9 +13,13 @@ import {
 import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Mention, Story} from '../../parsing/types';
 import {findParties} from '../arithmetic/ratioReader';
-import {isDistributive} from '../general/findRates';
 import {getUnitNoun} from '../labels';
-import {getQuestion, listGivenAmounts, listMentions} from '../mentions';
+import {
+  getQuestion,
+  isDistributive,
+  listGivenAmounts,
+  listMentions,
+} from '../mentions';
 import {getQuestionText, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
@@ -144,6 +148,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two amounts whose ratio changes when both gain or lose alike, or one gives to the other. */
 export const ratioChangeReader: StoryReader = {
+  questionWords: defineVocabulary('移した|渡した|わたした|あげた'),
   vocabulary: defineVocabulary(
     '比|移|渡|わた|あげ|追加|加え|増や|もらっ|入[れっ]|買っ|食べ|ずつ|同じ|等しく|混ぜ|2つの|2人',
   ),

@@ -119,7 +119,14 @@ function buildModel(builder: ModelBuilder): void {
   const noun = getMeasureNoun(end ?? start, unit)
     .replace('かさ', '量')
     .replace('お金', '金額');
-  const verb = sign > 0 ? 'ふえる' : 'へる';
+  const isTemperature = unit.dimension === 'temperature';
+  const verb = (isTemperature ? ['上がる', '下がる'] : ['ふえる', 'へる'])[
+    Number(sign < 0)
+  ];
+  const inputNoun =
+    isTemperature && perUnit.dimension === 'length'
+      ? '高さの 差'
+      : getMeasureNoun(input, perUnit);
   const slope = {
     label: `1${formatUnit(perUnit)}あたりに ${verb} ${noun}`,
     unit,
@@ -132,10 +139,7 @@ function buildModel(builder: ModelBuilder): void {
         rate.change,
         `${formatPrintedAmount(rate.step)}で ${verb} ${noun}`,
       ),
-      buildProduct(
-        slope,
-        createQuantity(rate.step, `区切りの ${getUnitNoun(perUnit)}`),
-      ),
+      buildProduct(slope, createQuantity(rate.step, inputNoun)),
     );
   } else {
     Object.assign(slope, {
@@ -147,10 +151,7 @@ function buildModel(builder: ModelBuilder): void {
     'perUnit',
     `全部で ${verb} ${noun}`,
     unit,
-    buildProduct(
-      slope,
-      createMeasure(input, getMeasureNoun(input, perUnit), perUnit),
-    ),
+    buildProduct(slope, createMeasure(input, inputNoun, perUnit)),
   );
   const label = `${REST_PATTERN.test(story.text) ? '残り' : 'そのとき'}の ${noun}`;
   builder.addRelation(
@@ -173,12 +174,15 @@ function buildModel(builder: ModelBuilder): void {
   if (capacity && !isFilled) {
     requireThat(!input.amount.value?.isRational, 'the tank may overflow');
   }
-  model.allowsNegatives = unit.dimension === 'temperature';
+  model.allowsNegatives = isTemperature;
   builder.addAskedTargets();
 }
 
 /** An amount that starts somewhere and changes at a steady rate: a water level, a candle, the air temperature. */
 export const steadyChangeReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '地点|地上|上空|高い(?:山頂|地点|ところ)|山頂|残っている',
+  ),
   handledTags: ['move', 'start', 'remain', 'remainder', 'full'],
   vocabulary: defineVocabulary(
     RISE,

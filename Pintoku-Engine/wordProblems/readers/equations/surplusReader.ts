@@ -13,13 +13,13 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {isDistributive} from '../general/findRates';
 import {getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,
   hasMarker,
   hasValue,
   isAsked,
+  isDistributive,
   isGiven,
   isNegated,
   isUnitAmount,
@@ -137,7 +137,10 @@ function buildModel(builder: ModelBuilder): void {
       ...(isLastPartial ? [1] : []),
     ];
     const used = buildProduct(
-      createQuantity(plan, `${index + 1}つ目の 場合`),
+      createQuantity(
+        plan,
+        `${['はじめ', 'あと'][index]}の ${isPriceUnknown ? '買う 数' : `1${holderUnit.spelling}分`}`,
+      ),
       buildDifference(unknown, ...subtracted),
     );
     const isShort = hasTag(excess?.verb, 'lack', 'suffice');

@@ -35,6 +35,7 @@ const LOSS = 'まちがえ|間違え|不正解|負け|はずれ|外れ|はず[�
 
 /** Points won and lost over several rounds. */
 export const scoreReader: StoryReader = {
+  questionWords: defineVocabulary(GAIN, LOSS, '問題'),
   vocabulary: defineVocabulary(
     GAIN,
     LOSS,

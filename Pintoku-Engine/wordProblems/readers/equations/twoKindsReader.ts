@@ -5,7 +5,7 @@ import {requireOne, requireThat} from '../../model/ReadingFailure';
 import {containsTag, hasLemma, listDescriptors} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {getRole} from '../general/terms';
+import {getRole} from '../general/getRole';
 import {getUnitNoun, joinName, qualifyNoun} from '../labels';
 import {
   getDimension,

@@ -1,3 +1,4 @@
+import {isJuniorHigh} from '@pintoku/common';
 import {Polynomial} from '../../../math/Polynomial';
 import {NO_UNIT} from '../../lexicon/counters';
 import {
@@ -17,14 +18,14 @@ import {
   isParticle,
   listLemmas,
 } from '../../parsing/tokens';
-import type {Clause, Story, Token} from '../../parsing/types';
-import {isDistributive} from '../general/findRates';
+import type {Clause, Mention, Story, Token} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,
   getQuestion,
   hasMarker,
   hasValue,
+  isDistributive,
   isGiven,
   listHeadcounts,
   listMentions,
@@ -74,6 +75,57 @@ function getSigns(story: Story, findParty: (token: Token) => number): number[] {
     'the parties do not change alike',
   );
   return isSpent ? [-1, -1] : [1, 1];
+}
+
+/** Elementary school closes the gap between the two amounts instead of writing an equation. */
+function relateGap(
+  builder: ModelBuilder,
+  starts: Mention[],
+  paces: Mention[],
+  signs: number[],
+  change: Quantity,
+): void {
+  const {unit} = starts[0].amount;
+  const deriveDifference = (pair: Mention[], noun: string, label: string) => {
+    const operands = pair.map((mention, index) =>
+      createQuantity(
+        mention,
+        qualifyNoun(getDistinctName(starts[index], [starts[1 - index]]), noun),
+      ),
+    );
+    return builder.addRelation(
+      'compare',
+      {label, unit},
+      buildDifference(...operands),
+      {isUnordered: true},
+    ).result;
+  };
+  const getOrder = ([first, second]: Mention[]) =>
+    first.amount
+      .value!.mul(first.amount.unit.size)
+      .compare(second.amount.value!.mul(second.amount.unit.size));
+  requireThat(
+    getOrder(starts) === -signs[0] * (paces.length > 0 ? getOrder(paces) : 1),
+    'the gap widens',
+  );
+  const gap = deriveDifference(starts, getUnitNoun(unit), 'はじめの ちがい');
+  if (paces.length > 0) {
+    builder.addRelation(
+      'groups',
+      gap,
+      buildProduct(
+        deriveDifference(paces, '1回分', '1回で ちぢまる ちがい'),
+        change,
+      ),
+    );
+    return;
+  }
+  builder.addRelation('half', change, buildQuotient(gap, 2), {
+    insight: {
+      notice: '1つ わたすと、ちがいは いくつ ちぢまるかな。',
+      fact: 'ちがいを 半分ずつに すれば、同じに なるね。',
+    },
+  });
 }
 
 function buildModel(builder: ModelBuilder): void {
@@ -157,6 +209,16 @@ function buildModel(builder: ModelBuilder): void {
     label: changeLabel,
     unit: paces.length > 0 ? question.amount.unit : unit,
   };
+  builder.markStructural(...structural);
+  builder.addTarget(change, question);
+  if (
+    !isJuniorHigh(story.grade) &&
+    !comparison &&
+    (paces.length > 0 || signs[0] !== signs[1])
+  ) {
+    relateGap(builder, starts, paces, signs, change);
+    return;
+  }
   const finals = starts.map((start, index) => {
     const name = getDistinctName(start, [starts[1 - index]]);
     const label = qualifyNoun(name, getUnitNoun(unit));
@@ -212,8 +274,6 @@ function buildModel(builder: ModelBuilder): void {
         : standard,
     );
   }
-  builder.markStructural(...structural);
-  builder.addTarget(change, question);
 }
 
 /** Two amounts that change by an unknown until they compare in a stated way: spending, savings, a transfer. */

@@ -59,6 +59,7 @@ function hasOneDistanceAndTwoTimes(story: Story): boolean {
 
 /** A boat up and down a river: its own speed and that of the current. */
 export const riverReader: StoryReader = {
+  questionWords: defineVocabulary('静水|川|流れのないところ'),
   handledTags: ['move', 'cost'],
   vocabulary: defineVocabulary(
     '[上下][りるっ]|往復|沿|離れ|流れ(?:のない)?|同じ',

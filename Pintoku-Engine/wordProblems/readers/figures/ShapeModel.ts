@@ -134,6 +134,7 @@ export class ShapeModel {
       まわり: shape === '円' && '円周',
       弧: !isJunior && '曲線の 長さ',
       たて: isJunior && '縦',
+      '1辺': isJunior && '一辺',
     };
     const label = qualifyNoun(
       this.name,

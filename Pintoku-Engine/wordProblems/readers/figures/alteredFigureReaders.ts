@@ -28,7 +28,11 @@ import {
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 import {FigureScene} from './FigureScene';
-import {FIGURE_WORDS, listShapeWords} from './figureWords';
+import {
+  FIGURE_QUESTION_WORDS,
+  FIGURE_WORDS,
+  listShapeWords,
+} from './figureWords';
 import {getFigureUnit, ShapeModel} from './ShapeModel';
 
 const BORDER =
@@ -44,6 +48,7 @@ export const borderReader: StoryReader = {
     ...FIGURE_WORDS,
     '同じ(?=幅|はば)|外側|つ[けい]|は[っり]|沿|そって|ふくめ|合わせ',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     /(?:まわり|周り|周囲|外側)に/.test(story.text) &&
     /幅|はば/.test(story.text) &&
@@ -125,6 +130,7 @@ export const sliceReader: StoryReader = {
     ...FIGURE_WORDS,
     '中心を通|切[っりる]|分け|切り口もふくめ',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     /等分|半分に/.test(story.text) &&
     /^[円球]$/.test(listShapeWords(story)[0]?.shape),
@@ -170,6 +176,7 @@ export const wallReader: StoryReader = {
     ...FIGURE_WORDS,
     'ふたのない|ふたのある|外側|外のり',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: ({text}) =>
     /厚さ[^。,]*の板/.test(text) && /外側|外のり/.test(text),
   buildModel(builder) {
@@ -217,6 +224,7 @@ export const displacementReader: StoryReader = {
     ...FIGURE_WORDS,
     'この中|しずめ|沈め|[増ふ]え|上が|あが|高く|深く',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     /しずめ|沈め|(?:石|おもり|球)を[^。]*入れ/.test(story.text) &&
     listShapeWords(story).length > 0,
@@ -293,6 +301,7 @@ export const displacementReader: StoryReader = {
 /** The cylinder or cone that a rectangle or a right triangle sweeps out around one of its sides. */
 export const revolutionReader: StoryReader = {
   vocabulary: defineVocabulary(...FIGURE_WORDS, '=|△|∠[A-Z]{1,3}=90°'),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: ({text}) => /軸(?:と|に)して,?1回転/.test(text),
   buildModel(builder) {
     const {story} = builder;

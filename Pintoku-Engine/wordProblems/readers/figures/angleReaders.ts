@@ -153,6 +153,9 @@ function relateIsosceles(builder: ModelBuilder, angles: Mention[]): void {
 
 /** The angles of one polygon: their sum, a missing one, or one of a regular polygon. */
 export const polygonAngleReader: StoryReader = {
+  questionWords: defineVocabulary(
+    'もう1つ|ほか|他|[内底頂]角|[残の]こ?り|正?.{1,2}角形',
+  ),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     ...ANGLE_WORDS,
@@ -230,6 +233,7 @@ export const polygonAngleReader: StoryReader = {
 
 /** The angle between the hands on the hour, and the angle that a hand turns through. */
 export const clockAngleReader: StoryReader = {
+  questionWords: defineVocabulary('[長短]い(?:はり|針)|小さい|つくる|回[るっ]'),
   vocabulary: defineVocabulary(
     '[長短]い(?:はり|針)|さし|指し|小さい(?:ほう|方)|回|まわ|動|進|かか',
   ),

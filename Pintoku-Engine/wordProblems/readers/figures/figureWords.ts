@@ -1,4 +1,5 @@
 import type {Story} from '../../parsing/types';
+import {defineVocabulary} from '../vocabulary';
 
 const SHAPE_WORD = [
   '直角二等辺三角形|直角三角形|二等辺三角形|平行四辺形|長方形|ちょうほうけい|正方形|せいほうけい',
@@ -56,6 +57,12 @@ export const FIGURE_WORDS = [
   String.raw`[2-4](?:つ|本)の(?=${SIDE}|対角線|等しい)|(?<=${SIDE}の)1つ|直角をはさむ|となり合う|どちらも|ともに|のうち`,
   '内側|内のり|いっぱい|満水|空の|入[っりるれ]|[かえ]が?[きくい]|ひ[きく](?![算ざ])|囲|かこ|まるい|丸い|[折お]り曲げ|曲げ|広げ|開[きくけい]',
 ];
+
+export const FIGURE_QUESTION_WORDS = defineVocabulary(
+  SHAPE_WORD,
+  ...Object.values(PART_WORDS),
+  '水|底面|側面|切り口|立体|図形|いっぱい|入[るり]|(?:ぬ|塗|は)る部分|ぬる|塗る|はる|使う|でき[るた]|囲んだ|軸|となり合う|(?<=[柱錐球]の|残った|残りの)部分|(?<=側面に使う)紙|最大|[A-Z]',
+);
 
 export interface ShapeWord {
   shape: string;

@@ -124,6 +124,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two points that move along the sides at a right angle, and the triangle that they cut off. */
 export const movingPointReader: StoryReader = {
+  questionWords: defineVocabulary('[A-Z]'),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     String.raw`=|△|∠[A-D]=90°|出発|動|向か|同時|同じ速さ|0≦x≦\d+`,

@@ -75,6 +75,7 @@ export const rollingReader: StoryReader = {
 
 /** Equal balls that fill a tube or a box, so that a length is a number of diameters. */
 export const packedBallsReader: StoryReader = {
+  questionWords: defineVocabulary('内(?:がわ|側)'),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     '同じ大きさ|すき(?:間|ま)なく|(?:なら|並)[べんび]|[1一]列|(?<=横に.{2,3})ずつ|つ[めま]',
@@ -95,7 +96,7 @@ export const packedBallsReader: StoryReader = {
     );
     requireThat(
       counts.length === 2 ||
-        /[1一]列|(?:たて|縦|横)に|つつ|筒/.test(story.text),
+        /[1一]列(?!.*高さ)|(?:たて|縦|横)に|つつ|筒/.test(story.text),
       'the balls are not in one row',
     );
     const scene = new FigureScene(builder, {

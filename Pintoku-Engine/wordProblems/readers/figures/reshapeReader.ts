@@ -239,6 +239,9 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A rectangle that is resized, crossed by roads or folded into a box. */
 export const reshapeReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '1辺|縦|たて|横|道|幅|(?:のぞ|除)いた部分|残り|でき[るた]長方形の面積',
+  ),
   handledWords: defineVocabulary('(?<=[道路]を)(?:のぞ|除)'),
   isApplicable: story =>
     containsLemma(story.tokens, '正方形', '長方形') &&

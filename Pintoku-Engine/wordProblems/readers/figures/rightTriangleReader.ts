@@ -201,6 +201,9 @@ function relateSetSquare(
 export const RIGHT_TRIANGLE_READERS = SETTINGS.map(
   ({trigger, sides: patterns, fact, words}): StoryReader => ({
     vocabulary: defineVocabulary(words, '離[れし]|はな[れし]'),
+    questionWords: defineVocabulary(
+      '上端|上のはし|先端|地面|垂直方向|水平方向|ふち|接点|[ひ引]いた|結ぶ|届く|張[るっ]|出発[地点]+',
+    ),
     isApplicable: ({text}) => trigger.test(text),
     buildModel(builder) {
       const sides = patterns.map(side => findSide(builder, side));

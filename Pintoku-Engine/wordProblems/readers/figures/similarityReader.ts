@@ -152,6 +152,7 @@ function findFigureIndex(
 
 /** Two similar figures with a stated ratio. */
 export const similarityReader: StoryReader = {
+  questionWords: defineVocabulary('[大小][きさ][いな]|[A-Z]'),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     '相似|∽|△|比|2つの|[大小][きさ][いな]',
@@ -258,6 +259,10 @@ export const coneWaterReader: StoryReader = {
     requireThat(
       share || depths.length === 2,
       'the depth of the water is not given',
+    );
+    requireThat(
+      !/底面を下|頂点を上/.test(story.text),
+      'the cone stands on its base',
     );
     const factor = share
       ? createQuantity(share, '長さの 倍率')

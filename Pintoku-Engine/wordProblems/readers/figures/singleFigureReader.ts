@@ -13,7 +13,11 @@ import {findAmounts, getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 import {FigureScene} from './FigureScene';
-import {FIGURE_WORDS, listShapeWords} from './figureWords';
+import {
+  FIGURE_QUESTION_WORDS,
+  FIGURE_WORDS,
+  listShapeWords,
+} from './figureWords';
 
 const COMPARISON_WORDS = 'より|(?<=より[^。,]*)(?:長|短|みじか|なが)|比(?!例)';
 /** Ways to walk or to lay something along a part, which leave the question about that part. */
@@ -135,6 +139,7 @@ export const singleFigureReader: StoryReader = {
     ...TRACING_WORDS,
     String.raw`(?<=1c?m\^[23])(?:あたり|当たり|につき)`,
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story => listShapeWords(story).length > 0,
   buildModel,
 };

@@ -16,6 +16,9 @@ import {FIGURE_WORDS} from './figureWords';
 
 /** The tip of a clock hand, a pendulum or a tethered animal traces part of a circle. */
 export const sweepReader: StoryReader = {
+  questionWords: defineVocabulary(
+    'おもり|先端|えがく|動[けくい]|通る|はんい|範囲|部分',
+  ),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     '[長短]い?(?:針|はり)|動|ふれ|振れ|通[っる]|つなが|はんい|範囲|回[っる]',

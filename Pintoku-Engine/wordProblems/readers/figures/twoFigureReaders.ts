@@ -8,7 +8,11 @@ import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 import {FigureScene} from './FigureScene';
-import {FIGURE_WORDS, listShapeWords} from './figureWords';
+import {
+  FIGURE_QUESTION_WORDS,
+  FIGURE_WORDS,
+  listShapeWords,
+} from './figureWords';
 import {isSolid, listNamedParts, ShapeModel} from './ShapeModel';
 
 const MEASURE = '(?<measure>面積|広さ|[体容]積|(?:まわり|周り?)の長さ)';
@@ -44,6 +48,7 @@ export const equalSizeReader: StoryReader = {
     REMAKING,
     '等し|同じ|十分に?深い',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     hasTwoFigures(story) &&
     (new RegExp(REMAKING).test(story.text) ||
@@ -118,6 +123,7 @@ export const innerFigureReader: StoryReader = {
     REST,
     '円周を6等分した点を順に結',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     hasTwoFigures(story) &&
     new RegExp(`${FITTING}|${REST}|6等分`).test(story.text),
@@ -158,6 +164,7 @@ export const innerFigureReader: StoryReader = {
 /** How much larger, or how many times as large, one figure is than another. */
 export const figureComparisonReader: StoryReader = {
   vocabulary: defineVocabulary(...FIGURE_WORDS, 'ちが[いう]|違[いう]|差'),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     hasTwoFigures(story) &&
     /ちが[いう]|違[いう]|差|何倍/.test(getQuestionText(story)),
@@ -203,6 +210,7 @@ export const tilingReader: StoryReader = {
     ...FIGURE_WORDS,
     'すき(?:間|ま)なく|しきつめ|敷き詰め|(?:なら|並)べ|は[りる]|切り分け',
   ),
+  questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>
     hasTwoFigures(story) &&
     /しきつめ|敷き詰め|すき(?:間|ま)なく|切り分け/.test(story.text),

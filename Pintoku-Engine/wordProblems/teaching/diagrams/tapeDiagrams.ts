@@ -1,8 +1,9 @@
 import type {FigureOf, SingleFigure, Tone} from '@pintoku/common';
 import {getSum} from '../../../math/integers';
 import {listSignedTerms} from '../../model/formula';
-import type {Formula, Relation} from '../../model/types';
+import type {Formula, Quantity, Relation} from '../../model/types';
 import {getLabel, type Presenter} from '../Presenter';
+import {splitComparison} from '../wording/sumWording';
 
 /** What a diagram is drawn from. `getText` gives 「?」 for what is not known yet. */
 export interface Drawing {
@@ -11,6 +12,8 @@ export interface Drawing {
   getText(formula: Formula): string;
   /** A hint leaves out what gives the operation away. */
   isHint?: boolean;
+  /** The quantity that the step finds. */
+  sought?: Quantity;
 }
 
 type Tape = FigureOf<'tapeDiagram'>['tapes'][number];
@@ -144,21 +147,10 @@ export function buildPartWholeDiagram(drawing: Drawing): SingleFigure {
 
 export function buildComparisonDiagram(drawing: Drawing): SingleFigure {
   const {relation, presenter, getText} = drawing;
-  const [first, second] = listSignedTerms(relation.formula);
-  if (!second) {
+  if (listSignedTerms(relation.formula).length < 2) {
     return buildPartWholeDiagram(drawing);
   }
-  const isDifferenceResult =
-    second.sign < 0 &&
-    !/^(?:ちがい|差|面積の 差)$/.test(getLabel(second.formula));
-  const [larger, smaller, difference] = isDifferenceResult
-    ? [first.formula, second.formula, relation.result]
-    : [
-        ...(second.sign > 0
-          ? [relation.result, first.formula]
-          : [first.formula, relation.result]),
-        second.formula,
-      ];
+  const {larger, smaller, difference} = splitComparison(relation);
   if (presenter.grade === 'E1' && canCount(drawing, [larger])) {
     const [shared, extra] = buildCounterRuns(drawing, [smaller, difference]);
     const describeRow = (formula: Formula) =>

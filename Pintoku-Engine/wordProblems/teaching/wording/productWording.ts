@@ -1,5 +1,7 @@
 import {isOperation, listQuantities} from '../../model/formula';
 import type {Formula, Step} from '../../model/types';
+import {formatPrintedAmount} from '../../readers/labels';
+import {isGiven} from '../../readers/mentions';
 import {formatUnit} from '../formatAmount';
 import {getLabel, getOperationName, type Presenter} from '../Presenter';
 import type {DescribeStep} from './types';
@@ -33,7 +35,10 @@ function readProduct(step: Step, presenter: Presenter) {
       : step.quantity === parts.rate
         ? forRate
         : forCount;
-  return {parts, rate, count: count.replace('等分', 'こ'), whole, one, select};
+  const [countText, oneText] = [count, one].map(text =>
+    text.replace('等分', 'こ').replace(/分$/, '分間'),
+  );
+  return {parts, rate, count: countText, whole, one: oneText, select};
 }
 
 export const describeGroups: DescribeStep = (step, presenter) => {
@@ -56,9 +61,9 @@ export const describeGroups: DescribeStep = (step, presenter) => {
       `${whole}の 中に ${rate}が いくつ あるかを 求めるから、わり算だよ。`,
     ),
     elaboration: select(
-      `どの まとまりも 同じ ${rate}だね。同じ 数が いくつ分 あるかで、「${step.quantity.label}」が きまるんだ。`,
-      `${one}分を ${count}分 あつめると ${whole}に なるね。かけ算の ぎゃくだから、わるんだよ。`,
-      `${whole}から ${rate}ずつ とって いくと、何回 とれるかな。その 回数が「${step.quantity.label}」だよ。`,
+      `「${step.quantity.label}」は、${one}分の ${rate}を ${count}分 あつめた ものだね。同じ 数の いくつ分かを 求めるから、${presenter.grade === 'E1' ? 'くりかえし たす' : 'かけ算な'}んだ。`,
+      `「${step.quantity.label}」を ${count}分 あつめると ${whole}に なるね。${whole}を 同じ 数ずつ 分けた 1つ分だから、わり算なんだ。`,
+      `${whole}から ${rate}ずつ とって いった とき、とれた 回数が「${step.quantity.label}」だね。いくつ分かを 求めるから、わり算なんだ。`,
     ),
     takeaway: select(
       presenter.grade === 'E1'
@@ -68,9 +73,9 @@ export const describeGroups: DescribeStep = (step, presenter) => {
       'いくつ分を 求める ときも わり算。',
     ),
     smallExample: select(
-      '2こずつ のった さらが 3さら あったら、全部で $2+2+2$だね。それと 同じ 考え方だよ。',
-      'あめ 6こを 2人で 同じ 数ずつ 分けるなら、1人分は $6÷2$だね。それと 同じ 考え方だよ。',
-      'あめ 6こを 2こずつ くばるなら、人数は $6÷2$だね。それと 同じ 考え方だよ。',
+      `2こずつ のった さらが 3さら あったら、全部で $2+2+2$だね。この お話では、1さらの 2こが ${rate}に あたるよ。`,
+      `あめ 6こを 2人で 同じ 数ずつ 分けるなら、1人分は $6÷2$だね。この お話で 分けるのは、${whole}だよ。`,
+      `あめ 6こを 2こずつ くばるなら、くばれる 人数は $6÷2$だね。この お話では、${whole}を ${rate}ずつに 分けるよ。`,
     ),
   };
 };
@@ -94,13 +99,25 @@ export const describePerUnit: DescribeStep = (step, presenter) => {
       `${count}で ${whole}。${one}あたりに するから、${factor}で わるよ。`,
       `${one}で ${perOne}。${whole}が その いくつ分かを 求めるから、わり算だよ。`,
     ),
-    elaboration: `「${getLabel(parts.count)}」が 2倍、3倍に なると、「${getLabel(parts.whole)}」も 2倍、3倍に なるね。だから、数直線の 上と 下で 同じ 計算を するんだ。`,
+    elaboration: select(
+      `${count}は ${one}の ${factor}倍だから、「${step.quantity.label}」も ${perOne}の ${factor}倍に なるね。何倍かした 量を 求めるから、かけ算なんだ。`,
+      `「${step.quantity.label}」を ${factor}倍すると ${whole}に なるね。だから、${whole}を ${factor}で わると ${one}あたりに もどるんだ。`,
+      `${one}ごとに ${perOne}だから、${whole}が ${perOne}の 何倍かが わかれば「${step.quantity.label}」が わかるね。何倍かを 求めるから、わり算なんだ。`,
+    ),
     takeaway: isSpeed
       ? '速さ×時間＝道のり を もとに 考えよう。'
-      : '小数や 分数でも、整数の ときと 同じ 式に なる。',
+      : `${one}あたりの 量を もとに 考えよう。`,
     smallExample: isSpeed
-      ? '1時間に 4km 歩く 人は、2時間で 8km 進むね。この 3つの 数で、同じ 形の 式を つくって みよう。'
-      : '1mが 100円の リボン 2mなら 200円だね。この 3つの 数で、同じ 形の 式を つくって みよう。',
+      ? select(
+          '1時間に 4km 歩く 人が 2時間 歩くと、道のりは $4×2$だね。速さに 時間を かけて いるよ。',
+          '2時間で 8km 歩く 人は、1時間に $8÷2$だけ 進むね。この 1時間分の 道のりが 速さだよ。',
+          '1時間に 4km 歩く 人が 8km 歩くと、時間は $8÷4$だね。道のりを 速さで わって いるよ。',
+        )
+      : select(
+          `1mが 100円の リボンを 2m 買うと、代金は $100×2$だね。この お話では、100円が ${perOne}に、2mが ${count}に あたるよ。`,
+          `2mで 200円の リボンなら、1mの ねだんは $200÷2$だね。この お話では、200円が ${whole}に、2mが ${count}に あたるよ。`,
+          `1mが 100円の リボンを 200円分 買うと、長さは $200÷100$だね。この お話では、200円が ${whole}に、100円が ${perOne}に あたるよ。`,
+        ),
   };
 };
 
@@ -112,7 +129,9 @@ export const describeTimes: DescribeStep = (step, presenter) => {
     whole,
     select,
   } = readProduct(step, presenter);
-  const isPercent = step.relation.meaning !== 'times';
+  const isPercent =
+    ['percent', 'concentration'].includes(step.relation.meaning) ||
+    !presenter.write(parts.count).value.isInteger;
   const factor = `$${presenter.write(parts.count).latex}$`;
   return {
     notice: 'もとに する 量は どれかな。',
@@ -124,11 +143,23 @@ export const describeTimes: DescribeStep = (step, presenter) => {
       `もとに する 量の ${factor}倍が ${whole}だね。1に あたる 量を 求めるから、わり算だよ。`,
       `${base}を 1と みた とき、${whole}が いくつに あたるかを 求めるから、わり算だよ。`,
     ),
-    elaboration: `「${getLabel(parts.rate)}」に ${isPercent ? '割合' : '倍の 数'}を かけると「${getLabel(parts.whole)}」に なるね。${select('その まま 式に しよう。', 'もとを 求める ときは、ぎゃくに わるんだ。', 'かけた 数を 求めるから、もとの 量で わるんだ。')}`,
+    elaboration: select(
+      `もとに する 量は ${presenter.formatNamedValue(parts.rate)}で、「${step.quantity.label}」は その ${factor}倍だね。何倍かした 量を 求めるから、かけ算なんだ。`,
+      `もとに する 量は「${step.quantity.label}」で、その ${factor}倍が ${whole}だね。${factor}倍する 前に もどすから、わり算なんだ。`,
+      `もとに する 量は ${presenter.formatNamedValue(parts.rate)}だね。${presenter.formatNamedValue(parts.whole)}が その 何倍かを 求めるから、もとに する 量で わるんだ。`,
+    ),
     takeaway: 'まず「もとに する 量」を 見つけよう。',
     smallExample: isPercent
-      ? '100円の 50%は 50円だね。この 3つの 数で、同じ 形の 式を つくって みよう。'
-      : '2cmの 3倍は 6cmだね。この 3つの 数で、同じ 形の 式を つくって みよう。',
+      ? select(
+          `100円の 半分は、100円の 0.5倍で $100×0.5$だね。この お話で 100円に あたるのは、${base}だよ。`,
+          `ある ねだんの 0.5倍が 50円なら、もとの ねだんは $50÷0.5$だね。この お話で 50円に あたるのは、${whole}だよ。`,
+          `10人の うちの 5人なら、割合は $5÷10$だね。この お話で 10人に あたるのは、${base}だよ。`,
+        )
+      : select(
+          `2cmの テープの 3倍は、2cmが 3つ分で $2×3$だね。この お話で 2cmに あたるのは、${base}だよ。`,
+          `ある テープの 3倍が 6cmなら、もとの 長さは $6÷3$だね。この お話で 6cmに あたるのは、${whole}だよ。`,
+          `6cmが 2cmの 何倍かは、$6÷2$で わかるね。この お話で 2cmに あたるのは、${base}だよ。`,
+        ),
   };
 };
 
@@ -137,16 +168,21 @@ export const describeHalf: DescribeStep = (step, presenter) => ({
   pictureQuestion:
     '同じ 大きさに 2つに 分けたよ。\n求めるのは 全体かな、1つ分かな。',
   why: `半分は、同じ 大きさに 2つに 分けた 1つ分だね。だから 2の ${getOperationName(step.formula)}だよ。`,
-  elaboration: '半分を 2つ あわせると、もとの 大きさに もどるんだ。',
+  elaboration: `「${getLabel(splitProduct(step).count)}」を 2つ あわせると「${getLabel(splitProduct(step).whole)}」に なるね。だから「${step.quantity.label}」は、2の ${getOperationName(step.formula)}で 求めるんだ。`,
+  smallExample:
+    'あめ 6この 半分は $6÷2$だね。その 半分を 2つ あわせると、6こに もどるよ。',
 });
 
 export const describePercentChange: DescribeStep = ({relation, formula}) => {
+  const shares = listQuantities(relation.formula).map(({label, mention}) =>
+    mention && isGiven(mention) ? formatPrintedAmount(mention) : `「${label}」`,
+  );
   const isRise = getOperationName(relation.formula) === 'たし算';
   return {
     notice: '100%に あたるのは どの 量かな。',
     pictureQuestion: `もとの 量が 1だよ。\n${isRise ? 'ふえた' : 'へった'} あとは、1より 大きいかな。`,
     why: `もとの 量を 1と みるよ。そこから ${isRise ? 'ふえる' : 'へる'}ので、割合どうしの ${getOperationName(formula)}だね。`,
-    elaboration: `問題の 割合は、${isRise ? 'ふえる' : 'へる'} 部分だけの 割合だね。かわった あとの 全体の 割合とは ちがうんだ。`,
+    elaboration: `${shares.join('と ')}は、${isRise ? 'ふえる' : 'へる'} 部分だけの 割合だね。「${relation.result.label}」は、もとの 1${isRise ? 'に それを たした' : 'から それを ひいた'} ものなんだ。`,
     takeaway: 'もとの 量を 1と みて 考えよう。',
     smallExample: `100円の 10%${isRise ? '増しは 110円' : '引きは 90円'}だね。もとの ${isRise ? 1.1 : 0.9}倍に なって いるよ。`,
   };
@@ -165,7 +201,9 @@ export const describeAverage: DescribeStep = (step, presenter) => {
       evened,
     ),
     elaboration:
-      '多い ほうから 少ない ほうへ うつして ならしても、合計は かわらないんだ。',
+      step.quantity === splitProduct(step).whole
+        ? `ならしても 合計は かわらないから、${count}とも ${rate}だと 考えて いいね。だから「${step.quantity.label}」は かけ算で 求められるんだ。`
+        : `平均は、合計の ${whole}を 同じ 大きさに ならした ものだね。等しく 分けるから、「${step.quantity.label}」は わり算で 求めるんだ。`,
     takeaway: '平均×個数＝合計 を もとに 考えよう。',
     smallExample:
       'つみ木が 1こと 3こ。同じ 高さに ならすと、合計の 4こを 2つに 分けて 2こずつだね。',
@@ -188,8 +226,13 @@ export const describeRatio: DescribeStep = (step, presenter) => {
           shareWhy,
           shareWhy,
         ),
-    elaboration:
-      '比は、同じ 大きさの まとまりが いくつずつ あるかを 表して いるんだ。',
+    elaboration: isTermStep
+      ? `比の ${rate}と ${count}は、同じ 大きさの まとまりの 数だね。だから ${getOperationName(step.formula)}を すると、「${step.quantity.label}」が わかるんだ。`
+      : select(
+          `比の 1つ分は どこも ${rate}だね。「${step.quantity.label}」は その ${count}こ分だから、かけ算なんだ。`,
+          `${presenter.formatNamedValue(splitProduct(step).whole)}は、同じ 大きさの まとまり ${count}こ分だね。${count}で わると、比の 1つ分が わかるんだ。`,
+          shareWhy,
+        ),
     takeaway: '比の 1に あたる 量を 先に 求めよう。',
     smallExample:
       'あめ 6こを 1：2に 分けると、2こと 4こだね。6こを 3つに 分けた 2こが、比の 1に あたるよ。',
@@ -216,7 +259,11 @@ export const describeRelativeSpeed: DescribeStep = (step, presenter) => {
     why: isOpposite
       ? '向きが 反対だから、2人の 間は 速さの 和だけ かわるよ。'
       : '向きが 同じだから、2人の 間は 速さの 差だけ かわるよ。',
-    elaboration:
-      '1人ずつ 追うのではなく、2人の 間の 道のりが どう かわるかに 目を つけるんだ。',
+    elaboration: `${listQuantities(step.formula)
+      .map(speed => presenter.formatValue(speed))
+      .join(
+        'と ',
+      )}で ${isOpposite ? '反対の 向きに 進むと、両方の 道のりの ぶんだけ' : '同じ 向きに 進むと、速い ほうが 多く 進んだ ぶんだけ'} 2人の 間が かわるんだ。`,
+    smallExample: `1秒に 2m 進む 人と 1m 進む 人なら、2人の 間は 1秒ごとに $2${isOpposite ? '+' : '-'}1$だけ かわるね。`,
   };
 };

@@ -1,6 +1,25 @@
 import {listQuantities, listSignedTerms} from '../../model/formula';
+import type {Formula, Relation} from '../../model/types';
 import {getLabel, getOperationName} from '../Presenter';
+import {getComparative} from './comparatives';
 import type {DescribeStep} from './types';
+
+/** The three amounts of a comparison, whichever way the relation is written. */
+export function splitComparison({
+  result,
+  formula,
+}: Relation): Record<'larger' | 'smaller' | 'difference', Formula> {
+  const [first, second = {formula: 0, sign: 1}] = listSignedTerms(formula);
+  if (
+    second.sign < 0 &&
+    !/^(?:ちがい|差|面積の 差)$/.test(getLabel(second.formula))
+  ) {
+    return {larger: first.formula, smaller: second.formula, difference: result};
+  }
+  const [larger, smaller] =
+    second.sign > 0 ? [result, first.formula] : [first.formula, result];
+  return {larger, smaller, difference: second.formula};
+}
 
 export const describeCombine: DescribeStep = (
   {relation, quantity, formula},
@@ -9,6 +28,13 @@ export const describeCombine: DescribeStep = (
   const [first, ...rest] = listSignedTerms(formula).map(term =>
     presenter.formatValue(term.formula),
   );
+  const [namedFirst, ...namedRest] = listSignedTerms(formula).map(term =>
+    presenter.formatNamedValue(term.formula),
+  );
+  const namedParts =
+    rest.length > 1
+      ? `${first}や ${rest[0]}など ${rest.length + 1}つの 数`
+      : `${namedFirst}と ${namedRest[0]}`;
   const parts =
     rest.length > 2
       ? `${first}や ${rest[0]}など`
@@ -18,19 +44,17 @@ export const describeCombine: DescribeStep = (
         notice: 'どれと どれを あわせるのかな。',
         pictureQuestion: `${parts}を ならべたよ。\n求めるのは、図の どこかな。`,
         why: `${parts}を ひとつに まとめるから、たし算だよ。`,
-        elaboration: `べつべつの ものを いっしょに すると、「${quantity.label}」に なるね。いっしょに する ときは たすんだよ。`,
+        elaboration: `${namedParts}を あわせた ものが「${quantity.label}」だね。あわせた 大きさを 求めるから、たし算なんだ。`,
         takeaway: '全体を 求める ときは たし算。',
-        smallExample:
-          '右手に あめが 2こ、左手に 1こ あったら、あわせた 数は $2+1$だね。それと 同じ 考え方だよ。',
+        smallExample: `右手に あめが 2こ、左手に 1こ あったら、あわせた 数は $2+1$だね。この お話も、${parts}を あわせる ところは 同じだよ。`,
       }
     : {
         notice: '全体に あたるのは どれかな。',
         pictureQuestion: `全体は ${first}だね。\nわからないのは、どの 部分かな。`,
         why: `全体の ${first}から、わかって いる 部分を のぞくから、ひき算だよ。`,
-        elaboration: `${first}の 中に、${rest.join('と ')}も 入って いるね。そこを 手で かくすと、「${quantity.label}」が 見えるよ。`,
+        elaboration: `${namedFirst}の 中には、${(rest.length > 1 ? rest : namedRest).join('と ')}も 入って いるね。それを のぞいた のこりが「${quantity.label}」だから、ひき算なんだ。`,
         takeaway: '部分を 求める ときは ひき算。',
-        smallExample:
-          '赤と 白の 玉が 全部で 3こ あって、赤が 1こなら、白の 数は $3-1$だね。それと 同じ 考え方だよ。',
+        smallExample: `赤と 白の 玉が 全部で 3こ あって、赤が 1こなら、白の 数は $3-1$だね。この お話では、${first}が 全部に あたるよ。`,
       };
 };
 
@@ -44,7 +68,16 @@ export const describeChange: DescribeStep = (
   );
   const changed = changeTexts.join('と ');
   const isMixed = new Set(changes.map(term => term.sign)).size > 1;
-  const pastVerb = changes[0].sign > 0 ? 'ふえた' : 'へった';
+  const verbs =
+    quantity.unit.dimension === 'temperature'
+      ? ['上がった', '下がった']
+      : ['ふえた', 'へった'];
+  const pastVerb = verbs[Number(changes[0].sign < 0)];
+  const listChangeLabels = (sign: number) =>
+    changes
+      .filter(term => term.sign === sign)
+      .map(term => `「${getLabel(term.formula)}」`)
+      .join('と');
   const operation = getOperationName(formula);
   if (quantity === relation.result) {
     return {
@@ -56,12 +89,12 @@ export const describeChange: DescribeStep = (
         ? `${startText}から はじめて、ふえた ときは たし、へった ときは ひくよ。`
         : `${startText}から ${changed} ${pastVerb}から、${operation}だよ。`,
       elaboration: isMixed
-        ? 'お話の 順に、おはじきを 動かす つもりで 考えよう。その 順に 式に すれば いいんだ。'
-        : `「${getLabel(changes[0].formula)}」の ぶんだけ ${changes[0].sign > 0 ? '多く なる' : 'なくなる'}ね。そうして できるのが「${quantity.label}」だよ。`,
+        ? `${listChangeLabels(1)}は ふえるから たして、${listChangeLabels(-1)}は へるから ひくよ。お話の 順に 計算すると「${quantity.label}」に なるんだ。`
+        : `${presenter.formatNamedValue(start.formula)}から、${listChangeLabels(changes[0].sign)}の ぶんだけ ${pastVerb}ね。その あとの「${quantity.label}」を 求めるから、${operation}なんだ。`,
       takeaway: isMixed
         ? 'お話の 順に 式に しよう。'
         : `${pastVerb} あとは ${operation}。`,
-      smallExample: `あめが 3こ あって、1こ ${changes[0].sign > 0 ? 'もらったら $3+1$' : 'たべたら $3-1$'}だね。それと 同じ 考え方だよ。`,
+      smallExample: `あめが 3こ あって、1こ ${changes[0].sign > 0 ? 'もらったら $3+1$' : 'たべたら $3-1$'}だね。この お話は、${startText}から はじまるよ。`,
     };
   }
   const end = presenter.formatValue(relation.result);
@@ -73,9 +106,11 @@ export const describeChange: DescribeStep = (
       why: isMixed
         ? `${end}から もとに もどすよ。へった ぶんは たして、ふえた ぶんは ひこう。`
         : `${pastVerb} ${changed}を もとに もどすと はじめに なるから、${operation}だよ。`,
-      elaboration: `お話を まきもどして みよう。おわりの ${end}から、かわる 前に もどれば いいんだね。`,
+      elaboration: isMixed
+        ? `${end}は、お話の おわりの 数だね。「${quantity.label}」まで まきもどすから、ふえる・へるが ぎゃくに なるんだ。`
+        : `${end}は、${changed} ${pastVerb} あとの 数だね。「${quantity.label}」は それより ${changes[0].sign > 0 ? '小さい' : '大きい'}はずだから、${operation}なんだ。`,
       takeaway: 'ことばだけで きめず、図に しよう。',
-      smallExample: `あめを 1こ ${changes[0].sign > 0 ? 'もらったら' : 'たべたら'} 3こに なったよ。はじめの 数は $3${changes[0].sign > 0 ? '-' : '+'}1$だね。それと 同じ 考え方だよ。`,
+      smallExample: `あめを 1こ ${changes[0].sign > 0 ? 'もらったら' : 'たべたら'} 3こに なったよ。はじめの 数は $3${changes[0].sign > 0 ? '-' : '+'}1$だね。この お話も、${end}から もとに もどそう。`,
     };
   }
   return {
@@ -83,158 +118,85 @@ export const describeChange: DescribeStep = (
     pictureQuestion:
       'かわった ぶんを「?」に したよ。\nどこと どこの ちがいかな。',
     why: `かわる 前と あとの ちがいが「${quantity.label}」だから、ひき算を 使うよ。`,
-    elaboration: `${startText}が ${end}に なったんだね。図の 全体から、わかって いる 部分を のぞくと、かわった ぶんが 見えるよ。`,
+    elaboration: `${presenter.formatNamedValue(start.formula)}が ${end}に なったね。${changes.length > 1 ? 'わかって いる ふえ方や へり方では うまらない' : 'その'} ちがいが「${quantity.label}」だから、ひき算で 求めるんだ。`,
     takeaway: 'かわった ぶんは、前と あとの ちがい。',
-    smallExample:
-      '3こ あった あめが 2こに なって いたら、たべた 数は $3-2$だね。それと 同じ 考え方だよ。',
+    smallExample: `3こ あった あめが ${changes[0].sign > 0 ? '5こに なって いたら、ふえた 数は $5-3$' : '2こに なって いたら、へった 数は $3-2$'}だね。この お話では、${startText}と ${end}を くらべよう。`,
   };
 };
 
 export const describeCompare: DescribeStep = (
-  {quantity, formula},
+  {relation, quantity, formula},
   presenter,
 ) => {
-  const [first, second] = listQuantities(formula).map(operand =>
-    presenter.formatValue(operand),
+  const terms = listSignedTerms(formula).map(term => term.formula);
+  const [first, second] = terms.map(term => presenter.formatValue(term));
+  const [namedFirst, namedSecond] = terms.map(term =>
+    presenter.formatNamedValue(term),
   );
-  const isAddition = getOperationName(formula) === 'たし算';
+  const operation = getOperationName(formula);
+  const comparative = getComparative(quantity, operation === 'たし算');
   const common = {
-    notice: '大きいのは どちらかな。',
+    notice: `${getComparative(listQuantities(formula)[0], true)}のは どちらかな。`,
     takeaway: 'どちらが 大きいか、先に たしかめよう。',
-    smallExample:
-      'あめ 3こと ガム 2こを、1こずつ ならべて みよう。はみ出した ところが ちがいだよ。',
   };
-  return quantity.label === 'ちがい'
+  return quantity === splitComparison(relation).difference
     ? {
         ...common,
         pictureQuestion:
           'はしを そろえて ならべたよ。\nちがいは、図の どこかな。',
         why: `${first}から、${second}と 同じ ぶんを のぞくと ちがいが のこるから、ひき算だよ。`,
-        elaboration:
-          'そろって いる ところを かくすと、はみ出した ところだけ 見えるね。そこが ちがいだよ。',
+        elaboration: `${namedFirst}と ${namedSecond}を ならべると、はみ出した ところが ちがいだね。同じ ところを とりのぞくから、ひき算なんだ。`,
+        smallExample: `あめ 3こと ガム 2こを ならべると、あめが はみ出すね。式は $3-2$で、${first}と ${second}でも 同じように くらべられるよ。`,
       }
     : {
         ...common,
         pictureQuestion: `はしを そろえて ならべたよ。\n「?」は ${first}より 大きいかな。`,
-        why: `「${quantity.label}」は ${first}より ${second} ${isAddition ? '大きい' : '小さい'}から、${getOperationName(formula)}だよ。`,
-        elaboration: `求めるのは ${isAddition ? '大きい' : '小さい'} ほうだね。「多い」「すくない」の ことばではなく、図の 長さで きめよう。`,
+        why: `「${quantity.label}」は ${first}より ${second} ${comparative.replace(/な$/, 'だ')}から、${operation}だよ。`,
+        elaboration: `「${quantity.label}」は、${namedFirst}より ${comparative.replace(/な$/, 'の')} ほうだね。ちがいの ${second}の ぶんだけ ${operation === 'たし算' ? 'ふやす' : 'へらす'}から、${operation}なんだ。`,
+        smallExample: `3こより 1こ ${operation === 'たし算' ? '多い 数は $3+1$' : 'すくない 数は $3-1$'}だね。この お話では、${first}を もとに して 考えよう。`,
       };
 };
 
-export const describeShortage: DescribeStep = ({
-  relation,
-  quantity,
-  formula,
-}) => ({
+export const describeShortage: DescribeStep = (
+  {relation, quantity, formula},
+  presenter,
+) => ({
   notice: 'いる ぶんと、ある ぶんは どれかな。',
   pictureQuestion: 'いる ぶんを 全体に したよ。\nたりないのは どこかな。',
   why:
     quantity === relation.result
       ? 'いる ぶんから、もう ある ぶんを のぞくと たりない ぶんに なるから、ひき算だよ。'
       : `ある ぶんと たりない ぶんで、いる ぶんに なるね。だから ${getOperationName(formula)}だよ。`,
-  elaboration:
-    'たりない ぶんを つぎたすと、ちょうど いる ぶんに とどくんだね。',
+  elaboration: `${listSignedTerms(relation.formula)
+    .slice(1)
+    .map(term => `「${getLabel(term.formula)}」`)
+    .join(
+      'と',
+    )}に「${relation.result.label}」を つぎたすと、ちょうど「${getLabel(listSignedTerms(relation.formula)[0].formula)}」に とどくね。だから「${quantity.label}」は ${getOperationName(formula)}で 求めるんだ。`,
   takeaway: 'たりない ぶんは、ちがいの こと。',
-  smallExample:
-    'あめが 3こ いるのに 2こしか ないよ。たりない 数は $3-2$だね。それと 同じ 考え方だよ。',
+  smallExample: `あめが 3こ いるのに 2こしか なかったら、たりない 数は $3-2$だね。この お話の ${presenter.formatValue(listQuantities(formula)[0])}は、どの 数に あたるかな。`,
 });
 
-export const describeMatching: DescribeStep = ({formula}, presenter) => {
+export const describeEqualize: DescribeStep = (
+  {quantity, formula},
+  presenter,
+) => {
   const [first, second] = listQuantities(formula).map(operand =>
     presenter.formatValue(operand),
   );
+  const isMultiple = quantity.unit.symbol === '倍';
   return {
-    notice: '1つずつ くみに すると、どう なるかな。',
-    pictureQuestion:
-      '上と 下を 1つずつ くみに しよう。\nくみに ならないのは どこかな。',
-    why: `${first}と くみに なる ぶんは 同じ 数だね。だから ${second}と ${getOperationName(formula)}が できるよ。`,
-    elaboration:
-      '人と ものは、そのままでは 計算できないね。1つずつ くみに して、同じ ものの 数に おきかえるんだ。',
-    takeaway: '1つずつ くみに して 考えよう。',
-    smallExample:
-      '3人に 1こずつ あめを あげると、あめは いくつ いるかな。人と 同じ 数だね。',
-  };
-};
-
-export const describeOrdinal: DescribeStep = ({relation, formula}) => {
-  const own = listSignedTerms(relation.formula).find(
-    term => term.formula === 1,
-  );
-  const whyOfOwn =
-    own?.sign === 1
-      ? '数に 入って いない 1人が いるよ。図で たしかめて、1を わすれずに 式に しよう。'
-      : 'どちらから 数えても 入る 1人が いるよ。2かい 数えないように 式に しよう。';
-  return {
-    notice: 'その 人は、どの 数に 入って いるかな。',
-    pictureQuestion:
-      'ならんで いる ようすを ○で かいたよ。\n求めるのは どこかな。',
-    why: own
-      ? whyOfOwn
-      : `「何ばんめ」は、その 人までの 数だね。かさなりが ないから、${getOperationName(formula)}だよ。`,
-    elaboration:
-      '「何ばんめ」には その 人も 入るけれど、「前に 何人」「うしろに 何人」には 入らないんだ。',
-    takeaway: 'ならぶ お話は、○の 図に しよう。',
-    smallExample:
-      '前から 3ばんめの 人の 前には、2人 いるね。ゆびを 3本 立てて たしかめよう。',
-  };
-};
-
-export const describeClock: DescribeStep = ({quantity, formula}, presenter) => {
-  const [first, second] = listQuantities(formula).map(operand =>
-    presenter.formatValue(operand),
-  );
-  const isForward = getOperationName(formula) === 'たし算';
-  const asksTime = quantity.unit.dimension === 'clock';
-  return {
-    notice: asksTime
-      ? `${first}より 前かな、あとかな。`
-      : 'いつから いつまでの 時間かな。',
-    pictureQuestion:
-      '時間を 線に したよ。\nとちゅうに「ちょうど 何時」は あるかな。',
-    why: asksTime
-      ? `求めるのは ${first}の ${second}${isForward ? 'あと' : '前'}だから、時計を ${isForward ? 'すすめる' : 'もどす'}よ。`
-      : `${second}から ${first}までに、長い はりが すすんだ ぶんを 数えるよ。`,
-    elaboration:
-      '1時間は 60分だね。ちょうどの 時こくで 区切ると、数えやすく なるよ。',
-    takeaway: 'ちょうどの 時こくで 区切ろう。',
-    smallExample: '時計の 長い はりを、5分ずつ ゆびで 動かして みよう。',
-  };
-};
-
-export const describeInterval: DescribeStep = ({formula}) => ({
-  notice: 'ものの 数と、あいだの 数は 同じかな。',
-  pictureQuestion: '少ない 数で 図に したよ。\nあいだは いくつ あるかな。',
-  why:
-    listSignedTerms(formula).length > 1
-      ? 'まっすぐ ならべると、あいだの 数は ものの 数より 1 少ないよ。'
-      : 'わに すると はしが つながるから、あいだの 数は ものの 数と 同じだよ。',
-  elaboration: '長さを きめるのは、ものの 数ではなくて、あいだの 数なんだ。',
-  takeaway: 'あいだの 数を 図で たしかめよう。',
-  smallExample: '手を ひらいて みよう。ゆびは 5本、ゆびの あいだは 4つだね。',
-});
-
-export const describeOverlap: DescribeStep = ({formula}) => ({
-  notice: 'そのまま たすと、全体より 大きく なるかな。',
-  pictureQuestion:
-    'そのまま たした 大きさを 図に したよ。\n2かい 数えて いるのは どこかな。',
-  why: `かさなる ところは 2かい 数えて いるね。その ぶん 全体は 小さいから、${getOperationName(formula)}だよ。`,
-  elaboration:
-    'かさなった ところは どちらにも 入って いるけれど、全体では 1かいだけ 数えるんだ。',
-  takeaway: 'かさなりは 2かい 数えない。',
-  smallExample:
-    'えんぴつを 2本、先を 少し かさねて ならべると、かさねた ぶんだけ みじかく なるね。',
-});
-
-export const describeEqualize: DescribeStep = ({quantity}) => ({
-  notice: '2つを 同じ 大きさの まとまりで 表せないかな。',
-  pictureQuestion: '全体を 図に したよ。\n同じ 大きさの ところは どこかな。',
-  why:
-    quantity.unit.symbol === '倍'
-      ? 'もとに する ほうを 1と みると、全体は 2つの 倍の 数を たした ぶんに なるよ。'
+    notice: '2つを 同じ 大きさの まとまりで 表せないかな。',
+    pictureQuestion: '全体を 図に したよ。\n同じ 大きさの ところは どこかな。',
+    why: isMultiple
+      ? `もとに する ほうを 1と みると、もう一方は ${first}。全体は その 2つを たした ぶんに なるよ。`
       : `ちがいの ぶんを なくして そろえると、全体が「${quantity.label}」に なるよ。`,
-  elaboration:
-    'わからない 数が 2つ あると こまるね。一方に そろえれば、わからない 数が 1つに なるんだ。',
-  takeaway: '一方に そろえて 考えよう。',
-  smallExample:
-    'あめ 5こを、姉が 1こ 多く なるように 分けるよ。先に 1こ よけると、のこりを 2こずつに 分けられるね。',
-});
+    elaboration: isMultiple
+      ? `全体には、${first}の ほうだけで なく、もとに する ほうの 1つ分も 入って いるね。だから 1を たすんだ。`
+      : `全体の ${first}${getOperationName(formula) === 'たし算' ? `に ちがいの ${second}を たす` : `から ちがいの ${second}を ひく`}と、2つが 同じ 大きさに そろうね。そろえば、2で わって 1つ分を 求められるんだ。`,
+    takeaway: '一方に そろえて 考えよう。',
+    smallExample: isMultiple
+      ? 'あめ 6こを、姉が 妹の 2倍に なるように 分けるよ。妹の ぶんの 3つ分が 6こだから、妹は $6÷3$だね。'
+      : 'あめ 5こを、姉が 1こ 多く なるように 分けるよ。先に 1こ よけると、のこりを 2こずつに 分けられるね。',
+  };
+};

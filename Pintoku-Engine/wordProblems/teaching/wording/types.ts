@@ -7,6 +7,8 @@ export interface Wording {
   notice: string;
   /** The question of the second hint, beside the diagram. */
   pictureQuestion: string;
+  /** What the story implies without saying it. */
+  fact?: string;
   /** Why this operation fits the story. */
   why: string;
   /** The same reason in other words, for narration and the tutor. */
