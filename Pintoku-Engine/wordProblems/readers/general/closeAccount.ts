@@ -4,10 +4,11 @@ import {requireThat} from '../../model/ReadingFailure';
 import {hasTag} from '../../parsing/tokens';
 import {findRoute} from '../mentions';
 import {assignClosers, findGrossWeight} from './assignClosers';
+import {DESCRIPTIVE_SLOTS} from './frames';
 import {checkRest} from './proof/checkCloserWords';
 import {checkDisjoint} from './proof/checkDisjoint';
 import {relateBalance} from './relateBalance';
-import {relateTotal, TOTAL_SLOTS} from './relateTotal';
+import {relateTotal} from './relateTotal';
 import {keepTerms, selectTerms} from './selectTerms';
 import {
   compareValues,
@@ -28,7 +29,7 @@ function relateDifference(
     builder,
     all,
     all.length > 2
-      ? selectTerms(closer.frame, all, TOTAL_SLOTS, builder.story)
+      ? selectTerms(closer.frame, all, DESCRIPTIVE_SLOTS, builder.story)
       : all,
   );
   requireThat(

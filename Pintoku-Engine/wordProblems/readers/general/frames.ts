@@ -16,6 +16,10 @@ import type {
 } from '../../parsing/types';
 import {areDisjointNouns, coversWord, isSameEvent} from './wordRelations';
 
+/** The slots that tell one amount from another, apart from its event. */
+// prettier-ignore
+export const DESCRIPTIVE_SLOTS: Slot[] = ['item', 'quality', 'party', 'goal', 'source', 'setting', 'object', 'time', 'measure'];
+
 /** The words of `frame` in `slots`, or all of them when no slot is given. */
 export function listWords(frame: Frame, ...slots: Slot[]): Token[] {
   return frame

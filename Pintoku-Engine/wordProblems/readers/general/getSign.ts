@@ -8,12 +8,11 @@ import {
   isParticle,
 } from '../../parsing/tokens';
 import type {Slot} from '../../parsing/types';
-import {hasMarker} from '../mentions';
-import {getStatedFrame, isAttested, listWords, matchesFrame} from './frames';
-import {getLedger, type Ledger, sharesWord, type Timeline} from './ledger';
+import {getStatedFrame, isAttested, listWords} from './frames';
+import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
+import {checkHolder, checkSource} from './proof/checkHolder';
 import {isMinimalStory} from './redundantMentions';
-import {listAntecedents} from './selectTerms';
 import {
   hasRole,
   isAdditional,
@@ -23,8 +22,10 @@ import {
   isState,
   type Term,
 } from './terms';
-import {isSameEvent, isUnknownWord} from './wordRelations';
+import {isSameEvent, isUnknownWord, sharesWord} from './wordRelations';
 
+// prettier-ignore
+const REARRANGING_LEMMAS = ['移す', '重ねる', '座る', 'しまう', '包む', '並べる'];
 const BUILDING_LEMMAS = ['建てる', '建設する'];
 const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '取り去る'];
 
@@ -53,16 +54,7 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   requireThat(
     hasTag(term.verb, 'put')
       ? isAdditional(term) ||
-          (!hasDestination &&
-            !hasLemma(
-              term.verb,
-              '移す',
-              '重ねる',
-              '座る',
-              'しまう',
-              '包む',
-              '並べる',
-            ))
+          (!hasDestination && !hasLemma(term.verb, ...REARRANGING_LEMMAS))
       : hasRole(closer, 'total') || term.kind === '点',
     `the direction of "${term.verb?.surface}" is unknown`,
   );
@@ -174,6 +166,25 @@ function findSignOfOtherParty(
   return undefined;
 }
 
+/** 「客が10個買う」 takes from a shelf, although buying is a gain. */
+function mayBeTakenAway(
+  term: Term,
+  {terms: [first], story}: Timeline,
+): boolean {
+  const {verb, frame, clause} = term;
+  return (
+    hasRole(term, 'gain') &&
+    !isQuestion(term) &&
+    hasTag(verb, 'buy', 'acquire') &&
+    !hasLemma(verb, ...BUILDING_LEMMAS, '作る') &&
+    !hasInflection(verb, 'toward') &&
+    listWords(first.frame, 'goal').length > 0 &&
+    listWords(getStatedFrame(frame), 'party').some(
+      actor => !isAttested(actor, clause, story),
+    )
+  );
+}
+
 /** Returns 1 when `term` adds to the balance, -1 when it takes from it, and 0 when it is someone else's. */
 export function getSign(term: Term, timeline: Timeline): number {
   const {closer, terms, outsiders} = timeline;
@@ -205,42 +216,8 @@ export function getSign(term: Term, timeline: Timeline): number {
     'source',
     'setting',
   );
-  const outsiderFrame = outsiders.flatMap(other => other.frame);
-  const namesOneHolder = listWords(getStatedFrame(term.frame)).some(
-    word =>
-      sharesWord([word], foreignHolders) ||
-      (sharesWord([word], holders) && !matchesFrame(word, outsiderFrame)),
-  );
-  const [antecedent] = listAntecedents(
-    term,
-    [...terms, ...outsiders].sort(
-      (left, right) => left.token.offset - right.token.offset,
-    ),
-  ).slice(-1);
-  requireThat(
-    (foreignHolders.length === 0 &&
-      (!outsiders.includes(antecedent) ||
-        antecedent.clause !== term.clause ||
-        listWords(term.frame, 'item').length > 0)) ||
-      namesOneHolder ||
-      (antecedent?.clause.sentence === term.clause.sentence &&
-        !outsiders.includes(antecedent)),
-    `"${term.token.surface}" may be of either holder`,
-  );
-  const hasOtherSource =
-    hasMarker(term, 'other') ||
-    (listWords(terms[0].frame, 'goal').length > 0 &&
-      listWords(term.frame, 'source').some(
-        word =>
-          !sharesWord([word], [...holders, ...foreignHolders]) &&
-          !hasTag(word, 'pronoun'),
-      ));
-  requireThat(
-    !hasOtherSource ||
-      hasRole(term, 'gain', 'cost') ||
-      hasTag(term.verb, 'put', 'give', 'move'),
-    `"${term.token.surface}" is taken from something else`,
-  );
+  checkHolder(term, ledger, timeline);
+  checkSource(term, ledger, terms[0]);
   const isPooledTransfer =
     isOwnAct &&
     parties.length > 0 &&
@@ -263,19 +240,8 @@ export function getSign(term: Term, timeline: Timeline): number {
   if (sharesWord(words, foreignHolders) && !sharesWord(actors, parties)) {
     return 0;
   }
-  // 「客が10個買う」 takes from a shelf, although buying is a gain.
-  const [first] = terms;
   requireThat(
-    parties.length > 0 ||
-      !hasRole(term, 'gain') ||
-      hasLemma(term.verb, ...BUILDING_LEMMAS, '作る') ||
-      !hasTag(term.verb, 'buy', 'acquire') ||
-      hasInflection(term.verb, 'toward') ||
-      isQuestion(term) ||
-      listWords(first.frame, 'goal').length === 0 ||
-      !listWords(getStatedFrame(term.frame), 'party').some(
-        actor => !isAttested(actor, term.clause, timeline.story),
-      ),
+    parties.length > 0 || !mayBeTakenAway(term, timeline),
     `"${term.token.surface}" may be taken from the place or brought to it`,
   );
   if (hasRole(term, 'moved')) {

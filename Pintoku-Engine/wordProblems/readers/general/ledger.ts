@@ -3,14 +3,13 @@ import {
   containsLemma,
   containsTag,
   isPerson,
-  listLemmas,
   listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention, Story, Token} from '../../parsing/types';
 import {isNegated} from '../mentions';
 import {getStatedFrame, listWords} from './frames';
 import {hasRole, isChange, isJoint, type Term} from './terms';
-import {isSameEvent} from './wordRelations';
+import {isSameEvent, sharesWord} from './wordRelations';
 
 /** The terms that `closer` is the balance of. */
 export interface Timeline {
@@ -39,10 +38,6 @@ export function isGivenEverything({lead, owner}: Mention): boolean {
       containsLemma(phrase, owner?.lemma ?? ''),
     )
   );
-}
-
-export function sharesWord(words: Token[], others: Token[]): boolean {
-  return containsLemma(words, ...listLemmas(others));
 }
 
 export function getLedger({closer, terms, outsiders}: Timeline): Ledger {

@@ -169,3 +169,12 @@ export function insertTerm(terms: Term[], term: Term): Term {
   );
   return term;
 }
+
+export function isOutflow(term: Term): boolean {
+  return hasRole(term, 'loss', 'cost', 'rebate');
+}
+
+/** True for a question that has taken the place of 何個か. */
+export function isAnnounced(term: Term): boolean {
+  return isQuestion(term) && term.token !== term.sources[0].token;
+}

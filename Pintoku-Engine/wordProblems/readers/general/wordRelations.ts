@@ -2,6 +2,7 @@ import {foldKana, type Tag} from '../../lexicon/lexicon';
 import {EVENT_SYNONYMS} from '../../lexicon/predicates';
 import {CATEGORY_TAGS, COMPLEMENTS, THINGS} from '../../lexicon/things';
 import {
+  containsLemma,
   hasLemma,
   hasTag,
   isPerson,
@@ -151,4 +152,8 @@ export function getCashDirection(verb: Token | undefined): number {
     Number(hasTag(verb, 'acquire', 'sell')) -
     Number(hasTag(verb, 'buy', 'pay') || hasLemma(verb, '使う'))
   );
+}
+
+export function sharesWord(words: Token[], others: Token[]): boolean {
+  return containsLemma(words, ...listLemmas(others));
 }

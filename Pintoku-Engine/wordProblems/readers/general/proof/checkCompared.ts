@@ -29,6 +29,85 @@ import {areComplements, isSameEvent} from '../wordRelations';
 
 type Side = [term: Term, phrase: Token[]];
 
+/** 「花は何本」 after 赤い花 and 白い花 fits both sides. `words` set the side of `question` apart. */
+function fitsBothSides(
+  question: Term,
+  other: Term,
+  words: Token[],
+  comparison: Mention,
+): boolean {
+  const lacksWord = words.some(word => !matchesFrame(word, question.frame));
+  return (
+    subtractFrame(question.frame, other.frame).length === 0 &&
+    (listWords(question.frame, 'item').length > 0
+      ? lacksWord
+      : hasMarker(question, 'current') &&
+        !isLightVerb(comparison.verb) &&
+        (words.length === 0 || lacksWord))
+  );
+}
+
+/** A stated amount is a side when the phrase names it, or when it has no other name. */
+function checkSide(
+  comparison: Mention,
+  [term, phrase]: Side,
+  [other, otherPhrase]: Side,
+  story: Story,
+): void {
+  const words = listDescriptors(phrase).filter(
+    word => !hasTag(word, 'pronoun') && !containsLemma(otherPhrase, word.lemma),
+  );
+  const matchCount = words.filter(
+    word =>
+      matchesFrame(word, term.frame) ||
+      containsLemma(term.descriptors, word.lemma),
+  ).length;
+  const isNamed =
+    matchCount === words.length || (matchCount > 0 && !hasRole(term, 'total'));
+  const ownFrame = subtractFrame(getStatedFrame(term.frame), comparison.frame);
+  const hasOtherName = ownFrame.some(
+    ({slot, token}) =>
+      !['event', 'measure'].includes(slot) &&
+      !containsLemma([...phrase, ...otherPhrase], token.lemma),
+  );
+  const namesSomethingElse =
+    words.some(
+      word =>
+        hasTag(word, 'name') && !isAttested(word, comparison.clause, story),
+    ) || areComplements(listWords(ownFrame), phrase);
+  const needsName = hasRole(term, 'total')
+    ? isGiven(term)
+    : isChange(term) && hasTag(comparison.verb, 'become');
+  requireThat(
+    (isNamed || !hasOtherName) &&
+      !namesSomethingElse &&
+      (phrase.length > 0 || !needsName),
+    `"${joinSurfaces(phrase)}" does not name "${term.token.surface}"`,
+  );
+  requireThat(
+    !isQuestion(term) ||
+      (!hasRole(term, 'difference', 'shortage') &&
+        (isNamed || isState(term)) &&
+        !fitsBothSides(term, other, words, comparison)),
+    `the question is not about "${joinSurfaces(phrase)}" alone`,
+  );
+}
+
+function checkComparedEvent(
+  {verb}: Mention,
+  [term, phrase]: Side,
+  terms: Term[],
+): void {
+  const isEventCompared =
+    verb && terms.some(({frame}) => matchesFrame(verb, frame));
+  requireThat(
+    !isEventCompared ||
+      isState(term) ||
+      [verb, ...phrase].some(word => isSameEvent(word, term.verb)),
+    `"${term.token.surface}" is not of the compared event "${verb?.surface}"`,
+  );
+}
+
 /** Each side of `comparison` must be the term that its phrase names, and of the compared event. */
 export function checkCompared(
   comparison: Mention,
@@ -37,85 +116,9 @@ export function checkCompared(
   terms: Term[],
   story: Story,
 ): void {
-  for (const [[term, phrase], [other, otherPhrase]] of [
-    [subject, standard],
-    [standard, subject],
-  ]) {
-    const words = listDescriptors(phrase).filter(
-      word =>
-        !hasTag(word, 'pronoun') && !containsLemma(otherPhrase, word.lemma),
-    );
-    const isNamed =
-      words.length === 0 ||
-      term.isDerived ||
-      words[hasRole(term, 'total') ? 'every' : 'some'](
-        word =>
-          matchesFrame(word, term.frame) ||
-          containsLemma(term.descriptors, word.lemma),
-      );
-    const hasOtherName = subtractFrame(
-      getStatedFrame(term.frame),
-      comparison.frame,
-    ).some(
-      ({slot, token}) =>
-        !['event', 'measure'].includes(slot) &&
-        !containsLemma([...phrase, ...otherPhrase], token.lemma),
-    );
-    const hasForeignName =
-      !term.isDerived &&
-      words.some(
-        word =>
-          hasTag(word, 'name') && !isAttested(word, comparison.clause, story),
-      );
-    requireThat(
-      (isNamed || !hasOtherName) && !hasForeignName,
-      `"${joinSurfaces(phrase)}" does not name "${term.token.surface}"`,
-    );
-    requireThat(
-      term.isDerived ||
-        !areComplements(
-          listWords(subtractFrame(term.frame, comparison.frame)),
-          phrase,
-        ),
-      `"${joinSurfaces(phrase)}" is the complement of "${term.token.surface}"`,
-    );
-    // 「花は何本」 after 赤い花 and 白い花 fits both sides.
-    const fitsBoth =
-      subtractFrame(term.frame, other.frame).length === 0 &&
-      (listWords(term.frame, 'item').length > 0
-        ? words.length > 0
-        : hasMarker(term, 'current') && !isLightVerb(comparison.verb));
-    requireThat(
-      !isQuestion(term) ||
-        (!hasRole(term, 'difference', 'shortage') &&
-          (isNamed || isState(term)) &&
-          !(
-            fitsBoth &&
-            (words.length === 0 ||
-              words.some(word => !matchesFrame(word, term.frame)))
-          )),
-      `the question is not about "${joinSurfaces(phrase)}" alone`,
-    );
-    requireThat(
-      words.length > 0 ||
-        term.isDerived ||
-        phrase.length > 0 ||
-        !(hasRole(term, 'total')
-          ? isGiven(term)
-          : isChange(term) && hasTag(comparison.verb, 'become')),
-      `nothing names "${term.token.surface}" as a side of the comparison`,
-    );
-    const [event] = listWords(comparison.frame, 'event').filter(
-      verb => verb === comparison.verb,
-    );
-    requireThat(
-      !event ||
-        term.isDerived ||
-        isState(term) ||
-        !terms.some(({frame}) => matchesFrame(event, frame)) ||
-        [event, ...phrase].some(word => isSameEvent(word, term.verb)),
-      `"${term.token.surface}" is not of the compared event "${event?.surface}"`,
-    );
+  for (const side of [subject, standard].filter(([term]) => !term.isDerived)) {
+    checkSide(comparison, side, side === subject ? standard : subject, story);
+    checkComparedEvent(comparison, side, terms);
   }
   requireThat(
     !containsTag(standard[1], 'total') ||

@@ -1,6 +1,6 @@
 import {requireThat} from '../../../model/ReadingFailure';
 import {isLightVerb} from '../../../parsing/readFrames';
-import {containsLemma, hasTag} from '../../../parsing/tokens';
+import {hasTag} from '../../../parsing/tokens';
 import type {Story} from '../../../parsing/types';
 import {getParticle, isGiven, isNegated} from '../../mentions';
 import {
@@ -15,13 +15,14 @@ import {
   dependsOnQuestion,
   hasRole,
   isAdditional,
+  isAnnounced,
   isChange,
   isMoney,
   isQuestion,
   isState,
   type Term,
 } from '../terms';
-import {isHypernym, isSameEvent} from '../wordRelations';
+import {isHypernym, isSameEvent, sharesWord} from '../wordRelations';
 
 /** True when each of the two says something that the other does not. */
 export function areContrasted(left: Term, right: Term): boolean {
@@ -40,17 +41,54 @@ export function areContrasted(left: Term, right: Term): boolean {
   return hasOwnWord(left, right) && hasOwnWord(right, left);
 }
 
+function isContained(part: Term, whole: Term): boolean {
+  const areStates = [whole, part].every(
+    term => isGiven(term) && hasRole(term, 'stock'),
+  );
+  return (
+    isListedPart(part, whole) ||
+    (part.whole === whole.quantity && hasRole(whole, 'subset', 'loss')) ||
+    (areStates &&
+      isHypernym(whole.item, part.item) &&
+      !areContrasted(whole, part))
+  );
+}
+
+/** 「1200mの道を5分歩く」 covers a part of the 1200m. */
+function isActedOn(term: Term, product: Term): boolean {
+  return (
+    product.isProduct === true &&
+    term.clause === product.clause &&
+    !term.isDerived &&
+    getParticle(term) === 'を' &&
+    term.modified.length > 0 &&
+    !isMoney(term.kind)
+  );
+}
+
+/** After 「父が8個追加しました」, 「父は何個入れましたか」 is not another event. */
+function restatesEvent(asked: Term, given: Term, story: Story): boolean {
+  const hasSameEvent =
+    listWords(asked.frame, 'event').some(verb =>
+      isSameEvent(verb, given.verb),
+    ) ||
+    (isQuestion(asked) &&
+      asked.role === given.role &&
+      !(asked.verb && isAttested(asked.verb, asked.clause, story)));
+  const hasOwnWord = subtractFrame(
+    getStatedFrame(asked.frame),
+    given.frame,
+  ).some(
+    ({slot}) =>
+      slot !== 'event' &&
+      slot !== 'measure' &&
+      (slot !== 'item' || isMoney(asked.kind)),
+  );
+  return hasSameEvent && !hasOwnWord && !isAnnounced(asked);
+}
+
 function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
   const pair = [earlier, later];
-  if (
-    isListedPart(later, earlier) ||
-    (later.whole === earlier.quantity && hasRole(earlier, 'subset', 'loss')) ||
-    (pair.every(term => isGiven(term) && hasRole(term, 'stock')) &&
-      isHypernym(earlier.item, later.item) &&
-      !areContrasted(earlier, later))
-  ) {
-    return false;
-  }
   if (
     areContrasted(earlier, later) ||
     pair.some(isAdditional) ||
@@ -58,62 +96,28 @@ function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
   ) {
     return true;
   }
-  // 「1200mの道を5分歩く」 covers a part of the 1200m.
-  if (
-    later.isProduct &&
-    earlier.clause === later.clause &&
-    !earlier.isDerived &&
-    getParticle(earlier) === 'を' &&
-    earlier.modified.length > 0 &&
-    !isMoney(earlier.kind)
-  ) {
+  // 「5枚もらって、12枚持っています」
+  const isOutcome =
+    hasRole(earlier, 'gain') &&
+    hasRole(later, 'stock') &&
+    isGiven(later) &&
+    !pair.some(term => term.isDerived);
+  if (isOutcome || isActedOn(earlier, later)) {
     return false;
   }
   const asked = pair.find(dependsOnQuestion);
   const given = asked === earlier ? later : earlier;
   if (asked && (isChange(asked) || !isQuestion(asked)) && isChange(given)) {
-    const isAnnounced =
-      asked.token !== asked.sources[0].token && !asked.isDerived;
-    const isRestated =
-      listWords(asked.frame, 'event').some(verb =>
-        isSameEvent(verb, given.verb),
-      ) ||
-      (isQuestion(asked) &&
-        asked.role === given.role &&
-        !isAttested(asked.verb!, asked.clause, story));
-    return (
-      isAnnounced ||
-      !isRestated ||
-      subtractFrame(getStatedFrame(asked.frame), given.frame).some(
-        ({slot}) =>
-          slot !== 'event' &&
-          slot !== 'measure' &&
-          (slot !== 'item' || isMoney(asked.kind)),
-      )
-    );
-  }
-  // 「5枚もらって、12枚持っています」
-  if (
-    hasRole(earlier, 'gain') &&
-    hasRole(later, 'stock') &&
-    isGiven(later) &&
-    !later.isDerived &&
-    !earlier.isDerived
-  ) {
-    return false;
-  }
-  if (
-    pair.some(isChange) ||
-    earlier.role !== later.role ||
-    pair.some(term => term.isDerived)
-  ) {
-    return true;
+    return !restatesEvent(asked, given, story);
   }
   return (
+    pair.some(term => isChange(term) || term.isDerived) ||
+    earlier.role !== later.role ||
     (!asked && earlier.clause === later.clause) ||
     findConflict(earlier.frame, later.frame, ['event']) !== undefined ||
-    listWords(later.frame, 'source').some(place =>
-      containsLemma(listWords(earlier.frame, 'goal'), place.lemma),
+    sharesWord(
+      listWords(later.frame, 'source'),
+      listWords(earlier.frame, 'goal'),
     ) ||
     isNegated(earlier) !== isNegated(later)
   );
@@ -124,7 +128,10 @@ export function checkDisjoint(terms: Term[], story: Story): void {
   terms.forEach((term, index) => {
     const overlapping = terms
       .slice(0, index)
-      .find(earlier => !areDisjoint(earlier, term, story));
+      .find(
+        earlier =>
+          isContained(term, earlier) || !areDisjoint(earlier, term, story),
+      );
     requireThat(
       !overlapping,
       `"${overlapping?.token.surface}" and "${term.token.surface}" may count the same things`,

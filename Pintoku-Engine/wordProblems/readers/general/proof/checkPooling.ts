@@ -4,6 +4,7 @@ import type {Slot, Story} from '../../../parsing/types';
 import {getParticle, hasMarker, isAsked, isGiven} from '../../mentions';
 import {
   areDistinctItems,
+  DESCRIPTIVE_SLOTS,
   findConflict,
   getStatedFrame,
   isAttested,
@@ -11,7 +12,6 @@ import {
   matchesFrame,
 } from '../frames';
 import {isMinimalStory} from '../redundantMentions';
-import {TOTAL_SLOTS} from '../relateTotal';
 import {
   dependsOnQuestion,
   hasRole,
@@ -25,7 +25,7 @@ import {coversWord} from '../wordRelations';
 
 /** The slots in which one of the two says something that the other does not. */
 function listDifferingSlots(left: Term, right: Term): Slot[] {
-  return TOTAL_SLOTS.filter(slot =>
+  return DESCRIPTIVE_SLOTS.filter(slot =>
     findConflict(left.frame, right.frame, [slot]),
   );
 }

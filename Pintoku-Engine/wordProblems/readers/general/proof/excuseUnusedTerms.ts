@@ -6,12 +6,12 @@ import type {Story, Token} from '../../../parsing/types';
 import {getParticle, hasValue, isAsked, isGiven} from '../../mentions';
 import {
   areDistinctItems,
+  DESCRIPTIVE_SLOTS,
   findConflict,
   listWords,
   matchesFrame,
 } from '../frames';
 import {DAYS_KIND, type RateTerm} from '../linkRates';
-import {TOTAL_SLOTS} from '../relateTotal';
 import {isChange, type Term} from '../terms';
 import type {Reading} from './Reading';
 
@@ -104,7 +104,7 @@ function isOutsideComparison(term: Term, {model, terms}: Reading): boolean {
     compared.every(
       other =>
         other.role === term.role &&
-        findConflict(term.frame, other.frame, TOTAL_SLOTS),
+        findConflict(term.frame, other.frame, DESCRIPTIVE_SLOTS),
     )
   );
 }

@@ -1,0 +1,60 @@
+import {requireThat} from '../../../model/ReadingFailure';
+import {hasTag} from '../../../parsing/tokens';
+import {hasMarker} from '../../mentions';
+import {getStatedFrame, listWords, matchesFrame} from '../frames';
+import type {Ledger, Timeline} from '../ledger';
+import {listAntecedents} from '../selectTerms';
+import {hasRole, type Term} from '../terms';
+import {sharesWord} from '../wordRelations';
+
+/** Where the story has other holders, a change must name one holder or follow the amount that it changes. */
+export function checkHolder(
+  term: Term,
+  {holders, foreignHolders}: Ledger,
+  {terms, outsiders}: Timeline,
+): void {
+  const outsiderFrame = outsiders.flatMap(other => other.frame);
+  const namesOneHolder = listWords(getStatedFrame(term.frame)).some(
+    word =>
+      sharesWord([word], foreignHolders) ||
+      (sharesWord([word], holders) && !matchesFrame(word, outsiderFrame)),
+  );
+  const [antecedent] = listAntecedents(
+    term,
+    [...terms, ...outsiders].sort(
+      (left, right) => left.token.offset - right.token.offset,
+    ),
+  ).slice(-1);
+  const isOfThisHolder = outsiders.includes(antecedent)
+    ? foreignHolders.length === 0 &&
+      (antecedent.clause !== term.clause ||
+        listWords(term.frame, 'item').length > 0)
+    : foreignHolders.length === 0 ||
+      antecedent?.clause.sentence === term.clause.sentence;
+  requireThat(
+    namesOneHolder || isOfThisHolder,
+    `"${term.token.surface}" may be of either holder`,
+  );
+}
+
+/** What is at a place is not reduced by a removal from another. */
+export function checkSource(
+  term: Term,
+  {holders, foreignHolders}: Ledger,
+  opening: Term,
+): void {
+  const hasOtherSource =
+    hasMarker(term, 'other') ||
+    (listWords(opening.frame, 'goal').length > 0 &&
+      listWords(term.frame, 'source').some(
+        word =>
+          !sharesWord([word], [...holders, ...foreignHolders]) &&
+          !hasTag(word, 'pronoun'),
+      ));
+  requireThat(
+    !hasOtherSource ||
+      hasRole(term, 'gain', 'cost') ||
+      hasTag(term.verb, 'put', 'give', 'move'),
+    `"${term.token.surface}" is taken from something else`,
+  );
+}

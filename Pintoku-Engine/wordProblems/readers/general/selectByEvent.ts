@@ -1,0 +1,68 @@
+import {requireThat} from '../../model/ReadingFailure';
+import {hasLemma, hasTag} from '../../parsing/tokens';
+import type {Token} from '../../parsing/types';
+import {listWords} from './frames';
+import {hasRole, isChange, isOutflow, isState, type Term} from './terms';
+import {isSameEvent} from './wordRelations';
+
+/** True when `verb` names the event of `term`, or a class of events that has it: 使う for a purchase, 進む for a walk. */
+export function coversEvent(verb: Token, term: Term): boolean {
+  return (
+    listWords(term.frame, 'event').some(event => isSameEvent(verb, event)) ||
+    (hasRole(term, 'cost', 'rebate') &&
+      (hasTag(verb, 'pay', 'cost', 'buy', 'need') || hasLemma(verb, '使う'))) ||
+    (hasTag(verb, 'need', 'cost') &&
+      !hasRole(term, 'gain') &&
+      !hasTag(term.verb, 'hold')) ||
+    (hasLemma(verb, '使う', '使用する') && hasRole(term, 'moved', 'goal')) ||
+    (hasLemma(verb, '減る', 'なくなる') && hasRole(term, 'loss')) ||
+    (hasLemma(
+      verb,
+      '増える',
+      '手に入れる',
+      '得る',
+      '稼ぐ',
+      '集める',
+      '集まる',
+    ) &&
+      hasRole(term, 'gain')) ||
+    (hasLemma(verb, '進む', '移動する', '行く', '動く') &&
+      hasTag(term.verb, 'move'))
+  );
+}
+
+/** 「全部で何個食べましたか」 totals what was eaten, not what was there or was sold. */
+export function selectByEvent(closer: Term, terms: Term[]): Term[] {
+  const [verb] = listWords(closer.frame, 'event').filter(event =>
+    terms.some(term => coversEvent(event, term)),
+  );
+  if (!verb) {
+    return terms;
+  }
+  return terms.filter((term, index) => {
+    const isElided =
+      !term.verb ||
+      hasTag(term.verb, 'copula', 'add', 'do') ||
+      (term.isDerived && !isChange(term));
+    if (
+      coversEvent(verb, term) ||
+      isElided ||
+      (isState(closer) &&
+        verb === closer.verb &&
+        !isOutflow(term) &&
+        !hasRole(term, 'activity'))
+    ) {
+      return true;
+    }
+    // A total of gains keeps no removal apart: 「何個手に入れましたか」 may ask for what is left.
+    const isOtherEvent =
+      (index === 0 && hasRole(term, 'stock')) ||
+      (hasRole(term, 'gain') &&
+        terms.some(other => coversEvent(verb, other) && isOutflow(other)));
+    requireThat(
+      isOtherEvent,
+      `"${term.verb?.surface}" may not be the event "${verb.surface}"`,
+    );
+    return false;
+  });
+}
