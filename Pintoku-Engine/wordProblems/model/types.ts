@@ -31,6 +31,7 @@ export type Meaning =
   | 'shortage'
   | 'age'
   | 'road'
+  | 'border'
   | 'pythagoras'
   | 'passage'
   | 'equalize'

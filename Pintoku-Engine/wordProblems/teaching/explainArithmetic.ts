@@ -38,6 +38,7 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
     !steps.some(({relation}) => relation.insight?.notice) &&
     ![
       'percentChange',
+      'equalize',
       'ratio',
       'interval',
       'relativeSpeed',
@@ -84,7 +85,7 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
           pictureQuestion,
           '「?」は、図の どこかな。',
         ),
-        narration: `お話を 図に したよ。はてなの ところが「${steps[0].quantity.label}」だね。${hasBlanks ? 'わかって いる 数を、あいて いる ところに 入れて みよう。' : 'わかって いる ところと、どう つながって いるかな。'}`,
+        narration: `お話を 図に したよ。${hasBlanks ? `はてなの ところが「${steps[0].quantity.label}」だね。わかって いる 数を、あいて いる ところに 入れて みよう。` : `図を 見ながら、「${steps[0].quantity.label}」の 求め方を 考えよう。`}`,
         figure,
       },
     ],
@@ -98,7 +99,11 @@ export function explainArithmetic(presenter: Presenter): ExplanationDraft {
         ? 'あまりを どう するかは、お話で きめる。'
         : (steps
             .map(({relation}) => relation.insight?.takeaway)
-            .find(Boolean) ?? lastWording.takeaway),
+            .find(Boolean) ??
+            (steps[0].relation.meaning === 'equalize'
+              ? firstWording
+              : lastWording
+            ).takeaway),
     ),
     // The hours of a time line are its scale, not the result.
     hintValues: [

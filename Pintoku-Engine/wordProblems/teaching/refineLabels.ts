@@ -147,8 +147,8 @@ function completeLabel(quantity: Quantity, {model}: Solution): string {
   ) {
     return `${unit.spelling}の 数`;
   }
-  if (isAdjectival(name)) {
-    return `${name} ${mention?.item?.surface ?? 'ほう'}の ${noun}`;
+  if (mention && isAdjectival(name)) {
+    return `${name} ${item?.surface ?? 'ほう'}の ${noun}`;
   }
   if (!BARE_NOUN_PATTERN.test(label)) {
     return label;

@@ -9,7 +9,8 @@ import {
   measureBodyLength,
 } from '../../verification/textLength';
 import type {Unit} from '../lexicon/counters';
-import type {Quantity} from '../model/types';
+import {listQuantities} from '../model/formula';
+import type {Quantity, Relation} from '../model/types';
 import {getConversionFactor} from '../model/workingUnits';
 import {joinSurfaces} from '../parsing/tokens';
 import {
@@ -47,6 +48,16 @@ export function formatAskedLabels({solution}: Presenter): string {
     .join('と');
 }
 
+/** A multiple is named by what it multiplies. */
+function getFactName(quantity: Quantity, relations: Relation[]): string {
+  const [standard] = relations.flatMap(({formula}) =>
+    listQuantities(formula)[1] === quantity ? listQuantities(formula)[0] : [],
+  );
+  return quantity.label === '倍' && standard
+    ? `${standard.label}の 何倍か`
+    : quantity.label;
+}
+
 /** The numbers of a puzzle mean nothing apart from its sentences, so those are listed instead. */
 function listFactRows(presenter: Presenter): string[][] {
   const {story, relations} = presenter.solution.model;
@@ -71,9 +82,12 @@ function listFactRows(presenter: Presenter): string[][] {
       .filter(
         ({label}) =>
           (!label.startsWith('$') || label.includes(' ')) &&
-          !label.endsWith(' 1つ分'),
+          !/^円周率$| 1つ分$/.test(label),
       )
-      .map(quantity => [quantity.label, presenter.formatGiven(quantity)]),
+      .map(quantity => [
+        getFactName(quantity, relations),
+        presenter.formatGiven(quantity),
+      ]),
   ];
 }
 

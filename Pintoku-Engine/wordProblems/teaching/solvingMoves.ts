@@ -76,34 +76,33 @@ function createSystemMove(system: SystemSolution): SolvingMove {
       `${first.letter}=${first.value}`,
       `${second.letter}=${endsWithBlank ? '\\square' : second.value}`,
     ];
-    const lines: WorkingLine[] = [
-      ...equations.map((equation): WorkingLine => [
-        formatEquation(equation),
-        equation.moves.length > 0
-          ? `${equation.label[0]}を整理して${equation.label}`
-          : equation.label,
-      ]),
+    const labelled = [
+      ...equations.map(equation => [formatEquation(equation), equation.label]),
       ...scaled,
       ...(backSubstitution.label === '③'
-        ? [
-            [
-              backSubstitution.source,
-              `$${second.letter}$について解いて③`,
-            ] as WorkingLine,
-          ]
+        ? [[backSubstitution.source, '③']]
         : []),
+    ].map(([latex, label]) => ({text: `$${latex}$　…${label}`}));
+    const {lines} = buildEquationFigure(
       [reducedEquation, removal.title],
       ...(first.moves.length > 0 ? [firstResult] : []),
-    ];
-    const compactBody = `${removal.title}${removal.title.endsWith('る') ? 'と' : 'で'}$${second.letter}$が消えて、$${firstResult}$。\n解はどちらの式も成り立たせるから、${backSubstitution.label}に代入して、\n$${secondResult}$`;
+    );
+    const rearranged = equations
+      .filter(({moves}) => moves.length > 0)
+      .map(({label}) => label);
+    const preface =
+      rearranged.length > 0
+        ? `整理した式を${rearranged.join('、')}とするよ。`
+        : '';
+    const compactBody = `${preface}${removal.title}${removal.title.endsWith('る') ? 'と' : 'で'}$${second.letter}$が消えて、$${firstResult}$。\n解はどちらの式も成り立たせるから、${backSubstitution.label}に代入して、\n$${secondResult}$`;
     const lead =
       scaled.length > 0
         ? `${scaled.map(([, note]) => note).join('、')}で係数をそろえると、`
         : '';
-    const slide = {
+    const slide: StepDraft = {
       ...removal,
-      body: lead + removal.body,
-      figure: buildEquationFigure(...lines),
+      body: preface + lead + removal.body,
+      figure: {type: 'expression', lines: [...labelled, ...lines]},
     };
     return isCompact
       ? [{...slide, title: '連立方程式を解く', body: compactBody}]

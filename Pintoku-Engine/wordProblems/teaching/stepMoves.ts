@@ -1,6 +1,7 @@
 import type {StepDraft} from '../../explanation/types';
 import {isTerminating} from '../../math/decimals';
 import {buildAnswer, buildQuotientAnswer} from '../../rules/wording/answers';
+import {measureBodyLength} from '../../verification/textLength';
 import {
   buildSum,
   isOperation,
@@ -22,6 +23,9 @@ import {fitBody, fitNarration} from './slideParts';
 import {buildTargetAnswer} from './storyAnswer';
 import {describeStep} from './wording/describeStep';
 import {formatWordEquation} from './wording/formulaWording';
+
+/** A longer text leaves too little room for the figure, so it is shared between two slides. */
+const MAX_REASON_LENGTH = 80;
 
 /** The left side of the step's 式. First grade adds equal groups instead of multiplying. */
 export function formatStepExpression(
@@ -145,7 +149,12 @@ function buildStepSlides(
     !['function', 'similarity', 'pattern', 'angle', 'phrase'].includes(
       relation.meaning,
     );
-  const reasons = [fact + why, fact || why, why];
+  const conclusion =
+    fact && isPlainOperation && quantity === relation.result
+      ? `だから、${getOperationName(formula)}だよ。`
+      : why;
+  const isSplit = measureBodyLength(fact + conclusion) > MAX_REASON_LENGTH;
+  const reasons = [...(isSplit ? [] : [fact + conclusion]), fact || why, why];
   const explanation: StepDraft = {
     title:
       isOnlyStep && isPlainOperation && presenter.grade !== 'E1'
@@ -184,7 +193,7 @@ function buildStepSlides(
       },
     ];
   }
-  const words = formatWordFormula(formula);
+  const words = isSplit && fact ? why : formatWordFormula(formula);
   const hasWords =
     hasExpression(step) &&
     !['phrase', 'function'].includes(relation.meaning) &&

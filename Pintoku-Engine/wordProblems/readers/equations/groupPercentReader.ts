@@ -49,6 +49,17 @@ function buildModel(builder: ModelBuilder): void {
       !containsLemma(before.clause.tokens, ...LATER_LEMMAS),
     'the first total is not the base of the percentages',
   );
+  const findPeriod = (lemmas: string[]) =>
+    story.tokens.find(
+      token => lemmas.includes(token.lemma) && token.lemma !== '定価',
+    )?.surface;
+  const isChange = listMentions(story, 'proportion').every(
+    mention => getDirection(mention) !== 0,
+  );
+  const earlier = findPeriod(EARLIER_LEMMAS) ?? (isChange ? 'もと' : '');
+  const later = isChange
+    ? `${findPeriod(LATER_LEMMAS) ?? 'かわった あと'}の`
+    : 'あてはまる';
   const groups = listMentions(story, 'proportion').map(mention => {
     const word = listDescriptors(listLeadingTokens(mention)).findLast(
       token =>
@@ -56,13 +67,19 @@ function buildModel(builder: ModelBuilder): void {
     );
     requireThat(word, `"${mention.token.surface}" is of no group`);
     const base: Quantity = {
-      label: qualifyNoun(`もとの ${word.surface}`, noun),
+      label: qualifyNoun(qualifyNoun(earlier, word.surface), noun),
       unit,
     };
     return {
       word,
       base,
-      share: createQuantity(mention, qualifyNoun(word.surface, '割合')),
+      share: createQuantity(
+        mention,
+        qualifyNoun(
+          word.surface,
+          `${['減る ', '', '増える '][getDirection(mention) + 1]}割合`,
+        ),
+      ),
       direction: getDirection(mention),
     };
   });
@@ -73,7 +90,7 @@ function buildModel(builder: ModelBuilder): void {
   );
   builder.addRelation(
     'combine',
-    createQuantity(before, 'もとの 合計'),
+    createQuantity(before, qualifyNoun(earlier, '合計')),
     buildSum(...groups.map(group => group.base)),
   );
   const deriveParts = () =>
@@ -81,17 +98,14 @@ function buildModel(builder: ModelBuilder): void {
       const factor = direction
         ? builder.deriveQuantity(
             'percentChange',
-            qualifyNoun(word.surface, '新しい 割合'),
+            `${later} ${word.surface}の 割合`,
             PROPORTION_UNIT,
             (direction > 0 ? buildSum : buildDifference)(1, share),
           )
         : share;
       return builder.deriveQuantity(
         'percent',
-        qualifyNoun(
-          `${direction ? '新しい' : 'あてはまる'} ${word.surface}`,
-          noun,
-        ),
+        qualifyNoun(`${later} ${word.surface}`, noun),
         unit,
         buildProduct(base, factor),
       );
@@ -109,7 +123,7 @@ function buildModel(builder: ModelBuilder): void {
   if (totalDirection === 0) {
     builder.addRelation(
       'combine',
-      createQuantity(after, '2つ目の 合計'),
+      createQuantity(after, `${later} 合計`),
       buildSum(...parts),
     );
   } else {

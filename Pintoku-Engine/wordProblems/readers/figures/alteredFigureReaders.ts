@@ -83,14 +83,15 @@ export const borderReader: StoryReader = {
     ];
     requireThat(sides, `a border around a ${inner.shape} is not modelled`);
     for (const side of sides) {
-      scene.addLink(
-        'combine',
-        outer.getPart(side),
-        buildSum(
+      scene.addRelation({
+        meaning: 'border',
+        result: outer.getPart(side),
+        formula: buildSum(
           inner.getPart(side),
           side === '半径' ? width : buildProduct(width, 2),
         ),
-        {
+        insight: {
+          takeaway: 'まわりの 部分は、全体から 内側を ひく。',
           notice: `${name}も ふくめた 全体は、どんな 形かな。`,
           fact: `外側の ${side}は、${name}の はば${side === '半径' ? '' : ' 2つ'}の ぶんだけ 長く なるね。`,
           reason:
@@ -98,7 +99,7 @@ export const borderReader: StoryReader = {
               ? `中心から 外へ 進むと、${name}を 1回 わたるからだよ。`
               : `${name}は 両側に あるから、はばを 2回 たすんだ。`,
         },
-      );
+      });
     }
     const whole = outer.getPart('面積');
     const border = scene.addLink(

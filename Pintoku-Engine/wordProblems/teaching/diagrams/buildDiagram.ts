@@ -18,7 +18,7 @@ import {
   buildTimesDiagram,
   listSiblingRelations,
 } from './productDiagrams';
-import {buildShapeDiagram} from './shapeDiagram';
+import {buildBorderDiagram, buildShapeDiagram} from './shapeDiagram';
 import {
   buildComparisonDiagram,
   buildPartWholeDiagram,
@@ -198,6 +198,7 @@ const BUILDERS: Partial<Record<Meaning, (drawing: Drawing) => SingleFigure>> = {
   commonMultiple: buildMeasureTable,
   commonDivisor: buildMeasureTable,
   geometry: buildShapeDiagram,
+  border: buildBorderDiagram,
   pythagoras: buildShapeDiagram,
   phrase: buildStatementFigure,
   function: buildStatementFigure,

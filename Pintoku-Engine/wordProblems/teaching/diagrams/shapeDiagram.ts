@@ -1,6 +1,6 @@
 import type {FigureOf, GeometryElement, SingleFigure} from '@pintoku/common';
 import {countSides} from '../../../rules/mensuration/polygonNames';
-import {listRelatedQuantities} from '../../model/formula';
+import {listQuantities, listRelatedQuantities} from '../../model/formula';
 import type {Quantity} from '../../model/types';
 import {type Drawing, isUnknownText} from './tapeDiagrams';
 
@@ -161,5 +161,40 @@ export function buildShapeDiagram({
   return {
     type: 'geometry',
     elements: [outline, ...segments, ...rightAngles, ...captions],
+  };
+}
+
+/** A circle or a rectangle inside its border, with the inner length and the border's width along one line. */
+export function buildBorderDiagram({relation, getText}: Drawing): SingleFigure {
+  const [inner, width] = listQuantities(relation.formula);
+  const isRound = inner.label.endsWith('半径');
+  const createOutline = (
+    size: number,
+    tone: 'primary' | 'secondary',
+  ): GeometryElement =>
+    isRound
+      ? {kind: 'circle', center: [0, 0], radius: size, tone}
+      : {
+          kind: 'polygon',
+          points: listRegularPoints(4).map(([x, y]) => [
+            Math.sign(x) * size,
+            Math.sign(y) * size,
+          ]),
+          tone,
+        };
+  const createSegment = (
+    from: Point,
+    to: Point,
+    quantity: Quantity,
+  ): GeometryElement => ({kind: 'segment', from, to, label: getText(quantity)});
+  return {
+    type: 'geometry',
+    elements: [
+      createOutline(3.2, 'primary'),
+      createOutline(2, 'secondary'),
+      createSegment([isRound ? 0 : -2, 0], [2, 0], inner),
+      createSegment([2, 0], [3.2, 0], width),
+      createSegment([isRound ? 0 : -3.2, -3.6], [3.2, -3.6], relation.result),
+    ],
   };
 }

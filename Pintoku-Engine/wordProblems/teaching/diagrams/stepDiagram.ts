@@ -6,6 +6,8 @@ import {buildDiagram} from './buildDiagram';
 
 type Stage = 'hint' | 'open' | 'solved';
 
+const BLANK = '（　）';
+
 /** Draws the relation of `step` with 「?」 for it and for everything found after it. */
 export function buildStepDiagram(
   presenter: Presenter,
@@ -46,11 +48,12 @@ export function buildHintDiagram(presenter: Presenter): {
     presenter,
     step,
     'hint',
-    quantity => drawn.add(quantity) && '（　）',
+    quantity => drawn.add(quantity) && BLANK,
   );
   const hidden = presenter.listGivens().filter(quantity => drawn.has(quantity));
   return ['tapeDiagram', 'counters'].includes(figure.type) &&
-    [2, 3].includes(hidden.length)
+    [2, 3].includes(hidden.length) &&
+    JSON.stringify(figure).split(BLANK).length > hidden.length
     ? {figure, hidden}
     : {figure: buildStepDiagram(presenter, step, 'hint'), hidden: []};
 }

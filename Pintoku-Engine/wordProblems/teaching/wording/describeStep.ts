@@ -110,6 +110,7 @@ const DESCRIBERS: Record<Meaning, DescribeStep> = {
   change: describeChange,
   age: describeChange,
   road: describeChange,
+  border: describeCombine,
   passage: (step, presenter) => ({
     ...describeCombine(step, presenter),
     notice: '通りおわった とき、列車の 先頭は どこに あるかな。',

@@ -187,7 +187,9 @@ export const describeEqualize: DescribeStep = (
   const isMultiple = quantity.unit.symbol === '倍';
   return {
     notice: '2つを 同じ 大きさの まとまりで 表せないかな。',
-    pictureQuestion: '全体を 図に したよ。\n同じ 大きさの ところは どこかな。',
+    pictureQuestion: isMultiple
+      ? '2本の テープを あわせた ものが 全体だね。\n全体は、みじかい ほうの いくつ分かな。'
+      : `2本 あわせて ${first}だね。\n2本の 長さを そろえるには、どう すれば いいかな。`,
     why: isMultiple
       ? `もとに する ほうを 1と みると、もう一方は ${first}。全体は その 2つを たした ぶんに なるよ。`
       : `ちがいの ぶんを なくして そろえると、全体が「${quantity.label}」に なるよ。`,
