@@ -1,9 +1,12 @@
 /** @jest-environment ./Pintoku-Backend/__tests__/reader/support/onnxEnvironment.js */
 import {explainProblem} from '@pintoku/engine';
+import {range} from 'es-toolkit';
 import sharp from 'sharp';
+import {createTextAnalyzer} from '../../generation/furigana';
 import {createReader} from '../../generation/reader';
 import {FIGURE_CASES} from './support/figureCases';
 import {
+  drawArrow,
   drawCircle,
   drawDot,
   drawPath,
@@ -12,11 +15,13 @@ import {
 } from './support/svg';
 import {createWorksheetRenderer} from './support/worksheet';
 
+let analyzeMorphemes;
 let reader;
 let renderer;
 
 beforeAll(async () => {
-  [reader, renderer] = await Promise.all([
+  [{analyzeMorphemes}, reader, renderer] = await Promise.all([
+    createTextAnalyzer(),
     createReader(),
     createWorksheetRenderer(),
   ]);
@@ -43,7 +48,9 @@ it.each(FIGURE_CASES.filter(([, , , expectedValues]) => expectedValues))(
   async (_name, grade, question, expectedValues, parts) => {
     const reading = await readFigure(question, parts);
     expect(reading).toEqual(expect.objectContaining({status: 'read'}));
-    expect(explainProblem({text: reading.text, grade})).toMatchObject({
+    expect(
+      explainProblem({text: reading.text, grade, analyzeMorphemes}),
+    ).toMatchObject({
       explanation: {answer: {values: expectedValues}},
     });
   },
@@ -75,6 +82,22 @@ it('asks whether a label beside half of a diameter is the radius', async () => {
       '半径6cmの円の面積を求めましょう。',
       '直径6cmの円の面積を求めましょう。',
     ],
+  });
+});
+
+it('reads a number line on curled paper', async () => {
+  const getPoint = (tick, offset = 0) => [
+    40 + 28 * tick,
+    120 + 0.07 * (tick - 10) ** 2 + offset,
+  ];
+  const reading = await readFigure('↓のめもりが表す数を書きましょう。', [
+    drawPath(range(21).map(tick => getPoint(tick))),
+    range(21).map(tick => drawPath([getPoint(tick, -14), getPoint(tick)])),
+    [0, 10, 20].map(tick => drawText(getPoint(tick, 26), `${10 * tick}`)),
+    drawArrow(getPoint(13, -28)),
+  ]);
+  expect(explainProblem({text: reading.text, grade: 'E2'})).toMatchObject({
+    explanation: {answer: {values: ['130']}},
   });
 });
 

@@ -103,6 +103,95 @@ describe('notation', () => {
   });
 });
 
+describe('stories', () => {
+  const LINES = [
+    '185円のノートを4さつ買って、1000円さつ',
+    'を出しました。おつりは何円になりますか。',
+  ];
+  const STORY = LINES.join('<br>');
+  const drawOverlay = style =>
+    `<span style="position: absolute; ${style}"></span>`;
+  const renderStory = html =>
+    renderer.renderWorksheet(
+      `<div style="position: relative">${html}</div>`,
+      'max-width: none',
+    );
+
+  it.each([
+    [
+      'a bare problem number',
+      `<div style="display: flex; gap: .7em"><b>3</b><div>${STORY}</div></div>`,
+    ],
+    [
+      'a tinted box with round corners',
+      `<div style="background: #cde; border: 2px solid #48c; border-radius: 1em; padding: .4em .7em">${STORY}</div>`,
+    ],
+    [
+      "a teacher's circle over its first digit",
+      drawOverlay(
+        'left: -1.1em; top: -.9em; width: 1.7em; height: 3.4em; border: 3px solid #d33; border-radius: 50%',
+      ) +
+        LINES[0] +
+        `<br>　　${LINES[1]}`,
+    ],
+    [
+      'a pencil underline that touches it',
+      drawOverlay(
+        'left: 0; top: 1.38em; width: 8em; border-top: 2px solid #555',
+      ) + STORY,
+    ],
+    [
+      'an illustration beside it',
+      `<svg width="110" height="100" style="float: right"><path d="M40 10h50l15 20-30 50-50-40z" fill="#555"/></svg>${STORY}`,
+    ],
+    ['a point value after it', `${STORY}<small>　1つ5〔10点〕</small>`],
+    [
+      'a reference to the textbook',
+      `${STORY}<div align="right"><small>教科書42ページ</small></div>`,
+    ],
+  ])('reads a story with %s', async (_, html) => {
+    await expectReading(await renderStory(html), LINES.join(''));
+  });
+
+  it.each(['う。', 'ょう。'])('keeps a last line of only %s', async ending => {
+    const text = '8と12の最小公倍数をくふうして求めましょう。';
+    await expectReading(
+      await renderStory(text.replace(new RegExp(`${ending}$`), '<br>$&')),
+      text,
+    );
+  });
+
+  it('keeps the scores in a story about points', async () => {
+    const lines = [
+      '算数と国語のテストがありました。70点',
+      'と90点でした。平均は何点ですか。',
+    ];
+    await expectReading(await renderStory(lines.join('<br>')), lines.join(''));
+  });
+
+  it('refuses a story with an illegible sentence instead of leaving it out', async () => {
+    const image = await renderStory(
+      'あめが 9こ あります。<div style="transform: scaleY(-1); color: #777">あねから 3こ もらいました。</div>2こ たべました。<br>のこりは なんこですか。',
+    );
+    expect(await reader.readImage(image)).toMatchObject({
+      status: 'rejected',
+      reason: 'unreadable',
+    });
+  });
+
+  it('leaves out a point value after a formula', async () => {
+    await expectReading(
+      await renderer.renderWorksheet('407×58　<small>20点（1つ5）</small>'),
+      '407×58',
+    );
+  });
+
+  it('does not take a problem number for the whole part of a fraction', async () => {
+    const latex = raw`\frac{2}{7}+\frac{3}{7}`;
+    await expectReading(await renderer.renderWorksheet(`4　$${latex}$`), latex);
+  });
+});
+
 describe('photos', () => {
   const latex = raw`4.8\div \frac{3}{5}`;
   const renderProblem = style =>
@@ -145,12 +234,29 @@ describe('photos', () => {
 
   it.each([
     ['shadowed', 'linear-gradient(110deg, #eee 40%, #777 50%)'],
+    ['sharply shadowed', 'linear-gradient(110deg, #eee 45%, #888 46%)'],
     ['coloured', '#f6b8c8'],
     ['ruled', 'repeating-linear-gradient(white 0 37px, #9bd 37px 39px)'],
   ])('reads %s paper', async (_, background) => {
     await expectReading(
       await renderProblem(`background: ${background}`),
       INSTRUCTION + latex,
+    );
+  });
+});
+
+describe('tight crops', () => {
+  it('reads a short problem between slivers of two long ones', async () => {
+    const image = await renderer.renderWorksheet(
+      '968＋335＝<br>4×6＝<br>286＋539＝',
+      'line-height: 40px; padding: 10px',
+    );
+    const {width} = await sharp(image).metadata();
+    await expectReading(
+      await sharp(image)
+        .extract({left: 0, top: 39, width, height: 68})
+        .toBuffer(),
+      '4×6=',
     );
   });
 });

@@ -3,16 +3,14 @@ import {crossCheckLines} from '../../generation/reader/recognition/crossCheck';
 import {checkAgainstInk} from '../../generation/reader/recognition/inkChecks';
 import {
   decodeFrames,
-  getBestText,
+  joinBestTexts,
 } from '../../generation/reader/recognition/tokens';
 import {createVocabularyRescorer} from '../../generation/reader/recognition/vocabulary';
 import {createTokens} from './support/tokens';
 
-const joinTokens = tokens => tokens.map(getBestText).join('');
-
 describe('decodeFrames', () => {
   const decodePresences = presences =>
-    joinTokens(
+    joinBestTexts(
       decodeFrames(
         Float32Array.from(
           presences.flatMap(presence => [1 - presence, presence]),
@@ -28,6 +26,17 @@ describe('decodeFrames', () => {
     [[0, 0.2, 0], ''],
   ])('decodes presences %j as "%s"', (presences, expected) => {
     expect(decodePresences(presences)).toBe(expected);
+  });
+
+  it.each([
+    [[0, 0.7, 0.3, 0, 0.4, 0.6], 'x'],
+    [[0, 1, 0, 0, 0, 1], 'xX'],
+  ])('decodes the adjacent frames %j as "%s"', (probabilities, expected) => {
+    expect(
+      joinBestTexts(
+        decodeFrames(Float32Array.from(probabilities), ['', 'x', 'X']),
+      ),
+    ).toBe(expected);
   });
 });
 
@@ -75,7 +84,7 @@ describe('checkAgainstInk', () => {
 
   it('accepts characters that match the ink', () => {
     expect(
-      joinTokens(
+      joinBestTexts(
         checkAgainstInk(createTokens('26'), [createBox(20), createBox(40)]),
       ),
     ).toBe('26');
@@ -86,7 +95,7 @@ describe('checkAgainstInk', () => {
     ['one digit for two', [createBox(12), createBox(29)]],
     ['digits above each other', [createBox(20, 0, 15), createBox(20, 22, 37)]],
   ])('marks %s as not text', (_, boxes) => {
-    expect(joinTokens(checkAgainstInk(createTokens('3'), boxes))).toContain(
+    expect(joinBestTexts(checkAgainstInk(createTokens('3'), boxes))).toContain(
       '�',
     );
   });
@@ -114,6 +123,6 @@ describe('createVocabularyRescorer', () => {
     ['確[卒率]', '確率'],
     ['の[1り]', 'の1'],
   ])('reads %s as %s', (text, expected) => {
-    expect(joinTokens(rescoreTokens(createTokens(text)))).toBe(expected);
+    expect(joinBestTexts(rescoreTokens(createTokens(text)))).toBe(expected);
   });
 });

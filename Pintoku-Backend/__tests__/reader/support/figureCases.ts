@@ -220,6 +220,7 @@ export const FIGURE_CASES = [
   ['a clock between numerals', 'E1', 'なんじなんぷんですか。', ['10', '23'], drawClock(10, 23)],
   ['a clock at half past', 'E1', 'とけいを よみましょう。', ['8', '30'], drawClock(8, 30)],
   ['a clock and a later time', 'E2', '下の 時計の 30分後の 時こくは 何時何分ですか。', ['3', '15'], drawClock(2, 45)],
+  ['a clock in a story', 'E3', '下の時計は、家を出た時こくです。学校に着くまでに25分かかりました。着いた時こくは何時何分ですか。', ['8', '15'], drawClock(7, 50)],
   ['a weighing scale', 'E3', 'はかりのはりがさしている重さは何gですか。', ['670'], drawDial(100, ['0', '200g', '400g', '600g', '800g'], [[0.67, 165, 3]])],
   ['a number line', 'E3', '↓のめもりが表す数を書きましょう。', ['680'], drawNumberLine(20, ['400', '600', '800'], 14)],
   ['a number line of fractions', 'E3', '↓のめもりが表す分数を書きましょう。', ['\\frac{4}{7}'], drawNumberLine(7, ['0', '1'], 4)],
@@ -232,8 +233,10 @@ export const FIGURE_CASES = [
     range(1, 10).map(tick => drawPath([x, x + 25].map(end => [end, 60 + 20 * tick]))), drawText([x + 65, 36], '1L')]))],
   ['symbols to count', 'E1', 'さんかくは いくつ ありますか。', ['4'], [...'1011001'].map((bit, index) =>
     (bit === '1' ? drawPolygon([90, 210, 330].map(degrees => move([90 + 70 * index, 66], degrees, 26)), '#222') : drawCircle([90 + 70 * index, 60], 20, TINT)))],
+  ['a long row of tinted counters', 'E1', 'おはじきは いくつ ありますか。', ['13'], range(13).map(index => drawCircle([60 + 55 * (index % 10), 50 + 60 * Math.floor(index / 10)], 20, TINT))],
   ['a table of values', 'E5', '下の表は，5個のたまごの重さです。重さの平均は何gですか。', ['60'], drawTable('番号,1,2,3,4,5/重さ(g),58,63,57,61,61', 130, 70)],
   ['a table of a proportion', 'J1', '下の表で，yはxに比例しています。㋐にあてはまる数を求めなさい。', ['-15'], drawTable('x,−2,−1,0,1,5/y,6,3,0,−3,㋐', 70, 70)],
+  ['a table of an unnamed proportion', 'E6', '下の表を見て、yをxの式で表しましょう。', ['15×x'], drawTable('長さx(m),1,2,3,4/重さy(g),15,30,45,60', 150, 70)],
   ['a table of counts', 'E3', 'すきなくだものを調べました。みかんはももより何人多いですか。', ['5'], drawTable('しゅるい,人数(人)/りんご,9/みかん,12/もも,7/合計,28', 150, 140)],
   ['a table whose total is wrong', 'E3', '下の表で，みかんはももより何人多いですか。', null, drawTable('しゅるい,人数(人)/りんご,9/みかん,12/もも,7/合計,31', 150, 140)],
   ['a two-way table', 'E4', '下の表の㋐にあてはまる数を求めましょう。', ['9'], drawTable(',すき,きらい,合計/1組,14,,20/2組,,㋐,/合計,,15,42', 110, 110)],
@@ -256,6 +259,9 @@ export const FIGURE_CASES = [
   ['a trapezoid', 'E5', '下の台形の面積を求めましょう。', ['35'], [drawPolygon([[100, 300], [500, 300], [360, 100], [200, 100]]), drawPath([[200, 100], [200, 300]], DASHED),
     drawLength([100, 300], [500, 300], '10cm', true), drawLength([360, 100], [200, 100], '4cm', true), drawLength([200, 300], [200, 100], '5cm')]],
   ['a rectangle', 'E2', '下の 長方形の まわりの 長さは 何cmですか。', ['20'], [drawPolygon([[150, 60], [500, 60], [500, 210], [150, 210]]), drawLength([150, 210], [500, 210], '7cm', true), drawLength([150, 60], [150, 210], '3cm', true)]],
+  ['a square with a solid brace', 'E2', '下の 形は 正方形です。まわりの 長さは 何cmですか。', ['24'], [drawPolygon([[220, 40], [420, 40], [420, 240], [220, 240]], TINT), drawLength([220, 240], [420, 240], '6cm', true).replace('"3 3"', '"none"')]],
+  ['the perimeter of an isosceles triangle', 'E3', '下の三角形は二等辺三角形です。まわりの長さは何cmですか。', ['21'], withPoints(getTriangle(72, 72, 190), (a, b, c) => [drawPolygon([a, b, c]), drawLength(b, c, '5cm'), drawLength(a, b, '8cm')])],
+  ['the perimeter of a parallelogram', 'E4', '下の平行四辺形のまわりの長さは何cmですか。', ['26'], withPoints([[220, 70], [150, 230], [430, 230], [500, 70]], (a, b, c, d) => [drawPolygon([a, b, c, d]), drawLength(a, b, '5cm'), drawLength(b, c, '8cm')])],
   ['a rectangle whose labels contradict it', 'E4', '下の図の長方形の面積を求めましょう。', null, [drawPolygon([[150, 60], [500, 60], [500, 210], [150, 210]]), drawLength([150, 210], [500, 210], '2cm'), drawLength([150, 60], [150, 210], '3cm')]],
   ['a tinted part of a rectangle', 'E5', '色をぬった部分の面積を求めましょう。', null, [drawPolygon([[150, 210], [500, 210], [260, 60]], TINT), drawPolygon([[150, 60], [500, 60], [500, 210], [150, 210]]), drawLength([150, 210], [500, 210], '7cm'), drawLength([150, 60], [150, 210], '3cm')]],
   ['an L shape', 'E4', '下の図形の面積は何cm²ですか。', ['48'], withPoints([[140, 60], [140, 340], [500, 340], [500, 180], [300, 180], [300, 60]], (...points) =>
@@ -279,6 +285,8 @@ export const FIGURE_CASES = [
   ['a right triangle', 'J3', '下の図の直角三角形で，xの値を求めなさい。', ['2\\sqrt{10}'], withPoints([[450, 150], [134, 300], [450, 300]], (a, b, c) => [drawPolygon([a, b, c]), drawRightAngle(a, c, b), drawLength(a, b, '7cm'), drawLength(c, a, '3cm'), drawLength(b, c, 'xcm')])],
   ['a triangle cut by a parallel', 'J3', '下の図で，DE//BCのとき，xの値を求めなさい。', ['6'], withPoints([[260, 50], [130, 350], [460, 350]], (A, B, C) => withPoints([B, C].map(foot => interpolate(A, foot, 0.6)), (D, E) =>
     [drawPolygon([A, B, C]), drawPath([D, E]), drawNames([280, 240], {A, B, C, D, E}), drawLength(A, D, '6cm', true), drawLength(D, B, '4cm', true), drawLength(B, C, '10cm', true), drawLength(E, D, 'xcm')]))],
+  ["a trapezoid's midline", 'J3', '下の図の台形ABCDで，AD//BCであり，点E，Fは辺AB，DCの中点です。線分EFの長さを求めなさい。', ['7'], withPoints([[220, 80], [120, 300], [520, 300], [380, 80]], (A, B, C, D) => withPoints([interpolate(A, B), interpolate(D, C)], (E, F) =>
+    [drawPolygon([A, B, C, D]), drawPath([E, F]), drawNames([310, 190], {A, B, C, D, E, F}), drawLength(D, A, '4cm'), drawLength(B, C, '10cm')]))],
   ['three parallels', 'J3', '下の図で，3つの直線が平行のとき，xの値を求めなさい。', ['7.5'], [PARALLELS, drawPath([[70, 182], [580, 182]]), drawPath([[225, 50], [175, 360]]), drawPath([[310, 50], [540, 360]]),
     drawLength([219, 90], [204, 182], '4'), drawLength([204, 182], [181, 320], '6'), drawLength([408, 182], [340, 90], '5'), drawLength([510, 320], [408, 182], 'x')]],
   ['crossing lines', 'E4', '㋐の角度は何度ですか。', ['130'], [drawPath([0, 180].map(onCircle)), drawPath([50, 230].map(onCircle)), drawAngle(onCircle(0), CENTER, onCircle(50), '50°'), drawAngle(onCircle(230), CENTER, onCircle(0), '㋐')]],

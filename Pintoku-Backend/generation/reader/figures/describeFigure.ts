@@ -4,7 +4,8 @@ import type {Label} from './drawing/labels';
 import type {Drawing} from './drawing/traceDrawing';
 import {describeAngles} from './kinds/angles';
 import {describeBeakers} from './kinds/beakers';
-import {describeBoxPlot, describeChart} from './kinds/charts';
+import {describeBoxPlot} from './kinds/boxPlot';
+import {describeChart} from './kinds/charts';
 import {describeCircle} from './kinds/circles';
 import {describeCompositeShape} from './kinds/compositeShapes';
 import {describeCoordinateGraph} from './kinds/coordinateGraph';
@@ -16,10 +17,11 @@ import {
 } from './kinds/counters';
 import {describeClock, describeWeighingScale} from './kinds/dials';
 import {describeEnlargement} from './kinds/enlargement';
+import {describeMissingSide} from './kinds/missingSide';
 import {describeNumberLine, describeRuler} from './kinds/numberLine';
 import {describeCircleRow, describePackedBalls} from './kinds/packedCircles';
 import {describePercentChart} from './kinds/percentChart';
-import {describeMissingSide, describePolygon} from './kinds/polygons';
+import {describePolygon} from './kinds/polygons';
 import {describeSolid} from './kinds/solids';
 import {describeTable} from './kinds/tables';
 import {
@@ -65,11 +67,25 @@ const MIN_TOTAL_PROBABILITY = 0.25;
 const MAX_ALTERNATIVE_COUNT = 8;
 const MAX_CHOICE_COUNT = 5;
 
+/** The ring of ㋐ is thin, and may be lost. */
+const restoreRing = (text: string) =>
+  text.replace(
+    /^[アイウエオ]$/,
+    kana => '㋐㋑㋒㋓㋔'['アイウエオ'.indexOf(kana)],
+  );
+
 /** Among the readings of a letter, prefers one that the question uses. */
 function selectNamedReading(label: Label, question: Question): Label {
-  const reading = label.readings.find(
-    ({text}) => /^[xyA-Z㋐-㋔]$/.test(text) && question.text.includes(text),
-  );
+  const reading = label.readings
+    .map(candidate => ({
+      ...candidate,
+      text: question.text.includes(candidate.text)
+        ? candidate.text
+        : restoreRing(candidate.text),
+    }))
+    .find(
+      ({text}) => /^[xyA-Z㋐-㋔]$/.test(text) && question.text.includes(text),
+    );
   return reading && /^\D$/.test(label.text)
     ? {...label, text: reading.text, readings: [reading]}
     : label;

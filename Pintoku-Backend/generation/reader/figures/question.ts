@@ -66,7 +66,7 @@ export function findShapeRequest(
 ): string | null {
   const subject = `${REFERENCE}(?:${SHADING})?(?:(?:${nouns}|図形|立体|形|部分)[A-Z]*)?`;
   const pattern = new RegExp(
-    `^(?:${subject}(?:があります。|がある。|です。|である。|で、|について、)){0,2}${subject}の?、?(?=[表側]?面積|体積|容積|まわり|周|円周|弧|直径|半径|高さ|対角線|中心角)`,
+    `^(?:${subject}(?:は、?(?:${nouns})[A-Z]*)?(?:があります。|がある。|です。|である。|で、|について、)){0,2}${subject}の?、?(?=[表側]?面積|体積|容積|まわり|周|円周|弧|直径|半径|高さ|対角線|中心角)`,
   );
   return pattern.test(text) ? text.replace(pattern, '') : null;
 }

@@ -25,7 +25,11 @@ const UNVISITED = -1;
 const DISCARDED = -2;
 
 /** Marks ink relative to the darkest stroke nearby, so that pencil beside print survives. */
-function markInk(ink: Plane): {labels: Int32Array; floor: number} {
+function markInk(ink: Plane): {
+  labels: Int32Array;
+  floor: number;
+  noiseInk: number;
+} {
   const {width, height, data} = ink;
   const maxima = findCellMaxima(ink, CELL_SIZE);
   const sortedPeaks = maxima.data.toSorted();
@@ -70,7 +74,7 @@ function markInk(ink: Plane): {labels: Int32Array; floor: number} {
       }
     }
   }
-  return {labels, floor};
+  return {labels, floor, noiseInk};
 }
 
 function includePixel(box: Box, x: number, y: number): void {
@@ -82,7 +86,7 @@ function includePixel(box: Box, x: number, y: number): void {
 
 export function findComponents(ink: Plane): Segmentation {
   const {width, height, data} = ink;
-  const {labels, floor} = markInk(ink);
+  const {labels, floor, noiseInk} = markInk(ink);
   const components: Component[] = [];
   const queue = new Int32Array(data.length);
   for (
@@ -120,7 +124,10 @@ export function findComponents(ink: Plane): Segmentation {
     }
     const pixelIndexes = queue.slice(0, pixelCount);
     const isFlat = getWidth(box) > 8 && getWidth(box) > 3 * getHeight(box);
-    if (peakInk >= floor * (isFlat ? 1 : 1.5) && pixelCount >= 3) {
+    if (
+      peakInk >= (isFlat ? Math.max(floor, 1.3 * noiseInk) : 1.5 * floor) &&
+      pixelCount >= 3
+    ) {
       components.push({...box, label, pixelIndexes, peakInk});
     } else {
       pixelIndexes.forEach(index => (labels[index] = DISCARDED));

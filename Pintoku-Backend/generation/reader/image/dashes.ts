@@ -11,9 +11,15 @@ import {
 import type {Component, Segmentation} from './components';
 
 const MIN_DASH_COUNT = 7;
+/** In pixels; thicker dots in a row are counters. */
+const MAX_DASH_THICKNESS = 9;
+
+const getThickness = (component: Component) =>
+  component.pixelIndexes.length /
+  Math.max(getWidth(component), getHeight(component));
 
 /** True for a dot or straight stroke, which fills the rectangle that its second moments span. */
-function isSolidStroke(
+export function isSolidStroke(
   {pixelIndexes, left, top}: Component,
   width: number,
 ): boolean {
@@ -62,7 +68,11 @@ export function mergeDashes(
   width: number,
 ): Segmentation {
   const dashedLines = findClusters(
-    components.filter(component => isSolidStroke(component, width)),
+    components.filter(
+      component =>
+        getThickness(component) < MAX_DASH_THICKNESS &&
+        isSolidStroke(component, width),
+    ),
     areAdjacentDashes,
   ).filter(
     dashes =>

@@ -1,4 +1,4 @@
-import {clamp, sum} from 'es-toolkit';
+import {clamp} from 'es-toolkit';
 import {averageCells, dilatePlane, erodePlane, findCellMaxima} from './filters';
 import {getQuantile, mapPlane, resizePlane, type Plane} from './plane';
 
@@ -12,39 +12,38 @@ const MIN_PAPER_BRIGHTNESS = 60;
 const NOISE_MARGIN = 3;
 const MAX_GLARE_GAIN = 4;
 
-/** Returns the squared differences between horizontal neighbours, and between vertical ones. */
-function measureVariation({width, data}: Plane): number[] {
-  const variation = [0, 0];
+function measureVariation({width, data}: Plane): number {
+  let variation = 0;
   for (let index = width + 1; index < data.length; index++) {
     if (index % width > 0) {
-      variation[0] += (data[index] - data[index - 1]) ** 2;
-      variation[1] += (data[index] - data[index - width]) ** 2;
+      variation +=
+        (data[index] - data[index - 1]) ** 2 +
+        (data[index] - data[index - width]) ** 2;
     }
   }
   return variation;
 }
 
-/** A maximum filter removes dark text but spreads light text. A band of light varies along one axis only. */
-function hasLightText(cells: Plane): boolean {
-  const dilated = measureVariation(dilatePlane(cells, PAPER_RADIUS));
-  const eroded = measureVariation(erodePlane(cells, PAPER_RADIUS));
-  return (
-    sum(dilated) > 2 * sum(eroded) &&
-    dilated.every((value, axis) => value > eroded[axis]) &&
-    Math.min(...dilated) > 0.03 * sum(dilated)
-  );
-}
+/** A maximum filter removes dark text but spreads light text. The edge of a shadow affects both filters alike. */
+const measureLightness = (cells: Plane) =>
+  measureVariation(dilatePlane(cells, PAPER_RADIUS)) /
+  measureVariation(erodePlane(cells, PAPER_RADIUS));
 
-/** A morphological closing, which removes strokes and keeps shadows. The extra erosion keeps an edge from becoming ink. */
+/** A morphological closing, which removes strokes and keeps shadows. */
 const removeStrokes = (cells: Plane, radius: number) =>
-  erodePlane(dilatePlane(cells, radius), radius + 1);
+  erodePlane(dilatePlane(cells, radius), radius);
 
-/** Coarse cells bridge thick strokes, and fine ones follow the edge of a shadow or tint. */
+/** Coarse cells bridge thick strokes, and fine ones follow the edge of a shadow or tint. Erosion keeps that edge from becoming ink. */
 function estimatePaper(coarsePaper: Plane, fineCells: Plane): Plane {
-  const finePaper = removeStrokes(fineCells, FINE_PAPER_RADIUS);
-  const [lower, upper] = [coarsePaper, dilatePlane(coarsePaper, 2)].map(bound =>
-    resizePlane(bound, fineCells.width, fineCells.height),
+  const closing = removeStrokes(fineCells, FINE_PAPER_RADIUS);
+  const finePaper = mapPlane(
+    erodePlane(closing, 1),
+    (value, index) => (value + closing.data[index]) / 2,
   );
+  const [lower, upper] = [
+    erodePlane(coarsePaper, 1),
+    dilatePlane(coarsePaper, 1),
+  ].map(bound => resizePlane(bound, fineCells.width, fineCells.height));
   return mapPlane(finePaper, (value, index) =>
     clamp(value - NOISE_MARGIN, lower.data[index], upper.data[index]),
   );
@@ -84,7 +83,8 @@ function estimateGlareGain(paper: Plane, fineCells: Plane): Plane {
 export function extractInk(grey: Plane, cellSize: number): Plane {
   const fineCells = averageCells(grey, cellSize / FINE_CELLS_PER_CELL);
   const cells = averageCells(fineCells, FINE_CELLS_PER_CELL);
-  if (hasLightText(cells)) {
+  // At the coarse scale alone, a band of light passes for light text.
+  if (measureLightness(cells) > 2 && measureLightness(fineCells) > 0.9) {
     for (const plane of [grey, fineCells, cells]) {
       plane.data = plane.data.map(value => 255 - value);
     }

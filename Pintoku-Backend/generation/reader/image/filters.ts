@@ -50,28 +50,40 @@ export const averageCells = (plane: Plane, cellSize: number) =>
 export const findCellMaxima = (plane: Plane, cellSize: number) =>
   reduceCells(plane, cellSize, 'maximum');
 
-/** Filters each row with its maximum (`sign` 1) or minimum (-1), and transposes the result. */
-function filterRows(
+/** Replaces each value by the maximum (`sign` 1) or minimum (-1) of the square around it. */
+function filterExtremes(
   {width, height, data}: Plane,
   radius: number,
   sign: number,
 ): Plane {
-  const result = createPlane(height, width);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      let extreme = -Infinity;
-      const lastX = Math.min(x + radius, width - 1);
-      for (let windowX = Math.max(x - radius, 0); windowX <= lastX; windowX++) {
-        extreme = Math.max(extreme, sign * data[y * width + windowX]);
-      }
-      result.data[x * height + y] = sign * extreme;
+  const result = data.slice();
+  const line = new Float32Array(Math.max(width, height) + 2 * radius);
+  const filterLine = (start: number, stride: number, length: number) => {
+    line.fill(-Infinity);
+    for (let index = 0; index < length; index++) {
+      line[index + radius] = sign * result[start + index * stride];
     }
+    for (let index = 0; index < length; index++) {
+      let extreme = line[index];
+      for (let offset = 1; offset <= 2 * radius; offset++) {
+        if (line[index + offset] > extreme) {
+          extreme = line[index + offset];
+        }
+      }
+      result[start + index * stride] = sign * extreme;
+    }
+  };
+  for (let y = 0; y < height; y++) {
+    filterLine(y * width, 1, width);
   }
-  return result;
+  for (let x = 0; x < width; x++) {
+    filterLine(x, width, height);
+  }
+  return {width, height, data: result};
 }
 
 export const dilatePlane = (plane: Plane, radius: number) =>
-  filterRows(filterRows(plane, radius, 1), radius, 1);
+  filterExtremes(plane, radius, 1);
 
 export const erodePlane = (plane: Plane, radius: number) =>
-  filterRows(filterRows(plane, radius, -1), radius, -1);
+  filterExtremes(plane, radius, -1);

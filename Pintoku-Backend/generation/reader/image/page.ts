@@ -12,6 +12,8 @@ import {createRotation, getQuantile, rotatePlane, type Plane} from './plane';
 import {splitTouchingBars} from './touchingBars';
 
 const MAX_SKEW_DEGREES = 24;
+/** In pixels. */
+const MAX_CROP_HEIGHT = 150;
 const SKEW_SAMPLE_COUNT = 2000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -36,6 +38,23 @@ function estimateGlyphSize(sizes: number[]): number {
     Math.min(size, sorted.at(-Math.min(Math.ceil(sorted.length / 3), 6))!);
   let remainingWeight = sumBy(sorted, getWeight) * 0.6;
   return sorted.find(size => (remainingWeight -= getWeight(size)) <= 0) ?? 0;
+}
+
+/** In a tight crop, a few tall glyphs outweigh many slivers of the neighbouring lines. */
+function estimateGlyphHeight(components: Component[], ink: Plane): number {
+  const glyphHeight = estimateGlyphSize(components.map(getHeight));
+  const countPixels = (component: Component) => component.pixelIndexes.length;
+  const tallGlyphs = components.filter(
+    component =>
+      getHeight(component) > Math.max(0.2 * ink.height, 1.6 * glyphHeight) &&
+      countPixels(component) >
+        0.25 * getWidth(component) * getHeight(component),
+  );
+  return tallGlyphs.length >= 2 &&
+    sumBy(tallGlyphs, countPixels) > 0.3 * sumBy(components, countPixels) &&
+    ink.height <= MAX_CROP_HEIGHT
+    ? getQuantile(tallGlyphs.map(getHeight), 0.4)
+    : glyphHeight;
 }
 
 /** Returns the angle near `baseDegrees` at which the ink of glyphs falls into the fewest rows. */
@@ -91,6 +110,29 @@ function estimateTextAngle(
   );
 }
 
+/** Finds the components of upright `ink`, and the size and darkness of its characters. */
+export function segmentInk(ink: Plane) {
+  const {width} = ink;
+  const segmentation = mergeDashes(findComponents(ink), width);
+  const glyphHeight = estimateGlyphHeight(segmentation.components, ink);
+  const glyphInk = getQuantile(
+    segmentation.components
+      .filter(component => getHeight(component) > 0.5 * glyphHeight)
+      .map(glyph => glyph.peakInk),
+    0.5,
+  );
+  return {
+    ...removeSpecks(
+      splitTouchingBars(segmentation, width, glyphHeight),
+      glyphHeight,
+      glyphInk,
+    ),
+    ink,
+    glyphHeight,
+    glyphInk,
+  };
+}
+
 /** `components` are those of `photo.ink`; the text runs at about `baseDegrees` clockwise from horizontal. */
 export function createPage(
   photo: Photo,
@@ -110,24 +152,8 @@ export function createPage(
     return Math.min(x, y, source.width - 1 - x, source.height - 1 - y);
   }
 
-  const ink = rotatePlane(source, rotation);
-  const segmentation = mergeDashes(findComponents(ink), width);
-  const glyphHeight = estimateGlyphSize(segmentation.components.map(getHeight));
-  const glyphInk = getQuantile(
-    segmentation.components
-      .filter(component => getHeight(component) > 0.5 * glyphHeight)
-      .map(glyph => glyph.peakInk),
-    0.5,
-  );
   return {
-    ...removeSpecks(
-      splitTouchingBars(segmentation, width, glyphHeight),
-      glyphHeight,
-      glyphInk,
-    ),
-    ink,
-    glyphHeight,
-    glyphInk,
+    ...segmentInk(rotatePlane(source, rotation)),
     createGreyPlane: () => rotatePlane(photo.grey, rotation),
     getEdgeDistance: ({pixelIndexes}) =>
       pixelIndexes.reduce(

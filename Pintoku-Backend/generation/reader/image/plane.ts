@@ -57,16 +57,22 @@ export function resizePlane(
   const sourceXs = Float32Array.from({length: width}, (_, x) =>
     mapCoordinate(x, width, plane.width),
   );
+  const columns = Int32Array.from(sourceXs);
+  const weights = sourceXs.map((x, index) => x - columns[index]);
   const row = new Float32Array(plane.width + 1);
+  const [source, target] = [plane.data, result.data];
   for (let y = 0; y < height; y++) {
     const sourceY = mapCoordinate(y, height, plane.height);
+    const upperOffset = Math.floor(sourceY) * plane.width;
+    const lowerOffset = Math.ceil(sourceY) * plane.width;
+    const yWeight = sourceY - Math.floor(sourceY);
     for (let x = 0; x < plane.width; x++) {
-      row[x] = samplePlane(plane, x, sourceY);
+      const upper = source[upperOffset + x];
+      row[x] = upper + (source[lowerOffset + x] - upper) * yWeight;
     }
     for (let x = 0; x < width; x++) {
-      const column = Math.floor(sourceXs[x]);
-      result.data[y * width + x] =
-        row[column] + (row[column + 1] - row[column]) * (sourceXs[x] - column);
+      const left = row[columns[x]];
+      target[y * width + x] = left + (row[columns[x] + 1] - left) * weights[x];
     }
   }
   return result;

@@ -1,20 +1,9 @@
-import {difference, inRange, minBy, partition, sortBy, union} from 'es-toolkit';
-import {
-  containsBox,
-  containsCenter,
-  getCenterX,
-  getCenterY,
-  getGap,
-  getHeight,
-  getHorizontalGap,
-  getWidth,
-  mergeBoxes,
-} from '../image/box';
+import {difference, inRange, partition, sortBy} from 'es-toolkit';
+import {containsCenter, getGap, getHeight, getWidth} from '../image/box';
 import type {Component} from '../image/components';
 import type {Page} from '../image/page';
-import {findCrossedGlyphs} from './crossedGlyphs';
 import {createAnswerBox, groupEnclosures} from './enclosures';
-import {createLine, groupLines, isGlyph} from './lines';
+import {isGlyph} from './lines';
 import {
   isBar,
   isFramePiece,
@@ -23,6 +12,7 @@ import {
   MAX_BAR_WIDTH,
 } from './shapes';
 import {groupStacks} from './stacks';
+import {groupTextLines} from './textLines';
 import type {Glyph, Item, Line} from './types';
 
 export interface Layout {
@@ -78,118 +68,6 @@ function isGraphic(glyph: Glyph, page: Page): boolean {
     ((height > 2.3 && width > 2.3) || (width > 5 && meanThickness < 0.25)) &&
     !isOverlineWithHook(glyph, page)
   );
-}
-
-function isRuby(line: Line, base: Line, page: Page): boolean {
-  if (
-    // The top stroke of う.
-    getHeight(mergeBoxes([line, base])) < 1.15 * page.glyphHeight ||
-    line.glyphHeight > 0.68 * base.glyphHeight ||
-    getHorizontalGap(line, base) > 0.3 * base.glyphHeight
-  ) {
-    return false;
-  }
-  const elevation =
-    (base.getAxisY(getCenterX(line)) - getCenterY(line)) / base.glyphHeight;
-  return elevation > 0.5 && elevation < 1.2;
-}
-
-/** Drops the piece of a neighbouring problem that the left edge of the crop has cut off. */
-function trimLeadingSliver(line: Line, page: Page): Line {
-  const [first, second] = line.items;
-  const isSliver =
-    line.items.length > 3 &&
-    isGlyph(first) &&
-    getWidth(first) < 0.4 * line.glyphHeight &&
-    getHorizontalGap(first, second) >
-      0.4 * line.glyphHeight +
-        Math.max(0, getHorizontalGap(second, line.items[2])) &&
-    page.getEdgeDistance(first) < 1;
-  return isSliver
-    ? trimLeadingSliver(createLine(line.items.slice(1)), page)
-    : line;
-}
-
-/** The last characters of a wrapped sentence, such as う。, are too few to show their own size, and so fall apart. */
-function joinLastCharacters(lines: Line[], previous: Line): Line[] {
-  const {glyphHeight} = previous;
-  const fragments = lines.filter(
-    line =>
-      getWidth(line) < 3 * glyphHeight &&
-      inRange((line.left - previous.left) / glyphHeight, -2, 4.5) &&
-      inRange(
-        (getCenterY(line) - previous.getAxisY(line.left)) / glyphHeight,
-        0.8,
-        3,
-      ),
-  );
-  const first = minBy(
-    fragments.filter(
-      line => Math.max(getWidth(line), getHeight(line)) > 0.5 * glyphHeight,
-    ),
-    line => line.top,
-  );
-  if (!first) {
-    return lines;
-  }
-  const parts = fragments.filter(
-    line =>
-      line === first ||
-      (getGap(line, first) < glyphHeight &&
-        getHeight(mergeBoxes([line, first])) < 1.2 * glyphHeight),
-  );
-  const joined = createLine(parts.flatMap(part => part.items));
-  joined.glyphHeight = Math.max(joined.glyphHeight, glyphHeight);
-  return difference(lines.with(lines.indexOf(first), joined), parts);
-}
-
-/** Furigana, a kanji's top stroke and the rest of it pass for a fraction, but one that sits above its line. */
-function findRaisedFractions(line: Line): Item[] {
-  const [glyphs, structures] = partition(line.items, isGlyph);
-  if (glyphs.length < 8 || structures.length === 0) {
-    return [];
-  }
-  const {getAxisY, glyphHeight} = createLine(glyphs);
-  return structures.filter(
-    structure =>
-      structure.kind === 'fraction' &&
-      structure.bottom < getAxisY(getCenterX(structure)) + 0.65 * glyphHeight,
-  );
-}
-
-function groupTextLines(
-  items: Item[],
-  glyphs: Glyph[],
-  strokes: Glyph[],
-  page: Page,
-): Line[] {
-  const draftLines = groupLines(items);
-  const falseFractions = draftLines.flatMap(findRaisedFractions);
-  const freedGlyphs = [
-    ...findCrossedGlyphs(strokes, draftLines, page),
-    ...glyphs.filter(glyph =>
-      falseFractions.some(fraction => containsBox(fraction, glyph)),
-    ),
-  ];
-  const lines =
-    freedGlyphs.length > 0
-      ? groupLines(union(difference(items, falseFractions), freedGlyphs))
-      : draftLines;
-  const isTextSized = (line: Line) =>
-    line.glyphHeight > Math.max(6, 0.35 * page.glyphHeight);
-  const bases = lines.filter(isTextSized);
-  const baseLines = lines.filter(
-    line => !bases.some(base => isRuby(line, base, page)),
-  );
-  return baseLines
-    .filter(
-      line =>
-        line.glyphHeight > 0.8 * page.glyphHeight &&
-        getWidth(line) > 8 * line.glyphHeight,
-    )
-    .reduce(joinLastCharacters, baseLines)
-    .filter(isTextSized)
-    .map(line => trimLeadingSliver(line, page));
 }
 
 export function analyzeLayout(page: Page): Layout {

@@ -71,6 +71,9 @@ export function findCrossedGlyphs(
       const parts = cutAlongLine(stroke, line, ink.width).filter(
         part =>
           holdsCharacter(part, line) &&
+          // The loose end of a frame's side is as thin as a 1, but stands apart.
+          (getWidth(part) > 0.25 * line.glyphHeight ||
+            getGap(part, line) < 0.35 * line.glyphHeight) &&
           glyphs.every(glyph => getGap(glyph, part) >= 0),
       );
       const [adjoining] = findClusters(

@@ -167,8 +167,13 @@ function continuesLine(line: Line, fragment: Line): boolean {
 
 /** Returns the lines that `items` form, from the top and then from the left. */
 export function groupLines(items: Item[]): Line[] {
+  const maxHeight = 1.3 * getQuantile(items.map(getBand).map(getHeight), 0.9);
+  // Text gathers its fragments before an illustration can.
   const getWeight = (line: Line) =>
-    sumBy(line.items, item => getHeight(getBand(item)) ** 2);
+    sumBy(
+      line.items,
+      item => Math.min(getHeight(getBand(item)), maxHeight) ** 2,
+    );
   const chains = findClusters(items, (first, second) =>
     areNeighbors(getBand(first), getBand(second)),
   );

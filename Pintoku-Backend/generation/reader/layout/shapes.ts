@@ -73,7 +73,7 @@ export function isHollowRectangle(component: Component, page: Page): boolean {
 export function isFramePiece(component: Component, page: Page): boolean {
   const {ink, glyphHeight, glyphInk} = page;
   if (
-    component.peakInk > 0.7 * glyphInk ||
+    component.peakInk > 0.85 * glyphInk ||
     getWidth(component) > 3 + 0.12 * glyphHeight + 0.1 * getHeight(component) ||
     getHeight(component) < 1.3 * getWidth(component)
   ) {
@@ -91,7 +91,7 @@ export function isFramePiece(component: Component, page: Page): boolean {
       const contrast =
         getInk(0) - (getInk(-flankDistance) + getInk(flankDistance)) / 2;
       const isFaintLine =
-        contrast > 0.2 * component.peakInk && getInk(0) < 0.8 * glyphInk;
+        contrast > 0.3 * component.peakInk && getInk(0) < glyphInk;
       missCount = isFaintLine ? 0 : missCount + 1;
     }
     return length - missCount;

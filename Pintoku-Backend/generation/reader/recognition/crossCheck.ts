@@ -5,6 +5,7 @@ import type {RecognizedLine} from './recognizeLine';
 import {STRIP_GLYPH_HEIGHT} from './strip';
 import {
   createToken,
+  DIGIT_LIKE_COUNTER_PATTERN,
   getBestText,
   normalizeCandidates,
   type Token,
@@ -118,9 +119,10 @@ function getLikelihood(stockToken: Token, text: string): number {
 
 function combineTokens(token: Token, stockToken: Token): Token {
   const stockText = getBestText(stockToken).normalize('NFKC').replace('-', '−');
-  const objections = /^[\d.+−×÷=]$/.test(stockText)
-    ? [{text: stockText, probability: OWN_ERROR_RATE}]
-    : [];
+  const objections =
+    /^[\d.+−×÷=]$/.test(stockText) || DIGIT_LIKE_COUNTER_PATTERN.test(stockText)
+      ? [{text: stockText, probability: OWN_ERROR_RATE}]
+      : [];
   const candidates = [...token.candidates, ...objections].map(
     ({text, probability}) => ({
       text,

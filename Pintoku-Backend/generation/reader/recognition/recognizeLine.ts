@@ -1,5 +1,4 @@
-import {mean} from 'es-toolkit';
-
+import {inRange, mean} from 'es-toolkit';
 import type {Page} from '../image/page';
 import {joinColumns, type Plane} from '../image/plane';
 import {isGlyph} from '../layout/lines';
@@ -89,7 +88,7 @@ function measureLegibility(characters: Token[]): number {
   return probabilities.length === 0 ? 1 : mean(probabilities);
 }
 
-export async function recognizeLine(
+async function recognizeAtScale(
   page: Page,
   line: Line,
   models: Models,
@@ -138,6 +137,26 @@ export async function recognizeLine(
     characterCount: characters.length,
     legibility: measureLegibility(characters),
   };
+}
+
+/** Stray ink inflates a line's height, so a doubtful line is read again, enlarged. */
+export async function recognizeLine(
+  page: Page,
+  line: Line,
+  models: Models,
+): Promise<RecognizedLine> {
+  const first = await recognizeAtScale(page, line, models);
+  if (first.characterCount < 4 || !inRange(first.legibility, 0.65, 0.97)) {
+    return first;
+  }
+  const second = await recognizeAtScale(
+    page,
+    {...line, glyphHeight: 0.85 * line.glyphHeight},
+    models,
+  );
+  return second.legibility > first.legibility
+    ? {...second, glyphHeight: line.glyphHeight}
+    : first;
 }
 
 export async function recognizeLines(

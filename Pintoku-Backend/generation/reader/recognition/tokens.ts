@@ -1,7 +1,10 @@
-import {maxBy, range, sortBy, sumBy} from 'es-toolkit';
+import {intersection, maxBy, range, sortBy, sumBy} from 'es-toolkit';
 
 /** Ink that is not a known character. */
 export const NOT_TEXT = '�';
+
+/** Counters that pass for a number's last digit: 2回 for 20. ◎ stands for 回. */
+export const DIGIT_LIKE_COUNTER_PATTERN = /^[回◎日円台万]$/;
 
 const MAX_CANDIDATE_COUNT = 8;
 const MIN_CANDIDATE_PROBABILITY = 1e-4;
@@ -62,12 +65,25 @@ const listCharacters = (frame: Frame) =>
 const sumPresence = (frame: Frame) =>
   sumBy(listCharacters(frame), candidate => candidate.probability);
 
+/** True for X beside x: one character whose likeliest reading changes between two frames. */
+function areAlternatives(first: Frame, second: Frame): boolean {
+  const listLikelyTexts = (frame: Frame) =>
+    listCharacters(frame)
+      .filter(({probability}) => probability > 0.15)
+      .map(({text}) => text);
+  return (
+    getBestText(first) !== '' &&
+    intersection(listLikelyTexts(first), listLikelyTexts(second)).length > 0
+  );
+}
+
 function continuesPeak(peak: Frame[], frame: Frame): boolean {
   const previous = peak.at(-1)!;
   const startsNextCharacter =
     getBestText(frame) !== '' &&
     peak.some(getBestText) &&
-    getBestText(previous) !== getBestText(frame);
+    getBestText(previous) !== getBestText(frame) &&
+    !areAlternatives(previous, frame);
   return previous.frameIndex === frame.frameIndex - 1 && !startsNextCharacter;
 }
 

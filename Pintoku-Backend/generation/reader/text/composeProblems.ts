@@ -6,6 +6,7 @@ import {createToken} from '../recognition/tokens';
 import {JAPANESE_PATTERN} from './characters';
 import {removeAnnotations} from './fields';
 import {isFormula, parseLine, type ParsedLine} from './parseLine';
+import {correctWords} from './spelling';
 
 type TextLine = Box & ParsedLine;
 
@@ -72,7 +73,7 @@ function joinLines(lines: TextLine[]): string {
         (index > 0 ? getSeparator(lines[index - 1], line) : '') + line.text,
     )
     .join('');
-  return removeAnnotations(text).replace(/\n+/g, '\n').trim();
+  return removeAnnotations(correctWords(text)).replace(/\n+/g, '\n').trim();
 }
 
 /** Returns the first line of each problem: the numbered lines, or else the separate formulas. */

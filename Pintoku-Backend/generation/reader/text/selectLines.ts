@@ -1,4 +1,4 @@
-import {difference, maxBy, sumBy} from 'es-toolkit';
+import {difference, inRange, maxBy, sumBy} from 'es-toolkit';
 import {
   containsBox,
   containsCenter,
@@ -6,32 +6,28 @@ import {
   getGap,
   getHeight,
   getHorizontalGap,
+  getVerticalGap,
   getWidth,
-  mergeBoxes,
   type Box,
 } from '../image/box';
 import type {Page} from '../image/page';
-import {getQuantile} from '../image/plane';
-import {areOnSameRow, listGlyphs} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
-import {joinBestTexts} from '../recognition/tokens';
-import {
-  ANSWER_FIELD_PATTERN,
-  isAnnotation,
-  isBareScore,
-  isField,
-} from './fields';
+import {findAnswerLines, isWorking} from './answerLines';
+import {isAnnotation, isBareScore} from './fields';
 import {isHandwritten} from './handwriting';
-import {findParagraphs} from './paragraphs';
-import {isFormula, parseLine, type ParsedLine} from './parseLine';
+import {
+  createPageLines,
+  isLegible,
+  isLoosePart,
+  isProse,
+  isStatement,
+  WRITTEN_METHOD_PATTERN,
+  type PageLine,
+} from './pageLine';
+import {isFormula} from './parseLine';
+import {findSlivers} from './slivers';
 
-export const MIN_LEGIBILITY = 0.75;
 const PICTOGRAM_ROW_PATTERN = /^[○●◎★☆▲△■↓↑→←][○●◎★☆▲△■�・ ]*$/;
-
-const NUMBER_PATTERN = /^[\d. ]*(?:\d|\\frac\{\d+\}\{\d+\})$/;
-const WRITTEN_METHOD_PATTERN = /\\begin\{array|\\overline/;
-/** Relative to the ink of the printed problem. */
-const MAX_PENCIL_INK = 0.75;
 
 export interface LineSelection {
   problemLines: RecognizedLine[];
@@ -41,63 +37,6 @@ export interface LineSelection {
   figureLines: RecognizedLine[];
   /** The number of illegible lines outside the problem and its figures; a dense one counts as several. */
   clutterCount: number;
-}
-
-type PageLine = RecognizedLine &
-  ParsedLine & {
-    /** The text of the line and of those that its sentences wrap over; empty unless it is prose. */
-    prose: string;
-  };
-
-const isLegible = (line: PageLine) => line.legibility >= MIN_LEGIBILITY;
-const isProse = (line: PageLine) => line.prose !== '';
-const isStatement = (line: PageLine) =>
-  isProse(line) || (isLegible(line) && isFormula(line.text));
-
-/** A printed number that touches a fraction belongs to it, however small or faint it is. */
-const isLoosePart = (line: PageLine, formula: PageLine) =>
-  formula.text.includes('\\frac') &&
-  isLegible(line) &&
-  NUMBER_PATTERN.test(line.text) &&
-  !isHandwritten(line.tokens) &&
-  getGap(line, formula) < 0.6 * formula.glyphHeight;
-
-/** Returns what the crop cut through: slivers of the problems above, below and beside. */
-function findSlivers(lines: PageLine[], page: Page): PageLine[] {
-  const edgeDistances = new Map(
-    lines.map(line => [line, listGlyphs(line).map(page.getEdgeDistance)]),
-  );
-  const countCutGlyphs = (line: PageLine) =>
-    edgeDistances.get(line)!.filter(distance => distance < 1.5).length;
-  const tallestHeight = Math.max(
-    ...lines.filter(isStatement).map(line => line.glyphHeight),
-  );
-  return lines.filter(line => {
-    const distances = edgeDistances.get(line)!;
-    const statements = lines.filter(
-      other =>
-        other !== line && isStatement(other) && countCutGlyphs(other) === 0,
-    );
-    const isBeside =
-      statements.length > 0 &&
-      getHorizontalGap(line, mergeBoxes(statements)) > line.glyphHeight;
-    const isShort = line.glyphHeight < 0.7 * tallestHeight;
-    if (countCutGlyphs(line) === 0) {
-      // The edge may pass between two characters, or another sheet may cover the line just inside it.
-      const distance = Math.min(...distances) / tallestHeight;
-      return (
-        (isBeside && line.text !== '' && distance < 0.6) ||
-        (isShort && line.legibility < 0.95 && distance < 1.3)
-      );
-    }
-    const isCutLengthwise = countCutGlyphs(line) > 0.4 * distances.length;
-    return (
-      isBeside ||
-      !isLegible(line) ||
-      (isCutLengthwise &&
-        (isShort || (statements.length > 0 && line.legibility < 0.97)))
-    );
-  });
 }
 
 /** Returns point values, and furigana whose line is outside the crop. */
@@ -152,59 +91,22 @@ function findFigureLines(
   return lines.filter(line => figureLines.has(line));
 }
 
-const getInk = (line: PageLine) =>
-  getQuantile(
-    listGlyphs(line).map(glyph => glyph.peakInk),
-    0.7,
+/** An illegible line between two lines of a story is part of it; the others alone would be another story. */
+function isLostSentence(line: PageLine, lines: PageLine[]): boolean {
+  const sentences = lines.filter(isProse);
+  const previous = sentences.findLast(
+    sentence => getCenterY(sentence) < line.top,
   );
-
-/** True for a 式 or 答え field, and for what stands beside or below one. */
-const isInFields = (line: PageLine, lines: PageLine[]) =>
-  lines
-    .slice(1)
-    .some(
-      field =>
-        isField(field.text) &&
-        getCenterY(line) > field.top - 0.3 * getHeight(field),
-    );
-
-/** Returns the 式 and 答え fields with what follows them, and what the child wrote around the problem. */
-function findAnswerLines(lines: PageLine[]): PageLine[] {
-  const problem =
-    lines.find(line => isStatement(line) && /\d|か[。?]/.test(line.text)) ??
-    lines.find(
-      line =>
-        isLegible(line) && !isHandwritten(line.tokens) && /\d/.test(line.text),
-    );
-  const isChildsWriting = (line: PageLine) => {
-    if (
-      !problem ||
-      line === problem ||
-      isLoosePart(line, problem) ||
-      (areOnSameRow(problem, line) && /^[+×÷]/.test(line.text))
-    ) {
-      return false;
-    }
-    const isPencil =
-      isHandwritten(line.tokens) ||
-      getInk(line) < MAX_PENCIL_INK * getInk(problem);
-    const isResult =
-      NUMBER_PATTERN.test(line.text) &&
-      lines.some(
-        other => isFormula(other.text) && !NUMBER_PATTERN.test(other.text),
-      );
-    return (
-      (isPencil && !isHandwritten(problem.tokens)) ||
-      (isResult &&
-        (WRITTEN_METHOD_PATTERN.test(problem.text) ||
-          getGap(line, problem) > line.glyphHeight))
-    );
-  };
-  return lines.filter(
-    line =>
-      !line.hasProblemNumber &&
-      !isProse(line) &&
-      (isChildsWriting(line) || isInFields(line, lines)),
+  const next = sentences.find(sentence => getCenterY(sentence) > line.top);
+  return (
+    !isLegible(line) &&
+    previous !== undefined &&
+    next !== undefined &&
+    !/[かうい][。?]$/.test(previous.text) &&
+    inRange(getVerticalGap(previous, next) / previous.glyphHeight, 1.2, 3.5) &&
+    getHorizontalGap(line, previous) < -4 * previous.glyphHeight &&
+    getHeight(line) > 0.7 * previous.glyphHeight &&
+    line.glyphHeight > 0.55 * previous.glyphHeight
   );
 }
 
@@ -214,34 +116,14 @@ export function selectLines(
   graphics: Box[],
   page: Page,
 ): LineSelection {
-  const allLines: PageLine[] = recognizedLines.map(line => ({
-    ...line,
-    ...parseLine(line.tokens),
-    prose: '',
-  }));
-  for (const paragraph of findParagraphs(allLines.filter(isLegible))) {
-    const prose = paragraph.map(line => line.text).join('');
-    paragraph.forEach(line => (line.prose = prose));
-  }
+  const allLines = createPageLines(recognizedLines);
   const wholeLines = difference(allLines, [
     ...findSlivers(allLines, page),
     ...findAnnotations(allLines),
   ]);
   // A teacher's circle is a graphic, but the answer in it is not its label.
-  const isWorking = (line: PageLine) =>
-    isField(line.text) ||
-    wholeLines.some(
-      field =>
-        ANSWER_FIELD_PATTERN.test(field.text) &&
-        field.left < line.left &&
-        areOnSameRow(field, line) &&
-        getGap(field, line) < 5 * field.glyphHeight,
-    ) ||
-    (isHandwritten(line.tokens) &&
-      (/^\(|=./.test(joinBestTexts(line.tokens)) ||
-        isInFields(line, wholeLines)));
   const figureLines = findFigureLines(
-    wholeLines.filter(line => !isWorking(line)),
+    wholeLines.filter(line => !isWorking(line, wholeLines)),
     graphics,
     page,
   );
@@ -261,7 +143,11 @@ export function selectLines(
           isLoosePart(line, statement)) &&
         (isLegible(line) || line.characterCount > 1 || !isProse(statement)),
     );
-  const problemLines = remainingLines.filter(line => !isClutter(line));
+  const problemLines = allLines.filter(
+    line =>
+      (remainingLines.includes(line) && !isClutter(line)) ||
+      isLostSentence(line, allLines),
+  );
   const illegibleLines = difference(allLines, [
     ...problemLines,
     ...figureLines,

@@ -68,10 +68,6 @@ const LOOK_ALIKE_RULES: Replacement[] = [
   [/(?<=^(?:\(\d+\))?[^(√]*\d ?)\)(?=[\d. ]+(?:⌉|$))/g, () => '⟌'],
   [/(?<!\d ?)⟌/g, () => ')'],
   [createPattern(`(?<=[${KATAKANA}])[0O□](?=[${KATAKANA}ー])`), () => 'ロ'],
-  [
-    /(?<=人)[O0□ロ](?=密度|[はがのを])|(?<=[入出]り?)[O0ロ](?=[はがのをかま])/g,
-    () => '口',
-  ],
   [/(?<=高さ[がはを]?)ん/g, () => 'h'],
   [/\/\//g, () => '∥'],
   [/(?<=直線|軸)[lI]|[lI](?= ?∥)/g, () => 'ℓ'],
@@ -101,7 +97,19 @@ const LOOK_ALIKE_RULES: Replacement[] = [
   ],
 ];
 
+/** Kanji that look like other characters, told apart by their word, which may wrap over two lines. */
+const WORD_RULES: Replacement[] = [
+  [
+    /(?<=人)(?:[O0ロ](?=[はがのを])|[O0□ロ](?=密度))|(?<=[入出]り?)[O0ロ](?=[はがのをかま])/g,
+    () => '口',
+  ],
+  [/(?<![ァ-ー])エ(?=[場事作夫])/g, () => '工'],
+  [/(?<=\d)◎(?=[ぁ-ん一-龠、。])/g, () => '回'],
+];
+
 const LATEX_RULES: Replacement[] = [
+  // The overline cannot run on past a closing bracket or the end of the line.
+  [/√[\d.]+(?=\)|$)/g, match => `${match}⌉`],
   [/√([^√⌉]*)⌉/g, (_, radicand) => `\\sqrt{${radicand}}`],
   [/⟌([^⌉]*)⌉?/g, (_, dividend) => `\\overline{)${dividend}}`],
   [
@@ -134,6 +142,8 @@ const applyRules = (text: string, rules: Replacement[]) =>
 
 export const correctLookAlikes = (text: string) =>
   applyRules(text, LOOK_ALIKE_RULES);
+
+export const correctWords = (text: string) => applyRules(text, WORD_RULES);
 
 /** Converts the recognizer's radicals, brackets and scripts to LaTeX. */
 export const convertToLatex = (text: string) => applyRules(text, LATEX_RULES);

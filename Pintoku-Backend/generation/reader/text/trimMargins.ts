@@ -1,4 +1,4 @@
-import {difference, sortBy} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import {
   containsCenter,
   getGap,
@@ -13,8 +13,8 @@ import type {Models} from '../recognition/models';
 import {recognizeLine, type RecognizedLine} from '../recognition/recognizeLine';
 import {
   createToken,
-  getBestText,
   joinBestTexts,
+  normalizeCandidates,
   type Token,
 } from '../recognition/tokens';
 import {HIRAGANA_PATTERN, JAPANESE_PATTERN} from './characters';
@@ -22,53 +22,12 @@ import {isAnnotation, isBareScore, isField} from './fields';
 import {arePenTokens} from './handwriting';
 import {findNextLine} from './paragraphs';
 import {NUMBER_CONTINUATION_PATTERN} from './parseLine';
-import {correctLookAlikes} from './spelling';
+import {listSplits, MIN_GAP, type LinePart, type Split} from './splits';
 
-/** In glyph heights; characters of one word are closer. */
-const MIN_GAP = 0.3;
 const CREDIBLE_PROBABILITY = 0.9;
+/** Stands for any problem number, since parseLine drops it. */
+const PROBLEM_NUMBER = '①';
 const PICTORIAL_PATTERN = /[�|●◎★☆▲■①-⑳]/;
-
-interface LinePart {
-  items: Item[];
-  characters: Token[];
-  text: string;
-}
-
-/** A line divided at a gap. */
-interface Split {
-  head: LinePart;
-  tail: LinePart;
-  /** In glyph heights. */
-  gap: number;
-}
-
-function listSplits(line: RecognizedLine): Split[] {
-  const items = sortBy(line.items, ['left']);
-  const createPart = (partItems: Item[], isInPart: (x: number) => boolean) => {
-    const characters = line.tokens.filter(
-      token =>
-        getBestText(token).trim() && isInPart(line.getPageX(token.column)),
-    );
-    const text = correctLookAlikes(joinBestTexts(characters));
-    return {items: partItems, characters, text};
-  };
-  const splits: Split[] = [];
-  let headRight = items[0].right;
-  for (const [index, {left, right}] of items.entries()) {
-    const gap = (left - headRight) / line.glyphHeight;
-    const middle = (left + headRight) / 2;
-    if (gap >= MIN_GAP) {
-      splits.push({
-        head: createPart(items.slice(0, index), x => x < middle),
-        tail: createPart(items.slice(index), x => x >= middle),
-        gap,
-      });
-    }
-    headRight = Math.max(headRight, right);
-  }
-  return splits;
-}
 
 const isCredible = ({candidates: [best]}: Token) =>
   best.probability > CREDIBLE_PROBABILITY && !PICTORIAL_PATTERN.test(best.text);
@@ -127,7 +86,7 @@ function endsInAnnotation(
     head.items.slice(-3).some(item => !isGlyph(item));
   return (
     gap > 0.55 &&
-    isAnnotation(tail.text) &&
+    isAnnotation(tail.text.replace(/^�/, '')) &&
     tail.items.every(isGlyph) &&
     (isBareScore(tail.text)
       ? isHeadComplete && isLastLine
@@ -135,17 +94,23 @@ function endsInAnnotation(
   );
 }
 
-/** A thin stroke that is much fainter than the character beside it, or that is none that a line could begin or end with. */
+const isThinStroke = (
+  {items, characters}: LinePart,
+  {glyphHeight}: RecognizedLine,
+) =>
+  getWidth(mergeBoxes(items)) < 0.3 * glyphHeight &&
+  /^[1Iil|:!'[\]⟦⟧」�]+$/.test(joinBestTexts(characters));
+
+/** A thin stroke that is much fainter than its `neighbors`, or is read as a mark that prose does not use. */
 function isFrameEdge(
   edge: LinePart,
   neighbors: Item[],
-  {glyphHeight}: RecognizedLine,
+  line: RecognizedLine,
 ): boolean {
   const getInk = (items: Item[]) =>
     Math.max(...items.filter(isGlyph).map(glyph => glyph.peakInk));
   return (
-    getWidth(mergeBoxes(edge.items)) < 0.3 * glyphHeight &&
-    /^[1Iil|:!'[\]⟦⟧�]+$/.test(joinBestTexts(edge.characters)) &&
+    isThinStroke(edge, line) &&
     (getInk(edge.items) < 0.6 * getInk(neighbors) || /^[i|⟦⟧]$/.test(edge.text))
   );
 }
@@ -178,60 +143,112 @@ function startsWithHangingNumber(
   );
 }
 
+/** The side of a frame stands in the margin left of a neighbouring line of the paragraph. */
+function startsWithFrameEdge(
+  {head, tail}: Split,
+  line: RecognizedLine,
+  proseLines: RecognizedLine[],
+): boolean {
+  const isInMargin = proseLines.some(
+    other =>
+      other !== line &&
+      getGap(other, line) < 1.5 * line.glyphHeight &&
+      mergeBoxes(head.items).right < other.left - 0.25 * line.glyphHeight &&
+      Math.abs(tail.items[0].left - other.left) < 0.3 * line.glyphHeight,
+  );
+  return (
+    (isInMargin && isThinStroke(head, line)) ||
+    isFrameEdge(head, tail.items.slice(0, 2), line)
+  );
+}
+
+/** A full-width digit leaves almost as wide a gap before a fraction, so both readings are kept. */
+function doubtWholePart(
+  line: RecognizedLine,
+  {
+    head: {
+      characters: [digit],
+    },
+  }: Split,
+): RecognizedLine {
+  const candidates = normalizeCandidates([
+    ...digit.candidates,
+    {text: PROBLEM_NUMBER, probability: 1},
+  ]);
+  return {
+    ...line,
+    tokens: line.tokens.map(token =>
+      token === digit ? {...token, candidates} : token,
+    ),
+  };
+}
+
+async function trimLine(
+  line: RecognizedLine,
+  proseLines: RecognizedLine[],
+  page: Page,
+  models: Models,
+): Promise<RecognizedLine> {
+  const splits = listSplits(line);
+  const proseSplits = proseLines.includes(line) ? splits : [];
+  const nextLine = findNextLine(line, proseLines);
+  const hanging =
+    nextLine &&
+    proseSplits.find(split => startsWithHangingNumber(split, nextLine));
+  const numbered = hanging ?? splits.find(startsWithDetachedNumber);
+  if (
+    !hanging &&
+    numbered?.tail.items[0].kind === 'fraction' &&
+    numbered.gap < 1
+  ) {
+    return doubtWholePart(line, numbered);
+  }
+  const start =
+    numbered ??
+    proseSplits.find(split => startsWithFrameEdge(split, line, proseLines));
+  const end =
+    splits.find(split => endsInAnnotation(split, !nextLine)) ??
+    proseSplits.find(
+      split =>
+        endsInIllustration(split, line, page) ||
+        isFrameEdge(split.tail, split.head.items.slice(-1), line),
+    );
+  const items = difference(
+    end?.head.items ?? line.items,
+    start?.head.items ?? [],
+  );
+  if (items.length === 0 || items.length === line.items.length) {
+    return line;
+  }
+  const trimmed = await recognizeLine(page, createLine(items), models);
+  return numbered
+    ? {
+        ...trimmed,
+        left: line.left,
+        tokens: [createToken(PROBLEM_NUMBER, NaN), ...trimmed.tokens],
+      }
+    : trimmed;
+}
+
 /**
- * Recognizes each line again without what only shares its row: a hanging problem
- * number, a point value, or the edge of an illustration.
+ * Recognizes each line again without what only shares its row: a problem number,
+ * a point value, or the edge of a frame or an illustration.
  */
 export function trimMargins(
   lines: RecognizedLine[],
   page: Page,
   models: Models,
 ): Promise<RecognizedLine[]> {
-  const proseLines = lines.filter(
-    ({tokens}) =>
-      HIRAGANA_PATTERN.test(joinBestTexts(tokens)) &&
-      !isField(joinBestTexts(tokens)) &&
-      !isAnnotation(joinBestTexts(tokens)),
+  const getText = (line: RecognizedLine) => joinBestTexts(line.tokens);
+  const annotations = lines.filter(line => isAnnotation(getText(line)));
+  const proseLines = difference(lines, annotations).filter(
+    line => HIRAGANA_PATTERN.test(getText(line)) && !isField(getText(line)),
   );
   return Promise.all(
-    lines.map(async line => {
-      const splits = listSplits(line);
-      const nextLine = findNextLine(line, proseLines);
-      const proseSplits = proseLines.includes(line) ? splits : [];
-      const numbered = splits.find(
-        split =>
-          startsWithDetachedNumber(split) ||
-          (nextLine &&
-            proseLines.includes(line) &&
-            startsWithHangingNumber(split, nextLine)),
-      );
-      const start =
-        numbered ??
-        proseSplits.find(({head, tail}) =>
-          isFrameEdge(head, tail.items.slice(0, 2), line),
-        );
-      const end =
-        splits.find(split => endsInAnnotation(split, !nextLine)) ??
-        proseSplits.find(
-          split =>
-            endsInIllustration(split, line, page) ||
-            isFrameEdge(split.tail, split.head.items.slice(-1), line),
-        );
-      const items = difference(
-        end?.head.items ?? line.items,
-        start?.head.items ?? [],
-      );
-      if (items.length === 0 || items.length === line.items.length) {
-        return line;
-      }
-      const trimmed = await recognizeLine(page, createLine(items), models);
-      return numbered
-        ? {
-            ...trimmed,
-            left: line.left,
-            tokens: [createToken('①', NaN), ...trimmed.tokens],
-          }
-        : trimmed;
-    }),
+    lines.map(line =>
+      annotations.includes(line)
+        ? line
+        : trimLine(line, proseLines, page, models),
+    ),
   );
 }

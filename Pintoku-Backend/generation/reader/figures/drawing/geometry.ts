@@ -146,3 +146,9 @@ export function solveLeastSquares(
   }
   return matrix.map(row => row.at(-1)!);
 }
+
+/** Returns `span` moved so that it starts at `point`. */
+export const shiftLine = ({from, to}: Span, point: Point): Span => ({
+  from: point,
+  to: {x: point.x + to.x - from.x, y: point.y + to.y - from.y},
+});

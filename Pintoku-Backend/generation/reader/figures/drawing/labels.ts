@@ -11,8 +11,10 @@ import {
 } from '../../image/box';
 import {findClusters} from '../../image/clusters';
 import type {Component} from '../../image/components';
+import {isSolidStroke} from '../../image/dashes';
 import type {Page} from '../../image/page';
 import {createLine} from '../../layout/lines';
+import {isFramePiece} from '../../layout/shapes';
 import {groupStacks} from '../../layout/stacks';
 import {crossCheckLines} from '../../recognition/crossCheck';
 import type {Models} from '../../recognition/models';
@@ -40,26 +42,33 @@ export interface Label extends Box, Point {
 export const parseValue = (text: string) =>
   /^-?(?:0|[1-9]\d*)(?:\.\d+)?$/.test(text) ? Number(text) : NaN;
 
+export const UNIT_LABEL_PATTERN = /\(([^()]+)\)$/;
+
+/** Returns the unit that one of `labels` gives in brackets, or ''. */
+export const findBracketedUnit = (labels: Label[]) =>
+  labels.map(({text}) => UNIT_LABEL_PATTERN.exec(text)?.[1]).find(Boolean) ??
+  '';
+
 /** Groups character-sized `components` into words, leaving out the dashes of broken lines. */
 export function groupWords(
   components: Component[],
+  {ink}: Page,
   glyphHeight: number,
 ): Component[][] {
-  const [bodies, marks] = partition(
-    components,
-    component =>
-      getHeight(component) > 0.36 * glyphHeight ||
-      getWidth(component) > 0.45 * glyphHeight,
-  );
   const dashes = new Set(
     findClusters(
-      marks,
+      components.filter(
+        mark =>
+          Math.max(getWidth(mark), getHeight(mark)) < 0.48 * glyphHeight &&
+          getWidth(mark) + getHeight(mark) < 0.68 * glyphHeight &&
+          isSolidStroke(mark, ink.width),
+      ),
       (first, second) => getGap(first, second) < 0.3 * glyphHeight,
     )
       .filter(cluster => cluster.length >= MIN_DASH_COUNT)
       .flat(),
   );
-  const pieces = [...bodies, ...marks.filter(mark => !dashes.has(mark))];
+  const pieces = components.filter(component => !dashes.has(component));
   const words = findClusters(
     pieces,
     (first, second) =>
@@ -111,12 +120,24 @@ function listReadings(tokens: Token[]): Candidate[] {
     .slice(0, 3);
 }
 
+/** Thresholding breaks a faint rule or brace into slivers, which would be read as 1 or as a row of digits. */
+function isLinePiece(word: Component[], page: Page): boolean {
+  const box = mergeBoxes(word);
+  return (
+    word.every(component => isFramePiece(component, page)) ||
+    (word.every(component => component.peakInk < 0.65 * page.glyphInk) &&
+      (getWidth(box) < 0.2 * page.glyphHeight ||
+        getHeight(box) < 0.42 * page.glyphHeight))
+  );
+}
+
 /** Recognizes and cross-checks each of `words`, and drops those that are not text. */
 export async function recognizeLabels(
-  words: Component[][],
+  candidates: Component[][],
   page: Page,
   models: Models,
 ): Promise<Label[]> {
+  const words = candidates.filter(word => !isLinePiece(word, page));
   const lines = words.map(word =>
     createLine(
       groupStacks(

@@ -191,3 +191,12 @@ export function readScale(
     ? scale
     : null;
 }
+
+/** Whole and half ticks are read; anything between them is NaN. */
+export function snapToHalfTick(scale: Scale, position: number): number {
+  const partCount = getTickSpacing(scale) > 18 ? 2 : 1;
+  return (
+    snapToTick(partCount * position, getTickSpacing(scale) / partCount) /
+    partCount
+  );
+}

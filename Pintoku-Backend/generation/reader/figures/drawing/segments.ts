@@ -18,6 +18,8 @@ const MIN_RIDGE_INK = 0.07;
 const DIRECTION_COUNT = 180;
 const BIN_WIDTH = 2;
 const MAX_PEAK_COUNT = 140;
+/** In pixels; the edge of a shadow can interrupt a stroke. */
+const MAX_BREAK_LENGTH = 7;
 const NORMALS = range(DIRECTION_COUNT).map(degrees =>
   movePoint({x: 0, y: 0}, degrees, 1),
 );
@@ -138,25 +140,23 @@ function traceStrokes(
       across => sampleInk(ink, getPointAt(line, along, across)) > threshold,
     ),
   );
-  return splitRuns(inked, 1)
-    .filter(
-      stretch =>
-        stretch.length >= minLength &&
-        positions.filter(
-          along => along >= stretch[0] && along <= stretch.at(-1)!,
-        ).length >
-          0.4 * stretch.length,
-    )
-    .map(stretch => {
-      const [from, to] = [stretch[0] + 1, stretch.at(-1)! - 1].map(along =>
-        getPointAt(line, along),
-      );
-      const span =
-        Math.abs(to.y - from.y) > to.x - from.x && to.y < from.y
-          ? {from: to, to: from}
-          : {from, to};
-      return {...span, weight: measureWeight(ink, span)};
-    });
+  const stretches = splitRuns(inked, 1).filter(
+    stretch =>
+      stretch.length >= minLength &&
+      positions.filter(along => along >= stretch[0] && along <= stretch.at(-1)!)
+        .length >
+        0.4 * stretch.length,
+  );
+  return splitRuns(stretches.flat(), MAX_BREAK_LENGTH).map(stretch => {
+    const [from, to] = [stretch[0] + 1, stretch.at(-1)! - 1].map(along =>
+      getPointAt(line, along),
+    );
+    const span =
+      Math.abs(to.y - from.y) > to.x - from.x && to.y < from.y
+        ? {from: to, to: from}
+        : {from, to};
+    return {...span, weight: measureWeight(ink, span)};
+  });
 }
 
 /** A progressive Hough transform. Segments run rightward, or downward when steep, and come longest first. */

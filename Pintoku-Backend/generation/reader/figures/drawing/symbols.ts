@@ -60,12 +60,14 @@ export function classifySymbol(
               getAmplitude(other) < 0.6 * getAmplitude(harmonic),
           ),
       )?.[2];
-  const isFilled = range(45, 360, 90).some(degrees =>
-    isTinted(
-      drawing,
-      center,
-      movePoint(center, degrees, Math.max(...radii) + 5),
-    ),
-  );
+  // The edge of a shadow can darken the centre against two of the four.
+  const isFilled =
+    range(45, 360, 90).filter(degrees =>
+      isTinted(
+        drawing,
+        center,
+        movePoint(center, degrees, Math.max(...radii) + 5),
+      ),
+    ).length > 2;
   return symbols?.[isFilled ? 0 : 1] ?? null;
 }

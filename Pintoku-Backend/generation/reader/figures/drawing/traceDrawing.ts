@@ -17,48 +17,26 @@ import type {Models} from '../../recognition/models';
 import type {Scan} from '../../scanPhoto';
 import {ANSWER_FIELD_PATTERN} from '../../text/fields';
 import {parseLine} from '../../text/parseLine';
-import {findArcs, isOnArc, type Arc} from './arcs';
 import {eraseLines} from './eraseLines';
-import {
-  getCenter,
-  getLength,
-  getMidpoint,
-  getSpanDistance,
-  type Point,
-  type Span,
-} from './geometry';
+import {flattenCurl} from './flattenCurl';
+import {getCenter, getSpanDistance, isHorizontal, type Span} from './geometry';
 import {findGrid, getCellIndexes, isInsideGrid, type Grid} from './grid';
 import {groupWords, mergeLabels, recognizeLabels, type Label} from './labels';
-import {
-  findRidgePoints,
-  findSegments,
-  sampleInk,
-  type Segment,
-} from './segments';
+import {traceStrokes, type Strokes} from './strokes';
 
-/** These bound the time spent on a texture or a detailed illustration. */
-const MAX_RIDGE_POINT_COUNT = 40_000;
+/** Bounds the time spent on a detailed illustration. */
 const MAX_WORD_COUNT = 90;
 /** On squared paper, labels touch the lines. */
 const MIN_SQUARED_LINE_COUNT = 7;
 
 /** A figure as strokes and labels. */
-export interface Drawing {
+export interface Drawing extends Strokes {
   page: Page;
   /** Of the question's text; the unit of every distance threshold. */
   glyphHeight: number;
   components: Component[];
   /** The bounds of the components that are larger than a character. */
   box: Box;
-  /** Longest first. */
-  segments: Segment[];
-  /** The `segments` that are drawn as heavily as an outline. */
-  edges: Segment[];
-  arcs: Arc[];
-  /** Centre-line points of dark, unbroken strokes. */
-  darkPoints: Point[];
-  /** The `darkPoints` that are neither straight nor circular. */
-  curvePoints: Point[];
   grid: Grid;
   /** Whether the question calls the figure a table. */
   isTable: boolean;
@@ -115,67 +93,15 @@ function isGlyphSized(component: Component, glyphHeight: number): boolean {
   );
 }
 
-function traceStrokes(
-  page: Page,
-  box: Box,
-  glyphs: Component[],
-  glyphHeight: number,
-) {
-  const {ink, labels} = page;
-  const glyphLabels = new Set(glyphs.map(glyph => glyph.label));
-  const points = findRidgePoints(ink, box).filter(
-    ({x, y}) => !glyphLabels.has(labels[y * ink.width + x]),
+function traceFigure(scan: Scan, questionLines: Line[], glyphHeight: number) {
+  const components = findFigureComponents(scan, questionLines, glyphHeight);
+  const [glyphs, graphics] = partition(components, component =>
+    isGlyphSized(component, glyphHeight),
   );
-  if (points.length > MAX_RIDGE_POINT_COUNT) {
-    return null;
-  }
-  const chords = findSegments(points, ink, 1.1 * glyphHeight);
-  const strokeInk = getQuantile(
-    points.map(point => sampleInk(ink, point)),
-    0.9,
-  );
-  const darkPoints = points.filter(
-    point => sampleInk(ink, point) > 0.55 * strokeInk,
-  );
-  const excludeSegments = (excluded: Segment[]) =>
-    darkPoints.filter(point =>
-      excluded.every(segment => getSpanDistance(segment, point) > 2.5),
-    );
-  const arcs = findArcs(
-    darkPoints,
-    excludeSegments(
-      chords.filter(chord => getLength(chord) > 4.5 * glyphHeight),
-    ),
-    1.7 * glyphHeight,
-    1.1 * Math.max(getWidth(box), getHeight(box)),
-  );
-  const segments = chords.filter(
-    chord =>
-      !arcs.some(arc =>
-        [chord.from, getMidpoint(chord), chord.to].every(point =>
-          isOnArc(arc, point, 5),
-        ),
-      ),
-  );
-  const outlineWeight = Math.max(
-    0,
-    ...segments
-      .filter(segment => getLength(segment) > 2.5 * glyphHeight)
-      .map(segment => segment.weight),
-  );
-  return {
-    segments,
-    edges: segments.filter(
-      segment =>
-        segment.weight > 0.55 * outlineWeight &&
-        getLength(segment) > 1.4 * glyphHeight,
-    ),
-    arcs,
-    darkPoints,
-    curvePoints: excludeSegments(segments).filter(
-      point => !arcs.some(arc => isOnArc(arc, point, 3)),
-    ),
-  };
+  const box = mergeBoxes(graphics.length > 0 ? graphics : components);
+  const strokes =
+    components.length > 0 && traceStrokes(scan.page, box, glyphs, glyphHeight);
+  return strokes ? {components, glyphs, graphics, box, strokes} : null;
 }
 
 /** Returns null when the photo has no figure, or one with too much detail to be a diagram. */
@@ -185,18 +111,18 @@ export async function traceDrawing(
   isTable: boolean,
   models: Models,
 ): Promise<Drawing | null> {
-  const {page} = scan;
   const {glyphHeight} = maxBy(questionLines, getWidth)!;
-  const components = findFigureComponents(scan, questionLines, glyphHeight);
-  const [glyphs, graphics] = partition(components, component =>
-    isGlyphSized(component, glyphHeight),
-  );
-  const box = mergeBoxes(graphics.length > 0 ? graphics : components);
-  const strokes =
-    components.length > 0 && traceStrokes(page, box, glyphs, glyphHeight);
-  if (!strokes) {
+  const draft = traceFigure(scan, questionLines, glyphHeight);
+  const reference = draft?.strokes.edges.find(isHorizontal);
+  const page = (reference && flattenCurl(scan.page, reference)) ?? scan.page;
+  const figure =
+    page === scan.page
+      ? draft
+      : traceFigure({...scan, page}, questionLines, glyphHeight);
+  if (!figure) {
     return null;
   }
+  const {components, glyphs, graphics, box, strokes} = figure;
   const grid = findGrid(strokes.segments);
 
   // Thresholding breaks a faint rule into pieces of a character's size.
@@ -230,7 +156,7 @@ export async function traceDrawing(
         piece.peakInk > 0.4 * textInk &&
         piece.pixelIndexes.length > 6,
     );
-    const freedWords = groupWords(pieces, glyphHeight).filter(
+    const freedWords = groupWords(pieces, page, glyphHeight).filter(
       word => isSquared || (word.length > 1 && word.some(wasTouching)),
     );
     return recognizeLabels(
@@ -249,7 +175,7 @@ export async function traceDrawing(
         JSON.stringify(getCellIndexes(grid, getCenter(glyph))),
       ),
     ),
-    ...groupWords(outside, glyphHeight),
+    ...groupWords(outside, page, glyphHeight),
   ].filter(word => getHeight(mergeBoxes(word)) > 0.3 * glyphHeight);
   if (words.length > MAX_WORD_COUNT) {
     return null;

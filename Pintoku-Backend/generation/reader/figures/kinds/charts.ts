@@ -4,33 +4,35 @@ import {
   getDistance,
   getLength,
   getLineDistance,
-  getMidpoint,
   getOffsets,
   getPointAt,
   intersectLines,
-  isHorizontal,
   isOblique,
   isVertical,
   movePoint,
+  shiftLine,
   type Point,
   type Span,
 } from '../drawing/geometry';
 import {isEvenlySpaced} from '../drawing/grid';
-import {parseValue, type Label} from '../drawing/labels';
+import {
+  findBracketedUnit,
+  parseValue,
+  UNIT_LABEL_PATTERN,
+  type Label,
+} from '../drawing/labels';
 import {hasDot, isDrawn, isTinted, measureCoverage} from '../drawing/marks';
 import {
-  findCrossings,
   findPeaks,
   getTickPosition,
-  getTickSpacing,
   getTickValue,
   readScale,
-  snapToTick,
+  snapToHalfTick,
   type Scale,
 } from '../drawing/scales';
 import {sampleInk} from '../drawing/segments';
 import type {Drawing} from '../drawing/traceDrawing';
-import {isPlainSurvey, type FigureDescriber} from '../question';
+import {type FigureDescriber} from '../question';
 import {describeCategories, describeFrequencies} from './dataText';
 
 interface Chart {
@@ -40,22 +42,6 @@ interface Chart {
   farLine: Span;
   /** In order along the baseline. */
   names: Label[];
-}
-
-const UNIT_LABEL_PATTERN = /\(([^()]+)\)$/;
-
-const shiftLine = ({from, to}: Span, point: Point): Span => ({
-  from: point,
-  to: {x: point.x + to.x - from.x, y: point.y + to.y - from.y},
-});
-
-/** Whole and half ticks are read; anything between them is NaN. */
-function snapToHalfTick(scale: Scale, position: number): number {
-  const partCount = getTickSpacing(scale) > 18 ? 2 : 1;
-  return (
-    snapToTick(partCount * position, getTickSpacing(scale) / partCount) /
-    partCount
-  );
 }
 
 function readChart(
@@ -231,14 +217,11 @@ export const describeChart: FigureDescriber = (drawing, question) => {
     return null;
   }
   const {scale, names, baseline} = chart;
-  const nameUnit =
-    UNIT_LABEL_PATTERN.exec(
-      labels.find(
-        label =>
-          UNIT_LABEL_PATTERN.test(label.text) &&
-          getLineDistance(baseline, label) < 3 * drawing.glyphHeight,
-      )?.text ?? '',
-    )?.[1] ?? '';
+  const nameUnit = findBracketedUnit(
+    labels.filter(
+      label => getLineDistance(baseline, label) < 3 * drawing.glyphHeight,
+    ),
+  );
   const texts = names.map(({text}) => text.replace(UNIT_LABEL_PATTERN, ''));
   if (/ヒストグラム|柱状/.test(question.text)) {
     const classes = names.slice(1).map((name, index) => ({
@@ -283,83 +266,4 @@ export const describeChart: FigureDescriber = (drawing, question) => {
       ? `${mark.tickIndex}めもりが${mark.value}を表すグラフで`
       : 'グラフで',
   );
-};
-
-export const describeBoxPlot: FigureDescriber = (
-  drawing,
-  {text, context, request},
-) => {
-  const [axis, ...others] = drawing.edges.filter(isHorizontal);
-  const scale =
-    axis &&
-    /箱ひげ/.test(text) &&
-    isPlainSurvey(context.replace(/\d+[人回日個]/g, ''), []) &&
-    readScale(drawing, axis);
-  if (!scale || others.length < 2) {
-    return null;
-  }
-  const byHeight = sortBy(others, [
-    edge => getLineDistance(axis, getMidpoint(edge)),
-  ]);
-  const [bottom, top] = [byHeight[0], byHeight.at(-1)!];
-  const sides = (['from', 'to'] as const).map(end => ({
-    from: top[end],
-    to: bottom[end],
-  }));
-  const middle = {from: getMidpoint(sides[0]), to: getMidpoint(sides[1])};
-  if (
-    !sides.every(isVertical) ||
-    byHeight
-      .slice(1, -1)
-      .some(whisker => getLineDistance(middle, getMidpoint(whisker)) > 5)
-  ) {
-    return null;
-  }
-  const findWhiskerEnd = (start: number, step: number) => {
-    let along = start;
-    while (measureCoverage(drawing, [getPointAt(middle, along + step)])) {
-      along += step;
-    }
-    return along - 2 * step;
-  };
-  const length = getLength(middle);
-  const medians = findCrossings(drawing, middle, 0).filter(
-    along =>
-      along > 5 &&
-      along < length - 5 &&
-      measureCoverage(drawing, [getPointAt(middle, along)]),
-  );
-  const guides = drawing.segments.filter(
-    segment =>
-      isVertical(segment) && getLength(segment) > 1.3 * getLength(sides[0]),
-  );
-  const values = [
-    findWhiskerEnd(0, -1),
-    findWhiskerEnd(length, 1),
-    0.5,
-    length - 0.5,
-    ...medians,
-  ].map(along => {
-    const point = getPointAt(middle, along);
-    const guide = minBy(guides.length > 0 ? guides : sides, line =>
-      getLineDistance(line, point),
-    )!;
-    return getTickValue(
-      scale,
-      snapToHalfTick(
-        scale,
-        getTickPosition(scale, intersectLines(axis, shiftLine(guide, point))),
-      ),
-    );
-  });
-  const unit =
-    drawing.labels
-      .map(label => UNIT_LABEL_PATTERN.exec(label.text)?.[1])
-      .find(Boolean) ?? '';
-  const [minimum, maximum, lower, upper, median] = values.map(
-    value => value + unit,
-  );
-  return values.length === 5 && !values.some(Number.isNaN)
-    ? `箱ひげ図で、ひげの両端は${minimum}と${maximum}、箱の両端は${lower}と${upper}、箱の中の線は${median}です。${request}`
-    : null;
 };

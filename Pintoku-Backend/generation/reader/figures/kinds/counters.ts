@@ -6,10 +6,10 @@ import {
   getHeight,
   getWidth,
 } from '../../image/box';
-import {splitRuns} from '../../image/clusters';
-import {findClusters} from '../../image/clusters';
+import {findClusters, splitRuns} from '../../image/clusters';
 import type {Component} from '../../image/components';
 import {getCenter, getOffsets, isHorizontal} from '../drawing/geometry';
+import {findBracketedUnit} from '../drawing/labels';
 import {findTickIndex, getTickValue, readScale} from '../drawing/scales';
 import {classifySymbol} from '../drawing/symbols';
 import type {Drawing} from '../drawing/traceDrawing';
@@ -103,12 +103,7 @@ export const describeDotPlot: FigureDescriber = (drawing, question) => {
       getTickValue(scale, findTickIndex(scale, getCenter(stack[0]))),
     ),
   );
-  return describeStatistic(
-    values,
-    question,
-    drawing.labels.map(({text}) => /\((.+)\)$/.exec(text)?.[1]).find(Boolean) ??
-      '',
-  );
+  return describeStatistic(values, question, findBracketedUnit(drawing.labels));
 };
 
 /** Columns of circles above a row of names. */

@@ -32,6 +32,10 @@ const READING_WORDS = [
   'です|でしょう|[はがのをか、。?]',
 ];
 const TIME_REQUEST_PATTERN = new RegExp(`^(?:${READING_WORDS.join('|')})+$`);
+/** 下の時計は、家を出た時こくです。 */
+const NAMED_TIME_PATTERN = new RegExp(
+  `^(?:[下右左上]の)?時計は、?(?<name>[^。\\d]+${TIME})(?:です|を(?:あらわ|表)しています)。`,
+);
 const SHIFT_PATTERN =
   /(?<duration>(?:\d+時間)?(?:\d+分間?)?)(?<=[間分])(?<direction>後|前|たつと|たった)/;
 
@@ -242,6 +246,9 @@ export const describeClock: FigureDescriber = (drawing, {text, request}) => {
   }
   if (TIME_REQUEST_PATTERN.test(text)) {
     return describeHands(time.hour, time.minute);
+  }
+  if (NAMED_TIME_PATTERN.test(text)) {
+    return text.replace(NAMED_TIME_PATTERN, `$<name>は${time.text}です。`);
   }
   const shift = SHIFT_PATTERN.exec(text);
   const isShiftAsked =

@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {compact, range, uniq} from 'es-toolkit';
 import {splitRuns} from '../../image/clusters';
 import {
   areParallel,
@@ -9,7 +9,6 @@ import {
   getPointAt,
   getSpanDistance,
   intersectLines,
-  isVertical,
   listSides,
   projectPoint,
   type Point,
@@ -26,9 +25,8 @@ import {isDrawn, isRightAngle} from '../drawing/marks';
 import type {Drawing} from '../drawing/traceDrawing';
 import {findShapeRequest, type FigureDescriber} from '../question';
 
-const AREA_PATTERN = /[\d.]+[ck]?m²/;
 const POLYGON_NOUNS =
-  '(?:直角|二等辺)?三角形|長方形|正方形|平行四辺形|台形|ひし形|四角形';
+  '(?:直角|二等辺|正)?三角形|長方形|正方形|平行四辺形|台形|ひし形|四角形';
 
 /** Returns the drawn perpendiculars from `tops` to the line of `base`. */
 function findHeights(drawing: Drawing, base: Span, tops: Point[]): Span[] {
@@ -200,6 +198,43 @@ function describeQuadrilateral(
   return descriptions[0] ?? null;
 }
 
+/** Lists every side, using the equal sides that the shape's name in `text` implies. */
+function describeSides(
+  corners: Point[],
+  lengths: Lengths,
+  text: string,
+): string | null {
+  const sides = listSides(corners);
+  const texts = sides.map((_, index) => lengths[`side${index}`]?.text);
+  const [first, second, third] = uniq(compact(texts));
+  const regularShape = /正三角形|ひし形/.exec(text)?.[0];
+  if (regularShape) {
+    return first && !second ? `1辺が${first}の${regularShape}` : null;
+  }
+  if (corners.length === 4) {
+    const hasAdjacentSides =
+      (texts[0] ?? texts[2]) &&
+      (texts[1] ?? texts[3]) &&
+      (texts[0] ?? texts[2]) !== (texts[1] ?? texts[3]);
+    return /平行四辺形/.test(text) && hasAdjacentSides && !third
+      ? `となり合う辺の長さが${first}と${second}の平行四辺形`
+      : null;
+  }
+  const completed = sides.flatMap(
+    (side, index) =>
+      texts[index] ??
+      texts.filter(
+        (other, otherIndex) =>
+          other &&
+          /二等辺/.test(text) &&
+          Math.abs(getLength(sides[otherIndex]) / getLength(side) - 1) < 0.1,
+      ),
+  );
+  return completed.length === 3 && compact(texts).length > 1
+    ? `3辺が${completed.join('、')}の三角形`
+    : null;
+}
+
 /** A label beside half a diagonal may mean the half or the whole, so the child is asked. */
 function describeRhombus(drawing: Drawing, corners: Point[]): string[] {
   const diagonals = [0, 1].map(index => ({
@@ -299,6 +334,9 @@ export const describePolygon: FigureDescriber = (drawing, question) => {
         )
       : describeQuadrilateral(corners, lengths, question.text);
   const subject =
+    (/^(?:まわり|周)/.test(request)
+      ? describeSides(corners, lengths, question.text)
+      : null) ??
     shape ??
     (corners.length === 3
       ? describeIsoscelesTriangle(lengths, question.text)
@@ -306,41 +344,4 @@ export const describePolygon: FigureDescriber = (drawing, question) => {
   return (
     subject && `${subject}の${request.replace(/^(高さ|対角線)[A-Z]{2}/, '$1')}`
   );
-};
-
-/** The side of a rectangle whose area is in the question or inside the figure. */
-export const describeMissingSide: FigureDescriber = (
-  drawing,
-  {text, request},
-) => {
-  const areaLabel = drawing.labels.find(label => AREA_PATTERN.test(label.text));
-  const area =
-    AREA_PATTERN.exec(text)?.[0] ??
-    AREA_PATTERN.exec(areaLabel?.text ?? '')?.[0];
-  if (
-    !area ||
-    !/長方形/.test(text) ||
-    !/□|(?:たて|縦|横)の長さ/.test(request) ||
-    /\d|まわり|周|正方形|部分/.test(text.replace(area, ''))
-  ) {
-    return null;
-  }
-  const graph = buildGraph(drawing);
-  const sides = listSides(findOutline(graph));
-  const labels = drawing.labels.filter(
-    label => label !== areaLabel && /^[1-9]/.test(label.text),
-  );
-  const lengths =
-    sides.length === 4 &&
-    graph.lines.length === 4 &&
-    assignLengths(
-      {...drawing, labels},
-      sides.map(side => ({...side, role: isVertical(side) ? 'たて' : '横'})),
-    );
-  const [known, ...others] = Object.entries(lengths || {});
-  return known &&
-    others.length === 0 &&
-    (areaLabel?.text.includes(area) ?? true)
-    ? `面積が${area}で、${known[0]}の長さが${known[1]!.text}の長方形の${known[0] === '横' ? 'たて' : '横'}の長さは何${known[1]!.text.replace(/[\d.]/g, '')}ですか。`
-    : null;
 };

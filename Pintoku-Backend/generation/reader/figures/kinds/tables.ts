@@ -40,25 +40,19 @@ function isAskedBlank(cell: string, {request}: Question): boolean {
   );
 }
 
-/** Two rows of corresponding values, the second a function of the first. */
-function describeFunctionTable(
+function describeFunctionOfKind(
   cells: Cells,
   question: Question,
+  kind: string,
 ): string | null {
-  const {text, request} = question;
-  const kind = /2乗に比例|反比例|比例|[一1]次関数/.exec(text)?.[0];
+  const {request} = question;
   const columns = unzip(cells)
     .slice(1)
     .filter(column => column.some(cell => /\d/.test(cell)));
   const pairs = columns
     .map(column => column.map(parseCell))
     .filter(pair => !Number.isNaN(sum(pair)));
-  if (
-    !kind ||
-    cells.length !== 2 ||
-    pairs.length < 2 ||
-    /y/.test(cells[0][0])
-  ) {
+  if (cells.length !== 2 || pairs.length < 2 || /y/.test(cells[0][0])) {
     return null;
   }
   const isLinear = kind.includes('関数');
@@ -108,6 +102,24 @@ function describeFunctionTable(
     blankColumn && isAskedBlank(blankColumn[0], question) ? 'yx' : 'xy';
   const valueRequest = `${givenName}=${blankColumn?.['xy'.indexOf(givenName)]}のときの${askedName}の値を求めなさい。`;
   return `yはx${isLinear ? 'の一次関数で' : `${kind.startsWith('2') ? 'の' : 'に'}${kind}し`}、${givens}です。${formulaRequest ?? valueRequest}`;
+}
+
+/** Two rows of corresponding values, the second a function of the first. A full table shows a proportion by itself. */
+function describeFunctionTable(
+  cells: Cells,
+  question: Question,
+): string | null {
+  const isFull =
+    cells[0].length > 4 &&
+    cells.every(row => !Number.isNaN(sumBy(row.slice(1), parseCell)));
+  const kinds =
+    /2乗に比例|反比例|比例|[一1]次関数/.exec(question.text) ??
+    (isFull && /x/.test(cells[0][0]) ? ['比例', '反比例'] : []);
+  return (
+    kinds
+      .map(kind => describeFunctionOfKind(cells, question, kind))
+      .find(Boolean) ?? null
+  );
 }
 
 function describeFrequencyTable(

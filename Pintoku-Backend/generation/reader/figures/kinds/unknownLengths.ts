@@ -3,8 +3,11 @@ import {
   areParallel,
   getAngle,
   getDistance,
+  getLength,
   getMidpoint,
   listSides,
+  type Point,
+  type Span,
 } from '../drawing/geometry';
 import {
   buildGraph,
@@ -30,6 +33,9 @@ interface Figure {
   text: string;
   formatNames(...vertices: Vertex[]): string;
 }
+
+const isMidpoint = (point: Point, span: Span) =>
+  getDistance(point, getMidpoint(span)) < 0.04 * getLength(span);
 
 function describeRightTriangle({
   drawing,
@@ -93,11 +99,7 @@ function describeCutTriangle({
   );
   if (/中点/.test(text)) {
     const isHalved = ends.every(
-      (end, index) =>
-        end &&
-        Math.abs(
-          getDistance(apex, end) / getDistance(apex, feet[index]) - 0.5,
-        ) < 0.04,
+      (end, index) => end && isMidpoint(end, {from: apex, to: feet[index]}),
     );
     return isHalved
       ? `△${formatNames(apex, ...feet)}の辺${feet.map(foot => formatNames(apex, foot)).join('、')}の中点をそれぞれ${ends.map(end => formatNames(end!)).join('、')}とします。`
@@ -138,6 +140,14 @@ function describeParallelCuts({
   }
   const [first, second] = transversals;
   if (parallels.length === 3 && uniq(transversals.flat()).length === 6) {
+    if (/中点/.test(text)) {
+      const [left, right] = sortBy(transversals, [([top]) => top.x]);
+      return transversals.every(([from, point, to]) =>
+        isMidpoint(point, {from, to}),
+      )
+        ? `${formatNames(left[0], right[0])}//${formatNames(left[2], right[2])}の台形${formatNames(left[0], left[2], right[2], right[0])}で、辺${formatNames(left[0], left[2])}、${formatNames(right[0], right[2])}の中点をそれぞれ${formatNames(left[1])}、${formatNames(right[1])}とします。`
+        : null;
+    }
     return `平行な3直線に、1本の直線が点${[...formatNames(...first)].join('、')}で、もう1本が点${[...formatNames(...second)].join('、')}で交わっています。`;
   }
   return parallels.length === 2 && first[1] === second[1]
