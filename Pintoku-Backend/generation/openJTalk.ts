@@ -109,8 +109,8 @@ async function configureEngine(
   const archive = await readFile(path.join(PACKAGE_DIRECTORY, DICTIONARY_FILE));
   // A gzip file ends with its unpacked size. One chunk that holds it saves a 100 MB copy.
   const chunkSize = archive.readUInt32LE(archive.length - 4) + 1;
-  const entries = parseTar(gunzipSync(archive, {chunkSize}));
-  const files = [...entries, {name: 'voice', data: voice}]
+  const tar = gunzipSync(archive, {chunkSize});
+  const files = [...parseTar(tar), {name: 'voice', data: voice}]
     .filter(({data}) => data)
     .map(({name, data}) => ({file: `/${path.basename(name)}`, data: data!}));
   for (const {file, data} of files) {
@@ -121,6 +121,8 @@ async function configureEngine(
   for (const {file} of files) {
     engine.FS.truncate(file, 0);
   }
+  // The transfer lets a minor collection free their 130 MB, without waiting for a full one.
+  structuredClone(null, {transfer: [archive.buffer, tar.buffer]});
 }
 
 export async function loadEngine(voice: Buffer) {
