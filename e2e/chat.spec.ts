@@ -58,10 +58,14 @@ test('chat answers a tapped question, reads it aloud and keeps typed text as tex
     );
     await lesson.chatInput.fill(text);
     await app.pressButton('おくる');
+    await expect(lesson.getDocumentButton('やめる')).toBeVisible();
+    await lesson.chatInput.fill('つぎの しつもん');
+    await expect(app.getButton('おくる')).toBeDisabled();
     await lesson.getDocumentButton('もういちど').click();
     await expect(lesson.getBubbles('tutor')).toHaveCount(3);
     await expect(lesson.getBubbles('child').last()).toHaveText(text);
     await expect(app.getText('あと 28かい きけるよ')).toBeVisible();
+    await expect(app.getButton('おくる')).toBeEnabled();
   });
 
   await context.setOffline(true);

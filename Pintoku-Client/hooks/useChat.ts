@@ -48,5 +48,6 @@ export function useChat(explanationId: string, slideIndex?: number) {
     },
     /** Repeats the `clientMessageId`, so the message counts once. */
     resendMessage: () => sending.variables && sending.mutate(sending.variables),
+    discardMessage: sending.reset,
   };
 }

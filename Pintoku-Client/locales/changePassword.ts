@@ -4,5 +4,4 @@ export default {
   currentPassword: '現在のパスワード',
   submit: '変更する',
   done: 'パスワードを変更しました',
-  back: '設定へ戻る',
 };

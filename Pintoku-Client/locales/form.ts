@@ -38,6 +38,7 @@ export default {
   },
   reveal: '入力した文字を表示',
   conceal: '入力した文字を隠す',
+  backToSettings: '設定へ戻る',
   discard: {
     title: 'かいた ことを けして もどる？',
     title_junior:

@@ -6,5 +6,4 @@ export default {
   submit: 'コードを使う',
   done: '{{organizationName}}に参加しました',
   quota: '毎月{{monthlyQuota}}回まで解説を作れます。',
-  back: '設定へ戻る',
 };

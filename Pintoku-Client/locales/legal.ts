@@ -82,6 +82,7 @@ export default {
         'Socket.IO\nCopyright (c) 2014-present Guillermo Rauch and Socket.IO contributors',
         'Zod\nCopyright (c) 2025 Colin McDonnell',
         'date-fns\nCopyright (c) 2021 Sasha Koss and Lesha Koss',
+        'es-toolkit\nCopyright (c) 2024 Viva Republica, Inc.',
         'use-debounce\nCopyright (c) 2018 Nikita Mostovoy',
         'WanaKana\nCopyright (c) 2013 WaniKani Community Github',
       ].join('\n\n'),

@@ -10,7 +10,8 @@ import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
 import {StateView} from '../components/StateView';
 import Touchable from '../components/Touchable';
-import {maxFontScales, radii, spacing} from '../config/theme';
+import ViewfinderHint from '../components/ViewfinderHint';
+import {radii, spacing} from '../config/theme';
 import {useCameraAccess} from '../hooks/useCameraAccess';
 import {useText} from '../hooks/useText';
 import {createStyles, useTheme} from '../hooks/useTheme';
@@ -101,15 +102,7 @@ const CameraScreen = ({navigation}: RouteProps<'Camera'>) => {
 
   const controls = (
     <>
-      {importFailure || (
-        <RubyText
-          size={15}
-          maxFontScale={maxFontScales.label}
-          color="onStrong"
-          isCentered>
-          {t('hint')}
-        </RubyText>
-      )}
+      {importFailure || <ViewfinderHint>{t('hint')}</ViewfinderHint>}
       <View style={layout.row}>
         <Touchable
           label={t('pickPhoto')}

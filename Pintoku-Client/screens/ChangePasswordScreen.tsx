@@ -1,11 +1,10 @@
-import Button from '../components/Button';
 import DiscardGuard from '../components/form/DiscardGuard';
 import ForgotPasswordLink from '../components/form/ForgotPasswordLink';
 import FormCard from '../components/form/FormCard';
+import FormSuccess from '../components/form/FormSuccess';
 import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
-import {StateView} from '../components/StateView';
 import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
 import type {RouteProps} from '../navigation/routes';
@@ -23,14 +22,7 @@ const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
   if (response) {
     return (
       <Screen tone="parent" title={t('title')}>
-        <StateView title={t('done')}>
-          <Button
-            variant="parent"
-            icon="arrow-left"
-            label={t('back')}
-            onPress={navigation.goBack}
-          />
-        </StateView>
+        <FormSuccess title={t('done')} />
       </Screen>
     );
   }

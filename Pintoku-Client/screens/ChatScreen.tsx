@@ -34,6 +34,7 @@ const ChatScreen = ({route}: RouteProps<'Chat'>) => {
     sendError,
     sendMessage,
     resendMessage,
+    discardMessage,
   } = useChat(explanationId, slideIndex);
   const {createReadAloudAction, sound} = useReadAloud(explanationId);
   const [reportedMessageId, setReportedMessageId] = useState<string>();
@@ -82,6 +83,9 @@ const ChatScreen = ({route}: RouteProps<'Chat'>) => {
                 label: tCommon('retry'),
                 onPress: sendError ? resendMessage : () => query.refetch(),
               },
+              ...(sendError
+                ? [{label: tCommon('cancel'), onPress: discardMessage}]
+                : []),
             ],
           }
         : undefined,
@@ -117,7 +121,8 @@ const ChatScreen = ({route}: RouteProps<'Chat'>) => {
           submitIcon="send"
           maxLength={MAX_CHAT_MESSAGE_LENGTH}
           isDisabled={!isOnline || remainingCount === 0}
-          isBusy={isSending || !query.data}
+          // A new message would replace the unsent one.
+          isBusy={unsentText !== undefined || !query.data}
           onChangeText={setDraft}
           onSubmit={sendMessage}
         />

@@ -7,9 +7,8 @@ import CropView from '../components/crop/CropView';
 import ErrorNotice from '../components/ErrorNotice';
 import GenerationSteps from '../components/generation/GenerationSteps';
 import {layout} from '../components/layout';
-import RubyText from '../components/RubyText';
 import Screen from '../components/Screen';
-import {maxFontScales} from '../config/theme';
+import ViewfinderHint from '../components/ViewfinderHint';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useSendCrop} from '../hooks/useSendCrop';
 import {useText} from '../hooks/useText';
@@ -57,13 +56,7 @@ const CropScreen = ({navigation, route}: RouteProps<'Crop'>) => {
       {error && !hasErrorCode(error, 'QUOTA_EXCEEDED') ? (
         <ErrorNotice error={error} />
       ) : (
-        <RubyText
-          size={15}
-          maxFontScale={maxFontScales.label}
-          color="onStrong"
-          isCentered>
-          {t('hint')}
-        </RubyText>
+        <ViewfinderHint>{t('hint')}</ViewfinderHint>
       )}
       <View style={layout.row}>
         <Button

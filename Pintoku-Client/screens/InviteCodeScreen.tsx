@@ -1,10 +1,9 @@
-import Button from '../components/Button';
 import FormCard from '../components/form/FormCard';
+import FormSuccess from '../components/form/FormSuccess';
 import SubmitButton from '../components/form/SubmitButton';
 import TextField from '../components/form/TextField';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import {StateView} from '../components/StateView';
 import {escapeMarkup} from '../components/text/plainText';
 import {useUpdateAccount} from '../hooks/useAccountQuery';
 import {useApiForm} from '../hooks/useApiForm';
@@ -32,18 +31,12 @@ const InviteCodeScreen = ({navigation}: RouteProps<'InviteCode'>) => {
         <Notice tone="warning" message={t('billingContinues')} />
       )}
       {granted ? (
-        <StateView
+        <FormSuccess
           title={t('done', {
             organizationName: escapeMarkup(granted.organizationName ?? ''),
           })}
-          message={t('quota', {monthlyQuota: granted.monthlyQuota})}>
-          <Button
-            variant="parent"
-            icon="arrow-left"
-            label={t('back')}
-            onPress={navigation.goBack}
-          />
-        </StateView>
+          message={t('quota', {monthlyQuota: granted.monthlyQuota})}
+        />
       ) : (
         <>
           <FormCard icon="school" introduction={t('introduction')}>

@@ -6,7 +6,7 @@ const PROBLEM_LINE_COUNTS = [4, 4, 4, 3, 3, 2, 2, 2, 1, 1, 1];
  * slide.css derives the text size, the spacing and the figure's scale from it.
  */
 export function fitSlide(page: HTMLElement): void {
-  const scroller = page.querySelector('.slideScroller')!;
+  const scroller = page.querySelector<HTMLElement>('.slideScroller')!;
   for (const [stepIndex, lineCount] of PROBLEM_LINE_COUNTS.entries()) {
     const compression = stepIndex / (PROBLEM_LINE_COUNTS.length - 1);
     scroller.style.setProperty('--compression', String(compression));
