@@ -7,10 +7,9 @@ import TextField from '../components/form/TextField';
 import Screen from '../components/Screen';
 import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
-import type {RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
 
-const ChangePasswordScreen = ({navigation}: RouteProps<'ChangePassword'>) => {
+const ChangePasswordScreen = () => {
   const t = useText('changePassword');
   const {account} = useAccount();
   const {control, formState, setFocus, submitForm, submitButton, response} =

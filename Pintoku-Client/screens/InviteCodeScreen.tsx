@@ -8,10 +8,9 @@ import {escapeMarkup} from '../components/text/plainText';
 import {useUpdateAccount} from '../hooks/useAccountQuery';
 import {useApiForm} from '../hooks/useApiForm';
 import {useText} from '../hooks/useText';
-import type {RouteProps} from '../navigation/routes';
 import {useAccount} from './Contexts/AccountContext';
 
-const InviteCodeScreen = ({navigation}: RouteProps<'InviteCode'>) => {
+const InviteCodeScreen = () => {
   const t = useText('inviteCode');
   const {isAutoRenewing} = useAccount().entitlement;
   const updateAccount = useUpdateAccount();
