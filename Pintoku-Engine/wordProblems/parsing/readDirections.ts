@@ -137,7 +137,7 @@ const PHRASES: Phrase[] = [
   ['(?<=。)(?:くふうして|図を(?:かいて|使って)|この順に)'],
 ];
 const PHRASE_PATTERNS = PHRASES.flatMap(([source, read]) =>
-  [`${SENTENCE_START}${source}${END}`, source].map(variant => ({
+  [`${SENTENCE_START}(?:${source})${END}`, source].map(variant => ({
     pattern: new RegExp(variant),
     read,
   })),

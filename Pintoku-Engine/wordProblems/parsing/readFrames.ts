@@ -261,8 +261,13 @@ export function assignFrames(siblings: Mention[], subjects: Token[]): void {
         ? {...word, token: owner}
         : word,
     );
+    // 「Bの棚には3個あります」 is not of the earlier subject.
+    const isElsewhere =
+      hasLemma(verb, 'ある', 'いる') &&
+      own.filter(({slot}) => slot === 'goal').length > 1;
     mention.frame =
       owner &&
+      !isElsewhere &&
       !words.some(
         ({slot, token}) => slot === 'party' || token.lemma === owner.lemma,
       )

@@ -67,7 +67,11 @@ function resolveUnit(index: number, tokens: Token[]): Unit {
   ) {
     return getUnit('倍');
   }
-  if (unit.symbol === 'ブロック' && hasDimension('個')) {
+  if (
+    ['ブロック', 'ピース'].includes(unit.symbol) &&
+    !containsTag(tokens, 'each', 'distributive', 'per', 'divide') &&
+    hasDimension('個')
+  ) {
     return {...unit, dimension: '個'};
   }
   if (unit.symbol === '席' && hasDimension('人')) {

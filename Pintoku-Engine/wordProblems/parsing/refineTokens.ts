@@ -1,10 +1,12 @@
 import {getValue} from '../../math/evaluatePolynomial';
+import {foldKana} from '../lexicon/lexicon';
 import {refineAmount} from './refineAmount';
 import {
   containsLemma,
   hasInflection,
   hasLemma,
   hasTag,
+  isEntity,
   isParticle,
 } from './tokens';
 import type {Directions, Token} from './types';
@@ -14,7 +16,7 @@ const LEMMA_BY_DETERMINER: Record<string, string> = {
   小さな: '小さい',
 };
 
-/** 入り is a verb before another 入る, まける is 負ける beside 勝つ, and おりました is 降りる when people are counted. */
+/** Chooses among the words that one spelling stands for, by what else the story mentions. */
 function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
   const nextVerb = tokens.slice(index).find(({kind}) => kind === 'verb');
   if (
@@ -23,6 +25,15 @@ function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
     hasLemma(nextVerb, '入る')
   ) {
     return {...nextVerb!, surface: token.surface, offset: token.offset};
+  }
+  if (
+    hasLemma(token, 'まちがえる') &&
+    tokens.every(
+      ({amount}) =>
+        !amount || ['問', 'proportion'].includes(amount.unit.dimension),
+    )
+  ) {
+    return {...token, tags: ['contest']};
   }
   if (hasLemma(token, 'まける') && containsLemma(tokens, '勝つ')) {
     return {...token, lemma: '負ける', tags: ['contest']};
@@ -77,8 +88,8 @@ function applyAuxiliary(token: Token, index: number, tokens: Token[]): Token {
     : token;
 }
 
-/** The analyzer knows few foreign names. An unknown katakana word is one when it acts and is never counted. */
-function tagForeignNames(tokens: Token[]): Token[] {
+/** The analyzer lacks foreign names and takes surnames for places. Such a word is a name when it acts and is never counted. */
+function tagUnknownNames(tokens: Token[]): Token[] {
   const isActor = (index: number) => {
     const rest = tokens.slice(index + 1);
     return (
@@ -123,7 +134,9 @@ function tagForeignNames(tokens: Token[]): Token[] {
     if (
       token.kind !== 'noun' ||
       token.tags.length > 0 ||
-      !/^(?:[ァ-ヴー]{2,}|[A-Z][a-z]+)$/.test(token.surface)
+      !/^(?:[ァ-ヴー]{2,}|[A-Z][a-z]+|[一-鿿]{1,2}[田野山川島崎村井原本沢藤木谷岡内口橋浦宮])$/.test(
+        token.surface,
+      )
     ) {
       return token;
     }
@@ -260,6 +273,20 @@ function joinCompounds(tokens: Token[]): Token[] {
           (isUnknownNoun(previous) && hasTag(token, 'flower'))));
     const isLettered =
       /^[A-Z]$/.test(previous?.surface) && hasTag(token, 'location');
+    const isOccupation =
+      previous?.kind === 'noun' &&
+      isEntity(previous) &&
+      !hasTag(previous, 'time') &&
+      /^[主屋員係]$/.test(token.surface);
+    if (isOccupation) {
+      const surface = previous.surface + token.surface;
+      return joined.with(-1, {
+        ...previous,
+        surface,
+        lemma: foldKana(surface),
+        tags: [token.surface === '屋' ? 'location' : 'person'],
+      });
+    }
     return isGivenName ||
       isLettered ||
       (isUnknownNoun(token) &&
@@ -278,7 +305,7 @@ function joinCompounds(tokens: Token[]): Token[] {
 /** Settles what a word means where that depends on the other words of the story. */
 export function refineTokens(tokens: Token[], directions: Directions): Token[] {
   return markAskedSymbol(
-    tagForeignNames(joinCompounds(tokens))
+    tagUnknownNames(joinCompounds(tokens))
       .filter(
         token =>
           !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),

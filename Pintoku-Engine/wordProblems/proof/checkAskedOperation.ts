@@ -1,9 +1,9 @@
-import {isOperation, listSignedTerms} from '../model/formula';
+import {isOperation, isQuantity, listSignedTerms} from '../model/formula';
 import {requireThat} from '../model/ReadingFailure';
 import type {Formula, Solution} from '../model/types';
 import {hasTag, listMarkedPhrases} from '../parsing/tokens';
 import {getDirection} from '../readers/general/comparisonPhrases';
-import {findComparative, isAsked} from '../readers/mentions';
+import {findComparative, isAsked, isGiven} from '../readers/mentions';
 
 function containsSubtraction(formula: Formula): boolean {
   return (
@@ -13,7 +13,7 @@ function containsSubtraction(formula: Formula): boolean {
   );
 }
 
-/** For every reader, a rest or a difference needs a subtraction, and a change is not the amount that it leads to. */
+/** For every reader, a sum has one dimension, a rest or a difference needs a subtraction, and a change is not the amount that it leads to. */
 export function checkAskedOperation({model, steps, algebra}: Solution): void {
   const subtracts =
     algebra !== undefined ||
@@ -21,6 +21,17 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
       ({formula, relation}) =>
         containsSubtraction(formula) || relation.quotientRounding,
     );
+  for (const {formula} of model.relations) {
+    const addends = listSignedTerms(formula).flatMap(term =>
+      isQuantity(term.formula) ? (term.formula.mention ?? []) : [],
+    );
+    requireThat(
+      new Set(
+        addends.filter(isGiven).map(({amount}) => amount.perUnit === undefined),
+      ).size <= 1,
+      'a speed is added to a distance',
+    );
+  }
   for (const question of model.story.mentions.filter(isAsked)) {
     const comparative = findComparative(question);
     const asksDifference =

@@ -42,6 +42,21 @@ export function getDirection(mention: Mention): number {
   return isFall ? -1 : 0;
 }
 
+/** The noun phrase before `endIndex`, with the subject of its relative clause: 「兄が集めた数」. */
+function readComparedPhrase(tokens: Token[], endIndex: number): Token[] {
+  const phrase = readPhraseBefore(tokens, endIndex);
+  const subjectIndex = endIndex - phrase.length - 1;
+  return phrase[0]?.kind === 'verb' &&
+    isParticle(tokens[subjectIndex], 'が') &&
+    containsLemma(tokens.slice(0, subjectIndex), 'は')
+    ? [
+        ...readPhraseBefore(tokens, subjectIndex),
+        tokens[subjectIndex],
+        ...phrase,
+      ]
+    : phrase;
+}
+
 /** The phrase before より, which may be a clause: 歩くより. */
 export function findStandardPhrase(
   mention: Mention,
@@ -51,7 +66,7 @@ export function findStandardPhrase(
   const tokens = listTokensBefore(mention);
   const index = tokens.findLastIndex(token => isParticle(token, 'より'));
   if (index >= 0) {
-    return readPhraseBefore(tokens, index);
+    return readComparedPhrase(tokens, index);
   }
   if (hasLemma(previous?.predicate, 'くらべる')) {
     return listMarkedPhrases(previous!.tokens, 'に', 'と').at(-1);
@@ -187,7 +202,7 @@ export function findBase(
   );
   const isLinked =
     isParticle(tokens[linkIndex], 'の') || hasLemma(tokens[linkIndex], 'その');
-  const phrase = isLinked ? readPhraseBefore(tokens, linkIndex + 1) : [];
+  const phrase = isLinked ? readComparedPhrase(tokens, linkIndex + 1) : [];
   const adjacent = terms.find(
     term =>
       isLinked &&

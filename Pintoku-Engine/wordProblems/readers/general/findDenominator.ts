@@ -1,4 +1,4 @@
-import {getUnit, type Unit} from '../../lexicon/counters';
+import {getUnit, NO_UNIT, type Unit} from '../../lexicon/counters';
 import type {Tag} from '../../lexicon/lexicon';
 import {
   containsLemma,
@@ -8,6 +8,7 @@ import {
   hasTag,
   isEntity,
   isParticle,
+  isPerson,
   listLemmas,
   listMarkedPhrases,
   readPhraseAfter,
@@ -78,6 +79,7 @@ function findCountedNoun(
   if (
     !item ||
     isAsked(mention) ||
+    amount.unit === NO_UNIT ||
     isCutUp ||
     isBulk ||
     !(isAdnominal || isStatedPrice)
@@ -98,6 +100,9 @@ function findCountedNoun(
         (other.amount.unit.spelling !== amount.unit.spelling ||
           !amount.unit.isCounter) &&
         !isDistributive(other) &&
+        (other.amount.unit.symbol !== '人' ||
+          isPerson(item) ||
+          hasLemma(other.after[0], '分')) &&
         !hasTag(other.verb, 'divide') &&
         getParticle(other) !== 'に',
     );

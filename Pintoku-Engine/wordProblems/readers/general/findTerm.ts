@@ -225,3 +225,25 @@ export function findRemainderBase(
     ? insertImpliedBase(terms, mention, '残り', {role: 'remainder'})
     : undefined;
 }
+
+/** The term that a comparison measures against. A pronoun means the first holder, and これ is not its own standard. */
+export function findStandard(
+  phrase: Token[],
+  subjectPhrase: Token[],
+  terms: Term[],
+): Term | undefined {
+  if (
+    containsTag(phrase, 'pronoun') &&
+    !phrase.some(word => isPerson(word) && !hasTag(word, 'pronoun'))
+  ) {
+    return terms[0];
+  }
+  const anaphoric = containsTag(subjectPhrase, 'anaphor')
+    ? findTerm(subjectPhrase, [], terms)
+    : undefined;
+  return findTerm(
+    phrase,
+    subjectPhrase,
+    terms.filter(term => term !== anaphoric),
+  );
+}

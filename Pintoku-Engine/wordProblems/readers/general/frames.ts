@@ -14,7 +14,12 @@ import type {
   Story,
   Token,
 } from '../../parsing/types';
-import {areDisjointNouns, coversWord, isSameEvent} from './wordRelations';
+import {
+  areDisjointNouns,
+  coversWord,
+  findCategory,
+  isSameEvent,
+} from './wordRelations';
 
 /** The slots that tell one amount from another, apart from its event. */
 // prettier-ignore
@@ -100,7 +105,8 @@ export function areDistinctItems(
       .map(({clause}) => clause.sentence);
   return (
     areDisjointNouns(left, right) ||
-    (!coversWord(left, right) &&
+    (![left, right].some(findCategory) &&
+      !coversWord(left, right) &&
       !coversWord(right, left) &&
       listSentences(left).some(sentence =>
         listSentences(right).includes(sentence),

@@ -91,7 +91,8 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
   const {verb, before, modified, after} = mention;
   if (
     containsTag(listLeadingTokens(mention), 'difference') ||
-    hasTag(verb, 'differ')
+    hasTag(verb, 'differ') ||
+    hasTag(after[0], 'difference')
   ) {
     return 'difference';
   }
@@ -120,6 +121,14 @@ function findMarkedRole(mention: Mention, story: Story): Role | undefined {
     return hasTag(verb, 'exist', 'hold') && !isConditional(mention.clause)
       ? 'remainder'
       : 'shortage';
+  }
+  if (
+    containsLemma(after, 'まだ') &&
+    hasTag(verb, 'exist') &&
+    isGiven(mention) &&
+    after.includes(verb!)
+  ) {
+    return 'remainder';
   }
   if (isNegated(mention) && !isWholeOfSubset(mention)) {
     return isAsked(mention) ? 'remainder' : 'subset';
@@ -200,6 +209,7 @@ function getMoneyRole(
       containsLemma(tokens, 'おつり')) ||
     ((!hasGoods ||
       (mentions[0] === mention &&
+        mentions[1]?.clause === mention.clause &&
         ![...mention.before, ...modified].includes(item!) &&
         !mention.clause.head.includes(item!))) &&
       hasTag(verb, 'buy') &&
@@ -209,6 +219,7 @@ function getMoneyRole(
   }
   const isPrice =
     (hasGoods &&
+      !(hasTag(verb, 'hold') && /かーど$|券$|予算/.test(item.lemma)) &&
       (modified.includes(item) ||
         getParticle(mention) === 'で' ||
         !verb ||

@@ -8,7 +8,8 @@ import {
   isParticle,
 } from '../../parsing/tokens';
 import type {Slot} from '../../parsing/types';
-import {getStatedFrame, isAttested, listWords} from './frames';
+import {findAttribute} from '../mentions';
+import {getStatedFrame, listWords} from './frames';
 import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
 import {checkHolder, checkSource} from './proof/checkHolder';
@@ -24,8 +25,8 @@ import {
 } from './terms';
 import {isSameEvent, isUnknownWord, sharesWord} from './wordRelations';
 
-// prettier-ignore
-const REARRANGING_LEMMAS = ['移す', '重ねる', '座る', 'しまう', '包む', '並べる'];
+/** Without a destination these add to what is there. Other verbs of putting may use it up, as まく does. */
+const FILLING_LEMMAS = ['入れる', '注ぐ', 'のせる', '積む', '置く'];
 const BUILDING_LEMMAS = ['建てる', '建設する'];
 const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '取り去る'];
 
@@ -54,7 +55,20 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   requireThat(
     hasTag(term.verb, 'put')
       ? isAdditional(term) ||
-          (!hasDestination && !hasLemma(term.verb, ...REARRANGING_LEMMAS))
+          (!hasDestination &&
+            (hasLemma(term.verb, ...FILLING_LEMMAS) ||
+              (listWords(first.frame, 'goal').length > 0 &&
+                hasLemma(
+                  term.verb,
+                  '植える',
+                  'はる',
+                  'さす',
+                  'かざる',
+                  '立てる',
+                  'つめる',
+                  '積み込む',
+                  'もどす',
+                ))))
       : hasRole(closer, 'total') || term.kind === '点',
     `the direction of "${term.verb?.surface}" is unknown`,
   );
@@ -166,30 +180,71 @@ function findSignOfOtherParty(
   return undefined;
 }
 
-/** 「客が10個買う」 takes from a shelf, although buying is a gain. */
-function mayBeTakenAway(
+/** A verb is a gain or loss for its subject, and may be the opposite for a place: 「池の魚を釣る」, 「客がレジに払う」. */
+function mayOpposePlace(
   term: Term,
-  {terms: [first], story}: Timeline,
+  {holders, parties}: Ledger,
+  {terms: [first], closer}: Timeline,
 ): boolean {
-  const {verb, frame, clause} = term;
-  return (
-    hasRole(term, 'gain') &&
-    !isQuestion(term) &&
-    hasTag(verb, 'buy', 'acquire') &&
-    !hasLemma(verb, ...BUILDING_LEMMAS, '作る') &&
-    !hasInflection(verb, 'toward') &&
-    listWords(first.frame, 'goal').length > 0 &&
-    listWords(getStatedFrame(frame), 'party').some(
-      actor => !isAttested(actor, clause, story),
-    )
-  );
+  const {verb, frame} = term;
+  const places = listWords(first.frame, 'goal');
+  const hasActor = listWords(getStatedFrame(frame), 'party').length > 0;
+  if (isQuestion(term) || isAdditional(term) || hasInflection(verb, 'toward')) {
+    return false;
+  }
+  if (hasTag(verb, 'arrive')) {
+    const goals = listWords(frame, 'goal');
+    return (
+      goals.length > 0 &&
+      !sharesWord(goals, holders) &&
+      !hasLemma(verb, '来る', 'やってくる', '増える', '生まれる') &&
+      !(isSameEvent(verb, first.verb) && places.length === 0)
+    );
+  }
+  if (hasLemma(verb, '貯金する', 'ためる', '折る')) {
+    return (
+      isLightVerb(first.verb) &&
+      places.length === 0 &&
+      !hasLemma(findAttribute(first), '貯金') &&
+      !['羽', '個'].includes(term.kind)
+    );
+  }
+  if (parties.length > 0 || places.length === 0) {
+    return false;
+  }
+  return hasRole(term, 'gain')
+    ? hasTag(verb, 'buy', 'acquire') &&
+        !hasLemma(
+          verb,
+          ...BUILDING_LEMMAS,
+          '作る',
+          '焼く',
+          'もらう',
+          '受け取る',
+          '産む',
+          '入荷する',
+          '仕入れる',
+          '増やす',
+        ) &&
+        (hasActor ||
+          !(
+            hasTag(verb, 'buy') ||
+            places.some(
+              place =>
+                hasTag(place, 'container') && !place.lemma.endsWith('棚'),
+            )
+          ))
+    : hasActor &&
+        hasTag(verb, 'give', 'pay', 'buy') &&
+        !hasTag(verb, 'sell') &&
+        !hasRole(closer, 'remainder');
 }
 
 /** Returns 1 when `term` adds to the balance, -1 when it takes from it, and 0 when it is someone else's. */
 export function getSign(term: Term, timeline: Timeline): number {
-  const {closer, terms, outsiders} = timeline;
+  const {closer, terms} = timeline;
   const ledger = getLedger(timeline);
-  const {parties, holders, foreignHolders} = ledger;
+  const {parties, foreignHolders} = ledger;
   const actors = listWords(term.frame, 'party');
   const isOwnAct =
     parties.length === 0 ||
@@ -197,6 +252,7 @@ export function getSign(term: Term, timeline: Timeline): number {
     sharesWord(actors, parties) ||
     containsTag([...actors, ...parties], 'everyone', 'pronoun');
   if (hasRole(term, 'subset')) {
+    checkHolder(term, ledger, timeline);
     return hasRole(closer, 'remainder', 'shortage') || !isState(term) ? -1 : 0;
   }
   const isOpening =
@@ -240,10 +296,15 @@ export function getSign(term: Term, timeline: Timeline): number {
   if (sharesWord(words, foreignHolders) && !sharesWord(actors, parties)) {
     return 0;
   }
-  requireThat(
-    parties.length > 0 || !mayBeTakenAway(term, timeline),
-    `"${term.token.surface}" may be taken from the place or brought to it`,
-  );
+  if (mayOpposePlace(term, ledger, timeline)) {
+    requireThat(
+      hasRole(term, 'gain') &&
+        hasRole(closer, 'remainder') &&
+        terms.slice(1).every(other => isSameEvent(other.verb, term.verb)),
+      `"${term.token.surface}" may be taken from the place or brought to it`,
+    );
+    return -1;
+  }
   if (hasRole(term, 'moved')) {
     return getSignOfMove(term, timeline);
   }

@@ -8,6 +8,7 @@ import {
   type Unit,
 } from '../../lexicon/counters';
 import {requireOne} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
 import {hasTag, isPerson, listLemmas} from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
 import {
@@ -16,6 +17,7 @@ import {
   getParticle,
   hasMarker,
   isAsked,
+  isGiven,
 } from '../mentions';
 import type {Rate} from './findRates';
 import {listWords} from './frames';
@@ -30,6 +32,7 @@ import {
   listNamedKinds,
 } from './linkRates';
 import {isMoney} from './terms';
+import {isSameEvent} from './wordRelations';
 
 function isGeneric(unit: Unit): boolean {
   return unit === NO_UNIT || unit.symbol === GENERIC_COUNTER;
@@ -64,6 +67,24 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
   }
   if (amount.unit === NO_UNIT && hasTag(mention.verb, 'cost')) {
     return money ?? 'time';
+  }
+  // 「どれだけ進む」 and 「どのくらいの水」 measure what their verb or noun measures elsewhere.
+  const measured = others.filter(
+    other =>
+      !other.amount.unit.isCounter &&
+      getDimension(other) !== 'proportion' &&
+      (item && !isItemElided
+        ? other.item?.lemma === item.lemma && !isMoney(getDimension(other))
+        : rates.length === 0 &&
+          !isLightVerb(mention.verb) &&
+          isSameEvent(other.verb, mention.verb)),
+  );
+  if (
+    amount.unit === NO_UNIT &&
+    /^ど|^いくらか/.test(token.surface) &&
+    new Set(measured.map(getDimension)).size === 1
+  ) {
+    return getKind(measured[0], mentions, rates);
   }
   const ownRate = rates.find(rate => rate.mention === mention);
   const noun =
@@ -155,11 +176,28 @@ function isContainerCounter({dimension}: Unit, rates: Rate[]): boolean {
 function mergeClassifiers(kinds: Map<Mention, string>, rates: Rate[]): void {
   const counts = [...kinds.keys()].filter(
     mention =>
+      (mention.amount.unit !== NO_UNIT ||
+        /^いくつ/.test(mention.token.surface)) &&
       isClassifier(findUnit(kinds.get(mention)!) ?? PROPORTION_UNIT) &&
       !rates.some(
         ({denominator}) => denominator.unit?.dimension === kinds.get(mention),
       ),
   );
+  // 「バラ3本の花束を4個」 counts two things under one noun.
+  if (
+    counts.some(mention =>
+      counts.some(
+        other =>
+          other !== mention &&
+          other.item === mention.item &&
+          mention.item &&
+          !other.isItemElided &&
+          !mention.isItemElided,
+      ),
+    )
+  ) {
+    return;
+  }
   const listItems = (kind?: string) =>
     listLemmas(
       counts
@@ -177,9 +215,15 @@ function mergeClassifiers(kinds: Map<Mention, string>, rates: Rate[]): void {
       own.length > 0
         ? listItems(other).some(item => own.includes(item)) ||
           [kind, other].every(counter => ANIMAL_COUNTERS.includes(counter!))
-        : rates.length === 0 &&
+        : (rates.length === 0 ||
+            (rates.length === 1 &&
+              rates[0].mention === mention &&
+              isGiven(mention) &&
+              !counts.some(
+                member => member !== mention && kinds.get(member) === kind,
+              ))) &&
           new Set(earlier).size === 1 &&
-          listItems(other).length === 1,
+          listItems(other).length <= 1,
     );
     for (const member of match
       ? counts.filter(other => kinds.get(other) === kind)
@@ -207,6 +251,8 @@ export function assignKinds(
   );
   const listKinds = (list: Mention[]) => listDistinctKinds(list, kinds);
 
+  mergeClassifiers(kinds, rates);
+
   // 「いくつ」 and 「どれだけ」 ask for the one kind that would otherwise be missing.
   for (const rate of rates.filter(
     ({mention}) =>
@@ -223,7 +269,13 @@ export function assignKinds(
   for (const question of plain.filter(
     mention => isAsked(mention) && isGeneric(mention.amount.unit),
   )) {
-    const stated = listKinds(plain.filter(mention => mention !== question));
+    const stated = listKinds(
+      plain.filter(
+        mention =>
+          mention !== question &&
+          (isGiven(mention) || mention.amount.unit !== NO_UNIT),
+      ),
+    );
     const linked = rates.flatMap(rate => [
       [kinds.get(rate.mention)!],
       listNamedKinds(rate),
@@ -242,8 +294,6 @@ export function assignKinds(
       kinds.set(question, kind ?? kinds.get(question)!);
     }
   }
-
-  mergeClassifiers(kinds, rates);
 
   // Without rates, 「6羽の鳥と3個の巣のちがい」 and 「3頭と5頭で何匹」 count alike whatever their counters.
   const [question] = plain.filter(isAsked);

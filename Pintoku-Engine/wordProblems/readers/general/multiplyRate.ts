@@ -7,6 +7,7 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  isParticle,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
@@ -42,7 +43,7 @@ function getMeaning(
   return isWholeCount ? 'groups' : 'perUnit';
 }
 
-/** 「全員がすわるには何きゃく」 needs one more; 「何束できますか」 leaves the rest. */
+/** 「全員がすわるには何きゃく」 and 「何日で読めますか」 need one more; 「何束できますか」 leaves the rest. */
 function getQuotientRounding(
   count: Term,
   {tokens}: Story,
@@ -50,6 +51,7 @@ function getQuotientRounding(
   const {verb, clause} = count;
   if (
     hasTag(verb, 'need', 'cost', 'suffice') ||
+    isParticle(count.after[0], 'で') ||
     containsTag(clause.sentence, 'finish') ||
     hasInflection(verb, 'finishing', 'conditional') ||
     clause.sentence.some(token => hasInflection(token, 'finishing'))
@@ -61,12 +63,13 @@ function getQuotientRounding(
       hasLemma(token, '全部', '全員', 'みんな') &&
       !containsLemma([tokens[index + 1]], 'で'),
   );
-  if (coversAll) {
+  if (coversAll && !hasTag(verb, 'result')) {
     return 'up';
   }
-  return hasTag(verb, 'result') ||
-    hasInflection(verb, 'potential', 'passive') ||
-    hasLemma(verb, 'とれる', '入る')
+  return !coversAll &&
+    (hasTag(verb, 'result') ||
+      hasInflection(verb, 'potential', 'passive') ||
+      hasLemma(verb, 'とれる', '入る'))
     ? 'down'
     : undefined;
 }

@@ -4,9 +4,7 @@ import {requireThat} from '../../model/ReadingFailure';
 import {
   containsTag,
   hasInflection,
-  hasTag,
   isParticle,
-  isPerson,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
@@ -21,6 +19,7 @@ import {
 } from './comparisonPhrases';
 import {
   findPrecedingTerm,
+  findStandard,
   findTerm,
   insertImpliedTerm,
   listKeywords,
@@ -63,22 +62,7 @@ export function relateExcess(
         'より',
       ),
   );
-  const pronounTerm =
-    standardPhrase.some(word => hasTag(word, 'pronoun')) &&
-    !standardPhrase.some(word => isPerson(word) && !hasTag(word, 'pronoun'))
-      ? terms[0]
-      : undefined;
-  const anaphoric = containsTag(subjectPhrase, 'anaphor')
-    ? findTerm(subjectPhrase, [], terms)
-    : undefined;
-  let standard =
-    adjacent ??
-    pronounTerm ??
-    findTerm(
-      standardPhrase,
-      subjectPhrase,
-      terms.filter(term => term !== anaphoric),
-    );
+  let standard = adjacent ?? findStandard(standardPhrase, subjectPhrase, terms);
   const others = terms.filter(term => term !== standard);
   const ownPhrase = subjectPhrase.filter(
     word => !listLemmas(standard?.descriptors ?? []).includes(word.lemma),

@@ -11,6 +11,7 @@ import {
 import {
   findPrecedingTerm,
   findRemainderBase,
+  findStandard,
   findTerm,
   insertImpliedBase,
   insertImpliedTerm,
@@ -39,7 +40,7 @@ export function relateMultiple(
   let base =
     term ??
     findRemainderBase(mention, phrase, terms) ??
-    findTerm(phrase, subjectPhrase, terms);
+    findStandard(phrase, subjectPhrase, terms);
   if (
     !base &&
     containsTag(phrase, 'initial') &&

@@ -13,7 +13,13 @@ import {
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {getUnitNoun, qualifyNoun} from '../labels';
-import {findComparative, hasMarker, isAsked, isNegated} from '../mentions';
+import {
+  findComparative,
+  hasMarker,
+  isAsked,
+  isNegated,
+  listMentions,
+} from '../mentions';
 import {countListedParties} from './findRates';
 import {listWords, subtractFrame} from './frames';
 import {
@@ -246,6 +252,9 @@ export function relateRates(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
   const canMerge =
+    !listMentions(builder.story, 'proportion').some(
+      ({clause}) => clause === rates[0].term.clause,
+    ) &&
     (rates.every(rate => rate.denominator.unit?.symbol !== '人') ||
       new Set(rates.map(rate => rate.unitMention)).size === 1) &&
     rates.every(

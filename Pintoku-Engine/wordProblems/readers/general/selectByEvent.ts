@@ -57,6 +57,10 @@ export function selectByEvent(closer: Term, terms: Term[]): Term[] {
     // A total of gains keeps no removal apart: 「何個手に入れましたか」 may ask for what is left.
     const isOtherEvent =
       (index === 0 && hasRole(term, 'stock')) ||
+      (isState(term) &&
+        hasTag(term.verb, 'leave') &&
+        hasTag(verb, 'acquire') &&
+        !hasLemma(verb, '手に入れる')) ||
       (hasRole(term, 'gain') &&
         terms.some(other => coversEvent(verb, other) && isOutflow(other)));
     requireThat(

@@ -11,8 +11,19 @@ import {
   subtractFrame,
 } from './frames';
 import {isMinimalStory} from './redundantMentions';
-import {isQuestion, type Term} from './terms';
-import {areInOneTimeSeries, coversWord, isUnknownWord} from './wordRelations';
+import {
+  hasRole,
+  introducesItem,
+  isChange,
+  isQuestion,
+  type Term,
+} from './terms';
+import {
+  areInOneTimeSeries,
+  coversWord,
+  isBroadNoun,
+  isUnknownWord,
+} from './wordRelations';
 
 /** Whether an amount is among those that a total or balance is about. */
 type Scope = 'inside' | 'outside' | 'unknown';
@@ -117,7 +128,14 @@ function getSlotScope(term: Term, selection: Selection): Scope {
     if (rivals.length > 0 && theirs.every(isNamed)) {
       return rivals.some(rival =>
         named.some(word => areExclusive(word, rival, selection)),
-      )
+      ) ||
+        (slot === 'item' &&
+          !named.some(isBroadNoun) &&
+          ((introducesItem(term) && terms.some(isChange)) ||
+            (better.length > 1 &&
+              better.every(({frame}) =>
+                findConflict(frame, term.frame, ['party']),
+              ))))
         ? 'outside'
         : 'unknown';
     }
@@ -147,7 +165,11 @@ function getSlotScope(term: Term, selection: Selection): Scope {
     slot !== 'quality' &&
     listWords(
       ownFrame,
-      ...(CIRCUMSTANCE_SLOTS.includes(slot) ? CIRCUMSTANCE_SLOTS : [slot]),
+      slot,
+      ...(CIRCUMSTANCE_SLOTS.includes(slot) ||
+      (slot === 'party' && hasRole(term, 'stock'))
+        ? CIRCUMSTANCE_SLOTS
+        : []),
     ).length > 0;
   if (slot === 'measure' && !hasOwnWords) {
     return 'inside';

@@ -1,4 +1,4 @@
-import {containsLemma, hasTag} from '../../parsing/tokens';
+import {hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {hasMarker, isAsked, isDistributive} from '../mentions';
 import {isComparison} from './comparisonPhrases';
@@ -8,6 +8,9 @@ import {assignKinds} from './kinds';
 import type {KindedRate} from './linkRates';
 import {isChange, isMoney} from './terms';
 
+// prettier-ignore
+const PARTS_BY_PERIOD: Record<string, RegExp> = {日: /^(?:午[前後]|[朝昼夜]|夕方)$/, 週間: /曜日$/, 年: /^(?:[春夏秋冬]|[去今]年)$/};
+
 /** 「かきは1個何円」 after a comparison of prices, or 「1日の入館者」 after the morning and the afternoon. */
 function asksPlainAmount(
   {kind, denominator: {unit}}: KindedRate,
@@ -15,9 +18,11 @@ function asksPlainAmount(
   story: Story,
 ): boolean {
   if (rates.length === 1) {
+    const parts = PARTS_BY_PERIOD[unit?.symbol ?? ''];
     return (
-      (unit?.symbol === '日' && containsLemma(story.tokens, '午前')) ||
-      (unit?.symbol === '年' && containsLemma(story.tokens, '去年'))
+      story.tokens.filter(
+        token => hasTag(token, 'time') && parts?.test(token.lemma),
+      ).length > 1
     );
   }
   return (

@@ -178,3 +178,13 @@ export function isOutflow(term: Term): boolean {
 export function isAnnounced(term: Term): boolean {
   return isQuestion(term) && term.token !== term.sources[0].token;
 }
+
+/** A translation renames an item when it is acted on, but another noun that is only held, or marked by も, is another item. */
+export function introducesItem(term: Term): boolean {
+  const items = term.frame.filter(({slot}) => slot === 'item');
+  return (
+    items.length > 0 &&
+    (items.some(({marker}) => isParticle(marker, 'も')) ||
+      (hasRole(term, 'stock') && hasTag(term.verb, 'hold')))
+  );
+}

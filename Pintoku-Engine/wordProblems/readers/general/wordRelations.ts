@@ -48,7 +48,7 @@ const TIME_SERIES_PATTERNS = [
 
 /** Nouns whose kinds the lexicon does not list. */
 const BROAD_LEMMAS =
-  '鳥 小鳥 魚 虫 ぺっと 本 紙 おもちゃ 服 車 玉 木 いも ぺん 荷物 飲み物 料理 材料 道具 用品 消耗品 品物 商品 ぷれぜんと お土産 食事 家族'.split(
+  '小鳥 ぺっと 本 紙 おもちゃ 服 車 玉 木 いも ぺん 荷物 飲み物 料理 材料 道具 用品 消耗品 品物 商品 ぷれぜんと お土産 食事 家族'.split(
     ' ',
   );
 
@@ -56,7 +56,7 @@ export function isBroadNoun(noun: Token): boolean {
   return hasLemma(noun, ...BROAD_LEMMAS) || findCategory(noun) !== undefined;
 }
 
-function findCategory(noun: Token): Tag | undefined {
+export function findCategory(noun: Token): Tag | undefined {
   return CATEGORY_TAGS.find(tag => THINGS[tag].startsWith(`${noun.lemma}|`));
 }
 
@@ -100,7 +100,10 @@ export function areDisjointNouns(left: Token, right: Token): boolean {
   return (
     left.lemma !== right.lemma &&
     [left, right].every(noun => !isUnknownWord(noun)) &&
-    !([left, right].some(isBroadNoun) && left.tags[0] === right.tags[0]) &&
+    !(
+      containsLemma([left, right], ...BROAD_LEMMAS) &&
+      left.tags[0] === right.tags[0]
+    ) &&
     !left.lemma.endsWith(right.lemma) &&
     !right.lemma.endsWith(left.lemma) &&
     !isHypernym(left, right) &&

@@ -118,6 +118,10 @@ function checkTotalEvent(closer: Term, terms: Term[], story: Story): void {
     !unknown || !isUnmarked || !isLightVerb(verb) || isJoint(closer),
     `the effect of "${unknown?.verb?.surface}" is unknown`,
   );
+  requireThat(
+    !hasLemma(verb, 'いる') || closer.quantity.unit.isCounter,
+    'a position is not a sum of distances',
+  );
   const isHeld =
     !isGiven(closer) &&
     (hasMarker(closer, 'current', 'initial') || hasTag(verb, 'hold'));
@@ -128,7 +132,7 @@ function checkTotalEvent(closer: Term, terms: Term[], story: Story): void {
       ),
     `"${closer.token.surface}" is held, but its parts are spent`,
   );
-  if (!verb || closer.isDerived || isState(closer)) {
+  if (!verb || closer.isDerived || (isState(closer) && !isUnknownWord(verb))) {
     return;
   }
   // The analyzer gives 降りました and 降った different lemmas.

@@ -7,8 +7,8 @@ import {
 } from '../../../parsing/tokens';
 import {getParticle, isGiven} from '../../mentions';
 import {isMaterial} from '../getRole';
-import {hasRole, isMoney, type Term} from '../terms';
-import {isUnknownWord} from '../wordRelations';
+import {hasRole, isMoney, isState, type Term} from '../terms';
+import {getCashDirection, isUnknownWord} from '../wordRelations';
 
 // prettier-ignore
 const CHANGE_PARTICLES = ['', 'を', 'が', 'は', 'も', 'と', 'だけ', 'しか', 'ずつ', 'くらい', 'か'];
@@ -41,7 +41,11 @@ export function checkChangeForm(term: Term): void {
     `"${verb?.surface}" is a capacity, not a change`,
   );
   requireThat(
-    !hasRole(term, 'cost') || !hasTag(verb, 'observe', 'sell', 'give'),
+    !hasRole(term, 'cost') ||
+      isState(term) ||
+      getCashDirection(verb) < 0 ||
+      hasTag(verb, 'cost', 'need', 'put', 'consume', 'choose') ||
+      hasLemma(verb, '注文する', 'ほしい', '借りる', '仕入れる'),
     `"${term.token.surface}" may not have been paid`,
   );
   const mayBeReversed =

@@ -15,7 +15,7 @@ import type {Clause, Token} from '../../../parsing/types';
 import {listWords, matchesFrame} from '../frames';
 import {isGivenEverything} from '../ledger';
 import {dependsOnQuestion, isChange, isMoney, isQuestion} from '../terms';
-import {coversWord, isSameEvent} from '../wordRelations';
+import {coversWord, isSameEvent, isUnknownWord} from '../wordRelations';
 import {hasMeaning, type Reading} from './Reading';
 
 // prettier-ignore
@@ -50,6 +50,16 @@ function concernsCountedItem(
   if (hasTag(predicate, 'arrive', 'leave')) {
     return subjects.some(isCounted);
   }
+  if (
+    objects.length === 0 &&
+    isUnknownWord(predicate!) &&
+    subjects.length > 0 &&
+    !containsLemma(tokens, 'も')
+  ) {
+    return subjects.some(
+      phrase => isCounted(phrase) || matchesFrame(phrase.at(-1)!, frame),
+    );
+  }
   return objects.length > 0
     ? objects.some(isCounted)
     : subjects.length > 0 ||
@@ -66,12 +76,14 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
       mention.token.offset > tokens[0].offset &&
       (matchesFrame(predicate!, mention.frame) || isGivenEverything(mention)),
   );
-  const isTimeReference = hasLemma(
+  const isReference = hasLemma(
     clause.sentence[clause.sentence.indexOf(predicate!) + 1],
     '前',
     '後',
     'あと',
     'とき',
+    'のに',
+    'ため',
   );
   const isAskedEvent = terms.some(
     term => dependsOnQuestion(term) && (isChange(term) || term.isProduct),
@@ -89,7 +101,11 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
     ) ||
     isAnnouncement ||
     isAskedEvent ||
-    (isTimeReference && terms.some(({verb}) => isSameEvent(verb, predicate))) ||
+    (isReference &&
+      terms.some(
+        ({verb}) =>
+          isSameEvent(verb, predicate) || hasTag(verb, 'cost', 'need'),
+      )) ||
     !concernsCountedItem(clause, reading)
   );
 }

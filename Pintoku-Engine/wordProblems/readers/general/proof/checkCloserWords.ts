@@ -12,7 +12,7 @@ import {
   subtractFrame,
 } from '../frames';
 import {isMinimalStory} from '../redundantMentions';
-import {hasRole, type Term} from '../terms';
+import {hasRole, isState, type Term} from '../terms';
 import {
   areComplements,
   areDisjointNouns,
@@ -68,7 +68,7 @@ export function checkCloserWords(
               listWords(term.frame, 'item').length > 0 ||
               term.sources.some(source => matchesFrame(token, source.frame)),
           ))) ||
-      hasLemma(token, '人', '買い物', '終了') ||
+      hasLemma(token, '人', '買い物', '終了', '品物', '商品', '材料') ||
       (slot === 'item' && listWords(termFrame, 'item').length === 0) ||
       (slot === 'setting' &&
         listWords(termFrame, 'setting', 'goal', 'source').length === 0) ||
@@ -129,7 +129,13 @@ export function checkRest(
   const isComplement = (part: Term) =>
     areComplements(listWords(part.frame), listWords(rest.frame)) ||
     (isNegated(part) !== isNegated(rest) &&
-      (parts.length === 1 || isSameEvent(part.verb, rest.verb)) &&
+      ((parts.length === 1 &&
+        wholes.every(
+          whole =>
+            whole.role === wholes[0].role &&
+            (isState(whole) || isSameEvent(whole.verb, wholes[0].verb)),
+        )) ||
+        isSameEvent(part.verb, rest.verb)) &&
       !findConflict(part.frame, ownFrame, ['object', 'goal', 'quality']));
   const distinctFrame = subtractFrame(
     ownFrame,

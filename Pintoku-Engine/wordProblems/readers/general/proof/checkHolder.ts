@@ -5,7 +5,7 @@ import {getStatedFrame, listWords, matchesFrame} from '../frames';
 import type {Ledger, Timeline} from '../ledger';
 import {listAntecedents} from '../selectTerms';
 import {hasRole, type Term} from '../terms';
-import {sharesWord} from '../wordRelations';
+import {isUnknownWord, sharesWord} from '../wordRelations';
 
 /** Where the story has other holders, a change must name one holder or follow the amount that it changes. */
 export function checkHolder(
@@ -49,7 +49,8 @@ export function checkSource(
       listWords(term.frame, 'source').some(
         word =>
           !sharesWord([word], [...holders, ...foreignHolders]) &&
-          !hasTag(word, 'pronoun'),
+          !hasTag(word, 'pronoun') &&
+          !(isUnknownWord(word) && hasTag(term.verb, 'leave')),
       ));
   requireThat(
     !hasOtherSource ||

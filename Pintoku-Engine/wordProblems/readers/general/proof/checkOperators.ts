@@ -94,6 +94,11 @@ const OPERATORS: Record<string, Operator> = {
       hasTag(token, 'difference', 'differ', 'which'),
     isConsumed: isCompared,
   },
+  distance: {
+    matches: ({token, previous}) =>
+      hasTag(token, 'separate') && previous?.amount?.status === 'asked',
+    isConsumed: (_, reading) => !hasMeaning(reading, 'combine', 'change'),
+  },
   comparative: {
     matches: ({token, previous, following}) =>
       (hasTag(token, 'more', 'less', 'earlier', 'slower') ||
@@ -187,8 +192,9 @@ const OPERATORS: Record<string, Operator> = {
     },
   },
   remainder: {
-    matches: ({token, following}) =>
+    matches: ({token, clause, following}) =>
       hasTag(token, 'remainder', 'remain') ||
+      (hasLemma(token, 'まだ') && clause.isQuestion) ||
       (hasLemma(token, '他', 'その他') &&
         isParticle(following[0], 'は', 'が', 'を')),
     isConsumed: (occurrence, {model, terms}) =>
@@ -231,6 +237,9 @@ const OPERATORS: Record<string, Operator> = {
     isConsumed: (occurrence, reading) =>
       isInDistractor(occurrence, reading) ||
       hasTag(occurrence.token, 'remain') ||
+      (isParticle(occurrence.previous, 'の') &&
+        !occurrence.clause.isQuestion &&
+        reading.model.relations.length === 1) ||
       containsLemma(occurrence.clause.tokens, 'あいこ', '引き分け') ||
       (reading.terms.some(
         term =>
@@ -267,7 +276,10 @@ const OPERATORS: Record<string, Operator> = {
     matches: ({token, previous, following}) =>
       isParticle(token, 'と', 'や') &&
       ['noun', 'amount'].includes(previous?.kind ?? '') &&
-      isEntity(following[0]),
+      following
+        .slice(Number(following[0]?.kind === 'comma'))
+        .slice(0, 1)
+        .some(next => isEntity(next) || hasLemma(next, '全部')),
     isConsumed(occurrence, reading) {
       const {token, clause} = occurrence;
       const [earlier, later] = [-1, 1].map(side =>

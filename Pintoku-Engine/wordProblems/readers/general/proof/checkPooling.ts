@@ -107,12 +107,16 @@ export function checkPooling(closer: Term, terms: Term[], story: Story): void {
     );
     // 「3つの水槽に2つの石」 and 「68個の仮面は4色」 do not list their amounts.
     const isNested =
-      term.clause === first.clause &&
-      term.role === first.role &&
-      ['に', 'で', 'の'].includes(getParticle(first) ?? '') !==
-        ['に', 'で', 'の'].includes(getParticle(term) ?? '') &&
-      getParticle(first) !== 'と' &&
-      first.after[first.modified.length]?.kind !== 'comma';
+      (term.item !== undefined &&
+        first.modified.includes(term.item) &&
+        term.clause === first.clause &&
+        term.role === first.role) ||
+      (term.clause === first.clause &&
+        term.role === first.role &&
+        ['に', 'で', 'の'].includes(getParticle(first) ?? '') !==
+          ['に', 'で', 'の'].includes(getParticle(term) ?? '') &&
+        getParticle(first) !== 'と' &&
+        first.after[first.modified.length]?.kind !== 'comma');
     requireThat(
       !isNested,
       `"${term.token.surface}" is not listed with "${first.token.surface}"`,

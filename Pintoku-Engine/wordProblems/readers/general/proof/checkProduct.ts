@@ -28,6 +28,8 @@ export function checkCount(
     !unit ||
     !unit.isCounter ||
     unit.dimension === countUnit.dimension ||
+    (noun && getNounKind(noun) === countUnit.dimension) ||
+    items.some(item => getNounKind(item) === unit.dimension) ||
     countUnit.dimension === 'parts' ||
     [unit, countUnit].some(({symbol}) => symbol === '個' || symbol === '') ||
     [unit, countUnit].every(isClassifier);

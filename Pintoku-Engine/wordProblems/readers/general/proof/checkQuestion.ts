@@ -120,7 +120,8 @@ function checkNewWords(question: Mention, reading: Reading): void {
           ({denominator}) => denominator.unit?.isCounter === false,
         )) ||
       (isUnknownWord(token) &&
-        (isChain || (slot === 'quality' && !hasMeaning(reading, 'combine'))));
+        (isChain ||
+          (slot === 'quality' && !hasMeaning(reading, 'combine', 'speed'))));
     requireThat(
       !isRestrictive ||
         isAttested(token, question.clause, story) ||

@@ -8,8 +8,9 @@ import {
   listWords,
   subtractFrame,
 } from '../frames';
+import {isMinimalStory} from '../redundantMentions';
 import type {Term} from '../terms';
-import {areComplements} from '../wordRelations';
+import {areComplements, areDisjointNouns} from '../wordRelations';
 
 /** Two descriptions of one quantity differ in none of these. */
 const IDENTITY_SLOTS: Slot[] = ['party', 'quality', 'time'];
@@ -31,7 +32,9 @@ export function checkSameQuantity(
         other =>
           !hasTag(item, 'container') &&
           !hasTag(other, 'container') &&
-          areDistinctItems(item, other, story),
+          (isMinimalStory(story)
+            ? areDisjointNouns(item, other)
+            : areDistinctItems(item, other, story)),
       ),
     );
   const conflict = isOtherItem

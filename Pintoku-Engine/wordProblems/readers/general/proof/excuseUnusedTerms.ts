@@ -12,7 +12,8 @@ import {
   matchesFrame,
 } from '../frames';
 import {DAYS_KIND, type RateTerm} from '../linkRates';
-import {isChange, type Term} from '../terms';
+import {introducesItem, isChange, type Term} from '../terms';
+import {isBroadNoun} from '../wordRelations';
 import type {Reading} from './Reading';
 
 /** 「3人合わせて」 or 「2日間の合計」 only says how many amounts are added. */
@@ -73,7 +74,11 @@ function isOfAnotherKind(term: Term, {terms, story}: Reading): boolean {
     listWords(words, 'item'),
   );
   const isCountedAlike = (item: Token) =>
-    usedItems.some(used => !areDistinctItems(item, used, story));
+    usedItems.some(
+      used =>
+        !areDistinctItems(item, used, story) &&
+        (!introducesItem(term) || isBroadNoun(used)),
+    );
   const isRecipient =
     ['に', 'で'].includes(getParticle(term) ?? '') ||
     (term.amount.unit.symbol === '人' &&
