@@ -45,6 +45,12 @@ export const SOLVED_STORIES = [
   ['おりました as folding', 'E1', 'つるを 6わ おりました。あとから 3わ おりました。ぜんぶで なんわ おりましたか。', ['9']],
   ['a verb reversed by its auxiliary', 'E1', 'あめが 9こ あります。3こ かえして もらいました。なんこに なりましたか。', ['12']],
   ['a ladder', 'J3', '長さ13mのはしごを壁に立てかけると、下端は壁から5m離れた。上端の高さは何mですか。', ['12']],
+  ['a quotient of days rounded up', 'E3', '50ページの本を1日に8ページずつ読みます。何日で読めますか。', ['7']],
+  ['a gross weight', 'E3', '重さ200gの皿にぶどうをのせてはかったら、750gでした。ぶどうの重さは何gですか。', ['550']],
+  ['a rate in a relative clause', 'E2', 'くりが 8こ 入った ふくろが 3つと、ばらの くりが 5こ あります。くりは ぜんぶで 何こですか。', ['29']],
+  ['two daily durations', 'E3', '毎日、朝に10分、夜に15分音読をします。4日間では何分になりますか。', ['100']],
+  ['one item under two classifiers', 'E3', '牧場にやぎが14頭います。やぎが5匹生まれました。やぎは何頭になりましたか。', ['19']],
+  ['a comparison without its standard', 'E2', 'ゆうとさんは9さいです。弟は4さい年下です。弟は何さいですか。', ['5']],
 ] as const;
 
 /** Rows of [why no explanation may be given, grade, text]. */

@@ -216,7 +216,24 @@ export function assignFrames(siblings: Mention[], subjects: Token[]): void {
       [...new Set(tokens)].flatMap(token => readWord(token, mention, subjects));
     const last = siblings.at(-1)!;
     const taken = index > 0 ? listTrailingTokens(siblings[index - 1]) : [];
+    // In 「5分でぬいた水の量は」 the relative clause is a clause of its own.
+    const relative =
+      clause.sentence[clause.sentence.indexOf(clause.tokens[0]) - 1];
     const own = readWords([
+      ...(index === 0 &&
+      mention.amount.status === 'asked' &&
+      hasInflection(relative, 'plain') &&
+      clause.tokens[0].kind === 'noun' &&
+      !hasTag(
+        clause.tokens[0],
+        'later',
+        'further',
+        'initial',
+        'between',
+        'sequence',
+      )
+        ? [relative]
+        : []),
       ...lead.filter(
         token =>
           containsTag(lead, 'combine') ||

@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import {getValue} from '../../math/evaluatePolynomial';
 import {
   getUnit,
+  isCalendarUnit,
   NO_UNIT,
   PROPORTION_UNIT,
   type Unit,
@@ -177,7 +178,14 @@ export function refineAmount(
     isParticle(next, 'で') &&
     token.amount.status === 'given' &&
     containsLemma(tokens, 'えれべーたー');
-  if (isOrdinalName || isOneOfTwo || isTimeName || isFloorName) {
+  // 「1か月前の体重」
+  const isDateName =
+    token.amount.status === 'given' &&
+    isCalendarUnit(token.amount.unit) &&
+    hasLemma(next, '前') &&
+    isParticle(tokens[index + 2], 'の') &&
+    hasTag(tokens[index + 3], 'mass', 'length', 'count', 'money');
+  if (isOrdinalName || isOneOfTwo || isTimeName || isFloorName || isDateName) {
     return {
       ...token,
       kind: 'noun',

@@ -77,6 +77,17 @@ function applyAuxiliary(token: Token, index: number, tokens: Token[]): Token {
   if (hasLemma(token, '落ちる') && !hasInflection(token, 'progressive')) {
     return {...token, tags: ['take']};
   }
+  if (
+    hasLemma(token, '取る', '借りる') &&
+    hasInflection(token, 'passive') &&
+    hasInflection(token, 'past')
+  ) {
+    return {
+      ...token,
+      tags: ['consume'],
+      pastForm: token.pastForm?.replace(/っ?た$/, 'られた'),
+    };
+  }
   if (!hasTag(token, 'give', 'buy', 'acquire')) {
     return token;
   }
@@ -195,6 +206,12 @@ function unifyLemma(token: Token, index: number, tokens: Token[]): Token {
     tokens.some(({amount}) => amount?.unit.dimension === 'volume')
   ) {
     return {...token, lemma: '量', tags: ['amount']};
+  }
+  if (
+    token.surface === '年' &&
+    tokens.some(({amount}) => amount?.unit.dimension === 'age')
+  ) {
+    return {...token, lemma: '年齢', tags: ['age']};
   }
   if (token.lemma === '前' && previous?.kind === 'verb') {
     return {...token, tags: ['initial']};

@@ -29,6 +29,7 @@ const COSTS = {
 /** とれる is a verb of its own, and 「で終わる」 is not 出終わる. */
 const INFLECTION_COSTS: Partial<Record<Inflection, number>> = {
   potential: 1,
+  passive: 1,
   request: 2,
   finishing: 7,
   starting: 7,
@@ -36,7 +37,7 @@ const INFLECTION_COSTS: Partial<Record<Inflection, number>> = {
 const MAX_UNKNOWN_KANA_LENGTH = 8;
 const KANA_PATTERN = /^[ぁ-んー]+$/;
 
-const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|(?<=年|ねん)\d(?:組|くみ)|1(?:組|くみ)(?=.*2(?:組|くみ))|(?<=1(?:組|くみ).*)2(?:組|くみ)|(?<=1(?:組|くみ).*2(?:組|くみ).*)1(?:組|くみ)|(?<=2(?:組|くみ).*)[34](?:組|くみ)|\dねん(?=\dくみ)|1(?:ぱん|班)(?=[はがとの].*2(?:はん|班)[はがとの])|(?<=1(?:ぱん|班)[はがとの].*)[23](?:はん|ぱん|班)(?=[はがとのよ])|^\d組(?=[のは])|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
+const NUMBERED_LABEL = String.raw`[\d一二三四五六]年生|\dねんせい|\d年(?=\d組|の|と|は)|(?<=年|ねん)\d(?:組|くみ)|1(?:組|くみ)(?=.*2(?:組|くみ))|(?<=1(?:組|くみ).*)2(?:組|くみ)|(?<=1(?:組|くみ).*2(?:組|くみ).*)1(?:組|くみ)|(?<=2(?:組|くみ).*)[34](?:組|くみ)|\dねん(?=\dくみ)|1(?:ぱん|班)(?=[はがとの].*2(?:はん|班)[はがとの])|(?<=1(?:ぱん|班)[はがとの].*)[23](?:はん|ぱん|班)(?=[はがとのよ])|^\d組(?=[のは])|^\d(?:組|くみ)(?=には)(?!.*(?:組|くみ))|\d{1,2}(?:月|がつ)(?:\d{1,2}日)?|\d{4}年|第\d+[一-鿿]?|\d+(?:号車?|学期|丁目|番(?![目め]))|\d+(?:回|かい|日|にち|人|つ|個|本|枚|冊|週|試合|ラウンド|ゲーム|時間|だん|段)[目め]`;
 const EQUATION = String.raw`\([-+\d.tx]+\^2[-+\d.tx]*\)m|[a-z]=(?:[-+\da-z.^()]|\\frac\{[\da-z]+\}\{[\da-z]+\})+`;
 
 // prettier-ignore
@@ -295,7 +296,10 @@ function getConnectionCost(
     if (needsAmount && previous?.kind !== 'amount') {
       return COSTS.unknownCharacter;
     }
-    return (startsPhrase && !needsAmount) || isStacked
+    // Typeset mathematics leaves a space in 「和は 11 で、」.
+    const mayFollowSpace =
+      needsAmount || (previous?.kind === 'amount' && token.lemma === 'で');
+    return (startsPhrase && !mayFollowSpace) || isStacked
       ? COSTS.unlikelyNeighbour
       : Number(previous?.surface === 'の');
   }

@@ -150,6 +150,7 @@ function isSharedOut([whole, ...parts]: Term[]): boolean {
     new Set(parts.map(part => listLemmas(part.descriptors)[0])).size ===
       parts.length &&
     whole.quantity.value !== undefined &&
+    !hasRole(whole, 'moved', 'loss', 'activity') &&
     !parts.some(part => hasRole(part, 'subset'))
   );
 }

@@ -74,7 +74,7 @@ function relatePartition(
     whole !== findGrossWeight([...parts, whole]) &&
     !parts.some(part => part.isDerived && !hasRole(part, 'subset')) &&
     !findRoute(rest).every(Boolean) &&
-    parts.some(part => part.quantity.value)
+    parts.some(part => part.quantity.value ?? part.whole)
   ) {
     checkRest(
       {...rest, isUnmarked: true},

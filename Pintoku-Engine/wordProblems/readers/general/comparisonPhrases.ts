@@ -18,9 +18,11 @@ import {
   findPreviousClause,
   getDimension,
   hasMarker,
+  isGiven,
   listTokensBefore,
 } from '../mentions';
 import {contrastsWith, findPrecedingTerm, listKeywords} from './findTerm';
+import {findConflict, getStatedFrame} from './frames';
 import {hasRole, type Term} from './terms';
 
 /** Returns 1 for 多い, 増える or 増し, -1 for their opposites, and 0 for any other amount. */
@@ -69,16 +71,42 @@ export function findStandardPhrase(
     return readComparedPhrase(tokens, index);
   }
   if (hasLemma(previous?.predicate, 'くらべる')) {
-    return listMarkedPhrases(previous!.tokens, 'に', 'と').at(-1);
+    return listMarkedPhrases(previous!.tokens, 'に', 'と').findLast(
+      phrase => !phrase.includes(previous!.predicate!),
+    );
   }
   return containsLemma(previous?.tokens.slice(-2) ?? [], 'より')
     ? [previous!.predicate!]
     : undefined;
 }
 
+/** In 「兄は8さいです。妹は3さい年下です」 the standard is the one earlier amount. */
+function omitsStandard(mention: Mention, {mentions}: Story): boolean {
+  return (
+    mentions.length === 3 &&
+    mentions[1].token === mention.token &&
+    isGiven(mention) &&
+    findComparative(mention) !== undefined &&
+    !hasTag(mention.verb, 'become', 'do') &&
+    findConflict(getStatedFrame(mention.frame), mentions[0].frame, [
+      'party',
+      'quality',
+      'item',
+      'time',
+    ]) !== undefined &&
+    !findConflict(mention.frame, mentions[2].frame, [
+      'party',
+      'quality',
+      'item',
+      'time',
+    ])
+  );
+}
+
 export function isComparison(mention: Mention, story: Story): boolean {
   return (
     getDimension(mention) === 'proportion' ||
+    (getDirection(mention) !== 0 && omitsStandard(mention, story)) ||
     (getDirection(mention) !== 0 &&
       (findStandardPhrase(mention, story) !== undefined ||
         (containsLemma(mention.before, 'ほう') &&

@@ -185,15 +185,19 @@ export function findDenominator(
   if (hasTag(mention.after[0], 'holding')) {
     return {noun: mention.modified.findLast(isEntity)};
   }
-  // 「25Lの水を4L入るバケツで」
+  // 「10個入った袋が4つ」 and 「25Lの水を4L入るバケツで」
   const vessel = mention.clause.head.at(-1);
+  const next = mentions[mentions.indexOf(mention) + 1];
   const previous = mentions[mentions.indexOf(mention) - 1];
   if (
     hasLemma(mention.after[0], '入る') &&
-    !hasInflection(mention.after[0], 'past', 'progressive') &&
     hasTag(vessel, 'container') &&
-    previous?.clause === mention.clause &&
-    getDimension(previous) === getDimension(mention)
+    ((next?.item === vessel &&
+      next.clause !== mention.clause &&
+      !hasValue(next, 1)) ||
+      (!hasInflection(mention.after[0], 'past', 'progressive') &&
+        previous?.clause === mention.clause &&
+        getDimension(previous) === getDimension(mention)))
   ) {
     return {noun: vessel};
   }

@@ -278,7 +278,8 @@ function getVerbRole(mention: Mention, story: Story): Role {
           token =>
             isEntity(token) && !hasTag(token, 'time', 'person', 'container'),
         ) &&
-        !containsLemma(other.before, 'は', 'が'),
+        (!containsLemma(other.before, 'は', 'が') ||
+          !containsLemma(mention.before, 'は', 'が')),
     );
   if (
     isActedOnInPart ||

@@ -8,7 +8,7 @@ import {
   isParticle,
 } from '../../parsing/tokens';
 import type {Slot} from '../../parsing/types';
-import {findAttribute} from '../mentions';
+import {findAttribute, isNegated} from '../mentions';
 import {getStatedFrame, listWords} from './frames';
 import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
@@ -128,6 +128,7 @@ function findSignByDirection(
     return -1;
   }
   return isTo &&
+    !hasLemma(term.verb, '移す') &&
     (hasTag(term.verb, 'put', 'add', 'receive') ||
       hasLemma(term.verb, '運ぶ', '行く') ||
       (hasTag(term.verb, 'give') && !isOwnAct && !isMoney(term.kind)))
@@ -253,7 +254,15 @@ export function getSign(term: Term, timeline: Timeline): number {
     containsTag([...actors, ...parties], 'everyone', 'pronoun');
   if (hasRole(term, 'subset')) {
     checkHolder(term, ledger, timeline);
-    return hasRole(closer, 'remainder', 'shortage') || !isState(term) ? -1 : 0;
+    const isRemoved = hasRole(closer, 'remainder', 'shortage');
+    requireThat(
+      isRemoved ||
+        isState(term) ||
+        isNegated(term) ||
+        (!isOwnAct && findSignByDirection(term, ledger, false) === -1),
+      `"${term.verb?.surface}" may not remove "${term.token.surface}"`,
+    );
+    return isRemoved || !isState(term) ? -1 : 0;
   }
   const isOpening =
     term.clause === terms[0].clause &&

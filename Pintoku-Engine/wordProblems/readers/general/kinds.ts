@@ -105,6 +105,9 @@ function getKind(mention: Mention, mentions: Mention[], rates: Rate[]): string {
         denominator.unit?.dimension === getNounKind(noun) ||
         (denominator.noun?.lemma === noun.lemma &&
           (numerator.amount.unit.dimension !== dimension ||
+            (!numerator.isItemElided &&
+              numerator.item &&
+              numerator.item.lemma !== noun.lemma) ||
             (isGeneric(amount.unit) && !hasOwnCounter))),
     );
   if (isGroupNoun) {

@@ -59,6 +59,11 @@ function differsInKind(left: Mention, right: Mention): boolean {
         ['time', 'months'].includes(leftUnit.dimension)
     : leftUnit.isCounter &&
         (['に', 'あたり', 'につき'].includes(getParticle(left) ?? '') ||
+          (getParticle(left) === 'から' &&
+            left.modified.length > 0 &&
+            !right.isItemElided &&
+            right.item !== undefined &&
+            right.item.lemma !== left.item?.lemma) ||
           (getParticle(left) === 'は' &&
             leftUnit.spelling !== rightUnit.spelling &&
             hasTag(left.modified.at(-1), 'container')));

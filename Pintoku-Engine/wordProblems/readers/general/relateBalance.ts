@@ -104,10 +104,18 @@ function checkCloserEvent(closer: Term, added: Term[], removed: Term[]): void {
       added
         .slice(1)
         .some(term => isChange(term) && isSameEvent(event, term.verb)) &&
-      !isSameEvent(event, added[0].verb),
+      (!isSameEvent(event, added[0].verb) ||
+        (isState(added[0]) && event.lemma !== added[0].verb?.lemma)),
   );
   requireThat(
-    !closer.isDerived || !askedEvent,
+    !askedEvent ||
+      !(
+        closer.isDerived ||
+        (isQuestion(closer) &&
+          askedEvent !== closer.clause.predicate &&
+          hasInflection(askedEvent, 'past') &&
+          !hasMarker(closer, 'later', 'further'))
+      ),
     `the question is about "${askedEvent?.surface}", not the balance`,
   );
   const removal = listWords(closer.frame, 'event').find(

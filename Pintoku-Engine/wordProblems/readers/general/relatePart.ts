@@ -1,9 +1,15 @@
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import {hasTag, listLemmas, listMarkedPhrases} from '../../parsing/tokens';
+import {
+  hasTag,
+  isPerson,
+  listLemmas,
+  listMarkedPhrases,
+} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {
   getDimension,
+  getParticle,
   hasMarker,
   isAsked,
   isGiven,
@@ -20,15 +26,16 @@ import {
 import {getRole} from './getRole';
 import {checkSameQuantity} from './proof/checkSameQuantity';
 import {relateProportion} from './relateProportion';
-import {hasRole, isQuestion, type Term} from './terms';
-import {areComplements} from './wordRelations';
+import {hasRole, isQuestion, isState, type Term} from './terms';
+import {areComplements, isSameEvent} from './wordRelations';
 
 /** True for a proportion that is followed by what its part is or does. */
 export function describesPart(mention: Mention): boolean {
   return (
     !isAsked(mention) &&
     mention.amount.unit.symbol !== '倍' &&
-    mention.modified.length === 0 &&
+    (mention.modified.length === 0 ||
+      (isPerson(mention.modified.at(-1)) && getParticle(mention) === 'が')) &&
     listKeywords(mention.after).length > 0 &&
     !hasTag(mention.verb, 'hold')
   );
@@ -69,7 +76,14 @@ function findWhole(
   return (
     named ??
     candidates.find(
-      other => hasRole(other, 'stock', 'total', 'gain') && !other.isDerived,
+      other =>
+        hasRole(other, 'stock', 'total', 'gain') &&
+        !other.isDerived &&
+        !(
+          isQuestion(other) &&
+          !isState(other) &&
+          isSameEvent(other.verb, mention.verb)
+        ),
     ) ??
     (isImplied
       ? insertImpliedBase(terms, mention, 'はじめ', {role: 'stock'})

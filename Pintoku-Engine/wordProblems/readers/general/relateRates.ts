@@ -9,6 +9,7 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  isPerson,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
@@ -34,6 +35,7 @@ import {
   actsOnRemainder,
   hasRole,
   isCloser,
+  isMoney,
   isQuestion,
   type Role,
   type Term,
@@ -70,6 +72,14 @@ function getCountRole(
   if (account.filter(other => hasRole(other, 'goal')).length === 1) {
     return 'remainder';
   }
+  requireThat(
+    !isMoney(term.kind) ||
+      !(
+        account.some(other => hasTag(other.verb, 'exist', 'hold')) &&
+        account.some(other => hasTag(other.verb, 'buy'))
+      ),
+    'the price may be of what is bought or of all',
+  );
   const removals = account.filter(other => hasRole(other, 'loss', 'subset'));
   if (removals.length === 0 || removals.length === account.length) {
     return asksRest && containsTag(tokens, 'remainder', 'remain', 'further')
@@ -255,7 +265,11 @@ export function relateRates(
     !listMentions(builder.story, 'proportion').some(
       ({clause}) => clause === rates[0].term.clause,
     ) &&
-    (rates.every(rate => rate.denominator.unit?.symbol !== '人') ||
+    (rates.every(
+      ({denominator}) =>
+        !isPerson(denominator.noun) ||
+        denominator.noun!.lemma === rates[0].denominator.noun?.lemma,
+    ) ||
       new Set(rates.map(rate => rate.unitMention)).size === 1) &&
     rates.every(
       ({term}) =>

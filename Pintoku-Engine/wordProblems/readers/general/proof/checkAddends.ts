@@ -176,6 +176,11 @@ export function checkAddends(closer: Term, terms: Term[], story: Story): void {
     !terms.slice(1).some(isValueAtAnotherTime),
     'an earlier or later value is added to another',
   );
+  requireThat(
+    closer.kind !== 'temperature' &&
+      (closer.kind !== 'angle' || story.text.includes('角')),
+    'temperatures do not add up',
+  );
   const isAnotherAmount =
     hasMarker(closer, 'other') ||
     (closer.isUnmarked &&

@@ -55,7 +55,7 @@ export function checkChangeForm(term: Term): void {
       !hasLemma(verb, '増える')) ||
     ((hasTag(verb, 'give', 'divide', 'buy') ||
       hasLemma(verb, 'もらう', '借りる', '摘む', '収穫する')) &&
-      !hasTag(verb, 'sell') &&
+      !hasTag(verb, 'sell', 'consume') &&
       hasInflection(verb, 'passive') &&
       (isGiven(term) || hasInflection(verb, 'past'))) ||
     (hasLemma(verb, '上がる') &&

@@ -76,7 +76,6 @@ export function checkCloserWords(
         (!isAsked(closer) || (slot !== 'quality' && !hasTag(token, 'name'))));
     requireThat(
       (slot === 'time' && isGiven(closer) && hasRole(closer, 'final')) ||
-        closer.amount.value?.isZero ||
         (isHarmless &&
           !listWords(termFrame, slot).some(other => arePeers(word, other))),
       `no operand has the ${slot} "${token.surface}"`,
@@ -144,18 +143,28 @@ export function checkRest(
   const isDeclared = distinctFrame.some(({token}) =>
     listRestWords(story).some(word => coversWord(token, word)),
   );
-  const isListed = [rest, ...parts].every(term =>
-    parts.every(
-      part =>
-        part === term ||
-        listWords(subtractFrame(term.frame, part.frame)).some(word =>
-          matchesFrame(word, wholeFrame),
-        ),
-    ),
-  );
+  const isListed =
+    !isNegated(rest) &&
+    [rest, ...parts].every(term =>
+      parts.every(
+        part =>
+          part === term ||
+          listWords(subtractFrame(term.frame, part.frame)).some(word =>
+            matchesFrame(word, wholeFrame),
+          ),
+      ),
+    );
   const isOnlyOther =
     parts.length === 1 &&
     isMinimalStory(story) &&
+    !distinctFrame.some(({token}) =>
+      parts[0].clause.sentence.some(
+        word =>
+          word.offset > parts[0].token.offset &&
+          word.offset < token.offset &&
+          word.lemma === token.lemma,
+      ),
+    ) &&
     (distinctFrame.length > 0 ||
       areContrasted(parts[0], rest) ||
       hasMarker(rest, 'other'));

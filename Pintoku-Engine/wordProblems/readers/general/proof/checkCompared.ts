@@ -3,6 +3,7 @@ import {isLightVerb} from '../../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
+  hasLemma,
   hasTag,
   joinSurfaces,
   listDescriptors,
@@ -55,7 +56,10 @@ function checkSide(
   story: Story,
 ): void {
   const words = listDescriptors(phrase).filter(
-    word => !hasTag(word, 'pronoun') && !containsLemma(otherPhrase, word.lemma),
+    word =>
+      !hasTag(word, 'pronoun') &&
+      !hasLemma(word, '人') &&
+      !containsLemma(otherPhrase, word.lemma),
   );
   const matchCount = words.filter(
     word =>
@@ -63,7 +67,10 @@ function checkSide(
       containsLemma(term.descriptors, word.lemma),
   ).length;
   const isNamed =
-    matchCount === words.length || (matchCount > 0 && !hasRole(term, 'total'));
+    matchCount === words.length ||
+    (matchCount > 0 &&
+      !hasRole(term, 'total') &&
+      !words.every(word => matchesFrame(word, other.frame)));
   const ownFrame = subtractFrame(getStatedFrame(term.frame), comparison.frame);
   const hasOtherName = ownFrame.some(
     ({slot, token}) =>
@@ -123,6 +130,9 @@ export function checkCompared(
   requireThat(
     !containsTag(standard[1], 'total') ||
       !(
+        (isQuestion(standard[0]) &&
+          !isState(standard[0]) &&
+          isSameEvent(standard[0].verb, comparison.verb)) ||
         findConflict(subject[0].frame, standard[0].frame, ['quality']) ||
         areComplements(
           listWords(subject[0].frame),

@@ -99,6 +99,34 @@ const OPERATORS: Record<string, Operator> = {
       hasTag(token, 'separate') && previous?.amount?.status === 'asked',
     isConsumed: (_, reading) => !hasMeaning(reading, 'combine', 'change'),
   },
+  gap: {
+    matches: ({token, previous}) =>
+      hasLemma(token, '離れる', '離す', 'はなす', '開ける', '空ける') &&
+      hasTag(previous, 'distributive'),
+    isConsumed: (_, {rates}) => rates.every(({kind}) => kind !== 'length'),
+  },
+  concurrency: {
+    matches: ({token, previous}) =>
+      hasLemma(token, 'とちゅう') ||
+      (hasTag(token, 'between') && hasLemma(previous, 'その')),
+    isConsumed: (_, {model}) =>
+      !model.relations.some(
+        ({meaning, result}) =>
+          meaning === 'combine' &&
+          result.unit.dimension === 'time' &&
+          model.relations.length === 1,
+      ),
+  },
+  restriction: {
+    matches: ({token, clause, previous}) =>
+      isParticle(token, 'だけ') && clause.isQuestion && isEntity(previous),
+    isConsumed: (_, {model}) =>
+      model.distractors.length > 0 ||
+      !model.relations.some(
+        ({meaning, result}) =>
+          meaning === 'combine' && result === model.targets[0]?.quantity,
+      ),
+  },
   comparative: {
     matches: ({token, previous, following}) =>
       (hasTag(token, 'more', 'less', 'earlier', 'slower') ||

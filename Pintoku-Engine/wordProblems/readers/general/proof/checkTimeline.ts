@@ -1,12 +1,19 @@
 import {requireThat} from '../../../model/ReadingFailure';
 import {
   containsLemma,
+  containsTag,
   hasInflection,
   hasLemma,
   hasTag,
 } from '../../../parsing/tokens';
 import type {Story, Token} from '../../../parsing/types';
-import {hasMarker, isGiven, isNegated, listLeadingTokens} from '../../mentions';
+import {
+  hasMarker,
+  isGiven,
+  isNegated,
+  listLeadingTokens,
+  listTokensBefore,
+} from '../../mentions';
 import {isAttested, listWords, matchesFrame} from '../frames';
 import {
   dependsOnQuestion,
@@ -51,6 +58,28 @@ function findTimeReference(term: Term, ...lemmas: string[]): Token | undefined {
   );
 }
 
+function precedesChanges(
+  asked: Term,
+  [firstChange, ...laterChanges]: Term[],
+  story: Story,
+): boolean {
+  const reference = findTimeReference(asked, '前');
+  const isLater =
+    hasMarker(asked, 'current') ||
+    containsTag(listTokensBefore(asked.sources[0]), 'later') ||
+    findTimeReference(asked, 'あと', '後') !== undefined ||
+    (laterChanges.some(({verb}) => isSameEvent(verb, reference)) &&
+      !isSameEvent(firstChange.verb, reference));
+  // 「いくら受け取りましたか」 asks about an event that the story lacks.
+  const isNewEvent =
+    isMoney(asked.kind) &&
+    isChange(asked) &&
+    !isState(asked) &&
+    !hasMarker(asked, 'initial', 'total') &&
+    !isAttested(asked.verb!, asked.clause, story);
+  return !isLater && !isNewEvent;
+}
+
 /** The opening amount is from before every change. */
 function checkStart(
   [first, ...others]: Term[],
@@ -62,25 +91,12 @@ function checkStart(
       isChange(term) &&
       (term !== first || (hasRole(term, 'loss') && !term.isDerived)),
   );
-  const reference = findTimeReference(first, '前');
+  const asked = [first, ...others].find(
+    term => isQuestion(term) && (term === first || hasRole(term, 'stock')),
+  );
   requireThat(
-    !isQuestion(first) ||
-      changes.length === 0 ||
-      (!hasMarker(first, 'current') &&
-        (isState(first) ||
-          isAttested(first.verb!, first.clause, story) ||
-          hasMarker(first, 'initial', 'total') ||
-          !isMoney(first.kind) ||
-          hasRole(first, 'stock')) &&
-        !findTimeReference(first, 'あと', '後') &&
-        !changes
-          .slice(1)
-          .some(
-            ({verb}) =>
-              isSameEvent(verb, reference) &&
-              !isSameEvent(changes[0].verb, reference),
-          )),
-    `"${first.token.surface}" is not from before every change`,
+    !asked || changes.length === 0 || precedesChanges(asked, changes, story),
+    `"${asked?.token.surface}" is not from before every change`,
   );
   const late = [first, ...others].find(
     term =>
