@@ -2,12 +2,37 @@ import {isJuniorHigh, type Grade} from '@pintoku/common';
 import type {UnitSummary} from '../curriculum/unit';
 import type {Problem} from '../problem/types';
 import {formatValue} from '../rules/wording/answers';
+import {
+  estimateNarrationSeconds,
+  MAX_NARRATION_SECONDS,
+} from '../verification/textLength';
 import type {
+  Answer,
   Explanation,
   ExplanationDraft,
   ExplanationSlide,
   Mistake,
 } from './types';
+
+const MAX_SPOKEN_VALUE_COUNT = 6;
+
+/** Opens `narration` with the answer when it omits a value and there is time to say it. */
+function announceAnswer(
+  narration: string,
+  {text, values, choices}: Answer,
+  grade: Grade,
+): string {
+  const announced = `答えは${text}。${narration}`;
+  const isNeeded =
+    !choices &&
+    !/^(?:答え|解)は/.test(narration) &&
+    values.length <= MAX_SPOKEN_VALUE_COUNT &&
+    !values.every(value => narration.includes(value));
+  return isNeeded &&
+    estimateNarrationSeconds(announced, grade) <= MAX_NARRATION_SECONDS
+    ? announced
+    : narration;
+}
 
 function buildAnswerSlide(
   {answer, conclusion}: ExplanationDraft,
@@ -31,7 +56,7 @@ function buildAnswerSlide(
     stepType: 'answer',
     title: answerLabel,
     body: [...resultLines, `${checkLabel}：${check}`, takeaway].join('\n'),
-    narration,
+    narration: announceAnswer(narration, answer, grade),
     figure,
   };
 }

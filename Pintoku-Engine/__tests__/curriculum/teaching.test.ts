@@ -1,5 +1,7 @@
-import {stripDecorations} from '@pintoku/common';
+import {listFigureText, stripDecorations} from '@pintoku/common';
 import {listWorkingLines} from '../../explanation/listWorkingLines';
+import {WORD_PROBLEM_UNITS} from '../../wordProblems';
+import {CURRICULUM_UNITS} from '../..';
 import {getExplanation} from '../support/unitAssertions';
 
 function getBodyText(text, grade) {
@@ -91,3 +93,52 @@ it.each([
     );
   },
 );
+
+function getLastStepText({slides}) {
+  const {title, body, narration, figure} = slides.at(-2);
+  return stripDecorations(
+    [title, body, narration, ...(figure ? listFigureText(figure) : [])].join(
+      '\n',
+    ),
+  );
+}
+
+// prettier-ignore
+it.each([
+  ['J3', '2x^2+5x-1=0', '\\sqrt{33}'],
+  ['J3', '(x+3)^2=11', '-3±'],
+  ['E2', '9×□=9×5+9', '6'],
+  ['E2', '1L=□mL', '1000'],
+  ['E3', '63万-28万=□万', '35'],
+  ['E4', '$3=\\frac{□}{4}$', '12'],
+  ['E4', '2707÷3の商とあまりを求めましょう。', '9\n0\n2'],
+  ['E4', '一の位を四捨五入して250になる数のはんいを、以上、未満を使って表しましょう。', '245'],
+  ['E5', '1から60までの整数の中に、4の倍数は何個ありますか。', '15'],
+  ['E5', '六角柱の側面はいくつありますか。', '6'],
+])('omits the blank value from the last step of %s %s', (grade, text, valueText) => {
+  expect(getLastStepText(getExplanation(text, grade))).not.toContain(valueText);
+});
+
+it('omits every blank value that is an expression from the last step of each example', () => {
+  const leaks = CURRICULUM_UNITS.filter(
+    unit => !WORD_PROBLEM_UNITS.includes(unit),
+  ).flatMap(({examples, grade}) =>
+    examples.filter(text => {
+      const explanation = getExplanation(text, grade);
+      const [value = '', ...otherValues] = explanation.blank.values;
+      return (
+        otherValues.length === 0 &&
+        /\\|.[-+]/.test(value) &&
+        getLastStepText(explanation).includes(`=${value}$`)
+      );
+    }),
+  );
+  expect(leaks).toEqual([]);
+});
+
+it('announces the answer when the closing narration omits it', () => {
+  expect(
+    getExplanation('絶対値が3以下の整数は何個ありますか。', 'J1').slides.at(-1)
+      .narration,
+  ).toMatch(/^答えは7個。/);
+});

@@ -72,8 +72,7 @@ export const addition = defineUnit({
         {
           title: 'あわせる',
           body: `「＋」は あわせる しるしだから、1つの はこに いれて かぞえよう。\n$${left}+${right}=□$`,
-          narration:
-            '同じ箱に入れたよ。箱は、上の段がいっぱいで5個。全部でいくつあるかな。',
+          narration: `同じ箱に入れたよ。${left + right > 5 ? '上の段は、いっぱいで5個だね。' : '1つずつ指でおさえてみよう。'}全部でいくつあるかな。`,
           reason: `${left}こと ${right}こを いっしょに した ぜんぶの かずが、たしざんの こたえだからだよ。`,
           figure: joined,
         },

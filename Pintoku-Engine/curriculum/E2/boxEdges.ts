@@ -77,7 +77,7 @@ export const boxEdges = defineUnit({
       conclusion: {
         check: `ほかの へんと あわせて $${count}+${12 - count}=12$`,
         takeaway: 'はこの 形には、同じ むきの へんが 4つずつ あるよ。',
-        narration: `答えは${count}。辺は全部で12あるよ。`,
+        narration: `答えは${count}本。箱の形の辺は、全部で12本あるよ。`,
         figure,
       },
       mistakes: [

@@ -90,7 +90,7 @@ function describeDistribution(equation: LawEquation): LawWording {
     grade: isSmall ? 'E2' : 'E4',
     question: `どちらも ${unit}の いくつ分かを 表す 式だね。\n$${formatLatex(equation.known)}$は、${unit}の いくつ分かな。`,
     explanation: `${unit}の ${total}こ分は、${first}こ分${isAddition ? `と ${second}こ分を あわせた` : `から ${second}こ分を とった`} 大きさだよ。`,
-    conclusion: `どちらの 式も ${unit}の ${total}こ分に なるように しよう。`,
+    conclusion: `左も 右も、${unit}の 同じ こ数分に なるように しよう。`,
     takeaway: '分けて かけても 答えは 同じ。',
     example:
       '2こ入りの ふくろが 3つ あるよ。2ふくろと 1ふくろに 分けて 数えても、ぜんぶの 数は 同じだね。',
@@ -222,7 +222,7 @@ export const calculationLaws = defineUnit({
             narration:
               '左と右が同じ大きさになるように、四角に入る数を考えよう。',
             reason: `「＝」は、$${formatLatex(known)}$と 同じ 大きさだと いう しるしだからだよ。`,
-            figure: wording.figure,
+            figure: law === 'distribution' ? comparison : wording.figure,
           },
         ],
         answer,

@@ -109,7 +109,7 @@ export const countingUnits = defineUnit({
                 {
                   title: '位が 上がる',
                   body: `10こ あつまる ごとに 位が 1つ 上がるよ。\n${unit}が ${bundleCount}こで ${bundle}だね。`,
-                  narration: `だから、${place}より左の位も、${unit}の集まりとして数えられるんだ。`,
+                  narration: `${place}より左の位も、くずせば${unit}の集まりとして数えられるんだ。`,
                   reason: `${bundle}を くずすと、${unit}が ${bundleCount}こに なるからだよ。`,
                   figure: buildArrowFigure(unit, `${bundleCount}こ`, bundle),
                 },

@@ -106,6 +106,9 @@ export const shapeFacts = defineUnit({
     const counts = drawings.map(drawing => drawing.length);
     const answer = buildListAnswer(counts);
     const hasDiagonals = parts.includes('対角線');
+    const result = parts
+      .map((part, index) => formatPartCount(part, counts[index]))
+      .join('、');
     return spellDraftForGrade(hasDiagonals || sideCount > 4 ? 'E4' : 'E2', {
       topic: `${shape}の ${parts.join('と ')}`,
       hints: [
@@ -141,14 +144,12 @@ export const shapeFacts = defineUnit({
       answer,
       blank: buildAnswer(counts.at(-1)!),
       conclusion: {
-        result: parts
-          .map((part, index) => formatPartCount(part, counts[index]))
-          .join('、'),
+        result,
         check: hasDiagonals
           ? '図の 線を 1本ずつ 数えても 同じ'
           : 'ぎゃく回りに 数えても 同じ',
         takeaway: '図を かいて、しるしを つけて 数えよう。',
-        narration: `答えは${answer.text}。向きや大きさが変わっても、${shape}ならいつも同じだよ。`,
+        narration: `${result}だよ。向きや大きさが変わっても、${shape}ならいつも同じだよ。`,
       },
       mistakes: [
         {

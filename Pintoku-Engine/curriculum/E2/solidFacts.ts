@@ -76,6 +76,9 @@ export const solidFacts = defineUnit({
     );
     const counts = termLists.map(getSum);
     const answer = buildListAnswer(counts);
+    const result = parts
+      .map((part, index) => formatPartCount(part, counts[index]))
+      .join('、');
     return spellDraftForGrade(
       shape.endsWith('形') ? 'E2' : shape.endsWith('体') ? 'E4' : 'E5',
       {
@@ -104,7 +107,10 @@ export const solidFacts = defineUnit({
           return {
             title: `${parts[index]}を 数える`,
             body: `${parts[index]}は、${places.join('、')} あるよ。\n${termLists[index].length > 1 ? `$${termLists[index].join('+')}=${count}$` : `ぜんぶで ${count}`}`,
-            narration: `上と下は、同じ形だね。その形の辺は${sideCount}本だよ。`,
+            narration:
+              termLists[index].length > 1
+                ? `上と下は、同じ形だね。その形の辺は${sideCount}本だよ。`
+                : '図を指でおさえながら、向こう側まで数えてみよう。',
             reason: `上と 下の 同じ 形を、${sideCount}本の たての 辺で つないだ 形だからだよ。`,
             figure: buildPrismFigure(sideCount, fact),
           };
@@ -112,12 +118,10 @@ export const solidFacts = defineUnit({
         answer,
         blank: buildAnswer(counts.at(-1)!),
         conclusion: {
-          result: parts
-            .map((part, index) => formatPartCount(part, counts[index]))
-            .join('、'),
+          result,
           check: '図に しるしを つけて 数える',
           takeaway: '上、下、まわりに 分けて 数えよう。',
-          narration: `答えは${answer.text}。見えない所も、忘れずに数えられたね。`,
+          narration: `${result}だよ。見えない所も、忘れずに数えられたね。`,
         },
         mistakes: [
           {

@@ -113,10 +113,16 @@ function buildConversionSteps(
     ),
   };
   if (known.value.equals(larger.size)) {
+    const relation = explainUnitRelation(larger, smaller);
+    const statesFactor = relation.includes(
+      ` ${larger.size.div(smaller.size)}こ`,
+    );
+    const [one, whole] = [smaller, larger].map(unit => `1${formatUnit(unit)}`);
     return [
       {
         ...relationStep,
-        body: `${explainUnitRelation(larger, smaller)}\n${statement}`,
+        body: `${statesFactor ? `${one}を いくつ あつめると ${whole}に なる きまりだったかな。` : relation}\n${statement}`,
+        narration: `${describeUnit(larger, smaller)}、${describeUnit(smaller, larger)}だよ。大きさをくらべながら、思い出してみよう。`,
         figure,
       },
     ];

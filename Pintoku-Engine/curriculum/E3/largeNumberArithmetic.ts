@@ -17,6 +17,7 @@ import {
   NUMBER,
   parseNumber,
 } from '../../rules/shortQuestions/ShortQuestionReader';
+import {buildAnswer} from '../../rules/wording/answers';
 import {formatPlaceUnit} from '../../rules/wording/places';
 import {defineUnit} from '../unit';
 
@@ -115,10 +116,18 @@ export const largeNumberArithmetic = defineUnit({
     const answerValue = result.div(
       answerUnit ? parseNumber(answerUnit).value : 1,
     );
+    const asksCount = Boolean(answerUnit) && answerValue.equals(count);
     const unitNote =
       !isSum && views.length === 2
         ? `${views[0][1]}${operator}${views[1][1]}は${resultUnit}だから、`
         : '';
+    const countingStep = {
+      title: 'こ数を計算する',
+      body: `${views[0][1]}をもとにすると、小さい数の計算になるよ。\n$${formatOperation(core)}=${asksCount ? '□' : count}$`,
+      narration: `万や億は後でつけることにして、$${formatOperation(core)}$を計算しよう。`,
+      reason: `10や100のまとまりで計算したのと同じで、${views[0][1]}のまとまりの数を計算しているんだ。`,
+      figure: buildOperationFigure(core, !asksCount),
+    };
     return {
       grade: left.gt(1e8) || result.gt(1e8) ? 'E4' : 'E3',
       hints: [
@@ -134,26 +143,23 @@ export const largeNumberArithmetic = defineUnit({
           narration: '個数だけを見れば、もう知っている計算になるよ。',
         },
       ],
-      steps: [
-        {
-          title: 'こ数を計算する',
-          body: `${views[0][1]}をもとにすると、小さい数の計算になるよ。\n$${formatOperation(core)}=${count}$`,
-          narration: `万や億は後でつけることにして、$${formatOperation(core)}$を計算しよう。`,
-          reason: `10や100のまとまりで計算したのと同じで、${views[0][1]}のまとまりの数を計算しているんだ。`,
-          figure: buildOperationFigure(core, true),
-        },
-        {
-          title: 'もとの大きさにもどす',
-          body: `${unitNote}${count}は${resultUnit}のこ数だね。\n${resultUnit}が${count}こで□${answerUnit ?? ''}`,
-          narration: `${resultUnit}が${count}個集まると、いくつかな。`,
-          reason: `${count}のままだと、1が${count}こという意味になってしまうからだよ。`,
-          figure: buildArrowFigure(resultUnit, `${count}こ`, '□'),
-        },
-      ],
+      steps: asksCount
+        ? [countingStep]
+        : [
+            countingStep,
+            {
+              title: 'もとの大きさにもどす',
+              body: `${unitNote}${count}は${resultUnit}のこ数だね。\n${resultUnit}が${count}こで□${answerUnit ?? ''}`,
+              narration: `${resultUnit}が${count}個集まると、いくつかな。`,
+              reason: `${count}のままだと、1が${count}こという意味になってしまうからだよ。`,
+              figure: buildArrowFigure(resultUnit, `${count}こ`, '□'),
+            },
+          ],
       answer: {
         text: answerUnit ? `${answerValue}${answerUnit}` : resultText,
         values: [`${answerValue}`],
       },
+      blank: asksCount ? buildAnswer(count) : undefined,
       hintValues: [formatOperation(core)],
       conclusion: {
         check: formatInverseCheck(core, count),

@@ -128,7 +128,7 @@ export const radiusAndDiameter = defineUnit({
       conclusion: {
         check: formatInverseCheck(operation, result.latex),
         takeaway: '直径の長さは、半径の2倍だよ。',
-        narration: `答えは${answer.text}。半径は、直径の半分と覚えよう。`,
+        narration: `答えは${answer.text}。${isRadiusGiven ? '半径を2本まっすぐにつなぐと、直径になるね' : '直径を中心で半分に分けると、半径になるね'}。`,
       },
       mistakes: [
         {

@@ -72,7 +72,7 @@ export const decimalMultiplication = defineUnit({
           title: '積は何倍になる？',
           body: `${scalings}すると、$${wholeProduct}$になるね。\n積は、もとの何倍になるかな。`,
           narration:
-            'かける数やかけられる数を大きくすると、積も同じだけ大きくなるよ。後で戻せるように、覚えておこう。',
+            'かける数やかけられる数を10倍すると、積も10倍になるよ。後で戻せるように、覚えておこう。',
           figure: buildArrowFigure(
             `$${left}×${right}$`,
             '?倍',

@@ -51,20 +51,9 @@ export const longDivision = defineUnit({
   buildExplanation(trace) {
     const {dividend, divisor, quotient, remainder} = trace;
     const isExact = remainder.equals(0);
-    const remainderStep = {
-      title: '商とあまりを読む',
-      body: `もうおろす数がないね。いちばん下の数は${divisor}より小さくて分けられないから、あまりだよ。\n${formatDivision(dividend, divisor, '□', '□')}`,
-      narration:
-        '商は筆算のいちばん上、あまりはいちばん下に出ているよ。読み取ってみよう。',
-      reason: `一の位まで分け終わったからだよ。あまりが${divisor}より小さければ、それ以上は配れないね。`,
-      figure: buildDivisionFigure(trace),
-    };
     return {
       hints: buildDivisionHints(trace),
-      steps: [
-        ...buildDivisionSteps(trace, isExact),
-        ...(isExact ? [] : [remainderStep]),
-      ],
+      steps: buildDivisionSteps(trace, true),
       answer: buildQuotientAnswer(quotient, remainder),
       hintValues: listDivisionHintValues(trace),
       conclusion: {

@@ -78,7 +78,9 @@ export const mixedNumbers = defineUnit({
     const bars = buildFractionBars([
       toMixed ? convertToImproper(mixed) : mixed,
     ]);
-    const counting = `$${denominator}×${whole}${numerator ? `+${numerator}` : ''}=${count}$`;
+    const formatCounting = (total: number | string) =>
+      `$${denominator}×${whole}${numerator ? `+${numerator}` : ''}=${total}$`;
+    const asksCount = !toMixed && answer.text === `${count}`;
     const grouping = formatDivision(count, denominator, whole, numerator);
     const wrongResult = toMixed
       ? {whole: numerator, numerator: whole, denominator}
@@ -104,8 +106,8 @@ export const mixedNumbers = defineUnit({
           title: toMixed ? `${denominator}こずつまとめる` : `${unit}で数える`,
           body: toMixed
             ? `${denominator}こずつに分けるから、わり算だよ。\n${grouping}`
-            : `${denominator}このまとまりが${whole}つあるから、かけ算だよ。\n${counting}`,
-          narration: `1のまとまりが${whole}個${numerator ? `と、はしたが${numerator}個` : ''}で、全部で${count}個だね。`,
+            : `${denominator}このまとまりが${whole}つあるから、かけ算だよ。\n${formatCounting(asksCount ? '□' : count)}`,
+          narration: `1のまとまりが${whole}個${numerator ? `と、はしたが${numerator}個` : ''}で、全部で${asksCount ? '何個になるかな' : `${count}個だね`}。`,
           reason: `$\\frac{${denominator}}{${denominator}}=1$だから、${unit}が${denominator}こと整数の1は、とりかえられるんだ。`,
           figure: bars,
         },
@@ -116,11 +118,11 @@ export const mixedNumbers = defineUnit({
           reason: `1ます分の大きさは${unit}のままで、数え方を変えただけだからだよ。`,
           figure: stackFigures(bars, buildWorkingFigure(given, template)),
         },
-      ],
+      ].slice(0, asksCount ? 1 : 2),
       answer,
       conclusion: {
         result: `$${given}=${result}$`,
-        check: toMixed ? counting : grouping,
+        check: toMixed ? formatCounting(count) : grouping,
         takeaway: '分子が分母と同じ数だけ集まると、1になるよ。',
         narration: `$${given}$は、$${result}$と同じ大きさ。逆に直すと、もとに戻るね。`,
       },

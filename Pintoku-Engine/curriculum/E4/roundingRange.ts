@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 import {getPowerOfTen} from '../../math/decimals';
+import {stackFigures} from '../../rules/arithmetic/figures';
 import {
   buildTickLine,
   formatRoundingTarget,
@@ -96,6 +97,9 @@ export const roundingRange = defineUnit({
       }),
     });
     const answer = buildBoundsAnswer(values);
+    const sums = ['-', '+'].map(
+      operator => `$${value}${operator}${step.div(2)}$`,
+    );
     const buildLine = (labels: unknown[]) =>
       buildTickLine([previous, value, next], {
         intervals: [{from: Number(min), to: Number(limit)}],
@@ -123,17 +127,21 @@ export const roundingRange = defineUnit({
       steps: [
         {
           title: 'まん中がさかい目',
-          body: `近いほうが変わるのは、ちょうどまん中だよ。\n${value}から${step.div(2)}はなれた所がさかい目だね。`,
+          body: `近いほうが変わるのは、ちょうどまん中だよ。\nさかい目は、${sums.join('と')}だね。`,
           narration: `${step}の半分は${step.div(2)}。小さいほうにも大きいほうにも、さかい目があるよ。`,
           reason: `${getPlaceName(exponent - 1)}が5になる所で、切り捨てから切り上げに変わるからだよ。`,
-          figure: buildLine([min, limit]),
+          figure: buildLine(['?', '?']),
         },
         {
           title: 'さかい目は入る？',
           body: `さかい目の数は切り上げるから、左はしは入り、右はしは入らないよ。\n${bounds.join() === 'min,limit' ? '□以上□未満' : bounds.map(bound => BOUND_LABELS[bound]).join('、')}`,
           narration: '黒い丸は入る数、白い丸は入らない数だよ。',
           reason: `${limit}を四捨五入すると、${value}ではなく${next}になってしまうからだよ。`,
-          figure: buildLine([min, limit]),
+          figure: stackFigures(buildLine(['?', '?']), {
+            type: 'table',
+            hasHeaderRow: true,
+            rows: [['左はし', '右はし'], sums],
+          }),
         },
       ],
       answer,
@@ -141,6 +149,7 @@ export const roundingRange = defineUnit({
         check: `四捨五入すると、${min}は${value}、${limit}は${next}`,
         takeaway: '「以上」はその数が入り、「未満」は入らないよ。',
         narration: `答えは${answer.text}。はしの数を実際に四捨五入して、確かめよう。`,
+        figure: buildLine([min, limit]),
       },
       mistakes: [
         {

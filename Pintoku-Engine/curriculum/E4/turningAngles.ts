@@ -139,7 +139,7 @@ export const turningAngles = defineUnit({
             partCount === 4
               ? '直角を90等分した1つ分が1°だから、直角は90°だよ。'
               : `ひと回りの360°を、${partCount}等分するよ。\n$360÷${partCount}=${partDegrees}$`,
-          narration: `${partName}は、${partDegrees}度だね。`,
+          narration: `${partName}が${partCount}個で、ちょうどひと回りだね。この角を、ものさしの代わりにするよ。`,
           reason: `${partName}を${partCount}こ合わせると、ちょうどひと回りになるからだよ。`,
           figure: buildFigure(partDegrees),
         },

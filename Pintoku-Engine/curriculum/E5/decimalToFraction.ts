@@ -69,6 +69,8 @@ export const decimalToFraction = defineUnit({
     const {numerator, denominator} = parts;
     const unit = `${given.value.div(numerator)}`;
     const outcome = moves.length > 0 ? formatParts(parts) : template;
+    const isLastStep = moves.length === 0;
+    const count = isLastStep ? '□' : numerator;
     return {
       grade: denominator === 10 && moves.length === 0 ? 'E3' : 'E5',
       hints: [
@@ -88,13 +90,13 @@ export const decimalToFraction = defineUnit({
       steps: [
         {
           title: `分母を${denominator}にする`,
-          body: `${unit}は${formatUnitFraction(denominator)}と同じ大きさで、それが${numerator}こ分だね。\n$${given.latex}=${outcome}$`,
+          body: `${unit}は${formatUnitFraction(denominator)}と同じ大きさで、${isLastStep ? 'そのこ数が分子になるよ' : `それが${numerator}こ分だね`}。\n$${given.latex}=${outcome}$`,
           narration: `1個分の大きさが分母の${denominator}、個数が分子になるよ。`,
           reason: `${unit}も${formatUnitFraction(denominator)}も、${denominator}こ集めると1になる大きさだからだよ。`,
           figure: buildWorkingFigure(
             given.latex,
-            `\\markA{${unit}}×${numerator}`,
-            `\\markA{\\frac{1}{${denominator}}}×${numerator}`,
+            `\\markA{${unit}}×${count}`,
+            `\\markA{\\frac{1}{${denominator}}}×${count}`,
           ),
         },
         ...buildFractionSteps(formatParts(parts), moves),

@@ -125,7 +125,7 @@ export const equalFractions = defineUnit({
         return {
           title: `${askedName}も同じように`,
           body: `${givenName}の${from.latex}は、${action}と${to.latex}。大きさを変えないためには、${askedName}も同じようにするよ。\n$${formatOperation(operation)}=${index === targets.length - 1 ? '□' : result.latex}$`,
-          narration: `片方だけ変えると、大きさが変わってしまうよ。${askedName}も、${action}んだ。`,
+          narration: `片方だけ変えると、大きさが変わってしまうよ。上と下に、必ず同じ計算をしよう。`,
           reason: `ますを切ったりまとめたりすると、${from.latex}も${operation.left.latex}も、同じ割合で変わるからだよ。`,
           figure: buildScalingTable(
             target.scaling,

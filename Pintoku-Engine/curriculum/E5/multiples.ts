@@ -158,7 +158,11 @@ function describeRequest(request: Request, step: number): string {
         greatest: 'いちばん大きいのは□',
         all: '全部書くと□',
       }[request.kind];
-      return `${step}ごとに1こずつあるから、${formatQuotient(request.high)}が手がかりだね。${excluded}\n${ending}`;
+      const clue =
+        request.kind === 'count' && !excluded
+          ? `$${request.high}÷${step}$の商`
+          : formatQuotient(request.high);
+      return `${step}ごとに1こずつあるから、${clue}が手がかりだね。${excluded}\n${ending}`;
     }
   }
 }
@@ -177,7 +181,9 @@ function buildSearchStep(bases: number[], isOpen: boolean): StepDraft {
     narration: `${largest}の倍数を小さい順に書いて、1つずつ割ってみよう。`,
     reason: `${largest}の倍数のうち、${others}でもわりきれる数が、${bases.join('と')}に共通な倍数だからだよ。`,
     figure: buildNumberGrid(
-      count > tried.length ? [...tried, '…', lcm] : [...tried, lcm + largest],
+      count > tried.length
+        ? [...tried, '…', isOpen ? '□' : lcm]
+        : [...tried, lcm + largest],
       value => !isOpen && value === lcm,
     ),
   };

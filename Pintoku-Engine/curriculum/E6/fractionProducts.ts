@@ -192,7 +192,7 @@ export const fractionMultiplication = defineUnit({
               title: '積の見当をつけよう',
               body: `${second}を1とくらべよう。\n${first}に${second}をかけると、もとより大きくなるかな、小さくなるかな。`,
               narration:
-                '1より小さい数をかけると、積はもとの数より小さくなるんだったね。',
+                '1をかけると、大きさは変わらないね。かける数が1より大きいか小さいかで、積の見当がつくよ。',
               figure: buildWorkingFigure(formatChain(calculation)),
             },
         {

@@ -171,7 +171,7 @@ function buildConstantDraft(question: ConstantQuestion): ExplanationDraft {
         title: '解を代入する',
         body: `解は、方程式を成り立たせる値。だから代入しても等号は成り立ち、${constants}についての方程式ができる。`,
         narration:
-          '負の数には、かっこをつけて代入しよう。求める文字が入れかわったね。',
+          '解を入れると、その文字が式から消えるね。残った文字の方程式として見なおそう。',
         reason: `${given}で左辺と右辺が等しくなるように、${constants}の値を決めればいいからだよ。`,
         figure: buildEquationFigure(...substituted),
       },

@@ -57,7 +57,7 @@ interface FrequencyClass {
 interface Solution {
   selected: FrequencyClass[];
   definition: string;
-  steps: Omit<CalculationStep, 'narration'>[];
+  steps: CalculationStep[];
   answer: Answer;
 }
 
@@ -72,6 +72,7 @@ const buildSumStep = (
   body,
   expression: classes.map(({count}) => count).join('+'),
   result: sumCounts(classes),
+  narration: '表の右の列を、指でおさえながら順にたしていこう。',
   reason: 'どの値も、1つの階級だけで数えられているからだよ。',
 });
 
@@ -87,6 +88,7 @@ function solveMode(modal: FrequencyClass, unit: string): Solution {
         body: '度数がいちばん多い階級の、まん中の値を求めよう。',
         expression: `(${modal.low}+${modal.high})÷2`,
         result,
+        narration: '答えるのは度数ではなくて、その階級を代表する値だよ。',
         reason: '1つ1つの値はわからないので、まん中の値で代表させるからだよ。',
       },
     ],
@@ -112,6 +114,7 @@ function solveMean(classes: FrequencyClass[], unit: string): Solution {
           .map(row => `${getMiddle(row)}×${row.count}`)
           .join('+'),
         result: sum,
+        narration: '階級ごとに、真ん中の値がその度数だけあるとみなすんだ。',
         reason: '表からは、1つ1つの値がわからないからだよ。',
       },
       {
@@ -119,6 +122,7 @@ function solveMean(classes: FrequencyClass[], unit: string): Solution {
         body: '合計を、全体の度数でわろう。',
         expression: `${sum}÷${sumCounts(classes)}`,
         result,
+        narration: 'わる数は、階級の個数ではないことに気をつけよう。',
         reason: '平均は、合計を同じ大きさにならした値だからだよ。',
       },
     ],
@@ -164,6 +168,8 @@ function solveShare(
         body: `${total}のうちの${count}が、どれだけの割合かを求めよう。`,
         expression: `${count}÷${total}${isPercent ? '×100' : ''}`,
         result,
+        narration:
+          'もとにするのは全体だね。半分より多いか少ないか、先に見当をつけよう。',
         reason: '割合は、くらべる量をもとにする量でわった値だからだよ。',
       },
     ],
@@ -322,7 +328,7 @@ export const frequencyTables = defineUnit({
           ? buildCalculationSteps(
               steps.map(step => ({
                 ...step,
-                narration: `${step.body}${step.reason}`,
+
                 figure,
               })),
             )

@@ -163,7 +163,7 @@ const termQuestion = defineQuestion<TermQuestion>({
       conclusion: {
         check: `$${terms.map(term => formatProduct(listTermFactors(term))).join('+')}=${source}$`,
         takeaway,
-        narration: `答えは${answer.text}。${takeaway}`,
+        narration: `答えは${answer.text}。迷ったら、省かれた記号をもどして、式のつくりを見なおそう。`,
       },
       mistakes: [mistake],
       simplerExplanations: [

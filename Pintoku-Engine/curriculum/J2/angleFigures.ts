@@ -225,7 +225,7 @@ export const angleFigures = defineUnit({
         },
       ],
       steps: steps.map(step => {
-        const {title, statement, reason} = getWording(step);
+        const {title, statement, narration, reason} = getWording(step);
         const calculation = formatCalculation(step, chain);
         const [first, apex, last] = step.relation!.angles[0];
         const premise =
@@ -237,7 +237,7 @@ export const angleFigures = defineUnit({
           title,
           reason,
           body: `${premise}${statement}\n${formatName(step)}は、${hasOperation(calculation) ? `$${calculation}=${result}°$` : `${result}°`}`,
-          narration: `色のついた角を見てね。${statement}${step === target ? '求める角は何度になるかな。' : `これで${step.degrees}°とわかったね。`}`,
+          narration: `${narration}${step === target ? '求める角は何度になるかな。' : `わかった${step.degrees}°は、図に書きこんでおこう。`}`,
           figure: drawStep(chain.indexOf(step) + Number(step !== target), step),
         };
       }),

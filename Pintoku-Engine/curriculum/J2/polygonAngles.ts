@@ -221,7 +221,8 @@ const REGULAR_POLYGON: FormulaModel = {
       formula: '360÷n',
       hint: '正<n>角形の外角は、全部同じ大きさだね。合わせると何度かな。',
       body: '外角の和は、どんな多角形でも360°。正多角形の外角はすべて等しいから、<n>等分しよう。',
-      narration: '内角を聞かれたときも、外角から考えると計算が楽だよ。',
+      narration:
+        '辺にそって1周歩くと、どの頂点でも同じだけ向きを変えるね。その1回分の角だよ。',
       reason: WALK_REASON,
     },
     {

@@ -200,7 +200,7 @@ export const parallelCuts = defineUnit({
         {
           title: '比例式を解く',
           body: `外側の積と内側の積は等しいね。\n$${first}×x=${second}×${third}$\n$x=□$`,
-          narration: `両辺を${first}でわろう。`,
+          narration: `比の記号が消えて、方程式になったね。$x$にかけてある${first}で両辺をわると、いくつになるかな。`,
           reason: '比が等しいとき、比の値も等しいからだよ。',
           figure,
         },

@@ -1,7 +1,10 @@
 import {parseExpression} from '@pintoku/common';
 import {getValue} from '../../math/evaluatePolynomial';
 import {joinTerms, type Polynomial} from '../../math/Polynomial';
-import {formatSubstitution} from '../../rules/algebra/display';
+import {
+  describeSubstitution,
+  formatSubstitution,
+} from '../../rules/algebra/display';
 import {formatMultiplier} from '../../rules/algebra/structure';
 import {buildWorkingFigure} from '../../rules/arithmetic/figures';
 import {buildAreaFigure} from '../../rules/factoring/factorFigures';
@@ -89,7 +92,7 @@ const symmetricQuestion = defineQuestion<SymmetricQuestion>({
         {
           title: 'まとまりごと代入する',
           body: `$${sum}$は$${values.s}$、$${product}$は$${values.p}$という1つの数だから、そのままおきかえられる。\n$${substituted}=\\square$`,
-          narration: '負の数には、かっこをつけて代入しよう。',
+          narration: `和と積を、それぞれ1つの文字のように見るよ。${describeSubstitution([values.s, values.p])}`,
           reason:
             '等しいものどうしは、式の中で入れかえても値が変わらないからだよ。',
           figure,

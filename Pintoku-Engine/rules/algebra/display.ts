@@ -83,6 +83,13 @@ export function formatSubstitution(
   );
 }
 
+/** Narration that mentions brackets only when one of `values` needs them. */
+export function describeSubstitution(values: Polynomial[]): string {
+  return values.some(value => value.hasMinusSign)
+    ? '負の数には、かっこをつけて代入しよう。'
+    : '省かれているかけ算の記号をもどしてから、数を入れよう。';
+}
+
 /** `formatSubstitution = value`, or the value alone when nothing is left to compute. */
 export function formatEvaluation(
   source: Expression | Polynomial | string,

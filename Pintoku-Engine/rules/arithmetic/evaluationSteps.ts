@@ -23,7 +23,12 @@ export function describeWorking(operation: Operation): string {
       ? '小数点をそろえて計算するよ。'
       : '整数と同じように計算して、小数点の位置に気をつけよう。';
   }
-  return isBasicFact(operation) ? '' : '位ごとに、順に計算しよう。';
+  if (isBasicFact(operation)) {
+    return '';
+  }
+  return isSum
+    ? '同じ位どうしで計算しよう。'
+    : '答えの見当をつけてから、計算しよう。';
 }
 
 function describeRule(

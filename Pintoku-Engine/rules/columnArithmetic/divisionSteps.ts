@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type {SlideDraft, StepDraft} from '../../explanation/types';
 import {roundHalfUp} from '../../math/decimals';
+import {formatDivision} from '../arithmetic/checks';
 import {formatPlaceUnit, getPlaceName} from '../wording/places';
 import {
   buildDivisionFigure,
@@ -17,6 +18,13 @@ function roundDivisor(divisor: number, partialDividend: number): number {
   return partialDividend < rounded ? divisor : rounded;
 }
 
+function guessDigit(divisor: number, partialDividend: number): number {
+  return Math.min(
+    9,
+    Math.floor(partialDividend / roundDivisor(divisor, partialDividend)),
+  );
+}
+
 function describeGuess(
   {partialDividend, quotientDigit}: DivisionRound,
   divisor: number,
@@ -25,7 +33,7 @@ function describeGuess(
   if (rounded === divisor) {
     return `${partialDividend}の中に${divisor}は${quotientDigit}こ入るから、`;
   }
-  const guess = Math.min(9, Math.floor(partialDividend / rounded));
+  const guess = guessDigit(divisor, partialDividend);
   const correction =
     guess > quotientDigit
       ? '大きすぎてひけないから、へらして'
@@ -107,7 +115,7 @@ function buildRoundSteps(
   ];
 }
 
-/** たてる・かける・ひく・おろす. With `leavesLastDigit` the last round stops at a □ for the whole quotient. */
+/** たてる・かける・ひく・おろす. With `leavesLastDigit` the last round stops at a □ for the whole quotient, and one for any remainder. */
 export function buildDivisionSteps(
   trace: DivisionTrace,
   leavesLastDigit: boolean,
@@ -120,20 +128,31 @@ export function buildDivisionSteps(
   if (!leavesLastDigit) {
     return steps;
   }
-  const {exponent, partialDividend} = rounds.at(-1)!;
+  const {exponent, partialDividend, quotientDigit, remainder} = rounds.at(-1)!;
+  const place = getPlaceName(exponent);
   const rounded = roundDivisor(wholeDivisor, partialDividend);
   const pointNote =
     exponent < 0 ? '商の小数点は、わられる数の小数点にそろえるよ。' : '';
+  const raising =
+    quotientDigit === 0
+      ? `${partialDividend === 0 ? '分ける数はもう0' : `${partialDividend}は${wholeDivisor}より小さい数`}だね。${place}にも、わすれずに数をたてよう。`
+      : `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${place}が決まるね。${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}`;
+  const goal =
+    remainder === 0
+      ? `${pointNote}\n$${dividend}÷${divisor}=□$`
+      : `分けられずに残った数が、あまりだよ。\n${formatDivision(dividend, divisor, '□', '□')}`;
+  const needsCorrection =
+    guessDigit(wholeDivisor, partialDividend) !== quotientDigit;
   return [
     ...steps,
     {
-      title: `${getPlaceName(exponent)}にたてる`,
-      body: `${partialDividend === 0 ? `分ける数はもう0だね。${getPlaceName(exponent)}にも、わすれずに数をたてよう。` : `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${getPlaceName(exponent)}が決まるね。`}${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}${pointNote}\n$${dividend}÷${divisor}=□$`,
-      narration: `最後は$${partialDividend}÷${wholeDivisor}$。ぴったり割り切れるよ。商を完成させよう。`,
+      title: `${place}にたてる`,
+      body: raising + goal,
+      narration: `${steps.length > 0 ? '最後は' : ''}$${partialDividend}÷${wholeDivisor}$を考えるよ。${needsCorrection ? '見当の数をかけて、引けなければ減らし、残りが多すぎたら増やそう。' : `立てて、かけて、引いてみよう。${remainder === 0 ? 'ぴったり割り切れるよ。' : `残りは${wholeDivisor}より小さくなったかな。`}`}`,
       reason:
-        partialDividend === 0
-          ? `${getPlaceName(exponent)}をあけたままにすると、ほかの数字の位がずれて、ちがう大きさの数になってしまうからだよ。`
-          : `この${partialDividend}は${formatPlaceUnit(exponent)}が${partialDividend}こという意味だから、分けた答えは${getPlaceName(exponent)}に書くんだ。`,
+        quotientDigit === 0
+          ? `${place}をあけたままにすると、ほかの数字の位がずれて、ちがう大きさの数になってしまうからだよ。`
+          : `この${partialDividend}は${formatPlaceUnit(exponent)}が${partialDividend}こという意味だから、分けた答えは${place}に書くんだ。`,
       figure: buildDivisionFigure(trace, {
         roundCount: rounds.length - 1,
         pendingDigit: '□',

@@ -50,7 +50,7 @@ function buildDigitSteps(
         : `$${fact}=${total - carry}$。${carried}\n${writing}`,
       narration: isOpen
         ? `最後は$${fact}$。${carry ? `小さく書いた${carry}を足して、` : ''}答えを完成させよう。`
-        : `${multiplierDigit}の段を使うよ。${carry ? `繰り上げた${carry}は、かけた後に足そう。` : ''}${nextCarry ? `${nextCarry}は、左の位に小さく書いておくよ。` : `${total}を、そのまま書こう。`}`,
+        : `${multiplierDigit}の段を使うよ。${carry ? `繰り上げた${carry}は、かけた後に足そう。` : ''}${nextCarry ? `${total}になるから、${nextCarry}を左の位に小さく書いておこう。` : `${total}を、そのまま書こう。`}`,
       reason: `この${digit}は${unit}が${digit}こという意味で、それが${multiplierDigit}つ分あるんだ。${carry ? `くり上げた${carry}はもうかけ終わった数だから、かけずにたすよ。` : ''}`,
       figure: buildProductFigure(
         trace,

@@ -41,7 +41,7 @@ function describeAddition(
   if (isOpen || nextCarry === 0) {
     return {
       body: `${lead}${unit}が ぜんぶで いくつかを 出すよ。\n$${sum}${isOpen ? '' : `=${total}`}$`,
-      narration: `${carry ? `小さく書いた${carry}を、忘れないでね。` : ''}${unit}は全部で${isOpen ? '何個になるかな。答えを完成させよう' : `${total}個。そのまま真下に書こう`}。`,
+      narration: `${carry ? `小さく書いた${carry}を、忘れないでね。` : ''}この位は、${unit}が全部で${isOpen ? '何個になるかな。答えを完成させよう' : `${total}個。そのまま真下に書こう`}。`,
       reason: `${getPlaceName(exponent)}の 数字は、どれも ${unit}が いくつ あるかを 表すよ。${carryReason || '同じ 大きさどうしだから たせるんだ。'}`,
     };
   }
@@ -63,7 +63,7 @@ function describeSubtraction(
   const statement = `$${top}-${bottom}${isOpen ? '' : `=${total}`}$`;
   if (lenderIndex === undefined) {
     const ending = terms.length === 1 ? 'ひく 数は ないね。' : `\n${statement}`;
-    const outcome = `${unit}は、${isOpen ? '何個残るかな。答えを完成させよう' : `${total}個残るよ`}。`;
+    const outcome = `引くと、${unit}が${isOpen ? '何個残るかな。答えを完成させよう' : `${total}個残るよ`}。`;
     if (column.isRelay) {
       return {
         body: `この 0は、左から 10 もらって 右に 1 あげたから 9。${ending}`,

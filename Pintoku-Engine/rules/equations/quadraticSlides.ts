@@ -4,6 +4,7 @@ import {Polynomial} from '../../math/Polynomial';
 import {
   buildEquationFigure,
   createBinding,
+  describeSubstitution,
   markLatex,
   type WorkingLine,
 } from '../algebra/display';
@@ -14,6 +15,12 @@ import {buildEquationSteps} from './equationSlides';
 import type {QuadraticSolution} from './solveQuadratic';
 
 export const QUADRATIC_FORMULA = '\\frac{-b±\\sqrt{b^2-4ac}}{2a}';
+
+interface Ending {
+  /** The last line of the last slide. */
+  result: string;
+  endsWithBlank: boolean;
+}
 
 function describeFactorization({kind, parts, factors}: Factorization): string {
   const [first, second, third] = parts;
@@ -85,7 +92,7 @@ function buildSquareRootSteps(
   letter: string,
   base: Polynomial,
   square: Polynomial,
-  result: string,
+  {result, endsWithBlank}: Ending,
 ): StepDraft[] {
   const equation = `${base.toBase()}^2=${square}`;
   const plusMinus = square.isZero ? '' : '±';
@@ -127,7 +134,10 @@ function buildSquareRootSteps(
         ? '根号のある数とない数は、これ以上まとめられないよ。プラスマイナスを使ったまま答えよう。'
         : '根号が残っていないから、最後まで計算できるね。プラスの場合とマイナスの場合を、それぞれ考えよう。',
       reason: `わかったのは$${base}$の値で、$${letter}$の値ではないからだよ。あとは一次方程式と同じように解けるね。`,
-      figure: buildEquationFigure(simplified, [transposed, '移項']),
+      figure: buildEquationFigure(simplified, [
+        endsWithBlank ? `${base.sub(constant)}=\\square` : transposed,
+        '移項',
+      ]),
     },
   ];
 }
@@ -155,7 +165,7 @@ function buildCompletingStep(
 
 function buildFormulaSteps(
   {letter, coefficients}: QuadraticSolution,
-  result: string,
+  {result, endsWithBlank}: Ending,
 ): StepDraft[] {
   const [a, b, c] = coefficients;
   const [markedA, markedB, markedC] = (['A', 'B', 'C'] as const).map(
@@ -173,44 +183,52 @@ function buildFormulaSteps(
   const rootAdvice = root.isRational
     ? '根号がなくなるから、＋の場合と−の場合をそれぞれ計算しよう。'
     : '分子の2つの項と分母がどれも同じ数でわれるときだけ、約分できるよ。';
+  const substitutingStep = {
+    title: '解の公式に代入する',
+    body: `解の公式$${QUADRATIC_FORMULA}$は、どんな二次方程式にも使える。$a$に$${a}$、$b$に$${b}$、$c$に$${c}$を代入しよう。`,
+    narration: `係数は、符号もいっしょに読み取るよ。${describeSubstitution(coefficients)}`,
+    reason:
+      '解の公式は、左辺を2乗の形になおして解く手順を、文字のまま最後まで進めた結果なんだ。だから係数を入れるだけで解が出るよ。',
+    figure: stackFigures(
+      {
+        type: 'table',
+        hasHeaderRow: true,
+        rows: [['$a$', '$b$', '$c$'], coefficients.map(value => `$${value}$`)],
+      },
+      buildEquationFigure(substituted),
+    ),
+  };
+  const radicandStep = {
+    title: '根号の中を計算する',
+    body: `根号の中は1つの数だから、先に計算する。\n$${b.pow(2)}-${fourAc.toOperand()}=${discriminant}$`,
+    narration: `ここがいちばん符号をまちがえやすいところだよ。$${b.pow(2)}$から$${fourAc}$をひこう。`,
+    reason: `根号はかっこと同じで、中を計算してからでないと簡単にできないんだ。$4×${a}×${c.toOperand()}=${fourAc}$をひくよ。`,
+    figure: buildEquationFigure(substituted, computed),
+  };
+  if (computed === simplified) {
+    return [
+      substitutingStep,
+      {
+        ...radicandStep,
+        body: `${radicandStep.body}\n2乗の因数がないから、根号はこのまま残る。符号と分母も計算しよう。\n${result}`,
+        figure: buildEquationFigure(substituted),
+      },
+    ];
+  }
   return [
-    {
-      title: '解の公式に代入する',
-      body: `解の公式$${QUADRATIC_FORMULA}$は、どんな二次方程式にも使える。$a$に$${a}$、$b$に$${b}$、$c$に$${c}$を代入しよう。`,
-      narration:
-        '係数は、符号もいっしょに読み取るよ。負の数には、かっこをつけて代入しよう。',
-      reason:
-        '解の公式は、左辺を2乗の形になおして解く手順を、文字のまま最後まで進めた結果なんだ。だから係数を入れるだけで解が出るよ。',
-      figure: stackFigures(
-        {
-          type: 'table',
-          hasHeaderRow: true,
-          rows: [
-            ['$a$', '$b$', '$c$'],
-            coefficients.map(value => `$${value}$`),
-          ],
-        },
-        buildEquationFigure(substituted),
-      ),
-    },
-    {
-      title: '根号の中を計算する',
-      body: `根号の中は1つの数だから、先に計算する。\n$${b.pow(2)}-${fourAc.toOperand()}=${discriminant}$`,
-      narration: `ここがいちばん符号をまちがえやすいところだよ。$${b.pow(2)}$から$${fourAc}$をひこう。`,
-      reason: `根号はかっこと同じで、中を計算してからでないと簡単にできないんだ。$4×${a}×${c.toOperand()}=${fourAc}$をひくよ。`,
-      figure: buildEquationFigure(substituted, computed),
-    },
+    substitutingStep,
+    radicandStep,
     {
       title: 'できるだけ簡単にする',
-      body:
-        computed === simplified
-          ? `$${discriminant}$は2乗の因数をもたないから、$${root}$はこれ以上簡単にならない。解を書こう。\n${result}`
-          : `$\\sqrt{${discriminant}}=${root}$となおせる。${rootAdvice}\n${result}`,
+      body: `$\\sqrt{${discriminant}}=${root}$となおせる。${rootAdvice}\n${result}`,
       narration:
         '根号の中を小さくできないか、約分できないか。この2つを確かめてから答えよう。',
       reason:
         '±は、＋の場合と−の場合の2つの解をまとめて書いたもの。答えは、根号の中も分数も、いちばん簡単な形にする約束だよ。',
-      figure: buildEquationFigure(...new Set([computed, simplified])),
+      figure: buildEquationFigure(
+        computed,
+        ...(endsWithBlank ? [] : [simplified]),
+      ),
     },
   ];
 }
@@ -224,7 +242,7 @@ export function buildQuadraticSteps(
   const result = endsWithBlank ? `$${letter}=\\square$` : `$${resultLatex}$`;
   const steps = buildEquationSteps(solution);
   if (plan.method === 'quadraticFormula') {
-    return [...steps, ...buildFormulaSteps(solution, result)];
+    return [...steps, ...buildFormulaSteps(solution, {result, endsWithBlank})];
   }
   if (plan.method === 'factoring') {
     const {factors, factorization} = plan;
@@ -239,7 +257,7 @@ export function buildQuadraticSteps(
     ...(method === 'completingSquare'
       ? [buildCompletingStep(solution, base, square)]
       : []),
-    ...buildSquareRootSteps(letter, base, square, result),
+    ...buildSquareRootSteps(letter, base, square, {result, endsWithBlank}),
   ];
 }
 

@@ -48,7 +48,7 @@ export function buildPerfectSquareDraft(
         title: 'ペアにならない素数',
         body: `$${value}=${formatPrimePowers(value)}$。2乗の数は、どの素因数も偶数個ある。ペアにならない素数を${action}いいね。\n求める数は □`,
         narration:
-          '青いペアは、もう2乗になっているね。相手のいない素数だけに注目しよう。',
+          'ペアになった素数は、もう2乗になっているね。相手のいない素数だけに注目しよう。',
         reason: `素因数を同じ2組に分けられれば、「同じ数×同じ数」になる。${value}に足りないのは、あまった素数の相手だけなんだ。`,
         figure: buildWorkingFigure(
           `${value}`,

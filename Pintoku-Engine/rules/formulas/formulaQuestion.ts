@@ -25,7 +25,12 @@ import {
   solveModel,
   type ModelSolution,
 } from './solveModel';
-import type {FormulaModel, FormulaRule, QuantityValues} from './types';
+import type {
+  FormulaModel,
+  FormulaRule,
+  Quantity,
+  QuantityValues,
+} from './types';
 
 const MAX_VARIATION_COUNT = 25;
 const MEASUREMENT_PATTERN = /(?<![\d.{])\d+(?=(°|度)|π?[ckm]?m)/g;
@@ -39,6 +44,19 @@ function spellPolygonNames(markup: string): string {
   return markup.replace(
     /(\$?)(\d+)\1(?=角形)/g,
     (_, _delimiter, digits: string) => formatKanjiNumeral(new Fraction(digits)),
+  );
+}
+
+/** What is worth a second look in an answer of `unit`. */
+function describeReview(unit: Quantity['unit']): string {
+  const remarks: Record<string, string> = {
+    1: '図のほかの長さとくらべて、ありそうな長さかも見ておこう。',
+    2: '面積は、長さを2回かけた量になっているはずだよ。式を見なおしてみよう。',
+    3: '体積は、長さを3回かけた量になっているはずだよ。式を見なおしてみよう。',
+    '°': '直角のいくつ分くらいかを考えて、図とくらべておこう。',
+  };
+  return (
+    remarks[unit] ?? '式の数が何を表していたか、自分の言葉で言ってみよう。'
   );
 }
 
@@ -240,8 +258,8 @@ class ModelWriter {
     const last = plan.at(-1)!;
     const answer = this.buildAnswer(asked);
     const clues = listInputs(plan[0].formula)
-      .map(letter => this.formatQuantity(letter))
-      .join('と');
+      .map(letter => `${names[letter]}は${this.formatQuantity(letter)}`)
+      .join('、');
     const askedNames = asked.map(letter => names[letter]).join('と');
     const facts = Object.keys(givens).map(
       letter => `${names[letter]}は${this.formatQuantity(letter)}`,
@@ -259,7 +277,7 @@ class ModelWriter {
         {
           title: plan.length > 1 ? `まず${route[0]}から` : '使える関係は？',
           body: this.fillText(plan[0].hint),
-          narration: `${clues && `手がかりは${clues}。`}図を見て、${route[0]}の求め方を考えてみよう。`,
+          narration: `${clues && `${clues}だね。`}図を見て、${route[0]}の求め方を考えてみよう。`,
           figure: this.buildFigure(0, [plan[0].target]),
         },
       ],
@@ -269,7 +287,7 @@ class ModelWriter {
       conclusion: {
         check: this.describeCheck(),
         takeaway,
-        narration: `答えは、${answer.text}。図とくらべて、おかしな大きさになっていないかも見ておこう。`,
+        narration: `答えは、${answer.text}。${describeReview(this.model.quantities[last.target].unit)}`,
       },
       bindings: last.equation && [{x: `${values[last.target]}`}],
       mistakes: this.listMistakes(),

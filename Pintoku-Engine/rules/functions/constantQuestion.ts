@@ -150,7 +150,8 @@ export function defineConstantQuestion(kind: keyof typeof CONSTANT_WORDING) {
           {
             title: '1組の値を使う',
             body: `$y=${template}$の$x$に$${point.x}$、$y$に$${point.y}$を入れると、何が求められるかな。`,
-            narration: 'グラフが通る点の座標は、必ずその式を成り立たせるよ。',
+            narration:
+              '対応する$x$と$y$の値の組は、必ずその式を成り立たせるよ。グラフでは、この点にあたるね。',
             figure: buildSketch(graph),
           },
         ],

@@ -2,6 +2,7 @@ import type {FigureOf} from '@pintoku/common';
 import type {Answer, ExplanationDraft} from '../../explanation/types';
 import {parsePolynomial} from '../../math/evaluatePolynomial';
 import {ZERO, type Polynomial} from '../../math/Polynomial';
+import {describeSubstitution} from '../algebra/display';
 import {defineQuestion} from '../questions/problemForms';
 import type {QuestionReader} from '../questions/QuestionReader';
 import {
@@ -144,7 +145,7 @@ function buildRangeDraft({
       {
         title: '両はしの$y$を求める',
         body: `$y$の変域は、グラフの高さの範囲。まず$x=${start.x}$と$x=${end.x}$を代入して、両はしの高さを調べよう。`,
-        narration: '負の数には、かっこをつけて代入するよ。',
+        narration: describeSubstitution([start.x, end.x]),
         reason:
           '最大や最小になる場所は、範囲のはしか、グラフが折り返す点のどちらかだからだよ。',
         figure: buildValueTable([start, end]),

@@ -4,6 +4,7 @@ import type {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
 import {
   createLetterAnswer,
+  describeSubstitution,
   formatEvaluation,
   formatSubstitution,
 } from '../algebra/display';
@@ -79,7 +80,7 @@ export function answerValueRequest(
     body: `対応する$x$と$y$の値は、どの組も$y=${formula}$を成り立たせる。だから、わかっているほうを代入すればいい。\n${question}`,
     narration: solution
       ? '今度は$x$についての方程式になるね。グラフでは、その高さにある点を探していることになるよ。'
-      : '負の数には、かっこをつけて代入しよう。グラフでは、その位置での高さを求めていることになるよ。',
+      : `${describeSubstitution([given])}グラフでは、その位置での高さを求めていることになるよ。`,
     reason: `式は、$x$と$y$の間のきまりを表している。$${givenAxis}$が$${given}$のときも、同じきまりが成り立つんだ。`,
     figure: buildGraph(
       [schoolFunction],

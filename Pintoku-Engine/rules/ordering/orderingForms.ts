@@ -148,7 +148,7 @@ export function buildOrderingEnd(
         : answer.text,
       check: `${isByMagnitude ? '絶対値は、小さい順に' : '数直線での位置は、左から'}${formatList(approximations)}`,
       takeaway,
-      narration: `数直線のならび方と合っていたかな。${takeaway}`,
+      narration: '数直線に点をとって、自分の答えと合っているか確かめてみよう。',
     },
     mistakes: [
       {

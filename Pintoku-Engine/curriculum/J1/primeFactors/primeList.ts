@@ -98,9 +98,11 @@ export const primeListQuestion = defineQuestion<{
           title: '倍数を消して残す',
           body: `自分より小さい素数でわりきれる数と1は、素数ではない。${largest}までなら、${divisors}でわって調べれば十分だよ。\n${question}`,
           narration:
-            '消されずに残った数が、1とその数自身でしかわりきれない数だね。',
+            '残っている数を1つずつわってみて、わりきれたら消そう。最後まで残るのはどれかな。',
           reason: `かけ算に分けられる数は、2乗が${largest}以下の素数を必ず因数にもつ。だから、それより大きい素数は調べなくていいんだ。`,
-          figure: buildSieve(value => !isPrime(value)),
+          figure: buildSieve(
+            value => value === 1 || (value > 2 && value % 2 === 0),
+          ),
         },
       ],
       answer,
@@ -108,6 +110,7 @@ export const primeListQuestion = defineQuestion<{
         check: `奇数でも $${composite}=${listPrimeFactors(composite).join('×')}$ は素数ではない。`,
         takeaway: '素数は約数がちょうど2個。1は素数ではない。',
         narration: '表に残った数と、自分の答えをくらべてみよう。',
+        figure: buildSieve(value => !isPrime(value)),
       },
       mistakes: [
         {

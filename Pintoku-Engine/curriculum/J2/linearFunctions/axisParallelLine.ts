@@ -57,7 +57,8 @@ export const axisParallelLineQuestion = defineQuestion<{
         {
           title: '直線をかいてみよう',
           body: `${formatPoint(point)}を通るこの直線は、縦と横のどちらにのびるかな。`,
-          narration: 'かたむいていない、特別な直線だよ。',
+          narration:
+            '軸と同じ向きにのびる直線だよ。点の上に、えんぴつを置いてみよう。',
           figure: buildGraph([], [point]),
         },
         {

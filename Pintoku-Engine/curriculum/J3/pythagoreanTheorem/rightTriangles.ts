@@ -206,7 +206,7 @@ function createRatioRules(
         hint: `三角定規と同じ形だね。3辺の比の中で、[${source}]と[${target}]はそれぞれいくつにあたるかな。`,
         body: `角が決まると、3辺の比は${ratioText}に決まる。[${source}]が$${ratios[source]}$、[${target}]が$${ratios[target]}$にあたるね。`,
         narration:
-          'いちばん大きい比が斜辺だよ。分母に根号が残ったら、有理化しよう。',
+          '比の中でいちばん大きい数が、斜辺にあたるよ。分母に根号が残ったら、有理化しよう。',
         reason,
         mistake: {
           formula: `${source}×${ratios[source]}÷${ratios[target]}`,

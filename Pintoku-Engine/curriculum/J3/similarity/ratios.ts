@@ -177,11 +177,14 @@ function buildRatioDraft({
   }
   if (dimension > 1 || givenDimension === 1) {
     steps.push({
-      title: `${measure}の比を求める`,
+      title: `${measure === '相似' ? measure : `${measure}の`}比を求める`,
       body: `${GROWTH[dimension - 1]}になる。\n$${dimension > 1 ? formatPowers(dimension) : givenTerms.join(':')}=${known ? powers.join(':') : '\\square :\\square'}$`,
-      narration: '図のます目を数えて、確かめてみよう。',
+      narration:
+        dimension > 1
+          ? '図で、小さいますがいくつ分になるかをくらべてみよう。'
+          : '両方の数を同じ数でわって、できるだけ小さい整数の比にしよう。',
       reason,
-      figure,
+      figure: dimension > 1 ? figure : undefined,
     });
   }
   if (known && solution) {
