@@ -169,6 +169,20 @@ describe('stories', () => {
     await expectReading(await renderStory(lines.join('<br>')), lines.join(''));
   });
 
+  it('keeps a full-width digit that stands left of indented lines', async () => {
+    const lines = [
+      '　あめを同じ数ずつ分けます。あめは全部で',
+      '１２個あって、子どもは３人います。',
+      '　１人分は何個になりますか。',
+    ];
+    const reading = await reader.readImage(
+      await renderStory(lines.join('<br>')),
+    );
+    expect(normalizeText(reading.text ?? reading.choices.join())).toContain(
+      '全部で12個',
+    );
+  });
+
   it('refuses a story with an illegible sentence instead of leaving it out', async () => {
     const image = await renderStory(
       'あめが 9こ あります。<div style="transform: scaleY(-1); color: #777">あねから 3こ もらいました。</div>2こ たべました。<br>のこりは なんこですか。',

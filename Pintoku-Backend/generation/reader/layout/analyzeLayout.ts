@@ -65,7 +65,8 @@ function isGraphic(glyph: Glyph, page: Page): boolean {
   const meanThickness =
     glyph.pixelIndexes.length / getWidth(glyph) / page.glyphHeight;
   return (
-    ((height > 2.3 && width > 2.3) || (width > 5 && meanThickness < 0.25)) &&
+    ((height > 2.3 && width > 2.3) ||
+      (width > (height > 0.9 ? 2.8 : 5) && meanThickness < 0.25)) &&
     !isOverlineWithHook(glyph, page)
   );
 }

@@ -3,6 +3,7 @@ import {
   containsCenter,
   getCenterX,
   getCenterY,
+  getGap,
   getHeight,
   getHorizontalGap,
   getVerticalGap,
@@ -100,17 +101,19 @@ export function createLine(items: Item[]): Line {
       .slice(0, Math.max(3, Math.ceil(0.6 * stacks.length)))
       .map(getHeight),
   );
-  const glyphHeight = Math.max(
-    Math.min(
-      getQuantile(stacks.map(getHeight), 0.75),
-      1.15 * leadingHeight,
-      // Furigana and the dots of a frame make stacks taller than any character.
-      bands.length < 20
-        ? Infinity
-        : 1.15 * getQuantile(bands.map(getHeight), 0.94),
+  // Furigana and the pieces of a frame make stacks taller than any character of a long line.
+  const maxHeight =
+    bands.length < 20
+      ? Infinity
+      : 1.15 * getQuantile(bands.map(getHeight), 0.94);
+  const glyphHeight = Math.min(
+    maxHeight,
+    Math.max(
+      Math.min(getQuantile(stacks.map(getHeight), 0.75), 1.15 * leadingHeight),
+      0.64 *
+        Math.max(leadingHeight, ...bands.filter(isEnclosure).map(getHeight)),
+      0.4 * Math.max(...bands.map(getHeight)),
     ),
-    0.64 * Math.max(leadingHeight, ...bands.filter(isEnclosure).map(getHeight)),
-    0.4 * Math.max(...bands.map(getHeight)),
   );
   const anchors = mergeStackedBoxes(bands).filter(
     stack => getHeight(stack) >= 0.55 * glyphHeight,
@@ -143,6 +146,13 @@ function getReach({glyphHeight, items}: Line): number {
 function continuesLine(line: Line, fragment: Line): boolean {
   if (getVerticalGap(line, fragment) > line.glyphHeight) {
     return false;
+  }
+  // Thin strokes break a short line into an upper and a lower row of pieces.
+  if (
+    getGap(line, fragment) < 0 &&
+    getHeight(mergeBoxes([line, fragment])) < 1.5 * line.glyphHeight
+  ) {
+    return true;
   }
   // An illustration beside a paragraph must not gather its lines into one.
   const wider = maxBy([line, fragment], getWidth);

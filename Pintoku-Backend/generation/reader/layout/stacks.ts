@@ -179,7 +179,20 @@ function findColumn(
     ABOVE,
     1.3 * glyphHeight,
   );
-  if (lastRowItems.length < 2 || !lastRowItems.every(isGlyph)) {
+  const continuesPastRule = (row: Item[]) => {
+    const box = mergeBoxes(row);
+    return items.some(
+      item =>
+        !row.includes(item) &&
+        getHorizontalGap(item, box) < 0.4 * glyphHeight &&
+        getVerticalGap(item, box) < -0.4 * glyphHeight,
+    );
+  };
+  if (
+    lastRowItems.length < 2 ||
+    !lastRowItems.every(isGlyph) ||
+    continuesPastRule(lastRowItems)
+  ) {
     return null;
   }
   const rows = [createLine(lastRowItems)];
@@ -192,15 +205,9 @@ function findColumn(
       1.6 * glyphHeight,
     );
     const box = mergeBoxes(row);
-    const continuesPastRule = items.some(
-      item =>
-        !row.includes(item) &&
-        getHorizontalGap(item, box) < 0.4 * glyphHeight &&
-        getVerticalGap(item, box) < -0.4 * glyphHeight,
-    );
     if (
       row.length === 0 ||
-      continuesPastRule ||
+      continuesPastRule(row) ||
       Math.abs(box.right - rows[0].right) > 2.5 * glyphHeight ||
       row.length > MAX_COLUMN_DIGIT_COUNT ||
       getHeight(box) < 0.75 * rows[0].glyphHeight

@@ -17,8 +17,9 @@ import type {Glyph, Item, Line} from './types';
 function isRuby(line: Line, base: Line, page: Page): boolean {
   if (
     // The top stroke of う.
-    getHeight(mergeBoxes([line, base])) < 1.15 * page.glyphHeight ||
-    line.glyphHeight > 0.68 * base.glyphHeight ||
+    getHeight(mergeBoxes([line, base])) < 1.3 * page.glyphHeight ||
+    line.glyphHeight >
+      Math.min(0.68 * base.glyphHeight, 0.8 * page.glyphHeight) ||
     getHorizontalGap(line, base) > 0.3 * base.glyphHeight
   ) {
     return false;

@@ -57,6 +57,9 @@ function findMergedDigits(boxes: Box[], characters: Token[]): Token[] {
   const tallStacks = mergeStackedBoxes(boxes).filter(
     stack => getHeight(stack) > 0.6 * STRIP_GLYPH_HEIGHT,
   );
+  // Blur can break a 0 into its two sides.
+  const getReach = (text: string) =>
+    text === '0' ? 0.25 : NARROW_PATTERN.test(text) ? 0 : 0.6;
   const owners = tallStacks.map(stack =>
     minBy(characters, token => Math.abs(token.column - getCenterX(stack))),
   );
@@ -67,11 +70,7 @@ function findMergedDigits(boxes: Box[], characters: Token[]): Token[] {
       const isAlone = characters.every(
         other =>
           other === token ||
-          findBoxesAt(
-            [box],
-            other,
-            NARROW_PATTERN.test(getBestText(other)) ? 0 : 0.6,
-          ).length === 0,
+          findBoxesAt([box], other, getReach(getBestText(other))).length === 0,
       );
       return (
         /\d/.test(getBestText(token)) &&

@@ -1,4 +1,5 @@
 import {inRange, mean} from 'es-toolkit';
+import {getCenterX, getCenterY, getHeight, type Box} from '../image/box';
 import type {Page} from '../image/page';
 import {joinColumns, type Plane} from '../image/plane';
 import {isGlyph} from '../layout/lines';
@@ -71,6 +72,12 @@ function flattenLine({
   return parts;
 }
 
+/** A character that was grouped with the line above or below its own is outside the strip, and would vanish. */
+const isOffAxis = (box: Box, {glyphHeight, getAxisY}: InkRun) =>
+  getHeight(box) > 0.65 * glyphHeight &&
+  Math.abs(getCenterY(box) - getAxisY(getCenterX(box))) >
+    0.6 * glyphHeight + getHeight(box) / 2;
+
 /** The child's answer may be a scrawl without making the problem less legible. */
 function measureLegibility(characters: Token[]): number {
   const answerIndex =
@@ -114,7 +121,10 @@ async function recognizeAtScale(
         left: box.left + offsets[index],
         right: box.right + offsets[index],
       }));
-      return [run, checkAgainstInk(tokens, boxes)];
+      const strayTokens = boxes
+        .filter((_, boxIndex) => isOffAxis(run.components[boxIndex], run))
+        .map(box => createToken(NOT_TEXT, box.left));
+      return [run, [...checkAgainstInk(tokens, boxes), ...strayTokens]];
     }),
   );
   const characters = [...tokensByRun.values()]

@@ -39,6 +39,7 @@ const isInFields = (line: PageLine, lines: PageLine[]) =>
 /** True for a field and for what the child has written in one. */
 export const isWorking = (line: PageLine, lines: PageLine[]) =>
   isField(line.text) ||
+  (/^\(\d[^,]*$/.test(line.text) && !isStatement(line)) ||
   lines.some(
     field =>
       ANSWER_FIELD_PATTERN.test(field.text) &&

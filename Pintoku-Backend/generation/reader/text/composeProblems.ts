@@ -2,9 +2,10 @@ import {minBy} from 'es-toolkit';
 import {getCenterY, type Box} from '../image/box';
 import {areOnSameRow} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
-import {createToken} from '../recognition/tokens';
+import {createToken, joinBestTexts} from '../recognition/tokens';
 import {JAPANESE_PATTERN} from './characters';
 import {removeAnnotations} from './fields';
+import {isHandwritten} from './handwriting';
 import {isFormula, parseLine, type ParsedLine} from './parseLine';
 import {correctWords} from './spelling';
 
@@ -93,10 +94,16 @@ function findProblemStarts(lines: TextLine[]): TextLine[] {
   return items.length > 1 || isSystem ? items : formulas;
 }
 
+/** A problem number that stands alone beside 筆算. */
+const isBoxedNumber = ({tokens}: RecognizedLine) =>
+  /^⟦\d{1,2} ?⟧$/.test(joinBestTexts(tokens)) && !isHandwritten(tokens);
+
 export function composeProblems(
   recognizedLines: RecognizedLine[],
 ): Composition {
-  const lines = joinBrokenFormulas(recognizedLines).map(line => ({
+  const lines = joinBrokenFormulas(
+    recognizedLines.filter((line, index) => index > 0 || !isBoxedNumber(line)),
+  ).map(line => ({
     ...line,
     ...parseLine(line.tokens),
   }));

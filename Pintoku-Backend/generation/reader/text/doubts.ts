@@ -30,6 +30,7 @@ function listPlausible({candidates: [best, ...others]}: Token): Candidate[] {
   const isAlternative = ({text, probability}: Candidate) =>
     probability >= MIN_ALTERNATIVE_PROBABILITY &&
     (CRITICAL_PATTERN.test(text || best.text) ||
+      (best.text === '.' && /[,、]/.test(text)) ||
       (/\d/.test(best.text) && DIGIT_LIKE_COUNTER_PATTERN.test(text)));
   return [best, ...others.filter(isAlternative).slice(0, 2)];
 }

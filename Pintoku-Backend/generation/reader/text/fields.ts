@@ -20,7 +20,7 @@ const SHARE =
 const SHARE_COUNT = String.raw`${SHARE}\d{1,2} ?(?:点|てん)? ?`;
 /** 5点, 各5点 or 式5点、答え5点. */
 const POINT_LIST = `(?:${POINTS}|(?:${SHARE}${POINTS}[・、, ]*)+)`;
-const PAGE_REFERENCE = String.raw`教科書[上下 ]*(?:[pP]\.? ?)?\d+(?:[〜・−]\d+)? ?(?:ページ)?`;
+const PAGE_REFERENCE = String.raw`教.書[上下 ]*(?:[pP]\.? ?)?\d+(?:[〜・−]\d+)? ?(?:ページ)?`;
 /** Small print, in which a bracket is easily lost or misread. */
 const ANNOTATION = `${OPENING}? ?(?:${[
   `${SHARE_COUNT}.?${POINTS}`,

@@ -16,17 +16,20 @@ import {isFormula, parseLine} from './parseLine';
 import type {LineSelection} from './selectLines';
 import {delimitLatex} from './spelling';
 import {isWellFormed, UNPAIRED_MARK_PATTERN} from './wellFormed';
-import {isSolvedBy, readWrittenAnswer} from './writtenAnswer';
+import {
+  findWrittenAnswer,
+  readWrittenAnswer,
+  weighByAnswer,
+} from './writtenAnswer';
 
 /** A reading is accepted without a question when it holds this share of the probability. */
 const MIN_CERTAINTY = 0.9;
 const MAX_DOUBT_COUNT = 4;
 const MAX_SYMBOL_CHOICE_COUNT = 3;
 const MAX_PROBLEM_CHOICE_COUNT = 8;
-/** A child's answer rarely solves a misreading by chance. */
-const SOLVED_READING_WEIGHT = 30;
 /** Spacing and punctuation between words, and a final equals sign, do not change the problem. */
-const INSIGNIFICANT_PATTERN = /(?<!\d) | (?!\d)|(?<=[ぁ-ん])[、。,]|=□?$/g;
+const INSIGNIFICANT_PATTERN =
+  /(?<!\d) | (?!\d)|(?<=[ぁ-ん])(?:[、。,]|\.(?!\d))|=□?$/g;
 /** Returns the well-formed texts that the doubtful tokens allow, from the likeliest. */
 function listReadings(lines: RecognizedLine[]): Candidate[] {
   const getText = (variant: RecognizedLine[]) =>
@@ -89,13 +92,9 @@ export function resolveReading({
       ? offerChoices(choices)
       : rejection;
   }
-  const writtenAnswer = readWrittenAnswer(lines, answerLines);
-  const readings = normalizeCandidates(
-    listReadings(lines).map((reading, _, all) =>
-      all.length > 1 && writtenAnswer && isSolvedBy(reading.text, writtenAnswer)
-        ? {...reading, probability: SOLVED_READING_WEIGHT * reading.probability}
-        : reading,
-    ),
+  const readings = weighByAnswer(
+    listReadings(lines),
+    findWrittenAnswer(lines, answerLines),
   );
   if (
     readings.length === 0 ||
@@ -115,6 +114,6 @@ export function resolveReading({
   return {
     status: 'read',
     text: delimitLatex(readings[0].text),
-    writtenAnswer,
+    writtenAnswer: readWrittenAnswer(lines, answerLines),
   };
 }

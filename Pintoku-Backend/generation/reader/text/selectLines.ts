@@ -8,9 +8,12 @@ import {
   getHorizontalGap,
   getVerticalGap,
   getWidth,
+  mergeBoxes,
   type Box,
 } from '../image/box';
+import {findClusters} from '../image/clusters';
 import type {Page} from '../image/page';
+import {areOnSameRow} from '../layout/lines';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import {findAnswerLines, isWorking} from './answerLines';
 import {isAnnotation, isBareScore} from './fields';
@@ -57,16 +60,35 @@ function findAnnotations(lines: PageLine[]): PageLine[] {
   });
 }
 
+/** Returns the graphics that surround the text, alone or as the pieces of a broken frame. */
+function findFrames(graphics: Box[], sentences: PageLine[]): Box[] {
+  const sentence = maxBy(sentences, getWidth);
+  if (!sentence) {
+    return [];
+  }
+  return findClusters(
+    graphics,
+    (first, second) => getGap(first, second) < 3 * sentence.glyphHeight,
+  ).flatMap(cluster => {
+    const box = mergeBoxes(cluster);
+    const reachesSide = ({left, right}: Box) =>
+      Math.min(left - box.left, box.right - right) < 0.5 * sentence.glyphHeight;
+    return containsBox(box, sentence)
+      ? cluster.filter(
+          graphic =>
+            reachesSide(graphic) && getWidth(graphic) > 0.2 * getWidth(box),
+        )
+      : [];
+  });
+}
+
 function findFigureLines(
   lines: PageLine[],
   graphics: Box[],
   page: Page,
 ): PageLine[] {
   const sentences = lines.filter(isProse);
-  const longestSentence = maxBy(sentences, getWidth);
-  const figures = graphics.filter(
-    graphic => !longestSentence || !containsBox(graphic, longestSentence),
-  );
+  const figures = difference(graphics, findFrames(graphics, sentences));
   const isLabelOf = (line: PageLine, graphic: Box) =>
     containsCenter(graphic, line)
       ? !isStatement(line) ||
@@ -143,9 +165,20 @@ export function selectLines(
           isLoosePart(line, statement)) &&
         (isLegible(line) || line.characterCount > 1 || !isProse(statement)),
     );
+  const isIllustration = (line: PageLine) =>
+    line.legibility < 0.5 &&
+    statements.some(
+      statement =>
+        isProse(statement) &&
+        areOnSameRow(statement, line) &&
+        line.left - statement.right > 1.2 * statement.glyphHeight,
+    ) &&
+    getWidth(line) < 4 * page.glyphHeight;
   const problemLines = allLines.filter(
     line =>
-      (remainingLines.includes(line) && !isClutter(line)) ||
+      (remainingLines.includes(line) &&
+        !isClutter(line) &&
+        !isIllustration(line)) ||
       isLostSentence(line, allLines),
   );
   const illegibleLines = difference(allLines, [

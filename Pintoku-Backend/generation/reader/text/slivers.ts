@@ -1,4 +1,5 @@
-import {getHorizontalGap, mergeBoxes} from '../image/box';
+import {maxBy} from 'es-toolkit';
+import {getHorizontalGap, getWidth, mergeBoxes} from '../image/box';
 import type {Page} from '../image/page';
 import {getQuantile} from '../image/plane';
 import {listGlyphs} from '../layout/lines';
@@ -38,7 +39,8 @@ export function findSlivers(lines: PageLine[], page: Page): PageLine[] {
     const isCutLengthwise = countCutGlyphs(line) > 0.4 * distances.length;
     return (
       isBeside ||
-      !isLegible(line) ||
+      (!isLegible(line) &&
+        (statements.length > 0 || line !== maxBy(lines, getWidth))) ||
       (isCutLengthwise &&
         (isShort || (statements.length > 0 && line.legibility < 0.97)))
     );

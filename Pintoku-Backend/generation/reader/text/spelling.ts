@@ -97,12 +97,14 @@ const LOOK_ALIKE_RULES: Replacement[] = [
   ],
 ];
 
-/** Kanji that look like other characters, told apart by their word, which may wrap over two lines. */
+/** Misreadings that their word rules out; it may wrap over two lines. */
 const WORD_RULES: Replacement[] = [
   [
     /(?<=人)(?:[O0ロ](?=[はがのを])|[O0□ロ](?=密度))|(?<=[入出]り?)[O0ロ](?=[はがのをかま])/g,
     () => '口',
   ],
+  [/(?<=[ぱぴぷぺぽパピプペポ])°|一(?=一次)/g, () => ''],
+  [/(?<=[まで]し)[ょよ][つ7](?=。)/g, () => 'ょう'],
   [/(?<![ァ-ー])エ(?=[場事作夫])/g, () => '工'],
   [/(?<=\d)◎(?=[ぁ-ん一-龠、。])/g, () => '回'],
 ];

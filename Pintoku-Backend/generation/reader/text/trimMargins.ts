@@ -1,169 +1,30 @@
 import {difference} from 'es-toolkit';
-import {
-  containsCenter,
-  getGap,
-  getHeight,
-  getWidth,
-  mergeBoxes,
-} from '../image/box';
 import type {Page} from '../image/page';
-import {createLine, isGlyph} from '../layout/lines';
-import type {Item} from '../layout/types';
+import {createLine} from '../layout/lines';
 import type {Models} from '../recognition/models';
 import {recognizeLine, type RecognizedLine} from '../recognition/recognizeLine';
 import {
   createToken,
   joinBestTexts,
   normalizeCandidates,
-  type Token,
 } from '../recognition/tokens';
-import {HIRAGANA_PATTERN, JAPANESE_PATTERN} from './characters';
-import {isAnnotation, isBareScore, isField} from './fields';
-import {arePenTokens} from './handwriting';
+import {HIRAGANA_PATTERN} from './characters';
+import {isAnnotation, isField} from './fields';
 import {findNextLine} from './paragraphs';
-import {NUMBER_CONTINUATION_PATTERN} from './parseLine';
-import {listSplits, MIN_GAP, type LinePart, type Split} from './splits';
+import {listSplits, type Split} from './splits';
+import {
+  endsInAnnotation,
+  endsInIllustration,
+  isFrameEdge,
+  mayBeginNumber,
+  startsWithDetachedNumber,
+  startsWithFrameEdge,
+  startsWithHangingNumber,
+} from './marginCues';
 
-const CREDIBLE_PROBABILITY = 0.9;
 /** Stands for any problem number, since parseLine drops it. */
 const PROBLEM_NUMBER = '①';
-const PICTORIAL_PATTERN = /[�|●◎★☆▲■①-⑳]/;
-
-const isCredible = ({candidates: [best]}: Token) =>
-  best.probability > CREDIBLE_PROBABILITY && !PICTORIAL_PATTERN.test(best.text);
-
-const hasCredibleJapanese = ({characters}: LinePart) =>
-  JAPANESE_PATTERN.test(joinBestTexts(characters.filter(isCredible)));
-
-/** True when the tail adjoins other ink with which it is far taller than a character. */
-function adjoinsPicture(
-  {head, tail}: Split,
-  line: RecognizedLine,
-  {components}: Page,
-): boolean {
-  const box = mergeBoxes(tail.items);
-  const neighbors = components.filter(
-    component =>
-      getGap(component, box) < MIN_GAP * line.glyphHeight &&
-      !containsCenter(component, head.items.at(-1)!),
-  );
-  return getHeight(mergeBoxes([box, ...neighbors])) > 1.9 * line.glyphHeight;
-}
-
-function endsInIllustration(
-  split: Split,
-  line: RecognizedLine,
-  page: Page,
-): boolean {
-  const {head, tail, gap} = split;
-  if (
-    head.text.length < 3 ||
-    !HIRAGANA_PATTERN.test(head.text) ||
-    tail.items.some(item => item.kind === 'fraction')
-  ) {
-    return false;
-  }
-  const credibleCount = tail.characters.filter(isCredible).length;
-  return adjoinsPicture(split, line, page)
-    ? (gap > 1.2 && credibleCount < 2) ||
-        (!hasCredibleJapanese(tail) &&
-          credibleCount <= 0.5 * tail.characters.length)
-    : gap > 0.5 &&
-        credibleCount === 0 &&
-        tail.items.every(isGlyph) &&
-        !/\d/.test(tail.text) &&
-        !JAPANESE_PATTERN.test(tail.text);
-}
-
-/** After a formula, only the gap tells 58 and 20点 from 5820点. */
-function endsInAnnotation(
-  {head, tail, gap}: Split,
-  isLastLine: boolean,
-): boolean {
-  const isHeadComplete =
-    /[。?]$/.test(head.text) ||
-    (!/[ぁ-ん、,点]$/.test(head.text) && /[+−×÷=]/.test(head.text)) ||
-    head.items.slice(-3).some(item => !isGlyph(item));
-  return (
-    gap > 0.55 &&
-    isAnnotation(tail.text.replace(/^�/, '')) &&
-    tail.items.every(isGlyph) &&
-    (isBareScore(tail.text)
-      ? isHeadComplete && isLastLine
-      : isHeadComplete || isLastLine)
-  );
-}
-
-const isThinStroke = (
-  {items, characters}: LinePart,
-  {glyphHeight}: RecognizedLine,
-) =>
-  getWidth(mergeBoxes(items)) < 0.3 * glyphHeight &&
-  /^[1Iil|:!'[\]⟦⟧」�]+$/.test(joinBestTexts(characters));
-
-/** A thin stroke that is much fainter than its `neighbors`, or is read as a mark that prose does not use. */
-function isFrameEdge(
-  edge: LinePart,
-  neighbors: Item[],
-  line: RecognizedLine,
-): boolean {
-  const getInk = (items: Item[]) =>
-    Math.max(...items.filter(isGlyph).map(glyph => glyph.peakInk));
-  return (
-    isThinStroke(edge, line) &&
-    (getInk(edge.items) < 0.6 * getInk(neighbors) || /^[i|⟦⟧]$/.test(edge.text))
-  );
-}
-
-/** The recognizer does not see the gap before a box or fraction, which tells a problem number from a whole part. */
-const startsWithDetachedNumber = ({head, tail, gap}: Split) =>
-  gap > 0.65 &&
-  /^[1-9]\d?$/.test(head.text) &&
-  head.items.every(isGlyph) &&
-  !isGlyph(tail.items[0]) &&
-  !arePenTokens(head.characters) &&
-  // 7 □ 5 asks for a sign.
-  (tail.items[0].kind !== 'box' || !/^[\d(−]|^$/.test(tail.text));
-
-/** A problem number, in whatever design, stands in the margin left of the next line. */
-function startsWithHangingNumber(
-  {head, tail}: Split,
-  nextLine: RecognizedLine,
-): boolean {
-  const indent = (tail.items[0].left - nextLine.left) / nextLine.glyphHeight;
-  return (
-    Math.abs(indent) < 0.6 &&
-    mergeBoxes(head.items).right < nextLine.left &&
-    !hasCredibleJapanese(head) &&
-    head.text !== '' &&
-    !/\d{3}|\d\.\d|[□a-zA-Z㋐-㋗]/.test(
-      joinBestTexts(head.characters.filter(isCredible)),
-    ) &&
-    !NUMBER_CONTINUATION_PATTERN.test(tail.text)
-  );
-}
-
-/** The side of a frame stands in the margin left of a neighbouring line of the paragraph. */
-function startsWithFrameEdge(
-  {head, tail}: Split,
-  line: RecognizedLine,
-  proseLines: RecognizedLine[],
-): boolean {
-  const isInMargin = proseLines.some(
-    other =>
-      other !== line &&
-      getGap(other, line) < 1.5 * line.glyphHeight &&
-      mergeBoxes(head.items).right < other.left - 0.25 * line.glyphHeight &&
-      Math.abs(tail.items[0].left - other.left) < 0.3 * line.glyphHeight,
-  );
-  return (
-    (isInMargin && isThinStroke(head, line)) ||
-    isFrameEdge(head, tail.items.slice(0, 2), line)
-  );
-}
-
-/** A full-width digit leaves almost as wide a gap before a fraction, so both readings are kept. */
-function doubtWholePart(
+function doubtFirstDigit(
   line: RecognizedLine,
   {
     head: {
@@ -192,16 +53,19 @@ async function trimLine(
   const splits = listSplits(line);
   const proseSplits = proseLines.includes(line) ? splits : [];
   const nextLine = findNextLine(line, proseLines);
-  const hanging =
-    nextLine &&
-    proseSplits.find(split => startsWithHangingNumber(split, nextLine));
-  const numbered = hanging ?? splits.find(startsWithDetachedNumber);
-  if (
-    !hanging &&
-    numbered?.tail.items[0].kind === 'fraction' &&
-    numbered.gap < 1
-  ) {
-    return doubtWholePart(line, numbered);
+  const isContinuation = proseLines.some(
+    previous =>
+      findNextLine(previous, proseLines) === line &&
+      !/[。?]\s*$/.test(joinBestTexts(previous.tokens)),
+  );
+  const numbered =
+    proseSplits.find(
+      split =>
+        nextLine && !isContinuation && startsWithHangingNumber(split, nextLine),
+    ) ??
+    splits.find(split => !isContinuation && startsWithDetachedNumber(split));
+  if (numbered && mayBeginNumber(numbered)) {
+    return doubtFirstDigit(line, numbered);
   }
   const start =
     numbered ??

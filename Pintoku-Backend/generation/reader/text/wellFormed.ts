@@ -12,7 +12,7 @@ const BROKEN_PROSE_PATTERN = new RegExp(
     String.raw`(?:しょう|すか|さい)\d$`,
     String.raw`\d(?:[るんっゃゅょ]|り(?![んょ]))`,
     String.raw`[a-zL]=□\d$`,
-    String.raw`\{\}`,
+    String.raw`\{[①-⑳ぁ-ヶ]?\}`,
     '[回◎][+−×÷=]',
   ].join('|'),
 );
@@ -45,5 +45,7 @@ export function isWellFormed(problem: string): boolean {
   const hasLooseNumber =
     lines.some(line => /^[\d. ]+$/.test(line)) &&
     lines.filter(line => !JAPANESE_PATTERN.test(line)).length > 1;
-  return problem !== '' && !hasLooseNumber && lines.every(isWellFormedLine);
+  return (
+    /[^\s=]/.test(problem) && !hasLooseNumber && lines.every(isWellFormedLine)
+  );
 }
