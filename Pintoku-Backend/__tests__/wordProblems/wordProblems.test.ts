@@ -10,6 +10,7 @@ import {WORD_PROBLEM_UNITS} from '../../../Pintoku-Engine/wordProblems';
 import {MAX_STORY_LENGTH} from '../../../Pintoku-Engine/wordProblems/parsing/parseStory';
 import {solveStoryText} from '../../../Pintoku-Engine/wordProblems/solveStoryText';
 import {createTextAnalyzer} from '../../generation/furigana';
+import {FAMILY_STORIES} from './familyCases';
 import {PROOF_CASES} from './proofCases';
 import {REFUSED_STORIES, SOLVED_STORIES} from './storyCases';
 
@@ -47,6 +48,7 @@ describe('solving', () => {
   it('reads or refuses stories spliced from the clauses of others, without crashing', () => {
     const clauses = [
       ...SOLVED_STORIES.map(row => row[2]),
+      ...FAMILY_STORIES.map(row => row[1]),
       ...WORD_PROBLEM_UNITS.flatMap(unit => unit.examples),
     ].map(text => text.split(/(?<=[、。])/));
     const storyArbitrary = fc

@@ -16,7 +16,7 @@ import {buildAnswer} from '../../rules/wording/answers';
 
 const UNIT = '(?:[ckm]?m(?:\\^[23])?|[km]?g|[md]?L|t|秒|人|円)';
 const ERROR_PATTERN =
-  /誤差の絶対値は,?(?:最大で?|大きくても|(?:いくつ|何[a-z]*|どれだけ)以下)/;
+  /誤差の絶対値は,?(?:(?:最大で?|大きくても)(?:何[a-z]+か(?=求))?|(?:いくつ|何[a-z]*|どれだけ)以下)/;
 const MAX_DIGIT_COUNT = 12;
 
 interface Measurement {

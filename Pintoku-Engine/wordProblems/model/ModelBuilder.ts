@@ -1,7 +1,7 @@
 import {Polynomial, type PolynomialLike} from '../../math/Polynomial';
 import {NO_UNIT, type Unit} from '../lexicon/counters';
 import type {Mention, Story} from '../parsing/types';
-import {listQuantities, listRelatedQuantities} from './formula';
+import {listRelatedQuantities} from './formula';
 import {requireOne} from './ReadingFailure';
 import type {
   Formula,

@@ -38,6 +38,8 @@ function mustBeWhole(
   );
 }
 
+const MAX_CLOCK_MINUTES = 48 * 60;
+
 /** Ends the reading on a negative amount, 2.5 people or a value that no workbook would ask for. */
 export function checkPlausibility({
   model,
@@ -57,6 +59,11 @@ export function checkPlausibility({
     requireThat(
       value.isInteger || !mustBeWhole(quantity, model),
       `${description}, which is not whole`,
+    );
+    requireThat(
+      quantity.unit.dimension !== 'clock' ||
+        value.compare(MAX_CLOCK_MINUTES) <= 0,
+      `${description}, which is later than the next day`,
     );
   }
   for (const {quantity, units} of model.targets) {

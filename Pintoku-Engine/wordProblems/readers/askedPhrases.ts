@@ -7,6 +7,7 @@ import {
   hasTag,
   isAttribute,
   isParticle,
+  joinSurfaces,
   listLemmas,
   splitTokens,
 } from '../parsing/tokens';
@@ -90,7 +91,11 @@ export function addNamedTargets(
       .filter(matches => matches.length === 1)
       .flat();
     const overall = listBestMatches(question, tokens, candidates);
-    const asksAll = containsTag(question.clause.tokens, 'each', 'distributive');
+    const asksAll =
+      containsTag(question.clause.tokens, 'each', 'distributive') ||
+      /男女別?の(?:人|生徒)数を$/.test(
+        joinSurfaces(listTokensBefore(question)),
+      );
     requireThat(
       named.length > 0 || asksAll,
       'the question names no single quantity',

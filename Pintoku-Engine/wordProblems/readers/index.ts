@@ -50,6 +50,7 @@ import {twoSetsReader} from './arithmetic/twoSetsReader';
 import {workReader} from './arithmetic/workReader';
 import {ageReader, ageSumReader} from './equations/ageReader';
 import {basketReader} from './equations/basketReader';
+import {calendarReader} from './equations/calendarReader';
 import {
   encounterReader,
   meanSpeedReader,
@@ -126,6 +127,7 @@ const VOCABULARY_READERS: StoryReader[] = [
   pairedGoodsReader,
   swappedCountsReader,
   limbCountReader,
+  calendarReader,
   ...PAIR_COUNT_READERS,
   spreadReader,
   expectedCountReader,

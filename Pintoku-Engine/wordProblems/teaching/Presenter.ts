@@ -1,6 +1,5 @@
 import {type Grade, isJuniorHigh} from '@pintoku/common';
-import {formatValue} from '../../rules/wording/answers';
-import {getUnit, type Unit} from '../lexicon/counters';
+import type {Unit} from '../lexicon/counters';
 import {writeArithmetic} from '../model/evaluateFormula';
 import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
 import type {Formula, Quantity, Solution, Written} from '../model/types';

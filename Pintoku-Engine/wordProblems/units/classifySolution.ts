@@ -15,6 +15,7 @@ const SUM_MEANINGS: Meaning[] = [
   'compare',
   'shortage',
 ];
+const SQUARE_PATTERN = /2乗|\^2/;
 /** First grade works within 20, and with whole tens up to 120. */
 const FIRST_GRADE_LIMITS = {any: 20, tens: 120};
 
@@ -50,7 +51,11 @@ function listEquationRules(solution: Solution): Rule[] {
   const {equations, degree} = solution.algebra!;
   const isSystem = equations.length > 1;
   return [
-    ['J3/functionStory', hasMeaning('function') && degree === 2],
+    [
+      'J3/functionStory',
+      hasMeaning('function') &&
+        (degree === 2 || SQUARE_PATTERN.test(solution.model.story.text)),
+    ],
     ['J2/linearFunctionStory', hasMeaning('function')],
     [
       'J3/quadraticAreaStory',
@@ -65,6 +70,12 @@ function listEquationRules(solution: Solution): Rule[] {
     ],
     ['J2/systemNumberStory', isSystem && hasMeaning('phrase')],
     ['J2/systemPriceStory', isSystem],
+    [
+      'J3/similarityStory',
+      hasMeaning('proportion') &&
+        solution.model.story.grade === 'J3' &&
+        /影|かげ/.test(solution.model.story.text),
+    ],
     ['J1/proportionStory', hasMeaning('proportion')],
     ['J1/motionStory', hasMeaning('speed')],
     ['J1/surplusStory', equations[0].relation.meaning === 'shortage'],
@@ -119,7 +130,8 @@ function listArithmeticRules(solution: Solution): Rule[] {
   const divides = steps.some(
     ({formula}) => isOperation(formula) && formula.operator === '÷',
   );
-  const isSquare = hasMeaning('function') && /2乗|\^2/.test(model.story.text);
+  const isSquare =
+    hasMeaning('function') && SQUARE_PATTERN.test(model.story.text);
   const hasRoot =
     numbers.some(value => value.hasRoot) ||
     steps.some(
@@ -163,6 +175,10 @@ function listArithmeticRules(solution: Solution): Rule[] {
     ['E5/figureStory', hasMeaning('similarity')],
     ...(isAdditive ? listAdditiveRules(solution) : []),
     ['E1/lineUpStory', hasMeaning('ordinal', 'matching')],
+    [
+      'E6/ratioStory',
+      model.answerSeparator === '：' || model.story.text.includes('比の値'),
+    ],
     ['E5/commonMeasureStory', hasMeaning('commonMultiple', 'commonDivisor')],
     ['E2/clockStory', hasMeaning('clock')],
     ['E3/gapStory', hasMeaning('interval', 'overlap')],
@@ -178,12 +194,13 @@ function listArithmeticRules(solution: Solution): Rule[] {
       'E5/figureStory',
       hasMeaning('geometry') &&
         (hasDimension('volume') ||
-          /三角形.*面積|台形|平行四辺形|対角線|3\.14/.test(
+          /三角形.*面積|面積.*三角形|台形|平行四辺形|対角線|3\.14/.test(
             model.story.text + numbers.join(),
           )),
     ],
     ['E4/areaStory', hasMeaning('geometry') && hasDimension('area')],
     ['E2/perimeterStory', hasMeaning('geometry')],
+    ['E5/perUnitStory', /人口密度|[こ混]んで/.test(model.story.text)],
     ['E6/fractionRateStory', hasFractions],
     ['E5/percentStory', hasMeaning('percent', 'concentration')],
     [

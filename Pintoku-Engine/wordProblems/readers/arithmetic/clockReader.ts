@@ -76,7 +76,15 @@ function getDirection(
       'direction in time',
     );
   }
-  const [givenEnd, askedEnd] = [given, question].map(getEnd);
+  const askedEnd = getEnd(question);
+  // In 「4時に帰り、30分しゅくだいをしました」 coming home begins the activity.
+  const givenEnd =
+    isFromGiven &&
+    hasLemma(given.verb, '帰る') &&
+    hasTag(question.verb, 'finish') &&
+    durations.every(({clause}) => clause.sentence === given.clause.sentence)
+      ? -1
+      : getEnd(given);
   // Leaving a place ends the stay that arriving there began.
   const isStay =
     givenEnd !== askedEnd &&

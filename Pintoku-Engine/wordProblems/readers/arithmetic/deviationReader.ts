@@ -52,7 +52,9 @@ export const deviationReader: StoryReader = {
         !containsLemma(story.tokens, '前日', '前回'),
       'the differences are not from one standard',
     );
-    const {unit} = others.find(isGiven)!.amount;
+    const given = others.find(isGiven);
+    requireThat(given, 'neither the standard nor the summary is given');
+    const {unit} = given.amount;
     const standard = createMeasure(standards[0], '基準', unit);
     const count = createConstant(
       '個数',

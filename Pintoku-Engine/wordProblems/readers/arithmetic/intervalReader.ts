@@ -91,7 +91,7 @@ export const intervalReader: StoryReader = {
 export const overlapReader: StoryReader = {
   handledTags: ['overlap'],
   isApplicable: story =>
-    !/重ならな|かさならな|重ねず|かさねず/.test(story.text) &&
+    !/(?:重|かさ)(?:ならな|ねず|ねない)/.test(story.text) &&
     (containsTag(story.tokens, 'overlap') ||
       (containsLemma(story.tokens, '重ねる') &&
         (containsTag(story.tokens, 'combine') ||

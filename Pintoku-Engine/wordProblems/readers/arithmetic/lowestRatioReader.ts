@@ -25,11 +25,20 @@ import {
   joinName,
   qualifyNoun,
 } from '../labels';
-import {getDimension, getQuestion, isGiven, listMentions} from '../mentions';
+import {
+  findComparative,
+  getDimension,
+  getQuestion,
+  isGiven,
+  listMentions,
+} from '../mentions';
+import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 
 const LOWEST_PATTERN =
   /比を[^。]*(?:簡単|かんたん|かん単)|(?:簡単|かんたん|かん単)な(?:整数の)?比/;
+
+const DERIVED_MEASURE_PATTERN = /^(?:面積|表面積|体積|速さ|時間|回転数)$/;
 
 /** The amounts of the two things that the question names. One may be the whole, or what the other leaves of it. */
 function listTerms(builder: ModelBuilder, givens: Mention[]): Quantity[] {
@@ -111,6 +120,15 @@ export const lowestRatioReader: StoryReader = {
         givens.every(({amount}) => amount.value?.isRational) &&
         getDimension(givens[0]) === getDimension(givens[1]),
       'a ratio needs two amounts of one dimension',
+    );
+    const askedNoun =
+      /([^のと,。]+)の比/.exec(getQuestionText(story))?.[1] ?? '';
+    requireThat(
+      !givens.some(findComparative) &&
+        (!DERIVED_MEASURE_PATTERN.test(askedNoun) ||
+          getMeasureNoun(givens[0]) === askedNoun ||
+          (askedNoun === '速さ' && givens[0].amount.perUnit)),
+      `the given amounts are not the two values of "${askedNoun}"`,
     );
     const terms = listTerms(builder, givens);
     if (!LOWEST_PATTERN.test(story.text)) {

@@ -14,6 +14,7 @@ import {
   isGiven,
   isNegated,
 } from '../mentions';
+import {getTextAfter, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
 
 /** Things that one person takes one of, whether or not the story says so. */
@@ -25,6 +26,9 @@ const PERSONAL_ITEM_LEMMAS = [
   'かさ',
   '弁当',
 ];
+
+/** The asked thing cannot be left over when it is the fewer, or be short when it is the more. */
+const IMPOSSIBLE_ORDER: Record<string, number> = {remainder: -1, shortage: 1};
 
 function listCounts({mentions}: Story): Mention[] {
   return mentions.filter(
@@ -80,6 +84,16 @@ function buildModel(builder: ModelBuilder): void {
     ['remainder', 'shortage', 'difference'].includes(asked.role) ||
     findComparative(question)
   ) {
+    const counts = [first.quantity, second.quantity];
+    const [own, other] =
+      counts[0].unit.symbol === asked.quantity.unit.symbol
+        ? counts
+        : counts.toReversed();
+    requireThat(
+      own.unit.symbol !== asked.quantity.unit.symbol ||
+        own.value?.compare(other.value!) !== IMPOSSIBLE_ORDER[asked.role],
+      `"${own.label}" has no ${asked.role}`,
+    );
     builder.addRelation(
       'matching',
       asked.quantity,
@@ -89,7 +103,12 @@ function buildModel(builder: ModelBuilder): void {
     return;
   }
   requireThat(
-    asked.role === 'total' ||
+    (asked.role === 'total' &&
+      asked.quantity.unit.symbol === second.quantity.unit.symbol &&
+      /あと|まだ|ほか|うしろ|後ろ|あい|空/.test(
+        getTextBefore(story, second.quantity.mention!) +
+          getTextAfter(story, second.quantity.mention!),
+      )) ||
       containsTag(story.tokens, 'stand') ||
       ['remainder', 'shortage'].includes(second.role),
     'nothing is left over or totalled',

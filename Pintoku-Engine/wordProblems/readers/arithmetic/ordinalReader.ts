@@ -80,11 +80,12 @@ function relateOnePerson(facts: LineFact[]): [Quantity, Formula] {
     .filter(({type}) => type !== 'total')
     .sort((left, right) => left.type.localeCompare(right.type));
   const total = facts.find(({type}) => type === 'total');
+  const isOneSide = first?.isFront === second?.isFront;
   requireThat(
-    second && (first.isFront === second.isFront) === !total,
+    second && (isOneSide ? !total || total.quantity.value : total),
     'the amounts do not describe one line',
   );
-  if (!total) {
+  if (isOneSide || !total) {
     requireThat(first.type !== second.type, 'one side is described twice');
     return [first.quantity, buildSum(second.quantity, 1)];
   }
@@ -171,6 +172,16 @@ function buildModel(builder: ModelBuilder): void {
     'ordinal',
     ...(link ? relateTwoPeople(facts, link) : relateOnePerson(facts)),
   );
+  // The length of the line is not needed when both facts are about one side.
+  const total = facts.find(({type}) => type === 'total')?.quantity;
+  if (
+    total &&
+    !link &&
+    facts.length === 3 &&
+    !builder.listQuantities().includes(total)
+  ) {
+    builder.markDistractor(total.mention!);
+  }
   builder.addTarget(
     facts.find(({quantity}) => !quantity.value)!.quantity,
     question,
@@ -179,7 +190,15 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Places in a line: 前から4番目, 後ろに5人. */
 export const ordinalReader: StoryReader = {
-  handledWords: defineVocabulary('[め目](?=で|に|まで)'),
+  handledTags: ['front', 'back', 'between', 'everyone', 'stand'],
+  vocabulary: defineVocabulary(
+    '[め目](?=で|に|まで)',
+    '(?:なら|並)[べびぶん]|すわ[っりる]|座|[のと乗止]ま?って|走って|はしって|歩いて|あるいて|はって|よこ|横|たて|ゴール|より|(?:あと|後|さき|先)に',
+  ),
+  questionWords: defineVocabulary(
+    'まえ|前|うしろ|後|みぎ|右|ひだり|左|うえ|上|した|下|あいだ|間|(?:なら|並)んで|ゴール',
+    'れつ|列|ひと|人|[め目]です',
+  ),
   isApplicable: story =>
     story.mentions.some(isPosition) ||
     ((containsLemma(story.tokens, '並ぶ') ||

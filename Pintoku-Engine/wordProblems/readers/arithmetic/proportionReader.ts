@@ -36,7 +36,7 @@ import type {StoryReader} from '../reader';
 type Pair = [Mention, Mention];
 
 const EQUAL_PACE =
-  '(?:1[人台]が)?1(?:日|時間)(?:に|あたりに?)[^。,]*[はが]同じ';
+  '(?:1[人台]が)?1(?:日|時間|[人台](?=あ))(?:に|あたりに?)[^。,]*[はが]同じ';
 
 /** The same way or the same tank at another pace: 時速40kmで3時間、時速60kmでは何時間. */
 function isPacedTask(mentions: Mention[], {text}: Story): boolean {
@@ -56,12 +56,16 @@ function listPairedMentions(story: Story): Mention[] {
     ({token}) =>
       !new RegExp(`^(?:${EQUAL_PACE})`).test(story.text.slice(token.offset)),
   );
-  return mentions.filter(
-    mention =>
+  const unrepeated = mentions.filter(
+    ({token}) =>
       mentions.length === 4 ||
+      mentions.filter(other => other.token.surface === token.surface).length !==
+        2,
+  );
+  return unrepeated.filter(
+    mention =>
+      unrepeated.length === 4 ||
       !(
-        mentions.filter(other => other.token.surface === mention.token.surface)
-          .length === 2 ||
         (isGiven(mention) && !mention.amount.value?.isRational) ||
         mention.amount.status === 'indefinite' ||
         (['つ', ''].includes(mention.amount.unit.spelling) &&
@@ -279,7 +283,7 @@ function buildModel(builder: ModelBuilder): void {
     'the two amounts need not be proportional',
   );
   const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
-  const [first, second] = [known, sought].map((pair, pairIndex) =>
+  const [first, second] = [known, sought].map(pair =>
     pair.map((mention, index) => {
       const {unit} =
         mention.amount.unit === NO_UNIT ? known[index].amount : mention.amount;

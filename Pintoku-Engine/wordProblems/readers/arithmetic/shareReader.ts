@@ -88,7 +88,6 @@ function relateNestedParts(
   whole: Quantity,
   end: Mention,
 ): Quantity {
-  const {story} = builder;
   const lastShare = stages.at(-1)!.shares[0];
   const words = lastShare.after.filter(isEntity);
   requireThat(

@@ -179,7 +179,11 @@ function relateDailyChanges(
 /** Values given as signed differences from a standard or from the day before. */
 export const signedDifferenceReader: StoryReader = {
   handledTags: ['more', 'less', 'difference', 'sign'],
-  vocabulary: defineVocabulary('より|ひいた|最も|もっとも|いちばん'),
+  vocabulary: defineVocabulary(
+    'より|ひいた|最も|もっとも|いちばん',
+    '平均[^。,\\d]{0,3}を基準',
+    '(?<=[A-Z])〜',
+  ),
   isApplicable: story =>
     /基準|目標|前日/.test(story.text) && /-\d/.test(story.text),
   buildModel(builder) {

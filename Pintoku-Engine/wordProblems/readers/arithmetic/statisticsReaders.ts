@@ -103,7 +103,7 @@ export const spreadReader: StoryReader = {
 
 /** How often something of a known probability happens in many trials. */
 export const expectedCountReader: StoryReader = {
-  vocabulary: defineVocabulary('確率|相対度数|投げ|[ひ引]くと'),
+  vocabulary: defineVocabulary('確率|相対度数|投げ|[ひ引]くと|予想|予測|期待'),
   isApplicable: story =>
     /(?:確率|相対度数)[はが](?:約|およそ)?[\d\\]/.test(story.text) &&
     /(?:およそ|約)何回/.test(story.text),

@@ -92,7 +92,9 @@ function buildModel(builder: ModelBuilder): void {
   const namedCount = lemmas.filter(own =>
     containsLemma(ownTokens, ...own),
   ).length;
+  const isProduct = /の積/.test(joinSurfaces(ownTokens));
   const isWhole =
+    isProduct ||
     /[あ合]わせ|全部で|ぜんぶで|合計|和/.test(joinSurfaces(ownTokens)) ||
     /分け|わけ|2[つ本]に切|1[こ個つ本]ずつ買/.test(story.text) ||
     COMPLEMENTS.some(pair =>
@@ -104,8 +106,9 @@ function buildModel(builder: ModelBuilder): void {
       !story.mentions.filter(isAsked).some(findComparative),
     `"${total.token.surface}" is not the sum of the parts`,
   );
-  const {unit} = total.amount;
-  const noun = getMeasureNoun(total).replace('代金', 'ねだん');
+  const measured = isProduct ? (difference ?? total) : total;
+  const {unit} = measured.amount;
+  const noun = getMeasureNoun(measured).replace('代金', 'ねだん');
   const parts = parties.map((party, index) => ({
     name: joinName(party).replaceAll(' ', ''),
     lemmas: lemmas[index],
@@ -125,11 +128,19 @@ function buildModel(builder: ModelBuilder): void {
         )
       : scaled,
   );
-  builder.addRelation(
-    'combine',
-    createQuantity(total, `全部の ${noun}`),
-    buildSum(subject, standard),
-  );
+  if (isProduct) {
+    builder.addRelation(
+      'phrase',
+      createQuantity(total, '積'),
+      buildProduct(subject, standard),
+    );
+  } else {
+    builder.addRelation(
+      'combine',
+      createQuantity(total, `全部の ${noun}`),
+      buildSum(subject, standard),
+    );
+  }
   builder.model.preferredUnknowns.push(standard);
   const getFirstOffset = (own: string[]) =>
     story.tokens.findIndex(token => own.includes(token.lemma));
@@ -147,6 +158,7 @@ export const sumDifferenceReader: StoryReader = {
   handledTags: ['more', 'less', 'divide', 'combine', 'buy'],
   vocabulary: defineVocabulary(
     'より|和|受け取|1[こ個つ本]ずつ(?=買)|切[っりる]|2人[でのに]|2[つ本]に(?=[分わ切])',
+    '(?<=年齢の)積(?=[はが]\\d)',
   ),
   isApplicable: story =>
     story.mentions.some(

@@ -143,7 +143,9 @@ function buildModel(builder: ModelBuilder): void {
 /** Coins, bundles, points or ruler lengths, each kind with its count: 10円玉が3まいと5円玉が2まい. */
 export const tallyReader: StoryReader = {
   questionWords: defineVocabulary('平均値'),
-  vocabulary: defineVocabulary('入[っりる]|はい[っりる]|平均|(?<=と,?)あと'),
+  vocabulary: defineVocabulary(
+    '入[っりる]|はい[っりる]|[出で]てき|平均|(?<=と,?)あと',
+  ),
   isApplicable: story => listBatches(story).length > 0,
   buildModel,
 };

@@ -175,7 +175,7 @@ export const workReader: StoryReader = {
           mention.amount.value?.compare(3) !== 1) ||
         getDimension(mention) === 'time',
     ) &&
-    (/仕事|作業|1人で|ひとりで|一人で|だけで|だけを|機械|歩くと.*走ると/.test(
+    (/仕事|作業|1人(?:で|だと)|ひとりで|一人で|だけで|だけを|機械|歩くと.*走ると/.test(
       story.text,
     ) ||
       containsTag(story.tokens, 'full')),

@@ -2,7 +2,6 @@ import {NO_UNIT} from '../../lexicon/counters';
 import {
   buildDifference,
   buildProduct,
-  buildQuotient,
   buildSum,
   isOperation,
   isQuantity,
@@ -17,56 +16,18 @@ import {
   hasLemma,
   hasTag,
   isParticle,
-  joinSurfaces,
 } from '../../parsing/tokens';
 import type {Mention, Token} from '../../parsing/types';
 import {getDimension, hasValue, isAsked} from '../mentions';
 import type {StoryReader} from '../reader';
+import {
+  addQuotientTargets,
+  COMBINE_BY_NOUN,
+  OPERATIONS,
+} from './numberOperations';
 import {createNumberSubjects, type NumberSubjects} from './numberSubjects';
 
-type Combine = (...operands: Formula[]) => Formula;
-
-/** Each verb with the particles of its first and second operand. */
-const OPERATIONS: Record<string, [first: string, second: string, Combine]> = {
-  たす: ['に', 'を', buildSum],
-  加える: ['に', 'を', buildSum],
-  引く: ['から', 'を', buildDifference],
-  かける: ['に', 'を', buildProduct],
-  割る: ['を', 'で', buildQuotient],
-};
-const COMBINE_BY_NOUN: Record<string, Combine> = {
-  和: buildSum,
-  合計: buildSum,
-  積: buildProduct,
-  差: buildDifference,
-};
 const NUMBER_LEMMAS = ['数', '数字', 'ほう', 'それぞれ', 'それら'];
-
-/** 「9でわったときの商とあまり」. */
-function addQuotientTargets(
-  builder: ModelBuilder,
-  question: Mention,
-  division: Formula,
-): void {
-  requireThat(
-    /商と(?:あまり|余り)/.test(joinSurfaces(question.before)) &&
-      isOperation(division) &&
-      division.operator === '÷' &&
-      isQuantity(division.left),
-    'the question is not a quotient and its remainder',
-  );
-  const [quotient, remainder] = ['商', 'あまり'].map(label => ({
-    label,
-    unit: NO_UNIT,
-  }));
-  builder.addRelation(
-    'groups',
-    division.left,
-    buildProduct(division.right, quotient),
-    {quotientRounding: 'down', remainder},
-  );
-  [quotient, remainder].forEach(target => builder.addTarget(target, question));
-}
 
 /**
  * Reads 「ある数の5倍から3をひいた数は…」 left to right. A particle stacks the value
@@ -166,9 +127,16 @@ class PhraseMachine {
 
   private readNoun(token: Token, next: Token | undefined): void {
     this.phrase.push(token);
-    if (this.isResultNoun) {
-      this.isResultNoun = false;
-    } else if (token.lemma in COMBINE_BY_NOUN) {
+    const isResultNoun = this.isResultNoun;
+    this.isResultNoun = false;
+    // 「それぞれを2乗した和」 still has its operands to combine.
+    if (
+      isResultNoun &&
+      !(token.lemma in COMBINE_BY_NOUN && this.current!.length > 1)
+    ) {
+      return;
+    }
+    if (token.lemma in COMBINE_BY_NOUN) {
       const operands = [
         ...(this.takeSlot('と') ?? []),
         ...(this.current ?? this.takeOperand('と')),

@@ -40,7 +40,7 @@ const PAIR_COUNTS: PairCount[] = [
     },
   },
   {
-    trigger: /対角線が(?:全部で)?\d+本.*多角形/,
+    trigger: /対角線が(?:全部で)?\d+本.*多角形|^n角形の対角線.*対角線が\d+本/,
     words: String.raw`n角形の対角線[^。]*\\frac\{n\(n-3\)\}\{2\}[^。]*|対角線|多角形|[ひ引]ける`,
     total: ['本', '対角線の 数'],
     size: ['個', '頂点の 数'],
@@ -50,6 +50,19 @@ const PAIR_COUNTS: PairCount[] = [
       fact: 'どの 頂点からも 自分と 両どなり以外へ ひけて、同じ 線を 2回ずつ 数えるから 2で わるね。',
       reason:
         '1本の 対角線を、両はしの 頂点から 1回ずつ 数えて しまうからだよ。',
+    },
+  },
+  {
+    trigger: /全員.*1回ずつ(?:握手|あく手).*\d回/,
+    words: '全員|(?:お?たが|お?互)いに|1回ずつ|握手|あく手|参加|ほか|他',
+    total: ['回', '握手の 回数'],
+    size: ['人', '人数'],
+    offset: -1,
+    insight: {
+      notice: '1人は、何人と 握手を するかな。',
+      fact: 'どの 人も 自分以外の 全員と 握手し、同じ 握手を 2回ずつ 数えるから 2で わるね。',
+      reason:
+        'AとBの 握手を、Aの 側からも Bの 側からも 数えて しまうからだよ。',
     },
   },
   {
@@ -80,7 +93,7 @@ export const PAIR_COUNT_READERS = PAIR_COUNTS.map(
     insight,
   }): StoryReader => ({
     vocabulary: defineVocabulary(words),
-    questionWords: defineVocabulary('多角形|対角線|辺|参加した'),
+    questionWords: defineVocabulary('多?角形|対角線|辺|参加した'),
     isApplicable: ({text}) => trigger.test(text),
     buildModel(builder) {
       const {story, model} = builder;
@@ -100,7 +113,8 @@ export const PAIR_COUNT_READERS = PAIR_COUNTS.map(
       );
       requireThat(
         getDimension(sizeMention) === sizeCounter ||
-          /(?:チーム|頂点|辺|段)の?数/.test(getQuestionText(story)),
+          story.directions.askedSymbol === 'n' ||
+          /(?:チーム|頂点|辺|段|人)の?数/.test(getQuestionText(story)),
         `the other amount is not ${sizeLabel}`,
       );
       const size = createMeasure(sizeMention, sizeLabel, getUnit(sizeCounter));

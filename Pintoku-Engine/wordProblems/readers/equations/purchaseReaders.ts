@@ -173,7 +173,7 @@ export const pairedGoodsReader: StoryReader = {
 export const swappedCountsReader: StoryReader = {
   handledTags: ['buy', 'mistake'],
   vocabulary: defineVocabulary(
-    '個数を(?:逆|反対|[と取]りちがえ)|(?:予定|つもり)(?:だったが|でしたが)?|何個かずつ',
+    '個数を(?:逆|反対|[と取]りちがえ)|(?:予定|つもり|はず)(?:だったが|でしたが)?|何個かずつ',
   ),
   isApplicable: story =>
     /個数を(?:逆|反対|[と取]りちがえ)/.test(story.text) &&

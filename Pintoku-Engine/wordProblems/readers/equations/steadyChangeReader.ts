@@ -182,6 +182,7 @@ function buildModel(builder: ModelBuilder): void {
 export const steadyChangeReader: StoryReader = {
   questionWords: defineVocabulary(
     '地点|地上|上空|高い(?:山頂|地点|ところ)|山頂|残っている',
+    '満水|いっぱい|空|燃え[つ尽]き',
   ),
   handledTags: ['move', 'start', 'remain', 'remainder', 'full'],
   vocabulary: defineVocabulary(
@@ -196,12 +197,19 @@ export const steadyChangeReader: StoryReader = {
   buildModel,
 };
 
+const BREAK_EVEN =
+  '(?<=何.{1,2})(?:を[こ超]える|より(?:多|長)く[^。,\\d]{0,4})と,?B[^。,\\d]{0,8}が安く';
+
 /** Two price plans, each a base fee and a rate, and the use at which they cost the same. */
 export const pricePlanReader: StoryReader = {
   handledTags: ['cost'],
-  vocabulary: defineVocabulary('につき|あたり|ごと|等しく|同じ|2つの|ほか'),
+  vocabulary: defineVocabulary(
+    'につき|あたり|ごと|等しく|同じ|2つの|ほか',
+    BREAK_EVEN,
+  ),
+  questionWords: defineVocabulary('等しく|同じ', BREAK_EVEN),
   isApplicable: story =>
-    /(?:等しく|同じに)なる/.test(story.text) &&
+    new RegExp(`(?:等しく|同じに)なる|${BREAK_EVEN}`).test(story.text) &&
     listMentions(story, 'money').length >= 3,
   buildModel(builder) {
     const {story} = builder;
@@ -210,6 +218,12 @@ export const pricePlanReader: StoryReader = {
       '(?!1か月)<one>(?:につき|あたり|ごとに)?(?:の[^。,\\d]+[がは])?<money>',
     ).map(({amounts}) => amounts);
     requireThat(rates.length === 2, `the story has ${rates.length} rates`);
+    requireThat(
+      !new RegExp(BREAK_EVEN).test(story.text) ||
+        (/^[^B]*A/.test(story.text) &&
+          rates[0][1].amount.value!.compare(rates[1][1].amount.value!) > 0),
+      'plan B does not have the lower rate',
+    );
     const {unit} = rates[0][1].amount;
     const use = createMeasure(
       getQuestion(story),
@@ -245,7 +259,9 @@ export const pricePlanReader: StoryReader = {
       );
     });
     builder.markStructural(
-      ...story.mentions.filter(mention => hasValue(mention, 1)),
+      ...story.mentions.filter(
+        mention => hasValue(mention, 1) || mention.token.surface === '2社',
+      ),
     );
     builder.addAskedTargets();
   },

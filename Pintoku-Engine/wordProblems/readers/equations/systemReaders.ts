@@ -74,8 +74,9 @@ export const scoreReader: StoryReader = {
       const stated = rounds.find(
         round =>
           new RegExp(`^(?:${source})`).test(getTextAfter(story, round)) ||
-          (isAsked(round) &&
-            new RegExp(source).test(getTextBefore(story, round))),
+          new RegExp(isAsked(round) ? source : `(?:${source})が$`).test(
+            getTextBefore(story, round),
+          ),
       );
       const label = `${name}の 数`;
       const count = stated

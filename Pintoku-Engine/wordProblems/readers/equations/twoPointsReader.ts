@@ -7,7 +7,9 @@ import {
 } from '../../model/formula';
 import {createConstant, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
-import {containsTag} from '../../parsing/tokens';
+import type {Quantity} from '../../model/types';
+import {containsTag, joinSurfaces} from '../../parsing/tokens';
+import type {Mention} from '../../parsing/types';
 import {formatUnit} from '../../teaching/formatAmount';
 import {formatPrintedAmount} from '../labels';
 import {
@@ -16,8 +18,9 @@ import {
   isUnitAmount,
   listGivenAmounts,
 } from '../mentions';
-import {getQuestionText} from '../phrases';
+import {findAmounts, getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 import {createFunctionValue, getVariableName} from './statedFunctionReader';
 
 const LINEAR_PATTERN =
@@ -27,15 +30,49 @@ const STEADY_PATTERN =
 const ZERO_INPUT_PATTERN = /つるさない|火をつける前|はじめ|もと|最初|基本料金/;
 const ZERO_OUTPUT_PATTERN = /燃えつき|燃え尽き|なくなる|空になる/;
 
-function buildModel(builder: ModelBuilder): void {
-  const {story} = builder;
-  const question = getQuestion(story);
-  const letters = story.mentions.filter(({amount}) =>
-    /^[a-z]$/.test(amount.latex ?? ''),
+/** A candle's length when it is lit, and one later case. */
+const CANDLE_PATTERN =
+  '<length>の(?:ろうそく|線香)(?:があ[^。]*。[^。\\d]*)?に火をつけ[^\\d]*<time>後[^。\\d]*<length>に(?:なっ|なり)';
+
+interface Line {
+  slope: Quantity;
+  intercept: Quantity;
+  /** The input and output of one case, for their names and units. */
+  sample: Mention[];
+  unused: Mention[];
+}
+
+function deriveLineFromStart(
+  builder: ModelBuilder,
+  [start, time, length, ...unused]: Mention[],
+): Line {
+  requireThat(
+    length && getDimension(time) === 'time',
+    'the later case is not two numbers',
   );
-  const numbers = listGivenAmounts(story).filter(
-    mention => !letters.includes(mention),
+  const intercept = createFunctionValue(start, 'はじめの 長さ');
+  const slope = builder.deriveQuantity(
+    'function',
+    '変化の 割合',
+    NO_UNIT,
+    buildQuotient(
+      buildDifference(
+        createFunctionValue(length, `${formatPrintedAmount(time)}後の 長さ`),
+        intercept,
+      ),
+      createFunctionValue(time, '燃えた 時間'),
+    ),
+    {
+      notice: `${formatPrintedAmount(time)}で、長さは どれだけ かわったかな。`,
+      fact: '時間を $x$、長さを $y$と すると $y=ax+b$で、$b$は はじめの 長さだね。$a$は、$y$の 増加量を $x$の 増加量で わった 値だよ。',
+      reason:
+        '一定の 割合で 短く なるから、かわった 長さを 時間で わると、1あたりの 変化が わかるんだ。',
+    },
   );
+  return {slope, intercept, sample: [time, length], unused};
+}
+
+function deriveLineFromCases(builder: ModelBuilder, numbers: Mention[]): Line {
   const [inputs, outputs] = [0, 1].map(parity =>
     numbers.slice(0, 4).filter((_, index) => index % 2 === parity),
   );
@@ -86,6 +123,29 @@ function buildModel(builder: ModelBuilder): void {
       reason: `「${inputName}」を 0まで もどすと、かわる 前の「${outputName}」が 残るんだ。`,
     },
   );
+  return {
+    slope,
+    intercept,
+    sample: [inputs[0], outputs[0]],
+    unused: numbers.slice(4),
+  };
+}
+
+function buildModel(builder: ModelBuilder): void {
+  const {story} = builder;
+  const question = getQuestion(story);
+  const letters = story.mentions.filter(({amount}) =>
+    /^[a-z]$/.test(amount.latex ?? ''),
+  );
+  const numbers = listGivenAmounts(story).filter(
+    mention => !letters.includes(mention),
+  );
+  const {slope, intercept, sample, unused} = (
+    findAmounts(story, CANDLE_PATTERN)[0] === numbers[0]
+      ? deriveLineFromStart
+      : deriveLineFromCases
+  )(builder, numbers);
+  const [inputName, outputName] = sample.map(getVariableName);
   builder.markStructural(...letters, ...story.mentions.filter(isUnitAmount));
   builder.model.allowsNegatives = true;
   const asked = getQuestionText(story);
@@ -95,10 +155,11 @@ function buildModel(builder: ModelBuilder): void {
           ({amount}) => amount.latex === 'x' && amount.unit !== NO_UNIT,
         )
       : undefined,
-  ] = numbers.slice(4);
+  ] = unused;
   const isExhausted = ZERO_OUTPUT_PATTERN.test(asked);
   requireThat(
-    !/より|あと|のびは|何c?m(?:のび|短く|長く)/.test(asked),
+    !/さらに|それから|その後/.test(joinSurfaces(question.clause.sentence)) &&
+      !/より|あと|のびは|燃え[るた]|何c?m(?:のび|短く|長く)/.test(asked),
     'the question is a change, not a value',
   );
   if (!extra && !isExhausted) {
@@ -107,7 +168,7 @@ function buildModel(builder: ModelBuilder): void {
       ZERO_INPUT_PATTERN.test(phrase)
         ? intercept
         : phrase.includes('あたり') &&
-          Object.assign(slope, {unit: firstOutput.unit}),
+          Object.assign(slope, {unit: intercept.unit}),
     );
     targets.forEach((target, index) => {
       requireThat(
@@ -118,26 +179,27 @@ function buildModel(builder: ModelBuilder): void {
         target,
         question,
         target === slope
-          ? `1${formatUnit(inputs[0].amount.unit)}あたり`
+          ? `1${formatUnit(sample[0].amount.unit)}あたり`
           : ZERO_INPUT_PATTERN.exec(asked)![0],
       );
     });
     return;
   }
   const isForward =
-    extra !== undefined && getDimension(extra) === getDimension(inputs[0]);
+    extra !== undefined && getDimension(extra) === getDimension(sample[0]);
   const input = createFunctionValue(
     isForward ? extra : question,
     `そのときの ${inputName}`,
-    inputs[0],
+    sample[0],
   );
   const outputMention = isForward ? question : extra;
   const output = outputMention
-    ? createFunctionValue(outputMention, `そのときの ${outputName}`, outputs[0])
-    : createConstant(`おわりの ${outputName}`, 0, firstOutput.unit);
+    ? createFunctionValue(outputMention, `そのときの ${outputName}`, sample[1])
+    : createConstant(`おわりの ${outputName}`, 0, intercept.unit);
   requireThat(
-    input.unit.dimension === firstInput.unit.dimension &&
-      output.unit.dimension === firstOutput.unit.dimension,
+    input.unit.dimension ===
+      createFunctionValue(sample[0], inputName).unit.dimension &&
+      output.unit.dimension === intercept.unit.dimension,
     'the last case is in other units',
   );
   builder.addRelation(
@@ -157,10 +219,16 @@ function buildModel(builder: ModelBuilder): void {
 /** A linear function known by two of its cases: a spring, a candle, a fee. */
 export const twoPointsReader: StoryReader = {
   handledTags: ['proportional'],
+  questionWords: defineVocabulary(
+    ZERO_INPUT_PATTERN.source,
+    ZERO_OUTPUT_PATTERN.source,
+    'つる[しす]|使っ|つく[るっ]|作[るっ]|残り',
+  ),
   isApplicable: story =>
     (LINEAR_PATTERN.test(story.text) || STEADY_PATTERN.test(story.text)) &&
-    listGivenAmounts(story).filter(({amount}) => amount.value?.isRational)
-      .length >= 4 &&
+    (findAmounts(story, CANDLE_PATTERN).length > 0 ||
+      listGivenAmounts(story).filter(({amount}) => amount.value?.isRational)
+        .length >= 4) &&
     !containsTag(story.tokens, 'distributive'),
   buildModel,
 };

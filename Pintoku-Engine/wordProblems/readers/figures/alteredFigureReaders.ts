@@ -224,6 +224,7 @@ export const displacementReader: StoryReader = {
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     'この中|しずめ|沈め|[増ふ]え|上が|あが|高く|深く',
+    'あふれず|こぼれず',
   ),
   questionWords: FIGURE_QUESTION_WORDS,
   isApplicable: story =>

@@ -3,8 +3,13 @@ import {
   countSides,
   formatPolygonName,
 } from '../../../rules/mensuration/polygonNames';
-import {getUnit} from '../../lexicon/counters';
-import {buildDifference, buildProduct, buildSum} from '../../model/formula';
+import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {
+  buildDifference,
+  buildProduct,
+  buildQuotient,
+  buildSum,
+} from '../../model/formula';
 import {
   createConstant,
   createMeasure,
@@ -15,7 +20,7 @@ import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
 import type {Mention} from '../../parsing/types';
 import {getQuestion, isAsked, listHeadcounts, listMentions} from '../mentions';
-import {getQuestionText, getTextBefore} from '../phrases';
+import {getQuestionText, getTextBefore, listPhrases} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 import {FIGURE_WORDS} from './figureWords';
@@ -278,6 +283,72 @@ export const clockAngleReader: StoryReader = {
     );
     builder.addRelation('groups', angle, buildProduct(step, span));
     builder.markStructural(...(clock ? [clock] : []));
+    builder.addAskedTargets();
+  },
+};
+
+/** An angle of a parallelogram, from the ratio of two adjacent ones. */
+export const parallelogramAngleReader: StoryReader = {
+  vocabulary: defineVocabulary('平行四辺形|∠|比'),
+  isApplicable: story =>
+    story.text.includes('平行四辺形ABCD') &&
+    listMentions(story, 'ratio').length === 1,
+  buildModel(builder) {
+    const {story} = builder;
+    const {
+      amounts: [ratio],
+      words,
+    } = requireOne(
+      listPhrases(
+        story,
+        '∠(?<first>[A-D])と∠(?<second>[A-D])の(?:大きさの)?比[がは]<ratio>',
+      ),
+      'ratio of angles',
+    );
+    const asked = /^(?:この)?(?:とき,)?∠([A-D])(?:の大きさ)?[をは]/.exec(
+      getQuestionText(story).replace(/^(?:である|の)/, ''),
+    )?.[1];
+    const terms = ratio.token.surface.split(':').map(Number);
+    const [firstPair, secondPair, askedPair] = [
+      words.first,
+      words.second,
+      asked,
+    ].map(vertex => 'AC'.includes(vertex!));
+    requireThat(
+      asked &&
+        firstPair !== secondPair &&
+        terms.length === 2 &&
+        terms.every(Number.isInteger),
+      'the story is not a ratio of adjacent angles and one asked angle',
+    );
+    const [first, second] = [words.first, words.second].map((vertex, index) =>
+      createConstant(`∠${vertex}の 比`, terms[index], NO_UNIT),
+    );
+    const part = builder.deriveQuantity(
+      'geometry',
+      '比の 1に あたる 角',
+      DEGREE,
+      buildQuotient(180, buildSum(first, second)),
+      {
+        notice: '平行四辺形の となり合う 角を あわせると、何度かな。',
+        fact: '平行四辺形の となり合う 角の 和は 180°だから、これを 比の 和で 分けるよ。',
+        reason:
+          '向かい合う 辺が 平行だから、錯角を うつすと、となり合う 2つの 角は 一直線に ならぶんだ。',
+      },
+    );
+    builder.addRelation(
+      'geometry',
+      createAngle(getQuestion(story), `∠${asked}の 大きさ`),
+      buildProduct(part, askedPair === firstPair ? first : second),
+      {
+        insight: {
+          fact: `平行四辺形の 向かい合う 角は 等しいから、∠${asked}は 比の ${terms[Number(askedPair !== firstPair)]}に あたるね。`,
+          reason:
+            '対角線で 分けた 2つの 三角形は 合同だから、向かい合う 角は 等しいんだ。',
+        },
+      },
+    );
+    builder.markStructural(ratio);
     builder.addAskedTargets();
   },
 };

@@ -11,7 +11,7 @@ import {getFigureUnit} from './ShapeModel';
 
 /** A square or a circle whose area is the sum of the areas of others, or a multiple of another's. */
 export const equalAreaReader: StoryReader = {
-  questionWords: defineVocabulary('和|等しい|同じ'),
+  questionWords: defineVocabulary('和|等しい|同じ|[も持]つ'),
   vocabulary: defineVocabulary(
     ...FIGURE_WORDS,
     '和|等し|同じ|[23]つの|長く|のば',

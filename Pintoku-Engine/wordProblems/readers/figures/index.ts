@@ -6,7 +6,12 @@ import {
   sliceReader,
   wallReader,
 } from './alteredFigureReaders';
-import {clockAngleReader, polygonAngleReader} from './angleReaders';
+import {
+  clockAngleReader,
+  parallelogramAngleReader,
+  polygonAngleReader,
+} from './angleReaders';
+import {enlargementReader} from './enlargementReader';
 import {equalAreaReader} from './equalAreaReader';
 import {movingPointReader} from './movingPointReader';
 import {packedBallsReader, rollingReader} from './repeatedCircleReaders';
@@ -14,7 +19,6 @@ import {RIGHT_TRIANGLE_READERS, sectionReader} from './rightTriangleReader';
 import {scaledMeasureReader} from './scaledMeasureReader';
 import {
   coneWaterReader,
-  enlargementReader,
   similarityReader,
   sizeProportionReader,
 } from './similarityReader';
@@ -51,6 +55,7 @@ export const FIGURE_READERS: StoryReader[] = [
   scaledMeasureReader,
   polygonAngleReader,
   clockAngleReader,
+  parallelogramAngleReader,
   movingPointReader,
   sweepReader,
   midpointReader,

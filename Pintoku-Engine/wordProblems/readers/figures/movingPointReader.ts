@@ -23,12 +23,18 @@ interface Motion {
 function readMotion(story: Story, name: string, speeds: Mention[]): Motion {
   const start = story.text.search(new RegExp(`点${name}は`));
   const [clause] = story.text.slice(start + 1).split(/点[PQ]は|。/);
-  const [, first, second] = /辺([A-D])([A-D])上/.exec(clause) ?? [];
+  const [, first, second] =
+    /辺([A-D])([A-D])上/.exec(clause) ??
+    /(?!AからC|CからA|BからD|DからB)([A-D])から([A-D])(?:へ|まで)/.exec(
+      clause,
+    ) ??
+    [];
   const from =
     /([A-D])(?:を(?:同時に)?出発|から)/.exec(clause)?.[1] ??
     /同時に([A-D])を出発/.exec(story.text)?.[1];
   const speed =
-    speeds.length === 1 && /どちらも|同じ速さ|ともに/.test(story.text)
+    speeds.length === 1 &&
+    /どちらも|同じ速さ|ともに|点Qは.*,同時に出発して?,?毎/.test(story.text)
       ? speeds[0]
       : speeds.find(
           ({token}) =>

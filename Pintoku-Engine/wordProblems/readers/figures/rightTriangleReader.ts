@@ -39,12 +39,12 @@ const SETTINGS: Setting[] = [
   {
     trigger: /立てかけ|立て掛け|たてかけ/,
     sides: [
-      ['壁からの 距離', `(?:壁|かべ)から(?:の距離)?${IS}${LENGTH}|(?:下端|下のはし)までの(?:距離|長さ)${IS}${LENGTH}`],
+      ['壁からの 距離', `(?:壁|かべ)から(?:の距離)?${IS}${LENGTH}|(?:下端|下の端|下のはし)までの(?:距離|長さ)${IS}${LENGTH}`],
       ['届く 高さ', `高さ${IS}${LENGTH}|${LENGTH}の高さ|(?:地面|床)から${LENGTH}`],
       ['立てかけた 長さ', `(?<!までの)長さ${IS}${LENGTH}|${LENGTH}の(?:はしご|棒|板)`],
     ],
     fact: '壁と 地面は 垂直だから、立てかけた ものを 斜辺と する 直角三角形が できるね。',
-    words: '立てかけ|立て掛け|たてかけ|届|とど|下のはし|上のはし',
+    words: '立てかけ|立て掛け|たてかけ|届|とど|[上下]の(?:はし|端)',
   },
   {
     trigger: /[東西][へに].*[南北][へに]|[南北][へに].*[東西][へに]/,
@@ -202,7 +202,7 @@ export const RIGHT_TRIANGLE_READERS = SETTINGS.map(
   ({trigger, sides: patterns, fact, words}): StoryReader => ({
     vocabulary: defineVocabulary(words, '離[れし]|はな[れし]'),
     questionWords: defineVocabulary(
-      '上端|上のはし|先端|地面|垂直方向|水平方向|ふち|接点|[ひ引]いた|結ぶ|届く|張[るっ]|出発[地点]+',
+      '上端|上の(?:はし|端)|先端|地面|垂直方向|水平方向|ふち|接点|[ひ引]いた|結ぶ|届く|張[るっ]|出発[地点]+',
     ),
     isApplicable: ({text}) => trigger.test(text),
     buildModel(builder) {

@@ -1,5 +1,5 @@
 import type Fraction from 'fraction.js';
-import {getUnit, NO_UNIT} from '../../lexicon/counters';
+import {NO_UNIT} from '../../lexicon/counters';
 import {buildDifference, buildProduct, buildRoot} from '../../model/formula';
 import {
   assignMention,
@@ -11,7 +11,6 @@ import {
 import {requireOne, requireThat} from '../../model/ReadingFailure';
 import type {Formula, Quantity} from '../../model/types';
 import type {Mention, Story} from '../../parsing/types';
-import {readMagnification} from '../arithmetic/scaleReader';
 import {formatPrintedAmount, getMeasureNoun} from '../labels';
 import {
   getDimension,
@@ -26,12 +25,16 @@ import {
   getTextAfter,
   getTextBefore,
   listPhrases,
-  requireAmounts,
 } from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
-import {FigureScene} from './FigureScene';
-import {FIGURE_WORDS, listPartWords, listShapeWords} from './figureWords';
+import {FIGURE_WORDS, listPartWords} from './figureWords';
+import {
+  deriveFactor,
+  MEASURE_NAMES,
+  REASON_BY_EXPONENT,
+  relateSimilarSizes,
+} from './similarSizes';
 
 const EXPONENT_BY_DIMENSION: Record<string, number> = {
   length: 1,
@@ -40,59 +43,6 @@ const EXPONENT_BY_DIMENSION: Record<string, number> = {
 };
 /** L is the litre. */
 const NAME_PATTERN = /[A-KM-Z]+|[大小]/g;
-const MEASURE_NAMES = ['', '長さ', '面積', '体積'];
-// prettier-ignore
-const REASONS = [
-  '',
-  '形を かえずに 大きさを かえると、どの 長さも 同じ 倍率で かわるんだ。',
-  '面積は 2つの 方向の 長さの 積で、その どちらも 同じ 倍率で かわるんだ。',
-  '体積は 3つの 方向の 長さの 積で、その どれも 同じ 倍率で かわるんだ。',
-];
-
-/** `to` is `from` times `factor`, once per dimension of the measure. */
-function relateSimilarSizes(
-  builder: ModelBuilder,
-  [from, to]: Quantity[],
-  factor: Quantity,
-  exponent: number,
-): void {
-  const measure = MEASURE_NAMES[exponent];
-  const insight = {
-    notice: `長さが 2倍に なると、${exponent > 1 ? measure : 'ほかの 長さ'}は 何倍に なるかな。`,
-    fact:
-      exponent > 1
-        ? `相似な 形では、${measure}の 倍率は 長さの 倍率の ${exponent}乗に なるね。`
-        : '形が 同じだから、どの 長さも 同じ 倍率だね。',
-    reason: REASONS[exponent],
-    takeaway:
-      exponent > 1
-        ? `${measure}の 比は、相似比の ${exponent}乗。`
-        : '対応する 長さの 比は どこも 同じ。',
-    smallExample: `1辺が 1cmの ${exponent > 2 ? '立方体' : '正方形'}を 1辺 2cmに すると、${exponent > 1 ? measure : 'まわりの 長さも '}${exponent > 1 ? 'は ' : ''}${2 ** exponent}倍に なるね。`,
-  };
-  const multiple =
-    exponent > 1
-      ? builder.deriveQuantity(
-          'similarity',
-          `${measure}の 倍率`,
-          factor.unit,
-          buildProduct(...Array<Formula>(exponent).fill(factor)),
-          insight,
-        )
-      : factor;
-  builder.addRelation(
-    'times',
-    to,
-    buildProduct(from, multiple),
-    exponent > 1 ? {} : {insight},
-  );
-}
-
-function deriveFactor(builder: ModelBuilder, [from, to]: Quantity[]): Quantity {
-  const factor = {label: '長さの 倍率', unit: getUnit('倍')};
-  builder.addRelation('times', to, buildProduct(from, factor));
-  return factor;
-}
 
 function findRatioExponent(text: string): number {
   const word = text.match(/相似比|[面体容]積の?比|の比/g)?.at(-1) ?? '';
@@ -123,7 +73,7 @@ function readLengthTerms(builder: ModelBuilder, ratio: Mention): Quantity[] {
           buildRoot(given),
           {
             fact: '面積の 比は 相似比の 2乗だから、平方根を とると 相似比に もどるね。',
-            reason: REASONS[2],
+            reason: REASON_BY_EXPONENT[2],
           },
         );
   });
@@ -183,7 +133,7 @@ export const similarityReader: StoryReader = {
         };
         const insight = {
           fact: `${MEASURE_NAMES[exponent]}の 比は、相似比の ${exponent}乗に なるね。`,
-          reason: REASONS[exponent],
+          reason: REASON_BY_EXPONENT[exponent],
         };
         builder.addTarget(
           exponent > 1
@@ -363,90 +313,5 @@ export const sizeProportionReader: StoryReader = {
     );
     relateSimilarSizes(builder, sizes, factor, exponent);
     builder.addAskedTargets();
-  },
-};
-
-/** A figure on a scale drawing, or one enlarged by a stated factor or to a stated side. */
-export const enlargementReader: StoryReader = {
-  vocabulary: defineVocabulary(
-    ...FIGURE_WORDS,
-    '縮尺|縮図|地図|拡大図?|縮小|形を[変か]え(?:ずに|ないで)|かかれ',
-  ),
-  isApplicable: story =>
-    /縮尺|縮図|地図|拡大|縮小/.test(story.text) &&
-    (listShapeWords(story).length > 0 ||
-      listMentions(story, 'area').length === 2),
-  buildModel(builder) {
-    const {story} = builder;
-    const question = getQuestion(story);
-    const asked = getQuestionText(story);
-    const [scale] = listMentions(story, 'ratio', 'proportion', 'none').filter(
-      mention =>
-        isGiven(mention) && !builder.model.structuralMentions.includes(mention),
-    );
-    const isMap = asked.includes('実際');
-    requireThat(
-      isMap
-        ? scale && !/実際.*実際/.test(story.text)
-        : !/実際|縮尺|もとの/.test(story.text),
-      'the direction of the scale is unclear',
-    );
-    const factor = isMap
-      ? readMagnification(builder, scale)
-      : scale && createMeasure(scale, '長さの 倍率', getUnit('倍'));
-    if (listShapeWords(story).length === 0) {
-      const drawn = requireOne(
-        listMentions(story, 'area').filter(isGiven),
-        'area',
-      );
-      requireThat(isMap, 'the question is not an actual area');
-      relateSimilarSizes(
-        builder,
-        [
-          createQuantity(drawn, '地図の 上の 面積'),
-          {label: '実際の 面積', unit: drawn.amount.unit, mention: question},
-        ],
-        factor,
-        2,
-      );
-      builder.addAskedTargets();
-      return;
-    }
-    const [newSide] = scale
-      ? []
-      : requireAmounts(story, '(?:拡大|縮小)[^。\\d]*<length>に');
-    const scene = new FigureScene(builder, {
-      excluded: [scale, newSide],
-      name: isMap ? '縮図' : 'もと',
-    });
-    const original = requireOne(scene.shapes, 'figure');
-    const copy = scene.addShape(
-      original.shape,
-      isMap ? '実際' : story.text.includes('拡大') ? '拡大図' : '縮図',
-    );
-    const multiple = factor ?? {label: '長さの 倍率', unit: getUnit('倍')};
-    if (newSide) {
-      assignMention(
-        copy.claimPart(
-          listPartWords(getTextBefore(story, newSide)).at(-1) ?? '',
-        ),
-        newSide,
-      );
-    }
-    for (const [name, part] of original.parts) {
-      if (
-        part.unit.dimension === 'length' &&
-        (part.value || name === 'まわり')
-      ) {
-        scene.addLink(
-          isMap ? 'scale' : 'times',
-          copy.getPart(name),
-          buildProduct(part, multiple),
-          {reason: REASONS[1]},
-        );
-      }
-    }
-    scene.addAskedParts(() => copy);
-    scene.commitRelations();
   },
 };

@@ -40,7 +40,7 @@ function describeMultiplication(rate: string, count: Polynomial): string {
 
 function describeProductAlternative(presenter: Presenter, step: Step): string {
   const {rate, count, whole} = splitProduct(step);
-  const [rateText, countText, wholeText] = [rate, count, whole].map(part =>
+  const [rateText, wholeText] = [rate, whole].map(part =>
     presenter.formatValue(part).replace(/^[時分秒]速/, ''),
   );
   const {value} = presenter.write(count);
