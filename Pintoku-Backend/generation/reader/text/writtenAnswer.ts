@@ -89,10 +89,7 @@ export function weighByAnswer(
     return readings;
   }
   const [best] = readings;
-  const hasLostPoint =
-    /^[\d+−×()]+=$/.test(best.text) &&
-    answer.includes('.') &&
-    !isSolvedBy(best.text, answer.replace('.', ''));
+  const hasLostPoint = /^[\d+−×()]+=$/.test(best.text) && answer.includes('.');
   const variants = hasLostPoint ? listDecimalVariants(best.text) : [];
   return normalizeCandidates(
     [
