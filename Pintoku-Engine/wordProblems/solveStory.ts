@@ -1,5 +1,6 @@
 import {isJuniorHigh} from '@pintoku/common';
 import {equalizeParts} from './model/equalizeParts';
+import {mergeSingleItems} from './model/mergeSingleItems';
 import {ModelBuilder} from './model/ModelBuilder';
 import {
   catchFailure,
@@ -65,6 +66,7 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
       !builder.model.relations.some(({result}) => result.value?.isRational),
     'a letter may be an unknown of an equation',
   );
+  mergeSingleItems(builder.model);
   const solution = solveModel(
     isJuniorHigh(story.grade) ? builder.model : equalizeParts(builder.model),
   );

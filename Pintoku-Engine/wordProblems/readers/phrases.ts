@@ -68,7 +68,7 @@ export function requireAmounts(story: Story, pattern: string): Mention[] {
   ).amounts.filter(Boolean);
 }
 
-export function getEndOffset({token}: Mention): number {
+function getEndOffset({token}: Mention): number {
   return token.offset + token.surface.length;
 }
 

@@ -72,7 +72,7 @@ function listOperationSlips(
 ): Slip[] {
   const {operator, left, right} = formula;
   const [first, second] = [left, right].map(operand =>
-    presenter.formatValue(operand),
+    presenter.formatValue(operand).replace(/倍$/, ''),
   );
   const isPercentChange =
     operator === '×' &&

@@ -109,6 +109,16 @@ function completeLabel(quantity: Quantity, {model}: Solution): string {
   const label = quantity.label
     .replace(/^人の 人数$/, '人数')
     .replace(
+      /道のり$/,
+      /とび|跳|投げ/.test(model.story.text) ? 'きょり' : '道のり',
+    )
+    .replace(
+      /(?<=^全部の )お金$/,
+      /^(?!.*(?:持|もって|貯|ちょ)).*買/.test(model.story.text)
+        ? '代金'
+        : 'お金',
+    )
+    .replace(
       /(?<=の |^)角度$/,
       /気温|温度|体温|熱/.test(model.story.text) ? '温度' : '角度',
     );

@@ -169,7 +169,7 @@ function listArithmeticRules(solution: Solution): Rule[] {
       'E4/angleStory',
       !hasMeaning('geometry') &&
         hasDimension('angle') &&
-        /角|はり|針/.test(model.story.text),
+        /角|∠|はり|針/.test(model.story.text),
     ],
     ['E4/patternStory', hasMeaning('pattern')],
     ['E5/figureStory', hasMeaning('similarity')],

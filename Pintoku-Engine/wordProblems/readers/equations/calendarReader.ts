@@ -36,7 +36,7 @@ export const calendarReader: StoryReader = {
       'the question is not the first day named',
     );
     const question = getQuestion(story);
-    const day = createQuantity(question, 'ある 日の 数');
+    const day = {label: 'ある 日の 数', unit: question.amount.unit};
     const neighbours = words.neighbours
       .match(new RegExp(NEIGHBOUR, 'g'))!
       .map(name => {

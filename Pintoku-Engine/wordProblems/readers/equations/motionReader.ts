@@ -117,7 +117,7 @@ function relateGap(
       : createTime('かかる 時間');
   const {unit, perUnit} = fast.speed;
   const closing = {
-    label: `1${perUnit!.symbol}あたりに 変わる 間の 道のり`,
+    label: `速さの ${isOpposite ? '和' : '差'}`,
     unit,
     perUnit,
   };

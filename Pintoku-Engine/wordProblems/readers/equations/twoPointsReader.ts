@@ -189,7 +189,7 @@ function buildModel(builder: ModelBuilder): void {
     extra !== undefined && getDimension(extra) === getDimension(sample[0]);
   const input = createFunctionValue(
     isForward ? extra : question,
-    `そのときの ${inputName}`,
+    `${isExhausted ? 'なくなるまで' : 'そのとき'}の ${inputName}`,
     sample[0],
   );
   const outputMention = isForward ? question : extra;

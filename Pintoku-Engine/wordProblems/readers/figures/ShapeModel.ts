@@ -21,9 +21,7 @@ const PART_LABELS: Record<string, string> = {
   まわり: 'まわりの 長さ', 底面のまわり: '底面の まわりの 長さ', 辺の合計: '辺の 長さの 合計', 弧: '弧の 長さ',
 };
 
-export function findShapeDefinition(
-  shape: string,
-): ShapeDefinition | undefined {
+function findShapeDefinition(shape: string): ShapeDefinition | undefined {
   const sideCount = /^正?[三四五六七八九十]/.test(shape)
     ? countSides(shape)
     : undefined;

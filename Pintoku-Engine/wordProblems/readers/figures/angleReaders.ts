@@ -324,11 +324,17 @@ export const parallelogramAngleReader: StoryReader = {
     const [first, second] = [words.first, words.second].map((vertex, index) =>
       createConstant(`∠${vertex}の 比`, terms[index], NO_UNIT),
     );
+    const termSum = builder.deriveQuantity(
+      'combine',
+      '比の 和',
+      NO_UNIT,
+      buildSum(first, second),
+    );
     const part = builder.deriveQuantity(
-      'geometry',
+      'angle',
       '比の 1に あたる 角',
       DEGREE,
-      buildQuotient(180, buildSum(first, second)),
+      buildQuotient(createConstant('となり合う 角の 和', 180, DEGREE), termSum),
       {
         notice: '平行四辺形の となり合う 角を あわせると、何度かな。',
         fact: '平行四辺形の となり合う 角の 和は 180°だから、これを 比の 和で 分けるよ。',
@@ -337,7 +343,7 @@ export const parallelogramAngleReader: StoryReader = {
       },
     );
     builder.addRelation(
-      'geometry',
+      'angle',
       createAngle(getQuestion(story), `∠${asked}の 大きさ`),
       buildProduct(part, askedPair === firstPair ? first : second),
       {

@@ -1,7 +1,7 @@
 import {buildDifference, buildProduct, buildSum} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
-import type {Formula, Quantity} from '../../model/types';
+import type {Formula, Insight, Quantity} from '../../model/types';
 import {containsLemma, hasLemma, hasTag} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
@@ -21,6 +21,15 @@ import {listPartWords} from './figureWords';
 import {getFigureUnit} from './ShapeModel';
 import {isSideComparison, listSideRelations} from './sideComparisons';
 
+const ROAD_INSIGHT: Insight = {
+  notice: '道を はしに よせると、残りは どんな 形に なるかな。',
+  fact: '道を はしに よせると、残りは 道の はばだけ 短い 1つの 長方形に なるね。',
+  reason:
+    '道を どこへ 動かしても 道の 面積は 同じだから、残りの 面積も かわらないんだ。',
+  smallExample:
+    '紙から 道の ところを 切りとって、残りを くっつけて みよう。ひとまわり 小さい 長方形に なるよ。',
+  takeaway: '道は、はしに よせて 考えよう。',
+};
 const SIDE_NAMES = ['たて', '横'];
 const ROAD_PATTERN = /道|通路/;
 const BOX_PATTERN = /[4四]つ?の?(?:すみ|隅)/;
@@ -188,6 +197,7 @@ function buildModel(builder: ModelBuilder): void {
           `${isBox ? '底面' : '新しい 長方形'}の ${SIDE_NAMES[index]}`,
           unit,
           side,
+          isBox || isResized(story) ? undefined : ROAD_INSIGHT,
         ),
   );
   const size: Quantity = {

@@ -133,7 +133,7 @@ function findSide(
 }
 
 /** `sides` are the base, the height and the hypotenuse. */
-export function relateRightTriangle(
+function relateRightTriangle(
   builder: ModelBuilder,
   sides: Quantity[],
   fact: string,

@@ -79,10 +79,15 @@ export function listSimplerExplanations(presenter: Presenter): string[] {
   const [first, last] = [steps[0], steps.at(-1)!].map(step =>
     describeStep(step, presenter),
   );
+  const isOneMeaning =
+    steps[0].relation.meaning === steps.at(-1)!.relation.meaning;
   const texts = [
     ...describeWithSmallNumbers(presenter, steps.at(-1)!),
     ...describePlan(presenter),
-    ...new Set([first.smallExample, last.smallExample]),
+    ...new Set([
+      first.smallExample,
+      (isOneMeaning ? first : last).smallExample,
+    ]),
   ];
   const givens = presenter
     .listGivens()

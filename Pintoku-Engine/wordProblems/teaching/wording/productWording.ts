@@ -36,7 +36,7 @@ function readProduct(step: Step, presenter: Presenter) {
         ? forRate
         : forCount;
   const [countText, oneText] = [count, one].map(text =>
-    text.replace('等分', 'こ').replace(/分$/, '分間'),
+    text.replace('等分', 'こ').replace(/分$/, '分間').replace(/日間$/, '日'),
   );
   return {parts, rate, count: countText, whole, one: oneText, select};
 }
