@@ -65,7 +65,9 @@ export class OwnerTracker {
               !this.countedLemmas.has(token.lemma),
           )
         : head;
-      if (!word) {
+      const isRecipient =
+        isParticle(tokens[index - 1], 'に') && hasTag(clause.predicate, 'give');
+      if (!word || isRecipient) {
         return;
       }
       const isGroup =

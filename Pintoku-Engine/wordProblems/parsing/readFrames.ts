@@ -19,6 +19,13 @@ const SLOT_BY_PARTICLE: Record<string, Slot> = {
 const TIME_LABEL_PATTERN =
   /[日月週回時期]|にち|がつ|かい|ラウンド|らうんど|試合|^\d{4}年/;
 
+interface FrameContext {
+  /** The owners so far. */
+  subjects: Token[];
+  /** The lemmas of the position words that the story contrasts. */
+  positions: string[];
+}
+
 /** True for a verb that says no more than that the amount is there. */
 export function isLightVerb(verb: Token | undefined): boolean {
   return (
@@ -96,13 +103,16 @@ function findFixedSlot(
 function readWord(
   token: Token,
   mention: Mention,
-  subjects: Token[],
+  {subjects, positions}: FrameContext,
 ): FrameWord[] {
   const {sentence} = mention.clause;
   const index = sentence.indexOf(token);
   const phrase = readRestOfPhrase(sentence, index);
   const [marker, topicMarker] = sentence.slice(index + phrase.length);
-  const fixedSlot = findFixedSlot(token, mention);
+  // 上 and 下 tell two shelves apart, but 「机の上」 alone is the desk.
+  const fixedSlot = positions.includes(token.lemma)
+    ? undefined
+    : findFixedSlot(token, mention);
   const createWord = (slot: Slot) => [{token, slot, marker}];
   // 「最初の店」 and 「朝食の後」 set one amount apart from another.
   const isRelativeTime =
@@ -206,14 +216,14 @@ function listSharedWords(previous: Frame, own: Frame): Frame {
   );
 }
 
-/** Sorts the content words of a clause into the frames of its amounts, `siblings`. `subjects` are the owners so far. */
-export function assignFrames(siblings: Mention[], subjects: Token[]): void {
+/** Sorts the content words of a clause into the frames of its amounts, `siblings`. */
+export function assignFrames(siblings: Mention[], context: FrameContext): void {
   let shared: Frame = [];
   siblings.forEach((mention, index) => {
     const {before, modified, lead, clause, item, isItemElided, verb, owner} =
       mention;
     const readWords = (tokens: Token[]) =>
-      [...new Set(tokens)].flatMap(token => readWord(token, mention, subjects));
+      [...new Set(tokens)].flatMap(token => readWord(token, mention, context));
     const last = siblings.at(-1)!;
     const taken = index > 0 ? listTrailingTokens(siblings[index - 1]) : [];
     // In 「5分でぬいた水の量は」 the relative clause is a clause of its own.
@@ -280,8 +290,10 @@ export function assignFrames(siblings: Mention[], subjects: Token[]): void {
     );
     // 「Bの棚には3個あります」 is not of the earlier subject.
     const isElsewhere =
-      hasLemma(verb, 'ある', 'いる') &&
-      own.filter(({slot}) => slot === 'goal').length > 1;
+      (hasLemma(verb, 'ある', 'いる') &&
+        own.filter(({slot}) => slot === 'goal').length > 1) ||
+      (mention.amount.unit.dimension === 'age' &&
+        own.some(({marker}) => isParticle(marker, 'は')));
     mention.frame =
       owner &&
       !isElsewhere &&

@@ -105,7 +105,12 @@ function createMentions(
         hasTag(clause.predicate, 'remain', 'suffice') &&
         order < indexes.length - 1
           ? undefined
-          : findVerb(clause, nextClause, before),
+          : // In 「袋を作るのに2m、旗を作るのに3m使う」 the purpose is not the event.
+            after[0]?.kind === 'comma' &&
+              isParticle(after.at(-1), 'のに', 'ため') &&
+              nextClause?.sentence === clause.sentence
+            ? nextClause.predicate
+            : findVerb(clause, nextClause, before),
       isItemElided: false,
       modifiers: [],
       descriptors: [],
@@ -242,6 +247,13 @@ function assignItem(
 export function readMentions(clauses: Clause[]): Mention[] {
   const mentions: Mention[] = [];
   const countedLemmas = new Set<string>();
+  const positions = ['上', '下', '中', '横'].filter(lemma =>
+    clauses.some(({tokens}) =>
+      tokens.some(
+        token => token.lemma === lemma && hasTag(token, 'position', 'side'),
+      ),
+    ),
+  );
   const owners = new OwnerTracker(countedLemmas);
   clauses.forEach((clause, index) => {
     const siblings = createMentions(clause, clauses[index + 1]);
@@ -280,10 +292,10 @@ export function readMentions(clauses: Clause[]): Mention[] {
       }
       mentions.push(mention);
     }
-    assignFrames(
-      siblings,
-      mentions.flatMap(({owner}) => owner ?? []),
-    );
+    assignFrames(siblings, {
+      subjects: mentions.flatMap(({owner}) => owner ?? []),
+      positions: positions.length > 1 ? positions : [],
+    });
   });
   return mentions;
 }

@@ -3,6 +3,7 @@ import {foldKana} from '../lexicon/lexicon';
 import {refineAmount} from './refineAmount';
 import {
   containsLemma,
+  containsTag,
   hasInflection,
   hasLemma,
   hasTag,
@@ -145,7 +146,7 @@ function tagUnknownNames(tokens: Token[]): Token[] {
     if (
       token.kind !== 'noun' ||
       token.tags.length > 0 ||
-      !/^(?:[ァ-ヴー]{2,}|[A-Z][a-z]+|[一-鿿]{1,2}[田野山川島崎村井原本沢藤木谷岡内口橋浦宮])$/.test(
+      !/^(?:[ァ-ヴー]{2,}|[A-Z][a-z]+|[一-鿿]{1,2}[田野山川島崎村井原本沢藤木谷岡内口橋浦宮子])$/.test(
         token.surface,
       )
     ) {
@@ -154,7 +155,12 @@ function tagUnknownNames(tokens: Token[]): Token[] {
     const indexes = tokens.flatMap(({lemma}, index) =>
       lemma === token.lemma ? [index] : [],
     );
-    return indexes.some(isActor) && !indexes.some(isCommonNoun)
+    const isBesideNames =
+      !/^[ァ-ヴA-Z]/.test(token.surface) &&
+      containsTag(tokens, 'name') &&
+      indexes.some(index => isParticle(tokens[index + 1], 'は', 'より'));
+    return (isBesideNames || indexes.some(isActor)) &&
+      !indexes.some(isCommonNoun)
       ? {...token, tags: ['name', 'person']}
       : token;
   });

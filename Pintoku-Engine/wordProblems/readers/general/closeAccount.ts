@@ -7,6 +7,7 @@ import {assignClosers, findGrossWeight} from './assignClosers';
 import {DESCRIPTIVE_SLOTS} from './frames';
 import {checkRest} from './proof/checkCloserWords';
 import {checkDisjoint} from './proof/checkDisjoint';
+import {isMinimalStory} from './redundantMentions';
 import {relateBalance} from './relateBalance';
 import {relateTotal} from './relateTotal';
 import {keepTerms, selectTerms} from './selectTerms';
@@ -110,6 +111,13 @@ export function closeAccount(builder: ModelBuilder, account: Term[]): void {
       hasRole(term, 'total')
     ) {
       relatePartition(builder, term, open);
+    } else if (
+      hasRole(term, 'final') &&
+      isQuestion(term) &&
+      open.every(other => hasRole(other, 'stock')) &&
+      !isMinimalStory(builder.story)
+    ) {
+      relateTotal(builder, {...term, role: 'total', isUnmarked: true}, open);
     } else {
       (hasRole(term, 'total') ||
         (open.every(other => hasRole(other, 'cost', 'rebate')) &&

@@ -1,4 +1,9 @@
-import {getUnit, NO_UNIT, type Unit} from '../../lexicon/counters';
+import {
+  getUnit,
+  isClassifier,
+  NO_UNIT,
+  type Unit,
+} from '../../lexicon/counters';
 import type {Tag} from '../../lexicon/lexicon';
 import {
   containsLemma,
@@ -100,6 +105,11 @@ function findCountedNoun(
         (other.amount.unit.spelling !== amount.unit.spelling ||
           !amount.unit.isCounter) &&
         !isDistributive(other) &&
+        !(
+          hasTag(other.verb, 'copula') &&
+          isGiven(other) &&
+          !isClassifier(other.amount.unit)
+        ) &&
         (other.amount.unit.symbol !== '人' ||
           isPerson(item) ||
           hasLemma(other.after[0], '分')) &&

@@ -93,24 +93,32 @@ export function isAttested(
   );
 }
 
-/** Two nouns name different things when the lexicon says so, or when one sentence counts both. */
+/** Two nouns name different things when the lexicon says so, or when one sentence lists both. */
 export function areDistinctItems(
   left: Token,
   right: Token,
   {mentions}: Story,
 ): boolean {
-  const listSentences = ({lemma}: Token) =>
-    mentions
-      .filter(({frame}) => containsLemma(listWords(frame, 'item'), lemma))
-      .map(({clause}) => clause.sentence);
+  const listCounting = ({lemma}: Token) =>
+    mentions.filter(({frame}) =>
+      containsLemma(listWords(frame, 'item'), lemma),
+    );
+  const areListed = listCounting(left).some(one =>
+    listCounting(right).some(
+      other =>
+        one.clause === other.clause ||
+        (one.clause.sentence === other.clause.sentence &&
+          (isSameEvent(one.verb, other.verb) ||
+            one.amount.unit.dimension !== other.amount.unit.dimension ||
+            !one.amount.unit.isCounter)),
+    ),
+  );
   return (
     areDisjointNouns(left, right) ||
-    (![left, right].some(findCategory) &&
+    (areListed &&
+      ![left, right].some(findCategory) &&
       !coversWord(left, right) &&
-      !coversWord(right, left) &&
-      listSentences(left).some(sentence =>
-        listSentences(right).includes(sentence),
-      ))
+      !coversWord(right, left))
   );
 }
 

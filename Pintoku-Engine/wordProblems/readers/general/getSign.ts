@@ -8,7 +8,7 @@ import {
   isParticle,
 } from '../../parsing/tokens';
 import type {Slot} from '../../parsing/types';
-import {findAttribute, isNegated} from '../mentions';
+import {findAttribute, getParticle, isNegated} from '../mentions';
 import {getStatedFrame, listWords} from './frames';
 import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
@@ -111,10 +111,11 @@ function getSignOfActivity(
 /** The sign of a change that names the holder as its source or its goal. */
 function findSignByDirection(
   term: Term,
-  {holders}: Ledger,
+  {holders, foreignHolders}: Ledger,
   isOwnAct: boolean,
 ): number | undefined {
   const namesHolder = (slot: Slot) =>
+    !sharesWord(listWords(term.frame, slot), foreignHolders) &&
     listWords(term.frame, slot).some(
       word =>
         sharesWord([word], holders) || (!isOwnAct && hasTag(word, 'pronoun')),
@@ -123,6 +124,13 @@ function findSignByDirection(
   requireThat(
     !isFrom || !isTo,
     `"${term.token.surface}" moves between two places`,
+  );
+  requireThat(
+    !(isFrom || isTo) ||
+      isOwnAct ||
+      !isMoney(term.kind) ||
+      !hasTag(term.verb, 'buy', 'sell'),
+    `"${term.token.surface}" moves against the goods`,
   );
   if (isFrom && !(isOwnAct && hasTag(term.verb, 'acquire', 'buy'))) {
     return -1;
@@ -210,7 +218,15 @@ function mayOpposePlace(
       !['羽', '個'].includes(term.kind)
     );
   }
-  if (parties.length > 0 || places.length === 0) {
+  const isHeldByPlace =
+    places.length > 0 &&
+    (parties.length === 0 ||
+      (hasRole(term, 'gain') &&
+        !hasTag(verb, 'buy') &&
+        !hasTag(first.verb, 'hold') &&
+        isState(first) &&
+        sharesWord(listWords(closer.frame, 'goal'), places)));
+  if (!isHeldByPlace) {
     return false;
   }
   return hasRole(term, 'gain')
@@ -256,8 +272,11 @@ export function getSign(term: Term, timeline: Timeline): number {
     checkHolder(term, ledger, timeline);
     const isRemoved = hasRole(closer, 'remainder', 'shortage');
     requireThat(
-      isRemoved ||
-        isState(term) ||
+      (isRemoved &&
+        !(getParticle(terms[0]) === 'は' && terms[0].modified.length === 0)) ||
+        (!isRemoved &&
+          isState(term) &&
+          (isLightVerb(terms[0].verb) || isChange(terms[0]))) ||
         isNegated(term) ||
         (!isOwnAct && findSignByDirection(term, ledger, false) === -1),
       `"${term.verb?.surface}" may not remove "${term.token.surface}"`,

@@ -2,6 +2,7 @@ import {requireThat} from '../../model/ReadingFailure';
 import {
   containsLemma,
   containsTag,
+  hasTag,
   isPerson,
   listMarkedPhrases,
 } from '../../parsing/tokens';
@@ -102,7 +103,20 @@ export function getLedger({closer, terms, outsiders}: Timeline): Ledger {
           term.token.offset < terms.at(-1)!.token.offset),
     )
     .flatMap(({frame}) => listWords(frame, 'party', 'goal', 'setting'))
-    .concat(owners)
+    .concat(
+      owners,
+      terms.flatMap(({verb, frame}) =>
+        hasTag(verb, 'give')
+          ? listWords(frame, 'goal').filter(
+              word =>
+                isPerson(word) &&
+                terms.some(other =>
+                  sharesWord([word], listWords(other.frame, 'party')),
+                ),
+            )
+          : [],
+      ),
+    )
     .filter(word => !sharesWord([word], holders));
   return {parties, holders: [...holders, ...named], foreignHolders};
 }

@@ -13,6 +13,7 @@ import type {Story} from '../../parsing/types';
 import {getMeasureNoun, getUnitNoun, qualifyNoun} from '../labels';
 import {isAsked} from '../mentions';
 import {getTermLabel} from './createTerm';
+import {getStatedFrame, listWords} from './frames';
 import {getRole} from './getRole';
 import type {KindedRate, RateTerm} from './linkRates';
 import {checkProduct} from './proof/checkProduct';
@@ -167,7 +168,12 @@ function describeProduct(
   return {
     ...description,
     frame: [
-      ...term.frame.filter(({isInherited}) => !isInherited || event === term),
+      ...term.frame.filter(
+        ({isInherited}) =>
+          !isInherited ||
+          (event === term &&
+            listWords(getStatedFrame(count.frame), 'party').length === 0),
+      ),
       ...count.frame.filter(
         ({slot, isInherited}) =>
           (!isInherited || event === count) &&

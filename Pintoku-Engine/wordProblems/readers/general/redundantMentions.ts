@@ -1,9 +1,11 @@
 import {containsTag, hasTag, listLemmas} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {
+  getDimension,
   getParticle,
   hasValue,
   isAsked,
+  isDistributive,
   isGiven,
   listMentions,
   listUnitFacts,
@@ -41,7 +43,7 @@ function isPartyCount(mention: Mention, {mentions}: Story): boolean {
   const others = mentions.filter(other => other !== mention && isGiven(other));
   const isSummary = mentions.some(
     other =>
-      other.clause === clause &&
+      (other.clause === clause || hasTag(clause.predicate, 'combine')) &&
       other.token.offset > mention.token.offset &&
       (isAsked(other) || containsTag(other.before, 'total', 'operation')),
   );
@@ -52,6 +54,12 @@ function isPartyCount(mention: Mention, {mentions}: Story): boolean {
       ),
     ).size,
     containsTag(clause.tokens, 'difference', 'operation') ? 2 : 0,
+    clause.isQuestion &&
+    containsTag(clause.sentence, 'total', 'combine') &&
+    new Set(others.map(getDimension)).size === 1 &&
+    !others.some(isDistributive)
+      ? others.length
+      : 0,
   ];
   return (
     (amount.unit.symbol === '人' ||

@@ -7,7 +7,12 @@ import {containsLemma, hasInflection, hasTag} from '../../parsing/tokens';
 import type {Slot, Story} from '../../parsing/types';
 import {getMeasureNoun} from '../labels';
 import {hasMarker, isNegated} from '../mentions';
-import {areDistinctItems, findConflict, listWords} from './frames';
+import {
+  areDistinctItems,
+  findConflict,
+  getStatedFrame,
+  listWords,
+} from './frames';
 import {getSign} from './getSign';
 import {isGivenEverything} from './ledger';
 import {checkCloserWords, checkRest} from './proof/checkCloserWords';
@@ -184,6 +189,21 @@ export function relateBalance(
     selected.filter(term => signs.get(term) !== 0),
   );
   requireThat(terms.length >= 2, 'a balance needs 2 terms');
+  const omitted = all.find(
+    term =>
+      !terms.includes(term) &&
+      isChange(term) &&
+      !findConflict(getStatedFrame(term.frame), closer.frame, [
+        'item',
+        'quality',
+        'party',
+        'goal',
+      ]),
+  );
+  requireThat(
+    !omitted || !isQuestion(closer),
+    `nothing in the question leaves out the change "${omitted?.token.surface}"`,
+  );
   const [added, removed] = [1, -1].map(sign =>
     terms.filter(term => signs.get(term) === sign),
   );

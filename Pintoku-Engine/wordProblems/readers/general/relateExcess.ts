@@ -1,4 +1,8 @@
-import {buildDifference, buildSum} from '../../model/formula';
+import {
+  buildDifference,
+  buildSum,
+  listRelatedQuantities,
+} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import {
@@ -114,6 +118,16 @@ export function relateExcess(
       : [reference, subject.quantity];
   difference.quantity.label = 'ちがい';
   if (isAsked(difference)) {
+    requireThat(
+      !builder.model.relations.some(
+        relation =>
+          relation.meaning === 'compare' &&
+          [larger, smaller].every(side =>
+            listRelatedQuantities(relation).includes(side),
+          ),
+      ),
+      'the asked difference repeats a given one',
+    );
     builder.addRelation(
       'compare',
       difference.quantity,

@@ -3,6 +3,7 @@ import {getUnit, NO_UNIT} from '../../lexicon/counters';
 import {buildSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
+import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
@@ -40,6 +41,7 @@ import {
   type Role,
   type Term,
 } from './terms';
+import {isSameEvent} from './wordRelations';
 
 /** Returns the role that the count of a rate has among several amounts of its kind. */
 function getCountRole(
@@ -64,7 +66,7 @@ function getCountRole(
     hasTag(question.verb, 'hold', 'exist');
   if (account.some(other => hasRole(other, 'remainder', 'final'))) {
     requireThat(
-      !asksRest,
+      !asksRest && !hasTag(term.verb, 'divide'),
       'the rate may apply to the remainder or to the change',
     );
     return 'moved';
@@ -80,15 +82,35 @@ function getCountRole(
       ),
     'the price may be of what is bought or of all',
   );
+  // 「13人に5個ずつ作りました。2人は来ませんでした。何個作りましたか」
+  requireThat(
+    !hasInflection(question.verb, 'past') ||
+      isLightVerb(term.verb) ||
+      !isSameEvent(question.verb, term.verb) ||
+      account.filter(other => other.clause.sentence === term.clause.sentence)
+        .length !== 1 ||
+      account[0].clause.sentence !== term.clause.sentence,
+    'the asked event has a count of its own',
+  );
   const removals = account.filter(other => hasRole(other, 'loss', 'subset'));
   if (removals.length === 0 || removals.length === account.length) {
     return asksRest && containsTag(tokens, 'remainder', 'remain', 'further')
       ? 'remainder'
       : 'total';
   }
+  const namesRest =
+    !removals.some(isNegated) &&
+    (containsTag(question.clause.sentence, 'remainder', 'remain', 'further') ||
+      (asksRest &&
+        !isMoney(term.kind) &&
+        !removals.some(other => hasRole(other, 'subset'))));
   requireThat(
-    asksRest ||
-      removals.every(isNegated) ||
+    namesRest ||
+      (removals.every(isNegated) &&
+        !hasMarker(question, 'further') &&
+        ![question, term].some(({frame}) =>
+          listWords(frame).some(word => hasInflection(word, 'negative')),
+        )) ||
       containsTag(tokens, 'free') ||
       actsOnRemainder(term.clause.sentence),
     'the rate may apply to the remainder or to the removal',

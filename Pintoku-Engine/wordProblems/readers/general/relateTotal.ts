@@ -3,13 +3,14 @@ import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import {hasLemma, hasTag} from '../../parsing/tokens';
 import {findAttribute} from '../mentions';
-import {DESCRIPTIVE_SLOTS} from './frames';
+import {DESCRIPTIVE_SLOTS, findConflict} from './frames';
 import {isGivenEverything} from './ledger';
 import {checkAddends} from './proof/checkAddends';
 import {checkCloserWords} from './proof/checkCloserWords';
 import {checkDisjoint} from './proof/checkDisjoint';
 import {checkLaterStates, checkPooling} from './proof/checkPooling';
 import {checkTense} from './proof/checkTimeline';
+import {checkUnmarkedTotal} from './proof/checkUnmarkedTotal';
 import {isMinimalStory} from './redundantMentions';
 import {relateBalance} from './relateBalance';
 import {selectByEvent} from './selectByEvent';
@@ -66,7 +67,16 @@ export function relateTotal(
         all,
         slots,
         story,
-        isMinimalStory(story) && !closer.isUnmarked,
+        isMinimalStory(story) &&
+          !closer.isUnmarked &&
+          (all.length < 2 ||
+            !all.every(isState) ||
+            !findConflict(all[0].frame, all[1].frame, ['item']) ||
+            findConflict(all[0].frame, all[1].frame, [
+              'party',
+              'goal',
+              'time',
+            ]) !== undefined),
       ),
     ),
   );
@@ -77,6 +87,14 @@ export function relateTotal(
   checkCloserWords(closer, terms, story);
   checkAddends(closer, terms, story);
   checkTense(terms, closer);
+  if (closer.isUnmarked ?? closer.isDerived) {
+    checkUnmarkedTotal(
+      closer,
+      terms,
+      all.filter(term => !terms.includes(term)),
+      story,
+    );
+  }
   builder.addRelation(
     terms.some(term => hasRole(term, 'rebate')) ? 'change' : 'combine',
     closer.quantity,

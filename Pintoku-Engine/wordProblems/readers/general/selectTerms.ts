@@ -160,7 +160,12 @@ function getSlotScope(term: Term, selection: Selection): Scope {
   ) {
     return 'inside';
   }
-  const ownFrame = subtractFrame(getStatedFrame(term.frame), better[0].frame);
+  const ownFrame = subtractFrame(
+    getStatedFrame(term.frame),
+    slot === 'party' && listWords(getStatedFrame(term.frame), slot).length > 0
+      ? []
+      : better[0].frame,
+  );
   const hasOwnWords =
     slot !== 'quality' &&
     listWords(

@@ -2,7 +2,12 @@ import {listQuantities} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsTag, hasLemma} from '../../parsing/tokens';
+import {
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
 import {formatPrintedAmount} from '../labels';
 import {isAsked, isGiven} from '../mentions';
 import {findConflict} from './frames';
@@ -12,6 +17,7 @@ import {
   actsOnRemainder,
   hasRole,
   isCloser,
+  isDiscarded,
   isMoney,
   isQuestion,
   type Term,
@@ -143,16 +149,23 @@ export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
     return account;
   }
   const question = builder.story.mentions.find(isAsked)!;
-  const isOutflow = (term: Term) => hasRole(term, 'loss', 'cost', 'subset');
+  const isOutflow = (term: Term) =>
+    hasRole(term, 'loss', 'cost') || hasTag(term.verb, 'leave');
+  // After 「12枚使いました」, 「いくつ作りましたか」 is about the 12.
+  const isPastEvent = [question, ...product.sources].some(({verb}) =>
+    hasInflection(verb, 'past'),
+  );
   const isRest =
     containsTag(
       builder.story.tokens.filter(token => token.offset < product.token.offset),
       'remainder',
       'remain',
       'other',
+      'further',
     ) ||
-    hasRole(first, 'total') ||
+    (hasRole(first, 'total') && isMoney(first.kind)) ||
     (opened.slice(1).some(isOutflow) &&
+      (!isPastEvent || opened.slice(1).every(isDiscarded)) &&
       !isOutflow(first) &&
       !others.some(term => isSameEvent(term.verb, question.verb)) &&
       others.at(-1)!.token.offset < product.sources[0].token.offset) ||

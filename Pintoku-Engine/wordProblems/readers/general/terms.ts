@@ -188,3 +188,11 @@ export function introducesItem(term: Term): boolean {
       (hasRole(term, 'stock') && hasTag(term.verb, 'hold')))
   );
 }
+
+/** True for a removal that nothing is made of or paid for. */
+export function isDiscarded({verb}: Term): boolean {
+  return (
+    (hasTag(verb, 'leave') && !hasLemma(verb, '売れる')) ||
+    hasLemma(verb, '捨てる', 'なくす', '失う', '処分する', '食べる', '割る')
+  );
+}

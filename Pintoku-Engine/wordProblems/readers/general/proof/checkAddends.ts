@@ -1,9 +1,24 @@
 import {requireThat} from '../../../model/ReadingFailure';
 import {isLightVerb} from '../../../parsing/readFrames';
-import {hasInflection, hasLemma, hasTag} from '../../../parsing/tokens';
-import type {Story} from '../../../parsing/types';
-import {getParticle, hasMarker, isGiven} from '../../mentions';
 import {
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+  isPredicate,
+  listLemmas,
+} from '../../../parsing/tokens';
+import type {Story} from '../../../parsing/types';
+import {
+  getParticle,
+  hasMarker,
+  hasValue,
+  isGiven,
+  listMentions,
+} from '../../mentions';
+import {getDirection} from '../comparisonPhrases';
+import {
+  findConflict,
   getStatedFrame,
   isAttested,
   listWords,
@@ -32,6 +47,20 @@ const UNIFORM_PROPERTIES: Record<
   capacity: term =>
     hasInflection(term.verb, 'potential') || getParticle(term) === 'まで',
   goal: term => hasRole(term, 'goal'),
+  'payment for the goods': (term, closer) =>
+    isQuestion(closer) &&
+    hasTag(term.verb, 'pay') &&
+    getStatedFrame(term.frame).every(
+      ({slot}) => slot === 'event' || slot === 'party',
+    ),
+  'task in hand': term =>
+    hasRole(term, 'activity', 'stock') &&
+    hasTag(term.verb, 'progress') &&
+    (hasInflection(term.verb, 'progressive', 'obligation') ||
+      (!hasInflection(term.clause.sentence.findLast(isPredicate), 'past') &&
+        term.modified.length > 0 &&
+        hasRole(term, 'stock'))),
+  'whole of another addend': term => containsTag(term.after, 'among'),
   'part of another addend': (term, closer) =>
     hasRole(term, 'subset') && !isGiven(closer),
   'length of overlap': term =>
@@ -61,22 +90,6 @@ function areParallel(terms: Term[]): boolean {
     terms.every(
       term => hasTag(term.verb, 'move') && !term.quantity.unit.isCounter,
     )
-  );
-}
-
-/** A total that the story neither states nor asks for needs one event, or states in one sentence. */
-function impliesTotal(terms: Term[]): boolean {
-  const [first] = terms;
-  return (
-    terms.every(
-      term =>
-        isSameEvent(term.verb, first.verb) ||
-        (isState(term) &&
-          isState(first) &&
-          term.clause.sentence === first.clause.sentence),
-    ) ||
-    terms.every(term => hasRole(term, 'cost', 'rebate')) ||
-    terms.some(term => term.isDerived && !term.isProduct)
   );
 }
 
@@ -161,9 +174,7 @@ export function checkAddends(closer: Term, terms: Term[], story: Story): void {
   const isPartition =
     isGiven(closer) && terms.every(term => hasRole(term, 'stock', 'subset'));
   requireThat(
-    isCovered ||
-      ((areParallel(terms) || isPartition) &&
-        (!closer.isDerived || impliesTotal(terms))),
+    isCovered || areParallel(terms) || isPartition,
     'nothing shows that the amounts add up',
   );
   for (const [name, hasProperty] of Object.entries(UNIFORM_PROPERTIES)) {
@@ -180,6 +191,30 @@ export function checkAddends(closer: Term, terms: Term[], story: Story): void {
     closer.kind !== 'temperature' &&
       (closer.kind !== 'angle' || story.text.includes('角')),
     'temperatures do not add up',
+  );
+  // 「去年は35個、今年は49個とれた。何個増えましたか」
+  requireThat(
+    getDirection(closer) === 0 ||
+      closer.isDerived ||
+      terms.some(term => getDirection(term) !== 0) ||
+      !findConflict(terms[0].frame, terms[1].frame, ['time']) ||
+      !closer.isUnmarked,
+    'a rise may be a sum or a difference',
+  );
+  const headcount = listMentions(story, '人').find(
+    mention =>
+      isGiven(mention) &&
+      !hasValue(mention, 1) &&
+      mention.clause === closer.clause &&
+      mention.token !== closer.token &&
+      !closer.isDerived,
+  );
+  const partyCount = new Set(
+    terms.map(({frame}) => listLemmas(listWords(frame, 'party')).join()),
+  ).size;
+  requireThat(
+    !headcount || headcount.amount.value!.compare(partyCount) >= 0,
+    `the total is of ${partyCount} parties, not of "${headcount?.token.surface}"`,
   );
   const isAnotherAmount =
     hasMarker(closer, 'other') ||

@@ -25,8 +25,8 @@ const INERT_TAGS: Tag[] = [
 
 /** True when the predicate of `clause` may act on what the terms count. */
 function concernsCountedItem(
-  {tokens, predicate}: Clause,
-  {terms}: Reading,
+  {tokens, predicate, sentence}: Clause,
+  {terms, model}: Reading,
 ): boolean {
   const frame = terms.flatMap(term => term.frame);
   const items = listWords(frame, 'item');
@@ -64,7 +64,8 @@ function concernsCountedItem(
     ? objects.some(isCounted)
     : subjects.length > 0 ||
         listMarkedPhrases(tokens, 'に').length > 0 ||
-        containsTag(tokens, 'total');
+        containsTag(tokens, 'total') ||
+        model.distractors.some(({clause}) => clause.sentence === sentence);
 }
 
 function isHarmless(clause: Clause, reading: Reading): boolean {

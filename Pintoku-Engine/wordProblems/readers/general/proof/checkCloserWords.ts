@@ -62,6 +62,11 @@ export function checkCloserWords(
     }
     const isHarmless =
       (isAttested(token, closer.clause, story) &&
+        (slot !== 'quality' ||
+          story.tokens.some(
+            other =>
+              other.offset < terms[0].token.offset && coversWord(token, other),
+          )) &&
         (slot !== 'item' ||
           terms.every(
             term =>
@@ -140,9 +145,11 @@ export function checkRest(
     ownFrame,
     parts.flatMap(part => part.frame),
   );
-  const isDeclared = distinctFrame.some(({token}) =>
-    listRestWords(story).some(word => coversWord(token, word)),
-  );
+  const isDeclared =
+    new Set(parts.map(part => hasRole(part, 'subset'))).size === 1 &&
+    distinctFrame.some(({token}) =>
+      listRestWords(story).some(word => coversWord(token, word)),
+    );
   const isListed =
     !isNegated(rest) &&
     [rest, ...parts].every(term =>

@@ -64,7 +64,8 @@ function checkSide(
   const matchCount = words.filter(
     word =>
       matchesFrame(word, term.frame) ||
-      containsLemma(term.descriptors, word.lemma),
+      (containsLemma(term.descriptors, word.lemma) &&
+        word.lemma !== term.owner?.lemma),
   ).length;
   const isNamed =
     matchCount === words.length ||
@@ -107,6 +108,13 @@ function checkComparedEvent(
 ): void {
   const isEventCompared =
     verb && terms.some(({frame}) => matchesFrame(verb, frame));
+  requireThat(
+    !isChange(term) ||
+      !containsLemma(term.before, 'その後', 'それから', 'さらに') ||
+      isSameEvent(verb, term.verb) ||
+      phrase.some(word => isSameEvent(word, term.verb)),
+    `the later change "${term.token.surface}" is not what is compared`,
+  );
   requireThat(
     !isEventCompared ||
       isState(term) ||

@@ -1,6 +1,6 @@
 import {requireThat} from '../../../model/ReadingFailure';
 import {isLightVerb} from '../../../parsing/readFrames';
-import {hasTag} from '../../../parsing/tokens';
+import {hasLemma, hasTag} from '../../../parsing/tokens';
 import type {Story} from '../../../parsing/types';
 import {getParticle, isGiven, isNegated} from '../../mentions';
 import {
@@ -102,7 +102,17 @@ function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
     hasRole(later, 'stock') &&
     isGiven(later) &&
     !pair.some(term => term.isDerived);
-  if (isOutcome || isActedOn(earlier, later)) {
+  // 「12冊注文し、8冊届いた」 and 「12ドルの本を8ドルで買った」
+  const isRevision =
+    (hasLemma(earlier.verb, '見つける', '注文する', '招待する') &&
+      hasRole(later, 'gain') &&
+      later.verb?.lemma !== earlier.verb?.lemma &&
+      later.clause.sentence === earlier.clause.sentence) ||
+    (isMoney(earlier.kind) &&
+      !later.isDerived &&
+      !later.isItemElided &&
+      earlier.modified.includes(later.item!));
+  if (isOutcome || isRevision || isActedOn(earlier, later)) {
     return false;
   }
   const asked = pair.find(dependsOnQuestion);

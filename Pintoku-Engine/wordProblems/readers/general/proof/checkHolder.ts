@@ -1,5 +1,5 @@
 import {requireThat} from '../../../model/ReadingFailure';
-import {hasTag} from '../../../parsing/tokens';
+import {containsTag, hasTag} from '../../../parsing/tokens';
 import {hasMarker} from '../../mentions';
 import {getStatedFrame, listWords, matchesFrame} from '../frames';
 import type {Ledger, Timeline} from '../ledger';
@@ -45,7 +45,13 @@ export function checkSource(
 ): void {
   const hasOtherSource =
     hasMarker(term, 'other') ||
-    (listWords(opening.frame, 'goal').length > 0 &&
+    ((listWords(opening.frame, 'goal').length > 0 ||
+      (term.quantity.unit.isCounter &&
+        !containsTag(
+          listWords(term.frame, 'source'),
+          'container',
+          'location',
+        ))) &&
       listWords(term.frame, 'source').some(
         word =>
           !sharesWord([word], [...holders, ...foreignHolders]) &&

@@ -1,4 +1,5 @@
 import {requireThat} from '../../../model/ReadingFailure';
+import {isLightVerb} from '../../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
@@ -24,8 +25,9 @@ import {
   isState,
   type Term,
 } from '../terms';
-import {isSameEvent} from '../wordRelations';
+import {isSameEvent, sharesWord} from '../wordRelations';
 
+const PAST_TIME_PATTERN = /^(?:昨[日夜]|おととい|先[週月]|去年)$/;
 const FUTURE_TIME_PATTERN = /^(?:明日|あさって|来[週月年])$/;
 const LATER_LEMMAS = [
   'その後',
@@ -77,7 +79,19 @@ function precedesChanges(
     !isState(asked) &&
     !hasMarker(asked, 'initial', 'total') &&
     !isAttested(asked.verb!, asked.clause, story);
-  return !isLater && !isNewEvent;
+  const times = listWords(asked.frame, 'time');
+  const [ownChanges, otherChanges] = [true, false].map(isOwn =>
+    [firstChange, ...laterChanges].filter(({frame}) =>
+      listWords(frame, 'time').some(
+        time => sharesWord([time], times) === isOwn,
+      ),
+    ),
+  );
+  return (
+    !isLater &&
+    !isNewEvent &&
+    (ownChanges.length === 0 || otherChanges.length === 0)
+  );
 }
 
 /** The opening amount is from before every change. */
@@ -115,6 +129,19 @@ function checkStart(
       ),
   );
   requireThat(!late, `"${late?.token.surface}" is stated after a change`);
+  // 「30個あります。きのう12個売れました。何個ありますか」
+  const isPresent =
+    hasRole(first, 'stock') &&
+    isGiven(first) &&
+    isLightVerb(first.verb) &&
+    /ます$/.test(first.verb?.surface ?? '');
+  const past = changes.find(({frame}) =>
+    listWords(frame, 'time').some(({lemma}) => PAST_TIME_PATTERN.test(lemma)),
+  );
+  requireThat(
+    !isPresent || !past || hasRole(closer, 'remainder', 'shortage'),
+    `"${past?.token.surface}" may precede the present amount`,
+  );
   const current = [first, ...others].find(
     term => hasRole(term, 'stock') && hasMarker(term, 'current'),
   );

@@ -12,7 +12,13 @@ import {
   matchesFrame,
 } from '../frames';
 import {DAYS_KIND, type RateTerm} from '../linkRates';
-import {introducesItem, isChange, type Term} from '../terms';
+import {
+  hasRole,
+  introducesItem,
+  isChange,
+  isQuestion,
+  type Term,
+} from '../terms';
 import {isBroadNoun} from '../wordRelations';
 import type {Reading} from './Reading';
 
@@ -27,6 +33,15 @@ function isHeadcount(term: Term, {model, terms}: Reading): boolean {
   ];
   return (
     !hasTag(term.verb, 'divide') &&
+    ((term.amount.unit.symbol === '人' &&
+      term.modified.length === 0 &&
+      ['は', 'が'].includes(getParticle(term) ?? '')) ||
+      terms.every(other => other.token.offset > term.token.offset) ||
+      terms.some(
+        other =>
+          (isQuestion(other) || hasRole(other, 'total')) &&
+          other.clause.sentence === term.clause.sentence,
+      )) &&
     !hasLemma(term.after[0], '分') &&
     model.relations.every(
       ({meaning}) => !['groups', 'perUnit', 'speed'].includes(meaning),
