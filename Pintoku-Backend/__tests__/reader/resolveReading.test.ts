@@ -115,6 +115,17 @@ describe('resolveReading', () => {
     expect(resolveLines('288[÷+]3=~9~5')).toMatchObject({status: 'ambiguous'});
   });
 
+  it('rejects an unlikely digit even when it is the only well-formed reading', () => {
+    const problemLines = createLines('12+?');
+    problemLines[0].tokens.at(-1).candidates = [
+      {text: ')', probability: 0.8},
+      {text: '9', probability: 0.2},
+    ];
+    expect(resolveReading({problemLines, answerLines: []})).toMatchObject({
+      status: 'rejected',
+    });
+  });
+
   it.each([
     [['①']],
     [['12+�3']],

@@ -3,6 +3,7 @@ import {difference} from 'es-toolkit';
 import type {Models} from '../recognition/models';
 import type {RecognizedLine} from '../recognition/recognizeLine';
 import type {Scan} from '../scanPhoto';
+import {isBareScore} from '../text/fields';
 import {isFormula, parseLine} from '../text/parseLine';
 import {resolveReading} from '../text/resolveReading';
 import type {Reading} from '../types';
@@ -83,7 +84,11 @@ function needsFigure(
         (!/証明|作図|かきな|かきま/.test(text) &&
           (graphics.length === 0 || UNLABELLED_DATA_PATTERN.test(text)))
     : /か[。?]|求め|もり/.test(text) &&
-        newLabels.some(label => MEASUREMENT_PATTERN.test(label));
+        newLabels.some(
+          label =>
+            MEASUREMENT_PATTERN.test(label) &&
+            !(labels.length === 1 && isBareScore(label)),
+        );
 }
 
 /** Reads a problem whose data is in a figure. Returns null when the text alone is the problem. */

@@ -1,4 +1,4 @@
-import {difference} from 'es-toolkit';
+import {difference, inRange} from 'es-toolkit';
 import {
   containsCenter,
   getCenterY,
@@ -56,7 +56,9 @@ function findSystem(brace: Glyph, items: Item[], page: Page): Structure[] {
       row.items.length >= 3 &&
       getHorizontalGap(row, brace) < 2 * page.glyphHeight,
   );
-  return rows.length >= 2 ? [createStructure('system', brace, rows, page)] : [];
+  return inRange(rows.length, 2, 4)
+    ? [createStructure('system', brace, rows, page)]
+    : [];
 }
 
 /** A bracket as tall as a fraction, and the exponent at its top. */

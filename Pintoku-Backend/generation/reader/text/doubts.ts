@@ -6,6 +6,7 @@ import {
 } from '../recognition/tokens';
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.02;
+const MIN_LIKELY_PROBABILITY = 0.35;
 /** Characters whose misreading changes the answer and still leaves a well-formed problem. */
 const CRITICAL_PATTERN = /^[\d.+−×÷=()abckmxyπ√⌉⁰¹²³⁴-⁹ ]?$/;
 
@@ -58,7 +59,11 @@ export function findDoubts(
 export function listVariants(
   lines: RecognizedLine[],
   doubts: Token[],
-): {variant: RecognizedLine[]; probability: number}[] {
+): {
+  variant: RecognizedLine[];
+  probability: number;
+  hasUnlikelyDigit: boolean;
+}[] {
   const combinations = doubts.reduce<Substitutions[]>(
     (partial, token) =>
       partial.flatMap(chosen =>
@@ -70,6 +75,10 @@ export function listVariants(
   );
   return combinations.map(chosen => ({
     variant: substituteTokens(lines, chosen),
+    hasUnlikelyDigit: [...chosen.values()].some(
+      ({text, probability}) =>
+        /\d/.test(text) && probability < MIN_LIKELY_PROBABILITY,
+    ),
     probability: [...chosen.values()].reduce(
       (product, candidate) => product * candidate.probability,
       1,

@@ -32,7 +32,8 @@ export function createPageLines(recognizedLines: RecognizedLine[]): PageLine[] {
 export const isLegible = (line: PageLine) => line.legibility >= MIN_LEGIBILITY;
 export const isProse = (line: PageLine) => line.prose !== '';
 export const isStatement = (line: PageLine) =>
-  isProse(line) || (isLegible(line) && isFormula(line.text));
+  isProse(line) ||
+  (isLegible(line) && (isFormula(line.text) || /\d.*=□/.test(line.text)));
 
 /** A printed number that touches a fraction belongs to it, however small or faint it is. */
 export const isLoosePart = (line: PageLine, formula: PageLine) =>

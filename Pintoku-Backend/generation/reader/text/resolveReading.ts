@@ -40,7 +40,10 @@ function listReadings(lines: RecognizedLine[]): Candidate[] {
   if (doubts.length > MAX_DOUBT_COUNT) {
     return [];
   }
+  // An unlikely digit must not become certain because everything likelier is ill-formed.
+  const isBestWellFormed = isWellFormed(getText(lines));
   const readings = listVariants(lines, doubts)
+    .filter(({hasUnlikelyDigit}) => isBestWellFormed || !hasUnlikelyDigit)
     .map(({variant, probability}) => ({text: getText(variant), probability}))
     .filter(reading => isWellFormed(reading.text));
   return sumBy(readings, reading => reading.probability) < 0.1
