@@ -1,4 +1,5 @@
 import {WORD_PROBLEM_UNITS} from '../wordProblems';
+import {addCompoundQuestions} from './compoundQuestions';
 import {E1_UNITS} from './E1';
 import {E2_UNITS} from './E2';
 import {E3_UNITS} from './E3';
@@ -12,15 +13,17 @@ import type {CurriculumUnit} from './unit';
 
 /** In the order tried, so a problem gets the method of the first grade that teaches it. */
 export const CURRICULUM_UNITS: CurriculumUnit[] = [
-  ...E1_UNITS,
-  ...E2_UNITS,
-  ...E3_UNITS,
-  ...E4_UNITS,
-  ...E5_UNITS,
-  ...E6_UNITS,
-  ...J1_UNITS,
-  ...J2_UNITS,
-  ...J3_UNITS,
+  ...addCompoundQuestions([
+    ...E1_UNITS,
+    ...E2_UNITS,
+    ...E3_UNITS,
+    ...E4_UNITS,
+    ...E5_UNITS,
+    ...E6_UNITS,
+    ...J1_UNITS,
+    ...J2_UNITS,
+    ...J3_UNITS,
+  ]),
   ...WORD_PROBLEM_UNITS,
 ];
 

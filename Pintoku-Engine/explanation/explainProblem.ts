@@ -5,19 +5,17 @@ import {
   type RejectionReason,
 } from '@pintoku/common';
 import {CURRICULUM_UNITS} from '../curriculum/registry';
-import type {CurriculumUnit} from '../curriculum/unit';
 import {canonicalizeSentence} from '../problem/canonicalizeSentence';
 import {restoreExponents, splitProblemTexts} from '../problem/cleanText';
+import {hasDimensionConflict} from '../problem/dimensionConflicts';
 import {typesetNotation} from '../problem/notationRuns';
 import {parseProblem} from '../problem/parseProblem';
 import {findScopeRejection, hasMathContent} from '../problem/scope';
 import {splitCompoundQuestion} from '../problem/splitCompoundQuestion';
-import type {MorphemeAnalyzer, Problem} from '../problem/types';
-import {verifyExplanation} from '../verification/verifyExplanation';
-import {addWrittenAnswerHint} from './addWrittenAnswerHint';
-import {assembleExplanation} from './assembleExplanation';
+import type {MorphemeAnalyzer} from '../problem/types';
+import {findExplanation} from './findExplanation';
 import {ProblemRejection} from './ProblemRejection';
-import type {Explanation, ExplanationResult, Rejection} from './types';
+import type {ExplanationResult, Rejection} from './types';
 
 export interface ExplanationRequest {
   /** As read from a photo or as typed. */
@@ -27,42 +25,6 @@ export interface ExplanationRequest {
   analyzeMorphemes?: MorphemeAnalyzer;
   /** The child's own answer on the page, when it was read with confidence. */
   writtenAnswer?: string | null;
-}
-
-/** Returns null, after adding to `diagnostics`, when `unit` fails or its slides do not verify. */
-function explainWithUnit(
-  unit: CurriculumUnit,
-  problem: Problem,
-  diagnostics: string[],
-  writtenAnswer?: string | null,
-): Explanation | null {
-  try {
-    const parsed = unit.recognizeProblem(problem);
-    if (parsed === null) {
-      return null;
-    }
-    const draft = unit.buildExplanation(parsed, problem);
-    const explanation = assembleExplanation(draft, unit, problem);
-    const listFaults = (candidate: Explanation) =>
-      verifyExplanation(candidate, {
-        calculation: problem.calculation,
-        hintValues: draft.hintValues,
-      });
-    const personalized =
-      writtenAnswer && addWrittenAnswerHint(explanation, writtenAnswer);
-    if (personalized && listFaults(personalized).length === 0) {
-      return personalized;
-    }
-    const faults = listFaults(explanation);
-    diagnostics.push(...faults.map(fault => `${unit.id}: ${fault}`));
-    return faults.length === 0 ? explanation : null;
-  } catch (error) {
-    if (error instanceof ProblemRejection) {
-      throw error;
-    }
-    diagnostics.push(`${unit.id}: ${(error as Error).stack}`);
-    return null;
-  }
 }
 
 function explainAsWritten({
@@ -106,19 +68,21 @@ function explainAsWritten({
       ? buildRejection('needs_confirmation', problemTexts)
       : buildRejection('no_math');
   }
+  if (hasDimensionConflict(sentence)) {
+    diagnostics.push('a measure has the noun or unit of another dimension');
+    return buildRejection('unsupported');
+  }
 
   try {
     const problem = parseProblem(problemTexts[0], grade, analyzeMorphemes);
-    for (const unit of CURRICULUM_UNITS) {
-      const explanation = explainWithUnit(
-        unit,
-        problem,
-        diagnostics,
-        writtenAnswer,
-      );
-      if (explanation) {
-        return {status: 'ready', explanation};
-      }
+    const explanation = findExplanation(
+      CURRICULUM_UNITS,
+      problem,
+      diagnostics,
+      writtenAnswer,
+    );
+    if (explanation) {
+      return {status: 'ready', explanation};
     }
   } catch (error) {
     if (!(error instanceof ProblemRejection)) {
@@ -148,12 +112,12 @@ function listExponentReadings(
     : [];
 }
 
-/** The two questions that `text` asks at once. Empty unless each can be explained without the story solver. */
+/** The questions that `text` asks at once. Empty unless each can be explained without the story solver. */
 function listSingleQuestions({text, grade}: ExplanationRequest): string[] {
   const isExplained = (question: string) =>
     explainAsWritten({text: question, grade}).status === 'ready';
   const questions = splitCompoundQuestion(splitProblemTexts(text)[0]).find(
-    pair => pair.every(isExplained),
+    texts => texts.every(isExplained),
   );
   return questions?.map(typesetNotation) ?? [];
 }

@@ -14,6 +14,9 @@ const INLINE_LABEL_PATTERN = new RegExp(
   'g',
 );
 
+const OPTION_LIST_PATTERN =
+  /(?:どれですか|記号で|(?:から|うち)[^。]*選)[^]*㋐[^]*㋑/;
+
 const PAGE_FURNITURE_PATTERNS = [
   /[\u200b-\u200d\ufeff]/g,
   // Point values: (5点), 【各4点】, (1つ10点).
@@ -90,12 +93,15 @@ function joinLines(lines: Line[]): string {
  * item, each with the lines that stand before the first item.
  */
 export function splitProblemTexts(rawText: string): string[] {
-  // NFKC would turn ㋐ into a letter of the problem.
+  const plainText = stripRuby(rawText);
+  // NFKC turns ㋐ into a letter of the problem, which is right only for an option.
   const normalized = normalizeWidth(
-    stripRuby(rawText).replace(
-      /^[ \u3000]*[㋐-㋾](?![のにはとがを、,，〜~])/gm,
-      '①',
-    ),
+    OPTION_LIST_PATTERN.test(plainText)
+      ? plainText
+      : plainText.replace(
+          /^[ \u3000]*[㋐-㋾](?![のにはとがを、,，〜~])/gm,
+          '①',
+        ),
   );
   const withoutFurniture = PAGE_FURNITURE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, ''),

@@ -8,35 +8,85 @@ const INDEPENDENT_REQUEST =
   '式[にで]表し|を答え|すべて書き|(?:求め|簡単にし)(?=[^。]*も求め)';
 /** 「…を式に表し、…を求めなさい」 and 「…ですか。また、…ですか」 */
 const SECOND_REQUEST_PATTERN = new RegExp(
-  `^([^]+?(?:${INDEPENDENT_REQUEST}|か。(?=また)))(?:また)?[、,]((?:(?!そ[のれ])[^。])+。?)$`,
+  `^([^]+?(?:${INDEPENDENT_REQUEST}|(?:か|う|い|よ)。(?=また)))(?:また)?[、,] ?(?:それは(?=何[a-zA-Z]))?((?:(?!そ[のれ])[^。])+。?)$`,
 );
+/** 「内角と外角の和」 is one question. */
+const COMBINATION_PATTERN = /の(?:[和差積比]|合計|平均|ちがい)$/;
 const STEM_END_PATTERN = /[のをは、,。]/g;
 /** A digit other than the exponent of a unit. */
 const NUMBER_PATTERN = /(?<!m\^\{?)\d/;
-const MAX_STEM_COUNT = 4;
+/** Nouns that are part of the name of what is asked, as in 「弧の長さ」, rather than of what it is asked about. */
+const ASKED_MODIFIER = String.raw`(?:[内外]?角|辺|面|頂点|円?周|まわり|弧|対角線|大きさ|長さ|(?:表?面|体)積|1つ|比|変化|対称|軸|[$a-zA-Z∠と ]+)の`;
+/** What a second request replaces. A condition or a qualifier such as 「半分の」 must stay. */
+const REPLACED_PATTERN = new RegExp(
+  `^ ?(?:${ASKED_MODIFIER})*[^のをは、,。]*(?:[をは][^、,。]*)?。?$`,
+);
+const VALUE = String.raw`(?:\$[^$]+\$|[-+]?[\d./]+)`;
+/** Requests that take one number at a time, unlike 平均 or 公約数. */
+const UNARY_REQUEST =
+  'の(?:逆数|絶対値|平方根|答え)を|を(?:それぞれ)?(?:約分|(?:[帯仮]?分数|小数|百分率|歩合)(?:(?:か|または|や)整数)?[でに])';
+/** 「5、0.4の逆数をそれぞれ求めなさい」 */
+const VALUE_LIST_PATTERN = new RegExp(
+  `^(${VALUE}(?: ?(?:[、と]|,(?!\\d{3})) ?${VALUE}){1,2}) ?((?:${UNARY_REQUEST})[^。、,]*。?)$`,
+);
+const SPOKEN_MIXED_NUMBER_PATTERN = /^\$?\d+\$? ?と ?(?:\$\\frac|\d+\/)/;
+const AXIS = String.raw`(?:\$?[xy]\$? ?軸|原点)`;
+/** 「x軸，y軸との交点」 */
+const AXIS_LIST_PATTERN = new RegExp(
+  `${AXIS}(?:[、,] ?${AXIS}){1,2}(?=について|に関して|との交点|と交わる点)`,
+);
+/** 「3/8を小数で、0.35を分数で表しなさい」 */
+const SHARED_VERB_PATTERN = new RegExp(
+  `^(${VALUE} ?を[^、,]+[でに])[、,] ?(${VALUE} ?を[^、,]+[でに])((?:表|なお)[^。、,]*。?)$`,
+);
 
 /** The beginnings of `text` that a second request may share, longest first. Each keeps every number. */
 function listStems(text: string): string[] {
   return Array.from(text.matchAll(STEM_END_PATTERN), ({index}) => index + 1)
     .filter(
       endIndex =>
-        !NUMBER_PATTERN.test(text.slice(endIndex)) && endIndex < text.length,
+        !NUMBER_PATTERN.test(text.slice(endIndex)) &&
+        REPLACED_PATTERN.test(text.slice(endIndex)) &&
+        endIndex < text.length,
     )
-    .slice(-MAX_STEM_COUNT)
     .reverse()
     .map(endIndex => text.slice(0, endIndex));
 }
 
 /**
- * Lists the ways to read `text` as two questions about the same givens. Most
- * are nonsense, so the caller keeps a pair only when it understands both.
+ * Lists the ways to read `text` as several independent questions. Most are
+ * nonsense, so the caller keeps one only when it understands every question.
  */
-export function splitCompoundQuestion(text: string): [string, string][] {
+export function splitCompoundQuestion(text: string): string[][] {
+  const [, valueList, unaryRequest] = VALUE_LIST_PATTERN.exec(text) ?? [];
+  if (valueList && !SPOKEN_MIXED_NUMBER_PATTERN.test(valueList)) {
+    return [
+      valueList
+        .match(new RegExp(VALUE, 'g'))!
+        .map(value => value + unaryRequest.replace('それぞれ', '')),
+    ];
+  }
+  const axisList = AXIS_LIST_PATTERN.exec(text)?.[0];
+  if (axisList) {
+    return [
+      axisList
+        .split(/[、,]/)
+        .map(axis =>
+          text.replace(axisList, () => axis).replace('それぞれ', ''),
+        ),
+    ];
+  }
+  const [, firstClause, secondClause, verb] =
+    SHARED_VERB_PATTERN.exec(text) ?? [];
+  if (verb) {
+    return [[firstClause + verb, secondClause + verb]];
+  }
   const [, first, second] = SECOND_REQUEST_PATTERN.exec(text) ?? [];
   if (first) {
     return listStems(first).map(stem => [
       first.endsWith('。') ? first : `${first}なさい。`,
-      stem.replace(/を$/, 'の') + second.replace(/も(?=求め)/, 'を'),
+      (/[をはも]/.test(second) ? stem.replace(/を$/, 'の') : stem) +
+        second.replace(/も(?=求め)/, 'を'),
     ]);
   }
   const [, subjects = '', request = ''] =
@@ -46,7 +96,10 @@ export function splitCompoundQuestion(text: string): [string, string][] {
     .slice(-2)
     .flatMap(({0: conjunction, index}) => {
       const secondSubject = subjects.slice(index + conjunction.length);
-      return secondSubject.includes('。')
+      const combinesSubjects =
+        COMBINATION_PATTERN.test(secondSubject) &&
+        !COMBINATION_PATTERN.test(subjects.slice(0, index));
+      return secondSubject.includes('。') || combinesSubjects
         ? []
         : listStems(subjects.slice(0, index)).map((stem): [string, string] => [
             subjects.slice(0, index) + singleRequest,

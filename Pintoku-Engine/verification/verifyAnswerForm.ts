@@ -11,14 +11,16 @@ const REQUEST_PATTERN = new RegExp(
   `(?:${FORM}(?:か|や|または|,))*${FORM}[でに](?:(?:表し|なおし|答え|求め|書き)なさい|(?:表|なお)すと)`,
 );
 /** 「わりきれないときは分数で」 and 「分数は小数に、小数は分数に」 ask for a form in some cases only. */
-const CONDITION_PATTERN = new RegExp(`(?:とき|場合|もの|${FORM})は|${FORM}に,`);
+const CONDITION_PATTERN = new RegExp(
+  `(?:とき|場合|もの|${FORM})は|${FORM}[にで],`,
+);
+
+const SECOND_REQUEST_PATTERN = new RegExp(`^また|[数率合]と${FORM}[でに]`);
 
 /** Checks the answer against each form that `sentence`, in canonical spelling, asks for. */
-export function verifyAnswerForm(
-  sentence: string,
-  {values: [value = '']}: Answer,
-): string[] {
+export function verifyAnswerForm(sentence: string, {values}: Answer): string[] {
   return sentence.split('。').flatMap(clause => {
+    const value = values.at(SECOND_REQUEST_PATTERN.test(clause) ? -1 : 0) ?? '';
     const request = REQUEST_PATTERN.exec(clause)?.[0];
     const isHonoured =
       !request ||

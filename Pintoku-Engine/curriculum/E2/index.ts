@@ -1,3 +1,7 @@
+import {faceNameQuestion} from '../../rules/naming/faceQuestion';
+import {planeShapeQuestion} from '../../rules/naming/planeShapeQuestion';
+import {prismNameQuestion} from '../../rules/naming/solidQuestion';
+import {extendUnit} from '../../rules/questions/problemForms';
 import type {CurriculumUnit} from '../unit';
 import {boxEdges} from './boxEdges';
 import {calculationLaws} from './calculationLaws';
@@ -41,8 +45,22 @@ export const E2_UNITS: CurriculumUnit[] = [
   quantitySums,
   clockShift,
   elapsedTime,
-  shapeFacts,
-  solidFacts,
+  extendUnit(shapeFacts, {
+    forms: [planeShapeQuestion],
+    examples: [
+      '4本の 直線で かこまれた 形を 何と いいますか。',
+      '辺の長さが5cm、3cm、5cmの三角形は、何という三角形ですか。',
+      '向かい合った2組の辺が平行な四角形を何といいますか。',
+    ],
+  }),
+  extendUnit(solidFacts, {
+    forms: [prismNameQuestion, faceNameQuestion],
+    examples: [
+      'さいころの 形の 面は、どんな 四角形ですか。',
+      '六角柱の底面はどんな形ですか。',
+      '底面が五角形の角柱を何といいますか。',
+    ],
+  }),
   perimeter,
   scaleReading,
   boxEdges,

@@ -6,22 +6,25 @@ import {
   listRegularVertices,
   type Point,
 } from '../../rules/mensuration/drawing';
-import {countSides, SIDE_COUNT} from '../../rules/mensuration/polygonNames';
+import {
+  countSides,
+  MAX_DRAWN_SIDE_COUNT,
+  SIDE_COUNT,
+} from '../../rules/mensuration/polygonNames';
 import {
   formatPartCount,
   readPartCountQuestion,
 } from '../../rules/mensuration/partCounts';
+import {PLANE_SHAPES} from '../../rules/naming/planeShapes';
 import {buildAnswer, buildListAnswer} from '../../rules/wording/answers';
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
 
-// prettier-ignore
-const RIGHT_ANGLED_SHAPES: Record<string, {vertices: Point[]; rightAngleCount: number}> = {
-  長方形: {vertices: [[0, 0], [8, 0], [8, 5], [0, 5]], rightAngleCount: 4},
-  正方形: {vertices: listRegularVertices(4), rightAngleCount: 4},
-  直角三角形: {vertices: [[0, 0], [8, 0], [0, 5]], rightAngleCount: 1},
+const RIGHT_ANGLE_COUNTS: Record<string, number> = {
+  長方形: 4,
+  正方形: 4,
+  直角三角形: 1,
 };
-const MAX_DRAWN_SIDE_COUNT = 12;
 
 const MEANINGS: Record<string, string> = {
   辺: 'まわりの まっすぐな 線',
@@ -84,12 +87,12 @@ export const shapeFacts = defineUnit({
   recognizeProblem(problem) {
     const question = readPartCountQuestion(
       problem,
-      `[長正]方形|(?:直角|正)?${SIDE_COUNT}角形`,
+      `[長正]方形|台形|ひし形|平行四辺形|(?:直角(?=三)|正)?${SIDE_COUNT}角形`,
       Object.keys(MEANINGS).join('|'),
     );
     const isDetermined =
       question &&
-      (question.shape in RIGHT_ANGLED_SHAPES ||
+      (question.shape in RIGHT_ANGLE_COUNTS ||
         !question.parts.includes('直角'));
     return isDetermined && countSides(question.shape) <= MAX_DRAWN_SIDE_COUNT
       ? question
@@ -98,8 +101,9 @@ export const shapeFacts = defineUnit({
 
   buildExplanation({shape, parts}) {
     const sideCount = countSides(shape);
-    const {vertices = listRegularVertices(sideCount), rightAngleCount = 0} =
-      RIGHT_ANGLED_SHAPES[shape] ?? {};
+    const vertices =
+      PLANE_SHAPES[shape]?.vertices ?? listRegularVertices(sideCount);
+    const rightAngleCount = RIGHT_ANGLE_COUNTS[shape] ?? 0;
     const drawings = parts.map(part =>
       drawParts(part, vertices, rightAngleCount),
     );
@@ -184,7 +188,7 @@ export const shapeFacts = defineUnit({
     }
     return [
       `${pickItem(['三', '四'])}角形の ${pickItem(['へん', 'ちょう点'])}は いくつ ありますか。`,
-      `${pickItem(Object.keys(RIGHT_ANGLED_SHAPES))}には 直角が いくつ ありますか。`,
+      `${pickItem(Object.keys(RIGHT_ANGLE_COUNTS))}には 直角が いくつ ありますか。`,
       `はこの 形には ${pickItem(['へん', 'ちょう点'])}が いくつ ありますか。`,
     ];
   },

@@ -63,7 +63,9 @@ export const radiusAndDiameter = defineUnit({
       .flat()
       .map(parseQuantity);
     const unit = listUnits([quantity, template ?? quantity])?.at(-1);
-    return unit?.dimension === 'length' && (!template || hasBlank(template))
+    return unit?.dimension === 'length' &&
+      quantity.value.gt(0) &&
+      (!template || hasBlank(template))
       ? {quantity, template, unit, shape, isRadiusGiven}
       : null;
   },

@@ -24,6 +24,7 @@ const PATTERNS = [
   `${TOTAL}は${PIECE}[をのが]${COUNT}${AMOUNT}`,
   `${PIECE}[をのが]${COUNT}${AMOUNT}[はが]?(?:${TOTAL})?`,
   String.raw`(?:1(?<unit>${UNIT})?(?:の(?:テープ|リボン|ひも|水|ジュース))?|もとの大きさ)を(?:(?:同じ(?:大きさ|長さ)に)?(?<denominator>\d+)(?:等分し|つに分け)た)(?:うちの)?${COUNT}${AMOUNT}は?(?:□分の[□一1](?:\k<unit>)?|${TOTAL})?`,
+  String.raw`同じ(?:大きさ|長さ)に(?<denominator>\d+)つに分けた(?<count>1)[つこ]分(?:の大きさ)?[をは]もとの(?:大きさ|長さ)の□(?:分の[□一1])?(?:といいますか?)?`,
 ];
 
 function readPieces(problem: Problem) {

@@ -42,9 +42,11 @@ export const enlargement = defineUnit({
   recognizeProblem(problem) {
     const reader = new ShortQuestionReader(problem);
     // A measurement that comes after the scale may belong to the new figure instead.
-    const given = reader.takeMatch(
-      `(${DECIMAL})(mm|cm|m|°)(?=.*[はを].*(?:拡大|縮)図)`,
-    );
+    const given =
+      reader.takeMatch(`(${DECIMAL})(mm|cm|m|°)(?=.*[はを].*(?:拡大|縮)図)`) ??
+      reader.takeMatch(
+        `(?<=図(?:では?|をかくと|をかきます。))(${DECIMAL})(mm|cm|m|°)(?=の[辺角]に対応する)`,
+      );
     const factor =
       given &&
       reader.takeMatch(

@@ -24,10 +24,10 @@ function readRatio(problem: Problem, request: RegExp) {
     request.test(problem.sentence) &&
     matchQuestion(
       problem,
-      `(?<ratio>${TERM}(?::${TERM}){1,2})`,
+      `(?<ratio>${TERM}(?::${TERM}){1,2}|${TERM}と${TERM}(?=の比))`,
       `${request.source}|できるだけ|いちばん|等しい|分数で|比`,
     );
-  const comparables = groups && readComparables(groups.ratio.split(':'));
+  const comparables = groups && readComparables(groups.ratio.split(/[:と]/));
   if (!comparables || comparables.numerals.some(({value}) => value.equals(0))) {
     return null;
   }

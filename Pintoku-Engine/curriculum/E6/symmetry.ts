@@ -13,6 +13,7 @@ import {
   formatPolygonName,
   SIDE_COUNT,
 } from '../../rules/mensuration/polygonNames';
+import {PLANE_SHAPES} from '../../rules/naming/planeShapes';
 import {buildAnswer} from '../../rules/wording/answers';
 import {defineUnit} from '../unit';
 
@@ -25,10 +26,10 @@ interface SymmetricShape {
 
 // prettier-ignore
 const IRREGULAR_SHAPES: Record<string, SymmetricShape> = {
-  長方形: {vertices: [[-5, -3], [5, -3], [5, 3], [-5, 3]], axisDegrees: [90, 0], description: '向かい合う辺のまん中を通る直線で折ると重なるよ。対角線で折ると、ずれてしまうね。'},
-  ひし形: {vertices: [[5, 0], [0, 3], [-5, 0], [0, -3]], axisDegrees: [90, 0], description: '対角線で折ると重なるよ。辺のまん中を通る直線で折ると、ずれてしまうね。'},
-  二等辺三角形: {vertices: [[-3, -4], [3, -4], [0, 5]], axisDegrees: [90], description: '等しい2つの辺が重なるように折ったときだけ、ぴったり重なるよ。'},
-  平行四辺形: {vertices: [[-5, -2], [3, -2], [5, 2], [-3, 2]], axisDegrees: [], description: '対角線で折っても、辺のまん中を通る直線で折っても、ずれてしまうね。'},
+  長方形: {vertices: PLANE_SHAPES.長方形.vertices, axisDegrees: [90, 0], description: '向かい合う辺のまん中を通る直線で折ると重なるよ。対角線で折ると、ずれてしまうね。'},
+  ひし形: {vertices: PLANE_SHAPES.ひし形.vertices, axisDegrees: [90, 0], description: '対角線で折ると重なるよ。辺のまん中を通る直線で折ると、ずれてしまうね。'},
+  二等辺三角形: {vertices: PLANE_SHAPES.二等辺三角形.vertices, axisDegrees: [90], description: '等しい2つの辺が重なるように折ったときだけ、ぴったり重なるよ。'},
+  平行四辺形: {vertices: PLANE_SHAPES.平行四辺形.vertices, axisDegrees: [], description: '対角線で折っても、辺のまん中を通る直線で折っても、ずれてしまうね。'},
 };
 
 function describeRegularPolygon(sideCount: number): SymmetricShape {

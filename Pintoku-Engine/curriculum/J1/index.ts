@@ -1,3 +1,5 @@
+import {defineAreaQuestion} from '../../rules/functions/areaQuestion';
+import {extendUnit} from '../../rules/questions/problemForms';
 import type {CurriculumUnit} from '../unit';
 import {constructions} from './constructions';
 import {coordinates} from './coordinates';
@@ -8,6 +10,7 @@ import {expressionNotation} from './expressionNotation';
 import {expressionValues} from './expressionValues';
 import {frequencyTables} from './frequencyTables';
 import {inverseFunctions} from './inverseFunctions';
+import {letterQuantityQuestion} from './letterQuantities';
 import {linearEquations} from './linearEquations';
 import {linearExpressions} from './linearExpressions';
 import {numberLine} from './numberLine';
@@ -28,7 +31,13 @@ export const J1_UNITS: CurriculumUnit[] = [
   signedMultiplication,
   signedOperations,
   primeFactors,
-  expressionNotation,
+  extendUnit(expressionNotation, {
+    forms: [letterQuantityQuestion],
+    examples: [
+      '$a$円の40%を，文字を使った式で表しなさい。',
+      '$x$分は何時間ですか。',
+    ],
+  }),
   termsAndDegree,
   linearExpressions,
   expressionValues,
@@ -38,7 +47,12 @@ export const J1_UNITS: CurriculumUnit[] = [
   equationConstants,
   proportionalFunctions,
   inverseFunctions,
-  coordinates,
+  extendUnit(coordinates, {
+    forms: [defineAreaQuestion('J1')],
+    examples: [
+      '3点A$(2,\\ 5)$，B$(-1,\\ -1)$，C$(4,\\ -1)$を頂点とする△ABCの面積を求めなさい。',
+    ],
+  }),
   sectors,
   solids,
   constructions,

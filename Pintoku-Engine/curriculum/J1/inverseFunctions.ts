@@ -1,6 +1,8 @@
 import {defineConstantMeaningQuestion} from '../../rules/functions/constantMeaningQuestion';
 import {defineConstantQuestion} from '../../rules/functions/constantQuestion';
+import {defineFunctionChoiceQuestion} from '../../rules/functions/functionChoiceQuestion';
 import {listFunctionForms} from '../../rules/functions/functionForms';
+import {latticePointQuestion} from '../../rules/functions/integerPointQuestions';
 import {defineUnitFromForms} from '../../rules/questions/problemForms';
 
 export const inverseFunctions = defineUnitFromForms({
@@ -13,6 +15,8 @@ export const inverseFunctions = defineUnitFromForms({
     '$y$は$x$に反比例し，$x=4$のとき$y=-3$です。$y$を$x$の式で表しなさい。',
     '$y=\\frac{18}{x}$で，$x=-6$のときの$y$の値を求めなさい。',
     '$y=\\frac{6}{x}$のグラフをかきなさい。',
+    '$y=\\frac{12}{x}$のグラフ上で，$x$座標，$y$座標がともに整数である点は何個ありますか。',
+    '次のうち，$y$が$x$に反比例するものを選びなさい。\n$y=\\frac{x}{4}$，$xy=4$，$y=4-x$',
   ],
   parentGuide: {
     method:
@@ -28,5 +32,7 @@ export const inverseFunctions = defineUnitFromForms({
     defineConstantQuestion('inverse'),
     defineConstantMeaningQuestion('inverse'),
     ...listFunctionForms('inverse'),
+    latticePointQuestion,
+    defineFunctionChoiceQuestion('J1'),
   ],
 });

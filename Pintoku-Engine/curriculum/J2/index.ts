@@ -1,3 +1,5 @@
+import {naturalSolutionQuestion} from '../../rules/functions/integerPointQuestions';
+import {extendUnit} from '../../rules/questions/problemForms';
 import type {CurriculumUnit} from '../unit';
 import {algebraicProofs} from './algebraicProofs';
 import {angleChasing} from './angleChasing';
@@ -18,7 +20,12 @@ export const J2_UNITS: CurriculumUnit[] = [
   monomialProducts,
   literalEquations,
   algebraicProofs,
-  simultaneousEquations,
+  extendUnit(simultaneousEquations, {
+    forms: [naturalSolutionQuestion],
+    examples: [
+      '二元一次方程式$2x+y=9$を成り立たせる自然数$x$，$y$の組をすべて求めなさい。',
+    ],
+  }),
   linearFunctions,
   polygonAngles,
   angleChasing,

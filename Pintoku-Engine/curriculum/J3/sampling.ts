@@ -1,4 +1,5 @@
 import {
+  asksForSameAttribute,
   isOppositeAttribute,
   isSameAttribute,
   readCountStory,
@@ -94,7 +95,8 @@ function readSurvey(story: CountStory, sentence: string): Estimation | null {
     isOtherColour || isOppositeAttribute(hits.text, story.question);
   const restName = isOtherColour ? asked[0] : 'それ以外';
   const isRestated =
-    /と答え/.test(hits.text) && /そう答え[るた]/.test(story.question);
+    (hits === story.clauses[2] && asksForSameAttribute(story.question)) ||
+    (/と答え/.test(hits.text) && /そう答え[るた]/.test(story.question));
   // 「犬が好きな生徒」 cannot be cut down to its last noun.
   const hitName =
     hits.subject && hits.text.startsWith(`${hits.subject}が${hits.count}`)

@@ -69,9 +69,12 @@ function readModel(
     );
     Object.assign(givens, value && {[letter]: value});
   }
-  // 「錯角の対頂角」 asks for one quantity of another, not for both.
+  // 「錯角の対頂角」 asks for one quantity of another, and 「内角と外角の和」 for one sum.
   const anyLabel = `(?:${labelled.map(([, {label}]) => label).join('|')})`;
-  if (labelled.length > 1 && reader.takeMatch(`${anyLabel}の${anyLabel}`)) {
+  if (
+    labelled.length > 1 &&
+    reader.takeMatch(`${anyLabel}の${anyLabel}|角と[内外]角の和`)
+  ) {
     return null;
   }
   const askedLetters = labelled

@@ -192,7 +192,7 @@ export function describeFractionMove(move: FractionMove): MoveWording {
       return {
         title: move.from.whole > 0 ? '整数にくり上げる' : `${target}になおす`,
         note: `${target}に`,
-        body: `${formatUnitFraction(denominator)}が${denominator}こ集まると1になるね。${numerator}この中から、1になる分を整数にしよう。`,
+        body: `${formatUnitFraction(denominator)}が${denominator}こ集まると1になるね。分子の${numerator}を${denominator}でわると、${target === '整数' ? '整数でいくつ分かがわかるよ' : '商が整数に、あまりが分子になるよ'}。`,
         narration: `分子の${numerator}の中に、${denominator}はいくつ入っているかな。その数だけ、整数の部分が増えるよ。`,
         reason: `$\\frac{${denominator}}{${denominator}}=1$だからだよ。${target}にすると、どのくらいの大きさかがすぐわかるね。`,
         picture: buildFractionBars([move.from]),

@@ -35,7 +35,7 @@ export interface SchoolFunction {
 export type Point = {x: Polynomial; y: Polynomial};
 
 const FUNCTION_WORD_PATTERN =
-  /(?:2つの|2)?(?:(?:一次|二次)?関数|直線)|反?比例(?:の関係)?|(?:[2二]元一次)?方程式|放物線|双曲線|グラフ|上にある|上|において|における|条件を(?:満|み)たす/;
+  /(?:2つの|2)?(?:(?:一次|二次)?関数|直線)|反?比例(?:の関係)?|(?:[2二]元一次)?方程式|放物線|双曲線|グラフ(?![をも]書)|上にある|上|において|における|条件を(?:満|み)たす/;
 
 export function createFunction(
   formula: Polynomial,

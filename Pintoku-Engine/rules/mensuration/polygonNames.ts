@@ -3,6 +3,7 @@ import {formatKanjiNumeral} from '../../math/kanjiNumerals';
 import {parseNumber} from '../shortQuestions/ShortQuestionReader';
 
 const MAX_SIDE_COUNT = 20;
+export const MAX_DRAWN_SIDE_COUNT = 12;
 
 /** Regular expression source for the 六 of 六角形. */
 export const SIDE_COUNT = String.raw`(?:二?十[一二三四五六七八九]?|[三四五六七八九]|\d{1,2})`;
@@ -28,4 +29,14 @@ export function formatPolygonName(
   return isRegular && sideCount === 4
     ? '正方形'
     : `${isRegular ? '正' : ''}${formatKanjiNumeral(new Fraction(sideCount))}角形`;
+}
+
+/** Three consecutive side counts that include `sideCount`, at no fixed position. */
+export function listNeighbourSideCounts(sideCount: number): number[] {
+  return [0, 1, 2].map(offset => sideCount - (sideCount % 3) + offset);
+}
+
+/** The one spelling of a side or polygon such as BA or CAB. */
+export function sortVertexNames(name: string): string {
+  return [...name].sort().join('');
 }

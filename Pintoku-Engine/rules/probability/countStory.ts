@@ -74,6 +74,13 @@ function hasOnlyKnownWords(text: string, requestIndex: number): boolean {
   return words.every(word => text.split(word).length > 2);
 }
 
+/** True for 「全校ではおよそ何人ですか」, which leaves out what the last count was of. */
+export function asksForSameAttribute(question: string): boolean {
+  return /^(?:全校|全体)では,?およそ何人(?:ですか|と(?:推[定測]でき|考えられ)ますか)$/.test(
+    question,
+  );
+}
+
 /** Reads a story that has exactly three counts of one kind and asks for an estimate. */
 export function readCountStory(sentence: string): CountStory | null {
   const [, roundedPlace, keptPlace] = ROUNDING_PATTERN.exec(sentence) ?? [];
@@ -107,7 +114,10 @@ export function readCountStory(sentence: string): CountStory | null {
   return question &&
     clauses.length === 3 &&
     !hasNewNoun(text.slice(requestIndex), text.slice(0, requestIndex)) &&
-    hasOnlyKnownWords(text, requestIndex) &&
+    hasOnlyKnownWords(
+      asksForSameAttribute(question) ? text + clauses[2].text : text,
+      requestIndex,
+    ) &&
     counters.size === 1 &&
     !/\d/.test(
       text.replace(COUNT_PATTERN, ',').replace(NEUTRAL_NUMBER_PATTERN, ','),

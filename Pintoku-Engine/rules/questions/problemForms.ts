@@ -50,11 +50,10 @@ function listGivenNumbers(sentence: string): string[] {
   );
 }
 
-/** A unit that explains a problem with the first of `forms` that recognizes it. */
-export function defineUnitFromForms({
-  forms,
-  ...summary
-}: UnitSummary & {forms: ProblemForm[]}): CurriculumUnit {
+function combineForms(
+  summary: UnitSummary,
+  forms: ProblemForm[],
+): CurriculumUnit {
   return defineUnit<{form: ProblemForm; parsed: unknown}>({
     ...summary,
     recognizeProblem(problem) {
@@ -66,15 +65,39 @@ export function defineUnitFromForms({
       }
       return null;
     },
-    buildExplanation({form, parsed}, problem) {
-      const draft = form.buildExplanation(parsed, problem);
+    buildExplanation: ({form, parsed}, problem) =>
+      form.buildExplanation(parsed, problem),
+    generateSimilarProblems: ({form, parsed}, random, problem) =>
+      form.generateSimilarProblems(parsed, random, problem),
+  });
+}
+
+/** A unit that explains a problem with the first of `forms` that recognizes it. */
+export function defineUnitFromForms({
+  forms,
+  ...summary
+}: UnitSummary & {forms: ProblemForm[]}): CurriculumUnit {
+  const unit = combineForms(summary, forms);
+  return {
+    ...unit,
+    buildExplanation(parsed, problem) {
+      const draft = unit.buildExplanation(parsed, problem);
       const hintValues = [
         ...(draft.hintValues ?? []),
         ...listGivenNumbers(problem.sentence),
       ];
       return {...draft, hintValues};
     },
-    generateSimilarProblems: ({form, parsed}, random, problem) =>
-      form.generateSimilarProblems(parsed, random, problem),
-  });
+  };
+}
+
+/** `unit` with further kinds of problem, tried after its own. */
+export function extendUnit(
+  unit: CurriculumUnit,
+  {forms, examples = []}: {forms: ProblemForm[]; examples?: string[]},
+): CurriculumUnit {
+  return combineForms({...unit, examples: [...unit.examples, ...examples]}, [
+    unit,
+    ...forms,
+  ]);
 }

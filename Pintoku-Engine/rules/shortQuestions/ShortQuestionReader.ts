@@ -58,7 +58,8 @@ export class ShortQuestionReader extends SentenceReader {
     if (ignored) {
       this.takeMatches(ignored);
     }
-    if (this.takeMatch(BLANK_OPERAND_PATTERN)) {
+    // 「もとの」 reverses a question, and would otherwise pass as three particles.
+    if (this.takeMatch(BLANK_OPERAND_PATTERN) || this.takeMatch('もと')) {
       return false;
     }
     const unreadBlankCount = this.takeMatches('□').length;

@@ -1,4 +1,5 @@
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
+import {revolutionNameQuestion} from '../../../rules/naming/solidQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {PRISM, PYRAMID} from './angularSolids';
 import {POLYHEDRON_MODELS} from './polyhedra';
@@ -27,6 +28,7 @@ export const solids = defineUnitFromForms({
     '半径3cmの球の体積を求めなさい。',
     '底面の半径が5cm，母線の長さが13cmの円錐の体積を求めなさい。',
     '正十二面体の辺の数を答えなさい。',
+    '半円を，その直径を軸として1回転させてできる立体の名前を答えなさい。',
   ],
   parentGuide: {
     method:
@@ -39,12 +41,15 @@ export const solids = defineUnitFromForms({
     ],
   },
   forms: [
-    CYLINDER,
-    CONE,
-    HEMISPHERE,
-    SPHERE,
-    PRISM,
-    PYRAMID,
-    ...POLYHEDRON_MODELS,
-  ].map(defineFormulaQuestion),
+    ...[
+      CYLINDER,
+      CONE,
+      HEMISPHERE,
+      SPHERE,
+      PRISM,
+      PYRAMID,
+      ...POLYHEDRON_MODELS,
+    ].map(defineFormulaQuestion),
+    revolutionNameQuestion,
+  ],
 });

@@ -73,8 +73,10 @@ function defineCountModel(
     readSpecialParts(reader) {
       const count = parseJapaneseNumeral(reader.takeMatch(namePattern)![1]);
       const givens = count && details.getGivens(count.valueOf());
+      const asksName = reader.takeMatch('何面体');
       return givens
         ? {
+            asked: asksName ? ['F'] : [],
             givens: Object.fromEntries(
               Object.entries(givens).map(([letter, value]) => [
                 letter,

@@ -1,6 +1,11 @@
+import {equalPartsQuestion} from '../../../rules/equalParts/equalPartsQuestion';
 import {defineFormulaQuestion} from '../../../rules/formulas/formulaQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {BISECTOR_CROSSING} from './bisectors';
+import {
+  parallelogramClassQuestion,
+  triangleClassQuestion,
+} from './classification';
 import {PARALLEL_LINES, PARALLELOGRAM} from './parallels';
 import {ISOSCELES_TRIANGLE, TRIANGLE} from './triangles';
 
@@ -23,6 +28,10 @@ export const angleChasing = defineUnitFromForms({
     'AB＝ACの二等辺三角形ABCで，∠A＝40°のとき，∠Bの大きさを求めなさい。',
     '平行四辺形ABCDで，∠A＝115°のとき，∠Bの大きさを求めなさい。',
     '△ABCで，∠Bと∠Cの二等分線の交点をPとします。∠A＝70°のとき，∠BPCの大きさを求めなさい。',
+    '2つの内角が25°，50°である三角形は，鋭角三角形，直角三角形，鈍角三角形のどれですか。',
+    '△ABC≡△DEFで，AB＝4cm，BC＝7cmのとき，辺EFの長さを求めなさい。',
+    '平行四辺形ABCDの対角線の交点をOとする。BD＝10cmのとき，ODの長さを求めなさい。',
+    '平行四辺形ABCDに，AB＝BCという条件を加えると，どんな四角形になりますか。',
   ],
   parentGuide: {
     method:
@@ -35,10 +44,15 @@ export const angleChasing = defineUnitFromForms({
     ],
   },
   forms: [
-    ISOSCELES_TRIANGLE,
-    TRIANGLE,
-    BISECTOR_CROSSING,
-    PARALLELOGRAM,
-    PARALLEL_LINES,
-  ].map(defineFormulaQuestion),
+    ...[
+      ISOSCELES_TRIANGLE,
+      TRIANGLE,
+      BISECTOR_CROSSING,
+      PARALLELOGRAM,
+      PARALLEL_LINES,
+    ].map(defineFormulaQuestion),
+    parallelogramClassQuestion,
+    triangleClassQuestion,
+    equalPartsQuestion,
+  ],
 });

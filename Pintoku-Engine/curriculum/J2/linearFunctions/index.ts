@@ -1,3 +1,5 @@
+import {defineAreaQuestion} from '../../../rules/functions/areaQuestion';
+import {defineFunctionChoiceQuestion} from '../../../rules/functions/functionChoiceQuestion';
 import {listFunctionForms} from '../../../rules/functions/functionForms';
 import {
   buildGraph,
@@ -7,6 +9,7 @@ import {
 } from '../../../rules/functions/graphFigure';
 import {buildSolvingForYSteps} from '../../../rules/functions/graphQuestion';
 import {defineIntersectionQuestion} from '../../../rules/functions/intersectionQuestion';
+import {defineMovedGraphQuestion} from '../../../rules/functions/movedGraphQuestion';
 import {
   getPoint,
   listFunctionBindings,
@@ -132,6 +135,9 @@ export const linearFunctions = defineUnitFromForms({
     '2直線$y=2x-3$，$y=-x+6$の交点の座標を求めなさい。',
     '方程式$2x+3y=6$のグラフをかきなさい。',
     '点$(2,\\ -3)$を通り，$x$軸に平行な直線の式を求めなさい。',
+    '2直線$y=x+1$，$y=-2x+10$と$x$軸で囲まれた三角形の面積を求めなさい。',
+    '直線$y=3x-2$と$x$軸について対称な直線の式を求めなさい。',
+    '次のうち，グラフが右下がりになるものを選びなさい。\n$y=2x-5$，$y=3-x$，$y=-4x$',
   ],
   parentGuide: {
     method:
@@ -149,5 +155,8 @@ export const linearFunctions = defineUnitFromForms({
     defineIntersectionQuestion({hasParabola: false}),
     lineFromConditionsQuestion,
     axisParallelLineQuestion,
+    defineAreaQuestion('J2'),
+    defineMovedGraphQuestion({isParabola: false}),
+    defineFunctionChoiceQuestion('J2'),
   ],
 });

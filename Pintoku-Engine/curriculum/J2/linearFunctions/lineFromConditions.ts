@@ -36,11 +36,15 @@ import {QuestionReader} from '../../../rules/questions/QuestionReader';
 /** `basis` says how the problem gives the value. */
 type Slope = {value: Polynomial; basis: string};
 
+const COEFFICIENT_NAMES: Record<string, string> = {a: '傾き', b: '切片'};
+
 interface LineConditions {
   line: SchoolFunction;
   slope: Slope | undefined;
   points: Point[];
   askedLetters: string[];
+  /** True when a and b are asked for as 傾き and 切片. */
+  asksByName: boolean;
   request: ValueRequest | null;
 }
 
@@ -187,14 +191,23 @@ function buildLineDraft(conditions: LineConditions): ExplanationDraft {
   const buildLineAnswer = (
     values: Record<string, Polynomial>,
     letters = askedLetters,
-  ) =>
-    letters.length > 0
+  ) => {
+    if (conditions.asksByName) {
+      return {
+        text: letters
+          .map(letter => `${COEFFICIENT_NAMES[letter]}$${values[letter]}$`)
+          .join('、'),
+        values: letters.map(letter => `${values[letter]}`),
+      };
+    }
+    return letters.length > 0
       ? createLetterAnswer(
           Object.fromEntries(letters.map(letter => [letter, values[letter]])),
         )
       : buildFormulaAnswer(
           values.a.mul(Polynomial.fromLetter('x')).add(values.b),
         );
+  };
   const answer = requested?.answer ?? buildLineAnswer({a, b});
   const lastLetter = askedLetters.at(-1);
   // The point that gave the intercept would fit a wrong slope too.
@@ -281,12 +294,21 @@ export const lineFromConditionsQuestion = defineQuestion<LineConditions>({
     reader.takeMatches(
       /y[はが]xの(?=一次関数)|y=ax\+b|3(?=点)|(?:一|同じ|同一)(?=直線上)|(?<=直線)上にある(?:ように)?/,
     );
+    const askedNames =
+      reader
+        .takeMatch(
+          /(?<=(?:直線|グラフ)の)(?:傾きと切片|傾き|切片)(?=を(?:求め|答え))/,
+        )?.[0]
+        .split('と') ?? [];
     const request = readValueRequest(reader);
     const slopes = readSlopes(reader, sentence);
     const points = readLinePoints(reader);
     const askedLetters = reader
       .takeMatches(/(?:定数)?([ab])(?:の値)?と?/)
-      .map(match => match[1]);
+      .map(match => match[1])
+      .concat(
+        askedNames.map(name => (name === COEFFICIENT_NAMES.a ? 'a' : 'b')),
+      );
     const asksFormula = reader.takeMatches(FORMULA_REQUEST_PATTERN).length > 0;
     skipFunctionWords(reader);
     const [first, second] = points;
@@ -308,7 +330,16 @@ export const lineFromConditionsQuestion = defineQuestion<LineConditions>({
     const line = createFunction(
       Polynomial.fromLetter('x').sub(first.x).mul(a).add(first.y),
     );
-    return line && {line, slope: slopes[0], points, askedLetters, request};
+    return (
+      line && {
+        line,
+        slope: slopes[0],
+        points,
+        askedLetters,
+        asksByName: askedNames.length > 0,
+        request,
+      }
+    );
   },
   buildExplanation: buildLineDraft,
   generateSimilarProblems({slope}, random) {

@@ -1,7 +1,11 @@
+import {defineAreaQuestion} from '../../../rules/functions/areaQuestion';
 import {defineConstantMeaningQuestion} from '../../../rules/functions/constantMeaningQuestion';
 import {defineConstantQuestion} from '../../../rules/functions/constantQuestion';
+import {defineFunctionChoiceQuestion} from '../../../rules/functions/functionChoiceQuestion';
 import {listFunctionForms} from '../../../rules/functions/functionForms';
 import {defineIntersectionQuestion} from '../../../rules/functions/intersectionQuestion';
+import {defineMovedGraphQuestion} from '../../../rules/functions/movedGraphQuestion';
+import {defineScalingQuestion} from '../../../rules/functions/scalingQuestion';
 import {defineUnitFromForms} from '../../../rules/questions/problemForms';
 import {unknownCoefficientQuestion} from './unknownCoefficient';
 
@@ -18,6 +22,10 @@ export const quadraticFunctions = defineUnitFromForms({
     '関数$y=ax^2$で，$x$の変域が$-4\\leqq x\\leqq 2$のとき，$y$の変域は$0\\leqq y\\leqq 8$です。$a$の値を求めなさい。',
     '放物線$y=x^2$と直線$y=x+6$の交点の座標を求めなさい。',
     '$y=-\\frac{1}{2}x^2$のグラフをかきなさい。',
+    '放物線$y=x^2$と直線$y=x+2$の交点をA，Bとするとき，△OABの面積を求めなさい。',
+    '$y=5x^2$のグラフと$x$軸について対称なグラフの式を求めなさい。',
+    '関数$y=3x^2$で，$x$の値が4倍になると，$y$の値は何倍になりますか。',
+    '次のうち，グラフの開き方がもっとも大きいものを選びなさい。\n$y=2x^2$，$y=-3x^2$，$y=\\frac{1}{2}x^2$',
   ],
   parentGuide: {
     method:
@@ -35,5 +43,9 @@ export const quadraticFunctions = defineUnitFromForms({
     ...listFunctionForms('quadratic'),
     unknownCoefficientQuestion,
     defineIntersectionQuestion({hasParabola: true}),
+    defineAreaQuestion('J3'),
+    defineMovedGraphQuestion({isParabola: true}),
+    defineScalingQuestion('quadratic'),
+    defineFunctionChoiceQuestion('J3'),
   ],
 });

@@ -16,6 +16,9 @@ const SHAPE =
 const FIGURE_NAME = `${SHAPE}?((?:[A-Z]'?)+)`;
 const FIGURE_PAIR = `${FIGURE_NAME}(?:[と,]|${SIMILAR_SIGN})${FIGURE_NAME}`;
 const MEASURE = '(相似|表面積|面積|体積|周の長さ|周|高さ|半径)';
+/** A plane figure has no volume or surface area. */
+const PLANE_VOLUME_PATTERN =
+  /^(?=.*(?:△|角形|円(?![錐柱す])))(?=.*(?:体積|表面積))/;
 const DIMENSION_BY_MEASURE: Record<string, number> = {
   表面積: 2,
   面積: 2,
@@ -253,7 +256,11 @@ export const ratioQuestion = defineQuestion<RatioQuestion>({
       reader.takeMatch(owner) ?? [];
     const pairs = reader.takeMatches(FIGURE_PAIR).map(match => match.slice(1));
     reader.takeMatches(`相似な?|2つの|${SHAPE}`);
-    if (!similarity || new Set(pairs.map(String)).size > 1) {
+    if (
+      !similarity ||
+      PLANE_VOLUME_PATTERN.test(sentence) ||
+      new Set(pairs.map(String)).size > 1
+    ) {
       return null;
     }
     if (ratioMeasure) {
