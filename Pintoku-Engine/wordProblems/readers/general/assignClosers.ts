@@ -83,7 +83,7 @@ function isPartOf(term: Term, whole: Term): boolean {
 }
 
 /** 家から公園まで and 公園から駅まで make up 家から駅まで. */
-function findWholeRoute(terms: Term[]): Term | undefined {
+export function findWholeRoute(terms: Term[]): Term | undefined {
   const routes = terms.map(term => findRoute(term).map(place => place?.lemma));
   if (routes.flat().includes(undefined) || terms.length < 3) {
     return undefined;

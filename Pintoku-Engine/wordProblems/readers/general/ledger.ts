@@ -95,6 +95,15 @@ export function getLedger({closer, terms, outsiders}: Timeline): Ledger {
         )),
     `the holder "${recipient?.surface}" has no initial amount`,
   );
+  const actors = terms
+    .filter(isChange)
+    .map(({frame}) => listWords(getStatedFrame(frame), 'party'))
+    .filter(words => words.length > 0);
+  requireThat(
+    owners.length > 0 ||
+      new Set(actors.map(words => sharesWord(words, named))).size <= 1,
+    'the question names only one of the parties that act',
+  );
   const foreignHolders = outsiders
     .filter(
       term =>

@@ -144,7 +144,7 @@ export function compareValues(left: Term, right: Term): number {
 }
 
 /** さらに, 別の and も present an amount as a new one. */
-export function isAdditional(term: Term): boolean {
+export function isAdditional(term: Mention): boolean {
   return (
     hasMarker(term, 'other', 'loose', 'further') ||
     containsLemma(

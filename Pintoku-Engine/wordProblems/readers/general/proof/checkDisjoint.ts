@@ -11,6 +11,7 @@ import {
   listWords,
   subtractFrame,
 } from '../frames';
+import {coversEvent} from '../selectByEvent';
 import {
   dependsOnQuestion,
   hasRole,
@@ -18,11 +19,16 @@ import {
   isAnnounced,
   isChange,
   isMoney,
+  isOutflow,
   isQuestion,
   isState,
   type Term,
 } from '../terms';
-import {isHypernym, isSameEvent, sharesWord} from '../wordRelations';
+import {isHypernym, sharesWord} from '../wordRelations';
+
+/** What one of these events affects is often affected again by the next. */
+// prettier-ignore
+const PRELIMINARY_LEMMAS = ['見つける', '注文する', '招待する', '取り出す', '降ろす', '切り取る', '抜く'];
 
 /** True when each of the two says something that the other does not. */
 export function areContrasted(left: Term, right: Term): boolean {
@@ -68,27 +74,35 @@ function isActedOn(term: Term, product: Term): boolean {
 
 /** After 「父が8個追加しました」, 「父は何個入れましたか」 is not another event. */
 function restatesEvent(asked: Term, given: Term, story: Story): boolean {
+  const {frame, verb, clause} = isAnnounced(asked) ? asked.sources[0] : asked;
   const hasSameEvent =
-    listWords(asked.frame, 'event').some(verb =>
-      isSameEvent(verb, given.verb),
-    ) ||
+    listWords(frame, 'event').some(event => coversEvent(event, given)) ||
     (isQuestion(asked) &&
       asked.role === given.role &&
-      !(asked.verb && isAttested(asked.verb, asked.clause, story)));
-  const hasOwnWord = subtractFrame(
-    getStatedFrame(asked.frame),
-    given.frame,
-  ).some(
+      !isAnnounced(asked) &&
+      !(verb && isAttested(verb, clause, story)));
+  const hasOwnWord = subtractFrame(getStatedFrame(frame), given.frame).some(
     ({slot}) =>
       slot !== 'event' &&
       slot !== 'measure' &&
       (slot !== 'item' || isMoney(asked.kind)),
   );
-  return hasSameEvent && !hasOwnWord && !isAnnounced(asked);
+  return hasSameEvent && !hasOwnWord;
 }
 
 function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
   const pair = [earlier, later];
+  const asked = pair.find(dependsOnQuestion);
+  const given = asked === earlier ? later : earlier;
+  const isAskedEvent =
+    asked && (isChange(asked) || !isQuestion(asked)) && isChange(given);
+  if (
+    isAskedEvent &&
+    !isAdditional(asked.sources[0]) &&
+    restatesEvent(asked, given, story)
+  ) {
+    return false;
+  }
   if (
     areContrasted(earlier, later) ||
     pair.some(isAdditional) ||
@@ -104,8 +118,9 @@ function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
     !pair.some(term => term.isDerived);
   // 「12冊注文し、8冊届いた」 and 「12ドルの本を8ドルで買った」
   const isRevision =
-    (hasLemma(earlier.verb, '見つける', '注文する', '招待する') &&
-      hasRole(later, 'gain') &&
+    (hasLemma(earlier.verb, ...PRELIMINARY_LEMMAS) &&
+      isOutflow(later) === isOutflow(earlier) &&
+      isChange(later) &&
       later.verb?.lemma !== earlier.verb?.lemma &&
       later.clause.sentence === earlier.clause.sentence) ||
     (isMoney(earlier.kind) &&
@@ -114,11 +129,6 @@ function areDisjoint(earlier: Term, later: Term, story: Story): boolean {
       earlier.modified.includes(later.item!));
   if (isOutcome || isRevision || isActedOn(earlier, later)) {
     return false;
-  }
-  const asked = pair.find(dependsOnQuestion);
-  const given = asked === earlier ? later : earlier;
-  if (asked && (isChange(asked) || !isQuestion(asked)) && isChange(given)) {
-    return !restatesEvent(asked, given, story);
   }
   return (
     pair.some(term => isChange(term) || term.isDerived) ||

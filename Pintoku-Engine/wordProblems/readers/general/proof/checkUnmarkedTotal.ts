@@ -8,6 +8,7 @@ import {
 } from '../../../parsing/tokens';
 import type {Mention, Story} from '../../../parsing/types';
 import {findRoute, isAsked} from '../../mentions';
+import {findWholeRoute} from '../assignClosers';
 import {DESCRIPTIVE_SLOTS, findConflict, listWords} from '../frames';
 import {isMinimalStory} from '../redundantMentions';
 import {coversEvent} from '../selectByEvent';
@@ -82,10 +83,14 @@ export function checkUnmarkedTotal(
   );
   requireThat(
     !findRoute(question).every(Boolean) ||
+      findWholeRoute([...terms, closer]) === closer ||
       !terms.some(term => containsLemma(term.before, 'から', 'まで')),
     'the ends of a span are asked, not a sum',
   );
-  if (!closer.isDerived && isMinimalStory(story)) {
+  if (
+    !closer.isDerived &&
+    (isMinimalStory(story) || findRoute(question).every(Boolean))
+  ) {
     return;
   }
   const events = closer.isDerived
