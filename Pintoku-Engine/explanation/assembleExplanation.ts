@@ -22,7 +22,7 @@ function announceAnswer(
   {text, values, choices}: Answer,
   grade: Grade,
 ): string {
-  const announced = `答えは${text}。${narration}`;
+  const announced = `${text.includes('は') ? `${text}だよ` : `答えは${text}`}。${narration}`;
   const isNeeded =
     !choices &&
     !/^(?:答え|解)は/.test(narration) &&

@@ -11,8 +11,12 @@ import type {Answer} from '../explanation/types';
 import {listVariableNames} from './markAnswer';
 import {parseAnswer} from './parseAnswer';
 
-/** Returns the markup, ruby included, that follows the last digit or LaTeX span. */
+/** Returns the markup, ruby included, that follows the last numeral or LaTeX span. */
 function getTrailingMarkup(markup: string): string | null {
+  const polygonSuffix = /｜?角形(?:《[^》]*》)?$/.exec(markup)?.[0];
+  if (polygonSuffix) {
+    return polygonSuffix;
+  }
   return parseMarkup(markup).at(-1)?.type === 'math'
     ? null
     : (/(?<=[\d$])[^\d$]+$/.exec(markup)?.[0].trim() ?? null);

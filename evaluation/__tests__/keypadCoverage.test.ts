@@ -58,7 +58,12 @@ it('offers the keys with which each worked example can be answered correctly', (
         if (expected.choices || expected.values.length === 0) {
           return [];
         }
-        const input = typeAnswer(expected.text, buildKeypad(expected, grade));
+        // The keypad has digits for the numeral of 正十二角形.
+        const answerText = expected.text.replace(
+          /[二三四五六七八九十]+(?=角形)/,
+          expected.values[0],
+        );
+        const input = typeAnswer(answerText, buildKeypad(expected, grade));
         const {outcome} = markProblem(
           {
             prompt: expected === answer ? problemText : '',

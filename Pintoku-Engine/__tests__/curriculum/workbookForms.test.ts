@@ -6,6 +6,9 @@ testAnswerTable([
   ['E2', 'かどが みんな 直角に なって いる 四角形を 何と いいますか。', 'E2/shapeFacts', ['長方形']],
   ['E3', '辺の長さが7cm、7cm、7cmの三角形の名前を書きましょう。', 'E2/shapeFacts', ['正三角形']],
   ['E3', '辺の長さが4cm、7cm、4cmの三角形を何といいますか。', 'E2/shapeFacts', ['二等辺三角形']],
+  ['J1', '正十二面体の面の形を答えなさい。', 'E2/solidFacts', ['正五角形']],
+  ['E5', '八角形の1つの頂点からひける対角線は何本ですか。', 'E5/polygonAngles', ['5']],
+  ['E5', '八角形の1つの頂点から対角線をひくと、三角形はいくつできますか。', 'E5/polygonAngles', ['6']],
   ['E5', '角柱の側面はどんな形ですか。', 'E2/solidFacts', ['長方形']],
   ['E5', '8つの辺の長さがすべて等しく、8つの角の大きさもすべて等しい多角形を何といいますか。', 'E2/solidFacts', ['正八角形']],
   ['J1', '直角三角形を，直角をはさむ1辺を軸として1回転させると，どんな立体ができますか。', 'J1/solids', ['円錐']],
@@ -108,4 +111,12 @@ it.each([
   '平行四辺形ABCDに，AB＝CDという条件を加えると，どんな四角形になりますか。',
 ])('rejects the near miss %s', text => {
   expect(explainProblem({text, grade: 'J2'}).status).toBe('rejected');
+});
+
+// prettier-ignore
+it.each([
+  ['正六角形の2つの角の大きさの和は何度ですか。', 'angleCount 2'],
+  ['半径5cmの円の直径は、半径3cmの円の直径より何cm長いですか。', 'an operand'],
+])('rejects %s before the story units see it', (text, expectedDiagnostic) => {
+  expect(explainProblem({text, grade: 'E5'}).diagnostics.at(-1)).toContain(expectedDiagnostic);
 });

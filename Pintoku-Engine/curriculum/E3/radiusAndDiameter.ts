@@ -1,3 +1,4 @@
+import {ProblemRejection} from '../../explanation/ProblemRejection';
 import {createOperation} from '../../math/numeral';
 import {
   formatInverseCheck,
@@ -25,6 +26,10 @@ import {ShortQuestionReader} from '../../rules/shortQuestions/ShortQuestionReade
 import {spellDraftForGrade} from '../../rules/wording/gradeSpelling';
 import {defineUnit} from '../unit';
 
+/** 「直径8cmの円の半径より」, which a story unit would read as 8cm. */
+const CONVERTED_OPERAND_PATTERN =
+  /([半直])径が?[\d.]+[cm]?mの[円球]の(?!\1)[半直]径(?:の長さ)?(?:より|の(?:[和差]|ちがい|何倍)|を[合あ]わせ)/;
+
 export const radiusAndDiameter = defineUnit({
   id: 'E3/radiusAndDiameter',
   grade: 'E3',
@@ -46,6 +51,12 @@ export const radiusAndDiameter = defineUnit({
   },
 
   recognizeProblem(problem) {
+    if (CONVERTED_OPERAND_PATTERN.test(problem.sentence)) {
+      throw new ProblemRejection(
+        'unsupported',
+        'an operand is a radius given as a diameter, or the reverse',
+      );
+    }
     const reader = new ShortQuestionReader(problem);
     const given = reader.takeMatch(
       `([半直]径)(?:の長さ)?[がは]?(${KNOWN_QUANTITY})`,

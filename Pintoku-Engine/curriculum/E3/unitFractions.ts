@@ -105,7 +105,7 @@ export const unitFractions = defineUnit({
         {
           title: 'いくつ分かを 見る',
           body: `下は 分けた 数、上は その いくつ分かを 表すよ。${count === denominator ? 'テープは ぜんぶ ぬられたね。' : `${denominator}こ分で 1${unit}だね。`}\n${goal}`,
-          narration: `1ます分は${piece}。色のついたますは、いくつあるかな。`,
+          narration: `${count === 1 ? 'ますは全部でいくつかな' : `1ます分は${piece}`}。色のついたますは、いくつあるかな。`,
           reason: `ますの 大きさは ${piece}の まま かわらないから、ますの 数だけで 大きさが きまるんだ。`,
           figure: buildBar(count),
         },

@@ -1,3 +1,4 @@
+import {extendUnit} from '../../rules/questions/problemForms';
 import type {CurriculumUnit} from '../unit';
 import {average} from './average';
 import {circumference} from './circumference';
@@ -15,6 +16,7 @@ import {percentNotation} from './percentNotation';
 import {percentages} from './percentages';
 import {polygonAngles} from './polygonAngles';
 import {polygonArea} from './polygonArea';
+import {polygonFanQuestion} from './polygonFan';
 import {quotientAsFraction} from './quotientAsFraction';
 import {reducing} from './reducing';
 import {speed} from './speed';
@@ -38,7 +40,12 @@ export const E5_UNITS: CurriculumUnit[] = [
   speed,
   speedConversion,
   perUnit,
-  polygonAngles,
+  extendUnit(polygonAngles, {
+    forms: [polygonFanQuestion],
+    examples: [
+      '七角形は、1つの頂点からひいた対角線で、いくつの三角形に分けられますか。',
+    ],
+  }),
   missingAngle,
   circumference,
   polygonArea,

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {ProblemRejection} from '../../explanation/ProblemRejection';
 import type {ExplanationDraft} from '../../explanation/types';
 import {createNumeral} from '../../math/numeral';
 import {
@@ -171,6 +172,16 @@ export const polygonAngles = defineUnit({
       return null;
     }
     const sideCount = countSides(shape);
+    const angleCount =
+      /^[^°度]*?(\d+)つの内?角(?:の大きさ)?の和[はを](?!\d)/.exec(
+        problem.sentence,
+      )?.[1];
+    if (angleCount && Number(angleCount) !== sideCount) {
+      throw new ProblemRejection(
+        'unsupported',
+        `angleCount ${angleCount} differs from sideCount ${sideCount}`,
+      );
+    }
     const isCentral =
       reader.takeMatches(
         /(?:円の)?中心(?:のまわり)?(?:の角|角|にできる角|を|の(?=1つ分?の角))/,

@@ -8,6 +8,15 @@ export const MAX_DRAWN_SIDE_COUNT = 12;
 /** Regular expression source for the 六 of 六角形. */
 export const SIDE_COUNT = String.raw`(?:二?十[一二三四五六七八九]?|[三四五六七八九]|\d{1,2})`;
 
+/** By face count: the sides of one face, and the faces that meet at a vertex. */
+export const REGULAR_POLYHEDRA: Record<string, number[]> = {
+  4: [3, 3],
+  6: [4, 3],
+  8: [3, 4],
+  12: [5, 3],
+  20: [3, 5],
+};
+
 /** The sides of a named polygon, or of a prism's base. Names without a numeral are quadrilaterals. */
 export function countSides(name: string): number {
   const numeral = new RegExp(`${SIDE_COUNT}(?=角)`).exec(

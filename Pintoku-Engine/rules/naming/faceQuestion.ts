@@ -8,7 +8,7 @@ import {
   countSides,
   formatPolygonName,
   listNeighbourSideCounts,
-  MAX_DRAWN_SIDE_COUNT,
+  REGULAR_POLYHEDRA,
   SIDE_COUNT,
 } from '../mensuration/polygonNames';
 import {buildPrismFigure} from '../mensuration/shapeFigures';
@@ -40,10 +40,10 @@ const drawRegularPolygon = (sideCount: number) =>
   buildDrawing(drawPolygon(listRegularVertices(sideCount)));
 const EQUAL = '(?:みんな|すべて|どれも)等し';
 
-/** Each description's first capture group, if any, names a number of sides. */
+/** Each description's first capture group, if any, is a number of sides or faces. */
 const DESCRIPTIONS: [
   source: string,
-  describeFace: (sideCount: number) => NamedFace,
+  describeFace: (count: number) => NamedFace,
 ][] = [
   [
     String.raw`(\d+)本の直線で(?:かこ|囲)まれた(?:図?形|多角形)`,
@@ -87,6 +87,19 @@ const DESCRIPTIONS: [
     }),
   ],
   [
+    '正(四|六|八|十二|二十)面体の(?:1つの)?面(?:の形)?',
+    faceCount => {
+      const [sideCount, faceCountAtVertex] = REGULAR_POLYHEDRA[faceCount];
+      return {
+        grade: 'J1',
+        name: formatPolygonName(sideCount, true),
+        definitions: listPolygonDefinitions(sideCount, true),
+        finding: `図の形の面が${faceCount}枚あって、どの頂点にも${faceCountAtVertex}枚ずつ集まっているよ。`,
+        figure: drawRegularPolygon(sideCount),
+      };
+    },
+  ],
+  [
     '(?:さいころの形|立方体)の面(?:の形)?',
     () => ({
       grade: 'E2',
@@ -103,9 +116,9 @@ export const faceNameQuestion: ProblemForm<NamedFace> = {
   recognizeProblem(problem) {
     for (const [source, describeFace] of DESCRIPTIONS) {
       const match = matchDescription(problem, source);
-      const sideCount = match && countSides(`${match[1] ?? 5}角形`);
-      if (sideCount && sideCount <= MAX_DRAWN_SIDE_COUNT) {
-        return describeFace(sideCount);
+      // 「どんな三角形」 asks for more than the number of sides.
+      if (match && !/底面.*どんな[三四]角形/.test(problem.sentence)) {
+        return describeFace(countSides(`${match[1] ?? 5}角形`));
       }
     }
     return null;

@@ -63,10 +63,10 @@ export function buildNamingDraft({
     steps: [
       ...steps,
       {
-        title: 'なまえを えらぶ',
-        body: `${finding}\nこの 形の なまえは どれかな。`,
+        title: '名前を えらぶ',
+        body: `${finding}\nこの 形の 名前は どれかな。`,
         narration: clue,
-        reason: `この なかまの なまえは、見た 目では なく、${criterion}で きまるからだよ。`,
+        reason: `この なかまの 名前は、見た 目では なく、${criterion}で きまるからだよ。`,
         figure: markedFigure,
       },
     ],
@@ -80,13 +80,13 @@ export function buildNamingDraft({
     mistakes: otherNames.map(otherName => ({
       name: '形の名前の取りちがえ',
       answerText: otherName,
-      hint: `${otherName}は、${definitions[otherName]}だよ。もんだいの 形と くらべて みよう。`,
+      hint: `${otherName}は、${definitions[otherName]}だよ。図の 形と くらべて みよう。`,
     })),
     simplerExplanations: [
       model,
-      `たとえば ${otherNames[0]}は、${definitions[otherNames[0]]}だね。もんだいの 形とは、どこが ちがうかな。`,
+      `たとえば ${otherNames[0]}は、${definitions[otherNames[0]]}だね。図の 形とは、どこが ちがうかな。`,
     ],
     alternativeMethod:
-      'しって いる 形を 1つずつ かいて、あわない ものを けして いっても いいよ。',
+      '知って いる 形を 1つずつ かいて、あわない ものを けして いっても いいよ。',
   });
 }

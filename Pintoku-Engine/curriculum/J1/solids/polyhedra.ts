@@ -8,15 +8,8 @@ import {
   type Position,
 } from '../../../rules/formulas/planeFigures';
 import type {FormulaModel, FormulaRule} from '../../../rules/formulas/types';
+import {REGULAR_POLYHEDRA} from '../../../rules/mensuration/polygonNames';
 
-/** By face count: the sides of one face, and the faces that meet at a vertex. */
-const REGULAR_POLYHEDRA: Record<string, number[]> = {
-  4: [3, 3],
-  6: [4, 3],
-  8: [3, 4],
-  12: [5, 3],
-  20: [3, 5],
-};
 const NUMERAL = '([\\d二三四五六七八九十]+)';
 
 function createCountRules(
