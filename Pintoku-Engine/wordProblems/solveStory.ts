@@ -19,7 +19,11 @@ import {checkAskedPhrase} from './readers/checkAskedPhrase';
 import {isAsked} from './readers/mentions';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
 import {findTrap} from './readers/traps';
-import {checkResidue, omitVocabulary} from './readers/vocabulary';
+import {
+  checkRelatingWords,
+  checkResidue,
+  omitVocabulary,
+} from './readers/vocabulary';
 import {buildStoryAnswer} from './teaching/storyAnswer';
 
 function solveWithReader(story: Story, reader: StoryReader): Solution {
@@ -37,6 +41,8 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
   checkWords(residue);
   if (reader.vocabulary) {
     checkResidue(builder, residue, reader.handledTags);
+  } else if (reader.questionWords) {
+    checkRelatingWords(story, residue);
   }
   reader.buildModel(builder);
   if (reader.vocabulary ?? reader.questionWords) {

@@ -1,5 +1,6 @@
 import {isGradeAtLeast} from '@pintoku/common';
 import {isTerminating} from '../../math/decimals';
+import {isCalendarUnit} from '../lexicon/counters';
 import {containsTag} from '../parsing/tokens';
 import {writeArithmetic} from './evaluateFormula';
 import {requireThat} from './ReadingFailure';
@@ -12,7 +13,7 @@ const MAX_UNPROMPTED_DENOMINATOR = 20n;
 
 function mustBeWhole(
   quantity: Quantity,
-  {story, requiresIntegers}: StoryModel,
+  {story, relations, requiresIntegers}: StoryModel,
 ): boolean {
   const {unit, perUnit} = quantity;
   if (unit.dimension === 'none') {
@@ -27,8 +28,13 @@ function mustBeWhole(
   const isMean =
     containsTag(story.tokens, 'average', 'density') ||
     (perUnit !== undefined && (!perUnit.isCounter || !quantity.mention));
+  const countsPeriods =
+    isCalendarUnit(unit) &&
+    !perUnit &&
+    relations.every(({meaning}) => meaning === 'groups');
   return (
     (unit.isCounter ||
+      countsPeriods ||
       ['money', 'ordinal', 'age', 'months', 'clock'].includes(
         unit.dimension,
       )) &&

@@ -71,7 +71,7 @@ function readRestOfPhrase(sentence: Token[], index: number): Token[] {
 
 function findFixedSlot(
   token: Token,
-  {item, after, modified}: Mention,
+  {item, after, modified, amount}: Mention,
 ): Slot | null | undefined {
   if (token.kind === 'verb') {
     return isLightVerb(token) || hasTag(token, 'more', 'less') ? null : 'event';
@@ -93,7 +93,8 @@ function findFixedSlot(
   }
   if (
     !(isEntity(token) || hasTag(token, 'everyone')) ||
-    hasLemma(token, '自分')
+    hasLemma(token, '自分') ||
+    (amount.unit.symbol === 'ページ' && hasLemma(token, 'ぺーじ'))
   ) {
     return null;
   }

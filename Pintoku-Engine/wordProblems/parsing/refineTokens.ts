@@ -36,6 +36,23 @@ function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
   ) {
     return {...token, tags: ['contest']};
   }
+  const hasDimension = (...dimensions: string[]) =>
+    tokens.some(({amount}) =>
+      dimensions.includes(amount?.unit.dimension ?? ''),
+    );
+  if (
+    (hasLemma(token, '地図') &&
+      !hasDimension('length', 'area', 'inch', 'mile')) ||
+    (hasTag(token, 'solution') && !hasDimension('proportion', 'mass'))
+  ) {
+    return {...token, tags: ['thing']};
+  }
+  if (
+    hasLemma(token, '続く') &&
+    tokens[index - 1]?.amount?.unit.dimension === 'time'
+  ) {
+    return {...token, tags: ['cost']};
+  }
   if (hasLemma(token, 'まける') && containsLemma(tokens, '勝つ')) {
     return {...token, lemma: '負ける', tags: ['contest']};
   }

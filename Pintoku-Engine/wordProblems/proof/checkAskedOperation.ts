@@ -2,6 +2,7 @@ import {isOperation, isQuantity, listSignedTerms} from '../model/formula';
 import {requireThat} from '../model/ReadingFailure';
 import type {Formula, Solution} from '../model/types';
 import {hasTag, listMarkedPhrases} from '../parsing/tokens';
+import {asksChange} from '../readers/askedPhrases';
 import {getDirection} from '../readers/general/comparisonPhrases';
 import {findComparative, isAsked, isGiven} from '../readers/mentions';
 
@@ -33,7 +34,6 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
     );
   }
   for (const question of model.story.mentions.filter(isAsked)) {
-    const comparative = findComparative(question);
     const asksDifference =
       hasTag(question.clause.predicate, 'remain', 'differ') ||
       listMarkedPhrases(question.before, 'は').some(phrase =>
@@ -45,10 +45,19 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
         model.relations.some(({meaning}) => meaning === 'half'),
       'a rest or difference is asked, but nothing is subtracted',
     );
-    const asksChange =
-      getDirection(question) !== 0 &&
-      !hasTag(comparative ?? question.after[0], 'discount', 'markup') &&
-      (question.after[0] === question.verb || comparative !== undefined);
+    const changes = model.story.mentions.filter(
+      mention =>
+        isGiven(mention) &&
+        (getDirection(mention) !== 0 || findComparative(mention)),
+    );
+    requireThat(
+      !asksChange(question) ||
+        !findComparative(question) ||
+        subtracts ||
+        changes.length > 0 ||
+        model.isFullyRead,
+      'a difference is asked, but none is given and nothing is subtracted',
+    );
     const last = steps.at(-1);
     const isOutcome =
       last !== undefined &&
@@ -56,9 +65,11 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
       last.quantity === last.relation.result &&
       ['change', 'function'].includes(last.relation.meaning) &&
       listSignedTerms(last.formula).length > 1 &&
-      listSignedTerms(last.formula).every(({sign}) => sign > 0);
+      (listSignedTerms(last.formula).every(({sign}) => sign > 0) ||
+        (changes.length === 1 &&
+          getDirection(changes[0]) === getDirection(question)));
     requireThat(
-      !asksChange || !isOutcome,
+      !asksChange(question) || !isOutcome,
       'a change is asked, but its outcome is solved',
     );
   }

@@ -84,8 +84,11 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
   'a count may leave out the person named': ({mentions, tokens}) =>
     mentions.some(isOpenHeadcount) ||
     mentions.some(isCompanionCount) ||
-    (containsLemma(tokens, '自分') &&
-      containsLemma(tokens, 'ふくめる', '含める', '入れる')),
+    tokens.some(
+      (token, index) =>
+        hasLemma(token, '自分') &&
+        hasLemma(tokens[index + 2], 'ふくめる', '含める', 'ふくむ', '入れる'),
+    ),
   'things done at once take no longer': story =>
     listMentions(story, 'time').length > 1 &&
     listMentions(story, 'speed').length === 0 &&

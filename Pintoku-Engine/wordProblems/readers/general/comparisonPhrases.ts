@@ -23,6 +23,7 @@ import {
 } from '../mentions';
 import {contrastsWith, findPrecedingTerm, listKeywords} from './findTerm';
 import {findConflict, getStatedFrame} from './frames';
+import {listRedundantMentions} from './redundantMentions';
 import {hasRole, type Term} from './terms';
 
 /** Returns 1 for 多い, 増える or 増し, -1 for their opposites, and 0 for any other amount. */
@@ -76,7 +77,10 @@ export function findStandardPhrase(
     );
   }
   return containsLemma(previous?.tokens.slice(-2) ?? [], 'より')
-    ? [previous!.predicate!]
+    ? readComparedPhrase(
+        previous!.tokens,
+        previous!.tokens.indexOf(previous!.predicate!) + 1,
+      )
     : undefined;
 }
 
@@ -167,6 +171,7 @@ export function findByElimination(
     !hasRole(other, 'remainder', 'shortage', 'difference') &&
     (!hasRole(other, 'total') || containsTag(phrase, 'total')) &&
     !hasTag(other.owner, 'everyone') &&
+    !listRedundantMentions(story).some(({clause}) => clause === other.clause) &&
     !other.clause.sentence.some(
       (token, index, sentence) =>
         isParticle(token, 'と') &&

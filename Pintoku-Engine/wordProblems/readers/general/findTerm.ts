@@ -12,7 +12,7 @@ import {
 } from '../../parsing/tokens';
 import type {Frame, Mention, Token} from '../../parsing/types';
 import {joinName, qualifyNoun} from '../labels';
-import {listWords, overrideFrame} from './frames';
+import {listWords, matchesFrame, overrideFrame} from './frames';
 import {compareValues, hasRole, insertTerm, isState, type Term} from './terms';
 import {isQuality} from './wordRelations';
 
@@ -234,7 +234,13 @@ export function findStandard(
 ): Term | undefined {
   if (
     containsTag(phrase, 'pronoun') &&
-    !phrase.some(word => isPerson(word) && !hasTag(word, 'pronoun'))
+    !phrase.some(
+      word =>
+        isEntity(word) &&
+        !hasTag(word, 'pronoun') &&
+        (isPerson(word) ||
+          !terms.every(term => matchesFrame(word, term.frame))),
+    )
   ) {
     return terms[0];
   }

@@ -306,8 +306,10 @@ function getVerbRole(mention: Mention, story: Story): Role {
     return 'subset';
   }
   if (
-    hasInflection(verb, 'toward') &&
-    hasTag(verb, 'move', 'hold', 'take', 'put')
+    (hasInflection(verb, 'toward') &&
+      (hasTag(verb, 'move', 'hold', 'take', 'put') ||
+        hasLemma(verb, '引っ越す'))) ||
+    (hasLemma(verb, '到着する') && mention.amount.unit.isCounter)
   ) {
     return 'gain';
   }

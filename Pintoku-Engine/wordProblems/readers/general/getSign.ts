@@ -1,6 +1,7 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {isLightVerb} from '../../parsing/readFrames';
 import {
+  containsLemma,
   containsTag,
   hasInflection,
   hasLemma,
@@ -33,7 +34,10 @@ const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '
 /** 入れる and 取る add or remove according to what is asked, when they name no place of the story. */
 function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   const [first] = terms;
-  const isRemainder = hasRole(closer, 'remainder', 'shortage');
+  const isRemainder =
+    hasRole(closer, 'remainder', 'shortage') ||
+    (containsLemma(closer.before, '手元') &&
+      listWords(term.frame, 'goal').length > 0);
   if (
     isSameEvent(term.verb, first.verb) &&
     hasRole(first, 'moved', 'gain') &&
@@ -287,7 +291,7 @@ export function getSign(term: Term, timeline: Timeline): number {
     term.clause === terms[0].clause &&
     term.role === terms[0].role &&
     (hasRole(term, 'gain', 'moved') ||
-      hasTag(term.verb, 'do') ||
+      hasTag(term.verb, 'do', 'hold') ||
       (terms.length === 2 && hasRole(terms[1], 'subset')));
   if (!isChange(term) || isOpening) {
     return Number(isOwnAct || hasRole(term, 'goal'));

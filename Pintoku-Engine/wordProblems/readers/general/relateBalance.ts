@@ -3,8 +3,13 @@ import {buildSignedSum, type SignedTerm} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import {isLightVerb} from '../../parsing/readFrames';
-import {containsLemma, hasInflection, hasTag} from '../../parsing/tokens';
-import type {Slot, Story} from '../../parsing/types';
+import {
+  containsLemma,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
+import type {Slot, Story, Token} from '../../parsing/types';
 import {getMeasureNoun} from '../labels';
 import {hasMarker, isNegated} from '../mentions';
 import {
@@ -101,39 +106,48 @@ function checkChangedItems([first, ...others]: Term[], story: Story): void {
   }
 }
 
+/** True when `event`, a word of `closer`, asks for one change: 「入れた水は」, 「何個配りましたか」. */
+function namesChange(
+  event: Token,
+  closer: Term,
+  [opening, ...gains]: Term[],
+  removed: Term[],
+): boolean {
+  const isEventOf = (term: Term) => isSameEvent(event, term.verb);
+  if (closer.isDerived) {
+    return (
+      gains.filter(isChange).some(isEventOf) &&
+      (!isEventOf(opening) ||
+        (isState(opening) && event.lemma !== opening.verb?.lemma))
+    );
+  }
+  const isRelative =
+    event !== closer.clause.predicate &&
+    hasInflection(event, 'past') &&
+    !hasInflection(event, 'progressive') &&
+    event.lemma !== opening.verb?.lemma;
+  return (
+    isQuestion(closer) &&
+    !hasRole(closer, 'remainder', 'shortage') &&
+    !hasInflection(event, 'negative') &&
+    !hasLemma(
+      closer.clause.sentence[closer.clause.sentence.indexOf(event) + 1],
+      '後',
+      'あと',
+    ) &&
+    (isRelative || removed.some(isEventOf))
+  );
+}
+
 /** A balance is a state. An event in its clause is what is left to do, or what has put the things there. */
 function checkCloserEvent(closer: Term, added: Term[], removed: Term[]): void {
   const {verb} = closer;
-  const askedEvent = listWords(closer.frame, 'event').find(
-    event =>
-      added
-        .slice(1)
-        .some(term => isChange(term) && isSameEvent(event, term.verb)) &&
-      (!isSameEvent(event, added[0].verb) ||
-        (isState(added[0]) && event.lemma !== added[0].verb?.lemma)),
+  const namedEvent = listWords(closer.frame, 'event').find(event =>
+    namesChange(event, closer, added, removed),
   );
   requireThat(
-    !askedEvent ||
-      !(
-        closer.isDerived ||
-        (isQuestion(closer) &&
-          askedEvent !== closer.clause.predicate &&
-          hasInflection(askedEvent, 'past') &&
-          !hasMarker(closer, 'later', 'further'))
-      ),
-    `the question is about "${askedEvent?.surface}", not the balance`,
-  );
-  const removal = listWords(closer.frame, 'event').find(
-    event =>
-      !hasInflection(event, 'negative') &&
-      removed.some(term => isSameEvent(event, term.verb)),
-  );
-  requireThat(
-    !removal ||
-      !isQuestion(closer) ||
-      hasRole(closer, 'remainder', 'shortage') ||
-      hasMarker(closer, 'later', 'further'),
-    `the question is about "${removal?.surface}", not the balance`,
+    !namedEvent,
+    `the question is about "${namedEvent?.surface}", not the balance`,
   );
   if (
     closer.isDerived ||
@@ -222,6 +236,15 @@ export function relateBalance(
     !price,
     `"${price?.token.surface}" is a price, not money in hand`,
   );
+  requireThat(
+    !containsLemma(closer.before, 'おつり') ||
+      new Set(
+        added
+          .filter(term => hasRole(term, 'stock'))
+          .map(({clause}) => clause.sentence),
+      ).size <= 1,
+    'change is given from one payment',
+  );
   checkTimeline(terms, closer, story);
   [added, removed].forEach(side => checkDisjoint(side, story));
   checkChangedItems(terms, story);
@@ -238,14 +261,23 @@ export function relateBalance(
     checkCloserWords(closer, terms, story);
     checkCloserEvent(closer, added, removed);
   }
+  requireThat(
+    !hasRole(closer, 'shortage') ||
+      !terms.some(
+        term =>
+          term.isProduct &&
+          term.sources.some(({before}) => containsLemma(before, 'もう')),
+      ),
+    'one more group needs the remainder of a division',
+  );
   const goal = terms.find(term => hasRole(term, 'goal'));
   requireThat(
     !goal || hasRole(closer, 'remainder', 'shortage'),
     'a goal is not an amount in hand',
   );
-  const hasRemoval = terms.some(
-    term => signs.get(term)! < 0 && terms[0] === goal,
-  );
+  const hasRemoval =
+    !terms.some(term => hasRole(term, 'stock')) &&
+    terms.some(term => signs.get(term)! < 0 && terms[0] === goal);
   requireThat(
     !hasRemoval || !terms.some(term => hasRole(term, 'gain')),
     'a goal has both gains and removals',

@@ -12,8 +12,10 @@ import {
 } from '../mentions';
 import {findBase, getDirection} from './comparisonPhrases';
 import {findPrecedingTerm, findTerm, insertImpliedTerm} from './findTerm';
+import {listWords} from './frames';
 import {relateProportion} from './relateProportion';
 import {hasRole, isQuestion, type Term} from './terms';
+import {sharesWord} from './wordRelations';
 
 /** 「25%引き」: the new amount takes the place of the old one in its account. */
 export function relatePercentChange(
@@ -62,6 +64,12 @@ export function relatePercentChange(
     ) === mention;
   const [other] = others;
   const isOnlyOther = isLast && others.length === 1;
+  requireThat(
+    !isOnlyOther ||
+      !base.isDerived ||
+      !sharesWord(listWords(other.frame, 'measure'), phrase),
+    'the question asks for the base of the last percentage',
+  );
   const isChangeAmount =
     isOnlyOther &&
     !isAsked(mention) &&

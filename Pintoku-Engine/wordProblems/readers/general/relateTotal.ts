@@ -3,6 +3,7 @@ import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import {hasLemma, hasTag} from '../../parsing/tokens';
 import {findAttribute} from '../mentions';
+import {getDirection} from './comparisonPhrases';
 import {DESCRIPTIVE_SLOTS, findConflict} from './frames';
 import {isGivenEverything} from './ledger';
 import {checkAddends} from './proof/checkAddends';
@@ -48,8 +49,13 @@ export function relateTotal(
         all.some(term => hasRole(term, 'gain', 'moved'))));
   if (isBalance) {
     requireThat(
-      !closer.isDerived || all.every(term => hasRole(term, 'stock', 'gain')),
-      'an unstated total includes a removal',
+      !closer.isDerived ||
+        all.every(
+          term =>
+            hasRole(term, 'stock', 'gain') &&
+            !(term.clause.isQuestion && getDirection(term) !== 0),
+        ),
+      'an unstated total includes a removal or the asked change',
     );
     relateBalance(builder, closer, all);
     return;

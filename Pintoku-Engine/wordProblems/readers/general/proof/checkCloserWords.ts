@@ -73,7 +73,16 @@ export function checkCloserWords(
               listWords(term.frame, 'item').length > 0 ||
               term.sources.some(source => matchesFrame(token, source.frame)),
           ))) ||
-      hasLemma(token, '人', '買い物', '終了', '品物', '商品', '材料') ||
+      hasLemma(
+        token,
+        '人',
+        'この日',
+        '買い物',
+        '終了',
+        '品物',
+        '商品',
+        '材料',
+      ) ||
       (slot === 'item' && listWords(termFrame, 'item').length === 0) ||
       (slot === 'setting' &&
         listWords(termFrame, 'setting', 'goal', 'source').length === 0) ||

@@ -105,6 +105,25 @@ const OPERATORS: Record<string, Operator> = {
       hasTag(previous, 'distributive'),
     isConsumed: (_, {rates}) => rates.every(({kind}) => kind !== 'length'),
   },
+  'round trip': {
+    matches: ({token, previous}) =>
+      hasLemma(token, '帰る', '戻る', 'もどる') && hasLemma(previous, '行く'),
+    isConsumed: (_, reading) => hasMeaning(reading, 'combine'),
+  },
+  repetition: {
+    matches: ({token}) =>
+      hasTag(token, 'label') && /^[2-9](?:回|かい)[目め]$/.test(token.surface),
+    isConsumed: ({token}, reading) =>
+      reading.comparisons.length === 0 ||
+      reading.story.tokens.some(
+        other => hasTag(other, 'label') && other.lemma !== token.lemma,
+      ),
+  },
+  midpoint: {
+    matches: ({token}) =>
+      hasLemma(token, '真ん中', 'まん中', 'まんなか', '中間'),
+    isConsumed: (_, {rates}) => rates.length === 0,
+  },
   concurrency: {
     matches: ({token, previous}) =>
       hasLemma(token, 'とちゅう') ||

@@ -14,7 +14,7 @@ import {getDirection} from '../comparisonPhrases';
 import {findConflict, getStatedFrame, listWords} from '../frames';
 import {getNounKind, type RateTerm} from '../linkRates';
 import {hasRole, isMoney, type Term} from '../terms';
-import {coversWord} from '../wordRelations';
+import {coversWord, isSameEvent} from '../wordRelations';
 
 /** `count` must count the things that `rate` is an amount for each of. */
 export function checkCount(
@@ -130,7 +130,9 @@ export function checkProduct(rate: RateTerm, count: Term, story: Story): void {
       count.token.offset > follower.token.offset &&
       !isDistributive(follower) &&
       !follower.amount.perUnit &&
-      isGiven(count) &&
+      (isGiven(count) ||
+        (isSameEvent(follower.verb, term.verb) &&
+          follower.clause.head.length > 0)) &&
       unit?.isCounter === false
     ),
     `"${follower?.token.surface}" may be a rate too`,

@@ -42,7 +42,8 @@ function checkIsStory(
     mention =>
       isGiven(mention) &&
       mention.amount.unit === NO_UNIT &&
-      !rates.some(rate => rate.mention.token === mention.token),
+      (mention.after[0]?.kind === 'noun' ||
+        !rates.some(rate => rate.mention.token === mention.token)),
   );
   requireThat(bare.length === 0, `"${bare[0]?.token.surface}" has no unit`);
   requireThat(

@@ -1,4 +1,4 @@
-import {isCalendarUnit} from '../../../lexicon/counters';
+import {isCalendarUnit, NO_UNIT} from '../../../lexicon/counters';
 import {listQuantities} from '../../../model/formula';
 import type {ModelBuilder} from '../../../model/ModelBuilder';
 import {hasLemma, hasTag} from '../../../parsing/tokens';
@@ -78,8 +78,9 @@ function isOfAnotherKind(term: Term, {terms, story}: Reading): boolean {
   ) {
     return !terms.some(other => other.kind === 'age');
   }
-  if (!term.amount.unit.isCounter && term.kind !== 'none') {
+  if (!term.amount.unit.isCounter) {
     return (
+      term.amount.unit !== NO_UNIT &&
       terms.every(other => other.quantity.unit.isCounter) &&
       !['time', 'months', 'parts', DAYS_KIND].includes(term.kind)
     );
