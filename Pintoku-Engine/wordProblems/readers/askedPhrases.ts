@@ -12,7 +12,9 @@ import {
   splitTokens,
 } from '../parsing/tokens';
 import type {Mention, Token} from '../parsing/types';
+import {getDirection} from './general/comparisonPhrases';
 import {
+  findComparative,
   getAttributeDimension,
   getDimension,
   isAsked,
@@ -100,6 +102,14 @@ export function addNamedTargets(
       named.length > 0 || asksAll,
       'the question names no single quantity',
     );
+    requireThat(
+      new Set(named).size < 2 ||
+        asksAll ||
+        (question.amount.unit === NO_UNIT &&
+          question.token.surface !== 'いくら') ||
+        tokens.some(token => isAttribute(token) && token.lemma !== '代金'),
+      'the question may be about the sum of the quantities that it names',
+    );
     for (const {quantity, name} of new Set(
       named.length > 0 ? named : overall,
     )) {
@@ -114,7 +124,7 @@ export function listsSeveralAmounts(question: Mention): boolean {
   const isMeasure = (token: Token) =>
     isAttribute(token) ||
     hasTag(token, 'average', 'side', 'perimeter', 'operation') ||
-    /(?:値|範囲)$/.test(token.surface);
+    /(?:値|範囲|面積)$/.test(token.surface);
   const index = tokens.findIndex(
     (token, tokenIndex) =>
       isMeasure(token) && isParticle(tokens[tokenIndex + 1], 'と'),
@@ -133,5 +143,15 @@ export function listsSeveralAmounts(question: Mention): boolean {
       'differ',
       'same',
     )
+  );
+}
+
+/** True for 「何分早く」 and 「何%下がる」, which ask for a difference between two amounts. */
+export function asksChange(question: Mention): boolean {
+  const comparative = findComparative(question);
+  return (
+    !hasTag(comparative ?? question.after[0], 'discount', 'markup') &&
+    (comparative !== undefined ||
+      (getDirection(question) !== 0 && question.after[0] === question.verb))
   );
 }

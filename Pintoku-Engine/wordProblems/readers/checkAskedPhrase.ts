@@ -6,20 +6,23 @@ import {
   hasLemma,
   hasTag,
   isAttribute,
+  isEntity,
   isParticle,
   isPredicate,
   joinSurfaces,
 } from '../parsing/tokens';
 import type {Mention, Token} from '../parsing/types';
+import {asksChange} from './askedPhrases';
 import {isAsked} from './mentions';
 import {omitVocabulary} from './vocabulary';
 
 // prettier-ignore
 const LIGHT_TAGS: Tag[] = [
-  'copula', 'ask', 'exist', 'become', 'do', 'need', 'cost', 'equal', 'observe', 'quality',
-  'approximate', 'each', 'sequence', 'anaphor', 'later', 'expression', 'answer', 'everyone', 'initial', 'current', 'simultaneous',
+  'copula', 'ask', 'exist', 'become', 'do', 'need', 'cost', 'equal', 'observe',
+  'approximate', 'each', 'sequence', 'anaphor', 'later', 'expression', 'answer', 'everyone', 'initial', 'current', 'simultaneous', 'pronoun',
 ];
 const LIGHT_LEMMAS = ['ほう', 'もの', 'こと', '分', '全部', '全体', '形', '何'];
+const DIFFERENCE_NAME_PATTERN = /差|ちがい|ふえ|[増減]|のば|長く|短く/;
 const SUMMARY_PATTERN = /^(?:合計|和|[合あ]わせ|差|ちがい|違い)/;
 
 /** The words after the last condition or given amount of the question's sentence. */
@@ -73,6 +76,17 @@ export function checkAskedPhrase(
         ({meaning, result}) =>
           result === targets[0] && ['combine', 'groups'].includes(meaning),
       ));
+  const isOnlyUnknown =
+    !model.isFullyRead &&
+    builder
+      .listQuantities()
+      .every(
+        quantity =>
+          quantity.value ??
+          quantity.perUnit ??
+          (targets.includes(quantity) ||
+            quantity.unit.dimension !== targets[0].unit.dimension),
+      );
   const unlicensed = questionWords
     ? omitVocabulary(story, questionWords).tokens
     : story.tokens;
@@ -103,13 +117,22 @@ export function checkAskedPhrase(
         next?.kind === 'noun' ||
         (isParticle(next, 'とき') && isParticle(asked[index + 2], 'の'));
       return (
-        !selects || (hasTag(token, 'buy', 'acquire', 'combine') && isRepeated)
+        !selects ||
+        (isRepeated &&
+          (hasTag(token, 'buy', 'acquire', 'combine', 'quality') ||
+            (isOnlyUnknown && isAttribute(next))))
       );
     }
     const isDescribed =
       /(?:形をした|[形体柱錐球円]の)$/.test(
         story.text.slice(0, token.offset),
       ) && !containsLemma(earlier, asked[index - 2]?.lemma ?? '');
+    // The phrase begins after a given amount, as 「木」 does in 「6mの木」.
+    const isMeasured =
+      !model.isFullyRead &&
+      index === 1 &&
+      isParticle(previous, 'の') &&
+      isEntity(token);
     const isSuffix = previous?.kind === 'noun' && token.tags.length === 0;
     return isRepeated
       ? !(
@@ -117,8 +140,19 @@ export function checkAskedPhrase(
           isNamedIn(otherNames, token) &&
           !hasTag(token, 'shape')
         )
-      : isDescribed || isSuffix;
+      : isDescribed || isSuffix || isMeasured;
   };
+  requireThat(
+    model.isFullyRead ||
+      DIFFERENCE_NAME_PATTERN.test(names) ||
+      !story.mentions
+        .filter(isAsked)
+        .some(
+          question =>
+            asksChange(question) && unlicensed.includes(question.after[0]),
+        ),
+    `a difference is asked, but "${names}" is solved`,
+  );
   const stray = asked.find(
     (token, index) => unlicensed.includes(token) && !isAccounted(token, index),
   );

@@ -197,3 +197,16 @@ export function isDistributive({after, modified}: Mention): boolean {
     'every',
   );
 }
+
+/** The words of the question's sentence after its last given measurement, on both sides of the question word. */
+export function listQuestionTokens({
+  clause: {sentence},
+  token,
+}: Mention): Token[] {
+  const startIndex = sentence
+    .slice(0, sentence.indexOf(token))
+    .findLastIndex(
+      ({amount}) => amount?.status === 'given' && !amount.unit.isCounter,
+    );
+  return sentence.slice(startIndex + 1);
+}

@@ -6,7 +6,7 @@ import type {Story} from '../parsing/types';
 export interface StoryReader {
   /** The GUARDED_TAGS whose effect on the quantities this reader models. */
   handledTags?: Tag[];
-  /** Matches guarded words that are harmless in this reader's stories. */
+  /** Matches the guarded and relating words that a reader without a `vocabulary` models. */
   handledWords?: RegExp;
   /** Matches the words that this reader models. Every other word of the story must then be neutral. */
   vocabulary?: RegExp;

@@ -7,6 +7,7 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  isEntity,
   isParticle,
   isPredicate,
 } from '../parsing/tokens';
@@ -24,6 +25,10 @@ const NEUTRAL_PREDICATE_TAGS: Tag[] = ['exist', 'hold', 'copula', 'ask', 'become
 const NEUTRAL_VERB_LEMMAS = ['作る', '書く', '使う'];
 // prettier-ignore
 const RELATING_PARTICLES = ['より', 'だけ', 'しか', 'ずつ', 'あたり', 'につき', 'ごと', 'おき'];
+
+/** A source for defineVocabulary. */
+export const NEGATED_PREDICATE =
+  '[^。,はがをに\\d]{0,6}(?:な[いかく]|ず|ません)';
 
 /** Each of `sources` is a regular expression for the beginning of a word or for a whole phrase. */
 export function defineVocabulary(...ownSources: string[]): RegExp {
@@ -124,4 +129,32 @@ export function checkResidue(
     ),
   );
   builder.model.isFullyRead = true;
+}
+
+// prettier-ignore
+const RELATING_TAGS: Tag[] = ['half', 'remainder', 'remain', 'lack', 'difference', 'differ', 'superlative', 'other', 'further', 'more', 'less', 'earlier', 'slower'];
+
+/** Verbs that cover a route again or only in part. */
+const ROUTE_CHANGE_PATTERN = /^(?:もど|戻|帰|(?:引き|折り)返|半)/;
+
+/** Requires that `residue` has no comparison, negation or selection from its first amount on. */
+export function checkRelatingWords(story: Story, residue: Story): void {
+  const {tokens, mentions} = story;
+  // 「大きい箱」 and 「城あと」 only name things.
+  const isNaming = (token: Token, index: number) =>
+    token.kind === 'adjective'
+      ? tokens[index + 1]?.kind === 'noun' && !tokens[index - 1].amount
+      : hasTag(token, 'further') && isEntity(tokens[index - 1]);
+  const unread = tokens.find(
+    (token, index) =>
+      residue.tokens.includes(token) &&
+      token.offset > mentions[0].token.offset &&
+      (hasInflection(token, 'negative') ||
+        isParticle(token, 'より', 'だけ', 'しか') ||
+        (hasLemma(token, 'さらに', 'それから') &&
+          tokens[index + 1]?.amount?.status === 'asked') ||
+        (token.kind === 'verb' && ROUTE_CHANGE_PATTERN.test(token.surface)) ||
+        (hasTag(token, ...RELATING_TAGS) && !isNaming(token, index))),
+  );
+  requireThat(!unread, `"${unread?.surface}" has no relation in the reading`);
 }

@@ -21,8 +21,9 @@ import {
   isGiven,
   listLeadingTokens,
 } from '../mentions';
-import {listAmounts} from '../phrases';
+import {getTextBefore, listAmounts} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 interface Group {
   sum: Quantity;
@@ -164,6 +165,22 @@ function buildModel(builder: ModelBuilder): void {
         size: getSize(mention),
       };
     });
+  const isNamed = ({sum}: Group) =>
+    sum.label.includes('の ') &&
+    getTextBefore(story, overall).includes(sum.label.split('の ')[0]);
+  requireThat(
+    means.length > 1 ||
+      !groups.some(isNamed) ||
+      (isNamed(groups[0]) && isNamed(groups.at(-1)!)),
+    'the mean names only some of the values',
+  );
+  requireThat(
+    !values.some(value => hasValue(value, 0)) ||
+      !/た[^。,\d]{1,4}の平均/.test(
+        getTextBefore(story, overall).replace(/数の平均/, ''),
+      ),
+    'the question may leave out the values of 0',
+  );
   const totalSize = groups.reduce((sum, group) => sum + group.size, 0);
   requireThat(groups.length >= 2, 'a mean needs several values');
   const stated = sizes.filter(size => hasValue(size, totalSize));
@@ -212,6 +229,10 @@ function buildModel(builder: ModelBuilder): void {
 
 /** The mean of listed values or of groups, with any one of them unknown. */
 export const averageReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '平均|残り|教科|男女|[あ合]わせ|クラス|[1一]人',
+  ),
+  handledWords: defineVocabulary('残り|のこり'),
   handledTags: ['average'],
   isApplicable: story =>
     containsTag(story.tokens, 'average') &&

@@ -9,10 +9,15 @@ import {
   hasInflection,
   hasLemma,
   hasTag,
+  isEntity,
+  isParticle,
+  isPerson,
+  listLemmas,
 } from '../../parsing/tokens';
-import type {Mention, Story} from '../../parsing/types';
+import type {Mention, Story, Token} from '../../parsing/types';
 import {
   findComparative,
+  findRoute,
   getDimension,
   getParticle,
   getQuestion,
@@ -20,7 +25,9 @@ import {
   listLeadingTokens,
   listMentions,
 } from '../mentions';
+import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** Returns -1 when the time begins the activity, 1 when it ends it, and 0 when the words do not say. */
 function getEnd(mention: Mention): number {
@@ -40,6 +47,49 @@ function getEnd(mention: Mention): number {
     hasInflection(verb, 'finishing') ||
     hasLemma(verb, '帰る', 'やめる', '降りる');
   return isEnd ? 1 : 0;
+}
+
+function listEventWords(tokens: Token[]): string[] {
+  return listLemmas(
+    tokens.filter(
+      token =>
+        isEntity(token) ||
+        (token.kind === 'verb' && !hasTag(token, 'copula', 'do', 'ask')),
+    ),
+  );
+}
+
+/** True for 「夕ごはんの20分前です。夕ごはんは何時何分ですか」. */
+function isMeasuredFrom(
+  duration: Mention,
+  {clause: {sentence}}: Mention,
+): boolean {
+  const anchor = listLeadingTokens(duration).findLast(
+    token => !isParticle(token, 'の', 'から', 'より'),
+  );
+  return (
+    duration.clause.sentence !== sentence &&
+    hasLemma(anchor, ...listEventWords(sentence))
+  );
+}
+
+/** True when every word by which `question` refers to the story precedes the clause of `duration`. */
+function isAskedBefore(
+  duration: Mention,
+  question: Mention,
+  {tokens}: Story,
+): boolean {
+  const {sentence} = question.clause;
+  const references = tokens.filter(
+    token =>
+      !sentence.includes(token) &&
+      !isPerson(token) &&
+      hasLemma(token, ...listEventWords(sentence)),
+  );
+  return (
+    references.length > 0 &&
+    references.every(({offset}) => offset < duration.clause.tokens[0].offset)
+  );
 }
 
 /** Returns 1 when the asked time is after the given one. */
@@ -70,12 +120,23 @@ function getDirection(
       ),
     'the duration is measured from the asked time',
   );
+  requireThat(
+    !durations.some(
+      (duration, index) =>
+        stated[index] !== 0 && isMeasuredFrom(duration, question),
+    ),
+    'the duration is measured from the asked event',
+  );
   if (stated.some(Boolean) && isFromGiven) {
     return requireOne(
       [...new Set(stated.filter(Boolean))],
       'direction in time',
     );
   }
+  requireThat(
+    !durations.some(findComparative) && !containsLemma(tokens, 'より'),
+    'the given time is compared with an unstated time',
+  );
   const askedEnd = getEnd(question);
   // In 「4時に帰り、30分しゅくだいをしました」 coming home begins the activity.
   const givenEnd =
@@ -113,7 +174,9 @@ function buildModel(builder: ModelBuilder): void {
   );
   if (getDimension(question) !== 'clock') {
     requireThat(
-      clocks.length === 2 && ['time', 'none'].includes(getDimension(question)),
+      clocks.length === 2 &&
+        ['time', 'none'].includes(getDimension(question)) &&
+        !/午[前後]|正午/.test(getQuestionText(story)),
       'a duration needs two times',
     );
     const [start, end] = (
@@ -158,6 +221,18 @@ function buildModel(builder: ModelBuilder): void {
     'a time needs a duration',
   );
   const direction = getDirection(given, question, durations, story);
+  const [origin] = findRoute(durations[0]);
+  requireThat(
+    direction < 0 ||
+      (durations.length > 1
+        ? !isAskedBefore(durations.at(-1)!, question, story)
+        : !origin ||
+          ![given, question].every(({clause}) =>
+            containsLemma(clause.sentence, origin.lemma),
+          ) ||
+          given.clause.sentence === question.clause.sentence),
+    'the asked time is not the end of the last duration',
+  );
   const spans = durations.map(mention =>
     createQuantity(
       mention,
@@ -191,6 +266,11 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A start, an end and the time between them. */
 export const clockReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '[^。,はをに]*[たるだくむ](?:時(?:間|こく|刻)|じ(?:かん|こく)|のは)',
+    'あと',
+  ),
+  handledWords: defineVocabulary('より|早|はや|おそ|遅|あと|帰|もど|戻'),
   isApplicable: story => listMentions(story, 'clock').length > 0,
   buildModel,
 };

@@ -31,6 +31,7 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 function listMeasures({mentions}: Story): Mention[] {
   return mentions.filter(
@@ -110,7 +111,8 @@ function findAsked(
   requireThat(
     result.unit.dimension === 'length' &&
       unit.isCounter &&
-      containsTag(story.tokens, 'shape'),
+      containsTag(story.tokens, 'shape') &&
+      !containsLemma(question.before, 'たて', '横'),
     'the question is not about the common measure',
   );
   const counts = listQuantities(formula).map(side =>
@@ -174,6 +176,10 @@ function buildModel(builder: ModelBuilder): void {
       mention => mention.amount.unit.isCounter && !mentions.includes(mention),
     ),
   );
+  requireThat(
+    !/\d(?:日|年|か月)おき/.test(story.text),
+    'a gap of whole days may be one less than the period',
+  );
   const operands = mentions.map(mention => {
     const name =
       listPartWords(joinSurfaces(mention.before)).at(-1) ??
@@ -214,6 +220,13 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Events that coincide again, and things shared or cut with nothing left over. */
 export const commonMeasureReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '(?:いちばん|一番|最も|もっとも|できるだけ|なるべく)[大小多長]|最[大小]|できる|うち',
+  ),
+  handledWords: defineVocabulary(
+    '(?:いちばん|一番|最も|もっとも|できるだけ|なるべく)[大小多長]|最[大小]|あと',
+    '(?:あま|余|残|のこ)[^。,]{1,5}(?:な[いく]|ず)|すき[間ま][^。,]{0,3}な[いく]',
+  ),
   handledTags: ['apart', 'interval'],
   isApplicable: story =>
     findExtreme(story) !== undefined && listMeasures(story).length >= 2,

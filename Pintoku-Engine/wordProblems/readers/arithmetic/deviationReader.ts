@@ -11,10 +11,13 @@ import type {Mention} from '../../parsing/types';
 import {getDimension, hasValue, isAsked, isGiven} from '../mentions';
 import {getQuestionText, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 import {listSignedAmounts} from './signedReaders';
 
 /** 仮平均: values given as signed differences from a standard, and their mean or total. */
 export const deviationReader: StoryReader = {
+  questionWords: defineVocabulary('平均|売れた'),
+  handledWords: defineVocabulary('より|差|ちがい|[高低多少重軽長短]'),
   handledTags: ['average'],
   isApplicable: ({text}) =>
     /平均|合計/.test(text) && /基準|目標|仮/.test(text) && /-\d/.test(text),
@@ -37,7 +40,7 @@ export const deviationReader: StoryReader = {
       )?.[1];
     const summary = requireOne(others.filter(findSummaryWord), 'mean or total');
     requireThat(
-      !/[A-Z](?:さん)?と[A-Z]|から.*まで/.test(
+      !/[A-Z](?:さん)?と[A-Z]|から.*まで|差の(?:平均|合計)/.test(
         getTextBefore(story, summary).replace(/月曜日?から金曜日?まで/, ''),
       ),
       'the summary is of some values only',

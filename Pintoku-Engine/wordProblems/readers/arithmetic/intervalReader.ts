@@ -10,7 +10,14 @@ import {
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {qualifyNoun} from '../labels';
-import {hasMarker, hasValue, listHeadcounts, listMentions} from '../mentions';
+import {
+  hasMarker,
+  hasValue,
+  listHeadcounts,
+  listLeadingTokens,
+  listMentions,
+} from '../mentions';
+import {getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 
@@ -38,8 +45,16 @@ function listCounts({mentions}: Story): Mention[] {
 
 /** 植木算: a row has one gap fewer than trees, and a ring as many. */
 export const intervalReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '\\d+.目|はし|端|先頭|最後|さいご|いちばん|一番|前|後ろ',
+    '[^。,]+の間',
+  ),
   handledTags: ['interval', 'apart'],
-  handledWords: defineVocabulary('片側|かたがわ|かた側'),
+  handledWords: defineVocabulary(
+    '片側|かたがわ|かた側',
+    '考え(?:ない|ません)',
+    'いちばん|一番',
+  ),
   isApplicable: story =>
     listMentions(story, 'length').some(isGap) &&
     !/[半直]径/.test(story.text) &&
@@ -75,6 +90,23 @@ export const intervalReader: StoryReader = {
             containsLemma(story.tokens, 'まで'))),
       'the ends of the row are not described',
     );
+    requireThat(
+      Array.from(story.text.matchAll(/(\d+)[^\d。,]{1,2}[目め]/g)).every(
+        ([, position]) =>
+          position === '1' || hasValue(countMention, Number(position)),
+      ),
+      'the span is not from the first to the last',
+    );
+    requireThat(
+      !/(?:間|あいだ)(?:の数)?[はが](?:全部で|ぜんぶで)?$/.test(
+        getTextBefore(story, countMention),
+      ),
+      'the count is of the gaps',
+    );
+    requireThat(
+      isRing || !/の(?:間|あいだ)に/.test(story.text),
+      'the row lies between two other things',
+    );
     const gapCount = builder.deriveQuantity(
       'interval',
       'あいだの 数',
@@ -89,7 +121,11 @@ export const intervalReader: StoryReader = {
 
 /** Tapes joined with an overlap are shorter than their sum by each joint. */
 export const overlapReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '結び目|むすび目|のりしろ|つな[いぎ]|(?:重|かさ)[なね]|部分|ところ|でき',
+  ),
   handledTags: ['overlap'],
+
   isApplicable: story =>
     !/(?:重|かさ)(?:ならな|ねず|ねない)/.test(story.text) &&
     (containsTag(story.tokens, 'overlap') ||
@@ -108,10 +144,24 @@ export const overlapReader: StoryReader = {
       ),
       'overlap',
     );
-    const wholeMention = lengths.findLast(mention => mention !== jointMention);
+    const wholeMention = lengths.findLast(
+      mention =>
+        mention !== jointMention &&
+        !getTextBefore(story, mention, lengths).startsWith('1本'),
+    );
     requireThat(
       wholeMention && !/輪|わに|わを/.test(story.text),
       'the joined length is missing, or the tapes form a ring',
+    );
+    requireThat(
+      !containsLemma(
+        listLeadingTokens(wholeMention),
+        '前',
+        'はじめ',
+        'もと',
+        '使う',
+      ),
+      'the last length is from before the joining',
     );
     const pieces = lengths
       .filter(mention => mention !== jointMention && mention !== wholeMention)

@@ -34,6 +34,7 @@ import {
 } from '../mentions';
 import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 const LOWEST_PATTERN =
   /比を[^。]*(?:簡単|かんたん|かん単)|(?:簡単|かんたん|かん単)な(?:整数の)?比/;
@@ -52,7 +53,9 @@ function listTerms(builder: ModelBuilder, givens: Mention[]): Quantity[] {
   const words = phrases
     .map(listDescriptors)
     .map((own, order, pair) =>
-      own.filter(({lemma}) => !containsLemma(pair[1 - order], lemma)),
+      own.filter(
+        ({lemma}) => lemma !== '比' && !containsLemma(pair[1 - order], lemma),
+      ),
     );
   const noun = getMeasureNoun(givens[0]);
   const {unit} = givens[0].amount;
@@ -107,6 +110,10 @@ function listTerms(builder: ModelBuilder, givens: Mention[]): Quantity[] {
 
 /** Two amounts whose ratio is asked for in lowest terms, or as a value. */
 export const lowestRatioReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '\\d年生|整数|最も|もっとも|できるだけ|簡単|かんたん|小さ',
+  ),
+  handledWords: defineVocabulary('最も|もっとも|できるだけ'),
   handledTags: ['ratio'],
   isApplicable: story =>
     (LOWEST_PATTERN.test(story.text) || story.text.includes('比の値')) &&

@@ -8,6 +8,7 @@ import {getRole} from '../general/getRole';
 import {getUnitNoun, qualifyNoun} from '../labels';
 import {
   findComparative,
+  getParticle,
   getQuestion,
   hasValue,
   isDistributive,
@@ -16,6 +17,7 @@ import {
 } from '../mentions';
 import {getTextAfter, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary, NEGATED_PREDICATE} from '../vocabulary';
 
 /** Things that one person takes one of, whether or not the story says so. */
 const PERSONAL_ITEM_LEMMAS = [
@@ -39,6 +41,7 @@ function listCounts({mentions}: Story): Mention[] {
 function isOneEach(mention: Mention, mentions: Mention[]): boolean {
   return (
     hasValue(mention, 1) &&
+    getParticle(mention) !== 'と' &&
     mentions.some(
       other =>
         other.clause === mention.clause &&
@@ -113,6 +116,20 @@ function buildModel(builder: ModelBuilder): void {
       ['remainder', 'shortage'].includes(second.role),
     'nothing is left over or totalled',
   );
+  const matchingVerbs = story.mentions.flatMap(mention =>
+    (isDistributive(mention) || isNegated(mention)) && mention.verb
+      ? mention.verb.lemma
+      : [],
+  );
+  const askedTokens = [...question.lead.slice(-3), ...question.clause.tokens];
+  requireThat(
+    !['remainder', 'shortage'].includes(second.role) ||
+      !(
+        containsLemma(askedTokens, ...matchingVerbs) ||
+        containsTag(askedTokens, 'need')
+      ),
+    'the question is about the matched pairs, not the stock',
+  );
   const isLeftoverAsked =
     asked.quantity.unit.dimension !== first.quantity.unit.dimension;
   const isSum = isLeftoverAsked !== (second.role === 'shortage');
@@ -125,6 +142,14 @@ function buildModel(builder: ModelBuilder): void {
 
 /** People and things matched one to one: 7人にケーキを1こずつ. */
 export const matchingReader: StoryReader = {
+  questionWords: defineVocabulary(
+    NEGATED_PREDICATE,
+    '子ども|こども|人|ひと|あと|[空あ]いて|あま[るっ]|のこ[るっり]',
+  ),
+  handledWords: defineVocabulary(
+    NEGATED_PREDICATE,
+    '[空あ]いて|あと|まだ|ほか|あま|余|のこ|残|た[りら]|より|ちがい|おお|多|すくな|少な',
+  ),
   isApplicable(story) {
     const counts = listCounts(story);
     const units = counts.map(({amount}) => amount.unit);

@@ -49,7 +49,7 @@ function isPosition(mention: Mention): boolean {
   return (
     getDimension(mention) === 'ordinal' ||
     (mention.amount.unit.isCounter &&
-      /^[め目](?:です|か|$)/.test(mention.after[0]?.surface ?? ''))
+      /^[め目](?:で|か|$)/.test(mention.after[0]?.surface ?? ''))
   );
 }
 

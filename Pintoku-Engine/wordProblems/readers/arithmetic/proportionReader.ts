@@ -25,13 +25,16 @@ import {
 import {
   findComparative,
   getDimension,
+  getParticle,
   getQuestion,
   hasValue,
   isAsked,
   isGiven,
   listLeadingTokens,
 } from '../mentions';
+import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 type Pair = [Mention, Mention];
 
@@ -282,6 +285,18 @@ function buildModel(builder: ModelBuilder): void {
         )),
     'the two amounts need not be proportional',
   );
+  requireThat(
+    isStated ||
+      isInverted ||
+      getDimension(question) !== 'time' ||
+      !(
+        getParticle(sought[0]) === 'に' ||
+        (sought[0].amount.unit.isCounter &&
+          containsTag(story.tokens, 'full')) ||
+        /いっしょ|一緒|同時/.test(getQuestionText(story))
+      ),
+    'the time is not spent on each counted thing in turn',
+  );
   const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
   const [first, second] = [known, sought].map(pair =>
     pair.map((mention, index) => {
@@ -347,6 +362,12 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two cases of the same two quantities: 3mで240円, 5mでは何円. */
 export const proportionReader: StoryReader = {
+  questionWords: defineVocabulary(
+    '同じ|部分|入れた|燃える',
+    '[^。,\\d]+(?=\\d+人の)',
+    '(?<=(?:の|伸)び.*)(?:の|伸)び',
+  ),
+  handledWords: defineVocabulary('数えず|休まず|別'),
   handledTags: [
     'proportional',
     'inverse',

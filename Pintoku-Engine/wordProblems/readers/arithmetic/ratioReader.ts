@@ -25,12 +25,14 @@ import {getMeasureNoun, joinName, qualifyNoun} from '../labels';
 import {
   findComparative,
   hasMarker,
+  isAsked,
   isGiven,
   listHeadcounts,
   listLeadingTokens,
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** Returns the things that the ratio compares, by the words that only each of them has: 「酢と油を2：3」. */
 export function findParties(
@@ -128,6 +130,13 @@ function buildRatioModel(builder: ModelBuilder): void {
   const asked = [...parts, whole].filter(part =>
     builder.model.targets.some(target => target.quantity === part.quantity),
   );
+  requireThat(
+    asked.includes(whole) ||
+      !story.mentions.some(
+        mention => isAsked(mention) && hasMarker(mention, 'total'),
+      ),
+    'the whole is asked, but a part is solved',
+  );
   if (isDifference) {
     requireThat(
       terms.length === 2 && !asked.includes(whole),
@@ -158,6 +167,8 @@ function buildRatioModel(builder: ModelBuilder): void {
 
 /** A ratio with one part, the whole or the difference given. */
 export const ratioReader: StoryReader = {
+  questionWords: defineVocabulary('でき[るた]|もらう|出す'),
+  handledWords: defineVocabulary('より|多|少な|[長短高安重軽]|差|ちがい'),
   handledTags: ['ratio'],
   isApplicable: story => listMentions(story, 'ratio').length > 0,
   buildModel: buildRatioModel,

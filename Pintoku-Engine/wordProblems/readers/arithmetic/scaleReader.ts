@@ -80,6 +80,7 @@ export const unknownScaleReader: StoryReader = {
 
 /** A length on a map and the length that it stands for. */
 export const scaleReader: StoryReader = {
+  questionWords: defineVocabulary('地図|上'),
   handledTags: ['scale'],
 
   isApplicable: story =>

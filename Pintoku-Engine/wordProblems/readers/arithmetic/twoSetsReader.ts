@@ -11,6 +11,7 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary, NEGATED_PREDICATE} from '../vocabulary';
 
 function isAboutBoth(mention: Mention): boolean {
   return listLeadingTokens(mention).some(({surface}) =>
@@ -29,6 +30,8 @@ function isDenied(mention: Mention): boolean {
 
 /** Two overlapping groups within a whole: those in both, and those in neither. */
 export const twoSetsReader: StoryReader = {
+  questionWords: defineVocabulary(NEGATED_PREDICATE),
+  handledWords: defineVocabulary(NEGATED_PREDICATE),
   isApplicable: story =>
     listMentions(story, '人').length === 5 &&
     story.mentions.filter(isAboutBoth).length === 2,

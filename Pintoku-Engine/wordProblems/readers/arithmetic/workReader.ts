@@ -12,8 +12,13 @@ import {
 } from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsTag} from '../../parsing/tokens';
-import type {Mention, Story} from '../../parsing/types';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
+import type {Mention, Story, Token} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
 import {
   getDimension,
@@ -21,10 +26,12 @@ import {
   isGiven,
   isUnitAmount,
   listHeadcounts,
+  listLeadingTokens,
   listMentions,
 } from '../mentions';
 import {getQuestionText, getTextAfter, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 const TOGETHER_PATTERN = /いっしょ|一緒|同時|両方|[23][人台本つ]/;
 
@@ -73,6 +80,28 @@ function buildModel(builder: ModelBuilder): void {
       ),
     'the story is not solo times followed by stages of work',
   );
+  const listVerbs = (tokens: Token[]) =>
+    tokens.filter(
+      token =>
+        token.kind === 'verb' &&
+        !hasTag(token, 'copula', 'do', 'exist', 'move'),
+    );
+  const taskVerbs = listVerbs(
+    story.tokens
+      .filter(({offset}) => offset < times[0].token.offset)
+      .concat(times[0].clause.tokens),
+  );
+  requireThat(
+    times
+      .slice(1)
+      .every(
+        time =>
+          listVerbs(listLeadingTokens(time)).every(({lemma}) =>
+            containsLemma(taskVerbs, lemma),
+          ) && !hasLemma(time.verb, 'なくなる'),
+      ),
+    'the workers do not do the same task',
+  );
   builder.model.story = {
     ...story,
     directions: {answerForm: 'fraction', ...story.directions},
@@ -106,6 +135,13 @@ function buildModel(builder: ModelBuilder): void {
     );
     const isTogether = TOGETHER_PATTERN.test(text);
     const team = named.length > 0 ? named : workers;
+    const [, kind] = /([^,をはがでの]+)[23][人台本]/.exec(text) ?? [];
+    requireThat(
+      !kind ||
+        times.filter(time => getTextBefore(story, time, times).includes(kind))
+          .length !== 1,
+      'the team is several workers of one kind',
+    );
     requireThat(
       isTogether
         ? team.length > 1 &&
@@ -166,6 +202,8 @@ function buildModel(builder: ModelBuilder): void {
 
 /** 仕事算: each works alone in a known time, and then they work together or in turn. */
 export const workReader: StoryReader = {
+  questionWords: defineVocabulary('[A-Z]'),
+  handledWords: defineVocabulary('だけ|残り|のこり|あと'),
   isApplicable: story =>
     listMentions(story, 'time').filter(time => !isUnitAmount(time)).length >=
       3 &&

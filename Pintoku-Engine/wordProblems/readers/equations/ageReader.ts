@@ -56,6 +56,10 @@ function buildModel(builder: ModelBuilder): void {
     people.length === 2 || (people.length === 1 && story.mentions.length === 3),
     `ages of ${people.length} people`,
   );
+  requireThat(
+    !/[去昨来]年|おととし/.test(story.text),
+    'a year other than the present has no stated distance from it',
+  );
   const ages = new Map<string, Quantity>();
   const getAge = (lemma: string, moment?: Moment): Quantity => {
     const label = `${moment?.name ?? '今'}の ${people.find(person => person.lemma === lemma)!.surface}の 年れい`;
@@ -236,6 +240,8 @@ export const ageSumReader: StoryReader = {
 
 /** The ages of two people, who grow older by the same number of years. */
 export const ageReader: StoryReader = {
+  questionWords: defineVocabulary('前'),
+  handledWords: defineVocabulary('より|若'),
   isApplicable: story =>
     listMentions(story, 'age').length > 0 &&
     story.mentions.every(mention =>

@@ -14,6 +14,7 @@ import type {Formula, Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasLemma,
   isParticle,
   listDescriptors,
 } from '../../parsing/tokens';
@@ -22,6 +23,7 @@ import {addNamedTargets, type Candidate} from '../askedPhrases';
 import {getRole} from '../general/getRole';
 import {joinName, qualifyNoun} from '../labels';
 import {
+  findAttribute,
   getDimension,
   hasValue,
   isAsked,
@@ -29,6 +31,7 @@ import {
   listLeadingTokens,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 import {
   dropSharedWords,
   getTotalNoun,
@@ -152,7 +155,10 @@ function buildBasketModel(builder: ModelBuilder): void {
     if (isGoodsComparison(mention)) {
       comparisons.push(mention);
     } else if (
-      (isInQuestion && hasValue(mention, 1)) ||
+      (isInQuestion &&
+        hasValue(mention, 1) &&
+        (!mention.amount.unit.isCounter ||
+          mention.amount.unit.symbol !== 'ダース')) ||
       isPerOne ||
       mention.amount.unit.symbol === '種類'
     ) {
@@ -200,6 +206,15 @@ function buildBasketModel(builder: ModelBuilder): void {
     goods.length === 2 && !containsTag(story.tokens, 'remainder'),
     `${goods.length} goods have unknown prices`,
   );
+  requireThat(
+    !story.mentions.some(
+      mention =>
+        isAsked(mention) &&
+        hasLemma(findAttribute(mention), '代金') &&
+        !mention.clause.tokens.some(({amount}) => amount?.value?.equals(1)),
+    ),
+    'the question is the cost of several, not the price of one',
+  );
   dropSharedWords(goods.map(({words}) => words)).forEach(
     (lemmas, index) => (goods[index].lemmas = lemmas),
   );
@@ -213,6 +228,8 @@ function buildBasketModel(builder: ModelBuilder): void {
 
 /** Two goods of unknown price in baskets of known value: ノート3冊と鉛筆2本で560円. */
 export const basketReader: StoryReader = {
+  handledWords: defineVocabulary('より|[高安重軽]'),
+  questionWords: defineVocabulary('[入料]'),
   isApplicable: ({mentions}) =>
     mentions.filter(
       mention =>

@@ -8,7 +8,13 @@ import {
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
-import {containsLemma, hasTag, listDescriptors} from '../../parsing/tokens';
+import {
+  containsLemma,
+  hasTag,
+  isEntity,
+  listDescriptors,
+  splitTokens,
+} from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {getDirection} from '../general/comparisonPhrases';
@@ -26,6 +32,7 @@ import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 
 const EARLIER_LEMMAS = ['去年', '先月', '先週', '昨日', '定価'];
+const MEMBER_LEMMAS = ['生徒', '部員'];
 const LATER_LEMMAS = ['今年', '今月', '今週', '今日'];
 
 function listTotals({mentions}: Story) {
@@ -62,8 +69,7 @@ function buildModel(builder: ModelBuilder): void {
     : 'あてはまる';
   const groups = listMentions(story, 'proportion').map(mention => {
     const word = listDescriptors(listLeadingTokens(mention)).findLast(
-      token =>
-        !hasTag(token, 'time') && !['生徒', '部員'].includes(token.lemma),
+      token => !hasTag(token, 'time') && !MEMBER_LEMMAS.includes(token.lemma),
     );
     requireThat(word, `"${mention.token.surface}" is of no group`);
     const base: Quantity = {
@@ -119,6 +125,32 @@ function buildModel(builder: ModelBuilder): void {
         question.before.every(token => token.kind !== 'verb')),
     'the question may be about either time',
   );
+  requireThat(
+    !asksLater || !containsLemma(question.clause.tokens, ...EARLIER_LEMMAS),
+    'the question is about both times',
+  );
+  const firstShare = groups[0].share.mention!.token;
+  const [baseTokens, shareTokens] = splitTokens(
+    story.tokens.filter(token => !question.clause.sentence.includes(token)),
+    token => token === firstShare,
+  );
+  requireThat(
+    isChange ||
+      !shareTokens ||
+      question.clause.tokens
+        .filter(
+          token =>
+            isEntity(token) ||
+            (token.kind === 'verb' && !hasTag(token, 'copula', 'exist', 'ask')),
+        )
+        .every(
+          ({lemma}) =>
+            !containsLemma(shareTokens, lemma) ||
+            containsLemma([...baseTokens, groups[1].word], lemma) ||
+            MEMBER_LEMMAS.includes(lemma),
+        ),
+    'the question names the condition that the percentages select',
+  );
   const parts = totalDirection === 0 || asksLater ? deriveParts() : [];
   if (totalDirection === 0) {
     builder.addRelation(
@@ -160,6 +192,7 @@ function buildModel(builder: ModelBuilder): void {
 /** Two groups with a known total, and a second total after a different percentage of each. */
 export const groupPercentReader: StoryReader = {
   questionWords: defineVocabulary('[昨去今]年度?|[先今][月週]|生徒|部員'),
+  handledWords: defineVocabulary('より|安く|高く|多く|少なく'),
   handledTags: ['discount', 'markup', 'reduce'],
   isApplicable: story =>
     listMentions(story, 'proportion').filter(isGiven).length === 2 &&

@@ -13,6 +13,7 @@ import {
   containsTag,
   hasLemma,
   hasTag,
+  joinSurfaces,
 } from '../../parsing/tokens';
 import type {Mention, Story, Token} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
@@ -23,6 +24,7 @@ import {
   listHeadcounts,
   listLeadingTokens,
   listMentions,
+  listQuestionTokens,
 } from '../mentions';
 import {getQuestionText, listPhrases} from '../phrases';
 import type {StoryReader} from '../reader';
@@ -36,6 +38,8 @@ interface Liquid {
   solute: Quantity;
 }
 
+const ADDITION_PATTERN =
+  /加え|混ぜ|まぜ|入れ|[たと溶]か?[すしせ]|蒸発|必要|いり|うすめ/;
 const GRAM = getUnit('g');
 
 /** The solution, water or solute that a mass is of. */
@@ -87,10 +91,22 @@ function buildModel(builder: ModelBuilder): void {
     unit: GRAM,
   };
   const masses = listMentions(story, 'mass');
-  const hasWater = masses.some(mention =>
+  const substances = [
+    ...masses,
+    ...listMentions(story, 'none', 'volume').filter(isAsked),
+  ];
+  requireThat(
+    isGiven(result.mention) ||
+      !liquids.some(
+        ({mention}) =>
+          isGiven(mention) && hasTag(mention.verb, 'become', 'result'),
+      ),
+    'the asked concentration is not that of the result',
+  );
+  const hasWater = substances.some(mention =>
     hasLemma(findSubstance(mention), '水'),
   );
-  const hasSolute = masses.some(mention =>
+  const hasSolute = substances.some(mention =>
     hasTag(findSubstance(mention), 'solute'),
   );
   for (const mention of masses.filter(isGiven)) {
@@ -150,6 +166,14 @@ function buildModel(builder: ModelBuilder): void {
   builder.model.preferredUnknowns.push(
     ...sources.map(liquid => liquid.mass).filter(mass => !mass.value),
   );
+  // Every solution contains water and solute, so the question must say that it means what is added.
+  const isAdditionAsked =
+    sources.length === 0 ||
+    story.mentions
+      .filter(isAsked)
+      .some(question =>
+        ADDITION_PATTERN.test(joinSurfaces(listQuestionTokens(question))),
+      );
   addNamedTargets(builder, [
     ...liquids.flatMap(({mention, name, mass, concentration}) =>
       [mass, concentration].map(quantity => ({
@@ -161,6 +185,13 @@ function buildModel(builder: ModelBuilder): void {
     ...(hasWater ? [{quantity: water, name: '水', lemmas: ['水']}] : []),
     ...(hasSolute ? [{quantity: solute, lemmas: ['食塩', '塩', '砂糖']}] : []),
   ]);
+  requireThat(
+    isAdditionAsked ||
+      !builder.model.targets.some(({quantity}) =>
+        [water, solute].includes(quantity),
+      ),
+    'the question may be about what the solution contains',
+  );
 }
 
 /** Two alloys melted into one: the metal that they contain is conserved. */
@@ -226,6 +257,8 @@ export const alloyReader: StoryReader = {
 
 /** Solutions that are made, mixed or diluted: the solute is conserved. */
 export const mixtureReader: StoryReader = {
+  questionWords: defineVocabulary('こさ|濃さ|でき[るた]|加え|混ぜ|蒸発'),
+  handledWords: defineVocabulary('あと|さらに'),
   handledTags: ['solution'],
   isApplicable: story => containsTag(story.tokens, 'solution'),
   buildModel,

@@ -11,9 +11,11 @@ import type {Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasTag,
   isPerson,
   listLemmas,
+  listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
@@ -25,9 +27,11 @@ import {
   isAsked,
   isGiven,
   listHeadcounts,
+  listLeadingTokens,
   listMentions,
+  listQuestionTokens,
 } from '../mentions';
-import {getQuestionText} from '../phrases';
+import {getQuestionText, getTextAfter} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
 
@@ -91,6 +95,17 @@ function createMover(mention: Mention, other: Mention): Mover {
   };
 }
 
+/** True when the question names one traveller or leg and not the other. */
+function asksAboutOne({
+  builder: {story},
+  movers,
+}: Pick<Scene, 'builder' | 'movers'>): boolean {
+  return (
+    movers.filter(({name}) => getQuestionText(story).includes(name)).length ===
+    1
+  );
+}
+
 function sortBySpeed(movers: Mover[]): Mover[] {
   const getPace = ({speed}: Mover) =>
     speed.value!.mul(speed.unit.size.div(speed.perUnit!.size));
@@ -115,6 +130,10 @@ function relateGap(
     times.length > 0 && !headStart
       ? createQuantity(times[0], '進む 時間')
       : createTime('かかる 時間');
+  requireThat(
+    !time.value || !asksAboutOne({builder, movers}),
+    'the question is about one traveller, not the gap',
+  );
   const {unit, perUnit} = fast.speed;
   const closing = {
     label: `速さの ${isOpposite ? '和' : '差'}`,
@@ -151,6 +170,15 @@ function relateChase(scene: Scene): void {
       ),
     'the distance is not from the start',
   );
+  requireThat(
+    containsTag(question.clause.sentence, 'chase') ||
+      /追いつ(?:きました|いた)/.test(builder.story.text),
+    'the question is not about the moment of catching up',
+  );
+  requireThat(
+    !/^[^,\d]*追いつ/.test(getTextAfter(builder.story, times[0])),
+    'the given time is that of the chase, not the head start',
+  );
   const leader = builder.story.tokens.find(isPerson);
   const reference = question.lead.findLast(isPerson);
   const countsFromSlow =
@@ -161,6 +189,13 @@ function relateChase(scene: Scene): void {
     !leader ||
       !containsLemma(builder.story.clauses[0].tokens.slice(0, 3), 'と'),
     'either traveller may have left first',
+  );
+  const subjects = listMarkedPhrases(listQuestionTokens(question), 'は', 'が')
+    .flat()
+    .filter(isPerson);
+  requireThat(
+    countsFromSlow || !leader || subjects.at(-1)?.lemma !== leader.lemma,
+    'the question is about the traveller who is caught',
   );
   if (
     !isJuniorHigh(builder.story.grade) &&
@@ -231,6 +266,10 @@ function relateSameRoute({
     distances.length > 0
       ? createQuantity(distances[0], '片道の 道のり')
       : createDistance('片道の 道のり');
+  requireThat(
+    isDifference || !asksAboutOne({builder, movers}),
+    'the question is about one way',
+  );
   const label = isDifference ? '時間の 差' : '全体の 時間';
   const total =
     times.length > 0 ? createQuantity(time, label) : createTime(label);
@@ -278,6 +317,16 @@ function relateLegs({
           ),
       ),
     'an amount belongs to one leg',
+  );
+  requireThat(
+    !builder.story.mentions
+      .filter(isAsked)
+      .some(question =>
+        listLeadingTokens(question).some(token =>
+          hasInflection(token, 'starting', 'finishing'),
+        ),
+      ),
+    'the question is about the end of a leg, not its size',
   );
   const legs = movers.map(mover => ({
     mover,
@@ -343,15 +392,14 @@ function buildModel(builder: ModelBuilder): void {
     ...listHeadcounts(story, 2),
     ...listHeadcounts(story, 1),
   );
+  const isParallel = /同じ(?:方向|向き)/.test(text);
   const isOpposite =
-    containsTag(tokens, 'meet', 'opposite') || /向かい合|向かいあ/.test(text);
+    containsTag(tokens, 'opposite') ||
+    /向かい合|向かいあ/.test(text) ||
+    (containsTag(tokens, 'meet') && !isParallel);
   if (containsTag(tokens, 'chase') && times.length > 0) {
     relateChase(scene);
-  } else if (
-    isOpposite ||
-    containsTag(tokens, 'chase') ||
-    /同じ(?:方向|向き)/.test(text)
-  ) {
+  } else if (isOpposite || containsTag(tokens, 'chase') || isParallel) {
     requireThat(
       distances.length + times.length === 1 && !/回目/.test(text),
       'the travellers do not simply set out together',
@@ -372,7 +420,12 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two speeds: catching up, meeting, a round trip, or a journey in two legs. */
 export const motionReader: StoryReader = {
-  handledWords: defineVocabulary('(?<=(?:峠|山|丘|とうげ)を)(?:こえ|越え)'),
+  questionWords: defineVocabulary('往復|地点|ところ|所|間|(?<=1周の?)差'),
+  handledWords: defineVocabulary(
+    '(?<=(?:峠|山|丘|とうげ)を)(?:こえ|越え)',
+    'より|多く|長く|早く|おそく|遅く|差|ちが|残り',
+    '(?:帰|もど|戻)(?=.*往復)|(?<=往復.*)(?:帰|もど|戻)',
+  ),
   handledTags: ['chase', 'meet', 'opposite', 'roundTrip'],
   isApplicable: story => listSpeeds(story).length === 2,
   buildModel,

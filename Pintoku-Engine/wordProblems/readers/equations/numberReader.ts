@@ -20,6 +20,7 @@ import {
 import type {Mention, Token} from '../../parsing/types';
 import {getDimension, hasValue, isAsked} from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 import {
   addQuotientTargets,
   COMBINE_BY_NOUN,
@@ -160,6 +161,10 @@ class PhraseMachine {
       (hasLemma(token, ...NUMBER_LEMMAS) &&
         !(hasTag(token, 'each') && next?.kind === 'verb'))
     ) {
+      requireThat(
+        !containsLemma(this.phrase.slice(1), '次の', '次'),
+        'the phrase names a neighbour of a number',
+      );
       this.current = this.subjects.findNumbers(this.phrase);
     } else {
       requireThat(
@@ -347,6 +352,13 @@ class PhraseMachine {
 
 /** Puzzles about an unknown number, consecutive numbers, or the digits of a number. */
 export const numberReader: StoryReader = {
+  questionWords: defineVocabulary(
+    'いちばん|一番|最[も大小]|もっとも|大きい|小さい|[真ま]ん中|中央|このうち|そのうち',
+    '自然数|整数|[和積商]|あまり|余り|わった|入れかえた',
+  ),
+  handledWords: defineVocabulary(
+    'いちばん|一番|最[も大小]|もっとも|より|だけ|大き|小さ|多|少な|差|あま|余',
+  ),
   handledTags: ['digit', 'mistake', 'swap', 'continue'],
   isApplicable: ({mentions, tokens}) =>
     mentions.every(mention =>

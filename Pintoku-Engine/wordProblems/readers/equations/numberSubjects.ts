@@ -3,7 +3,12 @@ import {buildProduct, buildSum} from '../../model/formula';
 import type {ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Formula, Quantity} from '../../model/types';
-import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  hasTag,
+} from '../../parsing/tokens';
 import type {Token} from '../../parsing/types';
 import {hasValue, listMentions} from '../mentions';
 
@@ -109,9 +114,20 @@ export function createNumberSubjects(builder: ModelBuilder): NumberSubjects {
       if (containsLemma(phrase, '中央', '真ん中', 'まん中', 'まんなか')) {
         return [members[(count - 1) / 2]].filter(Boolean);
       }
-      const extreme = phrase.find(token => hasTag(token, 'more', 'less'));
+      const extreme = phrase.find(
+        token =>
+          hasTag(token, 'more', 'less') || hasLemma(token, '最大', '最小'),
+      );
+      requireThat(
+        extreme ?? !containsTag(phrase, 'superlative', 'front', 'back'),
+        'the phrase selects a member other than by size',
+      );
       return extreme
-        ? [members.at(hasTag(extreme, 'less') ? 0 : -1)!]
+        ? [
+            members.at(
+              hasTag(extreme, 'less') || extreme.lemma === '最小' ? 0 : -1,
+            )!,
+          ]
         : members;
     },
   };

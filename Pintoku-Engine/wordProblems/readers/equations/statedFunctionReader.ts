@@ -15,7 +15,12 @@ import {
 } from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Formula, Quantity} from '../../model/types';
-import {containsLemma, containsTag, hasTag} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasTag,
+  isParticle,
+} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {getMeasureNoun} from '../labels';
 import {
@@ -23,10 +28,12 @@ import {
   hasValue,
   isAsked,
   isGiven,
+  listLeadingTokens,
   listMentions,
 } from '../mentions';
 import {getQuestionText, getTextAfter} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 const ZERO_OUTPUT_PATTERN =
   /(?:真上|上げ).*(?:地上|地面|もとの位置)に(?:もど|戻|落ち)/;
@@ -250,6 +257,8 @@ function listNumbers(builder: ModelBuilder): Mention[] {
 
 /** A printed function, such as y＝5x², and one of its values. */
 export const statedFunctionReader: StoryReader = {
+  handledWords: defineVocabulary('もど|戻'),
+  questionWords: defineVocabulary('地面|地上|落[ちと]|進[むん]|転が'),
   handledTags: ['proportional', 'average', 'roundTrip'],
   isApplicable: story =>
     story.tokens.some(token => token.kind === 'equation') ||
@@ -272,6 +281,19 @@ export const statedFunctionReader: StoryReader = {
     requireThat(input, `${polynomial.letters[0]} has no unit`);
     const numbers = listNumbers(builder);
     const question = story.mentions.find(isAsked)!;
+    const leading = numbers.length === 1 ? listLeadingTokens(numbers[0]) : [];
+    // A thrown ball passes each height twice.
+    requireThat(
+      polynomial.splitTerms().length < 2 ||
+        polynomial.degree < 2 ||
+        !leading.some(
+          (token, index) =>
+            hasTag(token, 'label', 'initial', 'sequence') ||
+            /^\d|はじめて|初めて/.test(token.surface) ||
+            (token.kind === 'verb' && !isParticle(leading[index + 1], 'から')),
+        ),
+      'the question selects one of two times',
+    );
     const output = mention ?? findVariable('y') ?? findVariable('h');
     if (
       polynomial.degree === 1 &&
@@ -320,6 +342,7 @@ export const statedFunctionReader: StoryReader = {
 
 /** A quantity proportional to the square of another, with one known case. */
 export const squareProportionReader: StoryReader = {
+  questionWords: defineVocabulary('何[A-Z]|走[るっ]|転が|進[むん]|落ち|地面'),
   handledTags: ['proportional', 'average', 'roundTrip'],
   isApplicable: story =>
     containsTag(story.tokens, 'proportional') &&

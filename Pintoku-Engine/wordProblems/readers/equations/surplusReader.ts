@@ -26,6 +26,7 @@ import {
 } from '../mentions';
 import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary, NEGATED_PREDICATE} from '../vocabulary';
 
 function isOutcome(mention: Mention): boolean {
   return (
@@ -143,7 +144,11 @@ function buildModel(builder: ModelBuilder): void {
       ),
       buildDifference(unknown, ...subtracted),
     );
-    const isShort = hasTag(excess?.verb, 'lack', 'suffice');
+    // Spare seats (「2人分の席が空く」) mean too few people, and missing seats too many.
+    const isCapacity =
+      hasLemma(excess?.after[0], '分') ||
+      hasLemma(excess?.verb, '空く', 'あく');
+    const isShort = hasTag(excess?.verb, 'lack', 'suffice') !== isCapacity;
     builder.addRelation(
       'shortage',
       total,
@@ -171,6 +176,10 @@ function buildModel(builder: ModelBuilder): void {
       !/代金|はら[っう]|払/.test(getQuestionText(story)),
     'the question is what was paid, not what was held',
   );
+  requireThat(
+    !story.mentions.filter(isAsked).some(isDistributive),
+    'the question is about a third plan',
+  );
   const [unknownWord, totalWord] = isPurchase
     ? [item, undefined]
     : [holder, item];
@@ -194,10 +203,20 @@ function buildModel(builder: ModelBuilder): void {
       ],
     },
   ]);
+  requireThat(
+    builder.model.targets.some(({quantity}) => quantity === unknown) ||
+      !/1人(?:あたり|分|の)/.test(getQuestionText(story)),
+    'the question is about one share, not the total',
+  );
 }
 
 /** 過不足: one total, expressed by two plans that each leave something over or short. */
 export const surplusReader: StoryReader = {
+  questionWords: defineVocabulary('用意|持って|クラス|学級|生徒|子ども|参加者'),
+  handledWords: defineVocabulary(
+    NEGATED_PREDICATE,
+    '空[きくい]|あま|余|残|不足|[た足][りら]|だけ|しか|ほか|他',
+  ),
   isApplicable(story) {
     const plans = listPlans(story);
     return (

@@ -3,14 +3,16 @@ import {buildDifference, buildProduct, buildSum} from '../../model/formula';
 import {createQuantity, type ModelBuilder} from '../../model/ModelBuilder';
 import {requireThat} from '../../model/ReadingFailure';
 import type {Quantity} from '../../model/types';
+import {joinSurfaces, listMarkedPhrases} from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {isGiven, listMentions} from '../mentions';
+import {isGiven, listLeadingTokens, listMentions} from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** From the front entering to the rear leaving, or, in the first group, while the whole train is inside. */
 const PASSAGE_PATTERN =
-  /(かくれ|隠れ|見えな|入り(?:終わ|きっ|切っ)っ?てから)|(?:始|はじ)めてから[^。]*?(?:終わ|おわ|終え|てしま|き|切|完全に[^。]*?)[るう]まで|通過する|通り(?:ぬけ|抜け|すぎ|過ぎ)る/g;
+  /(かくれ|隠れ|見えな|入り(?:終わ|きっ|切っ)っ?てから(?=[^。]*出(?:始|はじ)め))|(?:始|はじ)めてから(?![^。]*?入り(?:終|おわ|き|切)[^。]?[るう]まで)[^。]*?(?:終わ|おわ|終え|てしま|き|切|完全に[^。]*?)[るう]まで|通過する|通り(?:ぬけ|抜け|すぎ|過ぎ)る/g;
 
 function isStructure({item}: Mention): boolean {
   return /橋$|とんねる$/.test(item?.lemma ?? '');
@@ -28,6 +30,14 @@ function buildModel(builder: ModelBuilder): void {
   requireThat(
     structures.length > 0 && passages.length === structures.length,
     'a passage is not from entering to leaving',
+  );
+  requireThat(
+    structures.every(structure =>
+      listMarkedPhrases(listLeadingTokens(structure), 'が').every(phrase =>
+        /列車|電車|[特急]|新幹線|長さ/.test(joinSurfaces(phrase)),
+      ),
+    ),
+    'something other than the train passes',
   );
   const [meter, second] = ['m', '秒'].map(getUnit);
   const createPart = (mention: Mention | undefined, unknown: Quantity) =>
@@ -78,6 +88,8 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A train clears a bridge or a tunnel after covering its own length as well. */
 export const trainReader: StoryReader = {
+  questionWords: defineVocabulary('完全|中'),
+  handledWords: defineVocabulary('見えな'),
   handledTags: ['pass'],
   isApplicable: story =>
     /列車|電車/.test(story.text) && story.mentions.some(isStructure),

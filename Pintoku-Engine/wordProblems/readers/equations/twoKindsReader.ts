@@ -2,7 +2,12 @@ import {getUnit, NO_UNIT} from '../../lexicon/counters';
 import {buildDifference, buildProduct, buildSum} from '../../model/formula';
 import {createQuantity} from '../../model/ModelBuilder';
 import {requireOne, requireThat} from '../../model/ReadingFailure';
-import {containsTag, hasLemma, listDescriptors} from '../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  listDescriptors,
+} from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {getRole} from '../general/getRole';
@@ -14,9 +19,11 @@ import {
   isAsked,
   isGiven,
   listLeadingTokens,
+  listOwnTokens,
 } from '../mentions';
 import {getQuestionText, listAmounts} from '../phrases';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 import {
   dropSharedWords,
   getTotalNoun,
@@ -38,6 +45,8 @@ function listValueMentions({mentions}: Story): Mention[] {
 
 /** つるかめ算: two kinds with known sizes, their total count and their total size. */
 export const twoKindsReader: StoryReader = {
+  questionWords: defineVocabulary('売れた|入[館園場]'),
+  handledWords: defineVocabulary('より|多|少な|おつり'),
   isApplicable: story => listValueMentions(story).length >= 3,
   buildModel(builder) {
     const {story} = builder;
@@ -148,6 +157,11 @@ export const twoKindsReader: StoryReader = {
     requireThat(
       paid && (!change || getRole(change, 'money', story) === 'remainder'),
       'the total is not stated',
+    );
+    requireThat(
+      kinds.filter(({lemmas}) => containsLemma(listOwnTokens(paid), ...lemmas))
+        .length !== 1,
+      'the total is of one kind only',
     );
     const total = change
       ? builder.deriveQuantity(

@@ -31,6 +31,7 @@ import {
   listMentions,
 } from '../mentions';
 import type {StoryReader} from '../reader';
+import {defineVocabulary} from '../vocabulary';
 
 /** The clause that says how the two amounts compare in the end: 「3倍になる」, 「等しくなる」. */
 function findOutcome({clauses}: Story): Clause | undefined {
@@ -278,6 +279,8 @@ function buildModel(builder: ModelBuilder): void {
 
 /** Two amounts that change by an unknown until they compare in a stated way: spending, savings, a transfer. */
 export const twoPartyReader: StoryReader = {
+  questionWords: defineVocabulary('同じ|おなじ|[A-Z]|あげた|わたした'),
+  handledWords: defineVocabulary('残|のこ'),
   handledTags: ['ratio'],
   isApplicable: story =>
     findOutcome(story) !== undefined &&

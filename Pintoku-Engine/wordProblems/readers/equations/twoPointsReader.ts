@@ -218,6 +218,7 @@ function buildModel(builder: ModelBuilder): void {
 
 /** A linear function known by two of its cases: a spring, a candle, a fee. */
 export const twoPointsReader: StoryReader = {
+  handledWords: defineVocabulary('残|のこ|短く|(?:つるさ|下げ)ない'),
   handledTags: ['proportional'],
   questionWords: defineVocabulary(
     ZERO_INPUT_PATTERN.source,

@@ -252,7 +252,10 @@ export const reshapeReader: StoryReader = {
   questionWords: defineVocabulary(
     '1辺|縦|たて|横|道|幅|(?:のぞ|除)いた部分|残り|でき[るた]長方形の面積',
   ),
-  handledWords: defineVocabulary('(?<=[道路]を)(?:のぞ|除)'),
+  handledWords: defineVocabulary(
+    '残|のこ|より|だけ|長[いく]|短[いく]|大きく|小さく|広く|せまく|(?<=ふたの)ない',
+    '(?<=[道路]を)(?:のぞ|除)',
+  ),
   isApplicable: story =>
     containsLemma(story.tokens, '正方形', '長方形') &&
     (isResized(story) ||
