@@ -8,6 +8,20 @@ import type {Explanation, SimilarProblem} from './types';
 
 export const SIMILAR_PROBLEM_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
+const SELECTIVE_ATTEMPT_COUNT = 2;
+
+/** True for 7×7 beside 7×6: a child asks that as a what-if, which the tutor would then have to refuse. */
+function differsInOneNumber(left: string, right: string): boolean {
+  const [leftNumbers, rightNumbers] = [left, right].map(
+    text => text.match(/[\d.]+/g) ?? [],
+  );
+  return (
+    leftNumbers.length > 1 &&
+    leftNumbers.length === rightNumbers.length &&
+    leftNumbers.filter((number, index) => number !== rightNumbers[index])
+      .length <= 1
+  );
+}
 
 function convertToSimilarProblem({
   problemText,
@@ -63,9 +77,12 @@ export function generateSimilarProblems(
     unit
       .generateSimilarProblems(parsed, random, problem)
       .forEach((text, index) => {
-        const result = problems[index]
-          ? null
-          : explainProblem({text, grade, analyzeMorphemes});
+        const result =
+          problems[index] ||
+          (attempt < SELECTIVE_ATTEMPT_COUNT &&
+            differsInOneNumber(text, problemText))
+            ? null
+            : explainProblem({text, grade, analyzeMorphemes});
         if (result?.status !== 'ready') {
           return;
         }

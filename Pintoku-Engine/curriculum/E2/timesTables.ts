@@ -114,11 +114,15 @@ export const timesTables = defineUnit({
     };
   },
 
-  generateSimilarProblems({left}, random) {
+  generateSimilarProblems({left, right}, random) {
+    // The neighbouring facts are on the slides, and children ask for them in the chat.
+    const factors = [2, 3, 4, 5, 6, 7, 8, 9].filter(
+      factor => Math.abs(factor - right) > 1,
+    );
     return [
-      `$${left}×${random.pickInteger(2, 9)}$`,
-      `${left}の ${random.pickInteger(2, 9)}ばいは いくつですか。`,
-      `$${left}×□=${left * random.pickInteger(6, 9)}$`,
+      `$${left}×${random.pickItem(factors)}$`,
+      `${left}の ${random.pickItem(factors)}ばいは いくつですか。`,
+      `$${left}×□=${left * random.pickItem(factors.slice(2))}$`,
     ];
   },
 });
