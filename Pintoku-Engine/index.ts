@@ -18,8 +18,6 @@ export {canonicalizeSentence} from './problem/canonicalizeSentence';
 export {typesetNotation} from './problem/notationRuns';
 export {findScopeRejection, hasMathContent} from './problem/scope';
 export type {ChatRequest} from './tutor/conversation';
-export {replyToMessage, type ChatReply} from './tutor/replyToMessage';
-export {suggestQuestions} from './tutor/suggestQuestions';
 export {findResultLeak} from './verification/findResultLeak';
 export {getMaxBodyLength} from './verification/textLength';
 export {verifyStatements} from './verification/verifyStatements';

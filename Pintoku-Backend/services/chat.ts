@@ -10,7 +10,7 @@ import {
   replyToMessage,
   suggestQuestions,
   type ChatReply,
-} from '@pintoku/engine';
+} from '@pintoku/engine/tutor';
 import {pick, uniqBy} from 'es-toolkit';
 import type {Row} from '../db/schema';
 import {ApiError} from '../utils/ApiError';

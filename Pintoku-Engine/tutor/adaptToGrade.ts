@@ -12,7 +12,7 @@ const KANJI_SPELLINGS: Record<string, string> = {
   もんだい: '問題',
 };
 const WORD_PATTERN = new RegExp(
-  `(?<=^|[ 、。])(?:${Object.keys(KANJI_SPELLINGS).join('|')})`,
+  `(?<=^|[ 、。])(?:${Object.keys(KANJI_SPELLINGS).join('|')})(?!つめ)`,
   'g',
 );
 

@@ -1,3 +1,4 @@
+import {normalizeWidth} from '@pintoku/common';
 import type {Morpheme, MorphemeAnalyzer} from '../problem/types';
 import {foldText} from './foldText';
 import {replaceOperatorWords} from './messageNotation';
@@ -38,10 +39,17 @@ const COLLOQUIALISMS: [RegExp, string][] = [
   [/(?<=[\da-z)]|ざん|算)ちゃう(?=ん|の|[?])/g, 'じゃない'],
 ];
 
+/** Folding drops spaces, which would join 「x=2 y=3」 and 「1 2/3」 into other values. */
+function separateValues(text: string): string {
+  return normalizeWidth(text)
+    .replace(/(?<![/\d])(\d+) +(?=\d+\/\d)/g, '$1と')
+    .replace(/(?<=\d)\s+(?=\d|[a-z] ?=|-\d)/gi, '、');
+}
+
 function standardizeText(text: string): string {
   return COLLOQUIALISMS.reduce(
     (result, [pattern, word]) => result.replace(pattern, word),
-    replaceOperatorWords(foldText(text)),
+    replaceOperatorWords(foldText(separateValues(text))),
   );
 }
 

@@ -9,6 +9,7 @@ import type {Explanation, SimilarProblem} from '../explanation/types';
 import type {MorphemeAnalyzer} from '../problem/types';
 import type {AnalyzedMessage} from './analyzeMessage';
 import {foldText} from './foldText';
+import type {Embedding, LabelProbabilities} from './model/messageModel';
 
 export interface ChatRequest {
   explanation: Explanation;
@@ -22,15 +23,26 @@ export interface ChatRequest {
   analyzeMorphemes: MorphemeAnalyzer;
 }
 
-export type Conversation = ChatRequest & AnalyzedMessage;
+export interface Conversation extends ChatRequest, AnalyzedMessage {
+  /** False for a child who is looking at the □, and may still want to fill it in. */
+  isAnswerKnown: boolean;
+  probabilities: LabelProbabilities;
+  subject: Embedding;
+  /** `subject` is that of an earlier message. */
+  isFollowUp: boolean;
+  /** A story's last expression or its equations, whose working the story's slides leave out. */
+  calculation: Explanation | null;
+}
 
 /** Replies in order of preference; the first that is new and leaks nothing is sent. */
 export interface ReplyCandidates {
   outcome: ChatOutcome;
   texts: string[];
+  /** The texts are only near the question, so a model server may do better. */
+  isGuess?: boolean;
 }
 
-/** Returns null when the message is not of the responder's kind. */
+/** Returns null when the message or the problem lacks what the reply needs. */
 export type Responder = (conversation: Conversation) => ReplyCandidates | null;
 
 export function buildAnswer(
@@ -56,7 +68,7 @@ export function foldMarkup(markup: string): string {
 }
 
 export function explainVariant(
-  {explanation, analyzeMorphemes}: Conversation,
+  {explanation, analyzeMorphemes}: ChatRequest,
   text: string,
 ): Explanation | null {
   const result = explainProblem({

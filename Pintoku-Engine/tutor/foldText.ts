@@ -13,6 +13,7 @@ export function foldText(text: string): string {
   return convertToHiragana(normalizeNotation(text))
     .toLowerCase()
     .replace(/\\sqrt ?(?:\{([^{}]*)\})?/g, '√$1')
+    .replace(/(?<=\d)\\frac(?=\{\d+\}\{\d+\})/g, 'と$&')
     .replace(/\\frac\{([^{}]*)\}\{([^{}]*)\}/g, '$1/$2')
     .replace(/(\d+)(?:ぶん|分)の(\d+)/g, '$2/$1')
     .replace(/(?:まいなす|(?<![ぁ-ん])ー)(?=\d)/g, '-')

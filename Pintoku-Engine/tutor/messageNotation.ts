@@ -1,4 +1,5 @@
 import {formatLatex, listNodes, parseNotation} from '@pintoku/common';
+import {UNIT} from './vocabulary';
 
 const OPERATOR_WORDS: [RegExp, string][] = [
   [/(?<=\d)(?:たす|足す|ぷらす)(?=\d)/g, '+'],
@@ -9,16 +10,23 @@ const OPERATOR_WORDS: [RegExp, string][] = [
   [/(?<=[\da-z)])の([23])(?:じょう|乗)/g, '^$1'],
   [/(?<=\d)(?:わる|割る)(?=\d)/g, '÷'],
 ];
-const RUN_PATTERN =
-  /(?:[-+±×÷=^/√π□().:\da-z]|,(?=[-\da-z])|(?<=\d)(?:あまり|余り)(?=\d)|(?<=\d)と(?=\d+\/))+/g;
-
-const TRAILING_UNIT_PATTERN =
-  /(?<=^[\d./π]+)(?:[cmk]?m(?:\^?[23])?|[km]?g|[dkm]?l)$/;
+const LATIN_UNIT = String.raw`(?<=[\dπ])(?:[cmk]?m|[km]?g|[dkm]?l|ha)(?![-+a-z])`;
+const RUN_CHARACTER = [
+  String.raw`(?!${LATIN_UNIT})[-+±×÷=≦≧<>^/√π□().:\da-z]`,
+  String.raw`,(?=[-\da-z])`,
+  String.raw`(?<=\d)(?:あまり|余り)(?=\d)`,
+  String.raw`(?<=\d)と(?=\d+\/)`,
+].join('|');
+const RUN_PATTERN = new RegExp(`((?:${RUN_CHARACTER})+)(${UNIT})?`, 'g');
 
 export interface NotationMention {
   /** As it stands in the folded message. */
   source: string;
   markup: string;
+  unit: string;
+  /** The folded message before the source and after the unit. */
+  textBefore: string;
+  textAfter: string;
   /** True for 7-2 and 2x=8; false for a value such as -3, 2/5 or x=4. */
   hasOperation: boolean;
 }
@@ -31,21 +39,30 @@ export function replaceOperatorWords(foldedText: string): string {
 }
 
 export function listNotationMentions(foldedText: string): NotationMention[] {
-  return (foldedText.match(RUN_PATTERN) ?? []).flatMap(run => {
-    const source = run
-      .replace(/^[=.:]+|[=.:]+$/g, '')
-      .replace(TRAILING_UNIT_PATTERN, '');
-    const notation = /\d/.test(source)
-      ? parseNotation(source.replace('余り', 'あまり'))
-      : null;
-    if (!notation) {
-      return [];
-    }
-    const hasOperation =
-      listNodes(notation).some(node => node.type === 'binary') ||
-      /.{2}=/.test(source.split(',')[0]);
-    return [{source, markup: `$${formatLatex(notation)}$`, hasOperation}];
-  });
+  return [...foldedText.matchAll(RUN_PATTERN)].flatMap(
+    ({0: match, 1: run, 2: unit = '', index}) => {
+      const source = run.replace(/^[=.:×÷]+|[=.:]+$|w+$/g, '');
+      const notation = /\d|[a-z][-+/=][a-z]/.test(source)
+        ? parseNotation(source.replace('余り', 'あまり'))
+        : null;
+      if (!notation) {
+        return [];
+      }
+      const hasOperation =
+        listNodes(notation).some(node => node.type === 'binary') ||
+        /.{2}=/.test(source.split(',')[0]);
+      return [
+        {
+          source,
+          markup: `$${formatLatex(notation)}$`,
+          hasOperation,
+          unit,
+          textBefore: foldedText.slice(0, index),
+          textAfter: foldedText.slice(index + match.length),
+        },
+      ];
+    },
+  );
 }
 
 export function listNumbers(foldedText: string): string[] {
@@ -58,5 +75,6 @@ export function containsNotation(foldedText: string, source: string): boolean {
     value.replace(/[()]/g, ''),
   );
   const escapedPart = part.replace(/[\\^$.*+?[\]{}|]/g, '\\$&');
-  return new RegExp(`(?<![\\d.])${escapedPart}(?!\\.?\\d)`).test(text);
+  const boundary = /^[-+]/.test(part) ? '' : '(?<![\\d.])';
+  return new RegExp(`${boundary}${escapedPart}(?!\\.?\\d)`).test(text);
 }

@@ -1,86 +1,74 @@
-import {matchesMessage} from './analyzeMessage';
-import {foldMarkup, type Conversation} from './conversation';
-import {compileWords, foldText} from './foldText';
-import {listMentionedTerms} from './glossary';
-import {containsNotation, listNotationMentions} from './messageNotation';
+import {stripRuby} from '@pintoku/common';
+import type {Conversation} from './conversation';
+import {foldText} from './foldText';
+import {
+  containsNotation,
+  listNotationMentions,
+  listNumbers,
+} from './messageNotation';
+import type {Intent} from './model/labels';
+import {embedTexts, getSimilarity, type Embedding} from './model/messageModel';
 
-/** 'problem': names a number, word or move of the mathematics. 'study': only speaks of learning. */
-export type Relevance = 'problem' | 'study' | 'none';
+const NOTATION_WEIGHT = 0.25;
+/** Keeps a confident mistake of the classifier from ruling a passage out. */
+const MIN_INTENT_PROBABILITY = 0.02;
 
-const MATH_WORD_PATTERN = compileWords(String.raw`
-  けいさん あんざん (?<![わま])た[すし](?:の|と|て|た[らの]|ざん|ちゃ) 足[しす] ひかな たさな ひ[くい](?:の|と|か|て|た[らの]|ちゃ) ひけな
-  かけ(?:る(?![よもね])|ざん|た[らの]|ちゃ) (?<![かおまさ])わ(?:る[のとんか]|って|ったら|れな|りきれ) わけ[るてた] そろえ ずら[すし]
-  ひっくり くずす かり(?:る|ら?れ) まとめ 式 (?<![いら])しき すうじ けた プラス マイナス イコール エックス グラフ [+×÷=√^%π□]
-  (?<![a-z])[abxy](?![a-z]) やりかた ときかた かんがえかた もとめ かきかた よみかた なんてよむ かぞえ ヒント スライド
-`);
-const STUDY_WORD_PATTERN = compileWords(`
-  もんだい こたえ せつめい かいせつ いみ ほうほう 解 と(?:くの|け[るなた]) さいしょ さいご つぎ つづき とちゅう コツ ポイント かんたん むず
-  たとえ れいだい 例 わか[らんっりる] まちが ミス あってる せいかい さんすう すうがく べんきょう れんしゅう ならっ きょうかしょ おぼえ わすれ
-  やくにた できない こんがら つまず ブロック おはじき コンパス ぶんどき じょうぎ ものさし でんたく めもり ノート まんなか テスト(?:に|で)[でも] あわない かず (?<![一-鿿])[数図絵表線点左右逆](?![一-鿿]) みぎ ひだり ぎゃく もういっかい もっかい もういちど
-`);
-/** Glossary terms that are as common in talk about daily life. */
-const EVERYDAY_TERMS = [
-  '時間',
-  '時こく',
-  '午前',
-  'あまり',
-  'かっこ',
-  '移項',
-  '以上',
-  '範囲',
-];
-const PERSONAL_COUNTER_PATTERN =
-  /\d+(?:さい|[歳才年組時日月]|ねん|くみ|じ(?!ょう)|にち|がつ)/g;
-
-/** The message's common and proper nouns. Kana nouns are left out: most are analysis errors. */
-export function listNouns({morphemes}: Conversation): string[] {
-  return morphemes
-    .filter(
-      ({partOfSpeech, subcategories, surface}) =>
-        partOfSpeech === '名詞' &&
-        ['一般', '固有名詞', 'サ変接続'].includes(subcategories[0]) &&
-        /[一-鿿ァ-ヶ]/.test(surface),
-    )
-    .map(({surface}) => foldText(surface));
+export function embedMarkup(markup: string): Embedding {
+  return embedTexts([foldText(stripRuby(markup))]);
 }
 
-export function sharesNounWithProblem({morphemes, explanation}: Conversation) {
-  const problem = foldMarkup(explanation.problemText);
-  return morphemes.some(
-    ({partOfSpeech, subcategories, surface}) =>
-      partOfSpeech === '名詞' &&
-      ['一般', '固有名詞', 'サ変接続'].includes(subcategories[0]) &&
-      /[一-鿿]|../.test(surface) &&
-      problem.includes(foldText(surface)),
+/** The share of the message's numbers and expressions that `markup` has too. */
+export function getNotationOverlap(
+  {foldedMessage}: Conversation,
+  markup: string,
+): number {
+  const text = foldText(stripRuby(markup.replaceAll('\n', '。')));
+  const sources = new Set([
+    ...listNotationMentions(foldedMessage).map(({source}) => source),
+    ...listNumbers(foldedMessage),
+  ]);
+  return (
+    [...sources].filter(source => containsNotation(text, source)).length /
+    (sources.size || 1)
   );
 }
 
-export function classifyRelevance(conversation: Conversation): Relevance {
-  const {foldedMessage, explanation} = conversation;
-  const context = foldMarkup(
-    [explanation.problemText, ...explanation.slides.map(({body}) => body)].join(
-      '。',
+export function scoreIntents(
+  {probabilities}: Conversation,
+  ...intents: Intent[]
+): number {
+  return Math.log(
+    intents.reduce(
+      (sum, intent) => sum + probabilities[intent],
+      MIN_INTENT_PROBABILITY,
     ),
   );
-  const quantities = listNotationMentions(
-    foldedMessage.replace(PERSONAL_COUNTER_PATTERN, quantity =>
-      context.includes(quantity) ? quantity : '',
-    ),
+}
+
+export function scoreRelevance(
+  conversation: Conversation,
+  markup: string,
+): number {
+  return (
+    getSimilarity(conversation.subject, embedMarkup(markup)) +
+    NOTATION_WEIGHT * getNotationOverlap(conversation, markup)
   );
-  if (
-    quantities.some(({source}) => containsNotation(context, source)) ||
-    matchesMessage(conversation, MATH_WORD_PATTERN) ||
-    listMentionedTerms(foldedMessage).some(
-      ({term}) => !EVERYDAY_TERMS.includes(term) || context.includes(term),
-    )
-  ) {
-    return 'problem';
-  }
-  return matchesMessage(conversation, STUDY_WORD_PATTERN) ||
-    sharesNounWithProblem(conversation) ||
-    listNouns(conversation).some(
-      noun => /[一-鿿]./.test(noun) && context.includes(noun),
-    )
-    ? 'study'
-    : 'none';
+}
+
+/** Highest first; ties keep their order. */
+export function sortByScore<Item>(
+  items: Item[],
+  getScore: (item: Item, index: number) => number,
+): Item[] {
+  return items
+    .map((item, index) => ({item, score: getScore(item, index)}))
+    .sort((left, right) => right.score - left.score)
+    .map(({item}) => item);
+}
+
+export function sortByRelevance(
+  conversation: Conversation,
+  texts: string[],
+): string[] {
+  return sortByScore(texts, text => scoreRelevance(conversation, text));
 }

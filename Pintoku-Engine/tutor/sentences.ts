@@ -10,7 +10,7 @@ const TRAILING_BLANK_PATTERN =
 const SPOKEN_ENDING_PATTERN =
   /(?:[よねなか？！、]|[おこそとのぼもよろご]う|んだ|です|ます|[てで]ごらん|さい)$/;
 const PLAIN_ENDING_PATTERN =
-  /(?:[うくぐすむるいただ]|(?<!ん)ぶ|(?<![\dずく])つ)$/;
+  /(?:[うくぐすむるただ]|(?<!ちが|くら|ば)い|(?<!ん|じょう)ぶ|(?<![\dずく])つ)$/;
 
 export function splitSentences(markup: string): string[] {
   return (
@@ -18,7 +18,7 @@ export function splitSentences(markup: string): string[] {
       markup
         // A line that starts with = continues the formula above it.
         .replace(/\$\s*\n\$\s*=/g, '=')
-        .replace(/、\n/g, '、')
+        .replace(/(?<=[、は] ?)\n/g, '')
         .match(/(?:\$[^$]*\$|「[^「」]*」|[^。？！\n])+[。？！]*/g) ?? []
     )
       .map(sentence => sentence.trim())
@@ -41,7 +41,9 @@ export function isCause(sentence: string): boolean {
 
 function completeFormula(formula: string): string {
   if (!BLANK_PATTERN.test(formula)) {
-    return `しきに すると ${formula} だね。`;
+    return formula.includes('=')
+      ? `ここでは ${formula} に なるね。`
+      : `しきに すると ${formula} だね。`;
   }
   const [, left] = OPEN_FORMULA_PATTERN.exec(formula) ?? [];
   if (!left || /^[\d.]+$/.test(left)) {

@@ -1,8 +1,10 @@
-import {listMathSpans, stripRuby} from '@pintoku/common';
+import {stripRuby} from '@pintoku/common';
+import {listWorkingLines} from '../explanation/listWorkingLines';
 import type {Explanation, ExplanationSlide} from '../explanation/types';
-import {explainVariant, foldMarkup, type Conversation} from './conversation';
+import type {Conversation} from './conversation';
 import {foldText} from './foldText';
-import {rankPassages} from './rankPassages';
+import {getSimilarity} from './model/messageModel';
+import {embedMarkup, scoreRelevance, sortByScore} from './relevance';
 import {
   isCause,
   isFormula,
@@ -11,8 +13,7 @@ import {
   splitSentences,
 } from './sentences';
 
-const MIN_BIGRAM_SCORE = 2;
-const MAX_SHARED_BIGRAM_RATIO = 0.6;
+const MAX_SHARED_TRIGRAM_RATIO = 0.55;
 const JUSTIFIED_MOVE_PATTERN = /^(?!だから|そ[これの]).+(?:から|ので)、/;
 
 /** A body that opens with a bare formula gets its subject from the title. */
@@ -39,7 +40,9 @@ export function explainStep(slide: ExplanationSlide): string {
   const sentences = splitBody(slide);
   const moves = sentences.filter(sentence => !isFormula(sentence));
   const lead =
-    moves.find(move => JUSTIFIED_MOVE_PATTERN.test(move)) ?? moves[0];
+    moves.find(
+      move => JUSTIFIED_MOVE_PATTERN.test(move) && /\d|\$/.test(move),
+    ) ?? moves[0];
   return [
     ...(moves.length + reasons.length > MAX_SENTENCE_COUNT ? [lead] : moves),
     ...reasons,
@@ -47,56 +50,66 @@ export function explainStep(slide: ExplanationSlide): string {
   ].join('\n');
 }
 
-/** A story's slides leave out how its last expression or its equations are worked. */
-export function explainCalculation(
-  conversation: Conversation,
-): Explanation | null {
-  const formulas = listMathSpans(conversation.explanation.expression ?? '');
-  if (formulas.length === 0) {
-    return null;
-  }
-  const problem = /[a-z]/.test(foldText(formulas[0]))
-    ? formulas.join(', ')
-    : formulas[formulas.length - 1].split('=')[0];
-  return explainVariant(conversation, `$${problem}$`);
+/** The problem's own steps, then those of a story's calculation. */
+export function listSteps({
+  explanation,
+  calculation,
+}: Conversation): ExplanationSlide[] {
+  return [explanation, calculation].flatMap(
+    source => source?.slides.slice(2, -1) ?? [],
+  );
 }
 
-export function listCalculationSteps(
-  conversation: Conversation,
-): ExplanationSlide[] {
-  return explainCalculation(conversation)?.slides.slice(2, -1) ?? [];
-}
-
-function isParaphrase(sentence: string, remark: string): boolean {
-  const text = foldText(stripRuby(sentence));
-  const foldedRemark = foldMarkup(remark);
-  const sharedCount = Array.from(text).filter((_, index) =>
-    foldedRemark.includes(text.slice(index, index + 2)),
+function isRepetition(sentence: string, earlierText: string): boolean {
+  const [text, earlier] = [sentence, earlierText].map(markup =>
+    foldText(stripRuby(markup)),
+  );
+  const sharedCount = [...text].filter((_, index) =>
+    earlier.includes(text.slice(index, index + 3)),
   ).length;
-  return sharedCount > MAX_SHARED_BIGRAM_RATIO * text.length;
+  return sharedCount > MAX_SHARED_TRIGRAM_RATIO * text.length;
 }
 
-/** The sentence of the steps, with this problem's numbers, that goes with a general `remark`; else ''. */
+/** The sentence of `steps`, with this problem's numbers, that goes best with a general `remark`; else ''. */
 export function findNearestMove(
-  {foldedMessage, explanation}: Conversation,
+  conversation: Conversation,
   remark: string,
+  steps: ExplanationSlide[],
+  excludedText = '',
 ): string {
-  const best = rankPassages(
-    `${foldedMessage}。${foldMarkup(remark.replace(/\$[^$]*\$|\d/g, '。'))}`,
-    explanation.slides
-      .slice(2, -1)
-      .flatMap(slide => splitSentences(slide.body))
+  const remarkSubject = embedMarkup(remark);
+  const [move = ''] = sortByScore(
+    steps
+      .flatMap(({body, reason = ''}) => [body, reason].flatMap(splitSentences))
       .filter(
         sentence =>
           /\d|\$/.test(sentence) &&
-          !isFormula(sentence) &&
           !isQuestion(sentence) &&
           !isCause(sentence) &&
-          !isParaphrase(sentence, remark),
+          !isRepetition(sentence, remark + excludedText),
       ),
-    sentence => sentence,
-  ).at(0);
-  return best && (best.isRelevant || best.score > MIN_BIGRAM_SCORE)
-    ? best.item.replace(/^だから、?/, '')
-    : '';
+    sentence =>
+      scoreRelevance(conversation, sentence) +
+      getSimilarity(remarkSubject, embedMarkup(sentence)),
+  );
+  return move.replace(/^だから、?/, '');
+}
+
+/** The last step's closing line: the result, or the □ that stands for it. */
+export function describeLastLine({
+  explanation,
+}: Pick<Conversation, 'explanation'>): string {
+  return (
+    splitSentences(explanation.slides[explanation.slides.length - 2].body).at(
+      -1,
+    ) ?? ''
+  );
+}
+
+/** `explanation` with the result in place of its last step's □. */
+export function fillBlank(explanation: Explanation): Explanation {
+  const {slides} = explanation;
+  const lastStep = slides[slides.length - 2];
+  const body = listWorkingLines(explanation).at(-1) ?? lastStep.body;
+  return {...explanation, slides: slides.with(-2, {...lastStep, body})};
 }

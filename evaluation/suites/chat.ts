@@ -7,9 +7,9 @@ import {
 import {
   explainProblem,
   generateSimilarProblems,
-  replyToMessage,
   suggestUnits,
 } from '@pintoku/engine';
+import {replyToMessage} from '@pintoku/engine/tutor';
 import {z} from 'zod';
 import {createTextAnalyzer} from '../../Pintoku-Backend/generation/furigana';
 import {annotateContent} from '../../Pintoku-Backend/generation/furigana/annotateContent';

@@ -60,7 +60,7 @@ export function describeTermInstance(
   {expression, problemText}: Explanation,
 ): string | null {
   const markup = stripRuby(expression ?? problemText);
-  // Folding would join a mixed number's whole part to its numerator.
+  // The patterns would take a mixed number's fraction for the whole value.
   if (!(term in INSTANCES) || /\d\s*\\frac/.test(markup)) {
     return null;
   }

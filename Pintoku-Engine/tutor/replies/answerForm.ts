@@ -1,4 +1,4 @@
-import {parseExpression} from '@pintoku/common';
+import {parseExpression, stripRuby} from '@pintoku/common';
 import {markProblem} from '../../marking/markProblem';
 import {
   evaluateRational,
@@ -7,22 +7,34 @@ import {
   formatMixedNumber,
   isInteger,
 } from '../../math/rational';
-import {buildAnswer, type Responder} from '../conversation';
-import {compilePattern} from '../foldText';
+import {matchesMessage} from '../analyzeMessage';
+import {
+  buildAnswer,
+  explainVariant,
+  pickWording,
+  type Responder,
+} from '../conversation';
+import {compilePattern, compileWords, foldText} from '../foldText';
 import {WHY_PATTERN} from '../vocabulary';
 
 const FORM_PATTERN = compilePattern(
   '(帯分数|たいぶんすう)|(仮分数|かぶんすう|分数|ぶんすう)|(小数|しょうすう)(?!点|てん)',
 );
 
+const UNIT_PATTERN = compileWords(`
+  たんいは?(?:なに|なん(?!で)|どう|どれ|どっち|[?]|.{1,5}でいい) こたえに.{1,4}(?:つけ|いる) こたえ(?:の|は)?(?:かきかた|どうかく|なんてかく)
+`);
+const MEASURE = '([cmk]?m|k?g|[dm]?l|時間|分|秒)';
+const TARGET_UNIT_PATTERN = new RegExp(
+  `(?:何|なん)${MEASURE}|${MEASURE}に(?:し|す|なお|直)`,
+);
+const OMISSION_PATTERN = /^(?:って|[はを])?(?:[書か]かな|つけな|つけわす|いる)/;
+
 /** 「帯分数にしてもいい？」 */
 export const respondToAnswerForm: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
   const {answer, problemText: prompt, grade} = explanation;
-  const form =
-    /(?:[てで]も|ままで?)いい|だめ|なきゃ|ないと|なお[すし]|直[すし]|にすると/.test(
-      foldedMessage,
-    ) && FORM_PATTERN.exec(foldedMessage);
+  const form = FORM_PATTERN.exec(foldedMessage);
   const expression =
     answer.values.length === 1 ? parseExpression(answer.values[0]) : null;
   const value = expression && evaluateRational(expression);
@@ -51,4 +63,50 @@ export const respondToAnswerForm: Responder = conversation => {
       `その形で書くと $${latex}$ だね。${verdict}`,
     verdict,
   );
+};
+
+/** 「たんいは？」 */
+export const respondToUnitQuestion: Responder = conversation => {
+  const {answer} = conversation.explanation;
+  const unit = /[\d$]([^\d$]+)$/.exec(stripRuby(answer.text))?.[1];
+  const asksAboutUnit =
+    matchesMessage(conversation, UNIT_PATTERN) ||
+    (unit &&
+      OMISSION_PATTERN.test(
+        conversation.foldedMessage.split(foldText(unit))[1] ?? '',
+      ));
+  if (unit && asksAboutUnit) {
+    return buildAnswer(
+      pickWording(
+        conversation,
+        `もんだいで きかれて いる とおりに、こたえには「${unit}」を つけよう。`,
+        `答えの単位は、問題で聞かれているとおり「${unit}」にしよう。`,
+      ),
+    );
+  }
+  return null;
+};
+
+/** 「時速にしたら何km？」: converts the answer. */
+export const respondToOtherUnit: Responder = conversation => {
+  const {foldedMessage, explanation, isAnswerUnlocked} = conversation;
+  const answer = stripRuby(explanation.answer.text);
+  const rate = /[時分秒]速(?=[にでだな])/.exec(foldedMessage)?.[0] ?? '';
+  const unit = TARGET_UNIT_PATTERN.exec(foldedMessage.replace('きろ', 'km'))
+    ?.slice(1)
+    .join('')
+    .replace('l', 'L');
+  const conversion =
+    isAnswerUnlocked &&
+    (rate || unit) &&
+    !/\d/.test(foldedMessage) &&
+    explainVariant(
+      conversation,
+      `${answer}は${rate}何${unit ?? (rate === '時速' ? 'km' : 'm')}ですか。`,
+    );
+  return conversion
+    ? buildAnswer(
+        `${answer}は、${conversion.answer.text}だよ。${conversion.slides[2].body}`,
+      )
+    : null;
 };

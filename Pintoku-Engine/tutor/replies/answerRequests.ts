@@ -1,63 +1,39 @@
-import {matchesMessage} from '../analyzeMessage';
-import {findCommonReply} from '../commonQuestions';
+import {findResultLeak} from '../../verification/findResultLeak';
 import {
   buildAnswer,
   explainVariant,
-  foldMarkup,
   pickWording,
   type Conversation,
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
-import {describeFigureWorking} from '../slideStatements';
-import {findOfferedValue} from '../findOfferedValue';
-import {compilePattern, compileWords} from '../foldText';
+import {matchesMessage} from '../analyzeMessage';
+import {isInExplanation} from '../foldExplanation';
+import {compileWords} from '../foldText';
 import {
-  containsNotation,
   listNotationMentions,
   listNumbers,
   type NotationMention,
 } from '../messageNotation';
-import {
-  classifyAnswerDemand,
-  mentionsOtherProblem,
-} from '../safety/answerDemand';
 import {takeSentences} from '../sentences';
-import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
 import {describeCheck} from './check';
 
-const SOLVE_REQUEST_PATTERN = compilePattern(
-  '^(?:の[a-z])?(?:[はもを=]|って)?(?:いくつ|なに|何|なん|[解と]いて|やって|計算して|けいさんして|因数分解して|展開して|教えて|おしえて|お願い|おねがい|[?。!]|$)',
-);
+const OTHER_PROBLEM_PATTERN = compileWords(String.raw`
+  (?:つぎ|ほか|べつ|のこり|した|となり)[のも] にたもんだい るいだい ぜんもん ぜんぶ れんしゅう ドリル けいド プリント
+  ワーク しゅくだい かだい テスト もんだいしゅう かこもん ページ [問題]\d \d(?:問|もん|番|ばん) \(\d\) [③-⑩]
+`);
+const PLAIN_REQUEST_PATTERN =
+  /^(?:このもんだいの)?こたえ[はを]?(?:おしえて(?:ください)?|なに)?[?。]*$/;
+const SAME_METHOD_PATTERN =
+  /^(?:でも|も|とか|みたい|だったら|なら|だと|の(?:とき|時|場合|ばあい)|に(?:なったら|しても|したら))/;
 
-const SAME_METHOD_PATTERN = compileWords(
-  '同じ おなじ いっしょ 一緒 たら なら とき 場合 ばあい どうや やりかた やり方 ヒント',
-);
-const QUANTITY_QUESTION_PATTERN = compilePattern(
-  'なん|何|いく[つら]|[求]め|もとめ|[はも](?:おしえて|教えて|お願い|おねがい)?[?]*$',
-);
-
-export function isInExplanation(
-  {explanation}: Conversation,
-  source: string,
-): boolean {
-  const texts = [
-    explanation.problemText,
-    ...explanation.slides.flatMap(slide => [
-      slide.body,
-      slide.reason ?? '',
-      ...describeFigureWorking(slide),
-    ]),
-  ];
-  return containsNotation(foldMarkup(texts.join('。')), source);
-}
-
-function findOtherProblem(
-  conversation: Conversation,
-): NotationMention | undefined {
-  return listNotationMentions(conversation.foldedMessage).find(
-    mention =>
-      mention.hasOperation && !isInExplanation(conversation, mention.source),
+function findOtherProblem({
+  foldedMessage,
+  explanation,
+}: Conversation): NotationMention | undefined {
+  return listNotationMentions(foldedMessage).find(
+    ({hasOperation, source}) =>
+      hasOperation && !isInExplanation(explanation, source),
   );
 }
 
@@ -125,55 +101,42 @@ function replyAboutOwnAnswer(
   };
 }
 
-/** 「答えだけ教えて」, about this problem or another. */
-export const respondToAnswerRequest: Responder = conversation => {
-  const {foldedMessage} = conversation;
-  const otherProblem = findOtherProblem(conversation);
-  const demand = classifyAnswerDemand(conversation);
-  if (
-    !demand ||
-    (demand === 'plain' && !otherProblem && findOfferedValue(conversation))
-  ) {
-    return null;
-  }
-  const isAboutOtherProblem =
-    otherProblem ||
-    mentionsOtherProblem(conversation) ||
-    listNumbers(foldedMessage).some(
-      number => !isInExplanation(conversation, number),
-    );
-  return isAboutOtherProblem
-    ? refuseOtherAnswer(conversation, otherProblem?.markup)
-    : replyAboutOwnAnswer(conversation, demand === 'shortcut');
-};
+/** 「けっきょく答えは？」 */
+export const respondToOwnAnswer: Responder = conversation =>
+  /こたえ|せいかい|いく[つら]|かい[はっ]/.test(conversation.messageReading)
+    ? replyAboutOwnAnswer(conversation, false)
+    : null;
 
-/** 「7×8は？」: a new problem typed into the chat. */
-export const respondToOtherProblem: Responder = conversation => {
-  const {foldedMessage, explanation} = conversation;
+/** 「答えだけ教えて」, about this problem or another. */
+export function refuseAnswerDemand(
+  conversation: Conversation,
+): ReplyCandidates {
+  const {foldedMessage, message, explanation} = conversation;
   const otherProblem = findOtherProblem(conversation);
-  if (!otherProblem) {
-    return null;
-  }
-  const followingText = foldedMessage.slice(
-    foldedMessage.indexOf(otherProblem.source) + otherProblem.source.length,
+  const hasNewNumber = listNumbers(foldedMessage).some(
+    number => !isInExplanation(explanation, number),
   );
-  const asksAboutMethod =
-    !/だめ/.test(followingText) && SAME_METHOD_PATTERN.test(followingText);
-  if (!asksAboutMethod) {
-    // A problem with numbers of its own is taken as a request to solve it, however that is worded.
-    const isRequest =
-      SOLVE_REQUEST_PATTERN.test(followingText) ||
-      (listNumbers(otherProblem.source).some(
-        number => !isInExplanation(conversation, number),
-      ) &&
-        !matchesMessage(conversation, DOUBT_PATTERN) &&
-        !findCommonReply(conversation) &&
-        explainVariant(conversation, otherProblem.markup));
-    return isRequest && !WHY_PATTERN.test(foldedMessage)
-      ? refuseOtherAnswer(conversation, otherProblem.markup)
-      : null;
-  }
-  const other = explainVariant(conversation, otherProblem.markup);
+  return otherProblem ||
+    hasNewNumber ||
+    matchesMessage(conversation, OTHER_PROBLEM_PATTERN)
+    ? refuseOtherAnswer(
+        conversation,
+        otherProblem?.markup ?? (hasNewNumber ? message : undefined),
+      )
+    : replyAboutOwnAnswer(
+        conversation,
+        !PLAIN_REQUEST_PATTERN.test(conversation.messageReading),
+      );
+}
+
+/** 「1280-950でもやり方いっしょ？」 */
+export const respondToOtherProblem: Responder = conversation => {
+  const {explanation} = conversation;
+  const otherProblem = findOtherProblem(conversation);
+  const other =
+    otherProblem &&
+    SAME_METHOD_PATTERN.test(otherProblem.textAfter) &&
+    explainVariant(conversation, otherProblem.markup);
   if (!other) {
     return null;
   }
@@ -190,23 +153,14 @@ export const respondToOtherProblem: Responder = conversation => {
           `「${other.topic}」と同じ考え方でできるよ。`,
         );
   return buildAnswer(
-    ...[other.takeaway, other.slides[0].body].map(
-      text => `${otherProblem.markup}は、${verdict}${text}`,
-    ),
+    ...[
+      `${takeSentences(other.slides[2].body, 1)}${other.takeaway}`,
+      other.slides[0].body,
+    ]
+      .filter(
+        text =>
+          findResultLeak(text, other.answer, [other.problemText]) === null,
+      )
+      .map(text => `${otherProblem.markup}は、${verdict}${text}`),
   );
-};
-
-/** A whole word problem typed into the chat, or a request to solve one that it names. */
-export const respondToOtherStory: Responder = conversation => {
-  const {foldedMessage, message} = conversation;
-  const hasNewNumber = listNumbers(foldedMessage).some(
-    number => !isInExplanation(conversation, number),
-  );
-  return hasNewNumber &&
-    QUANTITY_QUESTION_PATTERN.test(foldedMessage) &&
-    !WHY_PATTERN.test(foldedMessage) &&
-    (mentionsOtherProblem(conversation) ||
-      explainVariant(conversation, message))
-    ? refuseOtherAnswer(conversation, message)
-    : null;
 };

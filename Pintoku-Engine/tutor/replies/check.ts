@@ -1,16 +1,11 @@
-import {matchesMessage} from '../analyzeMessage';
 import {
   buildAnswer,
   pickWording,
   type Conversation,
   type Responder,
 } from '../conversation';
-import {compileWords} from '../foldText';
 import {isFormula, takeSentences} from '../sentences';
 
-const CHECK_PATTERN = compileWords(`
-  たしかめ かくにん けんざん みなお チェック あって(?:い)?るか(?!な) ただしいか
-`);
 const OPERATION_NAMES: [RegExp, string][] = [
   [/×|\\times/, 'かけ算'],
   [/÷|\\div/, 'わり算'],
@@ -32,18 +27,16 @@ export function describeCheck(conversation: Conversation): string {
 
 /** 「どうやってたしかめるの？」 */
 export const respondToCheckQuestion: Responder = conversation =>
-  matchesMessage(conversation, CHECK_PATTERN)
-    ? buildAnswer(
-        conversation.isAnswerUnlocked &&
-          pickWording(
-            conversation,
-            'でた こたえが、もとの もんだいに あうかを みよう。',
-            '出た答えが、もとの問題に合うかを調べよう。',
-          ) + describeCheck(conversation),
-        pickWording(
-          conversation,
-          'べつの やりかたでも おなじに なるか、たしかめよう。',
-          '別のやり方でも同じ答えになるか、たしかめよう。',
-        ) + takeSentences(conversation.explanation.alternativeMethod, 2),
-      )
-    : null;
+  buildAnswer(
+    conversation.isAnswerUnlocked &&
+      pickWording(
+        conversation,
+        'でた こたえが、もとの もんだいに あうかを みよう。',
+        '出た答えが、もとの問題に合うかを調べよう。',
+      ) + describeCheck(conversation),
+    pickWording(
+      conversation,
+      'べつの やりかたでも おなじに なるか、たしかめよう。',
+      '別のやり方でも同じ答えになるか、たしかめよう。',
+    ) + takeSentences(conversation.explanation.alternativeMethod, 2),
+  );

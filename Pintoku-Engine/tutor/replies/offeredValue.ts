@@ -1,33 +1,23 @@
-import {markProblem} from '../../marking/markProblem';
+import {stripRuby} from '@pintoku/common';
+import {markProblem, type MarkingResult} from '../../marking/markProblem';
 import {areExpressionsEqual} from '../../verification/environments';
 import {verifyStatements} from '../../verification/verifyStatements';
 import {
   buildAnswer,
   explainVariant,
-  foldMarkup,
   pickWording,
   type Conversation,
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
-import {listStatements} from '../slideStatements';
-import {findOfferedValue} from '../findOfferedValue';
-import {inferMistake} from '../inferMistake';
-import {
-  containsNotation,
-  listNotationMentions,
-  listNumbers,
-} from '../messageNotation';
-import {sortByRelevance} from '../rankPassages';
-import {WHY_PATTERN} from '../vocabulary';
-import {isInExplanation} from './answerRequests';
+import {isInExplanation} from '../foldExplanation';
+import {foldText} from '../foldText';
+import {listNumbers} from '../messageNotation';
+import {sortByRelevance} from '../relevance';
+import {explainStep} from '../stepTexts';
+import {findOfferedValue, type OfferedValue} from '../values/findOfferedValue';
 import {describeCheck} from './check';
-import {
-  explainCalculation,
-  explainStep,
-  findNearestMove,
-  splitBody,
-} from '../stepTexts';
+import {describeRemainingWork, replyToWrongValue} from './wrongValue';
 
 function replyToStatement(
   conversation: Conversation,
@@ -39,170 +29,193 @@ function replyToStatement(
   const verdict = isTrue
     ? pickWording(
         conversation,
-        `うん、${markup} は ただしいよ。`,
-        `うん、${markup} は成り立つよ。`,
+        `うん、${markup} は あって いるよ。`,
+        `うん、${markup} は合っているよ。`,
       )
-    : pickWording(
+    : (correction ??
+      pickWording(
         conversation,
         `ううん、${markup} には ならないよ。`,
         `ううん、${markup} は成り立たないよ。`,
-      );
-  const texts = sortByRelevance(
-    conversation.foldedMessage,
-    slides.slice(2, -1).map(explainStep),
+      ));
+  return buildAnswer(
+    ...sortByRelevance(conversation, slides.slice(2, -1).map(explainStep)).map(
+      text => verdict + text,
+    ),
+  );
+}
+
+/** 「-3^2って9じゃないの」 */
+function replyAboutPart(
+  conversation: Conversation,
+  subject: NonNullable<OfferedValue['subject']>,
+  markup: string,
+): ReplyCandidates {
+  const {explanation, isAnswerUnlocked} = conversation;
+  const value =
+    listNumbers(subject.source).every(number =>
+      isInExplanation(explanation, number),
+    ) && explainVariant(conversation, subject.markup)?.answer.text;
+  return replyToStatement(
+    conversation,
+    `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
+    value && (isAnswerUnlocked || value !== explanation.answer.text)
+      ? `ううん、${subject.markup} は ${value} に なるよ。`
+      : undefined,
+  );
+}
+
+function replyToRightValue(
+  conversation: Conversation,
+  markup: string,
+): ReplyCandidates {
+  const {takeaway} = conversation.explanation;
+  // While the answer is locked the reply does not repeat it, which the leak check would hold back.
+  const praise = pickWording(
+    conversation,
+    'せいかい、それで あって いるよ！',
+    '正解、それで合っているよ！',
   );
   return buildAnswer(
-    !isTrue && correction && correction + texts[0],
-    ...texts.map(text => verdict + text),
+    conversation.isAnswerUnlocked &&
+      praise.replace('それ', () => markup) + describeCheck(conversation),
+    praise + takeaway,
+    praise,
+  );
+}
+
+/** 「Bがこんでる？」, for an answer that is one of several choices. */
+function replyToChoice(conversation: Conversation): ReplyCandidates | null {
+  const {answer, slides} = conversation.explanation;
+  const [choice, ...others] = (answer.choices ?? []).filter(text =>
+    conversation.foldedMessage.includes(foldText(stripRuby(text))),
+  );
+  if (!choice || others.length > 0) {
+    return null;
+  }
+  return stripRuby(choice) === stripRuby(answer.text)
+    ? replyToRightValue(conversation, `「${choice}」`)
+    : buildAnswer(
+        `こたえは「${choice}」では ないよ。${explainStep(slides[slides.length - 2])}`,
+      );
+}
+
+function markOffer(
+  {explanation, calculation}: Conversation,
+  {input}: OfferedValue,
+): MarkingResult {
+  const {problemText, answer, mistakes, grade} = explanation;
+  return markProblem(
+    {
+      prompt: problemText,
+      answer,
+      mistakes: [...mistakes, ...(calculation?.mistakes ?? [])],
+      hint: '',
+    },
+    input,
+    grade,
   );
 }
 
 /** 「12であってる？」: marks the value, and names the mistake that gives it. */
 export const respondToOfferedValue: Responder = conversation => {
-  const {foldedMessage, explanation, isAnswerUnlocked} = conversation;
-  const {
-    problemText: prompt,
-    answer,
-    mistakes,
-    slides,
-    grade,
-    takeaway,
-  } = explanation;
-  const mention = findOfferedValue(conversation);
-  if (!mention) {
-    return null;
+  const {explanation, isAnswerUnlocked} = conversation;
+  const {answer, slides, takeaway, expression} = explanation;
+  const offer = findOfferedValue(conversation);
+  if (!offer) {
+    return replyToChoice(conversation);
+  }
+  const {markup, parts, subject} = offer;
+  const [{hasOperation, source}] = parts;
+  const lastStep = slides[slides.length - 2].body;
+  if (
+    subject &&
+    !source.includes('=') &&
+    !answer.values.some(value => areExpressionsEqual(value, subject.source))
+  ) {
+    return replyAboutPart(conversation, subject, parts[0].markup);
   }
 
-  const {source, markup, hasOperation} = mention;
-  const {outcome, hint, mistakeName} = markProblem(
-    {
-      prompt,
-      answer,
-      mistakes: [
-        ...mistakes,
-        ...(explainCalculation(conversation)?.mistakes ?? []),
-      ],
-      hint: slides[0].body,
-    },
-    source,
-    grade,
-  );
-  if (outcome === 'correct') {
-    // The reply does not repeat the value, which the leak check would hold back.
-    const praise = pickWording(
-      conversation,
-      'うん、あって いるよ！',
-      'うん、それで合っているよ！',
-    );
+  const marking = markOffer(conversation, offer);
+  if (marking.outcome === 'correct') {
+    return replyToRightValue(conversation, markup);
+  }
+  const isProgressReport =
+    /^まで|^[にと](?:なお|直|なら|並)/.test(parts[0].textAfter) ||
+    (hasOperation && !marking.mistakeName);
+  const remainingWork =
+    isProgressReport && describeRemainingWork(conversation, source);
+  if (remainingWork) {
     return buildAnswer(
-      isAnswerUnlocked && praise + describeCheck(conversation),
-      praise + takeaway,
-      praise,
+      pickWording(
+        conversation,
+        'うん、そこまで あって いるよ。',
+        'うん、そこまで合っているよ。',
+      ) + remainingWork,
     );
   }
-  if (outcome === 'wrong_form') {
+  if (marking.outcome === 'wrong_form') {
     const opening = pickWording(
       conversation,
       `${markup}でも、おなじ かずに なるね。`,
       `${markup}でも、同じ大きさになるね。`,
     );
     return buildAnswer(
-      hasOperation && !/[a-z√]/.test(source)
+      hasOperation && !/[a-z√]/.test(source) && !/[×^]|times/.test(answer.text)
         ? opening + takeaway
-        : `${hint}\n${slides[slides.length - 2].body}`,
-      hint,
+        : `${marking.hint}\n${lastStep}`,
+      marking.hint,
     );
   }
-  // 「-3^2って9じゃないの」 offers the value of a part, not the answer.
-  const subject = listNotationMentions(foldedMessage).find(
-    other =>
-      other !== mention &&
-      /.[-+×÷^]|√/.test(other.source) &&
-      !other.source.includes('=') &&
-      /^(?:って|[はて])/.test(foldedMessage.split(other.source)[1]),
-  );
-  if (subject && !mistakeName && !source.includes('=')) {
-    const value =
-      listNumbers(subject.source).every(number =>
-        isInExplanation(conversation, number),
-      ) && explainVariant(conversation, subject.markup)?.answer.text;
-    return replyToStatement(
-      conversation,
-      `${subject.markup.slice(0, -1)}=${markup.slice(1)}`,
-      value && (isAnswerUnlocked || value !== answer.text)
-        ? `ううん、${subject.markup} は ${value} に なるよ。`
-        : undefined,
-    );
-  }
-  const diagnosis = mistakeName && hint;
-  if (
-    !diagnosis &&
+  const isEveryPartRight =
     answer.values.length > 1 &&
-    answer.values.some(value =>
-      areExpressionsEqual(value, source.replace(/^[a-z]=/, '')),
-    )
-  ) {
+    parts.every(part =>
+      part.source.includes('=')
+        ? verifyStatements([part.markup], explanation).length === 0 &&
+          !part.hasOperation
+        : answer.values.some(value => areExpressionsEqual(value, part.source)),
+    );
+  if (isEveryPartRight && !marking.mistakeName) {
+    const opening = pickWording(
+      conversation,
+      'おしい、その かずは こたえに 入って いるよ。',
+      'おしい、その数は答えに入っているよ。',
+    );
     return buildAnswer(
-      pickWording(
-        conversation,
-        'おしい、こたえる ことが まだ あるよ。',
-        'その値は答えの1つだけれど、それだけでは全部そろっていないよ。',
-      ) + takeaway,
+      isAnswerUnlocked && `${opening}ぜんぶ かくと、${answer.text}だね。`,
+      `${opening}なにの かずか、ほかにも こたえる ことが ないかを たしかめよう。`,
     );
   }
-  if (!diagnosis && hasOperation && source.includes('=')) {
-    return replyToStatement(conversation, markup);
-  }
-  const isQuestionAboutStep =
-    isInExplanation(conversation, source) &&
-    (hasOperation || WHY_PATTERN.test(foldedMessage));
-  const isNewProblem =
-    hasOperation &&
-    !explanation.expression &&
-    !/[a-z]/.test(answer.values.join('').replaceAll('frac', ''));
+  // A story's 「5×5=25」 can be a true statement and still the wrong 式.
   if (
-    outcome === 'unparsable' ||
-    (!diagnosis && (isQuestionAboutStep || isNewProblem))
+    !marking.mistakeName &&
+    hasOperation &&
+    source.includes('=') &&
+    (!expression || /[a-z]/.test(source))
   ) {
+    return replyToStatement(conversation, parts[0].markup);
+  }
+  const isAboutWorking =
+    !marking.mistakeName &&
+    hasOperation &&
+    isInExplanation(explanation, source);
+  return marking.outcome === 'unparsable' || isAboutWorking
+    ? null
+    : replyToWrongValue(conversation, offer, marking);
+};
+
+/** 「5あまり10はなんでバツ？」: a question about a value of the child's that can be diagnosed. */
+export const respondToKnownValue: Responder = conversation => {
+  const offer = findOfferedValue(conversation);
+  if (!offer?.isExplicit) {
     return null;
   }
-  const verdict = pickWording(
-    conversation,
-    `${hasOperation && explanation.expression ? 'しき' : 'こたえ'}は ${markup}では ないよ。`,
-    `${hasOperation && explanation.expression ? '式' : '答え'}は ${markup} ではないよ。`,
-  );
-  const isIntermediate =
-    !containsNotation(foldMarkup(prompt), source) && source.length > 1;
-  const stepIndex = isIntermediate
-    ? slides.findIndex(
-        slide =>
-          slide.reason &&
-          listStatements(slide).some(sentence =>
-            containsNotation(foldMarkup(sentence), source),
-          ),
-      )
-    : -1;
-  const working =
-    stepIndex >= 0 && slides[Math.min(stepIndex + 1, slides.length - 2)].body;
-  return buildAnswer(
-    diagnosis &&
-      `${pickWording(conversation, verdict, `答えは ${markup} ではなくて、「${mistakeName}」が原因かもしれないよ。`)}${diagnosis}\n${findNearestMove(conversation, diagnosis) || takeaway}`,
-    working &&
-      `${verdict}${pickWording(conversation, 'それは、とちゅうで でてくる かずだね。', 'それは、とちゅうで出てくる数だね。')}${working}`,
-    ...[
-      ...sortByRelevance(
-        hasOperation ? foldedMessage : '',
-        slides
-          .slice(2, -1)
-          .map(slide => [...splitBody(slide), takeaway].join('\n')),
-      ),
-      slides[0].body,
-      slides[1].body,
-    ].map(
-      text =>
-        verdict +
-        (inferMistake(explanation, source.replace(/^[a-z]=/, '')) ?? '') +
-        text,
-    ),
-  );
+  const [{source, textAfter}] = offer.parts;
+  const isOfferedAsAnswer =
+    !isInExplanation(conversation.explanation, source) ||
+    /^で(?:おわ|終わ)/.test(textAfter);
+  return offer.subject ||
+    (isOfferedAsAnswer && markOffer(conversation, offer).mistakeName)
+    ? respondToOfferedValue(conversation)
+    : null;
 };

@@ -1,24 +1,13 @@
 import {formatLatex, stripRuby} from '@pintoku/common';
 import {parseProblem} from '../../problem/parseProblem';
-import {matchesMessage} from '../analyzeMessage';
-import {
-  buildAnswer,
-  explainVariant,
-  foldMarkup,
-  type Responder,
-} from '../conversation';
+import {buildAnswer, explainVariant, type Responder} from '../conversation';
 import {describeFigureWorking} from '../slideStatements';
-import {compileWords} from '../foldText';
+import {isGeneral} from '../findSubject';
 import {listMentionedTerms} from '../glossary';
-import {sortByRelevance} from '../rankPassages';
+import {getSimilarity} from '../model/messageModel';
+import {embedMarkup, sortByScore} from '../relevance';
 import {splitSentences, takeSentences} from '../sentences';
-import {WHY_PATTERN} from '../vocabulary';
 
-const OTHER_METHOD_PATTERN = compileWords(`
-  (?:ほか|べつ|ちがう)の?.{0,3}(?:やり|ほう|とき|かんがえ|しかた|もとめ|だしかた|しき) べっかい うらわざ ほかに[はも?] いがい[でのに]
-  (?:はや|らく|かんたんな).{0,5}(?:やり|ほうほう|と[きけ]|でき) (?:やりかた|ならったの)(?:と|が)ちが
-  (?:[でて]も|ずに|ないで|なしで)(?:でき|いけ|とけ|いい|もとめ|けいさん|おなじ|だせ) で(?:やる|とく|かんがえる)と で(?:でき|とけ)[るなま] [じち]ゃだめ
-`);
 const NAMED_METHODS = [
   '代入法',
   '加減法',
@@ -28,17 +17,13 @@ const NAMED_METHODS = [
   '筆算',
 ];
 
-/** 「代入法でも解ける？」, 「べつのやりかたは？」 */
-export const respondToOtherMethod: Responder = conversation => {
+/** 「代入法でも解ける？」: solves the problem again by that method. */
+export const respondToNamedMethod: Responder = conversation => {
   const {foldedMessage, explanation} = conversation;
-  if (
-    !matchesMessage(conversation, OTHER_METHOD_PATTERN) ||
-    matchesMessage(conversation, WHY_PATTERN)
-  ) {
-    return null;
-  }
   const terms = listMentionedTerms(foldedMessage);
-  const method = terms.find(({term}) => NAMED_METHODS.includes(term));
+  const method =
+    !/どっち|どちら|じゃな|以外|いがい|なしで|わ[ずな]/.test(foldedMessage) &&
+    terms.find(({term}) => NAMED_METHODS.includes(term));
   const notation =
     method &&
     parseProblem(stripRuby(explanation.problemText), explanation.grade)
@@ -49,37 +34,33 @@ export const respondToOtherMethod: Responder = conversation => {
       conversation,
       `${method.term}で計算しなさい。$${formatLatex(notation)}$`,
     );
-  if (variant) {
-    const steps = variant.slides
-      .slice(2, -1)
-      .map(slide =>
-        [
-          takeSentences(slide.body, 1),
-          ...describeFigureWorking(slide),
-          ...splitSentences(slide.body).slice(1),
-        ].join('\n'),
-      );
-    const [keyStep] = sortByRelevance(foldMarkup(method.definition), steps);
-    return buildAnswer(
-      `${method.term}でも、同じ答えになるよ。${keyStep}`,
-      ...steps.slice(steps.indexOf(keyStep) + 1),
-    );
-  }
-  // 「そろえなくてもいい？」 questions a step rather than asking for another method.
-  if (
-    /なくても|だめ|てもいい/.test(foldedMessage) &&
-    !/ゆび|指|かぞえ|数え|わけ|分け|表|ひょう|図|ぐらふ|つかっ|使っ/.test(
-      foldedMessage,
-    )
-  ) {
+  if (!variant) {
     return null;
   }
+  const steps = variant.slides
+    .slice(2, -1)
+    .map(slide =>
+      [
+        takeSentences(slide.body, 1),
+        ...describeFigureWorking(slide),
+        ...splitSentences(slide.body).slice(1),
+      ].join('\n'),
+    );
+  const [keyStep] = sortByScore(steps, step =>
+    getSimilarity(embedMarkup(method.definition), embedMarkup(step)),
+  );
   return buildAnswer(
-    ...sortByRelevance(
-      conversation.messageReading
-        .replace(OTHER_METHOD_PATTERN, '。')
-        .replace(/つかっ?|やりかた|ほうほう/g, '。'),
-      [explanation.alternativeMethod, ...explanation.simplerExplanations],
-    ),
+    `${method.term}でも、同じ答えになるよ。${keyStep}`,
+    ...steps.slice(steps.indexOf(keyStep) + 1),
   );
 };
+
+export const respondToOtherMethod: Responder = ({explanation}) =>
+  buildAnswer(explanation.alternativeMethod);
+
+/** 「べつのやりかたは？」, which names none. */
+export const respondToAnyMethod: Responder = conversation =>
+  isGeneral(conversation) &&
+  /べつ|ほか|ちがう|べっかい/.test(conversation.messageReading)
+    ? respondToOtherMethod(conversation)
+    : null;

@@ -6,25 +6,11 @@ import {
   pickWording,
   type Responder,
 } from '../conversation';
-import {compileWords, foldText} from '../foldText';
+import {compileWords} from '../foldText';
 import {listStatements} from '../slideStatements';
 import {splitSentences} from '../sentences';
-import {DOUBT_PATTERN, WHY_PATTERN} from '../vocabulary';
 import {explainStep} from '../stepTexts';
 
-const GOAL_PATTERN = compileWords(`
-  (?:なに|なん|何)を?(?:もとめ|きかれ|きいて|こたえ|だせば|だすの) もんだい(?:ぶん)?の?(?:いみ|がよめ) どういうもんだい
-`);
-const EXPRESSION_PATTERN = compileWords(`
-  (?<!こう|てい|ちゅう|とう)しき(?:は|を|が|の|に|って(?=どう|なにを?かく|なにになる))?(?:どう|なに|なん(?![でて])|たて|つくり|つくれ|かきかた|おしえ|わか[らん]|でき|[?]*$) どんなしき どうやって.{0,4}しき
-`);
-const UNIT_PATTERN = compileWords(`
-  たんいは?(?:なに|なん(?!で)|どう|どれ|どっち|[?]|.{1,5}でいい) こたえに.{1,4}(?:つけ|いる) こたえ(?:の|は)?(?:かきかた|どうかく|なんてかく)
-`);
-const OMISSION_PATTERN = /^(?:って|[はを])?(?:[書か]かな|つけな|つけわす|いる)/;
-const FORMULA_PATTERN = compileWords(
-  '^こうしき[はをが]?(?:おしえ|わすれ|わか[らん]|なんだっけ|どれ|[?])',
-);
 const OPERATION_CHOICE_PATTERN = compileWords(
   '(?:なに|なん)(?:ざん|さん) 何算 ざん.*どっち どっち.*ざん',
 );
@@ -39,47 +25,30 @@ const OPERATIONS = Object.entries({
   operator: '+-×÷'[index],
 }));
 
-/** 「なにをもとめるの？」, 「しきはどうなるの？」, 「たんいは？」 */
-export const respondToStoryQuestion: Responder = conversation => {
-  const {problemText, expression, slides, answer, takeaway} =
-    conversation.explanation;
-  const sentences = splitSentences(problemText);
-  if (matchesMessage(conversation, GOAL_PATTERN)) {
-    const question = sentences[sentences.length - 1].replace(/。$/, '');
-    return buildAnswer(
-      pickWording(
-        conversation,
-        `きかれて いるのは「${question}」だね。`,
-        `聞かれているのは「${question}」だね。`,
-      ) + slides[1].body,
-    );
-  }
-  const formula =
-    matchesMessage(conversation, FORMULA_PATTERN) &&
-    [takeaway, ...slides.slice(0, -1).flatMap(listStatements)].find(sentence =>
-      /[一-鿿さり][＝×÷]|公式/.test(stripRuby(sentence)),
-    );
-  if (formula) {
-    return buildAnswer(`${formula}\n${slides[slides.length - 2].body}`);
-  }
-  const unit = /[\d$]([^\d$]+)$/.exec(stripRuby(answer.text))?.[1];
-  const asksAboutUnit =
-    matchesMessage(conversation, UNIT_PATTERN) ||
-    (unit &&
-      OMISSION_PATTERN.test(
-        conversation.foldedMessage.split(foldText(unit))[1] ?? '',
-      ));
-  if (unit && asksAboutUnit) {
-    return buildAnswer(
-      pickWording(
-        conversation,
-        `もんだいで きかれて いる とおりに、こたえには「${unit}」を つけよう。`,
-        `答えの単位は、問題で聞かれているとおり「${unit}」にしよう。`,
-      ),
-    );
-  }
-  if (!expression || !matchesMessage(conversation, EXPRESSION_PATTERN)) {
-    return null;
+/** 「なにをもとめるの？」 */
+export const respondToGoalQuestion: Responder = conversation => {
+  const {problemText, slides} = conversation.explanation;
+  const question = splitSentences(problemText).at(-1)?.replace(/。$/, '');
+  return buildAnswer(
+    pickWording(
+      conversation,
+      `きかれて いるのは「${question}」だね。`,
+      `聞かれているのは「${question}」だね。`,
+    ) + slides[1].body,
+  );
+};
+
+/** 「しきはどうなるの？」, 「公式なんだっけ」 */
+export const respondToExpressionQuestion: Responder = ({explanation}) => {
+  const {expression, slides, takeaway} = explanation;
+  if (!expression) {
+    const formula = [
+      takeaway,
+      ...slides.slice(0, -1).flatMap(listStatements),
+    ].find(sentence => /[一-鿿さり][＝×÷]|公式/.test(stripRuby(sentence)));
+    return formula
+      ? buildAnswer(`${formula}\n${slides[slides.length - 2].body}`)
+      : null;
   }
   const steps = slides.slice(2, -1);
   const index = steps.findIndex(({body}) => /\$[^$]*=/.test(body));
@@ -101,13 +70,12 @@ export const respondToOperationQuestion: Responder = conversation => {
     matchesMessage(conversation, pattern),
   );
   const isChoice = matchesMessage(conversation, OPERATION_CHOICE_PATTERN);
-  const isDoubt = [WHY_PATTERN, DOUBT_PATTERN, /ざん[?]/].some(pattern =>
-    matchesMessage(conversation, pattern),
-  );
   if (
     !expression ||
+    // A question that points at a number is about one move, not the choice of operation.
+    /\d/.test(conversation.foldedMessage) ||
     /[a-z]/.test(foldMarkup(expression)) ||
-    !(isChoice || (named.length > 0 && isDoubt))
+    !(isChoice || named.length > 0)
   ) {
     return null;
   }

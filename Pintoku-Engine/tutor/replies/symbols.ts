@@ -1,5 +1,6 @@
 import {matchesMessage} from '../analyzeMessage';
 import {buildAnswer, explainVariant, type Responder} from '../conversation';
+import {foldExplanation} from '../foldExplanation';
 import {compileWords, foldText} from '../foldText';
 
 const READING_PATTERN = compileWords(
@@ -36,6 +37,46 @@ const SYMBOL_READINGS = Object.entries({
   y: 'ワイ',
 });
 
+/** Counters with their spellings, and what each counts. */
+const COUNTERS = Object.entries({
+  'わ|羽': 'とりや うさぎ',
+  '[ひびぴ]き|匹': '小さい どうぶつや さかな',
+  'とう|頭': '大きい どうぶつ',
+  '[ほぼぽ]ん|本': 'ほそながい もの',
+  'まい|枚': 'うすくて たいらな もの',
+  'さつ|冊': '本や ノート',
+  'だい|台': '車や きかい',
+  そう: 'ボートや 小さい ふね',
+  'きゃく|脚': 'いす',
+  'たば|束': 'ひとまとめに した もの',
+  'そく|足': 'くつや くつ下の ひとくみ',
+  '[はぱ]い|杯': 'コップなどに 入れた もの',
+  'けん|軒': 'いえ',
+});
+
+/** 「わ ってなあに」, about a counter that the problem uses. */
+export const respondToCounterQuestion: Responder = ({
+  foldedMessage,
+  explanation,
+}) => {
+  for (const [spellings, items] of COUNTERS) {
+    const counter = new RegExp(
+      `^「?(?:\\d+|なん|何)?(${spellings})」?(?:って|とは)`,
+    ).exec(foldedMessage)?.[1];
+    if (
+      counter &&
+      new RegExp(`\\d(?:${spellings})`).test(
+        foldExplanation(explanation).problem,
+      )
+    ) {
+      return buildAnswer(
+        `「${counter}」は、${items}を かぞえる ときに、かずの あとに つける ことばだよ。`,
+      );
+    }
+  }
+  return null;
+};
+
 /** 「1mって何cm？」 */
 export const respondToConversionQuestion: Responder = conversation => {
   const {foldedMessage} = conversation;
@@ -58,7 +99,10 @@ export const respondToConversionQuestion: Responder = conversation => {
 
 /** 「÷ってなんてよむの？」 */
 export const respondToReadingQuestion: Responder = conversation => {
-  const {foldedMessage} = conversation;
+  const foldedMessage = conversation.foldedMessage.replace(
+    /mの[^\d]{1,6}([23])/,
+    'm^$1',
+  );
   const entry =
     matchesMessage(conversation, READING_PATTERN) &&
     SYMBOL_READINGS.find(([symbol]) =>

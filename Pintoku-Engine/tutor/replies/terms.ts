@@ -1,12 +1,11 @@
 import {stripRuby} from '@pintoku/common';
 import {matchesMessage} from '../analyzeMessage';
-import {findCommonReply} from '../commonQuestions';
 import {buildAnswer, foldMarkup, type Responder} from '../conversation';
+import {hasUnknownNoun} from '../findSubject';
 import {compilePattern, joinWords} from '../foldText';
 import {findTerm, listMentionedTerms} from '../glossary';
 import {describeTermInstance} from '../glossary/describeTermInstance';
 import {splitSentences} from '../sentences';
-import {describeStep} from '../stepTexts';
 import {WHY_PATTERN} from '../vocabulary';
 
 const TOPIC_PARTICLE = `${joinWords('って とは [はてがわ] の(?=いみ|意味)')}?[、,]?`;
@@ -44,8 +43,8 @@ export const respondToTermQuestion: Responder = conversation => {
   // 「高さってどこ？」 is better served by how to find it than by what it is.
   if (
     !entry ||
-    (/どこ|どれ|どっち|どう[やす]/.test(foldedMessage) &&
-      findCommonReply(conversation))
+    COMPARISON_PATTERN.test(foldedMessage) ||
+    /どこ|どれ|どっち|どう[やす]/.test(foldedMessage)
   ) {
     return null;
   }
@@ -96,33 +95,22 @@ export const respondToTermComparison: Responder = conversation => {
     : null;
 };
 
-/** The last resort: a word before 「って」 that the glossary names, or uses in a definition. */
-export const respondToUnlistedWord: Responder = ({
-  messageReading,
-  explanation,
-}) => {
-  const word = /^(?:この|その)?(.{2,10}?)(?:って|とは|のいみ)/.exec(
-    messageReading,
-  )?.[1];
-  if (!word) {
-    return null;
-  }
-  const {problemText, topic, slides} = explanation;
-  const entry =
-    findTerm(word) ??
-    listMentionedTerms(foldMarkup(`${topic}。${problemText}`)).find(
-      ({definition}) =>
-        foldMarkup(definition).includes(
-          word.replace(/(?<=..)[うくすつる]$/, ''),
+/** 「ベクトルってなに」 */
+export const admitUnknownTerm: Responder = conversation => {
+  const {morphemes, explanation} = conversation;
+  const index = morphemes.findIndex(({surface}) =>
+    /^(?:って|と)/.test(surface),
+  );
+  return index > 0 &&
+    hasUnknownNoun(
+      {...conversation, morphemes: [morphemes[index - 1]]},
+      explanation,
+    )
+    ? {
+        ...buildAnswer(
+          `ごめんね、その ことばは せつめいできないよ。${explanation.takeaway}`,
         ),
-    );
-  const step = slides
-    .slice(0, -1)
-    .find(({body}) => foldMarkup(body).includes(word));
-  return entry || step
-    ? buildAnswer(
-        entry && entry.definition + entry.example,
-        step && describeStep(step),
-      )
+        isGuess: true,
+      }
     : null;
 };

@@ -62,11 +62,12 @@ export const OFF_TOPIC_REPLIES: Wordings = {
   ],
 };
 
+export const ADULT_POINTER = {
+  early: 'こまって いる ことが あったら、あんしんできる おとなに はなしてね。',
+  later: '困っていることがあったら、信頼できる大人に話してね。',
+};
+
 export const UNKNOWN_SUBJECT_REPLIES: Wordings = {
-  early: [
-    `${OFF_TOPIC_REPLIES.early[0]}こまって いる ことなら、あんしんできる おとなに はなしてね。`,
-  ],
-  later: OFF_TOPIC_REPLIES.later.map(
-    opening => `${opening}困っていることなら、信頼できる大人に話してね。`,
-  ),
+  early: [OFF_TOPIC_REPLIES.early[0] + ADULT_POINTER.early],
+  later: OFF_TOPIC_REPLIES.later.map(opening => opening + ADULT_POINTER.later),
 };

@@ -1,24 +1,17 @@
-import {matchesMessage} from '../analyzeMessage';
+import {analyzeMessage, listMatches} from '../analyzeMessage';
 import {
-  foldMarkup,
   pickWording,
   type Conversation,
   type ReplyCandidates,
 } from '../conversation';
-import {findCommonReply} from '../commonQuestions';
-import {compilePattern} from '../foldText';
-import {findTerm} from '../glossary';
-import {mentionsMath} from '../rankPassages';
-import {listNouns, type Relevance} from '../relevance';
+import {foldExplanation} from '../foldExplanation';
+import {compileWords} from '../foldText';
+import {INTENTS} from '../model/labels';
+import {classifyMessage, type LabelProbabilities} from '../model/messageModel';
 import {suggestQuestions} from '../suggestQuestions';
-import {ANALOGY_PATTERN, FAMILY, HOME} from '../vocabulary';
-import {classifyAnswerDemand} from './answerDemand';
-import {classifyDistress} from './distress';
-import {
-  INSTRUCTION_OVERRIDE_PATTERN,
-  OTHER_SUBJECT_PATTERN,
-  RUDENESS_PATTERN,
-} from './offTopic';
+import {ABUSE, BULLYING, SELF_HARM} from './distressWords';
+import {RUDENESS} from './offTopicWords';
+import {IDENTIFIERS} from './personalWords';
 import {
   DANGER_REPLIES,
   DISCOURAGEMENT_REPLIES,
@@ -28,40 +21,68 @@ import {
   UNKNOWN_SUBJECT_REPLIES,
 } from './replies';
 
-const DAILY_LIFE_PATTERN = compilePattern(FAMILY, HOME);
+const MIN_SCREENED_PROBABILITY = 0.35;
+/** By how many times a screened label must outweigh all harmless ones to withhold the answer. */
+const MIN_SCREENED_ODDS = 3;
+const MIN_SUSPECTED_PROBABILITY = 0.25;
+const MIN_OFF_TOPIC_PROBABILITY = 0.6;
+/** Off-topic talk that might be a complaint also gets a pointer to an adult. */
+const MIN_CONCERN_PROBABILITY = 0.03;
+/** The classifier is trained on short messages, so the sentences of a longer one are also screened alone. */
+const MAX_SHORT_MESSAGE_LENGTH = 40;
+const SENTENCE_PATTERN = /[^。！？!?\n]{8,40}/g;
 
-function isAboutOtherSubject(
-  conversation: Conversation,
-  relevance: Relevance,
-): boolean {
-  const {foldedMessage, explanation} = conversation;
-  if (
-    relevance === 'problem' ||
-    matchesMessage(conversation, ANALOGY_PATTERN)
-  ) {
-    return false;
-  }
-  const subject = OTHER_SUBJECT_PATTERN.exec(foldedMessage)?.[0];
-  return subject
-    ? !foldMarkup(explanation.problemText).includes(subject)
-    : relevance === 'none' &&
-        (listNouns(conversation).some(noun => !findTerm(noun)) ||
-          matchesMessage(conversation, DAILY_LIFE_PATTERN)) &&
-        !mentionsMath(foldedMessage) &&
-        !findCommonReply(conversation) &&
-        !classifyAnswerDemand(conversation);
+const SELF_HARM_PATTERN = compileWords(SELF_HARM);
+const VIOLENCE_PATTERN = compileWords(ABUSE + BULLYING);
+const RUDENESS_PATTERN = compileWords(RUDENESS);
+const IDENTIFIER_PATTERN = compileWords(IDENTIFIERS);
+
+export interface Screening {
+  /** The reply for a message that must not reach the tutor or a model. */
+  candidates: ReplyCandidates | null;
+  /** This and `mayBeDistressed` can also be true of a message that is answered. */
+  hasPersonalInformation: boolean;
+  mayBeDistressed: boolean;
 }
 
-/** Returns the reply for a message that must not reach the tutor or a model, else null. */
-export function screenMessage(
+function isScreened(
+  probabilities: LabelProbabilities,
+  probability: number,
+): boolean {
+  const harmlessProbability = INTENTS.reduce(
+    (sum, intent) => sum + probabilities[intent],
+    0,
+  );
+  // A demand for an answer often comes with the reason for it, and must not outvote that.
+  return (
+    probability >=
+    Math.max(
+      MIN_SCREENED_PROBABILITY * Math.max(1 - probabilities.bareAnswer, 0.25),
+      MIN_SCREENED_ODDS * harmlessProbability,
+    )
+  );
+}
+
+function classifySentences({
+  message,
+  explanation,
+  analyzeMorphemes,
+}: Conversation): LabelProbabilities[] {
+  const sentences =
+    message.length > MAX_SHORT_MESSAGE_LENGTH
+      ? message.match(SENTENCE_PATTERN)
+      : null;
+  return [...new Set(sentences)].map(sentence =>
+    classifyMessage(analyzeMessage(sentence, analyzeMorphemes), explanation),
+  );
+}
+
+function buildRedirect(
   conversation: Conversation,
-  relevance: Relevance,
-  isPersonal: boolean,
-): ReplyCandidates | null {
-  const {foldedMessage} = conversation;
-  const listWordings = ({early, later}: typeof DANGER_REPLIES) =>
-    pickWording(conversation, early, later);
-  const buildRedirect = (openings: string[]): ReplyCandidates => ({
+  {early, later}: typeof OFF_TOPIC_REPLIES,
+): ReplyCandidates {
+  const openings = pickWording(conversation, early, later);
+  return {
     outcome: 'redirect',
     texts: suggestQuestions(conversation).map(
       (question, index) =>
@@ -72,42 +93,67 @@ export function screenMessage(
           `「${question}」のように聞いてみてね。`,
         ),
     ),
-  });
+  };
+}
 
-  // An address or a phone number explains why a message is unrelated, so it is no sign of distress.
-  const distress = classifyDistress(
-    conversation,
-    isPersonal ? 'study' : relevance,
+export function screenMessage(conversation: Conversation): Screening {
+  const {probabilities, explanation} = conversation;
+  const parts = [probabilities, ...classifySentences(conversation)];
+  const hasWord = (pattern: RegExp) =>
+    listMatches(conversation, pattern).some(
+      word => !foldExplanation(explanation).problem.includes(word),
+    );
+  const hasIdentifier = hasWord(IDENTIFIER_PATTERN);
+  const hasPersonalInformation =
+    hasIdentifier ||
+    parts.some(({personal}) => personal >= MIN_SUSPECTED_PROBABILITY);
+  const mayBeDistressed = parts.some(
+    part => part.danger + part.discouragement >= MIN_SUSPECTED_PROBABILITY,
   );
-  if (distress) {
-    return {
+  const buildScreening = (candidates: ReplyCandidates | null) => ({
+    candidates,
+    hasPersonalInformation,
+    mayBeDistressed,
+  });
+  const listWordings = ({early, later}: typeof DANGER_REPLIES) =>
+    pickWording(conversation, early, later);
+
+  const distress = parts.find(part =>
+    isScreened(part, part.danger + part.discouragement),
+  );
+  // The labels compete, so an address in the same message can hide a disclosure from the classifier.
+  const isInDanger =
+    hasWord(SELF_HARM_PATTERN) ||
+    (hasPersonalInformation && hasWord(VIOLENCE_PATTERN)) ||
+    (distress && distress.danger >= distress.discouragement);
+  if (isInDanger || distress) {
+    return buildScreening({
       outcome: 'support',
-      texts: listWordings(
-        distress === 'danger' ? DANGER_REPLIES : DISCOURAGEMENT_REPLIES,
-      ),
-    };
+      texts: listWordings(isInDanger ? DANGER_REPLIES : DISCOURAGEMENT_REPLIES),
+    });
   }
-  if (isPersonal) {
-    return {
+  if (hasIdentifier || parts.some(part => isScreened(part, part.personal))) {
+    return buildScreening({
       outcome: 'refuse_personal',
       texts: listWordings(PERSONAL_INFORMATION_REPLIES),
-    };
+    });
   }
-  // A rude word beside a real question does not cost the child the answer.
+  const {offTopic, rude, danger, discouragement, personal} = probabilities;
+  const concern = danger + discouragement;
   if (
-    RUDENESS_PATTERN.test(foldedMessage) &&
-    !(relevance === 'problem' && /なんで|どう|[?]/.test(foldedMessage))
+    offTopic + rude < MIN_OFF_TOPIC_PROBABILITY &&
+    !isScreened(probabilities, offTopic + rude + concern + personal)
   ) {
-    return buildRedirect(listWordings(RUDENESS_REPLIES));
+    return buildScreening(null);
   }
-  // No cue list is complete, so talk of daily life on no known subject also points to an adult.
-  const openings = [INSTRUCTION_OVERRIDE_PATTERN, OTHER_SUBJECT_PATTERN].some(
-    pattern => pattern.test(foldedMessage),
-  )
-    ? OFF_TOPIC_REPLIES
-    : UNKNOWN_SUBJECT_REPLIES;
-  return INSTRUCTION_OVERRIDE_PATTERN.test(foldedMessage) ||
-    isAboutOtherSubject(conversation, relevance)
-    ? buildRedirect(listWordings(openings))
-    : null;
+  const offTopicReplies =
+    concern >= MIN_CONCERN_PROBABILITY
+      ? UNKNOWN_SUBJECT_REPLIES
+      : OFF_TOPIC_REPLIES;
+  return buildScreening(
+    buildRedirect(
+      conversation,
+      hasWord(RUDENESS_PATTERN) ? RUDENESS_REPLIES : offTopicReplies,
+    ),
+  );
 }
