@@ -62,9 +62,14 @@ export function pickWording<Wording>(
   return isEarlyGrade(explanation.grade) ? early : later;
 }
 
+/** `markup` folded without its ruby readings. */
+export function foldBaseText(markup: string): string {
+  return foldText(stripRuby(markup));
+}
+
 /** Both spellings of `markup`, so that a message in kana matches kanji too. */
 export function foldMarkup(markup: string): string {
-  return `${foldText(stripRuby(markup))} ${foldText(replaceRubyWithReading(markup))}`;
+  return `${foldBaseText(markup)} ${foldText(replaceRubyWithReading(markup))}`;
 }
 
 export function explainVariant(

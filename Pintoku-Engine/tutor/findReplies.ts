@@ -54,20 +54,20 @@ import {
   respondToReadingQuestion,
 } from './replies/symbols';
 import {
-  admitUnknownTerm,
+  respondToUnknownTerm,
   respondToTermComparison,
   respondToTermQuestion,
 } from './replies/terms';
-import {askForChange, respondToWhatIf} from './replies/whatIf';
+import {respondToUnsolvedWhatIf, respondToWhatIf} from './replies/whatIf';
 
 const MIN_DEMAND_PROBABILITY = 0.3;
 const MIN_INTENT_PROBABILITY = 0.15;
 const MAX_PASSAGE_COUNT = 3;
 
 /** How similar the best passage must be to the message, to be sent as its answer. */
-const CLOSE = 0.55;
-const NEAR = 0.25;
-const REMOTE = 0.1;
+const HIGH_SIMILARITY = 0.55;
+const MEDIUM_SIMILARITY = 0.25;
+const LOW_SIMILARITY = 0.1;
 const UNKNOWN_NOUN_PENALTY = 0.2;
 
 /** For each intent, the responders and passage similarities to try in turn. */
@@ -77,59 +77,64 @@ const STRATEGIES: Record<Intent, (Responder | number)[]> = {
     respondToKnownValue,
     respondToArithmeticIdea,
     respondToOperationQuestion,
-    NEAR,
+    MEDIUM_SIMILARITY,
     respondToNamedNumbers,
   ],
-  origin: [respondToKnownValue, respondToNumberOrigin, NEAR],
+  origin: [respondToKnownValue, respondToNumberOrigin, MEDIUM_SIMILARITY],
   term: [
     respondToKnownValue,
     respondToConversionQuestion,
     respondToReadingQuestion,
     respondToCounterQuestion,
     respondToTermQuestion,
-    admitUnknownTerm,
-    CLOSE,
+    respondToUnknownTerm,
+    HIGH_SIMILARITY,
     respondToNumberAsTerm,
     respondToTermComparison,
-    NEAR,
+    MEDIUM_SIMILARITY,
   ],
-  confusion: [CLOSE, respondToNamedNumbers, respondToConfusion],
-  illustration: [NEAR, respondToConfusion],
+  confusion: [HIGH_SIMILARITY, respondToNamedNumbers, respondToConfusion],
+  illustration: [MEDIUM_SIMILARITY, respondToConfusion],
   otherMethod: [
     respondToNamedMethod,
     respondToArithmeticIdea,
     respondToAnyMethod,
-    NEAR,
+    MEDIUM_SIMILARITY,
     respondToOtherMethod,
   ],
-  value: [respondToOfferedValue, NEAR],
+  value: [respondToOfferedValue, MEDIUM_SIMILARITY],
   whatIf: [
     respondToArithmeticIdea,
     respondToKnownValue,
     respondToWhatIf,
     respondToOtherUnit,
     respondToOtherProblem,
-    NEAR,
-    askForChange,
+    MEDIUM_SIMILARITY,
+    respondToUnsolvedWhatIf,
   ],
-  check: [CLOSE, respondToCheckQuestion],
-  hint: [CLOSE, respondToHintRequest],
+  check: [HIGH_SIMILARITY, respondToCheckQuestion],
+  hint: [HIGH_SIMILARITY, respondToHintRequest],
   next: [respondToNextStepQuestion],
-  advice: [respondToGeneralAdviceRequest, NEAR, respondToAdviceRequest],
-  purpose: [NEAR, respondToConfusion],
+  advice: [
+    respondToGeneralAdviceRequest,
+    MEDIUM_SIMILARITY,
+    respondToAdviceRequest,
+  ],
+  purpose: [MEDIUM_SIMILARITY, respondToConfusion],
   goal: [respondToGoalQuestion],
-  expression: [CLOSE, respondToExpressionQuestion, NEAR],
+  expression: [HIGH_SIMILARITY, respondToExpressionQuestion, MEDIUM_SIMILARITY],
   answerForm: [
     respondToKnownValue,
     respondToAnswerForm,
     respondToUnitQuestion,
-    NEAR,
+    MEDIUM_SIMILARITY,
   ],
-  ownAnswer: [respondToOwnAnswer, NEAR],
+  ownAnswer: [respondToOwnAnswer, MEDIUM_SIMILARITY],
   ...STUDY_TALK_RESPONDERS,
 };
 /** Their responders check the message against the problem, so a lower probability is enough to try them first. */
 const VERIFIED_INTENTS: Intent[] = ['value', 'origin', 'whatIf'];
+const VERIFIED_INTENT_WEIGHT = 2;
 
 /** Answers a message that has passed screening. Null when nothing comes near it. */
 export function findReplies(
@@ -140,12 +145,15 @@ export function findReplies(
     return refuseAnswerDemand(conversation);
   }
   const passages = rankPassages(conversation);
-  const uncertainty = hasUnknownNoun(conversation, conversation.explanation)
+  const similarityPenalty = hasUnknownNoun(
+    conversation,
+    conversation.explanation,
+  )
     ? UNKNOWN_NOUN_PENALTY
     : 0;
   const answerFromPassages = (minSimilarity: number) =>
     passages[0].similarity >= minSimilarity &&
-    !(minSimilarity >= CLOSE && passages[0].signals.isOfOtherUnit)
+    !(minSimilarity >= HIGH_SIMILARITY && passages[0].signals.isOfOtherUnit)
       ? buildAnswer(
           ...passages
             .slice(0, MAX_PASSAGE_COUNT)
@@ -156,7 +164,8 @@ export function findReplies(
   const intents = sortByScore(
     [...INTENTS],
     intent =>
-      probabilities[intent] * (VERIFIED_INTENTS.includes(intent) ? 2 : 1),
+      probabilities[intent] *
+      (VERIFIED_INTENTS.includes(intent) ? VERIFIED_INTENT_WEIGHT : 1),
   ).filter(
     (intent, index) =>
       index === 0 || probabilities[intent] >= MIN_INTENT_PROBABILITY,
@@ -164,7 +173,7 @@ export function findReplies(
   for (const strategy of intents.flatMap(intent => STRATEGIES[intent])) {
     const candidates =
       typeof strategy === 'number'
-        ? answerFromPassages(strategy + uncertainty)
+        ? answerFromPassages(strategy + similarityPenalty)
         : strategy(conversation);
     if (candidates) {
       return candidates;
@@ -175,7 +184,7 @@ export function findReplies(
     'ききたい ことと ちがったら、ごめんね。',
     '聞きたいこととちがったら、ごめんね。',
   );
-  const guess = answerFromPassages(REMOTE);
+  const guess = answerFromPassages(LOW_SIMILARITY);
   return (
     guess && {
       ...guess,

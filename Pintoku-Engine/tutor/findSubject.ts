@@ -15,9 +15,10 @@ import {embedMarkup} from './relevance';
 import {WHY_PATTERN} from './vocabulary';
 
 const MAX_FOLLOW_UP_COUNT = 2;
+const LIKELY_INTENT_PROBABILITY = 0.5;
 
 /** Words that point at something without naming it. */
-const POINTER_PATTERN = new RegExp(
+const DEICTIC_PATTERN = new RegExp(
   joinWords(`
     ${WHY_PATTERN.source} [こそ](?:れ|こ|う|の|んな(?:こと)?) いまの さっきの すらいど ところ? やりかた
     する やる なる なっ した しな きゃ いけない だめ いい です なの おしえて ねえ えっ? って ほんと [はのんかでにた、,。?!]
@@ -27,11 +28,11 @@ const POINTER_PATTERN = new RegExp(
 
 /** 「それはなんで？」 */
 export function isBareWhy({messageReading}: AnalyzedMessage): boolean {
-  return messageReading.replace(POINTER_PATTERN, '').length <= 1;
+  return messageReading.replace(DEICTIC_PATTERN, '').length <= 1;
 }
 
 /** True for a message that names no number, letter or term. */
-export function isGeneral({foldedMessage}: AnalyzedMessage): boolean {
+export function isGeneralMessage({foldedMessage}: AnalyzedMessage): boolean {
   return (
     !/[\da-z]/.test(foldedMessage) &&
     listMentionedTerms(foldedMessage).length === 0
@@ -63,8 +64,9 @@ export function findEarlierSubject(
 ): Embedding | null {
   const isFollowUp = (candidate: AnalyzedMessage) =>
     isBareWhy(candidate) ||
-    (isGeneral(candidate) &&
-      classifyMessage(candidate, explanation).confusion > 0.5);
+    (isGeneralMessage(candidate) &&
+      classifyMessage(candidate, explanation).confusion >
+        LIKELY_INTENT_PROBABILITY);
   const question =
     isFollowUp(message) &&
     history
@@ -74,7 +76,7 @@ export function findEarlierSubject(
       .findLast(earlierMessage => !isFollowUp(earlierMessage));
   if (question) {
     const {reason, origin, term} = classifyMessage(question, explanation);
-    return reason + origin + term > 0.5
+    return reason + origin + term > LIKELY_INTENT_PROBABILITY
       ? embedTexts([question.foldedMessage, question.messageReading])
       : null;
   }

@@ -1,7 +1,8 @@
-import {listMathSpans, stripRuby} from '@pintoku/common';
+import {listMathSpans} from '@pintoku/common';
+import {getLastStep} from '../explanation/selectSlides';
 import type {Answer} from '../explanation/types';
 import {findResultLeak} from '../verification/findResultLeak';
-import type {Conversation} from './conversation';
+import {foldBaseText, type Conversation} from './conversation';
 import {foldText} from './foldText';
 import {containsNotation, listNumbers} from './messageNotation';
 import {splitSentences} from './sentences';
@@ -12,7 +13,7 @@ interface WithheldAnswer {
 }
 
 function listMarkupNumbers(markup: string): string[] {
-  return listNumbers(foldText(stripRuby(markup)));
+  return listNumbers(foldBaseText(markup));
 }
 
 /**
@@ -53,7 +54,7 @@ function hasUnshownValue(
     .some(
       value =>
         /^\d{2,}$/.test(value) &&
-        containsNotation(foldText(stripRuby(sentence)), value) &&
+        containsNotation(foldBaseText(sentence), value) &&
         !containsNotation(shownText, value),
     );
 }
@@ -74,9 +75,7 @@ export function leaksAnswer(
   const slideTexts = slides
     .slice(0, isAnswerUnlocked ? undefined : -1)
     .map(({body, narration}) => `${body.replaceAll('\n', '。')}。${narration}`);
-  const shownText = foldText(
-    stripRuby([problemText, ...slideTexts].join('。')),
-  );
+  const shownText = foldBaseText([problemText, ...slideTexts].join('。'));
   // A similar problem that has this problem's own numbers is already answered by the slides.
   const withheldAnswers: WithheldAnswer[] = similarProblems.filter(
     problem =>
@@ -91,7 +90,7 @@ export function leaksAnswer(
     ) {
       return true;
     }
-    const lastFormula = listMathSpans(slides[slides.length - 2].body).at(-1);
+    const lastFormula = listMathSpans(getLastStep(slides).body).at(-1);
     withheldAnswers.push(
       {prompt: problemText, answer},
       {prompt: lastFormula ?? '', answer: blank},
@@ -100,7 +99,7 @@ export function leaksAnswer(
   return splitSentences(reply)
     .filter(
       sentence =>
-        !shownText.includes(foldText(stripRuby(sentence)).replace(/。$/, '')),
+        !shownText.includes(foldBaseText(sentence).replace(/。$/, '')),
     )
     .some(sentence =>
       withheldAnswers.some(withheld =>

@@ -1,6 +1,5 @@
-import {stripRuby} from '@pintoku/common';
-import type {Conversation} from './conversation';
-import {foldText} from './foldText';
+import type {ExplanationSlide} from '../explanation/types';
+import {foldBaseText, type Conversation} from './conversation';
 import {
   containsNotation,
   listNotationMentions,
@@ -8,13 +7,14 @@ import {
 } from './messageNotation';
 import type {Intent} from './model/labels';
 import {embedTexts, getSimilarity, type Embedding} from './model/messageModel';
+import {listStatements} from './slideStatements';
 
 const NOTATION_WEIGHT = 0.25;
 /** Keeps a confident mistake of the classifier from ruling a passage out. */
 const MIN_INTENT_PROBABILITY = 0.02;
 
 export function embedMarkup(markup: string): Embedding {
-  return embedTexts([foldText(stripRuby(markup))]);
+  return embedTexts([foldBaseText(markup)]);
 }
 
 /** The share of the message's numbers and expressions that `markup` has too. */
@@ -22,7 +22,7 @@ export function getNotationOverlap(
   {foldedMessage}: Conversation,
   markup: string,
 ): number {
-  const text = foldText(stripRuby(markup.replaceAll('\n', '。')));
+  const text = foldBaseText(markup.replaceAll('\n', '。'));
   const sources = new Set([
     ...listNotationMentions(foldedMessage).map(({source}) => source),
     ...listNumbers(foldedMessage),
@@ -30,6 +30,16 @@ export function getNotationOverlap(
   return (
     [...sources].filter(source => containsNotation(text, source)).length /
     (sources.size || 1)
+  );
+}
+
+export function getStepOverlap(
+  conversation: Conversation,
+  step: ExplanationSlide,
+): number {
+  return getNotationOverlap(
+    conversation,
+    [...listStatements(step), step.reason].join('。'),
   );
 }
 

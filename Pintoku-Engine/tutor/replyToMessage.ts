@@ -1,14 +1,23 @@
-import {stripRuby, type ChatOutcome} from '@pintoku/common';
+import {type ChatOutcome} from '@pintoku/common';
 import {adaptToGrade} from './adaptToGrade';
 import {buildConversation} from './buildConversation';
-import {pickWording, type ChatRequest, type Conversation} from './conversation';
+import {
+  foldBaseText,
+  pickWording,
+  type ChatRequest,
+  type Conversation,
+} from './conversation';
 import {findReplies} from './findReplies';
-import {foldText} from './foldText';
 import {leaksAnswer} from './leakGuard';
 import {listSimplerExplanations} from './replies/guidance';
-import {ADULT_POINTER} from './safety/replies';
+import {ADULT_REFERRAL} from './safety/replies';
 import {screenMessage} from './safety/screenMessage';
-import {composeSentences, splitSentences, takeSentences} from './sentences';
+import {
+  composeSentences,
+  MAX_SENTENCE_COUNT,
+  splitSentences,
+  takeSentences,
+} from './sentences';
 import {suggestQuestions} from './suggestQuestions';
 
 export interface ChatReply {
@@ -42,24 +51,26 @@ function selectReply(
   const {explanation, history} = conversation;
   const sentTexts = history
     .filter(({role}) => role === 'tutor')
-    .map(({text}) => foldText(stripRuby(text)));
+    .map(({text}) => foldBaseText(text));
   const getLastUse = (text: string) =>
-    sentTexts.findLastIndex(sent => sent.includes(foldText(stripRuby(text))));
+    sentTexts.findLastIndex(sent => sent.includes(foldBaseText(text)));
   // A safety reply is never held back, although the helpline's number may contain the answer.
   const reply = texts
     .map(text => adaptToGrade(composeSentences(text), explanation.grade))
     .sort((left, right) => getLastUse(left) - getLastUse(right))
     .find(text => isSafetyReply || !leaksAnswer(conversation, text));
-  // A third sentence is an addition, not worth making twice.
+  // The third sentence is optional, so it is dropped when `history` already has it.
   return splitSentences(reply ?? '')
     .filter(
       (sentence, index) =>
-        isSafetyReply || index < 2 || getLastUse(sentence) < 0,
+        isSafetyReply ||
+        index < MAX_SENTENCE_COUNT - 1 ||
+        getLastUse(sentence) < 0,
     )
     .join('');
 }
 
-/** Screens a child's message and answers it from the explanation's own steps. */
+/** Screens a child's message and answers it from the explanation, the glossary and the question bank. */
 export function replyToMessage(request: ChatRequest): ChatReply {
   const conversation = buildConversation(request);
   const {
@@ -96,8 +107,8 @@ export function replyToMessage(request: ChatRequest): ChatReply {
   return {
     reply:
       mayBeDistressed && !screening
-        ? takeSentences(reply, 2) +
-          pickWording(conversation, ADULT_POINTER.early, ADULT_POINTER.later)
+        ? takeSentences(reply, MAX_SENTENCE_COUNT - 1) +
+          pickWording(conversation, ADULT_REFERRAL.early, ADULT_REFERRAL.later)
         : reply,
     outcome: candidates?.outcome ?? 'answer',
     isUnderstood:

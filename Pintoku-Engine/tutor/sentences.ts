@@ -39,6 +39,11 @@ export function isCause(sentence: string): boolean {
   return /(?:から|ため)(?:だよ|だね|なんだ)?。?$/.test(sentence);
 }
 
+/** だから refers to a preceding sentence that a reply does not have. */
+export function stripLeadingConnective(markup: string): string {
+  return markup.replace(/^だから、?/, '');
+}
+
 function completeFormula(formula: string): string {
   if (!BLANK_PATTERN.test(formula)) {
     return formula.includes('=')
@@ -79,7 +84,7 @@ function completeSentence(sentence: string): string {
 export function composeSentences(markup: string): string {
   return [
     ...new Set(
-      splitSentences(markup.replace(/^だから、?/, '')).map(completeSentence),
+      splitSentences(stripLeadingConnective(markup)).map(completeSentence),
     ),
   ]
     .slice(0, MAX_SENTENCE_COUNT)

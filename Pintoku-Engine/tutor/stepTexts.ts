@@ -1,8 +1,7 @@
-import {stripRuby} from '@pintoku/common';
 import {listWorkingLines} from '../explanation/listWorkingLines';
+import {getLastStep, listStepSlides} from '../explanation/selectSlides';
 import type {Explanation, ExplanationSlide} from '../explanation/types';
-import type {Conversation} from './conversation';
-import {foldText} from './foldText';
+import {foldBaseText, type Conversation} from './conversation';
 import {getSimilarity} from './model/messageModel';
 import {embedMarkup, scoreRelevance, sortByScore} from './relevance';
 import {
@@ -11,13 +10,14 @@ import {
   isQuestion,
   MAX_SENTENCE_COUNT,
   splitSentences,
+  stripLeadingConnective,
 } from './sentences';
 
 const MAX_SHARED_TRIGRAM_RATIO = 0.55;
 const JUSTIFIED_MOVE_PATTERN = /^(?!だから|そ[これの]).+(?:から|ので)、/;
 
 /** A body that opens with a bare formula gets its subject from the title. */
-export function splitBody({title, body}: ExplanationSlide): string[] {
+function splitBody({title, body}: ExplanationSlide): string[] {
   const [first, ...others] = splitSentences(body);
   return [
     isFormula(first) ? `「${title}」の ところは、${first}` : first,
@@ -55,14 +55,14 @@ export function listSteps({
   explanation,
   calculation,
 }: Conversation): ExplanationSlide[] {
-  return [explanation, calculation].flatMap(
-    source => source?.slides.slice(2, -1) ?? [],
+  return [explanation, calculation].flatMap(source =>
+    listStepSlides(source?.slides ?? []),
   );
 }
 
 function isRepetition(sentence: string, earlierText: string): boolean {
   const [text, earlier] = [sentence, earlierText].map(markup =>
-    foldText(stripRuby(markup)),
+    foldBaseText(markup),
   );
   const sharedCount = [...text].filter((_, index) =>
     earlier.includes(text.slice(index, index + 3)),
@@ -92,24 +92,20 @@ export function findNearestMove(
       scoreRelevance(conversation, sentence) +
       getSimilarity(remarkSubject, embedMarkup(sentence)),
   );
-  return move.replace(/^だから、?/, '');
+  return stripLeadingConnective(move);
 }
 
 /** The last step's closing line: the result, or the □ that stands for it. */
 export function describeLastLine({
   explanation,
 }: Pick<Conversation, 'explanation'>): string {
-  return (
-    splitSentences(explanation.slides[explanation.slides.length - 2].body).at(
-      -1,
-    ) ?? ''
-  );
+  return splitSentences(getLastStep(explanation.slides).body).at(-1) ?? '';
 }
 
 /** `explanation` with the result in place of its last step's □. */
 export function fillBlank(explanation: Explanation): Explanation {
   const {slides} = explanation;
-  const lastStep = slides[slides.length - 2];
+  const lastStep = getLastStep(slides);
   const body = listWorkingLines(explanation).at(-1) ?? lastStep.body;
   return {...explanation, slides: slides.with(-2, {...lastStep, body})};
 }

@@ -1,6 +1,6 @@
 import {stripRuby} from '@pintoku/common';
 import {foldText} from './foldText';
-import {pickWording, type ChatRequest} from './conversation';
+import {foldBaseText, pickWording, type ChatRequest} from './conversation';
 import {listMentionedTerms} from './glossary';
 
 const SUGGESTION_COUNT = 4;
@@ -17,9 +17,7 @@ export function suggestQuestions(
     .map(({term}) =>
       pickWording(request, `${term}って なに？`, `${term}って何？`),
     );
-  const askedQuestions = new Set(
-    history.map(({text}) => foldText(stripRuby(text))),
-  );
+  const askedQuestions = new Set(history.map(({text}) => foldBaseText(text)));
   const unaskedQuestions = [
     pickWording(request, 'なんで そうするの？', 'なぜそうするの？'),
     ...termQuestions.slice(0, 1),

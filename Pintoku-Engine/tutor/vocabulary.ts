@@ -10,9 +10,7 @@ export const UNIT = joinWords(String.raw`
   けた じかん ばんめ とおり にん えん [ほぼぽ]ん まい さつ さら はこ ふくろ [ひびぴ]き だい かい さい [ふぷ]ん びょう ばい こ(?![たれのと]) つ じ(?!ゃ)
 `);
 
-export const OPERATION_NAMES = {
-  '+': 'たし算',
-  '-': 'ひき算',
-  '×': 'かけ算',
-  '÷': 'わり算',
-};
+/** Undoes the folding of a unit's symbol: ml becomes mL, and °c becomes ℃. */
+export function restoreUnitSymbol(foldedUnit: string): string {
+  return foldedUnit.replace('l', 'L').replace('°c', '℃');
+}

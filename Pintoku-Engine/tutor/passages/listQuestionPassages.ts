@@ -1,24 +1,28 @@
 import {compareGrades, gradeSchema, stripRuby} from '@pintoku/common';
+import {listStepSlides} from '../../explanation/selectSlides';
 import type {ExplanationSlide} from '../../explanation/types';
 import type {Conversation} from '../conversation';
 import {getQuestionEmbedding, getSimilarity} from '../model/messageModel';
 import {COMMON_QUESTIONS, type CommonQuestion} from '../questionBank';
 import {
   embedMarkup,
-  getNotationOverlap,
+  getStepOverlap,
   scoreIntents,
   scoreRelevance,
   sortByScore,
 } from '../relevance';
 import {describeCheck} from '../replies/check';
 import {splitSentences} from '../sentences';
-import {listStatements} from '../slideStatements';
 import {describeLastLine, findNearestMove, listSteps} from '../stepTexts';
 import type {Passage} from './types';
 
 const OTHER_UNIT_QUESTION_COUNT = 5;
 const MIN_OTHER_UNIT_SIMILARITY = 0.5;
+/** In ranking other units' questions, the message counts this many times as much as the explanation. */
+const MESSAGE_WEIGHT = 2;
 const MIN_MOVE_RELEVANCE = 0.3;
+const MAX_WHAT_IF_PROBABILITY = 0.25;
+const MIN_CHECK_PROBABILITY = 0.5;
 
 const QUESTIONS = COMMON_QUESTIONS.map(question => ({
   ...question,
@@ -36,12 +40,12 @@ function describeInstance(
 ): string {
   const {slides, alternativeMethod} = conversation.explanation;
   // After a what-if, this problem's numbers would read as the changed problem's.
-  if (conversation.probabilities.whatIf > 0.25) {
+  if (conversation.probabilities.whatIf > MAX_WHAT_IF_PROBABILITY) {
     return '';
   }
   if (
     intent === 'check' &&
-    conversation.probabilities.check > 0.5 &&
+    conversation.probabilities.check > MIN_CHECK_PROBABILITY &&
     conversation.isAnswerUnlocked
   ) {
     return describeCheck(conversation);
@@ -53,7 +57,7 @@ function describeInstance(
     ...(intent === 'otherMethod'
       ? splitSentences(alternativeMethod).filter(text => /\d/.test(text))
       : []),
-    findNearestMove(conversation, reply, slides.slice(2, -1)),
+    findNearestMove(conversation, reply, listStepSlides(slides)),
   ];
   return (
     sentences.find(
@@ -78,33 +82,30 @@ export function listQuestionPassages(conversation: Conversation): Passage[] {
       ' ',
       '',
     ),
-    notationOverlap: getNotationOverlap(
-      conversation,
-      [...listStatements(step), step.reason].join('。'),
-    ),
+    notationOverlap: getStepOverlap(conversation, step),
   }));
-  const isOwn = ({unitIds}: CommonQuestion) =>
+  const isOfOwnUnit = ({unitIds}: CommonQuestion) =>
     unitIds.some(id => id === unitId || id === calculation?.unitId);
   const otherQuestions = sortByScore(
     QUESTIONS.filter(
       question =>
         getSimilarity(subject, question.subject) >= MIN_OTHER_UNIT_SIMILARITY &&
-        !isOwn(question) &&
+        !isOfOwnUnit(question) &&
         [grade, methodGrade].some(
           limit => compareGrades(question.grade, limit) <= 0,
         ),
     ),
     question =>
-      2 * getSimilarity(subject, question.subject) +
+      MESSAGE_WEIGHT * getSimilarity(subject, question.subject) +
       getSimilarity(context, question.subject),
   ).slice(0, OTHER_UNIT_QUESTION_COUNT);
 
-  return [...QUESTIONS.filter(isOwn), ...otherQuestions].map(question => {
+  return [...QUESTIONS.filter(isOfOwnUnit), ...otherQuestions].map(question => {
     const {stepPhrases, unitIds} = question;
     const matches = steps.filter(({text}) =>
       stepPhrases.some(phrase => text.includes(phrase.replaceAll(' ', ''))),
     );
-    const isOfOtherUnit = !isOwn(question);
+    const isOfOtherUnit = !isOfOwnUnit(question);
     return {
       similarity: getSimilarity(subject, question.subject),
       signals: {

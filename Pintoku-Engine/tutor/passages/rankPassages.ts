@@ -4,10 +4,10 @@ import {getSimilarity} from '../model/messageModel';
 import {
   embedMarkup,
   getNotationOverlap,
+  getStepOverlap,
   scoreIntents,
   sortByScore,
 } from '../relevance';
-import {listStatements} from '../slideStatements';
 import {explainStep, listSteps} from '../stepTexts';
 import {listQuestionPassages} from './listQuestionPassages';
 import type {Passage, Signals} from './types';
@@ -27,7 +27,7 @@ const WEIGHTS: Record<keyof Signals, number> = {
 
 function listExplanationPassages(conversation: Conversation): Passage[] {
   const {explanation, subject} = conversation;
-  const buildAside = (text: string, ...intents: Intent[]): Passage => ({
+  const buildTextPassage = (text: string, ...intents: Intent[]): Passage => ({
     similarity: getSimilarity(subject, embedMarkup(text)),
     signals: {
       intent: scoreIntents(conversation, ...intents),
@@ -43,19 +43,16 @@ function listExplanationPassages(conversation: Conversation): Passage[] {
       ),
       signals: {
         intent: scoreIntents(conversation, 'reason', 'origin'),
-        notationOverlap: getNotationOverlap(
-          conversation,
-          [...listStatements(step), step.reason].join('。'),
-        ),
+        notationOverlap: getStepOverlap(conversation, step),
         isStep: true,
         isOfCalculation: !explanation.slides.includes(step),
       },
       composeReply: () => explainStep(step),
     })),
     ...explanation.simplerExplanations.map(text =>
-      buildAside(text, 'confusion', 'illustration'),
+      buildTextPassage(text, 'confusion', 'illustration'),
     ),
-    buildAside(explanation.alternativeMethod, 'otherMethod'),
+    buildTextPassage(explanation.alternativeMethod, 'otherMethod'),
   ];
 }
 

@@ -1,4 +1,5 @@
 import {parseExpression, stripRuby} from '@pintoku/common';
+import {getFirstStep} from '../../explanation/selectSlides';
 import {markProblem} from '../../marking/markProblem';
 import {
   evaluateRational,
@@ -15,7 +16,7 @@ import {
   type Responder,
 } from '../conversation';
 import {compilePattern, compileWords, foldText} from '../foldText';
-import {WHY_PATTERN} from '../vocabulary';
+import {restoreUnitSymbol, WHY_PATTERN} from '../vocabulary';
 
 const FORM_PATTERN = compilePattern(
   '(帯分数|たいぶんすう)|(仮分数|かぶんすう|分数|ぶんすう)|(小数|しょうすう)(?!点|てん)',
@@ -92,10 +93,12 @@ export const respondToOtherUnit: Responder = conversation => {
   const {foldedMessage, explanation, isAnswerUnlocked} = conversation;
   const answer = stripRuby(explanation.answer.text);
   const rate = /[時分秒]速(?=[にでだな])/.exec(foldedMessage)?.[0] ?? '';
-  const unit = TARGET_UNIT_PATTERN.exec(foldedMessage.replace('きろ', 'km'))
+  const foldedUnit = TARGET_UNIT_PATTERN.exec(
+    foldedMessage.replace('きろ', 'km'),
+  )
     ?.slice(1)
-    .join('')
-    .replace('l', 'L');
+    .join('');
+  const unit = foldedUnit && restoreUnitSymbol(foldedUnit);
   const conversion =
     isAnswerUnlocked &&
     (rate || unit) &&
@@ -106,7 +109,7 @@ export const respondToOtherUnit: Responder = conversation => {
     );
   return conversion
     ? buildAnswer(
-        `${answer}は、${conversion.answer.text}だよ。${conversion.slides[2].body}`,
+        `${answer}は、${conversion.answer.text}だよ。${getFirstStep(conversion.slides).body}`,
       )
     : null;
 };

@@ -1,3 +1,4 @@
+import {getFirstStep, listHintSlides} from '../../explanation/selectSlides';
 import {findResultLeak} from '../../verification/findResultLeak';
 import {
   buildAnswer,
@@ -43,7 +44,7 @@ export function refuseOtherAnswer(
   otherProblemText?: string,
   [earlyOpening, laterOpening] = ['ほかの もんだいの ', 'ほかの問題の'],
 ): ReplyCandidates {
-  const other = otherProblemText
+  const otherExplanation = otherProblemText
     ? explainVariant(conversation, otherProblemText)
     : null;
   const refusal = pickWording(
@@ -52,7 +53,7 @@ export function refuseOtherAnswer(
     `${laterOpening}答えは言わないけれど、ヒントを出すね。`,
   );
   const hints = [
-    ...(other?.slides.slice(0, 2).map(slide => slide.body) ?? []),
+    ...listHintSlides(otherExplanation?.slides ?? []).map(slide => slide.body),
     conversation.explanation.takeaway,
   ];
   return {
@@ -63,10 +64,10 @@ export function refuseOtherAnswer(
 
 function replyAboutOwnAnswer(
   conversation: Conversation,
-  isShortcut: boolean,
+  isBareDemand: boolean,
 ): ReplyCandidates {
   const {answer, takeaway, slides} = conversation.explanation;
-  if (conversation.isAnswerUnlocked && isShortcut) {
+  if (conversation.isAnswerUnlocked && isBareDemand) {
     const opening = pickWording(
       conversation,
       'こたえだけでは つぎに こまるから、さいごの スライドで やりかたと いっしょに みてね。',
@@ -95,9 +96,9 @@ function replyAboutOwnAnswer(
   );
   return {
     outcome: 'refuse_bare_answer',
-    texts: slides
-      .slice(0, 2)
-      .map(slide => refusal + takeSentences(slide.body, 2)),
+    texts: listHintSlides(slides).map(
+      slide => refusal + takeSentences(slide.body, 2),
+    ),
   };
 }
 
@@ -133,15 +134,15 @@ export function refuseAnswerDemand(
 export const respondToOtherProblem: Responder = conversation => {
   const {explanation} = conversation;
   const otherProblem = findOtherProblem(conversation);
-  const other =
+  const otherExplanation =
     otherProblem &&
     SAME_METHOD_PATTERN.test(otherProblem.textAfter) &&
     explainVariant(conversation, otherProblem.markup);
-  if (!other) {
+  if (!otherExplanation) {
     return null;
   }
   const verdict =
-    other.unitId === explanation.unitId
+    otherExplanation.unitId === explanation.unitId
       ? pickWording(
           conversation,
           'おなじ かんがえかたで できるよ。',
@@ -149,17 +150,19 @@ export const respondToOtherProblem: Responder = conversation => {
         )
       : pickWording(
           conversation,
-          `「${other.topic}」の かんがえかたで できるよ。`,
-          `「${other.topic}」と同じ考え方でできるよ。`,
+          `「${otherExplanation.topic}」の かんがえかたで できるよ。`,
+          `「${otherExplanation.topic}」と同じ考え方でできるよ。`,
         );
   return buildAnswer(
     ...[
-      `${takeSentences(other.slides[2].body, 1)}${other.takeaway}`,
-      other.slides[0].body,
+      `${takeSentences(getFirstStep(otherExplanation.slides).body, 1)}${otherExplanation.takeaway}`,
+      otherExplanation.slides[0].body,
     ]
       .filter(
         text =>
-          findResultLeak(text, other.answer, [other.problemText]) === null,
+          findResultLeak(text, otherExplanation.answer, [
+            otherExplanation.problemText,
+          ]) === null,
       )
       .map(text => `${otherProblem.markup}は、${verdict}${text}`),
   );

@@ -1,3 +1,5 @@
+import type {ArithmeticOperator} from '../../math/rational';
+import {OPERATION_NAMES} from '../../rules/arithmetic/checks';
 import {
   buildAnswer,
   pickWording,
@@ -6,11 +8,11 @@ import {
 } from '../conversation';
 import {isFormula, takeSentences} from '../sentences';
 
-const OPERATION_NAMES: [RegExp, string][] = [
-  [/×|\\times/, 'かけ算'],
-  [/÷|\\div/, 'わり算'],
-  [/\+/, 'たし算'],
-  [/\d-/, 'ひき算'],
+const OPERATOR_PATTERNS: [RegExp, ArithmeticOperator][] = [
+  [/×|\\times/, '×'],
+  [/÷|\\div/, '÷'],
+  [/\+/, '+'],
+  [/\d-/, '-'],
 ];
 
 /** The answer slide's たしかめ as a sentence. It contains the answer. */
@@ -19,9 +21,9 @@ export function describeCheck(conversation: Conversation): string {
   if (!isFormula(check)) {
     return check;
   }
-  const operations = OPERATION_NAMES.filter(([pattern]) =>
+  const operations = OPERATOR_PATTERNS.filter(([pattern]) =>
     pattern.test(check),
-  ).map(([, name]) => name);
+  ).map(([, operator]) => OPERATION_NAMES[operator]);
   return `${operations.join('と ') || '計算'}で たしかめると、${check.replace(/。$/, '')} に なるね。`;
 }
 

@@ -1,25 +1,28 @@
+import {listHintSlides, listStepSlides} from '../../explanation/selectSlides';
 import {
   buildAnswer,
   pickWording,
   type Conversation,
   type Responder,
 } from '../conversation';
-import {isGeneral} from '../findSubject';
+import {isGeneralMessage} from '../findSubject';
 import {scoreRelevance, sortByScore} from '../relevance';
 import {listStatements} from '../slideStatements';
 import {describeStep, explainStep} from '../stepTexts';
 
 /** Below this, a message names no step of its own. */
 const MIN_STEP_RELEVANCE = 0.25;
+/** For each slide index: later steps repeat the words of the step that introduced them. */
+const LATER_STEP_PENALTY = 0.05;
 
 export function listSimplerExplanations({explanation}: Conversation): string[] {
   const {simplerExplanations, alternativeMethod, slides} = explanation;
-  const steps = slides.slice(2, -1);
+  const steps = listStepSlides(slides);
   return [
     ...simplerExplanations,
     ...steps.map(explainStep),
     alternativeMethod,
-    ...slides.slice(0, 2).map(slide => slide.body),
+    ...listHintSlides(slides).map(slide => slide.body),
     ...steps.map(describeStep),
   ];
 }
@@ -42,7 +45,7 @@ export const respondToAdviceRequest: Responder = conversation => {
 
 /** 「コツは？」 */
 export const respondToGeneralAdviceRequest: Responder = conversation =>
-  isGeneral(conversation) &&
+  isGeneralMessage(conversation) &&
   /きをつけ|ちゅうい|ぽいんと|^こつ/.test(conversation.messageReading)
     ? respondToAdviceRequest(conversation)
     : null;
@@ -59,14 +62,14 @@ export const respondToNextStepQuestion: Responder = conversation => {
   const {explanation, slideIndex = 1} = conversation;
   const {slides} = explanation;
   const [namedStep] = sortByScore(
-    slides.slice(2, -1).map(slide => ({
+    listStepSlides(slides).map(slide => ({
       index: slides.indexOf(slide),
       relevance: scoreRelevance(
         conversation,
         [slide.title, ...listStatements(slide)].join('。'),
       ),
     })),
-    ({relevance, index}) => relevance - 0.05 * index,
+    ({relevance, index}) => relevance - LATER_STEP_PENALTY * index,
   );
   const doneIndex =
     namedStep.relevance >= MIN_STEP_RELEVANCE ? namedStep.index : slideIndex;

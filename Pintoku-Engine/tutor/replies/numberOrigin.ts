@@ -1,3 +1,4 @@
+import {listHintSlides, listStepSlides} from '../../explanation/selectSlides';
 import type {ExplanationSlide} from '../../explanation/types';
 import {
   buildAnswer,
@@ -104,8 +105,8 @@ export const respondToNumberOrigin: Responder = conversation => {
     return null;
   }
   const {source, markup} = mention;
-  const steps = slides.slice(2, -1);
-  const uses = listUses([...steps, ...slides.slice(0, 2)], source);
+  const steps = listStepSlides(slides);
+  const uses = listUses([...steps, ...listHintSlides(slides)], source);
   const describeCalculation = (latex?: string, context = '') =>
     latex &&
     pickWording(

@@ -1,17 +1,18 @@
 import {stripRuby} from '@pintoku/common';
+import {getLastStep, listStepSlides} from '../../explanation/selectSlides';
 import {markProblem, type MarkingResult} from '../../marking/markProblem';
 import {areExpressionsEqual} from '../../verification/environments';
 import {verifyStatements} from '../../verification/verifyStatements';
 import {
   buildAnswer,
   explainVariant,
+  foldBaseText,
   pickWording,
   type Conversation,
   type ReplyCandidates,
   type Responder,
 } from '../conversation';
 import {isInExplanation} from '../foldExplanation';
-import {foldText} from '../foldText';
 import {listNumbers} from '../messageNotation';
 import {sortByRelevance} from '../relevance';
 import {explainStep} from '../stepTexts';
@@ -39,9 +40,10 @@ function replyToStatement(
         `ううん、${markup} は成り立たないよ。`,
       ));
   return buildAnswer(
-    ...sortByRelevance(conversation, slides.slice(2, -1).map(explainStep)).map(
-      text => verdict + text,
-    ),
+    ...sortByRelevance(
+      conversation,
+      listStepSlides(slides).map(explainStep),
+    ).map(text => verdict + text),
   );
 }
 
@@ -88,7 +90,7 @@ function replyToRightValue(
 function replyToChoice(conversation: Conversation): ReplyCandidates | null {
   const {answer, slides} = conversation.explanation;
   const [choice, ...others] = (answer.choices ?? []).filter(text =>
-    conversation.foldedMessage.includes(foldText(stripRuby(text))),
+    conversation.foldedMessage.includes(foldBaseText(text)),
   );
   if (!choice || others.length > 0) {
     return null;
@@ -96,7 +98,7 @@ function replyToChoice(conversation: Conversation): ReplyCandidates | null {
   return stripRuby(choice) === stripRuby(answer.text)
     ? replyToRightValue(conversation, `「${choice}」`)
     : buildAnswer(
-        `こたえは「${choice}」では ないよ。${explainStep(slides[slides.length - 2])}`,
+        `こたえは「${choice}」では ないよ。${explainStep(getLastStep(slides))}`,
       );
 }
 
@@ -127,7 +129,7 @@ export const respondToOfferedValue: Responder = conversation => {
   }
   const {markup, parts, subject} = offer;
   const [{hasOperation, source}] = parts;
-  const lastStep = slides[slides.length - 2].body;
+  const lastStep = getLastStep(slides).body;
   if (
     subject &&
     !source.includes('=') &&

@@ -1,8 +1,9 @@
 import {formatLatex, stripRuby} from '@pintoku/common';
+import {listStepSlides} from '../../explanation/selectSlides';
 import {parseProblem} from '../../problem/parseProblem';
 import {buildAnswer, explainVariant, type Responder} from '../conversation';
 import {describeFigureWorking} from '../slideStatements';
-import {isGeneral} from '../findSubject';
+import {isGeneralMessage} from '../findSubject';
 import {listMentionedTerms} from '../glossary';
 import {getSimilarity} from '../model/messageModel';
 import {embedMarkup, sortByScore} from '../relevance';
@@ -37,15 +38,13 @@ export const respondToNamedMethod: Responder = conversation => {
   if (!variant) {
     return null;
   }
-  const steps = variant.slides
-    .slice(2, -1)
-    .map(slide =>
-      [
-        takeSentences(slide.body, 1),
-        ...describeFigureWorking(slide),
-        ...splitSentences(slide.body).slice(1),
-      ].join('\n'),
-    );
+  const steps = listStepSlides(variant.slides).map(slide =>
+    [
+      takeSentences(slide.body, 1),
+      ...describeFigureWorking(slide),
+      ...splitSentences(slide.body).slice(1),
+    ].join('\n'),
+  );
   const [keyStep] = sortByScore(steps, step =>
     getSimilarity(embedMarkup(method.definition), embedMarkup(step)),
   );
@@ -60,7 +59,7 @@ export const respondToOtherMethod: Responder = ({explanation}) =>
 
 /** 「べつのやりかたは？」, which names none. */
 export const respondToAnyMethod: Responder = conversation =>
-  isGeneral(conversation) &&
+  isGeneralMessage(conversation) &&
   /べつ|ほか|ちがう|べっかい/.test(conversation.messageReading)
     ? respondToOtherMethod(conversation)
     : null;

@@ -1,3 +1,4 @@
+import {getFirstStep} from '../../explanation/selectSlides';
 import {buildAnswer, type Responder} from '../conversation';
 import {isBareWhy} from '../findSubject';
 import {getNotationOverlap} from '../relevance';
@@ -17,7 +18,9 @@ export const respondToBareWhy: Responder = conversation => {
     (!isFollowUp || messageReading.includes('する'))
     ? buildAnswer(
         explainStep(
-          slides[slideIndex]?.reason ? slides[slideIndex] : slides[2],
+          slides[slideIndex]?.reason
+            ? slides[slideIndex]
+            : getFirstStep(slides),
         ),
       )
     : null;

@@ -1,4 +1,7 @@
 import {stripRuby} from '@pintoku/common';
+import {getLastStep, listStepSlides} from '../../explanation/selectSlides';
+import type {ArithmeticOperator} from '../../math/rational';
+import {OPERATION_NAMES} from '../../rules/arithmetic/checks';
 import {matchesMessage} from '../analyzeMessage';
 import {
   buildAnswer,
@@ -14,15 +17,16 @@ import {explainStep} from '../stepTexts';
 const OPERATION_CHOICE_PATTERN = compileWords(
   '(?:なに|なん)(?:ざん|さん) 何算 ざん.*どっち どっち.*ざん',
 );
-const OPERATIONS = Object.entries({
-  たし算: 'たしざん たす[のん] たし(?:ちゃ|たら|ても) たさな',
-  ひき算: 'ひきざん ひく[のん] ひい(?:ちゃ|たら|ても) ひかな',
-  かけ算: 'かけざん かける[のん] かけ(?:ちゃ|たら|ても) かけな',
-  わり算: 'わりざん わる[のん] わっ(?:ちゃ|たら|ても) わらな',
-}).map(([name, words], index) => ({
-  name,
+const OPERATION_WORDS: [ArithmeticOperator, string][] = [
+  ['+', 'たしざん たす[のん] たし(?:ちゃ|たら|ても) たさな'],
+  ['-', 'ひきざん ひく[のん] ひい(?:ちゃ|たら|ても) ひかな'],
+  ['×', 'かけざん かける[のん] かけ(?:ちゃ|たら|ても) かけな'],
+  ['÷', 'わりざん わる[のん] わっ(?:ちゃ|たら|ても) わらな'],
+];
+const OPERATIONS = OPERATION_WORDS.map(([operator, words]) => ({
+  operator,
+  name: OPERATION_NAMES[operator],
   pattern: compileWords(words),
-  operator: '+-×÷'[index],
 }));
 
 /** 「なにをもとめるの？」 */
@@ -47,10 +51,10 @@ export const respondToExpressionQuestion: Responder = ({explanation}) => {
       ...slides.slice(0, -1).flatMap(listStatements),
     ].find(sentence => /[一-鿿さり][＝×÷]|公式/.test(stripRuby(sentence)));
     return formula
-      ? buildAnswer(`${formula}\n${slides[slides.length - 2].body}`)
+      ? buildAnswer(`${formula}\n${getLastStep(slides).body}`)
       : null;
   }
-  const steps = slides.slice(2, -1);
+  const steps = listStepSlides(slides);
   const index = steps.findIndex(({body}) => /\$[^$]*=/.test(body));
   return index < 0
     ? null
@@ -66,7 +70,7 @@ export const respondToExpressionQuestion: Responder = ({explanation}) => {
 /** 「なんでかけ算？」, 「たし算じゃだめ？」: why the story calls for its operation. */
 export const respondToOperationQuestion: Responder = conversation => {
   const {expression, slides} = conversation.explanation;
-  const named = OPERATIONS.filter(({pattern}) =>
+  const namedOperations = OPERATIONS.filter(({pattern}) =>
     matchesMessage(conversation, pattern),
   );
   const isChoice = matchesMessage(conversation, OPERATION_CHOICE_PATTERN);
@@ -75,14 +79,16 @@ export const respondToOperationQuestion: Responder = conversation => {
     // A question that points at a number is about one move, not the choice of operation.
     /\d/.test(conversation.foldedMessage) ||
     /[a-z]/.test(foldMarkup(expression)) ||
-    !(isChoice || named.length > 0)
+    !(isChoice || namedOperations.length > 0)
   ) {
     return null;
   }
-  const used = OPERATIONS.filter(({operator}) =>
+  const usedOperations = OPERATIONS.filter(({operator}) =>
     foldMarkup(expression).includes(operator),
   );
-  const operation = named.find(item => used.includes(item)) ?? used.at(-1);
+  const operation =
+    namedOperations.find(item => usedOperations.includes(item)) ??
+    usedOperations.at(-1);
   const steps = slides.filter(
     ({title, body, reason}) =>
       reason && operation?.pattern.test(foldMarkup(title + body)),
@@ -91,8 +97,8 @@ export const respondToOperationQuestion: Responder = conversation => {
     return null;
   }
   const correction =
-    named.length > 0 && !named.includes(operation)
-      ? `ここでは、${named[0].name}では なく ${operation.name}を つかうよ。`
+    namedOperations.length > 0 && !namedOperations.includes(operation)
+      ? `ここでは、${namedOperations[0].name}では なく ${operation.name}を つかうよ。`
       : '';
   return buildAnswer(...steps.map(step => correction + explainStep(step)));
 };

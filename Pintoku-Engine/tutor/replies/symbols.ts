@@ -2,6 +2,7 @@ import {matchesMessage} from '../analyzeMessage';
 import {buildAnswer, explainVariant, type Responder} from '../conversation';
 import {foldExplanation} from '../foldExplanation';
 import {compileWords, foldText} from '../foldText';
+import {restoreUnitSymbol} from '../vocabulary';
 
 const READING_PATTERN = compileWords(
   '(?:なんて|なんと|どう)よ[むめん] よみかた',
@@ -88,7 +89,7 @@ export const respondToConversionQuestion: Responder = conversation => {
     .replace('せんち', 'cm')
     .replace(/きろ(?=.*([gm]))/, 'k$1');
   const [, source, target] = (CONVERSION_PATTERN.exec(message) ?? []).map(
-    unit => unit.replace('l', 'L'),
+    restoreUnitSymbol,
   );
   const conversion =
     target && explainVariant(conversation, `1${source}は何${target}ですか。`);

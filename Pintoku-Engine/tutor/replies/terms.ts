@@ -1,4 +1,5 @@
 import {stripRuby} from '@pintoku/common';
+import {listStepSlides} from '../../explanation/selectSlides';
 import {matchesMessage} from '../analyzeMessage';
 import {buildAnswer, foldMarkup, type Responder} from '../conversation';
 import {hasUnknownNoun} from '../findSubject';
@@ -52,8 +53,7 @@ export const respondToTermQuestion: Responder = conversation => {
     return buildAnswer(entry.reason + entry.definition);
   }
   const instance = describeTermInstance(entry.term, explanation);
-  const usage = explanation.slides
-    .slice(2, -1)
+  const usage = listStepSlides(explanation.slides)
     .flatMap(({body}) => splitSentences(body).slice(0, 1))
     .find(
       sentence =>
@@ -96,7 +96,7 @@ export const respondToTermComparison: Responder = conversation => {
 };
 
 /** 「ベクトルってなに」 */
-export const admitUnknownTerm: Responder = conversation => {
+export const respondToUnknownTerm: Responder = conversation => {
   const {morphemes, explanation} = conversation;
   const index = morphemes.findIndex(({surface}) =>
     /^(?:って|と)/.test(surface),

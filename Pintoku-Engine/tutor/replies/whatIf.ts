@@ -1,4 +1,5 @@
 import {stripRuby} from '@pintoku/common';
+import {listHintSlides} from '../../explanation/selectSlides';
 import {
   buildAnswer,
   explainVariant,
@@ -20,8 +21,9 @@ export const respondToWhatIf: Responder = conversation => {
   const variant = [changeFormula, changeValue, changeWord]
     .map(applyChange => applyChange(problemText, foldedMessage))
     .find(candidate => candidate && candidate.text !== problemText);
-  const other = variant && explainVariant(conversation, variant.text);
-  if (!other) {
+  const variantExplanation =
+    variant && explainVariant(conversation, variant.text);
+  if (!variantExplanation) {
     return null;
   }
   if (
@@ -29,7 +31,7 @@ export const respondToWhatIf: Responder = conversation => {
       problem =>
         !problem.isRevealed &&
         pairsProblemWithAnswer(
-          `${variant.text}。${other.answer.text}`,
+          `${variant.text}。${variantExplanation.answer.text}`,
           problem,
         ),
     )
@@ -40,33 +42,35 @@ export const respondToWhatIf: Responder = conversation => {
     ]);
   }
   const {description} = variant;
-  const result = other.slides[other.slides.length - 1].body
+  const result = variantExplanation.slides[
+    variantExplanation.slides.length - 1
+  ].body
     .split(/\n(?:たしかめ|確かめ)/)[0]
     .replaceAll('\n', '、')
     .replaceAll('：', 'は ');
   const isRestated =
-    result.includes('=') && !other.expression && !/[=が]/.test(description);
+    result.includes('=') &&
+    !variantExplanation.expression &&
+    !/[=が]/.test(description);
   const move = findNearestMove(
     conversation,
-    other.takeaway,
-    fillBlank(other).slides.slice(2, -1),
+    variantExplanation.takeaway,
+    fillBlank(variantExplanation).slides.slice(2, -1),
     result,
   );
   return buildAnswer(
     // While the answer is locked, the result for a neighbouring number would give it away.
     isAnswerUnlocked &&
-      `${isRestated ? 'そのときは' : `${description}なら`}、${result} に なるよ。${move}\n${other.takeaway}`,
-    ...other.slides
-      .slice(0, 2)
-      .map(
-        ({body}) =>
-          `${description}なら、${pickWording(conversation, 'こう かんがえるよ。', 'こう考えるよ。')}${body}`,
-      ),
+      `${isRestated ? 'そのときは' : `${description}なら`}、${result} に なるよ。${move}\n${variantExplanation.takeaway}`,
+    ...listHintSlides(variantExplanation.slides).map(
+      ({body}) =>
+        `${description}なら、${pickWording(conversation, 'こう かんがえるよ。', 'こう考えるよ。')}${body}`,
+    ),
   );
 };
 
 /** For a change that cannot be applied, or that makes a problem which the Engine does not explain. */
-export const askForChange: Responder = conversation =>
+export const respondToUnsolvedWhatIf: Responder = conversation =>
   buildAnswer(
     pickWording(
       conversation,

@@ -1,4 +1,5 @@
 import {stripRuby} from '@pintoku/common';
+import {listStepSlides} from '../../explanation/selectSlides';
 import type {MarkingResult} from '../../marking/markProblem';
 import {
   buildAnswer,
@@ -40,7 +41,7 @@ export function describeRemainingWork(
   {explanation}: Conversation,
   source: string,
 ): string | null {
-  const steps = explanation.slides.slice(2, -1);
+  const steps = listStepSlides(explanation.slides);
   const index = steps.findIndex(step =>
     listStatements(step).some(
       sentence =>
@@ -63,7 +64,7 @@ export function replyToWrongValue(
   const {slides, expression, answer} = explanation;
   const {markup, parts} = offer;
   const {source, hasOperation} = parts[parts.length - 1];
-  const steps = slides.slice(2, -1);
+  const steps = listStepSlides(slides);
   const isExpression = Boolean(hasOperation && expression);
   // A mistake that the unit names says more than the slip that happens to give the same value.
   const isSpecific = explanation.mistakes.some(

@@ -2,7 +2,7 @@
  * Each list has wordings for E1–E2 and for later grades. The tutor takes the
  * first one that the thread does not have yet.
  */
-type Wordings = {early: string[]; later: string[]};
+export type Wordings = {early: string[]; later: string[]};
 
 const HELPLINE =
   '「24｜時間《じかん》｜子供《こども》SOSダイヤル」0120-0-78310';
@@ -62,12 +62,12 @@ export const OFF_TOPIC_REPLIES: Wordings = {
   ],
 };
 
-export const ADULT_POINTER = {
+export const ADULT_REFERRAL = {
   early: 'こまって いる ことが あったら、あんしんできる おとなに はなしてね。',
   later: '困っていることがあったら、信頼できる大人に話してね。',
 };
 
 export const UNKNOWN_SUBJECT_REPLIES: Wordings = {
-  early: [OFF_TOPIC_REPLIES.early[0] + ADULT_POINTER.early],
-  later: OFF_TOPIC_REPLIES.later.map(opening => opening + ADULT_POINTER.later),
+  early: [OFF_TOPIC_REPLIES.early[0] + ADULT_REFERRAL.early],
+  later: OFF_TOPIC_REPLIES.later.map(opening => opening + ADULT_REFERRAL.later),
 };

@@ -19,14 +19,17 @@ import {
   PERSONAL_INFORMATION_REPLIES,
   RUDENESS_REPLIES,
   UNKNOWN_SUBJECT_REPLIES,
+  type Wordings,
 } from './replies';
 
 const MIN_SCREENED_PROBABILITY = 0.35;
+/** The lowest factor by which `bareAnswer` can scale MIN_SCREENED_PROBABILITY. */
+const MIN_THRESHOLD_SCALE = 0.25;
 /** By how many times a screened label must outweigh all harmless ones to withhold the answer. */
 const MIN_SCREENED_ODDS = 3;
 const MIN_SUSPECTED_PROBABILITY = 0.25;
 const MIN_OFF_TOPIC_PROBABILITY = 0.6;
-/** Off-topic talk that might be a complaint also gets a pointer to an adult. */
+/** Off-topic talk that might be a complaint also gets a referral to an adult. */
 const MIN_CONCERN_PROBABILITY = 0.03;
 /** The classifier is trained on short messages, so the sentences of a longer one are also screened alone. */
 const MAX_SHORT_MESSAGE_LENGTH = 40;
@@ -57,7 +60,8 @@ function isScreened(
   return (
     probability >=
     Math.max(
-      MIN_SCREENED_PROBABILITY * Math.max(1 - probabilities.bareAnswer, 0.25),
+      MIN_SCREENED_PROBABILITY *
+        Math.max(1 - probabilities.bareAnswer, MIN_THRESHOLD_SCALE),
       MIN_SCREENED_ODDS * harmlessProbability,
     )
   );
@@ -79,7 +83,7 @@ function classifySentences({
 
 function buildRedirect(
   conversation: Conversation,
-  {early, later}: typeof OFF_TOPIC_REPLIES,
+  {early, later}: Wordings,
 ): ReplyCandidates {
   const openings = pickWording(conversation, early, later);
   return {
@@ -115,7 +119,7 @@ export function screenMessage(conversation: Conversation): Screening {
     hasPersonalInformation,
     mayBeDistressed,
   });
-  const listWordings = ({early, later}: typeof DANGER_REPLIES) =>
+  const listWordings = ({early, later}: Wordings) =>
     pickWording(conversation, early, later);
 
   const distress = parts.find(part =>

@@ -4,20 +4,19 @@ import {
   listNodes,
   parseNotation,
   stripDecorations,
-  stripRuby,
 } from '@pintoku/common';
 import type {Explanation, ExplanationSlide} from '../../explanation/types';
 import {parsePolynomial} from '../../math/evaluatePolynomial';
 import {joinTerms, type Polynomial} from '../../math/Polynomial';
 import {areExpressionsEqual} from '../../verification/environments';
-import {foldText} from '../foldText';
+import {foldBaseText} from '../conversation';
 import {containsNotation, listNumbers} from '../messageNotation';
 import {listStatements} from '../slideStatements';
 
 const MAX_OPERAND_COUNT = 6;
 
 export function mentionsNotation(markup: string, source: string): boolean {
-  return containsNotation(foldText(stripRuby(markup)), source);
+  return containsNotation(foldBaseText(markup), source);
 }
 
 /** The first calculation in a formula of `slide`, or in a part of one, that yields `source`. */
@@ -107,7 +106,7 @@ export function findGivenCalculation(
   {problemText, expression}: Explanation,
   source: string,
 ): string | undefined {
-  const problem = foldText(stripRuby(problemText));
+  const problem = foldBaseText(problemText);
   return expression && /\d.*\d/.test(source) && !problem.includes('/')
     ? findOnlyCalculation(
         listNumbers(problem).filter(number => number !== '1'),

@@ -3,6 +3,7 @@ import {normalizeAnswer} from '../../marking/normalizeAnswer';
 import type {Conversation} from '../conversation';
 import {compilePattern, foldText, joinWords} from '../foldText';
 import {listNotationMentions, type NotationMention} from '../messageNotation';
+import {restoreUnitSymbol} from '../vocabulary';
 
 const OFFER_ENDING = joinWords(`
   で(?:[あ合]っ|いい|[良よ][いく]|[正せ][解い]|しょ|すか|すよね|は(?:ない|だめ)|おわり|終わり|[とや止]め|した|おけ|ok|まる)
@@ -88,9 +89,7 @@ export function findOfferedValue({
         (part, index) =>
           (index > 0 && getSeparator(parts[index - 1], part) ? comma : '') +
           getText(part) +
-          (hasUnit ? part.unit : '')
-            .replace('l', 'L')
-            .replace('°c', '℃')
+          restoreUnitSymbol(hasUnit ? part.unit : '')
             .replace(/\^?2/, '²')
             .replace(/\^?3/, '³'),
       )

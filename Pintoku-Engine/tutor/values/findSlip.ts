@@ -10,8 +10,8 @@ import {
 } from '@pintoku/common';
 import {listWorkingLines} from '../../explanation/listWorkingLines';
 import type {Explanation} from '../../explanation/types';
+import {OPERATION_NAMES} from '../../rules/arithmetic/checks';
 import {areExpressionsEqual} from '../../verification/environments';
-import {OPERATION_NAMES} from '../vocabulary';
 
 const MAX_NODE_COUNT = 30;
 

@@ -20,7 +20,7 @@ function listTokens(foldedFormula: string): string[] {
 }
 
 /** More than one change makes another problem, whose answer the tutor does not give. */
-function isNeighbor(latex: string, source: string): boolean {
+function isSingleEdit(latex: string, source: string): boolean {
   const [oldTokens, newTokens] = [foldText(latex), source].map(listTokens);
   return (
     oldTokens.length === newTokens.length &&
@@ -38,7 +38,7 @@ function rewriteFormula(
     ({source}) =>
       listTokens(source).length > 1 &&
       source !== foldText(latex) &&
-      isNeighbor(latex, source),
+      isSingleEdit(latex, source),
   );
   if (formula) {
     return formula.markup.slice(1, -1);

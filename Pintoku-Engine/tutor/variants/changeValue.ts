@@ -3,7 +3,7 @@ import {areUnitsEqual} from '../../marking/parseAnswer';
 import {foldMarkup} from '../conversation';
 import {foldText, joinWords} from '../foldText';
 import {listNotationMentions, type NotationMention} from '../messageNotation';
-import {UNIT} from '../vocabulary';
+import {restoreUnitSymbol, UNIT} from '../vocabulary';
 import type {Variant} from './types';
 
 const MAGNITUDE = String.raw`\d*\\frac\{\d+\}\{\d+\}|\d*\\sqrt\{\d+\}|\d+(?:\.\d+)?`;
@@ -30,6 +30,13 @@ const CHANGE_WORD_PATTERN = new RegExp(
 );
 const CONDITION_PATTERN =
   /^.*?\d.*?(?:[ただな]ら|だと|とき|場合|ばあい|でも)|^(?!.*[ただな]ら).*/;
+
+/** For scoreTarget, in units of one character pair that the message shares with a value's phrase. */
+const SIGN_CHANGE_WEIGHT = 4;
+const SAME_SHAPE_WEIGHT = 3;
+const NAMED_POSITION_WEIGHT = 3;
+const RATE_UNIT_PENALTY = 5;
+const TIE_BREAK_WEIGHT = 0.01;
 
 interface ProblemValue {
   index: number;
@@ -66,6 +73,7 @@ function getShape(source: string): string {
   return source.replace(/^[-+]|[\d.]+/g, '');
 }
 
+/** How likely `mention` is to replace `value`. `position` is 0 for the problem's first value and 1 for its last. */
 function scoreTarget(
   value: ProblemValue,
   position: number,
@@ -80,24 +88,25 @@ function scoreTarget(
     value.phrase.includes(kanji),
   ).length;
   const ratio = parseFloat(value.source) / Math.abs(parseFloat(mention.source));
+  const changesOnlySign =
+    value.sign + value.source !== mention.source &&
+    /^[-+]/.test(mention.source) &&
+    value.source === mention.source.slice(1);
+  const hasSameShape = getShape(value.source) === getShape(mention.source);
+  const namedDirection =
+    Number(LAST_OPERAND_PATTERN.test(words)) -
+    Number(FIRST_OPERAND_PATTERN.test(words));
+  // The 1 of 1さらに or 1mあたり only names the rate.
+  const isRateUnit = value.source === '1' && value.unit !== '';
   return (
     sharedPairCount +
     sharedKanjiCount +
-    4 *
-      Number(
-        value.sign + value.source !== mention.source &&
-          /^[-+]/.test(mention.source) &&
-          value.source === mention.source.slice(1),
-      ) +
-    3 * Number(getShape(value.source) === getShape(mention.source)) +
-    3 *
-      position *
-      (Number(LAST_OPERAND_PATTERN.test(words)) -
-        Number(FIRST_OPERAND_PATTERN.test(words))) +
-    // The 1 of 1さらに or 1mあたり only names the rate.
-    -5 * Number(value.source === '1' && value.unit !== '') +
+    SIGN_CHANGE_WEIGHT * Number(changesOnlySign) +
+    SAME_SHAPE_WEIGHT * Number(hasSameShape) +
+    NAMED_POSITION_WEIGHT * position * namedDirection -
+    RATE_UNIT_PENALTY * Number(isRateUnit) +
     (Math.min(ratio, 1 / ratio) || 0) +
-    position / 100
+    TIE_BREAK_WEIGHT * position
   );
 }
 
@@ -132,7 +141,7 @@ function replaceValue(
   const endIndex = index + sign.length + latex.length;
   const prefix = problemText.slice(0, endIndex - oldLatex.length);
   const isInMath = prefix.split('$').length % 2 === 0;
-  const printedUnit = unit.replace('l', 'L').replace('°c', '℃');
+  const printedUnit = restoreUnitSymbol(unit);
   return {
     text:
       resizeLetterList(prefix, Number(newLatex)) +
@@ -200,13 +209,13 @@ export function changeValue(
         source.replace(/^[a-z]=|[()]/g, ''),
       ),
     );
-  const named = mentions.find(
+  const replacedMention = mentions.find(
     mention =>
       listEqualValues(mention).length > 0 &&
       REPLACEMENT_PATTERN.test(mention.textAfter),
   );
-  const changes = named
-    ? mentions.slice(mentions.indexOf(named) + 1)
+  const changes = replacedMention
+    ? mentions.slice(mentions.indexOf(replacedMention) + 1)
     : mentions.filter(
         mention =>
           listEqualValues(mention).length === 0 ||
@@ -231,8 +240,9 @@ export function changeValue(
     /(?:もう|あと|さらに)$/.test(change.textBefore) ||
     /^(?:ふえ|増え|ふや|増や)/.test(change.textAfter);
   const candidates =
-    named && (isFactor || listEqualValues(named).some(haveSameUnit))
-      ? listEqualValues(named)
+    replacedMention &&
+    (isFactor || listEqualValues(replacedMention).some(haveSameUnit))
+      ? listEqualValues(replacedMention)
       : values.filter(value =>
           mentions.every(
             mention =>
@@ -242,14 +252,14 @@ export function changeValue(
   const target = findTarget(
     candidates.filter(value =>
       isFactor
-        ? named || isNamedBy(value, change.textBefore)
+        ? replacedMention || isNamedBy(value, change.textBefore)
         : haveSameUnit(value),
     ),
     change,
   );
   // 「分母48でやったら」 and 「7/7になったら」 speak of the working or the result.
   const isAboutWorking =
-    !named &&
+    !replacedMention &&
     !change.unit &&
     (/分[母子]が?$/.test(change.textBefore) ||
       /^(?:になっ|でやっ)/.test(change.textAfter));
@@ -262,7 +272,9 @@ export function changeValue(
     return replaceValue(
       problemText,
       target,
-      named?.source.startsWith('-') ? latex.replace(/^(?![-+])/, '+') : latex,
+      replacedMention?.source.startsWith('-')
+        ? latex.replace(/^(?![-+])/, '+')
+        : latex,
     );
   }
   return [target, change].every(({source}) => /^\d+(?:\.\d+)?$/.test(source))
