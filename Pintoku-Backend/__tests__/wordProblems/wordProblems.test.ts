@@ -1,4 +1,4 @@
-import {GRADES, listFigureText} from '@pintoku/common';
+import {GRADES, listFigureText, stripRuby} from '@pintoku/common';
 import {explainProblem} from '@pintoku/engine';
 import fc from 'fast-check';
 import {
@@ -116,6 +116,16 @@ describe('teaching', () => {
     expect(listFigureText(slides[1].figure)).toContain('食べた 数');
     expect(slides[2].body).toMatch(/16こを もとに もどす.*たし算/);
     expect(slides.at(-1).body).toContain('$25+16=41$');
+  });
+
+  // prettier-ignore
+  it.each([
+    ['the standard of a comparison', 'J2', '第1四分位数は53点、四分位範囲は21点でした。第3四分位数は何点ですか。', '「第1四分位数」の53点より'],
+    ['a whole that has the noun of its part', 'E1', 'うさぎが 9ひき います。そのうち 5ひきは しろで、ほかは くろです。くろい うさぎは なんびきですか。', '「全部のうさぎの数」の9ひき'],
+    ['a repeated event', 'E1', 'すずめが 6わ います。4わ とんで きました。また 5わ とんで きました。すずめは なんわに なりましたか。', '「2回目にとんだ数」'],
+  ])('names %s in the narration', (_quantity, grade, text, expectedText) => {
+    const {slides} = getExplanation(text, grade, analyzeMorphemes);
+    expect(stripRuby(slides[2].narration).replaceAll(' ', '')).toContain(expectedText);
   });
 
   it('names an amount that the question does not depend on', () => {

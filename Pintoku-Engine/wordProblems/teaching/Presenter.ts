@@ -1,4 +1,5 @@
 import {type Grade, isJuniorHigh} from '@pintoku/common';
+import {OPERATION_NAMES} from '../../rules/arithmetic/checks';
 import type {Unit} from '../lexicon/counters';
 import {writeArithmetic} from '../model/evaluateFormula';
 import {isOperation, isQuantity, listRelatedQuantities} from '../model/formula';
@@ -15,11 +16,8 @@ const OPERATOR_SIGNS = {
   lcm: 'と',
   gcd: 'と',
 };
-const OPERATION_NAMES = {
-  '+': 'たし算',
-  '-': 'ひき算',
-  '×': 'かけ算',
-  '÷': 'わり算',
+const STORY_OPERATION_NAMES = {
+  ...OPERATION_NAMES,
   lcm: '最小公倍数',
   gcd: '最大公約数',
   power: '2乗',
@@ -146,5 +144,7 @@ export function formatWordFormula(
 }
 
 export function getOperationName(formula: Formula): string {
-  return isOperation(formula) ? OPERATION_NAMES[formula.operator] : '同じ 数';
+  return isOperation(formula)
+    ? STORY_OPERATION_NAMES[formula.operator]
+    : '同じ 数';
 }

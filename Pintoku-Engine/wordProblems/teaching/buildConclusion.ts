@@ -13,7 +13,7 @@ import type {Formula, Step} from '../model/types';
 import {containsTag} from '../parsing/tokens';
 import {findComparative} from '../readers/mentions';
 import {getLabel, type Presenter} from './Presenter';
-import {fitBody} from './slideParts';
+import {fitBody, fitNarration} from './slideParts';
 import {
   formatStepExpression,
   formatStepStatement,
@@ -63,12 +63,15 @@ function formatCheck(presenter: Presenter, step: Step): string {
       ? '図の ○を 数えよう。'
       : formatEquality(buildProduct(formula.right, formula.left), quantity);
   }
-  const undone = operands.find(
+  const isolatedOperand = operands.find(
     operand => operands.indexOf(operand) === operands.lastIndexOf(operand),
   );
   const check = catchFailure(() =>
-    undone
-      ? formatEquality(isolateQuantity(undone, formula, quantity), undone)
+    isolatedOperand
+      ? formatEquality(
+          isolateQuantity(isolatedOperand, formula, quantity),
+          isolatedOperand,
+        )
       : formatEquality(
           isolateQuantity(quantity, {...formula, left: quantity}, quantity),
           formula.left,
@@ -89,10 +92,20 @@ function formatResult({solution}: Presenter, answerText: string): string {
   ) {
     return answerText;
   }
-  const winner = getLabel(
+  const selectedLabel = getLabel(
     containsTag([comparative], 'more') ? formula.left : formula.right,
   );
-  return `${winner.replace(/の [^ ]+$/, '')}が ${answerText} ${comparative.surface.replace(/(?:い|く|かった).{0,2}$/, 'い')}`;
+  return `${selectedLabel.replace(/の [^ ]+$/, '')}が ${answerText} ${comparative.surface.replace(/(?:い|く|かった).{0,2}$/, 'い')}`;
+}
+
+/** A `takeaway` in note style is quoted in a sentence; one with a formula is not spoken. */
+function formatSpokenTakeaway(takeaway: string): string {
+  if (/[×＝]/.test(takeaway)) {
+    return '';
+  }
+  return /(?:[おこそとのぼもよろご]う|[よね])。$|「/.test(takeaway)
+    ? takeaway
+    : `ポイントは「${takeaway.replace(/。$/, '')}」だよ。`;
 }
 
 export function buildConclusion(
@@ -129,6 +142,9 @@ export function buildConclusion(
   );
   return {
     ...variants[bodies.indexOf(fitBody(presenter, ...bodies))],
-    narration: `答えは、${answerText}。お話に あてはめて、合って いるか 確かめて おこう。${/[×＝]/.test(takeaway) ? '' : takeaway}`,
+    narration: fitNarration(
+      presenter,
+      `答えは、${answerText}。お話に あてはめて、合って いるか 確かめて おこう。${formatSpokenTakeaway(takeaway)}`,
+    ),
   };
 }

@@ -18,6 +18,8 @@ import {isGiven} from '../readers/mentions';
 /** These name a role in one relation, so they may repeat. */
 const ROLE_LABEL_PATTERN = /^(?:ちがい|円周率|濃度|[-\d$.\\{}a-z倍]*)$/;
 const BARE_NOUN_PATTERN = /^(?:数|長さ|重さ|かさ|お金)$/;
+/** A story about a budget in which nothing has a price. */
+const BUDGET_PATTERN = /^(?!.*(?:買|ねだん|値段|代|円の)).*予算/;
 
 const RESULT_NAMES: Partial<Record<Meaning, string>> = {
   combine: '全部',
@@ -25,7 +27,7 @@ const RESULT_NAMES: Partial<Record<Meaning, string>> = {
   change: '今',
 };
 
-/** Words of the story that may tell `quantity` from its namesakes, the most telling first. */
+/** Words of the story that may tell `quantity` from others with the same label, the most telling first. */
 function listNameSources({
   model,
 }: Solution): ((quantity: Quantity) => string | undefined)[] {
@@ -57,12 +59,21 @@ function listNameSources({
       quantity.value
         ? undefined
         : listPartners(quantity).filter(isGiven).map(formatPrintedAmount)[0],
+    quantity => {
+      const partition = model.relations.find(
+        relation =>
+          model.story.text.includes('うち') &&
+          relation.meaning === 'combine' &&
+          listRelatedQuantities(relation).includes(quantity),
+      );
+      return partition && (partition.result === quantity ? '全部' : 'そのうち');
+    },
   ];
 }
 
-function distinguishNamesakes(solution: Solution, namesakes: Quantity[]): void {
-  const [{label}] = namesakes;
-  const isEvent = namesakes.every(({mention}) =>
+function disambiguateLabels(solution: Solution, homonyms: Quantity[]): void {
+  const [{label}] = homonyms;
+  const isEvent = homonyms.every(({mention}) =>
     hasTag(
       mention?.verb,
       'arrive',
@@ -71,10 +82,11 @@ function distinguishNamesakes(solution: Solution, namesakes: Quantity[]): void {
       'consume',
       'give',
       'progress',
+      'move',
     ),
   );
   const words = listNameSources(solution)
-    .map(getName => namesakes.map(getName))
+    .map(getName => homonyms.map(getName))
     .find(
       list =>
         new Set(list).size === list.length &&
@@ -83,17 +95,17 @@ function distinguishNamesakes(solution: Solution, namesakes: Quantity[]): void {
   const shareRelation = solution.model.relations.some(
     relation =>
       listRelatedQuantities(relation).filter(quantity =>
-        namesakes.includes(quantity),
+        homonyms.includes(quantity),
       ).length > 1,
   );
   // Given amounts of separate cases are told apart by their values.
-  if (!words && !shareRelation && namesakes.every(({value}) => value)) {
+  if (!words && !shareRelation && homonyms.every(({value}) => value)) {
     return;
   }
   const names =
     words ??
-    namesakes.map((_, index) => `${index + 1}${isEvent ? '回目' : 'つ目'}`);
-  namesakes.forEach((quantity, index) => {
+    homonyms.map((_, index) => `${index + 1}${isEvent ? '回目' : 'つ目'}`);
+  homonyms.forEach((quantity, index) => {
     const [, verb, noun] = /^(.+[ただ] )([^ ]+)$/.exec(label) ?? [];
     const name = names[index]!;
     quantity.label = verb
@@ -108,6 +120,12 @@ function completeLabel(quantity: Quantity, {model}: Solution): string {
   const {mention, unit} = quantity;
   const label = quantity.label
     .replace(/^人の 人数$/, '人数')
+    .replace(/^日の (?=.{3})/, prefix =>
+      model.story.text.includes('ある日') ? '' : prefix,
+    )
+    .replace(/(?:ねだん|代金)$/, noun =>
+      BUDGET_PATTERN.test(model.story.text) ? '予算' : noun,
+    )
     .replace(
       /道のり$/,
       /とび|跳|投げ/.test(model.story.text) ? 'きょり' : '道のり',
@@ -194,11 +212,11 @@ export function refineLabels(solution: Solution): void {
     quantity => (quantity.label = completeLabel(quantity, solution)),
   );
   for (const label of new Set(quantities.map(quantity => quantity.label))) {
-    const namesakes = quantities.filter(quantity => quantity.label === label);
+    const homonyms = quantities.filter(quantity => quantity.label === label);
     if (
-      new Set(namesakes.map(quantity => quantity.mention ?? quantity)).size > 1
+      new Set(homonyms.map(quantity => quantity.mention ?? quantity)).size > 1
     ) {
-      distinguishNamesakes(solution, namesakes);
+      disambiguateLabels(solution, homonyms);
     }
   }
 }

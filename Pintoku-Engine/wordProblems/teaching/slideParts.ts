@@ -111,7 +111,7 @@ export function buildFactsHint(
   return {
     title: 'わかって いる こと',
     body: fitBody(presenter, `求めるのは${asked}だね。\n${question}`, question),
-    narration: `わかって いる ことを、表に 整理したよ。${measureBodyLength(asked + question) < 60 ? `聞かれて いるのは${asked}だね。` : ''}${question}`,
+    narration: `わかって いる ことを、表に 整理したよ。はてなの ところが、聞かれて いる ことだね。${question}`,
     figure,
   };
 }

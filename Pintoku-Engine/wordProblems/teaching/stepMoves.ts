@@ -172,12 +172,12 @@ function buildStepSlides(
         : elaboration,
     figure: extendHintDiagram(presenter, step, figure),
   };
-  const brief = isCompact
+  const shortReasons = isCompact
     ? [`「${quantity.label}」は ${getOperationName(formula)}で 求めるよ。`]
     : [];
   const merged = fitBody(
     presenter,
-    ...[...reasons, ...brief].map(text => `${text}\n${calculation}`),
+    ...[...reasons, ...shortReasons].map(text => `${text}\n${calculation}`),
     '',
   );
   if (merged && (isCompact || step !== presenter.solution.steps.at(-1))) {

@@ -184,7 +184,7 @@ function describeTrial(presenter: Presenter): string {
     const place = 10 ** Math.floor(Math.log10(size || 1));
     return Polynomial.from(size === place ? 2 * place : place).withDecimals();
   });
-  const expand = (quantity: Quantity): Written => {
+  const expandQuantity = (quantity: Quantity): Written => {
     const step = listLetteredSteps(presenter).find(
       other => other.quantity === quantity,
     );
@@ -192,7 +192,7 @@ function describeTrial(presenter: Presenter): string {
       return writePolynomial(trials[unknowns.indexOf(quantity)]);
     }
     return step
-      ? writeArithmetic(step.formula, expand)
+      ? writeArithmetic(step.formula, expandQuantity)
       : presenter.write(quantity);
   };
   const {relation} =
@@ -207,7 +207,7 @@ function describeTrial(presenter: Presenter): string {
         `「${unknown.label}」が${presenter.formatValue(unknown, `${trials[index]}`)}`,
     )
     .join('、');
-  const written = catchFailure(() => writeArithmetic(formula, expand));
+  const written = catchFailure(() => writeArithmetic(formula, expandQuantity));
   return written instanceof ReadingFailure ||
     (formula === relation.formula && relation.meaning === 'proportion')
     ? `もし${conditions}だったら、問題文の条件に合うかを調べてみよう。そのときの計算の数を文字にかえると、式になるよ。`

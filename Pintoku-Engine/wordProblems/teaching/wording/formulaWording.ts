@@ -79,18 +79,23 @@ export const describePythagoras: DescribeStep = step => {
   };
 };
 
+const MAX_NAMED_OPERAND_COUNT = 3;
+
 /** For a relation whose reader supplies the fact behind it. */
 export const describeByFormula: DescribeStep = (step, presenter) => {
   const {relation, quantity} = step;
-  const operands = [...new Set(listQuantities(step.formula))]
-    .filter(hasName)
-    .slice(0, 3);
+  const operands = [...new Set(listQuantities(step.formula))].filter(hasName);
+  const operandsText =
+    operands
+      .slice(0, MAX_NAMED_OPERAND_COUNT)
+      .map(operand => presenter.formatNamedValue(operand))
+      .join('と ') + (operands.length > MAX_NAMED_OPERAND_COUNT ? 'など' : '');
   return {
     notice: `「${quantity.label}」は、どの 数から きまるかな。`,
     pictureQuestion: `関係を 整理したよ。\n「${quantity.label}」は どう すれば わかるかな。`,
     why:
       describeDirection(step) || `これで「${quantity.label}」が 求められるよ。`,
-    elaboration: `${relation.insight?.fact ?? ''}だから、${operands.map(operand => presenter.formatNamedValue(operand)).join('と ')}から「${quantity.label}」が きまるんだ。`,
+    elaboration: `${relation.insight?.fact ?? ''}だから、${operandsText}から「${quantity.label}」が きまるんだ。`,
     takeaway: TAKEAWAYS[relation.meaning]!,
     smallExample: SMALL_EXAMPLES[relation.meaning]!,
   };

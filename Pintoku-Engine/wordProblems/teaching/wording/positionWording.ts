@@ -29,7 +29,7 @@ export const describeOrdinal: DescribeStep = (
   const own = listSignedTerms(relation.formula).find(
     term => term.formula === 1,
   );
-  const whyOfOwn =
+  const ownCountReason =
     own?.sign === 1
       ? '数に 入って いない 1人が いるよ。図で たしかめて、1を わすれずに 式に しよう。'
       : 'どちらから 数えても 入る 1人が いるよ。2かい 数えないように 式に しよう。';
@@ -38,7 +38,7 @@ export const describeOrdinal: DescribeStep = (
     pictureQuestion:
       'ならんで いる ようすを ○で かいたよ。\n求めるのは どこかな。',
     why: own
-      ? whyOfOwn
+      ? ownCountReason
       : `「何ばんめ」は、その 人までの 数だね。${isAddition ? 'のこりと あわせるから、たし算' : 'わかって いる ぶんを のぞくから、ひき算'}だよ。`,
     elaboration: `「何ばんめ」には その 人も 入るけれど、前や うしろの 数には 入らないね。だから ${first}と ${second}から「${quantity.label}」を 求める ときは、${own ? 'その 1人の ぶんを なおす' : `そのまま ${getOperationName(formula)}が できる`}んだ。`,
     takeaway: 'ならぶ お話は、○の 図に しよう。',

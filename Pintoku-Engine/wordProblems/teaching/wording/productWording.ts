@@ -190,15 +190,15 @@ export const describePercentChange: DescribeStep = ({relation, formula}) => {
 
 export const describeAverage: DescribeStep = (step, presenter) => {
   const {rate, count, whole, select} = readProduct(step, presenter);
-  const evened = `合計の ${whole}を ${count}で 等しく 分けるから、わり算だよ。`;
+  const divisionReason = `合計の ${whole}を ${count}で 等しく 分けるから、わり算だよ。`;
   return {
     notice: '平均は、何を ならした 大きさかな。',
     pictureQuestion:
       'ならすと、どれも 同じ 大きさに なるね。\nならしても かわらない ものは 何かな。',
     why: select(
       `平均が ${rate}なら、どれも ${rate}と みて いいね。${count}分の 合計は かけ算だよ。`,
-      evened,
-      evened,
+      divisionReason,
+      divisionReason,
     ),
     elaboration:
       step.quantity === splitProduct(step).whole
@@ -214,7 +214,7 @@ export const describeRatio: DescribeStep = (step, presenter) => {
   const {rate, count, whole, select} = readProduct(step, presenter);
   const isTermStep =
     isOperation(step.formula) && '+-'.includes(step.formula.operator);
-  const shareWhy = `${whole}が 比の ${count}に あたるね。1に あたる 量は、わり算で 求められるよ。`;
+  const shareReason = `${whole}が 比の ${count}に あたるね。1に あたる 量は、わり算で 求められるよ。`;
   return {
     notice: 'わかって いる 量は、比の いくつに あたるかな。',
     pictureQuestion:
@@ -223,15 +223,15 @@ export const describeRatio: DescribeStep = (step, presenter) => {
       ? `「${step.quantity.label}」は、比の 数どうしの ${getOperationName(step.formula)}で わかるよ。`
       : select(
           `1に あたる 量が ${rate}。「${step.quantity.label}」は その ${count}こ分だから、かけ算だよ。`,
-          shareWhy,
-          shareWhy,
+          shareReason,
+          shareReason,
         ),
     elaboration: isTermStep
       ? `比の ${rate}と ${count}は、同じ 大きさの まとまりの 数だね。だから ${getOperationName(step.formula)}を すると、「${step.quantity.label}」が わかるんだ。`
       : select(
           `比の 1つ分は どこも ${rate}だね。「${step.quantity.label}」は その ${count}こ分だから、かけ算なんだ。`,
           `${presenter.formatNamedValue(splitProduct(step).whole)}は、同じ 大きさの まとまり ${count}こ分だね。${count}で わると、比の 1つ分が わかるんだ。`,
-          shareWhy,
+          shareReason,
         ),
     takeaway: '比の 1に あたる 量を 先に 求めよう。',
     smallExample:

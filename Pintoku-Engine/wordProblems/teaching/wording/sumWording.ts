@@ -128,7 +128,14 @@ export const describeCompare: DescribeStep = (
   {relation, quantity, formula},
   presenter,
 ) => {
-  const terms = listSignedTerms(formula).map(term => term.formula);
+  const {difference} = splitComparison(relation);
+  // The wording takes the first term as the standard and the second as the difference.
+  const terms = listSignedTerms(formula)
+    .map(term => term.formula)
+    .sort(
+      (left, right) =>
+        Number(left === difference) - Number(right === difference),
+    );
   const [first, second] = terms.map(term => presenter.formatValue(term));
   const [namedFirst, namedSecond] = terms.map(term =>
     presenter.formatNamedValue(term),
@@ -139,7 +146,7 @@ export const describeCompare: DescribeStep = (
     notice: `${getComparative(listQuantities(formula)[0], true)}のは どちらかな。`,
     takeaway: 'どちらが 大きいか、先に たしかめよう。',
   };
-  return quantity === splitComparison(relation).difference
+  return quantity === difference
     ? {
         ...common,
         pictureQuestion:
