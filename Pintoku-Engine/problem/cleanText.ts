@@ -17,7 +17,7 @@ const INLINE_LABEL_PATTERN = new RegExp(
 const OPTION_LIST_PATTERN =
   /(?:どれですか|記号で|(?:から|うち)[^。]*選)[^]*㋐[^]*㋑/;
 
-const PAGE_FURNITURE_PATTERNS = [
+const PAGE_BOILERPLATE_PATTERNS = [
   /[\u200b-\u200d\ufeff]/g,
   // Point values: (5点), 【各4点】, (1つ10点).
   /[([【〔]\s*(?:各|1つ|1問)?\s*\d+\s*(?:点|てん)\s*(?:×\s*\d+)?[)\]】〕]/g,
@@ -103,13 +103,13 @@ export function splitProblemTexts(rawText: string): string[] {
           '①',
         ),
   );
-  const withoutFurniture = PAGE_FURNITURE_PATTERNS.reduce(
+  const withoutBoilerplate = PAGE_BOILERPLATE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, ''),
     normalized,
   );
   const lines = TRANSLATIONS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    withoutFurniture,
+    withoutBoilerplate,
   )
     .replace(INLINE_LABEL_PATTERN, '\n')
     .split(/[\r\n]+/)

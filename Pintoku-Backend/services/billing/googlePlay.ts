@@ -133,7 +133,7 @@ export function createGooglePlayClient(
       ) {
         return null;
       }
-      const acknowledge = async () => {
+      const acknowledgePurchase = async () => {
         requireSuccess(
           await callStore(
             `${purchasesUrl}/subscriptions/${item.productId}/tokens/${token}:acknowledge`,
@@ -157,7 +157,7 @@ export function createGooglePlayClient(
         buyerAccountId:
           purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
         replacedPurchaseId: purchase.linkedPurchaseToken,
-        acknowledge: isUnacknowledged ? acknowledge : undefined,
+        acknowledge: isUnacknowledged ? acknowledgePurchase : undefined,
       };
     },
   };

@@ -172,13 +172,13 @@ export const scaleReading = defineUnit({
             : formatNumber(value),
           unit,
         );
-    const [bigUnit, littleUnit] = [largeUnit ?? printedUnit, unit].sort(
+    const [largerUnit, smallerUnit] = [largeUnit ?? printedUnit, unit].sort(
       (first, second) => UNIT_SIZES[second] - UNIT_SIZES[first],
     );
     const conversion =
-      bigUnit === littleUnit
+      largerUnit === smallerUnit
         ? ''
-        : `1${bigUnit}は ${UNIT_SIZES[bigUnit] / UNIT_SIZES[littleUnit]}${littleUnit}だね。`;
+        : `1${largerUnit}は ${UNIT_SIZES[largerUnit] / UNIT_SIZES[smallerUnit]}${smallerUnit}だね。`;
     const kindGrade: Grade =
       isFractional || instrument === 'はかり' ? 'E3' : unit ? 'E2' : 'E1';
     const grade =

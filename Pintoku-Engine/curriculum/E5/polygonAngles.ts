@@ -63,7 +63,7 @@ function buildCentralSlides(shape: string, sideCount: number): Slides {
 function buildTriangleSlides(): Slides {
   const tones = ['primary', 'secondary', 'accent'] as const;
   const vertices = listRegularVertices(3);
-  const gathered = buildDrawing(
+  const angleSumFigure = buildDrawing(
     tones.map((tone, index) => ({
       kind: 'sector',
       center: [0, 0],
@@ -94,7 +94,7 @@ function buildTriangleSlides(): Slides {
         title: '一直線の角',
         body: '3つの角が、一直線にならんだね。\n一直線の角は、直角のいくつ分かな。',
         narration: 'どんな形の三角形でも、必ず一直線になるんだ。',
-        figure: gathered,
+        figure: angleSumFigure,
       },
     ],
     steps: [
@@ -104,7 +104,7 @@ function buildTriangleSlides(): Slides {
         narration: '直角は90度だったね。',
         reason:
           '同じ三角形をすきまなくしきつめると、3つの角がいつも一直線にならぶからだよ。',
-        figure: gathered,
+        figure: angleSumFigure,
       },
     ],
   };

@@ -79,7 +79,7 @@ function drawShapes(shapes: string[], kind?: SymmetryKind) {
   const columnCount = shapes.length === 4 ? 2 : 3;
   return buildDrawing(
     shapes.flatMap((shape, index): GeometryElement[] => {
-      const translate = ([x, y]: Point): Point => [
+      const translatePoint = ([x, y]: Point): Point => [
         x + 14 * (index % columnCount),
         y - 15 * Math.floor(index / columnCount),
       ];
@@ -87,25 +87,30 @@ function drawShapes(shapes: string[], kind?: SymmetryKind) {
         PLANE_SHAPES[shape]?.vertices ?? listRegularVertices(countSides(shape));
       const overlays: Record<SymmetryKind, GeometryElement[]> = {
         線対称: [
-          drawSegment(translate([0, -5.5]), translate([0, 5.5]), undefined, {
-            isDashed: true,
-            tone: 'secondary',
-          }),
+          drawSegment(
+            translatePoint([0, -5.5]),
+            translatePoint([0, 5.5]),
+            undefined,
+            {
+              isDashed: true,
+              tone: 'secondary',
+            },
+          ),
         ],
         点対称: [
           drawPolygon(
-            vertices.map(([x, y]) => translate([-x, -y])),
+            vertices.map(([x, y]) => translatePoint([-x, -y])),
             {isDashed: true},
           ),
-          {kind: 'point', at: translate([0, 0])},
+          {kind: 'point', at: translatePoint([0, 0])},
         ],
       };
       return [
-        drawPolygon(vertices.map(translate)),
+        drawPolygon(vertices.map(translatePoint)),
         ...(kind ? overlays[kind] : []),
         {
           kind: 'text',
-          at: translate([
+          at: translatePoint([
             0,
             Math.min(...vertices.map(([, y]) => -Math.abs(y))) - 2,
           ]),

@@ -30,7 +30,7 @@ function drawFigure(
     parallels: '',
   }[kind];
   const tilt = level ? getDirection(layout, level[0], level[1]) : 0;
-  const locate = (point: string, shift = 0): [number, number] => {
+  const locatePoint = (point: string, shift = 0): [number, number] => {
     const [x, y] = layout[point];
     return [
       x * Math.cos(tilt) + y * Math.sin(tilt) + shift,
@@ -47,8 +47,8 @@ function drawFigure(
     isDashed: boolean,
   ): GeometryElement => ({
     kind: 'segment',
-    from: locate(from),
-    to: locate(to),
+    from: locatePoint(from),
+    to: locatePoint(to),
     isDashed,
   });
   const angles = chain.filter(
@@ -81,16 +81,16 @@ function drawFigure(
       ),
       ...bends.map(([, point]): GeometryElement => ({
         kind: 'segment',
-        from: locate(point, -1),
-        to: locate(point, 1),
+        from: locatePoint(point, -1),
+        to: locatePoint(point, 1),
         isDashed: true,
         tone: 'accent',
       })),
       ...angles.map(({angle, degrees}, index): GeometryElement => ({
         kind: 'angle',
-        from: locate(angle[0]),
-        vertex: locate(angle[1]),
-        to: locate(angle[2]),
+        from: locatePoint(angle[0]),
+        vertex: locatePoint(angle[1]),
+        to: locatePoint(angle[2]),
         isReflex: angle.endsWith(REFLEX),
         label: index < knownCount ? `${degrees}°` : '?',
         tone:
@@ -103,7 +103,7 @@ function drawFigure(
       })),
       ...Object.keys(layout).map((point): GeometryElement => ({
         kind: 'point',
-        at: locate(point),
+        at: locatePoint(point),
         label: point,
       })),
     ],

@@ -65,14 +65,16 @@ function buildHints({
   eliminatedLetter,
 }: SystemSolution): [SlideDraft, SlideDraft] {
   const target = `$${eliminatedLetter}$`;
-  const untidy = equations.find(equation => equation.moves.length > 0);
+  const unsimplifiedEquation = equations.find(
+    equation => equation.moves.length > 0,
+  );
   const [upper, lower] = equations.map(({left}) =>
     left.getCoefficient(eliminatedLetter),
   );
-  const tidying = untidy ? '整理すると、' : '';
+  const simplifyingPrefix = unsimplifiedEquation ? '整理すると、' : '';
   const eliminationHint = upper.abs().equals(lower.abs())
-    ? `${tidying}${target}の係数は$${upper}$と$${lower}$。2つの式をたすのとひくの、どちらなら${target}が消えるかな。`
-    : `${tidying}${target}の係数は$${upper}$と$${lower}$。どの式を何倍すれば、絶対値がそろうかな。`;
+    ? `${simplifyingPrefix}${target}の係数は$${upper}$と$${lower}$。2つの式をたすのとひくの、どちらなら${target}が消えるかな。`
+    : `${simplifyingPrefix}${target}の係数は$${upper}$と$${lower}$。どの式を何倍すれば、絶対値がそろうかな。`;
   const numbered = {
     type: 'expression' as const,
     lines: equations.map(({source, label}) => ({
@@ -82,8 +84,8 @@ function buildHints({
   return [
     {
       title: '2つの式をくらべる',
-      body: untidy
-        ? `文字を1つ消したいけれど、${untidy.label[0]}はこのままではくらべにくいね。どう整理すればいいかな。`
+      body: unsimplifiedEquation
+        ? `文字を1つ消したいけれど、${unsimplifiedEquation.label[0]}はこのままではくらべにくいね。どう整理すればいいかな。`
         : '文字が1つなら解けるね。2つの式を見くらべると、どちらの文字が消しやすそうかな。',
       narration:
         '文字が2つあるままでは解けないね。1年生で習った方程式に持ちこむ方法を考えよう。',

@@ -31,7 +31,7 @@ const equateAngles = (theorem: Theorem, ...angles: string[]) =>
     angles,
     angles.map((_, index) => (index === 0 ? -1 : 1)),
   );
-const addUp = (theorem: Theorem, total: number, ...angles: string[]) =>
+const relateAngleSum = (theorem: Theorem, total: number, ...angles: string[]) =>
   relateAngles(
     theorem,
     angles,
@@ -120,12 +120,12 @@ function listPointRelations(
           ),
         ),
         ...ends.map(c =>
-          addUp('straight', 180, a + vertex + c, c + vertex + b),
+          relateAngleSum('straight', 180, a + vertex + c, c + vertex + b),
         ),
         ...listCombinations(ends, 2)
           .flatMap(listRotations)
           .map(([c, d]) =>
-            addUp(
+            relateAngleSum(
               'straight',
               180,
               a + vertex + c,
@@ -141,7 +141,7 @@ function listPointRelations(
           b + vertex + c,
         ];
         return [
-          addUp('fullTurn', 360, ...listAngles(triple)),
+          relateAngleSum('fullTurn', 360, ...listAngles(triple)),
           ...listRotations(triple).map(order =>
             equateAngles('parts', ...listAngles(order)),
           ),
@@ -177,7 +177,7 @@ function listPolygonRelations(
   const interiorSum = 180 * (corners.length - 2);
   return [
     ...listCombinations(points, 3).flatMap(triangle => [
-      addUp('triangle', 180, ...listCorners(triangle)),
+      relateAngleSum('triangle', 180, ...listCorners(triangle)),
       ...listRotations(triangle).flatMap(([a, b, c]) => [
         ...listExteriors(b + a + c).map(exterior =>
           equateAngles('exterior', exterior, a + b + c, a + c + b),
@@ -198,14 +198,16 @@ function listPolygonRelations(
     ...listCombinations(points, 4)
       .flatMap(([a, b, c, d]) => [a + b + c + d, a + b + d + c, a + c + b + d])
       .flatMap(quadrilateral => [
-        addUp('polygon', 360, ...listCorners(quadrilateral)),
+        relateAngleSum('polygon', 360, ...listCorners(quadrilateral)),
         ...listRotations(quadrilateral).map(order =>
           equateAngles('dent', ...listCorners(order)),
         ),
       ]),
-    ...(corners.length > 4 ? [addUp('polygon', interiorSum, ...corners)] : []),
+    ...(corners.length > 4
+      ? [relateAngleSum('polygon', interiorSum, ...corners)]
+      : []),
     ...(corners.length > 0 && exteriors.every(Boolean)
-      ? [addUp('exteriorSum', 360, ...exteriors)]
+      ? [relateAngleSum('exteriorSum', 360, ...exteriors)]
       : []),
     ...(figure.isRegular
       ? corners.map(corner =>
@@ -226,12 +228,12 @@ function listCircleRelations(
       .flatMap(angle => [
         ...inscribed.flatMap(other => [
           equateAngles('sameArc', angle, other),
-          addUp('cyclic', 180, angle, other),
+          relateAngleSum('cyclic', 180, angle, other),
         ]),
         ...(center === ''
           ? []
           : isStraight(central)
-            ? [addUp('diameter', 90, angle)]
+            ? [relateAngleSum('diameter', 90, angle)]
             : [central, central + REFLEX].map(side =>
                 relateAngles('central', [side, angle], [1, -2]),
               )),
@@ -239,7 +241,7 @@ function listCircleRelations(
       .concat(
         center === ''
           ? []
-          : [addUp('fullTurn', 360, central, central + REFLEX)],
+          : [relateAngleSum('fullTurn', 360, central, central + REFLEX)],
       );
   });
 }
@@ -256,7 +258,7 @@ function listParallelRelations(
     return firstRays.flatMap(([p, a]) =>
       secondRays.flatMap(([q, b]) => [
         equateAngles('alternate', a + p + q, p + q + b),
-        addUp('interior', 180, a + p + q, p + q + b),
+        relateAngleSum('interior', 180, a + p + q, p + q + b),
         ...[...extendLine(figure, p + q)].map(end =>
           equateAngles('corresponding', a + p + end, b + q + end),
         ),
@@ -343,7 +345,7 @@ export function listRelations(figure: AngleFigure, layout: Layout): Relation[] {
     ...[figure.target, ...figure.givens]
       .filter(angle => angle.isReflex)
       .map(angle =>
-        addUp('fullTurn', 360, angle.points, angle.points + REFLEX),
+        relateAngleSum('fullTurn', 360, angle.points, angle.points + REFLEX),
       ),
     ...(figure.kind === 'circle'
       ? listCircleRelations(figure, isStraight)

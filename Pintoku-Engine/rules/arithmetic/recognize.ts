@@ -9,7 +9,7 @@ import type {Instruction, Problem} from '../../problem/types';
 import type {Chain} from '../fractions/moves';
 
 /** The instruction fields that a unit honours: `true` for any value, or the values. */
-export type HonouredInstruction = {
+export type SupportedInstruction = {
   [Field in keyof Instruction]?: true | Instruction[Field][];
 };
 
@@ -20,12 +20,12 @@ export interface WholeOperands {
 
 /**
  * Returns the problem's notation if its instruction asks for nothing beyond
- * `honoured`. くふう and 暗算 pass, since their own units are tried first and
+ * `supportedInstructions`. くふう and 暗算 pass, since their own units are tried first and
  * the plain method is all that remains.
  */
 export function getNotation(
   {calculation, grade}: Problem,
-  honoured: HonouredInstruction = {},
+  supportedInstructions: SupportedInstruction = {},
 ): Notation | null {
   const defaults: unknown[] = [
     'calculate',
@@ -35,7 +35,7 @@ export function getNotation(
   const isHonoured = Object.entries(calculation?.instruction ?? {}).every(
     ([field, value]) => {
       const values: true | unknown[] =
-        honoured[field as keyof Instruction] ?? [];
+        supportedInstructions[field as keyof Instruction] ?? [];
       return values === true || [...values, ...defaults].includes(value);
     },
   );
@@ -75,9 +75,9 @@ export function listRunningValues({operands, operators}: Chain) {
 /** A chain of two or more numerals that stays non-negative. */
 export function recognizeChain(
   problem: Problem,
-  honoured?: HonouredInstruction,
+  supportedInstructions?: SupportedInstruction,
 ): Chain | null {
-  const chain = readChain(getNotation(problem, honoured));
+  const chain = readChain(getNotation(problem, supportedInstructions));
   return chain?.operators.length && !listRunningValues(chain).some(isNegative)
     ? chain
     : null;
@@ -87,9 +87,9 @@ export function recognizeChain(
 export function recognizeOperation(
   problem: Problem,
   operators: ArithmeticOperator[],
-  honoured?: HonouredInstruction,
+  supportedInstructions?: SupportedInstruction,
 ): Operation | null {
-  const chain = recognizeChain(problem, honoured);
+  const chain = recognizeChain(problem, supportedInstructions);
   if (
     chain?.operators.length !== 1 ||
     !operators.includes(chain.operators[0])
@@ -109,9 +109,13 @@ export function isWholeOperation({left, right}: Operation): boolean {
 export function recognizeWholeOperands(
   problem: Problem,
   operators: ArithmeticOperator[],
-  honoured?: HonouredInstruction,
+  supportedInstructions?: SupportedInstruction,
 ): (WholeOperands & {operator: ArithmeticOperator}) | null {
-  const operation = recognizeOperation(problem, operators, honoured);
+  const operation = recognizeOperation(
+    problem,
+    operators,
+    supportedInstructions,
+  );
   return operation && isWholeOperation(operation)
     ? {
         operator: operation.operator,

@@ -54,10 +54,10 @@ function buildRoundSteps(
   const unit = formatPlaceUnit(exponent);
   const isAppended =
     next && next.digitIndex >= dividend.replace('.', '').length;
-  const bringing = next
+  const bringDownText = next
     ? `${isAppended ? '0をつけたして' : `${digits[next.digitIndex]}を`}おろして${next.partialDividend}。`
     : '';
-  const bringingReason =
+  const bringDownReason =
     next && remainder > 0
       ? `残りは${formatPlaceUnit(exponent - 1)}にくずすと${next.partialDividend}こ分になって、また分けられるんだ。`
       : '';
@@ -72,24 +72,24 @@ function buildRoundSteps(
     return [
       {
         title: `${place}は0`,
-        body: `${pointNote}${partialDividend}は${wholeDivisor}より小さくて分けられないから、${place}に0をたてるよ。${bringing}`,
+        body: `${pointNote}${partialDividend}は${wholeDivisor}より小さくて分けられないから、${place}に0をたてるよ。${bringDownText}`,
         narration: '分けられない位も、あけたままにしないで、0を書いておこう。',
         reason: `0を書かないと、ほかの数字の位がずれてしまうよ。${unit}は1こも配れない、という意味の0なんだ。`,
         figure,
       },
     ];
   }
-  const raising = `${pointNote}${describeGuess(round, wholeDivisor)}${place}に${quotientDigit}をたてるよ。`;
+  const quotientDigitText = `${pointNote}${describeGuess(round, wholeDivisor)}${place}に${quotientDigit}をたてるよ。`;
   const multiplying = `$${wholeDivisor}×${quotientDigit}=${product}$`;
   const subtracting = `$${partialDividend}-${product}=${remainder}$`;
-  const raisingReason = `${unit}が${partialDividend}こあって、${wholeDivisor}等分すると${quotientDigit}こずつ配れるから、${place}に書くよ。`;
+  const quotientDigitReason = `${unit}が${partialDividend}こあって、${wholeDivisor}等分すると${quotientDigit}こずつ配れるから、${place}に書くよ。`;
   if (!isSplit) {
     return [
       {
         title: `${place}の計算`,
-        body: `${raising}\n${multiplying}、${subtracting}。${bringing}`,
+        body: `${quotientDigitText}\n${multiplying}、${subtracting}。${bringDownText}`,
         narration: `${quotientDigit}を立てて、かけて${product}。引くと、${remainder}残るね。${next ? '次の位を下ろして、続けよう。' : ''}`,
-        reason: raisingReason + bringingReason,
+        reason: quotientDigitReason + bringDownReason,
         figure,
       },
     ];
@@ -97,9 +97,9 @@ function buildRoundSteps(
   return [
     {
       title: `${place}にたてる`,
-      body: raising,
+      body: quotientDigitText,
       narration: `$${partialDividend}÷${wholeDivisor}$を考えるよ。かけても${partialDividend}をこえない、いちばん大きい数は${quotientDigit}だね。`,
-      reason: raisingReason,
+      reason: quotientDigitReason,
       figure: buildDivisionFigure(trace, {
         roundCount: roundIndex,
         pendingDigit: `${quotientDigit}`,
@@ -107,9 +107,9 @@ function buildRoundSteps(
     },
     {
       title: next ? 'かける・ひく・おろす' : 'かける・ひく',
-      body: `配った数は${multiplying}。\n残りは${subtracting}で、${wholeDivisor}より小さいね。${next ? `\n続きを分けるために、${bringing}` : ''}`,
+      body: `配った数は${multiplying}。\n残りは${subtracting}で、${wholeDivisor}より小さいね。${next ? `\n続きを分けるために、${bringDownText}` : ''}`,
       narration: `かけると配った数、引くと残りの数が分かるよ。残りが${wholeDivisor}より小さければ、立てた数は正しいね。`,
-      reason: `${quotientDigit}こずつ配ると${product}こ使うから、${partialDividend}からひくよ。${bringingReason}`,
+      reason: `${quotientDigit}こずつ配ると${product}こ使うから、${partialDividend}からひくよ。${bringDownReason}`,
       figure,
     },
   ];
@@ -133,7 +133,7 @@ export function buildDivisionSteps(
   const rounded = roundDivisor(wholeDivisor, partialDividend);
   const pointNote =
     exponent < 0 ? '商の小数点は、わられる数の小数点にそろえるよ。' : '';
-  const raising =
+  const quotientDigitText =
     quotientDigit === 0
       ? `${partialDividend === 0 ? '分ける数はもう0' : `${partialDividend}は${wholeDivisor}より小さい数`}だね。${place}にも、わすれずに数をたてよう。`
       : `${partialDividend}の中に${wholeDivisor}がいくつ入るかで、${place}が決まるね。${rounded === wholeDivisor ? '' : `${wholeDivisor}を${rounded}とみて見当をつけよう。`}`;
@@ -147,7 +147,7 @@ export function buildDivisionSteps(
     ...steps,
     {
       title: `${place}にたてる`,
-      body: raising + goal,
+      body: quotientDigitText + goal,
       narration: `${steps.length > 0 ? '最後は' : ''}$${partialDividend}÷${wholeDivisor}$を考えるよ。${needsCorrection ? '見当の数をかけて、引けなければ減らし、残りが多すぎたら増やそう。' : `立てて、かけて、引いてみよう。${remainder === 0 ? 'ぴったり割り切れるよ。' : `残りは${wholeDivisor}より小さくなったかな。`}`}`,
       reason:
         quotientDigit === 0

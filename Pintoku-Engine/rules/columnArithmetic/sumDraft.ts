@@ -81,17 +81,17 @@ function describeSubtraction(
         : `${top}も ${bottom}も、${unit}が いくつ あるかを 表して いるから、そのまま ひけるよ。`,
     };
   }
-  const lender = getPlaceName(exponent + lenderIndex - columnIndex);
+  const borrowSourceName = getPlaceName(exponent + lenderIndex - columnIndex);
   const isRelayed = lenderIndex > columnIndex + 1;
   return {
     body: isRelayed
-      ? `${top - 10}から ${bottom}は ひけず、となりも 0だから、${lender}から 順に くり下げるよ。\n${statement}`
+      ? `${top - 10}から ${bottom}は ひけず、となりも 0だから、${borrowSourceName}から 順に くり下げるよ。\n${statement}`
       : `${top - 10}から ${bottom}は ひけないから、${nextUnit}を 1こ くずして ${unit}を 10こ もらうよ。\n${statement}`,
     narration: isRelayed
-      ? `${lender}から1をもらって、となりへ順に渡していくよ。途中の0は、10もらって1あげるから、9になるね。`
-      : `${carry ? `さっき1あげたから、ここは${top - 10}だね。` : ''}${lender}から1繰り下げると、${top}になるよ。これなら${bottom}が引けるね。`,
+      ? `${borrowSourceName}から1をもらって、となりへ順に渡していくよ。途中の0は、10もらって1あげるから、9になるね。`
+      : `${carry ? `さっき1あげたから、ここは${top - 10}だね。` : ''}${borrowSourceName}から1繰り下げると、${top}になるよ。これなら${bottom}が引けるね。`,
     reason: isRelayed
-      ? `となりの ${getPlaceName(exponent + 1)}は 0で、くずせる ものが ないね。だから ${lender}から 1つずつ りょうがえして、${unit}を 10こ つくるんだ。`
+      ? `となりの ${getPlaceName(exponent + 1)}は 0で、くずせる ものが ないね。だから ${borrowSourceName}から 1つずつ りょうがえして、${unit}を 10こ つくるんだ。`
       : `${nextUnit}は、${unit}が 10こ あつまった 数だよ。りょうがえした だけだから、ぜんぶの 大きさは かわらないんだ。`,
   };
 }

@@ -36,13 +36,13 @@ function layOutVertices({
       givens.has(vertex) &&
       givens.get(vertex)!.compare(90) < 0 === (index % 2 === 0),
   );
-  const lean = leansLeft ? -1.2 : 1.2;
+  const shear = leansLeft ? -1.2 : 1.2;
   // prettier-ignore
   const outlines: Record<number, Point[]> = {3: [[2, 6], [0, 0], [7, 0]], 4: [[1, 5], [0, 0], [7, 0], [6, 6.5]]};
   // prettier-ignore
   const points: Point[] = second
     ? [0, 12].flatMap(offset => outlines[first.length].map(([x, y]): Point => [x + offset, y]))
-    : [[-4 + lean, 2.5], [-4 - lean, -2.5], [4 - lean, -2.5], [4 + lean, 2.5], [0, 0]];
+    : [[-4 + shear, 2.5], [-4 - shear, -2.5], [4 - shear, -2.5], [4 + shear, 2.5], [0, 0]];
   return Object.fromEntries(
     [...(polygons.join('') + center)].map((vertex, index) => [
       vertex,

@@ -107,14 +107,14 @@ function planElimination(equations: NumberedEquation[], letters: string[]) {
       .add(
         equations[1][side].mul(multipliers[1]).mul(operator === '+' ? 1 : -1),
       );
-  const getEffort = (equation: NumberedEquation) =>
+  const getCost = (equation: NumberedEquation) =>
     getSum(
       [letter, ...letters].map(name =>
         getLetterCoefficient(equation, name).abs().toNumber(),
       ),
     );
   const [simplest] = equations.toSorted(
-    (left, right) => getEffort(left) - getEffort(right),
+    (left, right) => getCost(left) - getCost(right),
   );
   const plan: Elimination = {method: 'elimination', multipliers, operator};
   return {

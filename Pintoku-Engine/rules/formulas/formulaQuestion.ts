@@ -257,7 +257,7 @@ class ModelWriter {
     const {plan, givens, values, asked, names} = this.solution;
     const last = plan.at(-1)!;
     const answer = this.buildAnswer(asked);
-    const clues = listInputs(plan[0].formula)
+    const givensText = listInputs(plan[0].formula)
       .map(letter => `${names[letter]}は${this.formatQuantity(letter)}`)
       .join('、');
     const askedNames = asked.map(letter => names[letter]).join('と');
@@ -277,7 +277,7 @@ class ModelWriter {
         {
           title: plan.length > 1 ? `まず${route[0]}から` : '使える関係は？',
           body: this.fillText(plan[0].hint),
-          narration: `${clues && `${clues}だね。`}図を見て、${route[0]}の求め方を考えてみよう。`,
+          narration: `${givensText && `${givensText}だね。`}図を見て、${route[0]}の求め方を考えてみよう。`,
           figure: this.buildFigure(0, [plan[0].target]),
         },
       ],

@@ -53,10 +53,10 @@ function getPoweredUnit(
 
 /** The length unit that makes `unit` most directly: m for ha, cm for L. */
 function getLengthUnit({symbol, dimension}: MeasurementUnit): MeasurementUnit {
-  const powerless = symbol.replace(/\^\d/, '');
+  const symbolWithoutExponent = symbol.replace(/\^\d/, '');
   return getUnit(
-    dimension === 'length' || powerless !== symbol
-      ? powerless
+    dimension === 'length' || symbolWithoutExponent !== symbol
+      ? symbolWithoutExponent
       : dimension === 'area' || symbol === 'kL'
         ? 'm'
         : 'cm',

@@ -5,7 +5,7 @@ export const DASHED = 'stroke-dasharray="7 5"';
 export const FAINT = 'stroke="#777" stroke-width="1"';
 
 /** `degrees` run counterclockwise from the right. */
-export const move = ([x, y], degrees, distance) => [
+export const movePoint = ([x, y], degrees, distance) => [
   x + distance * Math.cos((degrees * Math.PI) / 180),
   y - distance * Math.sin((degrees * Math.PI) / 180),
 ];
@@ -37,15 +37,8 @@ export const drawArrow = ([x, y]) =>
     '#222',
   );
 
-export function drawArc(
-  center,
-  radius,
-  start,
-  sweep,
-  closing = '',
-  fill = 'none',
-) {
-  return `<path d="M${move(center, start, radius)} A${radius} ${radius} 0 ${Number(sweep > 180)} 0 ${move(center, start + sweep, radius)}${closing}" fill="${fill}"/>`;
+function drawArc(center, radius, start, sweep, closing = '', fill = 'none') {
+  return `<path d="M${movePoint(center, start, radius)} A${radius} ${radius} 0 ${Number(sweep > 180)} 0 ${movePoint(center, start + sweep, radius)}${closing}" fill="${fill}"/>`;
 }
 export const drawSector = (center, radius, start, sweep, fill = 'none') =>
   drawArc(center, radius, start, sweep, ` L${center} Z`, fill);
@@ -56,16 +49,19 @@ export function drawAngle(from, vertex, to, text) {
   const sweep = (getDegrees(vertex, to) - start + 360) % 360;
   return (
     drawArc(vertex, 26, start, sweep) +
-    drawText(move(vertex, start + sweep / 2, Math.max(58, 2700 / sweep)), text)
+    drawText(
+      movePoint(vertex, start + sweep / 2, Math.max(58, 2700 / sweep)),
+      text,
+    )
   );
 }
 
 export function drawRightAngle(from, vertex, to) {
   const [first, second] = [from, to].map(end => getDegrees(vertex, end));
   return drawPath([
-    move(vertex, first, 14),
-    move(move(vertex, first, 14), second, 14),
-    move(vertex, second, 14),
+    movePoint(vertex, first, 14),
+    movePoint(movePoint(vertex, first, 14), second, 14),
+    movePoint(vertex, second, 14),
   ]);
 }
 
@@ -75,17 +71,17 @@ export function drawLength(from, to, text, hasBrace = false) {
   const middle = interpolate(from, to);
   const clearance =
     20 + (7 * text.length - 6) * Math.abs(Math.cos((normal * Math.PI) / 180));
-  const brace = `<path d="M${from} Q${move(middle, normal, 30)} ${to}" stroke-width="1.2" stroke-dasharray="3 3"/>`;
+  const brace = `<path d="M${from} Q${movePoint(middle, normal, 30)} ${to}" stroke-width="1.2" stroke-dasharray="3 3"/>`;
   return (
     (hasBrace ? brace : '') +
-    drawText(move(middle, normal, clearance + (hasBrace ? 15 : 0)), text)
+    drawText(movePoint(middle, normal, clearance + (hasBrace ? 15 : 0)), text)
   );
 }
 
 export const drawNames = (center, points) =>
   Object.entries(points)
     .map(([name, point]) =>
-      drawText(move(point, getDegrees(center, point), 20), name),
+      drawText(movePoint(point, getDegrees(center, point), 20), name),
     )
     .join('');
 

@@ -97,8 +97,8 @@ export function analyzeLayout(page: Page): Layout {
       inRange(getWidth(glyph) / page.glyphHeight, 2.4, MAX_BAR_WIDTH) &&
       isBar(glyph, page),
   );
-  // What hugs a fraction may be an unrecognized radical or bracket; dropping it would change the problem.
-  const hugsFraction = (glyph: Glyph) =>
+  // A glyph adjacent to a fraction may be an unrecognized radical or bracket; dropping it would change the problem.
+  const isAdjacentToFraction = (glyph: Glyph) =>
     items.some(
       item =>
         item.kind === 'fraction' &&
@@ -106,7 +106,7 @@ export function analyzeLayout(page: Page): Layout {
         Math.max(getHeight(glyph), getWidth(glyph) / 2) < 1.6 * getHeight(item),
     );
   const graphics = others.filter(
-    glyph => isGraphic(glyph, page) && !hugsFraction(glyph),
+    glyph => isGraphic(glyph, page) && !isAdjacentToFraction(glyph),
   );
   const strokes = [...underlines, ...graphics];
   return {

@@ -119,11 +119,11 @@ function getLikelihood(stockToken: Token, text: string): number {
 
 function combineTokens(token: Token, stockToken: Token): Token {
   const stockText = getBestText(stockToken).normalize('NFKC').replace('-', '−');
-  const objections =
+  const stockCandidates =
     /^[\d.+−×÷=]$/.test(stockText) || DIGIT_LIKE_COUNTER_PATTERN.test(stockText)
       ? [{text: stockText, probability: OWN_ERROR_RATE}]
       : [];
-  const candidates = [...token.candidates, ...objections].map(
+  const candidates = [...token.candidates, ...stockCandidates].map(
     ({text, probability}) => ({
       text,
       probability: probability * getLikelihood(stockToken, text),

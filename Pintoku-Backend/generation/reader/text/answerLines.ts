@@ -58,7 +58,7 @@ export function findAnswerLines(lines: PageLine[]): PageLine[] {
       line =>
         isLegible(line) && !isHandwritten(line.tokens) && /\d/.test(line.text),
     );
-  const isChildsWriting = (line: PageLine) => {
+  const isHandwrittenLine = (line: PageLine) => {
     if (
       !problem ||
       line === problem ||
@@ -87,6 +87,6 @@ export function findAnswerLines(lines: PageLine[]): PageLine[] {
     line =>
       !line.hasProblemNumber &&
       !isProse(line) &&
-      (isChildsWriting(line) || isInFields(line, lines)),
+      (isHandwrittenLine(line) || isInFields(line, lines)),
   );
 }

@@ -24,7 +24,7 @@ import {
 
 /** Stands for any problem number, since parseLine drops it. */
 const PROBLEM_NUMBER = '①';
-function doubtFirstDigit(
+function markFirstDigitUncertain(
   line: RecognizedLine,
   {
     head: {
@@ -65,7 +65,7 @@ async function trimLine(
     ) ??
     splits.find(split => !isContinuation && startsWithDetachedNumber(split));
   if (numbered && mayBeginNumber(numbered)) {
-    return doubtFirstDigit(line, numbered);
+    return markFirstDigitUncertain(line, numbered);
   }
   const start =
     numbered ??

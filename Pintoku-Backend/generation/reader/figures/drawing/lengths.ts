@@ -90,14 +90,14 @@ export function assignLengths(
 ): Lengths | null {
   // Dashes, their crossings and the centre's O must not count as lengths.
   const unitLabel = labels.find(({text}) => /\d.?m$/.test(text));
-  const isStray = (label: Label) =>
+  const isNoiseLabel = (label: Label) =>
     unitLabel
       ? /^[^\dxy□]*[01]+[^\dm°]*$/.test(label.text) ||
         (/^\d$/.test(label.text) &&
           getHeight(label) < 0.75 * getHeight(unitLabel))
       : label.text === '0';
   const lengthLabels = labels
-    .filter(label => !isStray(label))
+    .filter(label => !isNoiseLabel(label))
     .filter(({text}) => LENGTH_PATTERN.test(text) || /\d|.m$/.test(text));
   if (lengthLabels.length === 0 || lengthLabels.length > MAX_LABEL_COUNT) {
     return null;
@@ -136,7 +136,7 @@ export function assignLengths(
     sumBy(assignment, ({cost}) => cost);
   const getCost = (assignment: Pairing[]) =>
     getPositionCost(assignment) + 6 * Math.log(measureScaleRatio(assignment));
-  const [best, runnerUp] = sortBy(
+  const [best, secondBest] = sortBy(
     assignments.filter(
       assignment => measureScaleRatio(assignment) < MAX_SCALE_RATIO,
     ),
@@ -145,7 +145,7 @@ export function assignLengths(
   // In a figure that is not to scale, a distant span may fit a label's value by chance.
   if (
     !best ||
-    (runnerUp && getCost(runnerUp) - getCost(best) < MIN_COST_MARGIN) ||
+    (secondBest && getCost(secondBest) - getCost(best) < MIN_COST_MARGIN) ||
     getPositionCost(best) > Math.min(...assignments.map(getPositionCost)) + 1.5
   ) {
     return null;

@@ -48,28 +48,34 @@ export function measureCoverage(drawing: Drawing, points: Point[]): number {
 const listPoints = (span: Span) =>
   range(Math.ceil(getLength(span))).map(along => getPointAt(span, along));
 
-/** True when a solid or dashed line follows `span`, whose end `to` may be off by `slack` pixels sideways. */
-export function isDrawn(drawing: Drawing, span: Span, slack = 3): boolean {
+/** True when a solid or dashed line follows `span`, whose end `to` may be off by `endTolerance` pixels sideways. */
+export function isDrawn(
+  drawing: Drawing,
+  span: Span,
+  endTolerance = 3,
+): boolean {
   const length = getLength(span);
   return (
     length > 0.8 * drawing.glyphHeight &&
     [0, -2, 2].some(startOffset =>
-      range(-Math.round(slack), Math.round(slack) + 1).some(endOffset => {
-        const line = {
-          from: getPointAt(span, 0, startOffset),
-          to: getPointAt(span, length, endOffset),
-        };
-        let inkedCount = 0;
-        for (let along = 0, lastInked = 0; along < length; along++) {
-          if (hasInk(drawing, getPointAt(line, along))) {
-            inkedCount++;
-            lastInked = along;
-          } else if (along - lastInked > 0.45 * drawing.glyphHeight) {
-            return false;
+      range(-Math.round(endTolerance), Math.round(endTolerance) + 1).some(
+        endOffset => {
+          const line = {
+            from: getPointAt(span, 0, startOffset),
+            to: getPointAt(span, length, endOffset),
+          };
+          let inkedCount = 0;
+          for (let along = 0, lastInked = 0; along < length; along++) {
+            if (hasInk(drawing, getPointAt(line, along))) {
+              inkedCount++;
+              lastInked = along;
+            } else if (along - lastInked > 0.45 * drawing.glyphHeight) {
+              return false;
+            }
           }
-        }
-        return inkedCount > 0.4 * length;
-      }),
+          return inkedCount > 0.4 * length;
+        },
+      ),
     )
   );
 }
@@ -176,7 +182,7 @@ export function hasBrace(drawing: Drawing, span: Span): boolean {
     percent => percent / 100,
   );
   const isOnBow = (bow: number, share: number) => {
-    const sample = (shift: number, offset = 0) =>
+    const sampleAtOffset = (shift: number, offset = 0) =>
       sampleInk(
         drawing.page.ink,
         getPointAt(
@@ -186,8 +192,8 @@ export function hasBrace(drawing: Drawing, span: Span): boolean {
         ),
       );
     return (
-      Math.max(sample(-2), sample(0), sample(2)) -
-        sample(0, 4 * Math.sign(bow)) >
+      Math.max(sampleAtOffset(-2), sampleAtOffset(0), sampleAtOffset(2)) -
+        sampleAtOffset(0, 4 * Math.sign(bow)) >
       0.2 * getStrokeInk(drawing)
     );
   };

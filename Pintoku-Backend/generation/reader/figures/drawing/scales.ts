@@ -47,7 +47,7 @@ export function findPeaks(profile: number[]): number[] {
     MIN_TICK_CONTRAST,
     0.2 * getQuantile(contrasts, 0.97),
   );
-  const crests = range(profile.length).filter(
+  const peakIndexes = range(profile.length).filter(
     index =>
       contrasts[index] >
       Math.max(
@@ -55,7 +55,7 @@ export function findPeaks(profile: number[]): number[] {
         0.6 * Math.max(...contrasts.slice(Math.max(index - 2, 0), index + 3)),
       ),
   );
-  return splitRuns(crests, 1).map(
+  return splitRuns(peakIndexes, 1).map(
     run =>
       sumBy(run, index => index * contrasts[index]) /
       sumBy(run, index => contrasts[index]),

@@ -108,10 +108,11 @@ function findLongestRun(points: Point[], line: Span, maxGap: number): Point[] {
 
 function measureWeight(ink: Plane, span: Span): number {
   const weights = range(0, Math.floor(getLength(span)), 2).map(along => {
-    const sample = (across: number) =>
+    const sampleAtOffset = (across: number) =>
       sampleInk(ink, getPointAt(span, along, across));
     return (
-      sumBy([-2, -1, 0, 1, 2], sample) - 5 * Math.min(sample(-5), sample(5))
+      sumBy([-2, -1, 0, 1, 2], sampleAtOffset) -
+      5 * Math.min(sampleAtOffset(-5), sampleAtOffset(5))
     );
   });
   // A low quantile keeps a dotted line light even where blur has joined its dots.
@@ -206,7 +207,7 @@ export function findSegments(
       ((peakIndex % binCount) + 0.5) * BIN_WIDTH - radius,
     );
     let line = {from, to: movePoint(from, degrees + 90, 1)};
-    const voters = listNearPoints(remaining, line, BIN_WIDTH / 2);
+    const supportingPoints = listNearPoints(remaining, line, BIN_WIDTH / 2);
     let run = findLongestRun(remaining, line, minLength);
     for (let pass = 0; pass < 3 && run.length > 1; pass++) {
       line = fitLine(run);
@@ -215,7 +216,7 @@ export function findSegments(
     const strokes =
       run.length > 1 ? traceStrokes(ink, line, run, minLength) : [];
     const consumed = new Set([
-      ...(run.length < 0.3 * minLength ? voters : run),
+      ...(run.length < 0.3 * minLength ? supportingPoints : run),
       ...listNearPoints(remaining, line, 2).filter(point =>
         strokes.some(stroke => getSpanDistance(stroke, point) < 2),
       ),

@@ -84,7 +84,7 @@ export function describeNotchedRectangle(
   const values = completeSides(sides, lengths);
   const getValue = (offset: number) =>
     values[(start + offset) % corners.length];
-  const getEither = (first: number, second: number) => {
+  const getEitherLength = (first: number, second: number) => {
     const [firstSide, secondSide] = [first, second].map(offset =>
       getLength(sides[(start + offset) % 8]),
     );
@@ -96,8 +96,8 @@ export function describeNotchedRectangle(
   // Each pair is [along side `start`, across it].
   const sizes = isNotch
     ? [
-        [getValue(4), getEither(3, 5)],
-        [getValue(0), getEither(1, 7)],
+        [getValue(4), getEitherLength(3, 5)],
+        [getValue(0), getEitherLength(1, 7)],
       ]
     : [
         [getValue(2), getValue(3)],

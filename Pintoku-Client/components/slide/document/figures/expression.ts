@@ -96,9 +96,11 @@ function layOutLines(drawing: Drawing, lines: Line[], fontSize: number) {
     width,
     height: sum(sizes.map(size => size.height + LINE_GAP)),
     centers: sizes.map((size, index) => {
-      const slack =
+      const freeWidth =
         Math.max(0, Math.min(width, drawing.width) - size.width) / 2;
-      return isCalculation ? Math.min(indents[index] - slack, slack) : 0;
+      return isCalculation
+        ? Math.min(indents[index] - freeWidth, freeWidth)
+        : 0;
     }),
   };
 }

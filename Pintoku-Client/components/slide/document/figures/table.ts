@@ -55,14 +55,13 @@ function layOutColumns(drawing: Drawing, rows: Cell[][]) {
       drawing.width,
   );
   const naturalWidths = listWidths(fontSize);
-  const spareWidth =
-    (drawing.width - sum(naturalWidths)) / columnIndexes.length;
+  const freeWidth = (drawing.width - sum(naturalWidths)) / columnIndexes.length;
   return {
     fontSize,
     widths:
-      spareWidth >= 0
+      freeWidth >= 0
         ? naturalWidths.map(
-            width => width + Math.min(spareWidth, MAX_PADDING - MIN_PADDING),
+            width => width + Math.min(freeWidth, MAX_PADDING - MIN_PADDING),
           )
         : distributeLength(
             drawing.width,
