@@ -53,6 +53,23 @@ function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
   ) {
     return {...token, tags: ['cost']};
   }
+  if (
+    hasTag(token, 'eachTime') &&
+    token.surface !== '毎回' &&
+    !hasDimension('回')
+  ) {
+    return {...token, tags: ['sequence']};
+  }
+  if (
+    hasLemma(token, '誤る') &&
+    hasTag(
+      tokens.slice(index + 1).find(({kind}) => kind === 'verb'),
+      'consume',
+    ) &&
+    !containsTag(tokens, 'number')
+  ) {
+    return {...token, kind: 'noun', tags: ['sequence']};
+  }
   if (hasLemma(token, 'まける') && containsLemma(tokens, '勝つ')) {
     return {...token, lemma: '負ける', tags: ['contest']};
   }

@@ -1,10 +1,15 @@
 import {isOperation, isQuantity, listSignedTerms} from '../model/formula';
 import {requireThat} from '../model/ReadingFailure';
 import type {Formula, Solution} from '../model/types';
-import {hasTag, listMarkedPhrases} from '../parsing/tokens';
+import {hasTag, joinSurfaces, listMarkedPhrases} from '../parsing/tokens';
 import {asksChange} from '../readers/askedPhrases';
 import {getDirection} from '../readers/general/comparisonPhrases';
-import {findComparative, isAsked, isGiven} from '../readers/mentions';
+import {
+  findComparative,
+  isAsked,
+  isGiven,
+  listTokensBefore,
+} from '../readers/mentions';
 
 function containsSubtraction(formula: Formula): boolean {
   return (
@@ -58,18 +63,21 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
         model.isFullyRead,
       'a difference is asked, but none is given and nothing is subtracted',
     );
+    const asksGrowth = /(?:のび|伸び|増加量)[はを]$/.test(
+      joinSurfaces(listTokensBefore(question)),
+    );
     const last = steps.at(-1);
     const isOutcome =
       last !== undefined &&
       last.quantity.mention?.token === question.token &&
       last.quantity === last.relation.result &&
-      ['change', 'function'].includes(last.relation.meaning) &&
+      (asksGrowth || ['change', 'function'].includes(last.relation.meaning)) &&
       listSignedTerms(last.formula).length > 1 &&
       (listSignedTerms(last.formula).every(({sign}) => sign > 0) ||
         (changes.length === 1 &&
           getDirection(changes[0]) === getDirection(question)));
     requireThat(
-      !asksChange(question) || !isOutcome,
+      !(asksChange(question) || asksGrowth) || !isOutcome,
       'a change is asked, but its outcome is solved',
     );
   }

@@ -4,7 +4,7 @@ import type {Story, Token} from '../parsing/types';
 
 /** Characters by which an unknown word may state or undo a quantity: 双子, 両面, 半袋, 未使用, 週給. */
 const QUANTIFYING_PATTERN =
-  /^(?:[双両半毎隔未倍週年]|りょう)|半$|[〇一二三四五六七八九十百千]つ|ペア|ダブル|ハーフ|カップル|夫婦|親子|こだま|やまびこ/;
+  /^(?:[双両半毎隔未倍週年]|りょう|左右)|半$|[〇一二三四五六七八九十百千]つ|ペア|ダブル|ハーフ|カップル|夫婦|親子|こだま|やまびこ/;
 
 /** Returns why `token` cannot be taken as an opaque name or a harmless word. */
 function findObstacle(

@@ -171,7 +171,7 @@ export function listUnitFacts({mentions}: Story): Mention[] {
     const {unit, value} = mentions[index + 1]?.amount ?? {};
     const isFact =
       hasValue(mention, 1) &&
-      getParticle(mention) === 'は' &&
+      ['は', 'が', 'を'].includes(getParticle(mention) ?? '') &&
       unit?.dimension === mention.amount.unit.dimension &&
       unit.symbol !== mention.amount.unit.symbol &&
       value?.mul(unit.size).equals(mention.amount.unit.size);

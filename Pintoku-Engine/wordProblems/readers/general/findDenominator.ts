@@ -95,11 +95,12 @@ function findCountedNoun(
     .slice(mentions.indexOf(mention) + 1)
     .find(
       other =>
-        other.item?.lemma === item.lemma &&
+        ((other.item?.lemma === item.lemma && !other.isItemElided) ||
+          (!amount.unit.isCounter &&
+            other.amount.unit.dimension === item.lemma)) &&
         !(
           other.clause === mention.clause && mention.clause.head.includes(item)
         ) &&
-        !other.isItemElided &&
         !(hasTag(mention.verb, 'buy') && hasTag(other.verb, 'hold', 'exist')) &&
         (other.amount.unit.isCounter || other.token.surface === 'いくつ') &&
         (other.amount.unit.spelling !== amount.unit.spelling ||

@@ -20,6 +20,7 @@ import type {RateTerm} from './linkRates';
 import {mergeIndefinites} from './mergeIndefinites';
 import {checkClauses} from './proof/checkClauses';
 import {checkOperators} from './proof/checkOperators';
+import {checkQualifiedAmounts} from './proof/checkQualifiedAmounts';
 import {checkQuestion} from './proof/checkQuestion';
 import {checkUnknownWords} from './proof/checkUnknownWords';
 import {excuseUnusedTerms} from './proof/excuseUnusedTerms';
@@ -187,6 +188,7 @@ function buildModel(
   checkUnknownWords(reading);
   checkOperators(reading);
   checkClauses(reading);
+  checkQualifiedAmounts(reading);
   checkQuestion(reading);
 }
 

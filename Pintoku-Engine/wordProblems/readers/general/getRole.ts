@@ -1,3 +1,4 @@
+import {ANIMAL_COUNTERS} from '../../lexicon/counters';
 import {FALL_LEMMAS, RISE_LEMMAS} from '../../lexicon/predicates';
 import {
   containsLemma,
@@ -81,6 +82,11 @@ function isLimit(mention: Mention, {mentions}: Story): boolean {
     (mentions.some(other => isAsked(other) && hasMarker(other, 'further'))
       ? (isParticle(after[0], 'まで') && !hasInflection(verb, 'past')) ||
         (isParticle(after[0], 'に') && hasLemma(after[1], 'する')) ||
+        (mentions[0] === mention &&
+          amount.unit.isCounter &&
+          (hasInflection(verb, 'obligation', 'planned') ||
+            containsLemma(clause.sentence, '目標')) &&
+          !hasTag(verb, 'divide')) ||
         isCapacity
       : isCapacity && isFilled)
   );
@@ -281,7 +287,15 @@ function getVerbRole(mention: Mention, story: Story): Role {
         (!containsLemma(other.before, 'は', 'が') ||
           !containsLemma(mention.before, 'は', 'が')),
     );
+  // 「うさぎが5ひき草を食べています」 counts the subject.
+  const isScene =
+    story.mentions[0] === mention &&
+    hasInflection(verb, 'progressive') &&
+    hasTag(verb, 'consume') &&
+    ['人', ...ANIMAL_COUNTERS].includes(mention.amount.unit.symbol) &&
+    (getParticle(mention) === 'が' || isParticle(before.at(-1), 'が'));
   if (
+    isScene ||
     isActedOnInPart ||
     getParticle(mention) === 'から' ||
     (getParticle(mention) === 'の' &&

@@ -9,7 +9,7 @@ import {
   isParticle,
 } from '../../parsing/tokens';
 import type {Slot} from '../../parsing/types';
-import {findAttribute, getParticle, isNegated} from '../mentions';
+import {findAttribute, getParticle, hasMarker, isNegated} from '../mentions';
 import {getStatedFrame, listWords} from './frames';
 import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
@@ -20,6 +20,7 @@ import {
   isAdditional,
   isChange,
   isMoney,
+  isOutflow,
   isQuestion,
   isState,
   type Term,
@@ -93,6 +94,9 @@ function getSignOfActivity(
     !terms.some(other => hasRole(other, 'goal')) &&
     (term.clause === first.clause || !isRemainder) &&
     (!isUnknownWord(first.verb!) || isMinimalStory(story)) &&
+    (isRemainder ||
+      term === first ||
+      !terms.some(other => hasRole(other, 'moved', 'gain'))) &&
     isSameEvent(term.verb, first.verb)
   ) {
     return 1;
@@ -135,6 +139,10 @@ function findSignByDirection(
       !isMoney(term.kind) ||
       !hasTag(term.verb, 'buy', 'sell'),
     `"${term.token.surface}" moves against the goods`,
+  );
+  requireThat(
+    !isTo || !hasLemma(term.verb, '落とす', '捨てる', '降ろす'),
+    `"${term.token.surface}" is removed into its own holder`,
   );
   if (isFrom && !(isOwnAct && hasTag(term.verb, 'acquire', 'buy'))) {
     return -1;
@@ -274,6 +282,10 @@ export function getSign(term: Term, timeline: Timeline): number {
     containsTag([...actors, ...parties], 'everyone', 'pronoun');
   if (hasRole(term, 'subset')) {
     checkHolder(term, ledger, timeline);
+    requireThat(
+      !hasMarker(term, 'other'),
+      `"${term.token.surface}" is outside the whole`,
+    );
     const isRemoved = hasRole(closer, 'remainder', 'shortage');
     requireThat(
       (isRemoved &&
@@ -297,6 +309,12 @@ export function getSign(term: Term, timeline: Timeline): number {
     return Number(isOwnAct || hasRole(term, 'goal'));
   }
   checkChangeForm(term);
+  requireThat(
+    !containsLemma(term.before, 'さらに') ||
+      !hasLemma(term.verb, '降ろす', '落とす') ||
+      terms.filter(isOutflow).length > 1,
+    `"${term.token.surface}" may be a delivery`,
+  );
   const words = listWords(
     getStatedFrame(term.frame),
     'party',

@@ -82,19 +82,21 @@ function isPartyCount(mention: Mention, {mentions}: Story): boolean {
 
 /** 「この2日間で」 after an amount for each of two named days. */
 function isPeriodCount(mention: Mention, {mentions, tokens}: Story): boolean {
-  const dayCount = listLemmas(
+  const [period] = /[日週月年]/.exec(mention.amount.unit.symbol) ?? [];
+  const periodCount = listLemmas(
     tokens.filter(
-      token => hasTag(token, 'time', 'label') && /日/.test(token.lemma),
+      token =>
+        hasTag(token, 'time', 'label') && token.lemma.includes(period ?? '日'),
     ),
   ).length;
   return (
-    mention.amount.unit.symbol === '日' &&
+    period !== undefined &&
     mention.clause.isQuestion &&
-    dayCount > 1 &&
-    hasValue(mention, dayCount) &&
+    periodCount > 1 &&
+    hasValue(mention, periodCount) &&
     mentions.filter(({descriptors}) =>
       containsTag(descriptors, 'time', 'label'),
-    ).length >= dayCount &&
+    ).length >= periodCount &&
     !containsTag(tokens, 'average')
   );
 }
@@ -117,6 +119,7 @@ function isDescriptive(mention: Mention, {mentions, tokens}: Story): boolean {
     containsTag(
       clause.sentence.filter(word => word.offset > token.offset),
       'remainder',
+      'combine',
     )
   );
 }

@@ -270,6 +270,12 @@ export function relateBalance(
       ),
     'one more group needs the remainder of a division',
   );
+  requireThat(
+    closer.kind !== 'time' ||
+      !terms[0].isDerived ||
+      !removed.some(({verb}) => hasLemma(verb, '休む')),
+    'a rest adds to the time of a trip',
+  );
   const goal = terms.find(term => hasRole(term, 'goal'));
   requireThat(
     !goal || hasRole(closer, 'remainder', 'shortage'),

@@ -18,12 +18,13 @@ import {getUnitNoun, qualifyNoun} from '../labels';
 import {
   findComparative,
   hasMarker,
+  hasValue,
   isAsked,
   isNegated,
   listMentions,
 } from '../mentions';
 import {countListedParties} from './findRates';
-import {listWords, subtractFrame} from './frames';
+import {findConflict, listWords, subtractFrame} from './frames';
 import {
   DAYS_KIND,
   IMPLIED_COUNT_KIND,
@@ -283,7 +284,20 @@ export function relateRates(
   const isCompared = terms.some(
     term => term.kind === rates[0].kind && hasRole(term, 'difference'),
   );
+  const {sentence} = builder.story.mentions.find(isAsked)!.clause;
   const canMerge =
+    (rates.length < 2 ||
+      !findConflict(rates[0].term.frame, rates[1].term.frame, ['party']) ||
+      containsTag(sentence, 'total', 'combine', 'everyone', 'difference') ||
+      sentence.some(
+        ({amount}) =>
+          amount?.unit.symbol === '人' && amount.value?.equals(rates.length),
+      )) &&
+    !(
+      hasMarker(rates[0].mention, 'each') &&
+      hasValue(counts[0], rates.length) &&
+      listWords(rates[0].term.frame, 'item', 'quality').length === 0
+    ) &&
     !listMentions(builder.story, 'proportion').some(
       ({clause}) => clause === rates[0].term.clause,
     ) &&

@@ -10,6 +10,7 @@ export function coversEvent(verb: Token, term: Term): boolean {
   return (
     listWords(term.frame, 'event').some(event => isSameEvent(verb, event)) ||
     (hasRole(term, 'cost', 'rebate') &&
+      !hasLemma(term.verb, 'もどす', '返す', '返品する', '見る') &&
       (hasTag(verb, 'pay', 'cost', 'buy', 'need') || hasLemma(verb, '使う'))) ||
     (hasTag(verb, 'need', 'cost') &&
       !hasRole(term, 'gain') &&

@@ -152,8 +152,10 @@ export function isQuality(token: Token): boolean {
 /** 1 for a verb by which money comes in, -1 for one by which it goes out, and 0 for any other. */
 export function getCashDirection(verb: Token | undefined): number {
   return (
-    Number(hasTag(verb, 'acquire', 'sell')) -
-    Number(hasTag(verb, 'buy', 'pay') || hasLemma(verb, '使う'))
+    Number(
+      hasTag(verb, 'acquire', 'sell') &&
+        !hasLemma(verb, '注文する', '発注する', '借りる', '仕入れる'),
+    ) - Number(hasTag(verb, 'buy', 'pay') || hasLemma(verb, '使う'))
   );
 }
 

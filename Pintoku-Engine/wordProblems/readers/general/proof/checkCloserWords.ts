@@ -27,6 +27,7 @@ function arePeers({token, slot}: FrameWord, other: Token): boolean {
   return slot === 'time'
     ? areInOneTimeSeries(token, other)
     : token.tags[0] === other.tags[0] &&
+        !hasLemma(token, '買い物') &&
         !(
           hasTag(token, 'label') && token.lemma.at(-1) !== other.lemma.at(-1)
         ) &&
@@ -139,6 +140,11 @@ export function checkRest(
   const ownFrame = subtractFrame(getStatedFrame(rest.frame), wholeFrame).filter(
     ({slot, token}) => slot !== 'measure' && !hasLemma(token, '人'),
   );
+  requireThat(
+    wholes.length < 2 ||
+      parts.filter(part => hasMarker(part, 'among')).length < 2,
+    'each whole has a part of its own',
+  );
   const isComplement = (part: Term) =>
     areComplements(listWords(part.frame), listWords(rest.frame)) ||
     (isNegated(part) !== isNegated(rest) &&
@@ -155,6 +161,7 @@ export function checkRest(
     parts.flatMap(part => part.frame),
   );
   const isDeclared =
+    !isNegated(rest) &&
     new Set(parts.map(part => hasRole(part, 'subset'))).size === 1 &&
     distinctFrame.some(({token}) =>
       listRestWords(story).some(word => coversWord(token, word)),

@@ -24,7 +24,7 @@ import {
   isState,
   type Term,
 } from '../terms';
-import {isHypernym, sharesWord} from '../wordRelations';
+import {areInOneTimeSeries, isHypernym, sharesWord} from '../wordRelations';
 
 /** What one of these events affects is often affected again by the next. */
 // prettier-ignore
@@ -82,9 +82,13 @@ function restatesEvent(asked: Term, given: Term, story: Story): boolean {
       !isAnnounced(asked) &&
       !(verb && isAttested(verb, clause, story)));
   const hasOwnWord = subtractFrame(getStatedFrame(frame), given.frame).some(
-    ({slot}) =>
+    ({slot, token}) =>
       slot !== 'event' &&
       slot !== 'measure' &&
+      (slot !== 'time' ||
+        listWords(given.frame, slot).every(time =>
+          areInOneTimeSeries(token, time),
+        )) &&
       (slot !== 'item' || isMoney(asked.kind)),
   );
   return hasSameEvent && !hasOwnWord;

@@ -304,6 +304,9 @@ const OPERATORS: Record<string, Operator> = {
     isConsumed: ({token, following}, {model}) =>
       model.relations.some(({quotientRounding}) => quotientRounding) ||
       hasTag(following[0], 'position') ||
+      (hasLemma(token, '最大') &&
+        model.relations.length === 1 &&
+        model.relations[0].meaning === 'groups') ||
       (hasLemma(token, 'いちばん') &&
         model.relations.every(({meaning}) =>
           ['compare', 'times'].includes(meaning),

@@ -160,7 +160,10 @@ function checkAskedScope(
       findComparative(question) ||
       containsTag(sentence, 'difference', 'differ') ||
       relations.some(
-        ({meaning}) => !['compare', 'times', 'half'].includes(meaning),
+        ({meaning}) =>
+          !['compare', 'times', 'half', 'percent', 'percentChange'].includes(
+            meaning,
+          ),
       ),
     'the question covers several amounts, but none are added',
   );

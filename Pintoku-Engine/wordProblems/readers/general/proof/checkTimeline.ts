@@ -128,6 +128,20 @@ function checkStart(
           change.clause !== term.clause,
       ),
   );
+  // 「おやつを買った後、29ドル持っていました」 and 「借りた15個のうち」
+  const intermediate = others.find(
+    term =>
+      hasRole(term, 'stock') &&
+      isGiven(term) &&
+      !term.isDerived &&
+      term.clause !== first.clause &&
+      (findTimeReference(term, 'あと', '後') ??
+        containsTag(term.after, 'among')),
+  );
+  requireThat(
+    !intermediate,
+    `"${intermediate?.token.surface}" is not an opening amount`,
+  );
   requireThat(!late, `"${late?.token.surface}" is stated after a change`);
   // 「30個あります。きのう12個売れました。何個ありますか」
   const isPresent =
@@ -136,10 +150,14 @@ function checkStart(
     isLightVerb(first.verb) &&
     /ます$/.test(first.verb?.surface ?? '');
   const past = changes.find(({frame}) =>
-    listWords(frame, 'time').some(({lemma}) => PAST_TIME_PATTERN.test(lemma)),
+    listWords(frame, 'time').some(
+      ({lemma}) =>
+        PAST_TIME_PATTERN.test(lemma) ||
+        (lemma === '朝' && hasMarker(first, 'current')),
+    ),
   );
   requireThat(
-    !isPresent || !past || hasRole(closer, 'remainder', 'shortage'),
+    !isPresent || !past || (!closer.isUnmarked && !hasMarker(first, 'current')),
     `"${past?.token.surface}" may precede the present amount`,
   );
   const current = [first, ...others].find(

@@ -11,7 +11,7 @@ import type {Reading} from './Reading';
 const OPAQUE_SLOTS: {minAmountCount: number; minRelationCount: number; slots: Slot[]}[] = [
   {minAmountCount: 5, minRelationCount: 4, slots: []},
   {minAmountCount: 4, minRelationCount: 3, slots: ['item', 'quality']},
-  {minAmountCount: 3, minRelationCount: 2, slots: ['item', 'quality', 'goal', 'setting']},
+  {minAmountCount: 3, minRelationCount: 2, slots: ['item', 'quality', 'goal', 'setting', 'party', 'source', 'object']},
 ];
 
 /**

@@ -1,9 +1,20 @@
 import {isCalendarUnit, NO_UNIT} from '../../../lexicon/counters';
 import {listQuantities} from '../../../model/formula';
 import type {ModelBuilder} from '../../../model/ModelBuilder';
-import {hasLemma, hasTag} from '../../../parsing/tokens';
+import {
+  containsTag,
+  hasInflection,
+  hasLemma,
+  hasTag,
+} from '../../../parsing/tokens';
 import type {Story, Token} from '../../../parsing/types';
-import {getParticle, hasValue, isAsked, isGiven} from '../../mentions';
+import {
+  getParticle,
+  hasMarker,
+  hasValue,
+  isAsked,
+  isGiven,
+} from '../../mentions';
 import {
   areDistinctItems,
   DESCRIPTIVE_SLOTS,
@@ -11,7 +22,7 @@ import {
   listWords,
   matchesFrame,
 } from '../frames';
-import {DAYS_KIND, type RateTerm} from '../linkRates';
+import {DAYS_KIND, getNounKind, type RateTerm} from '../linkRates';
 import {
   hasRole,
   introducesItem,
@@ -19,8 +30,8 @@ import {
   isQuestion,
   type Term,
 } from '../terms';
-import {isBroadNoun} from '../wordRelations';
-import type {Reading} from './Reading';
+import {isBroadNoun, sharesWord} from '../wordRelations';
+import {hasMeaning, type Reading} from './Reading';
 
 /** 「3人合わせて」 or 「2日間の合計」 only says how many amounts are added. */
 function isHeadcount(term: Term, {model, terms}: Reading): boolean {
@@ -113,6 +124,79 @@ function isOfAnotherKind(term: Term, {terms, story}: Reading): boolean {
   );
 }
 
+/**
+ * A clause of its own about another dimension cannot enter a comparison, nor a
+ * product whose count is named. A sum of counts takes no duration and no price.
+ */
+function isAside(
+  term: Term,
+  rate: RateTerm | undefined,
+  reading: Reading,
+): boolean {
+  const {terms, rates, story} = reading;
+  const {unit} = term.amount;
+  if (
+    term.clause.isQuestion ||
+    unit === NO_UNIT ||
+    ['parts', 'proportion'].includes(term.kind) ||
+    terms.some(other => other.clause === term.clause)
+  ) {
+    return false;
+  }
+  const isTemporal = (kind: string) =>
+    ['time', 'months', DAYS_KIND].includes(kind);
+  if (isTemporal(term.kind)) {
+    return (
+      !isCalendarUnit(unit) && !terms.some(other => isTemporal(other.kind))
+    );
+  }
+  if (rate) {
+    return !hasAskedItem(term, story) || !unit.isCounter;
+  }
+  const hasNamedCount = rates.some(
+    ({denominator: {unit: perUnit, noun}, denominatorKind}) =>
+      perUnit?.dimension === denominatorKind ||
+      (noun && getNounKind(noun) === denominatorKind),
+  );
+  const items = listWords(term.frame, 'item');
+  return (
+    unit.isCounter &&
+    !terms.some(other => items.some(item => matchesFrame(item, other.frame))) &&
+    (hasMeaning(reading, 'compare') ||
+      (hasNamedCount &&
+        hasRole(term, 'stock') &&
+        items.length > 0 &&
+        (term.kind !== '人' ||
+          !story.mentions.some(
+            mention =>
+              isAsked(mention) &&
+              mention.clause.sentence.some(
+                token =>
+                  hasTag(token, 'everyone', 'total') ||
+                  sharesWord([token], items),
+              ),
+          )) &&
+        !containsTag(items, 'container')))
+  );
+}
+
+/** 「60の座席があります…あと何人」 counts up to the first amount, whatever its counter. */
+function mayBeGoal(
+  {token, amount}: Term,
+  {story: {mentions}}: Reading,
+): boolean {
+  return (
+    amount.unit.isCounter &&
+    mentions[0].token === token &&
+    mentions.some(
+      mention =>
+        isAsked(mention) &&
+        hasMarker(mention, 'further') &&
+        hasInflection(mention.verb, 'potential'),
+    )
+  );
+}
+
 /** Of several like amounts, a comparison needs only those that it names. */
 function isOutsideComparison(term: Term, {model, terms}: Reading): boolean {
   const compared = terms.filter(
@@ -168,7 +252,8 @@ export function excuseUnusedTerms(
       (isSameKind
         ? !rate && isOutsideComparison(term, reading)
         : reading.model.relations.length === 1 &&
-          isOfAnotherKind(term, reading))
+          !mayBeGoal(term, reading) &&
+          (isOfAnotherKind(term, reading) || isAside(term, rate, reading)))
     ) {
       builder.markDistractor(term);
     }
