@@ -1,3 +1,4 @@
+import {catchRejection} from '../rules/algebra/catchRejection';
 import {
   buildAnswer,
   pickWording,
@@ -171,10 +172,11 @@ export function findReplies(
       index === 0 || probabilities[intent] >= MIN_INTENT_PROBABILITY,
   );
   for (const strategy of intents.flatMap(intent => STRATEGIES[intent])) {
+    // A responder throws ProblemRejection for a value that cannot be computed, such as 1/0.
     const candidates =
       typeof strategy === 'number'
         ? answerFromPassages(strategy + similarityPenalty)
-        : strategy(conversation);
+        : catchRejection(() => strategy(conversation));
     if (candidates) {
       return candidates;
     }

@@ -294,3 +294,13 @@ describe('screening', () => {
     expect(stripRuby(reply)).toMatch(/大人.*0120-0-78310/);
   });
 });
+
+it.each(['1/0', '7^0', '30^3030', '9'.repeat(40)])(
+  'replies to the offered value %s, which the Engine rejects',
+  value => {
+    expect(sendMessage(equation, `${value}になった`)).toMatchObject({
+      outcome: 'answer',
+      reply: expect.stringContaining('。'),
+    });
+  },
+);
