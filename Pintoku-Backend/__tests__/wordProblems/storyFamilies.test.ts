@@ -2,7 +2,8 @@ import {isJuniorHigh, listFigureText} from '@pintoku/common';
 import {explainProblem} from '@pintoku/engine';
 import {getExplanation} from '../../../Pintoku-Engine/__tests__/support/unitAssertions';
 import {createTextAnalyzer} from '../../generation/furigana';
-import {FAMILY_STORIES, NEAR_MISS_STORIES} from './familyCases';
+import {FAMILY_STORIES} from './familyCases';
+import {NEAR_MISS_STORIES} from './nearMissCases';
 
 const MAX_SLIDE_COUNTS = {elementary: 8, juniorHigh: 9};
 

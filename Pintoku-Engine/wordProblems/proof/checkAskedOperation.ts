@@ -8,7 +8,7 @@ import {
   findComparative,
   isAsked,
   isGiven,
-  listTokensBefore,
+  listLeadingTokens,
 } from '../readers/mentions';
 
 function containsSubtraction(formula: Formula): boolean {
@@ -64,7 +64,7 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
       'a difference is asked, but none is given and nothing is subtracted',
     );
     const asksGrowth = /(?:のび|伸び|増加量)[はを]$/.test(
-      joinSurfaces(listTokensBefore(question)),
+      joinSurfaces(listLeadingTokens(question)),
     );
     const last = steps.at(-1);
     const isOutcome =

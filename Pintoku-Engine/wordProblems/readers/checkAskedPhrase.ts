@@ -120,7 +120,7 @@ export function checkAskedPhrase(
         !selects ||
         (isRepeated &&
           (hasTag(token, 'buy', 'acquire', 'combine', 'quality') ||
-            (isOnlyUnknown && isAttribute(next))))
+            isOnlyUnknown))
       );
     }
     const isDescribed =
@@ -140,7 +140,10 @@ export function checkAskedPhrase(
           isNamedIn(otherNames, token) &&
           !hasTag(token, 'shape')
         )
-      : isDescribed || isSuffix || isMeasured;
+      : isDescribed ||
+          isSuffix ||
+          isMeasured ||
+          (isOnlyUnknown && token.tags.length === 0 && isAttribute(next));
   };
   requireThat(
     model.isFullyRead ||

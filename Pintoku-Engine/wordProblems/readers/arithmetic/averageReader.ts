@@ -9,6 +9,7 @@ import {
   containsTag,
   isEntity,
   isParticle,
+  listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
 import {getDistinctName, getUnitNoun, qualifyNoun} from '../labels';
@@ -181,9 +182,27 @@ function buildModel(builder: ModelBuilder): void {
       ),
     'the question may leave out the values of 0',
   );
+  requireThat(
+    !story.text.includes('1日') ||
+      !groups.every(({sum}) => /[週月年]の /.test(sum.label)),
+    'the values are of longer periods than the mean',
+  );
   const totalSize = groups.reduce((sum, group) => sum + group.size, 0);
   requireThat(groups.length >= 2, 'a mean needs several values');
   const stated = sizes.filter(size => hasValue(size, totalSize));
+  requireThat(
+    stated.length > 0 ||
+      values.every(
+        (value, index) =>
+          means.includes(value) ||
+          (index === 0
+            ? !/と[^,]+[はが]$/.test(getTextBefore(story, value)) ||
+              values.slice(1).every(({before}) => !before.some(isEntity))
+            : listMarkedPhrases(listLeadingTokens(value), 'は', 'が', 'も')
+                .length < 2),
+      ),
+    'a listed item has no value of its own',
+  );
   const listedCount = groups.filter(
     ({sum, size}) => sum.value && size === 1,
   ).length;

@@ -13,6 +13,7 @@ import {
   isParticle,
   isPerson,
   listLemmas,
+  listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention, Story, Token} from '../../parsing/types';
 import {
@@ -21,13 +22,18 @@ import {
   getDimension,
   getParticle,
   getQuestion,
+  hasMarker,
   isGiven,
   listLeadingTokens,
   listMentions,
+  listOwnTokens,
 } from '../mentions';
 import {getQuestionText} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
+
+/** A time that is this much before the first one is more likely out of order than half a day later. */
+const MAX_REVERSED_MINUTES = 90;
 
 /** Returns -1 when the time begins the activity, 1 when it ends it, and 0 when the words do not say. */
 function getEnd(mention: Mention): number {
@@ -129,7 +135,8 @@ function getDirection(
   );
   if (stated.some(Boolean) && isFromGiven) {
     return requireOne(
-      [...new Set(stated.filter(Boolean))],
+      // A duration with no stated direction runs forward.
+      [...new Set(stated.map(direction => direction || 1))],
       'direction in time',
     );
   }
@@ -149,11 +156,26 @@ function getDirection(
   // Leaving a place ends the stay that arriving there began.
   const isStay =
     givenEnd !== askedEnd &&
-    containsLemma(tokens, '着く') &&
+    containsLemma(tokens, '着く', '入る', '来る') &&
     containsLemma(tokens, '出る') &&
     durations.every(({verb}) => hasTag(verb, 'exist', 'progress'));
   const direction = Math.sign(askedEnd - givenEnd) * (isStay ? -1 : 1);
-  requireThat(direction !== 0, 'the asked time may be before or after');
+  const {sentence} = question.clause;
+  // 「10時に着き、5分止まって出発します」 tells the asked event last.
+  const isToldLast =
+    isFromGiven &&
+    tokens.some(
+      token =>
+        token.kind === 'verb' &&
+        token.offset > durations.at(-1)!.token.offset &&
+        token !== durations.at(-1)!.verb &&
+        !sentence.includes(token) &&
+        hasLemma(token, ...listEventWords(sentence)),
+    );
+  requireThat(
+    direction > 0 || (direction < 0 && !isToldLast),
+    'the asked time may be before or after',
+  );
   return direction;
 }
 
@@ -180,7 +202,9 @@ function buildModel(builder: ModelBuilder): void {
       'a duration needs two times',
     );
     const [start, end] = (
-      getEnd(clocks[0]) > getEnd(clocks[1]) &&
+      (getEnd(clocks[0]) > getEnd(clocks[1]) ||
+        (hasMarker(clocks[1], 'current') &&
+          /あと|まで/.test(getQuestionText(story)))) &&
       clocks[0].amount.value!.compare(clocks[1].amount.value!) > 0
         ? clocks.toReversed()
         : clocks
@@ -192,6 +216,11 @@ function buildModel(builder: ModelBuilder): void {
     );
     // 「午後3時から5時まで」 names the half of the day once; 「午後9時から午前6時まで」 passes midnight.
     if (end.value!.compare(start.value!) < 0) {
+      requireThat(
+        start.value!.sub(end.value!).compare(MAX_REVERSED_MINUTES) > 0 ||
+          /朝|夜|(?:次|つぎ)の日|翌/.test(story.text),
+        'the second time may be the earlier one',
+      );
       end.value = end.value!.add(
         MINUTES_PER_HALF_DAY *
           (/午前/.test(end.mention!.token.surface) ? 2 : 1),
@@ -221,6 +250,18 @@ function buildModel(builder: ModelBuilder): void {
     'a time needs a duration',
   );
   const direction = getDirection(given, question, durations, story);
+  requireThat(
+    new Set(
+      durations.flatMap(duration =>
+        listLemmas(
+          listMarkedPhrases(listOwnTokens(duration), 'は')
+            .flat()
+            .filter(isPerson),
+        ),
+      ),
+    ).size < 2,
+    'the durations are of different people, so they may overlap',
+  );
   const [origin] = findRoute(durations[0]);
   requireThat(
     direction < 0 ||
@@ -268,7 +309,7 @@ function buildModel(builder: ModelBuilder): void {
 export const clockReader: StoryReader = {
   questionWords: defineVocabulary(
     '[^。,はをに]*[たるだくむ](?:時(?:間|こく|刻)|じ(?:かん|こく)|のは)',
-    'あと',
+    'あと|前',
   ),
   handledWords: defineVocabulary('より|早|はや|おそ|遅|あと|帰|もど|戻'),
   isApplicable: story => listMentions(story, 'clock').length > 0,

@@ -16,6 +16,7 @@ import {
   containsTag,
   hasInflection,
   hasTag,
+  isParticle,
   joinSurfaces,
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
@@ -32,6 +33,9 @@ import {
 } from '../mentions';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
+
+const COINCIDENCE_PATTERN =
+  /同時|いっしょ|一緒|同じ|そろ|重な|両方|どちらも|とも|[会合]う|ふたたび|再び/;
 
 function listMeasures({mentions}: Story): Mention[] {
   return mentions.filter(
@@ -179,6 +183,24 @@ function buildModel(builder: ModelBuilder): void {
   requireThat(
     !/\d(?:日|年|か月)おき/.test(story.text),
     'a gap of whole days may be one less than the period',
+  );
+  requireThat(
+    listRepeats(story).length < 2 ||
+      questions.every(({clause}) =>
+        COINCIDENCE_PATTERN.test(joinSurfaces(clause.sentence)),
+      ),
+    'the question is not when the events coincide',
+  );
+  requireThat(
+    givens.every(
+      mention =>
+        mentions.includes(mention) ||
+        !(
+          mention.after[0]?.kind === 'verb' ||
+          isParticle(mention.after[0], 'を')
+        ),
+    ),
+    'a count says how many are made or cut, not how many are listed',
   );
   const operands = mentions.map(mention => {
     const name =

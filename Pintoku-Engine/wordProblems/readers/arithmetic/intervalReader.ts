@@ -86,6 +86,7 @@ export const intervalReader: StoryReader = {
     requireThat(
       isRing ||
         (!skipsEnds &&
+          !/[角方]形/.test(story.text) &&
           (containsTag(story.tokens, 'ends') ||
             containsLemma(story.tokens, 'まで'))),
       'the ends of the row are not described',
@@ -104,8 +105,8 @@ export const intervalReader: StoryReader = {
       'the count is of the gaps',
     );
     requireThat(
-      isRing || !/の(?:間|あいだ)に/.test(story.text),
-      'the row lies between two other things',
+      !(isRing ? /から.*まで/ : /の(?:間|あいだ)に/).test(story.text),
+      'the span is part of a ring, or lies between two other things',
     );
     const gapCount = builder.deriveQuantity(
       'interval',

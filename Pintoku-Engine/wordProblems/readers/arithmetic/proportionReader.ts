@@ -109,8 +109,11 @@ function createKeyFunction(
 }
 
 function isInverse([first, second]: Pair, {tokens, text}: Story): boolean {
-  const symbols = [first, second].map(({amount}) =>
-    amount.unit.dimension === 'time' ? 'time' : amount.unit.symbol,
+  const symbols = [first, second].map(({amount, verb}) =>
+    amount.unit.dimension === 'time' ||
+    (amount.unit.symbol === '回' && hasTag(verb, 'cost'))
+      ? 'time'
+      : amount.unit.symbol,
   );
   const hasWorkers =
     symbols.includes('time') &&
@@ -291,11 +294,13 @@ function buildModel(builder: ModelBuilder): void {
       getDimension(question) !== 'time' ||
       !(
         getParticle(sought[0]) === 'に' ||
-        (sought[0].amount.unit.isCounter &&
-          containsTag(story.tokens, 'full')) ||
         /いっしょ|一緒|同時/.test(getQuestionText(story))
       ),
     'the time is not spent on each counted thing in turn',
+  );
+  requireThat(
+    isStated || isInverted || !containsTag(story.tokens, 'full'),
+    'the two cases fill one container',
   );
   const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
   const [first, second] = [known, sought].map(pair =>

@@ -13,6 +13,7 @@ import type {Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasTag,
   isParticle,
   listDescriptors,
   listLemmas,
@@ -59,7 +60,9 @@ export function findParties(
     const words = phrases.map(listDescriptors);
     const parties = words.map(own =>
       own.filter(
-        word => !words.every(other => containsLemma(other, word.lemma)),
+        word =>
+          !hasTag(word, 'ratio') &&
+          !words.every(other => containsLemma(other, word.lemma)),
       ),
     );
     const isList =
@@ -120,7 +123,22 @@ function buildRatioModel(builder: ModelBuilder): void {
   );
   const isDifference =
     findComparative(given) !== undefined || hasMarker(given, 'difference');
-  const known = named.length === 1 && !isDifference ? named[0] : whole;
+  requireThat(
+    named.length < 2 || named.length === parts.length,
+    'the given amount is of some parts only',
+  );
+  // In 「学年の男子と女子」 only the word next to と tells the first party from the whole.
+  const isOfWhole =
+    named.length !== 1 ||
+    (named[0] === parts[0] &&
+      parties[0].length > parties[1].length &&
+      parties[0][0].kind === 'noun' &&
+      !givenLemmas.includes(parties[0].at(-1)!.lemma));
+  const known = isOfWhole || isDifference ? whole : named[0];
+  requireThat(
+    known === whole || !hasMarker(given, 'total'),
+    'the given amount may be the whole or a part',
+  );
   Object.assign(
     known.quantity,
     createQuantity(given, isDifference ? 'ちがい' : known.quantity.label),
@@ -167,7 +185,7 @@ function buildRatioModel(builder: ModelBuilder): void {
 
 /** A ratio with one part, the whole or the difference given. */
 export const ratioReader: StoryReader = {
-  questionWords: defineVocabulary('でき[るた]|もらう|出す'),
+  questionWords: defineVocabulary('でき[るた]|もらう|出す|入れる'),
   handledWords: defineVocabulary('より|多|少な|[長短高安重軽]|差|ちがい'),
   handledTags: ['ratio'],
   isApplicable: story => listMentions(story, 'ratio').length > 0,

@@ -202,7 +202,9 @@ function buildModel(builder: ModelBuilder): void {
 
 /** 仕事算: each works alone in a known time, and then they work together or in turn. */
 export const workReader: StoryReader = {
-  questionWords: defineVocabulary('[A-Z]'),
+  questionWords: defineVocabulary(
+    '[A-Z]|いっぱい|満水|[終お]わ|仕上|完成|両方|残り|あと',
+  ),
   handledWords: defineVocabulary('だけ|残り|のこり|あと'),
   isApplicable: story =>
     listMentions(story, 'time').filter(time => !isUnitAmount(time)).length >=

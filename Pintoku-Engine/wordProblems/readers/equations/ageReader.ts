@@ -241,7 +241,7 @@ export const ageSumReader: StoryReader = {
 /** The ages of two people, who grow older by the same number of years. */
 export const ageReader: StoryReader = {
   questionWords: defineVocabulary('前'),
-  handledWords: defineVocabulary('より|若'),
+  handledWords: defineVocabulary('より|若|年[上下]|半分'),
   isApplicable: story =>
     listMentions(story, 'age').length > 0 &&
     story.mentions.every(mention =>

@@ -154,7 +154,15 @@ function buildModel(builder: ModelBuilder): void {
         'clock',
         `${isMeeting ? '出会う' : '追いつく'} 時こく`,
         CLOCK_UNIT,
-        buildSum(createQuantity(clocks.at(-1)!, '出発の 時こく'), time),
+        buildSum(
+          createQuantity(clocks.at(-1)!, '出発の 時こく'),
+          findSubject(
+            story,
+            Math.max(clocks.at(-1)!.token.offset, speeds[0].token.offset),
+          ) === names[0] && clocks.length === 1
+            ? times[0]
+            : time,
+        ),
       ),
       question,
     );

@@ -192,7 +192,9 @@ function buildModel(builder: ModelBuilder): void {
 /** Two groups with a known total, and a second total after a different percentage of each. */
 export const groupPercentReader: StoryReader = {
   questionWords: defineVocabulary('[昨去今]年度?|[先今][月週]|生徒|部員'),
-  handledWords: defineVocabulary('より|安く|高く|多く|少なく'),
+  handledWords: defineVocabulary(
+    'より|安く|高く|多く|少なく|[変か]わ(?:らな[いか]|りません)',
+  ),
   handledTags: ['discount', 'markup', 'reduce'],
   isApplicable: story =>
     listMentions(story, 'proportion').filter(isGiven).length === 2 &&

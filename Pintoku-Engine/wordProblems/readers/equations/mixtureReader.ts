@@ -18,6 +18,7 @@ import {
 import type {Mention, Story, Token} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
 import {
+  getParticle,
   getQuestion,
   isAsked,
   isGiven,
@@ -103,6 +104,15 @@ function buildModel(builder: ModelBuilder): void {
       ),
     'the asked concentration is not that of the result',
   );
+  requireThat(
+    liquids.every(
+      ({mention}) =>
+        mention.after[0]?.kind !== 'verb' ||
+        hasTag(mention.after[0], 'copula') ||
+        /^(?:ふく|含)/.test(mention.after[0].surface),
+    ),
+    'a percentage is a change of concentration',
+  );
   const hasWater = substances.some(mention =>
     hasLemma(findSubstance(mention), '水'),
   );
@@ -115,11 +125,15 @@ function buildModel(builder: ModelBuilder): void {
       liquids.findLast(
         other => other.mention.token.offset < mention.token.offset,
       ) ?? liquids[0];
-    const quantity = hasTag(substance, 'solute')
-      ? solute
-      : hasLemma(substance, '水')
-        ? water
-        : liquid.mass;
+    const isResult =
+      getParticle(mention) === 'に' && hasTag(mention.verb, 'do', 'become');
+    const quantity = isResult
+      ? result.mass
+      : hasTag(substance, 'solute')
+        ? solute
+        : hasLemma(substance, '水')
+          ? water
+          : liquid.mass;
     requireThat(!quantity.value, `"${quantity.label}" is given twice`);
     Object.assign(quantity, createQuantity(mention, quantity.label));
   }
@@ -257,7 +271,7 @@ export const alloyReader: StoryReader = {
 
 /** Solutions that are made, mixed or diluted: the solute is conserved. */
 export const mixtureReader: StoryReader = {
-  questionWords: defineVocabulary('こさ|濃さ|でき[るた]|加え|混ぜ|蒸発'),
+  questionWords: defineVocabulary('こさ|濃さ|でき[るた]|加え|混ぜ|蒸発|あと'),
   handledWords: defineVocabulary('あと|さらに'),
   handledTags: ['solution'],
   isApplicable: story => containsTag(story.tokens, 'solution'),

@@ -14,12 +14,11 @@ import {
   hasInflection,
   hasTag,
   isPerson,
-  listLemmas,
+  joinSurfaces,
   listMarkedPhrases,
 } from '../../parsing/tokens';
 import type {Mention, Story} from '../../parsing/types';
 import {addNamedTargets} from '../askedPhrases';
-import {qualifyNoun} from '../labels';
 import {
   findComparative,
   getQuestion,
@@ -29,19 +28,13 @@ import {
   listHeadcounts,
   listLeadingTokens,
   listMentions,
+  listOwnTokens,
   listQuestionTokens,
 } from '../mentions';
-import {getQuestionText, getTextAfter} from '../phrases';
+import {getQuestionText, getTextAfter, getTextBefore} from '../phrases';
 import type {StoryReader} from '../reader';
 import {defineVocabulary} from '../vocabulary';
-
-/** One traveller, or one leg of a journey. */
-interface Mover {
-  speed: Quantity;
-  name: string;
-  lemmas: string[];
-  getLabel(noun: string): string;
-}
+import {createMover, type Mover, namesOneMover, sortBySpeed} from './movers';
 
 interface Scene {
   builder: ModelBuilder;
@@ -54,64 +47,6 @@ interface Scene {
 
 function listSpeeds(story: Story): Mention[] {
   return listMentions(story, 'speed').filter(isGiven);
-}
-
-function createMover(mention: Mention, other: Mention): Mover {
-  const listWords = (speed: Mention) => [
-    ...(speed.owner ? [speed.owner] : []),
-    ...speed.before,
-    ...speed.after.slice(
-      0,
-      speed.after.findIndex(token => token.kind === 'comma') + 1 || undefined,
-    ),
-  ];
-  const words = listWords(mention).filter(
-    word =>
-      !containsLemma(listWords(other), word.lemma) ||
-      (word === mention.owner && word.lemma !== other.owner?.lemma),
-  );
-  const noun = words.find(
-    word =>
-      hasTag(word, 'outward', 'homeward') ||
-      (isPerson(word) && word === mention.owner),
-  );
-  const verb = words.find(
-    word =>
-      word === mention.verb && hasTag(word, 'move') && !hasTag(word, 'take'),
-  );
-  const name = noun?.surface ?? mention.token.surface;
-  const getLabel = (measure: string) =>
-    verb && !noun ? `${verb.pastForm} ${measure}` : qualifyNoun(name, measure);
-  return {
-    name,
-    lemmas: [
-      ...listLemmas(
-        words.filter(word => word.kind !== 'particle' && word.kind !== 'comma'),
-      ),
-      mention.token.lemma,
-    ],
-    getLabel,
-    speed: createQuantity(mention, noun || verb ? getLabel('速さ') : '速さ'),
-  };
-}
-
-/** True when the question names one traveller or leg and not the other. */
-function asksAboutOne({
-  builder: {story},
-  movers,
-}: Pick<Scene, 'builder' | 'movers'>): boolean {
-  return (
-    movers.filter(({name}) => getQuestionText(story).includes(name)).length ===
-    1
-  );
-}
-
-function sortBySpeed(movers: Mover[]): Mover[] {
-  const getPace = ({speed}: Mover) =>
-    speed.value!.mul(speed.unit.size.div(speed.perUnit!.size));
-  return movers.toSorted((left, right) =>
-    getPace(left).compare(getPace(right)),
-  );
 }
 
 /** Two travellers who set out together: the gap between them changes by the sum or the difference of their speeds. */
@@ -131,7 +66,19 @@ function relateGap(
       ? createQuantity(times[0], '進む 時間')
       : createTime('かかる 時間');
   requireThat(
-    !time.value || !asksAboutOne({builder, movers}),
+    !namesOneMover(
+      time.value
+        ? getQuestionText(builder.story)
+        : joinSurfaces(
+            distances.flatMap(mention =>
+              mention.clause.sentence ===
+              getQuestion(builder.story).clause.sentence
+                ? listMarkedPhrases(listOwnTokens(mention), 'が').flat()
+                : [],
+            ),
+          ),
+      movers,
+    ),
     'the question is about one traveller, not the gap',
   );
   const {unit, perUnit} = fast.speed;
@@ -171,7 +118,7 @@ function relateChase(scene: Scene): void {
     'the distance is not from the start',
   );
   requireThat(
-    containsTag(question.clause.sentence, 'chase') ||
+    /追い[つ付]/.test(joinSurfaces(question.clause.sentence)) ||
       /追いつ(?:きました|いた)/.test(builder.story.text),
     'the question is not about the moment of catching up',
   );
@@ -179,7 +126,9 @@ function relateChase(scene: Scene): void {
     !/^[^,\d]*追いつ/.test(getTextAfter(builder.story, times[0])),
     'the given time is that of the chase, not the head start',
   );
-  const leader = builder.story.tokens.find(isPerson);
+  const leader =
+    slow.speed.mention!.clause.head.find(isPerson) ??
+    builder.story.tokens.find(isPerson);
   const reference = question.lead.findLast(isPerson);
   const countsFromSlow =
     reference !== undefined &&
@@ -267,8 +216,12 @@ function relateSameRoute({
       ? createQuantity(distances[0], '片道の 道のり')
       : createDistance('片道の 道のり');
   requireThat(
-    isDifference || !asksAboutOne({builder, movers}),
-    'the question is about one way',
+    isDifference ||
+      ![
+        getQuestionText(builder.story),
+        getTextBefore(builder.story, time),
+      ].some(text => namesOneMover(text, movers)),
+    'an amount is about one way',
   );
   const label = isDifference ? '時間の 差' : '全体の 時間';
   const total =
@@ -288,7 +241,7 @@ function relateSameRoute({
   );
   requireThat(
     distances.length > 0 ||
-      !containsTag(getQuestion(builder.story).before, 'roundTrip'),
+      !containsTag(getQuestion(builder.story).before, 'roundTrip', 'total'),
     'the question is about both ways',
   );
   addNamedTargets(

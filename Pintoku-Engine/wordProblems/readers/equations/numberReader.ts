@@ -354,7 +354,7 @@ class PhraseMachine {
 export const numberReader: StoryReader = {
   questionWords: defineVocabulary(
     'いちばん|一番|最[も大小]|もっとも|大きい|小さい|[真ま]ん中|中央|このうち|そのうち',
-    '自然数|整数|[和積商]|あまり|余り|わった|入れかえた',
+    '自然数|整数|[和差積商]|[正負]の|できる|あまり|余り|わった|入れかえた',
   ),
   handledWords: defineVocabulary(
     'いちばん|一番|最[も大小]|もっとも|より|だけ|大き|小さ|多|少な|差|あま|余',

@@ -115,6 +115,10 @@ function buildModel(builder: ModelBuilder): void {
           !getTextAfter(story, input).startsWith('低'))),
     'the story is not a start, an input and the value reached',
   );
+  requireThat(
+    !end || !/(?:のび|伸び|増加量)[はがを]$/.test(getTextBefore(story, end)),
+    'the last amount is a change, not the value reached',
+  );
   const sign = getSign(story, rate);
   const noun = getMeasureNoun(end ?? start, unit)
     .replace('かさ', '量')

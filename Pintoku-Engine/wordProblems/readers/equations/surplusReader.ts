@@ -6,6 +6,7 @@ import type {Formula, Quantity} from '../../model/types';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasLemma,
   hasTag,
   isPerson,
@@ -177,8 +178,16 @@ function buildModel(builder: ModelBuilder): void {
     'the question is what was paid, not what was held',
   );
   requireThat(
-    !story.mentions.filter(isAsked).some(isDistributive),
-    'the question is about a third plan',
+    !story.mentions
+      .filter(isAsked)
+      .some(
+        question =>
+          isDistributive(question) ||
+          hasTag(question.verb, 'consume') ||
+          (hasTag(question.verb, 'become') &&
+            hasInflection(question.verb, 'past')),
+      ),
+    'the question is about a third plan or an outcome',
   );
   const [unknownWord, totalWord] = isPurchase
     ? [item, undefined]
@@ -205,8 +214,15 @@ function buildModel(builder: ModelBuilder): void {
   ]);
   requireThat(
     builder.model.targets.some(({quantity}) => quantity === unknown) ||
-      !/1人(?:あたり|分|の)/.test(getQuestionText(story)),
-    'the question is about one share, not the total',
+      !(
+        /1人(?:あたり|分|の)/.test(getQuestionText(story)) ||
+        story.mentions.some(
+          mention =>
+            isAsked(mention) &&
+            hasTag(mention.verb, 'give', 'divide', 'consume', 'put'),
+        )
+      ),
+    'the question is about what is shared out, not the total',
   );
 }
 

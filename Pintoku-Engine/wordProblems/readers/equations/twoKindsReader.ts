@@ -46,7 +46,7 @@ function listValueMentions({mentions}: Story): Mention[] {
 /** つるかめ算: two kinds with known sizes, their total count and their total size. */
 export const twoKindsReader: StoryReader = {
   questionWords: defineVocabulary('売れた|入[館園場]'),
-  handledWords: defineVocabulary('より|多|少な|おつり'),
+  handledWords: defineVocabulary('より|多|少な|おつり|余|あま|残|のこ'),
   isApplicable: story => listValueMentions(story).length >= 3,
   buildModel(builder) {
     const {story} = builder;
