@@ -85,7 +85,7 @@ export function checkAskedPhrase(
           quantity.value ??
           quantity.perUnit ??
           (targets.includes(quantity) ||
-            quantity.unit.dimension !== targets[0].unit.dimension),
+            quantity.unit.dimension !== targets[0]?.unit.dimension),
       );
   const unlicensed = questionWords
     ? omitVocabulary(story, questionWords).tokens
@@ -120,7 +120,7 @@ export function checkAskedPhrase(
         !selects ||
         (isRepeated &&
           (hasTag(token, 'buy', 'acquire', 'combine', 'quality') ||
-            isOnlyUnknown))
+            (isOnlyUnknown && isAttribute(next))))
       );
     }
     const isDescribed =

@@ -243,7 +243,7 @@ function buildModel(builder: ModelBuilder): void {
 /** Events that coincide again, and things shared or cut with nothing left over. */
 export const commonMeasureReader: StoryReader = {
   questionWords: defineVocabulary(
-    '(?:いちばん|一番|最も|もっとも|できるだけ|なるべく)[大小多長]|最[大小]|できる|うち',
+    '(?:いちばん|一番|最も|もっとも|できるだけ|なるべく)[大小多長]|最[大小]|できる|うち|切り取れる',
   ),
   handledWords: defineVocabulary(
     '(?:いちばん|一番|最も|もっとも|できるだけ|なるべく)[大小多長]|最[大小]|あと',

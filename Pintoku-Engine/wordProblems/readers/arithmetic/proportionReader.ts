@@ -82,13 +82,15 @@ function createKeyFunction(
   mentions: Mention[],
   {tokens}: Story,
 ): (mention: Mention) => unknown {
-  const lemmasOf = (mention: Mention) =>
+  const listNearbyLemmas = (mention: Mention) =>
     listLemmas([...listLeadingTokens(mention).slice(-6), ...mention.modified]);
   if (containsTag(tokens, 'shadow')) {
-    return mention => lemmasOf({...mention, modified: []}).includes('影');
+    return mention =>
+      listNearbyLemmas({...mention, modified: []}).includes('影');
   }
   if (containsTag(tokens, 'scale')) {
-    return mention => lemmasOf({...mention, modified: []}).includes('実際');
+    return mention =>
+      listNearbyLemmas({...mention, modified: []}).includes('実際');
   }
   if (containsTag(tokens, 'gear')) {
     return mention => ['回転', '回'].includes(mention.amount.unit.symbol);
@@ -368,7 +370,7 @@ function buildModel(builder: ModelBuilder): void {
 /** Two cases of the same two quantities: 3mで240円, 5mでは何円. */
 export const proportionReader: StoryReader = {
   questionWords: defineVocabulary(
-    '同じ|部分|入れた|燃える',
+    '同じ|部分|入れた|燃える|出る|たまる|使う',
     '[^。,\\d]+(?=\\d+人の)',
     '(?<=(?:の|伸)び.*)(?:の|伸)び',
   ),

@@ -10,6 +10,7 @@ import {
   hasTag,
   isParticle,
   isPerson,
+  joinSurfaces,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Mention} from '../../parsing/types';
@@ -111,6 +112,11 @@ function buildModel(builder: ModelBuilder): void {
     if (moment) {
       return isPresentAgain ? undefined : moment;
     }
+    requireThat(
+      moments.size === 0 ||
+        !/^(?:そのとき|その時|当時)/.test(joinSurfaces(clause.sentence)),
+      'the sentence refers to the time of another one',
+    );
     return containsLemma(clause.sentence, 'とき') ? unnamedMoment : undefined;
   };
 

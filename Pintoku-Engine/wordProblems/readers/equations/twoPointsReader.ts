@@ -223,7 +223,7 @@ export const twoPointsReader: StoryReader = {
   questionWords: defineVocabulary(
     ZERO_INPUT_PATTERN.source,
     ZERO_OUTPUT_PATTERN.source,
-    'つる[しす]|使っ|つく[るっ]|作[るっ]|残り',
+    'つる[しす]|入っていた|使っ|つく[るっ]|作[るっ]|残り',
   ),
   isApplicable: story =>
     (LINEAR_PATTERN.test(story.text) || STEADY_PATTERN.test(story.text)) &&

@@ -11,7 +11,8 @@ import type {Mention} from '../../../parsing/types';
 import {hasValue, isAsked, isDistributive, isGiven} from '../../mentions';
 import type {Reading} from './Reading';
 
-const REDUCTION_PATTERN = /引|安|まけ|下げ|オフ/;
+const CHANGE_PATTERN =
+  /引|安く|高く|まけ|[上下][げが]|オフ|増|減|ふえ|へ[っり]/;
 
 function listGivenAddends({formula}: Relation): Mention[] {
   const terms = listSignedTerms(formula);
@@ -63,21 +64,31 @@ export function checkQualifiedAmounts(reading: Reading): void {
     const qualifier = findQualifier(addend, reading);
     requireThat(!qualifier, `"${addend.token.surface}" ${qualifier}`);
   }
-  const isShareOfDiscount = model.relations.some(
-    ({meaning, result}) =>
-      meaning === 'percent' &&
-      result.value &&
-      hasTag(result.mention?.after[0], 'discount'),
+  const question = story.mentions.find(
+    mention =>
+      isAsked(mention) && mention.amount.unit.dimension === 'proportion',
   );
+  const [{meaning, result}] = model.relations;
+  const part = result.mention;
+  if (
+    question &&
+    part &&
+    meaning === 'percent' &&
+    model.relations.length === 1
+  ) {
+    const [isChangeGiven, isChangeAsked] = [
+      [...part.before, ...part.after],
+      question.clause.sentence,
+    ].map(tokens => CHANGE_PATTERN.test(joinSurfaces(tokens)));
+    requireThat(
+      isChangeGiven === isChangeAsked,
+      'only one of the part and the asked share is of a change',
+    );
+  }
   requireThat(
-    !isShareOfDiscount ||
-      story.mentions
-        .filter(isAsked)
-        .every(
-          ({amount, clause}) =>
-            amount.unit.dimension !== 'proportion' ||
-            REDUCTION_PATTERN.test(joinSurfaces(clause.sentence)),
-        ),
-    'the share of the discount is solved, but that of the price is asked',
+    meaning !== 'speed' ||
+      model.relations.length > 1 ||
+      !/行(?:き|って),?[^。]*(?:もど|戻|帰)[りるっ]/.test(story.text),
+    'a return trip is solved as one way',
   );
 }
