@@ -284,7 +284,14 @@ export function assignFrames(siblings: Mention[], context: FrameContext): void {
             ({slot}) => slot === 'item' || slot === 'quality',
           )
         : [];
-    const words = [...shared, ...goods, ...trailing, ...closing].map(word =>
+    // What happens to 「30枚のうち8枚」 is not said of the 30.
+    const isWhole = containsTag(mention.after, 'among') && mention !== last;
+    const words = [
+      ...shared,
+      ...goods,
+      ...trailing,
+      ...closing.filter(({slot}) => !isWhole || slot === 'item'),
+    ].map(word =>
       word.slot === 'party' && hasTag(word.token, 'pronoun') && owner
         ? {...word, token: owner}
         : word,

@@ -63,6 +63,11 @@ export function checkAskedOperation({model, steps, algebra}: Solution): void {
         model.isFullyRead,
       'a difference is asked, but none is given and nothing is subtracted',
     );
+    requireThat(
+      !/^(?:増や|ふや|減ら|へら)/.test(question.after[0]?.surface ?? '') ||
+        subtracts,
+      'an adjustment is asked, but nothing is subtracted',
+    );
     const asksGrowth = /(?:のび|伸び|増加量)[はを]$/.test(
       joinSurfaces(listLeadingTokens(question)),
     );

@@ -130,7 +130,7 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
       text,
     ) && !/ある(?:数|整数|自然数)/.test(text),
   'pairs or offers are not plain groups': ({text}) =>
-    /あく手|握手|総当たり|リーグ戦|トーナメント|おまけ|サービス|ポイントカード|空きびん|[たお]がいに/.test(
+    /あく手|握手|総当たり|対戦|リーグ戦|トーナメント|おまけ|サービス|ポイントカード|空きびん|[たお]がいに/.test(
       text,
     ),
 };

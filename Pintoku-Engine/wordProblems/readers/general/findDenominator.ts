@@ -233,6 +233,7 @@ export function findDenominator(
   return (
     findCountedNoun(mention, mentions) ??
     (containsTag(story.tokens, 'each', 'distributive', 'divide') ||
+    containsLemma(story.tokens, 'より') ||
     story.mentions.some(other => hasValue(other, 1))
       ? undefined
       : findGenericHolder(mention, mentions))

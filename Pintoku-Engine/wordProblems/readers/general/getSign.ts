@@ -289,7 +289,13 @@ export function getSign(term: Term, timeline: Timeline): number {
     const isRemoved = hasRole(closer, 'remainder', 'shortage');
     requireThat(
       (isRemoved &&
-        !(getParticle(terms[0]) === 'は' && terms[0].modified.length === 0)) ||
+        !(
+          terms[0].modified.length === 0 &&
+          (getParticle(terms[0]) === 'は' ||
+            (getParticle(terms[0]) === 'が' &&
+              isChange(terms[0]) &&
+              !hasMarker(term, 'among')))
+        )) ||
         (!isRemoved &&
           isState(term) &&
           (isLightVerb(terms[0].verb) || isChange(terms[0]))) ||
@@ -309,6 +315,19 @@ export function getSign(term: Term, timeline: Timeline): number {
     return Number(isOwnAct || hasRole(term, 'goal'));
   }
   checkChangeForm(term);
+  requireThat(
+    !containsLemma(listWords(terms[0].frame, 'measure'), '深さ') ||
+      !hasTag(terms[0].verb, 'exist') ||
+      !hasLemma(
+        term.verb,
+        '下がる',
+        '上がる',
+        '上昇する',
+        '下降する',
+        '降りる',
+      ),
+    'a depth grows downward',
+  );
   requireThat(
     !containsLemma(term.before, 'さらに') ||
       !hasLemma(term.verb, '降ろす', '落とす') ||

@@ -286,6 +286,7 @@ export function relateRates(
   );
   const {sentence} = builder.story.mentions.find(isAsked)!.clause;
   const canMerge =
+    counts.length !== rates.length &&
     (rates.length < 2 ||
       !findConflict(rates[0].term.frame, rates[1].term.frame, ['party']) ||
       containsTag(sentence, 'total', 'combine', 'everyone', 'difference') ||

@@ -12,6 +12,7 @@ import {
   listMarkedPhrases,
 } from '../../../parsing/tokens';
 import type {Clause, Token} from '../../../parsing/types';
+import {isAsked} from '../../mentions';
 import {listWords, matchesFrame} from '../frames';
 import {isGivenEverything} from '../ledger';
 import {dependsOnQuestion, isChange, isMoney, isQuestion} from '../terms';
@@ -75,7 +76,9 @@ function isHarmless(clause: Clause, reading: Reading): boolean {
   const isAnnouncement = story.mentions.some(
     mention =>
       mention.token.offset > tokens[0].offset &&
-      (matchesFrame(predicate!, mention.frame) || isGivenEverything(mention)),
+      ((matchesFrame(predicate!, mention.frame) &&
+        (isAsked(mention) || !containsLemma(tokens, '全部'))) ||
+        isGivenEverything(mention)),
   );
   const isReference = hasLemma(
     clause.sentence[clause.sentence.indexOf(predicate!) + 1],

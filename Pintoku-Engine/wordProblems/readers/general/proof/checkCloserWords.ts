@@ -155,7 +155,7 @@ export function checkRest(
             (isState(whole) || isSameEvent(whole.verb, wholes[0].verb)),
         )) ||
         isSameEvent(part.verb, rest.verb)) &&
-      !findConflict(part.frame, ownFrame, ['object', 'goal', 'quality']));
+      !findConflict(part.frame, rest.frame, ['object', 'goal', 'quality']));
   const distinctFrame = subtractFrame(
     ownFrame,
     parts.flatMap(part => part.frame),

@@ -3,13 +3,16 @@ import {isLightVerb} from '../../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
   hasLemma,
   hasTag,
+  isPredicate,
   joinSurfaces,
   listDescriptors,
 } from '../../../parsing/tokens';
 import type {Mention, Story, Token} from '../../../parsing/types';
 import {hasMarker, isAsked, isGiven} from '../../mentions';
+import {getDirection} from '../comparisonPhrases';
 import {
   findConflict,
   getStatedFrame,
@@ -83,12 +86,22 @@ function checkSide(
       word =>
         hasTag(word, 'name') && !isAttested(word, comparison.clause, story),
     ) || areComplements(listWords(ownFrame), phrase);
+  const isOtherAspect = phrase.some(
+    word => hasTag(word, 'more', 'less') && hasInflection(word, 'adverbial'),
+  )
+    ? getDirection(term) === 0
+    : getDirection(term) !== 0 &&
+      isChange(term) &&
+      !phrase.some(isPredicate) &&
+      !isSameEvent(term.verb, comparison.verb) &&
+      getDirection(other) === 0;
   const needsName = hasRole(term, 'total')
     ? isGiven(term)
     : isChange(term) && hasTag(comparison.verb, 'become');
   requireThat(
     (isNamed || !hasOtherName) &&
       !namesSomethingElse &&
+      !isOtherAspect &&
       (phrase.length > 0 || !needsName),
     `"${joinSurfaces(phrase)}" does not name "${term.token.surface}"`,
   );

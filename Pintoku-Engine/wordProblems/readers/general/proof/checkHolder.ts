@@ -1,10 +1,10 @@
 import {requireThat} from '../../../model/ReadingFailure';
-import {containsTag, hasTag} from '../../../parsing/tokens';
+import {containsLemma, containsTag, hasTag} from '../../../parsing/tokens';
 import {hasMarker} from '../../mentions';
-import {getStatedFrame, listWords, matchesFrame} from '../frames';
+import {findConflict, getStatedFrame, listWords, matchesFrame} from '../frames';
 import type {Ledger, Timeline} from '../ledger';
 import {listAntecedents} from '../selectTerms';
-import {hasRole, type Term} from '../terms';
+import {hasRole, isState, type Term} from '../terms';
 import {isUnknownWord, sharesWord} from '../wordRelations';
 
 /** Where the story has other holders, a change must name one holder or follow the amount that it changes. */
@@ -58,10 +58,15 @@ export function checkSource(
           !hasTag(word, 'pronoun') &&
           !(isUnknownWord(word) && hasTag(term.verb, 'leave')),
       ));
+  const isActorsOwn =
+    containsLemma(term.before, '自分') &&
+    !hasTag(term.verb, 'give', 'receive') &&
+    findConflict(term.frame, opening.frame, ['party']);
   requireThat(
-    !hasOtherSource ||
-      hasRole(term, 'gain', 'cost') ||
-      hasTag(term.verb, 'put', 'give', 'move'),
+    !isActorsOwn &&
+      (!hasOtherSource ||
+        hasRole(term, 'gain', 'cost') ||
+        (hasTag(term.verb, 'put', 'give', 'move') && !isState(term))),
     `"${term.token.surface}" is taken from something else`,
   );
 }

@@ -106,9 +106,17 @@ const OPERATORS: Record<string, Operator> = {
     isConsumed: (_, {rates}) => rates.every(({kind}) => kind !== 'length'),
   },
   'round trip': {
-    matches: ({token, previous}) =>
-      hasLemma(token, '帰る', '戻る', 'もどる') && hasLemma(previous, '行く'),
-    isConsumed: (_, reading) => hasMeaning(reading, 'combine'),
+    matches: ({token, clause, previous}) =>
+      hasLemma(token, '帰る', '戻る', 'もどる') &&
+      !clause.tokens.some(({amount}) => amount) &&
+      (hasLemma(previous, '行く') || containsTag(clause.tokens, 'same')),
+    isConsumed: () => false,
+  },
+  inclusion: {
+    matches: ({token, clause}) =>
+      hasLemma(token, '含める', 'ふくめる') && clause.isQuestion,
+    isConsumed: (_, {model}) =>
+      model.relations.some(({result}) => result === model.targets[0]?.quantity),
   },
   repetition: {
     matches: ({token}) =>
@@ -283,7 +291,8 @@ const OPERATORS: Record<string, Operator> = {
       !containsLemma(clause.tokens, 'しか'),
     isConsumed: (occurrence, reading) =>
       isInDistractor(occurrence, reading) ||
-      hasTag(occurrence.token, 'remain') ||
+      (hasTag(occurrence.token, 'remain') &&
+        !isParticle(occurrence.previous, 'も')) ||
       (isParticle(occurrence.previous, 'の') &&
         !occurrence.clause.isQuestion &&
         reading.model.relations.length === 1) ||

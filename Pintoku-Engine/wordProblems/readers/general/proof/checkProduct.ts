@@ -1,6 +1,6 @@
 import {isClassifier} from '../../../lexicon/counters';
 import {requireThat} from '../../../model/ReadingFailure';
-import {containsTag, hasTag} from '../../../parsing/tokens';
+import {containsTag, hasLemma, hasTag, isPerson} from '../../../parsing/tokens';
 import type {Story} from '../../../parsing/types';
 import {
   getParticle,
@@ -14,7 +14,7 @@ import {getDirection} from '../comparisonPhrases';
 import {findConflict, getStatedFrame, listWords} from '../frames';
 import {getNounKind, type RateTerm} from '../linkRates';
 import {hasRole, isMoney, type Term} from '../terms';
-import {coversWord, isSameEvent} from '../wordRelations';
+import {areDisjointNouns, coversWord, isSameEvent} from '../wordRelations';
 
 /** `count` must count the things that `rate` is an amount for each of. */
 export function checkCount(
@@ -55,6 +55,12 @@ export function checkCount(
       !token.amount!.value?.equals(1),
   );
   const isOtherCount =
+    (noun &&
+      isPerson(noun) &&
+      items.length > 0 &&
+      items.every(
+        item => hasLemma(item, '先生', '大人') && areDisjointNouns(noun, item),
+      )) ||
     (hasTag(count.after[0], 'later') && !unit) ||
     (distributor &&
       !distributor.amount.value?.equals(count.amount.value ?? 0) &&

@@ -42,6 +42,13 @@ function findQualifier(
   ) {
     return 'applies to each item';
   }
+  if (
+    amount.perUnit &&
+    amount.unit.dimension === 'length' &&
+    model.relations.some(({meaning}) => meaning === 'combine')
+  ) {
+    return 'is a speed whose direction is unread';
+  }
   if (amount.unit.dimension === 'time' && hasTag(after[0], 'every')) {
     return 'is a period';
   }

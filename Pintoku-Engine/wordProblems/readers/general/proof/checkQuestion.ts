@@ -17,6 +17,7 @@ import type {Mention, Story} from '../../../parsing/types';
 import {
   findComparative,
   getDimension,
+  hasMarker,
   hasValue,
   isAsked,
   isGiven,
@@ -219,5 +220,21 @@ export function checkQuestion(reading: Reading): void {
   for (const question of questions) {
     checkNewWords(question, reading);
     checkAskedScope(question, reading);
+    requireThat(
+      !hasLemma(question.after[0], '増やす', '減らす') ||
+        hasMeaning(
+          reading,
+          'change',
+          'compare',
+          'combine',
+          'shortage',
+          'percent',
+        ),
+      'a change is asked, but none is modelled',
+    );
+    requireThat(
+      !hasMarker(question, 'average') || rates.some(({term}) => isAsked(term)),
+      'a mean is asked, but the question is not a rate',
+    );
   }
 }

@@ -10,12 +10,19 @@ import {
 import type {Story, Token} from '../../../parsing/types';
 import {
   hasMarker,
+  isAsked,
   isGiven,
   isNegated,
   listLeadingTokens,
   listTokensBefore,
 } from '../../mentions';
-import {isAttested, listWords, matchesFrame} from '../frames';
+import {
+  findConflict,
+  getStatedFrame,
+  isAttested,
+  listWords,
+  matchesFrame,
+} from '../frames';
 import {
   dependsOnQuestion,
   hasRole,
@@ -79,6 +86,17 @@ function precedesChanges(
     !isState(asked) &&
     !hasMarker(asked, 'initial', 'total') &&
     !isAttested(asked.verb!, asked.clause, story);
+  const isRecipient =
+    isChange(asked) &&
+    [firstChange, ...laterChanges].some(
+      change =>
+        hasTag(change.verb, 'give') &&
+        findConflict(
+          getStatedFrame(asked.frame),
+          change.frame.filter(({slot}) => slot === 'party'),
+          ['party'],
+        ),
+    );
   const times = listWords(asked.frame, 'time');
   const [ownChanges, otherChanges] = [true, false].map(isOwn =>
     [firstChange, ...laterChanges].filter(({frame}) =>
@@ -90,6 +108,7 @@ function precedesChanges(
   return (
     !isLater &&
     !isNewEvent &&
+    !isRecipient &&
     (ownChanges.length === 0 || otherChanges.length === 0)
   );
 }
@@ -176,7 +195,29 @@ function checkStart(
 }
 
 /** The balance is from after every change. */
-function checkEnd(terms: Term[], closer: Term): void {
+function checkEnd(terms: Term[], closer: Term, {mentions}: Story): void {
+  const asksEarlier =
+    closer.isDerived &&
+    mentions.some(
+      mention =>
+        isAsked(mention) &&
+        listLeadingTokens(mention).some(
+          token => hasLemma(token, '前') && hasTag(token, 'initial'),
+        ),
+    );
+  const includesOwnPart =
+    closer.isDerived &&
+    !closer.isProduct &&
+    terms.some(
+      term =>
+        isQuestion(term) &&
+        isChange(term) &&
+        term.token.offset > closer.token.offset,
+    );
+  requireThat(
+    !asksEarlier && !includesOwnPart,
+    'an unstated balance may be from another time',
+  );
   const changes = terms.filter(isChange);
   const last = changes.at(-1);
   const reference = findTimeReference(
@@ -213,6 +254,9 @@ function checkEnd(terms: Term[], closer: Term): void {
       !dependsOnQuestion(term) &&
       (term.isProduct || !term.isDerived) &&
       (containsLemma(listLeadingTokens(term.sources[0]), ...LATER_LEMMAS) ||
+        (term.clause !== closer.clause &&
+          term.clause.sentence === closer.clause.sentence &&
+          hasRole(closer, 'remainder')) ||
         !(hasInflection(term.verb, 'past') || hasTag(term.verb, 'copula'))),
   );
   requireThat(
@@ -247,7 +291,7 @@ export function checkTense(terms: Term[], closer: Term): void {
 /** `terms` must be a start and the changes between it and `closer`. */
 export function checkTimeline(terms: Term[], closer: Term, story: Story): void {
   checkStart(terms, closer, story);
-  checkEnd(terms, closer);
+  checkEnd(terms, closer, story);
   checkTense(terms, closer);
   terms.forEach((term, index) => {
     const previous = terms[index - 1];

@@ -1,4 +1,4 @@
-import {isCalendarUnit, NO_UNIT} from '../../../lexicon/counters';
+import {isCalendarUnit, isClassifier, NO_UNIT} from '../../../lexicon/counters';
 import {listQuantities} from '../../../model/formula';
 import type {ModelBuilder} from '../../../model/ModelBuilder';
 import {
@@ -164,6 +164,7 @@ function isAside(
     !terms.some(other => items.some(item => matchesFrame(item, other.frame))) &&
     (hasMeaning(reading, 'compare') ||
       (hasNamedCount &&
+        !(isClassifier(unit) && story.mentions[0].token === term.token) &&
         hasRole(term, 'stock') &&
         items.length > 0 &&
         (term.kind !== '人' ||
