@@ -18,7 +18,7 @@ import {listsSeveralAmounts} from './readers/askedPhrases';
 import {checkAskedPhrase} from './readers/checkAskedPhrase';
 import {isAsked} from './readers/mentions';
 import {GUARDED_TAGS, type StoryReader} from './readers/reader';
-import {findTrap} from './readers/traps';
+import {findUnsupportedSetting} from './readers/unsupportedSettings';
 import {
   checkRelatingWords,
   checkResidue,
@@ -35,8 +35,8 @@ function solveWithReader(story: Story, reader: StoryReader): Solution {
     ),
   );
   requireThat(!unhandled, `"${unhandled?.surface}" is not modelled`);
-  const trap = findTrap(residue);
-  requireThat(!trap, `${trap}`);
+  const setting = findUnsupportedSetting(residue);
+  requireThat(!setting, `${setting}`);
   const builder = new ModelBuilder(story);
   checkWords(residue);
   if (reader.vocabulary) {

@@ -165,12 +165,12 @@ function checkCoverage({model, steps, algebra}: Solution): void {
   )
     .flatMap(listRelatedQuantities)
     .map(quantity => quantity.mention?.token);
-  const excusedTokens = [...model.structuralMentions, ...model.distractors].map(
+  const ignoredTokens = [...model.structuralMentions, ...model.distractors].map(
     mention => mention.token,
   );
   for (const {token} of model.story.mentions) {
     requireThat(
-      usedTokens.includes(token) || excusedTokens.includes(token),
+      usedTokens.includes(token) || ignoredTokens.includes(token),
       `amount "${token.surface}" is not accounted for`,
     );
   }

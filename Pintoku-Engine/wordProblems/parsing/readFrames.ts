@@ -46,7 +46,7 @@ export function isLightVerb(verb: Token | undefined): boolean {
   );
 }
 
-export function isConjunction(token: Token | undefined): boolean {
+function isConjunction(token: Token | undefined): boolean {
   return isParticle(token, 'と', 'や', 'か');
 }
 

@@ -7,7 +7,7 @@ const QUANTIFYING_PATTERN =
   /^(?:[双両半毎隔未倍週年]|りょう|左右)|半$|[〇一二三四五六七八九十百千]つ|ペア|ダブル|ハーフ|カップル|夫婦|親子|こだま|やまびこ/;
 
 /** Returns why `token` cannot be taken as an opaque name or a harmless word. */
-function findObstacle(
+function findRejectionReason(
   token: Token,
   previous: Token | undefined,
   next: Token | undefined,
@@ -39,7 +39,11 @@ function findObstacle(
 /** For every reader, a word outside the lexicon must be a content word that hides no amount. */
 export function checkWords({tokens}: Story): void {
   tokens.forEach((token, index) => {
-    const obstacle = findObstacle(token, tokens[index - 1], tokens[index + 1]);
-    requireThat(!obstacle, `"${token.surface}" ${obstacle}`);
+    const reason = findRejectionReason(
+      token,
+      tokens[index - 1],
+      tokens[index + 1],
+    );
+    requireThat(!reason, `"${token.surface}" ${reason}`);
   });
 }

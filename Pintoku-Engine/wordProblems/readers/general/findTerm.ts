@@ -67,10 +67,10 @@ export function findPrecedingTerm(
   return terms.findLast(term => term.token.offset < mention.token.offset);
 }
 
-/** Returns the term that `phrase` refers to, going by the words that `rivalPhrase` does not share. */
+/** Returns the term that `phrase` refers to, going by the words that `otherPhrase` does not share. */
 export function findTerm(
   phrase: Token[],
-  rivalPhrase: Token[],
+  otherPhrase: Token[],
   terms: Term[],
 ): Term | undefined {
   if (
@@ -79,9 +79,9 @@ export function findTerm(
   ) {
     return terms.findLast(term => term.token.offset < phrase[0].offset);
   }
-  const rivalLemmas = listLemmas(rivalPhrase);
+  const otherLemmas = listLemmas(otherPhrase);
   const words = listKeywords(phrase).filter(
-    word => !rivalLemmas.includes(word.lemma),
+    word => !otherLemmas.includes(word.lemma),
   );
   // 「36mと9mのロープ。長いロープは」
   const size = words.find(word => hasTag(word, 'more', 'less'));
@@ -107,7 +107,7 @@ export function findTerm(
     term =>
       !hasRole(term, 'total') ||
       containsTag(words, 'total') ||
-      rivalPhrase.length === 0,
+      otherPhrase.length === 0,
   );
   const bestScore = Math.max(0, ...candidates.map(getScore));
   const tied = candidates.filter(

@@ -23,25 +23,25 @@ import {checkOperators} from './proof/checkOperators';
 import {checkQualifiedAmounts} from './proof/checkQualifiedAmounts';
 import {checkQuestion} from './proof/checkQuestion';
 import {checkUnknownWords} from './proof/checkUnknownWords';
-import {excuseUnusedTerms} from './proof/excuseUnusedTerms';
+import {classifyUnusedTerms} from './proof/classifyUnusedTerms';
 import {listRedundantMentions} from './redundantMentions';
 import {relateComparisons} from './relateComparisons';
 import {relateRates} from './relateRates';
-import {settleProduct} from './settleProduct';
+import {equateProduct} from './equateProduct';
 import {sortAmounts} from './sortAmounts';
 import {isCloser, isQuestion, type Term} from './terms';
 
 function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
   for (const kind of new Set(terms.map(term => term.kind))) {
-    const account = settleProduct(
+    const account = equateProduct(
       builder,
-      terms.filter(term => term.kind === kind && !term.isSettled),
+      terms.filter(term => term.kind === kind && !term.isConsumed),
     );
     const related = builder.listQuantities();
     const isLinked = account.some(
       term => isQuestion(term) || related.includes(term.quantity),
     );
-    const hasLooseTerm = account.some(
+    const hasUnrelatedTerm = account.some(
       term =>
         !related.includes(term.quantity) || (term.isDerived && isCloser(term)),
     );
@@ -51,7 +51,7 @@ function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
         term.isDerived ||
         (isQuestion(term) && !related.includes(term.quantity)),
     );
-    if (account.length > 1 && isLinked && hasLooseTerm && isOpen) {
+    if (account.length > 1 && isLinked && hasUnrelatedTerm && isOpen) {
       closeAccount(builder, account);
     }
   }
@@ -59,10 +59,10 @@ function closeAccounts(builder: ModelBuilder, terms: Term[]): void {
 
 /** A rate whose product is the count of another comes first: 個 per 箱 before 円 per 個. */
 function groupRates(rates: RateTerm[]): RateTerm[][] {
-  const feedsAnother = (kind: string) =>
+  const isNumeratorKind = (kind: string) =>
     Number(rates.some(rate => rate.kind === kind));
   return [...new Set(rates.map(rate => rate.denominatorKind))]
-    .sort((left, right) => feedsAnother(left) - feedsAnother(right))
+    .sort((left, right) => isNumeratorKind(left) - isNumeratorKind(right))
     .map(kind => rates.filter(rate => rate.denominatorKind === kind));
 }
 
@@ -179,7 +179,7 @@ function buildModel(
     comparisons,
   };
   requireThat(reading.terms.length > 0, 'no amounts are related');
-  excuseUnusedTerms(
+  classifyUnusedTerms(
     builder,
     reading,
     statedTerms.filter(term => !isUsed(term)),

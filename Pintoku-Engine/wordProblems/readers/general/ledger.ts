@@ -17,7 +17,7 @@ export interface Timeline {
   closer: Term;
   terms: Term[];
   /** The terms of the same kind that count another item or belong to another holder. */
-  outsiders: Term[];
+  excludedTerms: Term[];
   story: Story;
 }
 
@@ -41,7 +41,7 @@ export function isGivenEverything({lead, owner}: Mention): boolean {
   );
 }
 
-export function getLedger({closer, terms, outsiders}: Timeline): Ledger {
+export function getLedger({closer, terms, excludedTerms}: Timeline): Ledger {
   const [first] = terms;
   const openings = terms.filter(
     term =>
@@ -104,7 +104,7 @@ export function getLedger({closer, terms, outsiders}: Timeline): Ledger {
       new Set(actors.map(words => sharesWord(words, named))).size <= 1,
     'the question names only one of the parties that act',
   );
-  const foreignHolders = outsiders
+  const foreignHolders = excludedTerms
     .filter(
       term =>
         !isChange(term) ||

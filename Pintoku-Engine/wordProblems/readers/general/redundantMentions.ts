@@ -149,14 +149,14 @@ export function isMinimalStory(story: Story): boolean {
     hasValue(mention, 2) &&
     getParticle(mention) === 'で' &&
     listMentions(story, '人').length === 1;
-  const idle = [
+  const nonOperands = [
     ...listRedundantMentions(story),
     ...findRates(mentions, story).map(rate => rate.unitMention),
   ];
   return (
     mentions.filter(
       mention =>
-        isGiven(mention) && !idle.includes(mention) && !isPair(mention),
+        isGiven(mention) && !nonOperands.includes(mention) && !isPair(mention),
     ).length <= 2
   );
 }

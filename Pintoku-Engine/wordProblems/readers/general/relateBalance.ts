@@ -192,7 +192,7 @@ export function relateBalance(
         getSign(term, {
           closer,
           terms: selected,
-          outsiders: all.filter(other => !selected.includes(other)),
+          excludedTerms: all.filter(other => !selected.includes(other)),
           story,
         }),
     ]),

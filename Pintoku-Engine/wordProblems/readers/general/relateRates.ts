@@ -11,6 +11,7 @@ import {
   hasLemma,
   hasTag,
   isPerson,
+  joinSurfaces,
   listLemmas,
 } from '../../parsing/tokens';
 import type {Story} from '../../parsing/types';
@@ -20,6 +21,7 @@ import {
   hasMarker,
   hasValue,
   isAsked,
+  isGiven,
   isNegated,
   listMentions,
 } from '../mentions';
@@ -33,6 +35,7 @@ import {
 } from './linkRates';
 import {multiplyRate} from './multiplyRate';
 import {checkCount} from './proof/checkProduct';
+import {keepTerms, selectTerms} from './selectTerms';
 import {
   actsOnRemainder,
   hasRole,
@@ -231,15 +234,57 @@ function mergeRates(builder: ModelBuilder, rates: RateTerm[]): RateTerm {
   };
 }
 
-/** Multiplies each of `rates`, which share a denominator, by its count, and adds the products to `terms`. */
-export function relateRates(
+/** Of 「各班に男子が3人、女子が2人」, a question about 男子 needs one rate. */
+function selectRates(
   builder: ModelBuilder,
   rates: RateTerm[],
   terms: Term[],
+): RateTerm[] {
+  const parts = rates.map(rate => rate.term);
+  const [question, ...others] = terms.filter(
+    term => term.kind === rates[0].kind,
+  );
+  const areListed =
+    rates.length > 1 &&
+    parts.every(
+      part =>
+        isGiven(part) &&
+        part.clause === parts[0].clause &&
+        part.kind === parts[0].kind,
+    );
+  if (
+    !areListed ||
+    !question ||
+    !isQuestion(question) ||
+    others.length > 0 ||
+    joinSurfaces(question.clause.sentence).includes('ない') ||
+    hasRole(question, 'difference')
+  ) {
+    return rates;
+  }
+  const kept = keepTerms(
+    builder,
+    parts,
+    selectTerms(question.frame, parts, ['item', 'quality'], builder.story),
+  );
+  return rates.filter(rate => kept.includes(rate.term));
+}
+
+/** Multiplies each of `listedRates`, which share a denominator, by its count, and adds the products to `terms`. */
+export function relateRates(
+  builder: ModelBuilder,
+  listedRates: RateTerm[],
+  terms: Term[],
 ): void {
-  const counts = terms.filter(term => term.kind === rates[0].denominatorKind);
-  const multiplyAndRetire = (rate: RateTerm, count: Term) => {
-    count.isSettled = true;
+  const counts = terms.filter(
+    term => term.kind === listedRates[0].denominatorKind,
+  );
+  const rates =
+    counts.length === 1
+      ? selectRates(builder, listedRates, terms)
+      : listedRates;
+  const multiplyByOwnCount = (rate: RateTerm, count: Term) => {
+    count.isConsumed = true;
     multiplyRate(builder, rate, count, terms);
   };
   const ownCounts = rates.map(rate => findOwnCount(rate, rates, counts));
@@ -248,7 +293,7 @@ export function relateRates(
     rates.length > 1 &&
     new Set(ownCounts.filter(Boolean)).size === rates.length
   ) {
-    rates.forEach((rate, index) => multiplyAndRetire(rate, ownCounts[index]!));
+    rates.forEach((rate, index) => multiplyByOwnCount(rate, ownCounts[index]!));
     return;
   }
   const partyCount = hasMarker(rates[0].mention, 'each')
@@ -335,7 +380,7 @@ export function relateRates(
   );
   let [count] = named.length === 1 ? named : counts;
   if (named.length === 1 && counts.length > 1) {
-    counts.forEach(term => Object.assign(term, {isSettled: true}));
+    counts.forEach(term => Object.assign(term, {isConsumed: true}));
     builder.markDistractor(
       ...counts.filter(term => term !== count && hasRole(term, 'stock')),
     );

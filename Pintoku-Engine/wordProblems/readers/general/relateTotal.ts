@@ -84,6 +84,7 @@ export function relateTotal(
               'time',
             ]) !== undefined),
       ),
+      story,
     ),
   );
   requireThat(terms.length >= 2, 'a total needs 2 terms');

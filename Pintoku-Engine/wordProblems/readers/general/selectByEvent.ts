@@ -1,9 +1,10 @@
 import {requireThat} from '../../model/ReadingFailure';
 import {hasLemma, hasTag} from '../../parsing/tokens';
-import type {Token} from '../../parsing/types';
+import type {Story, Token} from '../../parsing/types';
 import {listWords} from './frames';
+import {isMinimalStory} from './redundantMentions';
 import {hasRole, isChange, isOutflow, isState, type Term} from './terms';
-import {isSameEvent} from './wordRelations';
+import {isSameEvent, isUnknownWord} from './wordRelations';
 
 /** True when `verb` names the event of `term`, or a class of events that has it: 使う for a purchase, 進む for a walk. */
 export function coversEvent(verb: Token, term: Term): boolean {
@@ -33,7 +34,11 @@ export function coversEvent(verb: Token, term: Term): boolean {
 }
 
 /** 「全部で何個食べましたか」 totals what was eaten, not what was there or was sold. */
-export function selectByEvent(closer: Term, terms: Term[]): Term[] {
+export function selectByEvent(
+  closer: Term,
+  terms: Term[],
+  story: Story,
+): Term[] {
   const [verb] = listWords(closer.frame, 'event').filter(event =>
     terms.some(term => coversEvent(event, term)),
   );
@@ -45,8 +50,17 @@ export function selectByEvent(closer: Term, terms: Term[]): Term[] {
       !term.verb ||
       hasTag(term.verb, 'copula', 'add', 'do') ||
       (term.isDerived && !isChange(term));
+    // 「全部で」 with two amounts leaves an unknown verb nothing else to mean.
+    const isParaphrase =
+      term.verb &&
+      isUnknownWord(term.verb) &&
+      !closer.isUnmarked &&
+      !closer.isDerived &&
+      hasRole(term, 'activity') &&
+      isMinimalStory(story);
     if (
       coversEvent(verb, term) ||
+      isParaphrase ||
       isElided ||
       (isState(closer) &&
         verb === closer.verb &&

@@ -71,38 +71,39 @@ function listBetterMatches(
   };
   const own = listMatches(term);
   return terms.filter(other => {
-    const theirs = listMatches(other);
+    const otherWords = listMatches(other);
     return (
-      theirs.length > own.length && own.every(word => theirs.includes(word))
+      otherWords.length > own.length &&
+      own.every(word => otherWords.includes(word))
     );
   });
 }
 
 function areExclusive(
   word: Token,
-  rival: Token,
+  conflictingWord: Token,
   {slot, story}: Selection,
 ): boolean {
   switch (slot) {
     case 'item':
-      return areDistinctItems(word, rival, story);
+      return areDistinctItems(word, conflictingWord, story);
     case 'time':
-      return areInOneTimeSeries(word, rival);
+      return areInOneTimeSeries(word, conflictingWord);
     case 'event':
       return (
         !isUnknownWord(word) &&
-        !isUnknownWord(rival) &&
-        !rival.tags.some(tag => word.tags.includes(tag))
+        !isUnknownWord(conflictingWord) &&
+        !conflictingWord.tags.some(tag => word.tags.includes(tag))
       );
     case 'quality':
       return (
-        hasTag(word, 'colour') === hasTag(rival, 'colour') &&
-        word.kind === rival.kind
+        hasTag(word, 'colour') === hasTag(conflictingWord, 'colour') &&
+        word.kind === conflictingWord.kind
       );
     default:
       return (
-        isPerson(word) === isPerson(rival) &&
-        !hasTag(rival, 'pronoun', 'everyone')
+        isPerson(word) === isPerson(conflictingWord) &&
+        !hasTag(conflictingWord, 'pronoun', 'everyone')
       );
   }
 }
@@ -115,19 +116,20 @@ function getSlotScope(term: Term, selection: Selection): Scope {
   }
   const isNamed = (token: Token) => named.some(word => coversWord(word, token));
   for (const other of better) {
-    const rivals = listWords(
+    const conflictingWords = listWords(
       subtractFrame(
         term.frame,
         other.frame.filter(word => slot !== 'item' || word.slot !== 'party'),
       ),
       slot,
     ).filter(
-      rival => !hasTag(rival, 'quality') || containsTag(named, 'quality'),
+      conflictingWord =>
+        !hasTag(conflictingWord, 'quality') || containsTag(named, 'quality'),
     );
-    const theirs = listWords(subtractFrame(other.frame, term.frame), slot);
-    if (rivals.length > 0 && theirs.every(isNamed)) {
-      return rivals.some(rival =>
-        named.some(word => areExclusive(word, rival, selection)),
+    const otherWords = listWords(subtractFrame(other.frame, term.frame), slot);
+    if (conflictingWords.length > 0 && otherWords.every(isNamed)) {
+      return conflictingWords.some(conflictingWord =>
+        named.some(word => areExclusive(word, conflictingWord, selection)),
       ) ||
         (slot === 'item' &&
           !named.some(isBroadNoun) &&

@@ -48,7 +48,7 @@ export interface Term extends Mention {
   /** True for a rate times its count. */
   isProduct?: boolean;
   /** True for a count that belongs to its own rate and to no account. */
-  isSettled?: boolean;
+  isConsumed?: boolean;
 }
 
 const MONEY_KINDS = ['money', 'dollar'];

@@ -14,6 +14,9 @@ export interface Reading {
   comparisons: Term[];
 }
 
-export function hasMeaning({model}: Reading, ...meanings: Meaning[]): boolean {
+export function hasMeaning(
+  {model}: Pick<Reading, 'model'>,
+  ...meanings: Meaning[]
+): boolean {
   return model.relations.some(({meaning}) => meanings.includes(meaning));
 }

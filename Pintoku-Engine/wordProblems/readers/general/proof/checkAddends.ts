@@ -103,7 +103,7 @@ function isValueAtAnotherTime(term: Term): boolean {
   );
 }
 
-function isToldApart(asked: Term, terms: Term[]): boolean {
+function isDistinguished(asked: Term, terms: Term[]): boolean {
   return (
     isAnnounced(asked) ||
     hasMarker(asked, 'initial', 'further', 'other', 'sequence') ||
@@ -226,7 +226,7 @@ export function checkAddends(closer: Term, terms: Term[], story: Story): void {
     `"${closer.token.surface}" is another amount, not the total of the given ones`,
   );
   requireThat(
-    terms.filter(isQuestion).every(asked => isToldApart(asked, terms)),
+    terms.filter(isQuestion).every(asked => isDistinguished(asked, terms)),
     'the asked part is not told apart from the given ones',
   );
   checkTotalEvent(closer, terms, story);

@@ -11,21 +11,21 @@ import {isUnknownWord, sharesWord} from '../wordRelations';
 export function checkHolder(
   term: Term,
   {holders, foreignHolders}: Ledger,
-  {terms, outsiders}: Timeline,
+  {terms, excludedTerms}: Timeline,
 ): void {
-  const outsiderFrame = outsiders.flatMap(other => other.frame);
+  const excludedFrame = excludedTerms.flatMap(other => other.frame);
   const namesOneHolder = listWords(getStatedFrame(term.frame)).some(
     word =>
       sharesWord([word], foreignHolders) ||
-      (sharesWord([word], holders) && !matchesFrame(word, outsiderFrame)),
+      (sharesWord([word], holders) && !matchesFrame(word, excludedFrame)),
   );
   const [antecedent] = listAntecedents(
     term,
-    [...terms, ...outsiders].sort(
+    [...terms, ...excludedTerms].sort(
       (left, right) => left.token.offset - right.token.offset,
     ),
   ).slice(-1);
-  const isOfThisHolder = outsiders.includes(antecedent)
+  const isOfThisHolder = excludedTerms.includes(antecedent)
     ? foreignHolders.length === 0 &&
       (antecedent.clause !== term.clause ||
         listWords(term.frame, 'item').length > 0)

@@ -50,7 +50,7 @@ const LATER_LEMMAS = [
 ];
 
 /** True for an event that is only planned, required or desired. */
-export function isUnrealized({verb, frame}: Term): boolean {
+function isUnrealized({verb, frame}: Term): boolean {
   return (
     (hasInflection(verb, 'obligation') && !hasInflection(verb, 'past')) ||
     hasInflection(verb, 'desire', 'attempt', 'planned') ||

@@ -1,10 +1,10 @@
 import {requireThat} from '../../../model/ReadingFailure';
 import type {Slot} from '../../../parsing/types';
-import {hasValue, isGiven} from '../../mentions';
+import {hasValue, isDistributive, isGiven} from '../../mentions';
 import {listWords} from '../frames';
 import {listRedundantMentions} from '../redundantMentions';
 import {isUnknownWord} from '../wordRelations';
-import type {Reading} from './Reading';
+import {hasMeaning, type Reading} from './Reading';
 
 /** The slots in which an unmatched unknown word only names something, by the length of the reading. */
 // prettier-ignore
@@ -19,12 +19,21 @@ const OPAQUE_SLOTS: {minAmountCount: number; minRelationCount: number; slots: Sl
  * first amount, matches another occurrence of itself, or fills a slot whose
  * meaning does not matter. Each further amount leaves fewer such slots.
  */
-export function checkUnknownWords({story, model}: Reading): void {
+export function checkUnknownWords({story, model, terms, rates}: Reading): void {
   const {tokens, mentions} = story;
-  const redundant = listRedundantMentions(story);
+  const independentAmounts = model.distractors.filter(
+    ({amount}) =>
+      !terms.some(term => term.amount.unit.dimension === amount.unit.dimension),
+  );
+  const unusedTokens = [
+    ...listRedundantMentions(story),
+    ...independentAmounts,
+  ].map(({token}) => token);
   const amountCount = mentions.filter(
     mention =>
-      isGiven(mention) && !hasValue(mention, 1) && !redundant.includes(mention),
+      isGiven(mention) &&
+      !hasValue(mention, 1) &&
+      !unusedTokens.includes(mention.token),
   ).length;
   const level = OPAQUE_SLOTS.find(
     ({minAmountCount, minRelationCount}) =>
@@ -42,6 +51,12 @@ export function checkUnknownWords({story, model}: Reading): void {
       isUnknownWord(token) &&
       token.offset > mentions[0].token.offset &&
       !listWords(opaque).includes(token) &&
+      !rates.some(
+        ({mention}) =>
+          mention.verb === token &&
+          isDistributive(mention) &&
+          !hasMeaning({model}, 'change'),
+      ) &&
       !tokens.some(other => other !== token && other.lemma === token.lemma),
   );
   requireThat(

@@ -128,7 +128,7 @@ function isOfAnotherKind(term: Term, {terms, story}: Reading): boolean {
  * A clause of its own about another dimension cannot enter a comparison, nor a
  * product whose count is named. A sum of counts takes no duration and no price.
  */
-function isAside(
+function isIndependentAmount(
   term: Term,
   rate: RateTerm | undefined,
   reading: Reading,
@@ -216,7 +216,7 @@ function isOutsideComparison(term: Term, {model, terms}: Reading): boolean {
 }
 
 /** 「カードは10枚入りの箱に入っています」 in a story that never counts boxes. */
-function isIdlePackSize(
+function isUnusedPackSize(
   {term, denominatorKind, denominator: {noun}}: RateTerm,
   {terms, story}: Reading,
 ): boolean {
@@ -234,7 +234,7 @@ function isIdlePackSize(
 }
 
 /** Marks those of `unused` that can be shown not to matter. A chain of relations leaves no amount out. */
-export function excuseUnusedTerms(
+export function classifyUnusedTerms(
   builder: ModelBuilder,
   reading: Reading,
   unused: Term[],
@@ -249,12 +249,13 @@ export function excuseUnusedTerms(
     ) {
       builder.markStructural(term);
     } else if (
-      (rate && isIdlePackSize(rate, reading)) ||
+      (rate && isUnusedPackSize(rate, reading)) ||
       (isSameKind
         ? !rate && isOutsideComparison(term, reading)
         : reading.model.relations.length === 1 &&
           !mayBeGoal(term, reading) &&
-          (isOfAnotherKind(term, reading) || isAside(term, rate, reading)))
+          (isOfAnotherKind(term, reading) ||
+            isIndependentAmount(term, rate, reading)))
     ) {
       builder.markDistractor(term);
     }

@@ -32,7 +32,7 @@ function requalify(quantity: Quantity, qualifier: string): void {
  * Returns what is left of `account` to close. A product with no total or balance
  * to enter equals the one other amount of its kind, or the balance of several.
  */
-export function settleProduct(builder: ModelBuilder, account: Term[]): Term[] {
+export function equateProduct(builder: ModelBuilder, account: Term[]): Term[] {
   const {relations, targets} = builder.model;
   const product = account.findLast(term => term.isProduct);
   const relation = relations.find(({result}) => result === product?.quantity);

@@ -65,7 +65,7 @@ const TECHNICAL_TERM_PATTERN = new RegExp(
 );
 
 /** Settings in which the plain reading of the amounts is off by one, or not proportional at all. */
-const TRAPS: Record<string, (story: Story) => boolean> = {
+const UNSUPPORTED_SETTINGS: Record<string, (story: Story) => boolean> = {
   'cuts are one fewer than pieces': ({mentions}) =>
     mentions.some(
       ({amount, verb, clause}) =>
@@ -135,6 +135,8 @@ const TRAPS: Record<string, (story: Story) => boolean> = {
     ),
 };
 
-export function findTrap(story: Story): string | undefined {
-  return Object.keys(TRAPS).find(name => TRAPS[name](story));
+export function findUnsupportedSetting(story: Story): string | undefined {
+  return Object.keys(UNSUPPORTED_SETTINGS).find(name =>
+    UNSUPPORTED_SETTINGS[name](story),
+  );
 }
