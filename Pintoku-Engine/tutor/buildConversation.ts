@@ -8,7 +8,9 @@ import {
 } from './conversation';
 import {findEarlierSubject} from './findSubject';
 import {foldText} from './foldText';
-import {classifyMessage, embedTexts} from './model/messageModel';
+import {getProbabilities} from './getProbabilities';
+import {listNotationMentions, listNumbers} from './messageNotation';
+import {embedTexts} from './model/messageModel';
 import {fillBlank} from './stepTexts';
 
 function explainCalculation(request: ChatRequest): Explanation | null {
@@ -35,8 +37,16 @@ export function buildConversation(request: ChatRequest): Conversation {
     ...request,
     ...message,
     isAnswerKnown,
+    notations: [
+      ...new Set([
+        ...listNotationMentions(message.foldedMessage).map(
+          ({source}) => source,
+        ),
+        ...listNumbers(message.foldedMessage),
+      ]),
+    ],
     explanation: isAnswerKnown ? fillBlank(explanation) : explanation,
-    probabilities: classifyMessage(message, request.explanation),
+    probabilities: getProbabilities(request, message),
     subject:
       earlierSubject ??
       embedTexts([message.foldedMessage, message.messageReading]),

@@ -26,6 +26,8 @@ export interface ChatRequest {
 export interface Conversation extends ChatRequest, AnalyzedMessage {
   /** False for a child who is looking at the □, and may still want to fill it in. */
   isAnswerKnown: boolean;
+  /** The message's different numbers and expressions. */
+  notations: string[];
   probabilities: LabelProbabilities;
   subject: Embedding;
   /** `subject` is that of an earlier message. */

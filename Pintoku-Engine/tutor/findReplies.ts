@@ -75,15 +75,13 @@ const UNKNOWN_NOUN_PENALTY = 0.2;
 const STRATEGIES: Record<Intent, (Responder | number)[]> = {
   reason: [
     respondToBareWhy,
-    respondToKnownValue,
     respondToArithmeticIdea,
     respondToOperationQuestion,
     MEDIUM_SIMILARITY,
     respondToNamedNumbers,
   ],
-  origin: [respondToKnownValue, respondToNumberOrigin, MEDIUM_SIMILARITY],
+  origin: [respondToNumberOrigin, MEDIUM_SIMILARITY],
   term: [
-    respondToKnownValue,
     respondToConversionQuestion,
     respondToReadingQuestion,
     respondToCounterQuestion,
@@ -106,7 +104,6 @@ const STRATEGIES: Record<Intent, (Responder | number)[]> = {
   value: [respondToOfferedValue, MEDIUM_SIMILARITY],
   whatIf: [
     respondToArithmeticIdea,
-    respondToKnownValue,
     respondToWhatIf,
     respondToOtherUnit,
     respondToOtherProblem,
@@ -124,12 +121,7 @@ const STRATEGIES: Record<Intent, (Responder | number)[]> = {
   purpose: [MEDIUM_SIMILARITY, respondToConfusion],
   goal: [respondToGoalQuestion],
   expression: [HIGH_SIMILARITY, respondToExpressionQuestion, MEDIUM_SIMILARITY],
-  answerForm: [
-    respondToKnownValue,
-    respondToAnswerForm,
-    respondToUnitQuestion,
-    MEDIUM_SIMILARITY,
-  ],
+  answerForm: [respondToAnswerForm, respondToUnitQuestion, MEDIUM_SIMILARITY],
   ownAnswer: [respondToOwnAnswer, MEDIUM_SIMILARITY],
   ...STUDY_TALK_RESPONDERS,
 };
@@ -171,7 +163,10 @@ export function findReplies(
     (intent, index) =>
       index === 0 || probabilities[intent] >= MIN_INTENT_PROBABILITY,
   );
-  for (const strategy of intents.flatMap(intent => STRATEGIES[intent])) {
+  for (const strategy of [
+    respondToKnownValue,
+    ...intents.flatMap(intent => STRATEGIES[intent]),
+  ]) {
     // A responder throws ProblemRejection for a value that cannot be computed, such as 1/0.
     const candidates =
       typeof strategy === 'number'

@@ -1,7 +1,7 @@
 import {stripRuby} from '@pintoku/common';
 import type {Explanation} from '../explanation/types';
 import {analyzeMessage, type AnalyzedMessage} from './analyzeMessage';
-import type {ChatRequest} from './conversation';
+import {foldBaseText, type ChatRequest} from './conversation';
 import {foldExplanation} from './foldExplanation';
 import {foldText, joinWords} from './foldText';
 import {listMentionedTerms} from './glossary';
@@ -76,10 +76,14 @@ export function findEarlierSubject(
       .findLast(earlierMessage => !isFollowUp(earlierMessage));
   if (question) {
     const {reason, origin, term} = classifyMessage(question, explanation);
-    return reason + origin + term > LIKELY_INTENT_PROBABILITY
-      ? embedTexts([question.foldedMessage, question.messageReading])
-      : null;
+    if (reason + origin + term > LIKELY_INTENT_PROBABILITY) {
+      return embedTexts([question.foldedMessage, question.messageReading]);
+    }
   }
   const lastReply = history.at(-1);
+  // 「24でもいい？」 offers another number for whatever the last reply was about.
+  if (lastReply && /^[\d.]+でも\D{0,4}$/.test(message.foldedMessage)) {
+    return embedTexts([message.foldedMessage, foldBaseText(lastReply.text)]);
+  }
   return isBareWhy(message) && lastReply ? embedMarkup(lastReply.text) : null;
 }

@@ -1,10 +1,6 @@
 import type {ExplanationSlide} from '../explanation/types';
 import {foldBaseText, type Conversation} from './conversation';
-import {
-  containsNotation,
-  listNotationMentions,
-  listNumbers,
-} from './messageNotation';
+import {containsNotation} from './messageNotation';
 import type {Intent} from './model/labels';
 import {embedTexts, getSimilarity, type Embedding} from './model/messageModel';
 import {listStatements} from './slideStatements';
@@ -19,17 +15,13 @@ export function embedMarkup(markup: string): Embedding {
 
 /** The share of the message's numbers and expressions that `markup` has too. */
 export function getNotationOverlap(
-  {foldedMessage}: Conversation,
+  {notations}: Conversation,
   markup: string,
 ): number {
   const text = foldBaseText(markup.replaceAll('\n', '。'));
-  const sources = new Set([
-    ...listNotationMentions(foldedMessage).map(({source}) => source),
-    ...listNumbers(foldedMessage),
-  ]);
   return (
-    [...sources].filter(source => containsNotation(text, source)).length /
-    (sources.size || 1)
+    notations.filter(source => containsNotation(text, source)).length /
+    (notations.length || 1)
   );
 }
 

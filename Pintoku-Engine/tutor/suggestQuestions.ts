@@ -2,8 +2,18 @@ import {stripRuby} from '@pintoku/common';
 import {foldText} from './foldText';
 import {foldBaseText, pickWording, type ChatRequest} from './conversation';
 import {listMentionedTerms} from './glossary';
+import type {Intent} from './model/labels';
 
 const SUGGESTION_COUNT = 4;
+
+/** The wordings for E1–E2 and for later grades, by intent. */
+export const STANDARD_QUESTIONS = {
+  confusion: ['もっと かんたんに', 'もっとかんたんに'],
+  reason: ['なんで そうするの？', 'なぜそうするの？'],
+  otherMethod: ['べつの やりかたは？', '別のやり方は？'],
+  check: ['どうやって たしかめるの？', 'どうやってたしかめるの？'],
+  advice: ['こつは なに？', 'コツは何？'],
+} satisfies Partial<Record<Intent, [string, string]>>;
 
 /** Plain-text questions about the current slide that the tutor can answer, unasked ones only. */
 export function suggestQuestions(
@@ -18,21 +28,19 @@ export function suggestQuestions(
       pickWording(request, `${term}って なに？`, `${term}って何？`),
     );
   const askedQuestions = new Set(history.map(({text}) => foldBaseText(text)));
+  const getWording = (intent: keyof typeof STANDARD_QUESTIONS) =>
+    pickWording(request, ...STANDARD_QUESTIONS[intent]);
   const unaskedQuestions = [
-    pickWording(request, 'なんで そうするの？', 'なぜそうするの？'),
+    getWording('reason'),
     ...termQuestions.slice(0, 1),
-    pickWording(request, 'べつの やりかたは？', '別のやり方は？'),
-    pickWording(
-      request,
-      'どうやって たしかめるの？',
-      'どうやってたしかめるの？',
-    ),
+    getWording('otherMethod'),
+    getWording('check'),
     ...termQuestions.slice(1),
-    pickWording(request, 'こつは なに？', 'コツは何？'),
+    getWording('advice'),
   ].filter(question => !askedQuestions.has(foldText(question)));
   // Asking for a simpler explanation gets a new one each time.
-  return [
-    pickWording(request, 'もっと かんたんに', 'もっとかんたんに'),
-    ...unaskedQuestions,
-  ].slice(0, SUGGESTION_COUNT);
+  return [getWording('confusion'), ...unaskedQuestions].slice(
+    0,
+    SUGGESTION_COUNT,
+  );
 }

@@ -23,7 +23,7 @@ const MAX_NGRAM_LENGTH = 4;
 const CONSTANTS = '0 1 2 10 60 90 100 180 360 1000 3.14'.split(' ');
 const CONTENT_WORD_CLASSES = ['名詞', '動詞', '形容詞', '副詞', '感動詞'];
 
-export function listNgrams(text: string): string[] {
+function listNgrams(text: string): string[] {
   const characters = ['〈', ...text.replace(/\d+(?:\.\d+)?/g, '#'), '〉'];
   const ngrams: string[] = [];
   characters.forEach((_, start) => {

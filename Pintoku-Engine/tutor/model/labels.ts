@@ -1,6 +1,6 @@
 /* training/chat/README.md defines each label. */
 
-export const SCREENED_LABELS = [
+const SCREENED_LABELS = [
   'danger',
   'discouragement',
   'personal',

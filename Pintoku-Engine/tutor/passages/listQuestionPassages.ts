@@ -86,10 +86,15 @@ export function listQuestionPassages(conversation: Conversation): Passage[] {
   }));
   const isOfOwnUnit = ({unitIds}: CommonQuestion) =>
     unitIds.some(id => id === unitId || id === calculation?.unitId);
+  // 「図にすると？」 resembles a question of every unit.
+  const minSimilarity =
+    conversation.probabilities.illustration > 0.5
+      ? Infinity
+      : MIN_OTHER_UNIT_SIMILARITY;
   const otherQuestions = sortByScore(
     QUESTIONS.filter(
       question =>
-        getSimilarity(subject, question.subject) >= MIN_OTHER_UNIT_SIMILARITY &&
+        getSimilarity(subject, question.subject) >= minSimilarity &&
         !isOfOwnUnit(question) &&
         [grade, methodGrade].some(
           limit => compareGrades(question.grade, limit) <= 0,

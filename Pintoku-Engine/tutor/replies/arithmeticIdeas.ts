@@ -69,6 +69,8 @@ export const respondToArithmeticIdea: Responder = ({
   }
   if (
     left !== right &&
+    // In a story, the order of a division follows from what the numbers mean.
+    !(explanation.expression && operator === '÷') &&
     (SWAP_PATTERN.test(foldedMessage) ||
       listNotationMentions(foldedMessage).some(
         ({source}) => source === right + operator + left,

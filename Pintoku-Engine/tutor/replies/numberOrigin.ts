@@ -1,5 +1,6 @@
 import {listHintSlides, listStepSlides} from '../../explanation/selectSlides';
 import type {ExplanationSlide} from '../../explanation/types';
+import {areExpressionsEqual} from '../../verification/environments';
 import {
   buildAnswer,
   pickWording,
@@ -133,6 +134,14 @@ export const respondToNumberOrigin: Responder = conversation => {
   // 「80xって何？」
   const [, coefficient, letter] = /^([\d.]+)([a-z])$/.exec(source) ?? [];
 
+  const isAnswer = explanation.answer.values.some(value =>
+    areExpressionsEqual(value, source),
+  );
+  const describeMention = (step: ExplanationSlide) =>
+    [
+      listStatements(step).find(text => mentionsNotation(text, source)),
+      explainStep(step),
+    ].join('\n');
   const candidates = buildAnswer(
     letter &&
       mentionsNotation(expression, source) &&
@@ -142,8 +151,15 @@ export const respondToNumberOrigin: Responder = conversation => {
       !/とちゅう|途中|最後|さいご|\dの$/.test(mention.textBefore) &&
       describeGivenNumber(conversation, mention) +
         [...uses, describeStep(steps[0])].join('\n'),
-    ...listDerivations(steps.filter(showsNumber)),
+    // Every line of a calculation equals its answer, and the last one says most.
+    ...listDerivations(
+      isAnswer ? steps.toReversed() : steps.filter(showsNumber),
+    ),
     ...listDerivations(steps),
+    !calculation &&
+      firstStep &&
+      listUses([firstStep], source).length === 0 &&
+      describeMention(firstStep),
     uses.length > 0 &&
       [...uses.slice(0, 2), firstStep && explainStep(firstStep)].join('\n'),
     ...(/[a-z]/.test(source) || firstStep
@@ -154,16 +170,8 @@ export const respondToNumberOrigin: Responder = conversation => {
       describeStep(firstStep ?? steps[0]),
     ),
     ...listDerivations(calculationSteps),
-    ...[firstStep, ...calculationSteps].map(
-      step =>
-        step &&
-        [
-          ...listStatements(step)
-            .filter(text => mentionsNotation(text, source))
-            .slice(0, 1),
-          explainStep(step),
-        ].join('\n'),
-    ),
+    firstStep && describeMention(firstStep),
+    ...calculationSteps.map(describeMention),
   );
   return candidates.texts.length > 0 ? candidates : null;
 };

@@ -20,6 +20,8 @@ import {findOfferedValue, type OfferedValue} from '../values/findOfferedValue';
 import {describeCheck} from './check';
 import {describeRemainingWork, replyToWrongValue} from './wrongValue';
 
+const MIN_VALUE_PROBABILITY = 0.03;
+
 function replyToStatement(
   conversation: Conversation,
   markup: string,
@@ -199,8 +201,9 @@ export const respondToOfferedValue: Responder = conversation => {
   }
   const isAboutWorking =
     !marking.mistakeName &&
-    hasOperation &&
-    isInExplanation(explanation, source);
+    (hasOperation
+      ? isInExplanation(explanation, source)
+      : parts[0].textAfter.startsWith('でも'));
   return marking.outcome === 'unparsable' || isAboutWorking
     ? null
     : replyToWrongValue(conversation, offer, marking);
@@ -216,8 +219,17 @@ export const respondToKnownValue: Responder = conversation => {
   const isOfferedAsAnswer =
     !isInExplanation(conversation.explanation, source) ||
     /^で(?:おわ|終わ)/.test(textAfter);
-  return offer.subject ||
-    (isOfferedAsAnswer && markOffer(conversation, offer).mistakeName)
+  const mistakeName =
+    isOfferedAsAnswer && markOffer(conversation, offer).mistakeName;
+  // A general diagnosis fits many short numbers, so for those it needs the classifier's support.
+  const isDiagnosed =
+    conversation.probabilities.value >= MIN_VALUE_PROBABILITY ||
+    /\.\d{2,}$/.test(source)
+      ? mistakeName
+      : conversation.explanation.mistakes.some(
+          ({name}) => name === mistakeName,
+        );
+  return offer.subject || isDiagnosed
     ? respondToOfferedValue(conversation)
     : null;
 };

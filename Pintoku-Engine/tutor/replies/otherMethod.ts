@@ -60,6 +60,6 @@ export const respondToOtherMethod: Responder = ({explanation}) =>
 /** 「べつのやりかたは？」, which names none. */
 export const respondToAnyMethod: Responder = conversation =>
   isGeneralMessage(conversation) &&
-  /べつ|ほか|ちがう|べっかい/.test(conversation.messageReading)
+  /べつ|ほか|ちがう|[他別違]/.test(conversation.foldedMessage)
     ? respondToOtherMethod(conversation)
     : null;

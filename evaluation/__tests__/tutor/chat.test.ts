@@ -92,6 +92,8 @@ describe('questions', () => {
     ['2000円の服ならいくら？', discount, '1500円'],
     ['ひき算だったらどうなる？', ['E5', '1/2+1/3'], '\\frac{1}{6}'],
     ['8と7だったらどうなる', addition, '8+7=15'],
+    ['はちわ', birds, 'せいかい'],
+    ['コツは何？', ['E5', '3/4+1/6'], '多いまちがい'],
     ['わってなあに', birds, 'とりや うさぎ'],
   ])('answers %s', (message, problem, expectedText) => {
     expect(sendMessage(problem, message)).toMatchObject({
