@@ -51,6 +51,10 @@ export const SOLVED_STORIES = [
   ['two daily durations', 'E3', '毎日、朝に10分、夜に15分音読をします。4日間では何分になりますか。', ['100']],
   ['one item under two classifiers', 'E3', '牧場にやぎが14頭います。やぎが5匹生まれました。やぎは何頭になりましたか。', ['19']],
   ['a comparison without its standard', 'E2', 'ゆうとさんは9さいです。弟は4さい年下です。弟は何さいですか。', ['5']],
+  ['stacking followed by a removal', 'E1', 'ブロックを 7こ つみました。2こ のせてから、3こ とりました。ブロックは なんこに なりましたか。', ['6']],
+  ['a removal from a stack', 'E1', 'つみきを 9こ つみました。4こ とりました。なんこに なりましたか。', ['5']],
+  ['a rest after putting in and taking out', 'E1', 'はこに ボールが 11こ あります。3こ いれて、6こ とりました。のこりは なんこですか。', ['8']],
+  ['columns of equal height', 'E2', 'くつばこが たてに 5こずつ、6れつ ならんで います。くつばこは ぜんぶで 何こ ありますか。', ['30']],
 ] as const;
 
 /** Rows of [why no explanation may be given, grade, text]. */
@@ -88,4 +92,14 @@ export const REFUSED_STORIES = [
   ['a noun that only the question has', 'E3', '120円のノートと90円のパンと60円のあめを買いました。食べ物にいくら使いましたか。'],
   ['a verb that only the question has', 'E4', 'ひもをのばしたら、もとの長さの4倍の80cmになりました。何cmのびましたか。'],
   ['division among nobody', 'E3', 'あめが12こあります。0人で同じ数ずつ分けると、1人分は何こですか。'],
+  ['a verb that may gather or remove', 'E1', 'まつぼっくりを 8こ ひろいました。3こ とると、なんこに なりますか。'],
+  ['a negated amount outside the first', 'E3', '7台の時計を修理し、2台の時計は修理できませんでした。修理した1台につき500円を受け取ります。いくら受け取りましたか。'],
+  ['a capacity taken for a content', 'E3', '6本のびんからそれぞれ2Lの水を注ぎ、30L入る空の水そうに入れました。水そうには何Lの水が入っていますか。'],
+  ['a discount on each item', 'E4', '1本90円のペンを5本買ったら、1本につき10円まけてくれました。全部で何円安くなりましたか。'],
+  ['an allowance taken for a sum of costs', 'E3', '900円の予算でノートとペンを探しています。ペンに350円を使いました。ノートにはいくらまで使えますか。'],
+  ['a question about the opening event', 'E3', '田中は4人の客のそれぞれに5個のだんごを出しました。客は合計で3個を残しました。彼は何個のだんごを出しましたか。'],
+  ['a transfer inside a total', 'E3', '2つのクラスには合わせて60冊の本があります。1組は2組に9冊を渡しました。2つのクラスには今、合わせて何冊の本がありますか。'],
+  ['two unit prices taken for a proportion', 'E5', '1kg400円の米を5kg買いました。先週、米は1kg500円でした。いくら払いましたか。'],
+  ['added workers taken for a whole crew', 'E6', '6人の作業員で運ぶと8日かかる荷物があります。作業を始める前に2人が加わりました。何日で運び終わりますか。'],
+  ['one value for two items of a mean', 'E5', '売れたパンは、月曜日が12個、火曜日と水曜日が16個ずつ、木曜日が20個でした。1日平均何個売れましたか。'],
 ] as const;

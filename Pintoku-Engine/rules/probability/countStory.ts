@@ -41,6 +41,10 @@ const SAMPLING_WORD_PATTERN = new RegExp(
 const SCENE_NOUN_PATTERN =
   /(?<=^\D*(?:\d+.の)?)[一-鿿ァ-ー]+(?=[のでにをが\d]|から)/g;
 
+/** When a surveyed event happened. The question need not repeat the only such phrase of a story. */
+const OCCASION_PATTERN =
+  /(?:[朝昼夕]食|給食|[朝昼夕晩]ご(?:はん|飯)|休日|放課後|夏休み)[にで]|今朝|昨日|きのう/g;
+
 interface CountedClause {
   count: number;
   /** The clause that contains the count. */
@@ -81,8 +85,18 @@ export function asksForSameAttribute(question: string): boolean {
   );
 }
 
+function omitOccasion(story: string): string {
+  const [occasion, ...others] = story.match(OCCASION_PATTERN) ?? [];
+  return occasion &&
+    others.length === 0 &&
+    !QUESTION_PATTERN.exec(story)?.[1].includes(occasion)
+    ? story.replace(occasion, '')
+    : story;
+}
+
 /** Reads a story that has exactly three counts of one kind and asks for an estimate. */
-export function readCountStory(sentence: string): CountStory | null {
+export function readCountStory(story: string): CountStory | null {
+  const sentence = omitOccasion(story);
   const [, roundedPlace, keptPlace] = ROUNDING_PATTERN.exec(sentence) ?? [];
   const text =
     (roundedPlace ?? keptPlace)
@@ -174,8 +188,13 @@ export function isOppositeAttribute(clause: string, other: string): boolean {
 /** True when `other` speaks of the same thing as `clause` counts. */
 export function isSameAttribute(clause: string, other: string): boolean {
   const attributes = listAttributes(clause);
+  // 「めがねをかけていました」 has no noun in kanji or katakana.
+  const predicate = /\d人(が.+[てで]い)(?:ました|ます|た|る)$/.exec(
+    clause,
+  )?.[1];
   return (
-    attributes.length > 0 &&
+    (attributes.length > 0 ||
+      (predicate !== undefined && other.includes(`何人${predicate}`))) &&
     !hasNewKanaWord(clause.split(COUNT_PATTERN)[0], other) &&
     attributes.every(noun =>
       new RegExp(`(?<![不無非未])${noun}`).test(other),

@@ -17,6 +17,9 @@ const LEMMA_BY_DETERMINER: Record<string, string> = {
   小さな: '小さい',
 };
 
+const STACKING_NOUN_PATTERN =
+  /^(?:[つ積]み[き木]|ブロック|ぶろっく|れんが|レンガ|[に荷](?:もつ|物)|トラック|とらっく)$/;
+
 /** Chooses among the words that one spelling stands for, by what else the story mentions. */
 function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
   const nextVerb = tokens.slice(index).find(({kind}) => kind === 'verb');
@@ -69,6 +72,14 @@ function resolveHomograph(token: Token, index: number, tokens: Token[]): Token {
     !containsTag(tokens, 'number')
   ) {
     return {...token, kind: 'noun', tags: ['sequence']};
+  }
+  if (
+    hasLemma(token, '摘む') &&
+    token.surface.startsWith('つ') &&
+    tokens.some(({surface}) => STACKING_NOUN_PATTERN.test(surface)) &&
+    !containsTag(tokens, 'flower', 'fruit', 'vegetable')
+  ) {
+    return {...token, lemma: '積む', tags: ['put']};
   }
   if (hasLemma(token, 'まける') && containsLemma(tokens, '勝つ')) {
     return {...token, lemma: '負ける', tags: ['contest']};
@@ -364,8 +375,11 @@ export function refineTokens(tokens: Token[], directions: Directions): Token[] {
   return markAskedSymbol(
     tagUnknownNames(joinCompounds(tokens))
       .filter(
-        token =>
-          !hasTag(token, 'honorific') && !/^[「」『』]$/.test(token.surface),
+        (token, index, all) =>
+          !hasTag(token, 'honorific') &&
+          // The plural suffix can win the lattice as a form of 立つ.
+          !(token.surface === 'たち' && all[index + 1]?.kind === 'particle') &&
+          !/^[「」『』]$/.test(token.surface),
       )
       .map(unifyLemma)
       .map(resolveHomograph)

@@ -86,7 +86,12 @@ const UNSUPPORTED_SETTINGS: Record<string, (story: Story) => boolean> = {
     mentions.some(isCompanionCount) ||
     tokens.some(
       (token, index) =>
-        hasLemma(token, '自分') &&
+        (hasLemma(token, '自分') ||
+          (hasTag(token, 'name') &&
+            mentions.some(
+              mention =>
+                isAsked(mention) && mention.amount.unit.symbol === '人',
+            ))) &&
         hasLemma(tokens[index + 2], 'ふくめる', '含める', 'ふくむ', '入れる'),
     ),
   'things done at once take no longer': story =>
@@ -97,6 +102,9 @@ const UNSUPPORTED_SETTINGS: Record<string, (story: Story) => boolean> = {
     ) &&
     containsTag(story.tokens, 'simultaneous') &&
     !containsTag(story.tokens, 'apart', 'every', 'full'),
+  'overlapping times do not add up': story =>
+    /その(?:間|あいだ)に/.test(story.text) &&
+    listMentions(story, 'time').length === story.mentions.length,
   'the question uses a term that no reader models': ({text}) =>
     TECHNICAL_TERM_PATTERN.test(text),
   'a multiple is taken of a multiple': story =>

@@ -19,6 +19,7 @@ import {
   hasMarker,
   hasValue,
   isAsked,
+  isDistributive,
   isGiven,
   listLeadingTokens,
 } from '../mentions';
@@ -82,6 +83,19 @@ function buildModel(builder: ModelBuilder): void {
   );
   const means = values.filter(mention =>
     isMean(mention, story.mentions[story.mentions.indexOf(mention) - 1]),
+  );
+  requireThat(
+    !values.some(
+      value =>
+        !means.includes(value) &&
+        isGiven(value) &&
+        (isDistributive(value) ||
+          (/と[^,]*(?:どちらも|ともに|それぞれ)$/.test(
+            getTextBefore(story, value),
+          ) &&
+            value !== values[0])),
+    ),
+    'one value stands for several items',
   );
   const findSize = (mean: Mention) => {
     const earlier = sizes.filter(size => size.token.offset < mean.token.offset);

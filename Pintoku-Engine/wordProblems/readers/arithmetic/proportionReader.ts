@@ -27,6 +27,7 @@ import {
   getDimension,
   getParticle,
   getQuestion,
+  hasMarker,
   hasValue,
   isAsked,
   isGiven,
@@ -213,6 +214,7 @@ function buildModel(builder: ModelBuilder): void {
       sought[0].amount.value,
     'the amounts do not form two corresponding pairs',
   );
+  const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
   const isPaced = isPacedTask(mentions, story);
   const isInverted = isPaced || isInverse(known, story);
   const isStated =
@@ -226,6 +228,27 @@ function buildModel(builder: ModelBuilder): void {
       'lever',
       'scale',
     );
+  requireThat(
+    (isOneDimension ||
+      !mentions.some(mention => hasMarker(mention, 'among'))) &&
+      !(
+        isInverted &&
+        hasTag(sought[0].verb, 'arrive', 'leave') &&
+        sought[0].verb?.lemma !== known[0].verb?.lemma
+      ),
+    'a paired amount is a part or a change, not a whole case',
+  );
+  requireThat(
+    isStated ||
+      isInverted ||
+      !story.mentions.some(
+        mention =>
+          !mentions.includes(mention) &&
+          hasValue(mention, 1) &&
+          known.map(getDimension).includes(getDimension(mention)),
+      ),
+    'an omitted 1 makes a paired amount a rate',
+  );
   const hasUnreadEvent = story.tokens.some(
     token =>
       token.offset > Math.max(...known.map(mention => mention.token.offset)) &&
@@ -304,7 +327,7 @@ function buildModel(builder: ModelBuilder): void {
     isStated || isInverted || !containsTag(story.tokens, 'full'),
     'the two cases fill one container',
   );
-  const isOneDimension = getDimension(known[0]) === getDimension(known[1]);
+
   const [first, second] = [known, sought].map(pair =>
     pair.map((mention, index) => {
       const {unit} =

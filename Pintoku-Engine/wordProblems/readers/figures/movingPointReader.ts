@@ -97,8 +97,13 @@ function buildModel(builder: ModelBuilder): void {
       unit,
       buildProduct(createQuantity(speed, `${name}の 速さ`), time),
     );
+    const {value} = length.amount;
+    requireThat(
+      value?.isRational,
+      `the side "${length.token.surface}" has no numeric value`,
+    );
     builder.markStructural(length);
-    builder.model.orderings.push([moved, length.amount.value!.toNumber()]);
+    builder.model.orderings.push([moved, value.toNumber()]);
     return from === corner
       ? moved
       : builder.deriveQuantity(

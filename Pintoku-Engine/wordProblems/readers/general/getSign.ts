@@ -13,12 +13,18 @@ import {findAttribute, getParticle, hasMarker, isNegated} from '../mentions';
 import {getStatedFrame, listWords} from './frames';
 import {getLedger, type Ledger, type Timeline} from './ledger';
 import {checkChangeForm} from './proof/checkChangeForm';
-import {checkHolder, checkSource} from './proof/checkHolder';
+import {
+  checkHolder,
+  checkInternalTransfer,
+  checkSource,
+  checkSubset,
+} from './proof/checkHolder';
 import {isMinimalStory} from './redundantMentions';
 import {
   hasRole,
   isAdditional,
   isChange,
+  isConditional,
   isMoney,
   isOutflow,
   isQuestion,
@@ -29,16 +35,56 @@ import {isSameEvent, isUnknownWord, sharesWord} from './wordRelations';
 
 /** Without a destination these add to what is there. Other verbs of putting may use it up, as まく does. */
 const FILLING_LEMMAS = ['入れる', '注ぐ', 'のせる', '積む', '置く'];
+const STACKING_LEMMAS = ['のせる', '積む', '積み上げる'];
 const BUILDING_LEMMAS = ['建てる', '建設する'];
 const SEIZURE_LEMMAS = ['盗む', '奪う', '持ち去る', '取り上げる', '取り去る'];
 
+/** 取る gathers or removes. True when it removes from a stack; fails when both readings remain. */
+function isUnstacked(term: Term, {closer, terms}: Timeline): boolean {
+  const earlierVerbs = terms
+    .slice(0, terms.indexOf(term))
+    .flatMap(({verb}) => verb ?? []);
+  const isRepeated = containsLemma(
+    term.before,
+    'また',
+    'さらに',
+    'もう',
+    'あとから',
+  );
+  if (
+    containsLemma(earlierVerbs, ...STACKING_LEMMAS) &&
+    hasRole(closer, 'final') &&
+    !isRepeated &&
+    listWords(term.frame, 'source', 'setting').length === 0
+  ) {
+    return true;
+  }
+  requireThat(
+    !containsTag(earlierVerbs, 'put') &&
+      (isRepeated ||
+        (hasRole(closer, 'total') && !isConditional(term.clause)) ||
+        containsLemma(earlierVerbs, '取る') ||
+        term.kind === '点'),
+    `"${term.token.surface}" may be gathered or removed`,
+  );
+  return false;
+}
+
 /** 入れる and 取る add or remove according to what is asked, when they name no place of the story. */
-function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
+function getSignOfMove(term: Term, timeline: Timeline): number {
+  const {closer, terms} = timeline;
   const [first] = terms;
   const isRemainder =
     hasRole(closer, 'remainder', 'shortage') ||
     (containsLemma(closer.before, '手元') &&
       listWords(term.frame, 'goal').length > 0);
+  if (
+    hasLemma(term.verb, '取る') &&
+    !isRemainder &&
+    isUnstacked(term, timeline)
+  ) {
+    return -1;
+  }
   if (
     isSameEvent(term.verb, first.verb) &&
     hasRole(first, 'moved', 'gain') &&
@@ -46,8 +92,12 @@ function getSignOfMove(term: Term, {closer, terms}: Timeline): number {
   ) {
     return 1;
   }
-  const hasOtherRemoval = terms.some(other =>
-    hasRole(other, 'loss', 'cost', 'subset'),
+  const hasOtherRemoval = terms.some(
+    other =>
+      hasRole(other, 'loss', 'cost', 'subset') ||
+      (other !== first &&
+        hasRole(other, 'moved') &&
+        hasTag(other.verb, 'take')),
   );
   const hasDestination = listWords(term.frame, 'goal').length > 0;
   if (
@@ -282,10 +332,7 @@ export function getSign(term: Term, timeline: Timeline): number {
     containsTag([...actors, ...parties], 'everyone', 'pronoun');
   if (hasRole(term, 'subset')) {
     checkHolder(term, ledger, timeline);
-    requireThat(
-      !hasMarker(term, 'other'),
-      `"${term.token.surface}" is outside the whole`,
-    );
+    checkSubset(term, timeline);
     const isRemoved = hasRole(closer, 'remainder', 'shortage');
     requireThat(
       (isRemoved &&
@@ -315,9 +362,10 @@ export function getSign(term: Term, timeline: Timeline): number {
     return Number(isOwnAct || hasRole(term, 'goal'));
   }
   checkChangeForm(term);
+  checkInternalTransfer(term, ledger, timeline);
   requireThat(
     !containsLemma(listWords(terms[0].frame, 'measure'), '深さ') ||
-      !hasTag(terms[0].verb, 'exist') ||
+      !(hasTag(terms[0].verb, 'exist') || getParticle(terms[0]) === 'から') ||
       !hasLemma(
         term.verb,
         '下がる',

@@ -222,6 +222,18 @@ export function relateBalance(
     terms.filter(term => signs.get(term) === sign),
   );
   requireThat(added.length > 0, 'a balance needs a positive term');
+  requireThat(
+    !hasRole(closer, 'remainder') ||
+      !isChange(added[0]) ||
+      !removed.some(
+        term =>
+          isQuestion(term) &&
+          term.verb?.lemma === added[0].verb?.lemma &&
+          !isNegated(term) &&
+          term.clause !== added[0].clause,
+      ),
+    'the question is about the opening event, not a removal',
+  );
   const price = added.find(
     term =>
       isMoney(term.kind) &&

@@ -1,6 +1,12 @@
 import {isClassifier} from '../../../lexicon/counters';
 import {requireThat} from '../../../model/ReadingFailure';
-import {containsTag, hasLemma, hasTag, isPerson} from '../../../parsing/tokens';
+import {
+  containsLemma,
+  containsTag,
+  hasLemma,
+  hasTag,
+  isPerson,
+} from '../../../parsing/tokens';
 import type {Story} from '../../../parsing/types';
 import {
   getParticle,
@@ -90,6 +96,21 @@ export function checkProduct(rate: RateTerm, count: Term, story: Story): void {
   requireThat(
     !isMoney(count.kind) || unit,
     `the rate "${term.token.surface}" is not per unit of money`,
+  );
+  requireThat(
+    count.clause.sentence === term.clause.sentence ||
+      !containsLemma(term.after, 'これ') ||
+      !listMentions(story, 'proportion').some(
+        ({clause}) => clause === term.clause,
+      ),
+    `"${term.token.surface}" is compared before it is multiplied`,
+  );
+  requireThat(
+    !rate.unitMention ||
+      count.kind !== '人' ||
+      getParticle(rate.unitMention) !== 'で' ||
+      !containsTag(listWords(getStatedFrame(term.frame), 'party'), 'name'),
+    `"${term.token.surface}" is of one named person, not of each`,
   );
   // People who act together take no longer than one of them.
   requireThat(

@@ -2,14 +2,25 @@ import {isQuantity, listSignedTerms} from '../../../model/formula';
 import {requireThat} from '../../../model/ReadingFailure';
 import type {Relation} from '../../../model/types';
 import {
+  containsLemma,
+  hasInflection,
   hasLemma,
   hasTag,
   isAttribute,
+  isParticle,
   joinSurfaces,
 } from '../../../parsing/tokens';
 import type {Mention} from '../../../parsing/types';
-import {hasValue, isAsked, isDistributive, isGiven} from '../../mentions';
-import type {Reading} from './Reading';
+import {
+  hasMarker,
+  hasValue,
+  isAsked,
+  isDistributive,
+  isGiven,
+} from '../../mentions';
+import {listRedundantMentions} from '../redundantMentions';
+import {isJoint} from '../terms';
+import {hasMeaning, type Reading} from './Reading';
 
 const CHANGE_PATTERN =
   /引|安く|高く|まけ|[上下][げが]|オフ|増|減|ふえ|へ[っり]/;
@@ -30,14 +41,15 @@ function findQualifier(
   addend: Mention,
   {story, model}: Reading,
 ): string | undefined {
-  const {token, clause, before, after, modified, amount} = addend;
+  const {token, clause, before, after, modified, amount, verb} = addend;
   const previous = story.mentions.findLast(
     other => other.clause === clause && other.token.offset < token.offset,
   );
   if (
     previous &&
     hasValue(previous, 1) &&
-    isDistributive(previous) &&
+    (isDistributive(previous) ||
+      (hasTag(previous.after[0], 'per') && hasTag(verb, 'reduce'))) &&
     previous.after.length === 1
   ) {
     return 'applies to each item';
@@ -53,10 +65,35 @@ function findQualifier(
     return 'is a period';
   }
   if (
-    amount.unit.dimension === 'length' &&
+    ['length', 'inch'].includes(amount.unit.dimension) &&
     hasLemma(before.at(-1), '下', '地下', '水深')
   ) {
     return 'is below a reference level';
+  }
+  if (
+    after[0]?.surface === '入る' &&
+    clause.head.length > 0 &&
+    model.relations.some(
+      ({meaning, result}) =>
+        meaning === 'change' &&
+        hasInflection(result.mention?.verb, 'progressive') &&
+        hasLemma(result.mention?.verb, '入る'),
+    )
+  ) {
+    return 'is a capacity, not a content';
+  }
+  if (
+    after.length === 1 &&
+    isParticle(after[0], 'の') &&
+    model.distractors.some(other => other.token.offset === after[0].offset + 1)
+  ) {
+    return 'counts an item that an unused amount identifies';
+  }
+  if (
+    containsLemma(before, '相手') &&
+    story.mentions.some(mention => isAsked(mention) && isJoint(mention))
+  ) {
+    return 'is of an opponent outside the asked group';
   }
   return modified.some(isAttribute) &&
     model.distractors.some(other => other.clause === clause)
@@ -71,6 +108,18 @@ export function checkQualifiedAmounts(reading: Reading): void {
     const qualifier = findQualifier(addend, reading);
     requireThat(!qualifier, `"${addend.token.surface}" ${qualifier}`);
   }
+  const groupCounts = listRedundantMentions(story);
+  requireThat(
+    reading.comparisons.length === 0 ||
+      hasMeaning(reading, 'combine', 'change', 'groups') ||
+      !story.mentions.some(
+        mention =>
+          isAsked(mention) &&
+          hasMarker(mention, 'total') &&
+          groupCounts.some(({clause}) => clause === mention.clause),
+      ),
+    'a total of several groups is asked, but nothing is added',
+  );
   const question = story.mentions.find(
     mention =>
       isAsked(mention) && mention.amount.unit.dimension === 'proportion',

@@ -201,6 +201,12 @@ export function checkQuestion(reading: Reading): void {
   checkIsStory(story, model.relations, rates);
   requireThat(
     !containsTag(tokens, 'perimeter', 'side', 'area', 'volume') ||
+      // 「たてに4こずつ、12れつ」 counts items.
+      (!containsTag(tokens, 'perimeter', 'shape', 'area', 'volume') &&
+        containsTag(tokens, 'distributive') &&
+        model.relations.length === 1 &&
+        story.mentions.every(({amount}) => amount.unit.isCounter) &&
+        story.mentions.some(({amount}) => amount.unit.symbol === '列')) ||
       (!containsTag(tokens, 'shape') &&
         !containsLemma(tokens, '半径', '直径', '1辺', 'たて')) ||
       (model.relations.length === 1 &&

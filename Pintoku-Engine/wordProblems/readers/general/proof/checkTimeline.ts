@@ -122,7 +122,9 @@ function checkStart(
   const changes = [first, ...others].filter(
     term =>
       isChange(term) &&
-      (term !== first || (hasRole(term, 'loss') && !term.isDerived)),
+      (term !== first ||
+        (hasRole(term, 'loss') &&
+          (!term.isDerived || (term.isProduct && !dependsOnQuestion(term))))),
   );
   const asked = [first, ...others].find(
     term => isQuestion(term) && (term === first || hasRole(term, 'stock')),
@@ -201,13 +203,14 @@ function checkEnd(terms: Term[], closer: Term, {mentions}: Story): void {
     mentions.some(
       mention =>
         isAsked(mention) &&
-        listLeadingTokens(mention).some(
-          token => hasLemma(token, '前') && hasTag(token, 'initial'),
-        ),
+        listTokensBefore(mention)
+          .concat(listLeadingTokens(mention))
+          .some(token => hasLemma(token, '前') && hasTag(token, 'initial')),
     );
   const includesOwnPart =
     closer.isDerived &&
-    !closer.isProduct &&
+    (!closer.isProduct ||
+      closer.token.amount?.unit.dimension === 'proportion') &&
     terms.some(
       term =>
         isQuestion(term) &&

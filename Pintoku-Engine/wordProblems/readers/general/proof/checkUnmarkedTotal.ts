@@ -3,6 +3,8 @@ import {isLightVerb} from '../../../parsing/readFrames';
 import {
   containsLemma,
   containsTag,
+  hasInflection,
+  hasLemma,
   hasTag,
   listDescriptors,
 } from '../../../parsing/tokens';
@@ -74,6 +76,22 @@ export function checkUnmarkedTotal(
 ): void {
   const stated = terms.filter(term => !term.isDerived || term.isProduct);
   const question = story.mentions.find(isAsked)!;
+  requireThat(
+    closer.isDerived ||
+      !terms.some(term => term.isDerived && term.frame.length === 0) ||
+      !stated.every(term => hasRole(term, 'stock')),
+    'the question may be about the quotient alone',
+  );
+  requireThat(
+    closer.isDerived ||
+      !isMoney(closer.kind) ||
+      !terms.every(term => hasRole(term, 'cost')) ||
+      !(
+        hasInflection(closer.verb, 'potential') ||
+        hasLemma(closer.verb, '節約する', '得する', '浮く')
+      ),
+    'an allowance or a saving is not a sum of costs',
+  );
   if (stated.length < terms.length || terms.some(dependsOnQuestion)) {
     return;
   }
