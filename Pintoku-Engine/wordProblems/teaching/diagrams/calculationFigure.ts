@@ -1,4 +1,4 @@
-import {isGradeAtLeast, type SingleFigure} from '@pintoku/common';
+import {isGradeAtLeast, type Figure} from '@pintoku/common';
 import {isTerminating} from '../../../math/decimals';
 import {isOperation} from '../../model/formula';
 import type {Step} from '../../model/types';
@@ -18,7 +18,7 @@ export function buildCalculationFigure(
   presenter: Presenter,
   step: Step,
   showsResult: boolean,
-): SingleFigure | undefined {
+): Figure | undefined {
   const {formula, division, quantity} = step;
   if (
     !isOperation(formula) ||
@@ -70,8 +70,20 @@ export function buildCalculationFigure(
     return undefined;
   }
   const [left, right] = operands.map(parseNumeral);
-  return buildOperationFigure(
+  const figure = buildOperationFigure(
     createOperation(left, formula.operator, right),
     showsResult,
   );
+  // The column then shows the product's digits without its decimal point, which would read as the answer.
+  return !showsResult &&
+    formula.operator === '×' &&
+    /^[\d.]*\.[\d.]*$/.test(operands.join(''))
+    ? {
+        type: 'stack',
+        figures: [
+          figure,
+          {type: 'expression', lines: [{text: '小数点は どこに うつかな。'}]},
+        ],
+      }
+    : figure;
 }

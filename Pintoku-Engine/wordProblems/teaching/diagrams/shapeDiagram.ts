@@ -22,10 +22,20 @@ function createRegularSketch(count: number): [Point[], Measure[]] {
   return [points, [['1辺', points[0], points[1]]]];
 }
 
+/** Shapes whose height, for a width of 1, follows the story's lengths. */
+function createScaledSketch(
+  shape: string,
+  height: number,
+): [Point[], Measure[]] {
+  // prettier-ignore
+  return shape === '直角三角形'
+    ? [[[0, 0], [1, 0], [1, height]], [['底辺', [0, 0], [1, 0]], ['高さ', [1, 0], [1, height]], ['斜辺', [0, 0], [1, height]]]]
+    : [[[0, 0], [1, 0], [1, height], [0, height]], [['横', [0, 0], [1, 0]], ['たて', [0, 0], [0, height]], ['対角線', [0, 0], [1, height], true]]];
+}
+
 // prettier-ignore
 const SKETCHES: Record<string, [Point[], Measure[]]> = {
   三角形: [[[0, 0], [6, 0], [4, 4]], [['底辺', [0, 0], [6, 0]], ['高さ', [4, 0], [4, 4], true], ['1つ目の辺', [6, 0], [4, 4]], ['2つ目の辺', [0, 0], [4, 4]], ['3つ目の辺', [0, 0], [6, 0]]]],
-  直角三角形: [[[0, 0], [6, 0], [6, 4]], [['底辺', [0, 0], [6, 0]], ['高さ', [6, 0], [6, 4]], ['斜辺', [0, 0], [6, 4]]]],
   直角二等辺三角形: [[[0, 0], [4, 0], [4, 4]], [['等しい辺', [0, 0], [4, 0]], ['等しい辺', [4, 0], [4, 4]], ['斜辺', [0, 0], [4, 4]]]],
   平行四辺形: [[[0, 0], [6, 0], [8, 4], [2, 4]], [['底辺', [0, 0], [6, 0]], ['1辺', [0, 0], [6, 0]], ['となりの辺', [0, 0], [2, 4]], ['高さ', [5, 0], [5, 4], true]]],
   二等辺三角形: [[[0, 0], [6, 0], [3, 5]], [['底辺', [0, 0], [6, 0]], ['等しい辺', [0, 0], [3, 5]], ['等しい辺', [6, 0], [3, 5]], ['高さ', [3, 0], [3, 5], true]]],
@@ -83,13 +93,17 @@ export function buildShapeDiagram({
       diagonalLabel: findText('対角線', 'ななめの辺'),
     };
   }
-  const [length, breadth] = ['たて', '横']
+  const [length, breadth] = (
+    shape === '直角三角形' ? ['高さ', '底辺'] : ['たて', '横']
+  )
     .map(findPart)
     .map(part => (part ? presenter.getSize(part) : 1));
   const height = Math.min(Math.max(length / breadth || 1, 0.3), 1.5);
-  // prettier-ignore
-  const [points, measures]: [Point[], Measure[]] = SKETCHES[shape] ?? (/^正.+角形$/.test(shape) ? createRegularSketch(countSides(shape)) :
-    [[[0, 0], [1, 0], [1, height], [0, height]], [['横', [0, 0], [1, 0]], ['たて', [0, 0], [0, height]], ['対角線', [0, 0], [1, height], true]]]);
+  const [points, measures] =
+    SKETCHES[shape] ??
+    (/^正.+角形$/.test(shape)
+      ? createRegularSketch(countSides(shape))
+      : createScaledSketch(shape, height));
   const endDegrees =
     shape === '半円'
       ? 180
