@@ -13,5 +13,6 @@ export * from './notation/traverse';
 export type * from './notation/types';
 export * from './plans';
 export * from './teaching';
+export * from './text/kana';
 export * from './text/kanji';
 export * from './text/markup';

@@ -1,12 +1,4 @@
-import {normalizeNotation} from '@pintoku/common';
-
-const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-
-function convertToHiragana(text: string): string {
-  return text.replace(/[ァ-ヶ]/g, kana =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
-  );
-}
+import {convertToHiragana, normalizeNotation} from '@pintoku/common';
 
 /** The form that chat patterns match: hiragana, lower case, typed notation, no spaces. */
 export function foldText(text: string): string {

@@ -1,5 +1,6 @@
+import {convertToHiragana} from '@pintoku/common';
 import {escapeRegExp} from 'es-toolkit';
-import {convertToHiragana, KANA_PATTERN, KANJI_PATTERN} from './kana';
+import {KANA_PATTERN, KANJI_PATTERN} from './kana';
 
 /** A stretch of text and its hiragana. */
 export interface Reading {

@@ -1,10 +1,14 @@
-import {normalizeNotation, parseMarkup} from '@pintoku/common';
+import {
+  convertToHiragana,
+  normalizeNotation,
+  parseMarkup,
+} from '@pintoku/common';
 import type {OpenJTalk} from '../openJTalk';
 import {assignQuantityReadings} from './assignQuantityReadings';
 import {assignTokenReadings} from './assignTokenReadings';
 import {CONTEXT_RULES} from './contextRules';
 import {COUNTERS} from './counters';
-import {convertToHiragana, KANA_PATTERN, KANJI} from './kana';
+import {KANA_PATTERN, KANJI} from './kana';
 import lexicon from './lexicon.json';
 import {ReadingMap, type Reading} from './ReadingMap';
 import {tokenizeText, type Token} from './tokenizeText';

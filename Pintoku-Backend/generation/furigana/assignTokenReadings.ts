@@ -1,4 +1,5 @@
-import {convertToHiragana, KANJI, KANJI_PATTERN} from './kana';
+import {convertToHiragana} from '@pintoku/common';
+import {KANJI, KANJI_PATTERN} from './kana';
 import {singleKanjiWords} from './lexicon.json';
 import type {ReadingMap} from './ReadingMap';
 import type {Token} from './tokenizeText';

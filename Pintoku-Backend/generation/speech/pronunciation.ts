@@ -1,8 +1,8 @@
+import {convertToHiragana, convertToKatakana} from '@pintoku/common';
 import {uniq} from 'es-toolkit';
 import {toRomaji} from 'wanakana';
 import {analyzeReadings} from '../furigana/analyzeReadings';
 import {KANA_COUNTERS} from '../furigana/counters';
-import {convertToHiragana, convertToKatakana} from '../furigana/kana';
 import {MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH, type OpenJTalk} from '../openJTalk';
 
 /** A word, with the spellings that are still to be tried for it, the current one first. */

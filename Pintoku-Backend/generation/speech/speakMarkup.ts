@@ -1,11 +1,12 @@
 import {
+  convertToKatakana,
   formatRuby,
   isJuniorHigh,
   normalizeNotation,
   parseMarkup,
   type Grade,
 } from '@pintoku/common';
-import {convertToKatakana, KANA, KANJI} from '../furigana/kana';
+import {KANA, KANJI} from '../furigana/kana';
 import {readNumber} from '../furigana/numerals';
 import {speakNotation} from './speakNotation';
 import {LONG_UNIT, UNIT_SUFFIX} from './spokenWords';

@@ -30,13 +30,6 @@ export interface Entry {
 
 export const ATTRIBUTE_TAGS = Object.keys(ATTRIBUTES) as Tag[];
 
-/** Folds katakana into hiragana one for one, so offsets are kept and リンゴ is りんご. */
-export function foldKana(text: string): string {
-  return text.replace(/[ァ-ヴ]/g, character =>
-    String.fromCharCode(character.charCodeAt(0) - 0x60),
-  );
-}
-
 function listEntries(wordClass: WordClass): Entry[] {
   const entriesByLemma = new Map<string, Entry>();
   for (const [tag, words] of TABLES[wordClass].flatMap(table =>

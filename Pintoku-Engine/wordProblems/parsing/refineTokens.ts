@@ -1,5 +1,5 @@
+import {convertToHiragana} from '@pintoku/common';
 import {getValue} from '../../math/evaluatePolynomial';
-import {foldKana} from '../lexicon/lexicon';
 import {refineAmount} from './refineAmount';
 import {
   containsLemma,
@@ -351,7 +351,7 @@ function joinCompounds(tokens: Token[]): Token[] {
       return joined.with(-1, {
         ...previous,
         surface,
-        lemma: foldKana(surface),
+        lemma: convertToHiragana(surface),
         tags: [token.surface === '屋' ? 'location' : 'person'],
       });
     }

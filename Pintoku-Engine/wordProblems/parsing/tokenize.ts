@@ -1,7 +1,8 @@
+import {convertToHiragana} from '@pintoku/common';
 import {getSum} from '../../math/integers';
 import type {Morpheme, MorphemeAnalyzer} from '../../problem/types';
 import {NO_UNIT} from '../lexicon/counters';
-import {type Entry, foldKana, LEXICON, type Tag} from '../lexicon/lexicon';
+import {type Entry, LEXICON, type Tag} from '../lexicon/lexicon';
 import {getPastForm, listConjugations} from './conjugation';
 import {matchAt, scanAmounts} from './scanAmount';
 import {hasTag} from './tokens';
@@ -57,7 +58,8 @@ const entriesByInitial = new Map<string, {entry: Entry; spelling: string}[]>();
 for (const entry of LEXICON) {
   for (const spelling of entry.spellings) {
     const initials =
-      {する: 'すしさせ', くる: 'くきこ'}[spelling] ?? foldKana(spelling[0]);
+      {する: 'すしさせ', くる: 'くきこ'}[spelling] ??
+      convertToHiragana(spelling[0]);
     for (const initial of initials) {
       entriesByInitial.set(initial, [
         ...(entriesByInitial.get(initial) ?? []),
@@ -78,7 +80,7 @@ function createEdge(
     token: {
       surface,
       offset,
-      lemma: foldKana(surface),
+      lemma: convertToHiragana(surface),
       tags: [],
       inflections: [],
       ...fields,
@@ -147,7 +149,8 @@ function listLexiconEdges(
       );
       const isMatch =
         wordClass === 'noun'
-          ? foldKana(surface) === foldKana(spelling) && !isInsideKatakanaWord
+          ? convertToHiragana(surface) === convertToHiragana(spelling) &&
+            !isInsideKatakanaWord
           : surface === spelling;
       const isShortNoun = wordClass === 'noun' && /^[ぁ-ん]$/.test(surface);
       const cost =
@@ -359,7 +362,7 @@ export function tokenize(
   spaceOffsets: Set<number>,
   analyzeMorphemes: MorphemeAnalyzer,
 ): Token[] {
-  const folded = foldKana(text);
+  const folded = convertToHiragana(text);
   const morphemesByOffset = new Map<number, Morpheme>();
   analyzeMorphemes(text).reduce((offset, morpheme) => {
     morphemesByOffset.set(offset, morpheme);

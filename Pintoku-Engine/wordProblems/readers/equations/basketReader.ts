@@ -1,6 +1,5 @@
-import {isJuniorHigh} from '@pintoku/common';
+import {convertToHiragana, isJuniorHigh} from '@pintoku/common';
 import {NO_UNIT} from '../../lexicon/counters';
-import {foldKana} from '../../lexicon/lexicon';
 import {
   buildDifference,
   buildProduct,
@@ -113,7 +112,7 @@ function buildBasketModel(builder: ModelBuilder): void {
             {
               ...mention.token,
               surface: mention.amount.unit.spelling,
-              lemma: `1${foldKana(mention.amount.unit.spelling)}`,
+              lemma: `1${convertToHiragana(mention.amount.unit.spelling)}`,
             },
           ];
     requireThat(

@@ -1,4 +1,4 @@
-import {foldKana} from '../../lexicon/lexicon';
+import {convertToHiragana} from '@pintoku/common';
 import {isLightVerb} from '../../parsing/readFrames';
 import {
   containsLemma,
@@ -88,7 +88,7 @@ export function isAttested(
       token !== word &&
       (coversWord(word, token) ||
         [token.amount?.unit.symbol, `${token.lemma}する`].includes(
-          foldKana(word.lemma),
+          convertToHiragana(word.lemma),
         )),
   );
 }

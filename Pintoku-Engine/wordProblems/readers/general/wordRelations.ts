@@ -1,4 +1,5 @@
-import {foldKana, type Tag} from '../../lexicon/lexicon';
+import {convertToHiragana} from '@pintoku/common';
+import {type Tag} from '../../lexicon/lexicon';
 import {EVENT_SYNONYMS} from '../../lexicon/predicates';
 import {CATEGORY_TAGS, COMPLEMENTS, THINGS} from '../../lexicon/things';
 import {
@@ -81,7 +82,10 @@ export function isHypernym(
   ) {
     return false;
   }
-  if (isUnknownWord(other) && other.lemma.endsWith(foldKana(noun.surface))) {
+  if (
+    isUnknownWord(other) &&
+    other.lemma.endsWith(convertToHiragana(noun.surface))
+  ) {
     return true;
   }
   const category = findCategory(noun);
