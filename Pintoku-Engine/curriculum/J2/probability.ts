@@ -3,10 +3,8 @@ import {getProduct, listIntegers} from '../../math/integers';
 import {Polynomial} from '../../math/Polynomial';
 import type {Random} from '../../math/random';
 import {buildPartWholeFigure} from '../../rules/arithmetic/figures';
-import {
-  parseEvent,
-  type ProbabilityEvent,
-} from '../../rules/probability/events';
+import {parseEvent} from '../../rules/probability/events';
+import type {ProbabilityEvent} from '../../rules/probability/eventPhrases';
 import {
   listOutcomes,
   readExperiment,

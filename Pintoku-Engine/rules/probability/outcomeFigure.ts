@@ -1,6 +1,6 @@
 import type {FigureOf} from '@pintoku/common';
 import {listIntegers} from '../../math/integers';
-import type {ProbabilityEvent} from './events';
+import type {ProbabilityEvent} from './eventPhrases';
 import {listOutcomes, type Experiment, type Outcome} from './experiments';
 
 const MAX_TABLE_SIZE = 7;
